@@ -1,0 +1,25 @@
+import { z } from 'zod';
+import { choice, id, instant, requiredText } from './fields';
+
+export const commentParentTypes = ['report', 'post', 'repair'] as const;
+export type CommentParentType = (typeof commentParentTypes)[number];
+
+export const commentSchema = z.object({
+  id: z.string(),
+  parentType: z.enum(commentParentTypes),
+  parentId: z.string(),
+  authorId: z.string(),
+  authorName: z.string(),
+  body: z.string(),
+  createdAt: z.string(),
+});
+export type Comment = z.infer<typeof commentSchema>;
+
+export const commentFilter = z.object({ parentType: choice(commentParentTypes), parentId: id });
+
+export const commentInput = commentFilter.extend({
+  id,
+  body: requiredText,
+  createdAt: instant.optional(),
+});
+export type CommentInput = z.output<typeof commentInput>;

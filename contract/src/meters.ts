@@ -1,0 +1,66 @@
+import { z } from 'zod';
+import { choice, id, instant, propertyFields, unitFields } from './fields';
+import { parseTypedNumber } from './text';
+
+export const meterTypes = ['water', 'electric', 'gas'] as const;
+export type MeterType = (typeof meterTypes)[number];
+
+/** Values are stored and subtracted as whole ten-thousandths, so 1200.3 − 1200.1 is exactly 0.2. */
+const METER_SCALE = 10_000;
+
+export const toScaledValue = (value: number): number => Math.round(value * METER_SCALE);
+export const fromScaledValue = (scaled: number): number => scaled / METER_SCALE;
+
+export const meterValue = z
+  .union([z.number(), z.string()], 'required')
+  .transform((typed) => (typeof typed === 'number' ? typed : (parseTypedNumber(typed) ?? NaN)))
+  .refine(
+    (value) => value >= 0 && value < 1e9 && fromScaledValue(toScaledValue(value)) === value,
+    'not_a_meter_value',
+  );
+
+/** Blank for a first reading, and for the first one of a new meter. */
+export function usageOf(reading: {
+  value: number;
+  previousValue: number | null;
+  replaced: boolean;
+}): number | null {
+  const { value, previousValue, replaced } = reading;
+  if (replaced || previousValue === null || value < previousValue) return null;
+  return fromScaledValue(toScaledValue(value) - toScaledValue(previousValue));
+}
+
+export const meterReadingSchema = z.object({
+  id: z.string(),
+  ...propertyFields,
+  ...unitFields,
+  meterType: z.enum(meterTypes),
+  value: z.number(),
+  previousValue: z.number().nullable(),
+  usage: z.number().nullable(),
+  replaced: z.boolean(),
+  readAt: z.string(),
+  /** The photo and the reader are null for an earlier reading that the back office imported. */
+  photoId: z.string().nullable(),
+  thumbnailUrl: z.string().nullable(),
+  readBy: z.string().nullable(),
+  readByName: z.string().nullable(),
+});
+export type MeterReading = z.infer<typeof meterReadingSchema>;
+
+export const meterReadingFilter = z.object({
+  propertyId: id.optional(),
+  unitId: id.optional(),
+  meterType: z.enum(meterTypes).optional(),
+});
+
+export const meterReadingInput = z.object({
+  id,
+  unitId: id,
+  meterType: choice(meterTypes),
+  value: meterValue,
+  readAt: instant,
+  photoId: id,
+  replaced: z.boolean().default(false),
+});
+export type MeterReadingInput = z.output<typeof meterReadingInput>;

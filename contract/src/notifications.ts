@@ -1,0 +1,124 @@
+import { z } from 'zod';
+import type { Language } from './accounts';
+import { id, queryFlag } from './fields';
+
+export const notificationKinds = ['mention', 'assignment_update', 'approval'] as const;
+export type NotificationKind = (typeof notificationKinds)[number];
+
+export const notificationTargets = [
+  'repair',
+  'report',
+  'post',
+  'request',
+  'event',
+  'application',
+  'moveout',
+  'property',
+  'import',
+] as const;
+export type NotificationTarget = (typeof notificationTargets)[number];
+
+export const noticeReasons = [
+  'mentioned',
+  'assigned',
+  'assigned_many',
+  'status_changed',
+  'commented',
+  'urgent_repair',
+  'request_submitted',
+  'request_approved',
+  'request_rejected',
+] as const;
+export type NoticeReason = (typeof noticeReasons)[number];
+
+/** What happened, apart from its wording, so that each phone shows it in its own language. */
+export const noticeSchema = z.object({
+  reason: z.enum(noticeReasons),
+  /** Null when the back office acted. */
+  actorName: z.string().nullable(),
+  /** What it concerns; for `assigned_many`, how many. */
+  subject: z.string(),
+});
+export type Notice = z.infer<typeof noticeSchema>;
+
+type Wording = (actor: string, subject: string) => string;
+
+const notices: Record<NoticeReason, { kind: NotificationKind } & Record<Language, Wording>> = {
+  mentioned: {
+    kind: 'mention',
+    ja: (actor, subject) => `${actor}があなたをメンションしました: ${subject}`,
+    en: (actor, subject) => `${actor} mentioned you: ${subject}`,
+  },
+  assigned: {
+    kind: 'assignment_update',
+    ja: (actor, subject) => `${actor}があなたを担当にしました: ${subject}`,
+    en: (actor, subject) => `${actor} assigned you: ${subject}`,
+  },
+  assigned_many: {
+    kind: 'assignment_update',
+    ja: (actor, count) => `${actor}があなたの担当を${count}件更新しました`,
+    en: (actor, count) => `${actor} updated ${count} of your assignments`,
+  },
+  status_changed: {
+    kind: 'assignment_update',
+    ja: (actor, subject) => `${actor}が状況を変更しました: ${subject}`,
+    en: (actor, subject) => `${actor} changed the status: ${subject}`,
+  },
+  commented: {
+    kind: 'assignment_update',
+    ja: (actor, subject) => `${actor}がコメントしました: ${subject}`,
+    en: (actor, subject) => `${actor} commented: ${subject}`,
+  },
+  urgent_repair: {
+    kind: 'assignment_update',
+    ja: (actor, subject) => `${actor}が緊急の修繕を受け付けました: ${subject}`,
+    en: (actor, subject) => `${actor} logged an urgent repair: ${subject}`,
+  },
+  request_submitted: {
+    kind: 'approval',
+    ja: (actor, subject) => `${actor}から承認依頼が届きました: ${subject}`,
+    en: (actor, subject) => `${actor} asks for approval: ${subject}`,
+  },
+  request_approved: {
+    kind: 'approval',
+    ja: (actor, subject) => `${actor}が申請を承認しました: ${subject}`,
+    en: (actor, subject) => `${actor} approved your request: ${subject}`,
+  },
+  request_rejected: {
+    kind: 'approval',
+    ja: (actor, subject) => `${actor}が申請を却下しました: ${subject}`,
+    en: (actor, subject) => `${actor} rejected your request: ${subject}`,
+  },
+};
+
+export function noticeKind(reason: NoticeReason): NotificationKind {
+  return notices[reason].kind;
+}
+
+export function noticeText({ reason, actorName, subject }: Notice, language: Language): string {
+  const actor =
+    language === 'ja' ? (actorName ? `${actorName}さん` : '事務所') : (actorName ?? 'The office');
+  return notices[reason][language](actor, subject);
+}
+
+export const inboxItemSchema = z.object({
+  id: z.string(),
+  userId: z.string(),
+  kind: z.enum(notificationKinds),
+  targetType: z.enum(notificationTargets),
+  targetId: z.string(),
+  text: z.string(),
+  notice: noticeSchema,
+  read: z.boolean(),
+  createdAt: z.string(),
+});
+export type InboxItem = z.infer<typeof inboxItemSchema>;
+
+export const notificationFilter = z.object({ unread: queryFlag.optional() });
+
+/** Without `ids`, everything is marked read. */
+export const markReadInput = z.object({ ids: z.array(id).max(1000).optional() });
+
+/** Which kinds are pushed. The inbox fills either way. */
+export const pushPreferencesSchema = z.record(z.enum(notificationKinds), z.boolean());
+export type PushPreferences = z.infer<typeof pushPreferencesSchema>;

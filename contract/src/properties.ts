@@ -1,0 +1,85 @@
+import { z } from 'zod';
+import { addDays, type DayRange } from './calendar';
+import { assigneeFields, day, id, propertyFields, queryFlag, queryIds } from './fields';
+
+export const propertySchema = z.object({
+  id: z.string(),
+  companyId: z.string(),
+  code: z.string(),
+  name: z.string(),
+  nameKana: z.string().nullable(),
+  address: z.string(),
+  lat: z.number().nullable(),
+  lng: z.number().nullable(),
+  assigneeId: assigneeFields.assigneeId,
+  accessNotes: z.string().nullable(),
+  patrolEveryDays: z.number().nullable(),
+  cleaningEveryDays: z.number().nullable(),
+  archived: z.boolean(),
+  unitCount: z.number(),
+  occupiedCount: z.number(),
+  vacantCount: z.number(),
+});
+export type Property = z.infer<typeof propertySchema>;
+
+export const propertyFilter = z.object({
+  ids: queryIds.optional(),
+  assigneeId: id.optional(),
+  includeArchived: queryFlag.optional(),
+});
+
+export const unitStatuses = ['occupied', 'vacant', 'moving_in', 'moving_out'] as const;
+export type UnitStatus = (typeof unitStatuses)[number];
+
+/** A tenant who is leaving still lives there; one who is coming does not yet. */
+export const occupiedStatuses: readonly UnitStatus[] = ['occupied', 'moving_out'];
+
+export function vacantCountOf(counts: { unitCount: number; occupiedCount: number }): number {
+  return Math.max(0, counts.unitCount - counts.occupiedCount);
+}
+
+export const unitSchema = z.object({
+  id: z.string(),
+  propertyId: z.string(),
+  number: z.string(),
+  layout: z.string().nullable(),
+  rentYen: z.number().nullable(),
+  commonFeeYen: z.number().nullable(),
+  depositYen: z.number().nullable(),
+  status: z.enum(unitStatuses),
+  tenantLabel: z.string().nullable(),
+  contractStart: z.string().nullable(),
+  contractEnd: z.string().nullable(),
+  renewalDate: z.string().nullable(),
+  /** Whether a renewal is recorded for the current `renewalDate`. */
+  renewed: z.boolean(),
+  archived: z.boolean(),
+});
+export type Unit = z.infer<typeof unitSchema>;
+
+export const unitFilter = z.object({
+  propertyId: id.optional(),
+  includeArchived: queryFlag.optional(),
+});
+
+/** A unit whose renewal needs action. */
+export const renewalSchema = unitSchema.extend(propertyFields);
+export type Renewal = z.infer<typeof renewalSchema>;
+
+export const renewalFilter = z.object({});
+export const renewalInput = z.object({ dueDate: day });
+
+const RENEWAL_WINDOW_DAYS = 30;
+
+/** Due within 30 days, or overdue by at most 30. */
+export function renewalWindow(today: string): DayRange {
+  return { from: addDays(today, -RENEWAL_WINDOW_DAYS), to: addDays(today, RENEWAL_WINDOW_DAYS) };
+}
+
+export function needsRenewal(unit: Unit, today: string): boolean {
+  if (unit.status !== 'occupied' || unit.archived || unit.renewed || !unit.renewalDate) {
+    return false;
+  }
+  const { from, to } = renewalWindow(today);
+  return unit.renewalDate >= from && unit.renewalDate <= to;
+}

@@ -1,0 +1,144 @@
+import { z } from 'zod';
+import {
+  assigneeFields,
+  choice,
+  day,
+  distinctIds,
+  id,
+  instant,
+  optionalId,
+  optionalText,
+  optionalUnitFields,
+  propertyFields,
+  queryFlag,
+  requiredText,
+  text,
+  version,
+} from './fields';
+import { limits } from './limits';
+import { photoSummaryFields } from './photos';
+import { foldForSearch } from './text';
+
+export const repairCategories = [
+  'water',
+  'electric',
+  'equipment',
+  'interior',
+  'exterior',
+  'other',
+] as const;
+export type RepairCategory = (typeof repairCategories)[number];
+
+export const urgencies = ['low', 'normal', 'urgent'] as const;
+export type Urgency = (typeof urgencies)[number];
+
+export const repairStatuses = [
+  'received',
+  'arranged',
+  'in_progress',
+  'completed',
+  'cancelled',
+] as const;
+export type RepairStatus = (typeof repairStatuses)[number];
+
+export function isOpenRepair(status: RepairStatus): boolean {
+  return status !== 'completed' && status !== 'cancelled';
+}
+
+export const repairPriorities = { closed: 0, open: 1, urgent: 2 } as const;
+
+/** Lists put open urgent cases first, then other open ones, then closed ones. */
+export function repairPriority(repair: { status: RepairStatus; urgency: Urgency }): number {
+  if (!isOpenRepair(repair.status)) return repairPriorities.closed;
+  return repair.urgency === 'urgent' ? repairPriorities.urgent : repairPriorities.open;
+}
+
+export const repairSchema = z.object({
+  id: z.string(),
+  /** Short enough to say on the phone. */
+  number: z.number(),
+  /** The back office's own code, for a case that it opened. */
+  code: z.string().nullable(),
+  version: z.number(),
+  ...propertyFields,
+  ...optionalUnitFields,
+  place: z.string().nullable(),
+  category: z.enum(repairCategories),
+  urgency: z.enum(urgencies),
+  description: z.string(),
+  status: z.enum(repairStatuses),
+  ...assigneeFields,
+  reporterName: z.string().nullable(),
+  reporterPhone: z.string().nullable(),
+  mayEnter: z.boolean().nullable(),
+  contractor: z.string().nullable(),
+  visitDate: z.string().nullable(),
+  reportId: z.string().nullable(),
+  reportItemId: z.string().nullable(),
+  ...photoSummaryFields,
+  /** Null for a case that the back office opened. */
+  createdBy: z.string().nullable(),
+  createdByName: z.string().nullable(),
+  createdAt: z.string(),
+  updatedAt: z.string(),
+});
+export type Repair = z.infer<typeof repairSchema>;
+
+export const repairFilter = z.object({
+  status: z.enum([...repairStatuses, 'open']).optional(),
+  urgency: z.enum(urgencies).optional(),
+  propertyId: id.optional(),
+  unitId: id.optional(),
+  reportId: id.optional(),
+  assigneeId: id.optional(),
+  unassigned: queryFlag.optional(),
+  search: text.optional(),
+});
+export type RepairFilter = z.output<typeof repairFilter>;
+
+const phoneNumber = optionalText.refine(
+  (typed) => typed === null || /^\+?[\d\s().‐−ー-]{3,24}$/.test(typed.normalize('NFKC')),
+  'not_a_phone_number',
+);
+
+export const repairInput = z.object({
+  id,
+  propertyId: id,
+  unitId: optionalId,
+  place: optionalText,
+  category: choice(repairCategories),
+  urgency: choice(urgencies),
+  description: requiredText,
+  reporterName: optionalText,
+  reporterPhone: phoneNumber,
+  mayEnter: z.boolean().nullable().default(null),
+  contractor: optionalText,
+  visitDate: day.nullable().default(null),
+  reportId: optionalId,
+  reportItemId: optionalText,
+  photoIds: distinctIds(limits.photosAtIntake, 'too_many_photos').default([]),
+  createdAt: instant.optional(),
+});
+export type RepairInput = z.output<typeof repairInput>;
+
+/** A change names the version that its author saw. An absent field stays as it is. */
+export const repairChangeInput = z.object({
+  version,
+  status: z.enum(repairStatuses).optional(),
+  assigneeId: id.nullable().optional(),
+  unitId: id.nullable().optional(),
+  category: z.enum(repairCategories).optional(),
+  urgency: z.enum(urgencies).optional(),
+  description: requiredText.optional(),
+  contractor: text.nullable().optional(),
+  visitDate: day.nullable().optional(),
+});
+export type RepairChangeInput = z.output<typeof repairChangeInput>;
+
+/** What a search of repairs looks through, on the server and on the phone. */
+export function repairSearchText(repair: Repair): string {
+  const { number, code, propertyName, unitNumber, place, description, contractor } = repair;
+  return [`#${number}`, code, propertyName, unitNumber, place, description, contractor]
+    .map((part) => foldForSearch(part ?? ''))
+    .join('\n');
+}

@@ -1,0 +1,66 @@
+import { z } from 'zod';
+import type { Language } from './accounts';
+
+export const templateKinds = ['patrol', 'cleaning', 'move_in', 'move_out'] as const;
+export type TemplateKind = (typeof templateKinds)[number];
+
+/** A checklist or task list: the company's own when `propertyId` is null. */
+export const templateSchema = z.object({
+  id: z.string(),
+  kind: z.enum(templateKinds),
+  propertyId: z.string().nullable(),
+  titles: z.array(z.string()),
+});
+export type Template = z.infer<typeof templateSchema>;
+
+export const templateFilter = z.object({});
+
+const builtInTitles: Record<TemplateKind, Record<Language, string>[]> = {
+  patrol: [
+    { ja: 'エントランス', en: 'Entrance' },
+    { ja: '集合ポスト・掲示板', en: 'Mailboxes and notice board' },
+    { ja: '廊下・階段', en: 'Corridors and stairs' },
+    { ja: '共用灯', en: 'Common lighting' },
+    { ja: 'ゴミ置き場', en: 'Refuse area' },
+    { ja: '駐輪場・駐車場', en: 'Bicycle and car parking' },
+    { ja: '消火器・避難経路', en: 'Extinguishers and escape routes' },
+    { ja: '外壁・植栽', en: 'Outer walls and planting' },
+  ],
+  cleaning: [
+    { ja: 'エントランスの清掃', en: 'Clean the entrance' },
+    { ja: '廊下・階段の掃き掃除', en: 'Sweep corridors and stairs' },
+    { ja: '手すり・ポストの拭き掃除', en: 'Wipe handrails and mailboxes' },
+    { ja: 'ゴミ置き場の清掃', en: 'Clean the refuse area' },
+    { ja: '排水溝', en: 'Drains' },
+    { ja: '除草・落ち葉', en: 'Weeds and leaves' },
+  ],
+  move_in: [
+    { ja: '入居審査', en: 'Screen the applicant' },
+    { ja: '契約書の締結', en: 'Sign the contract' },
+    { ja: '初期費用の入金確認', en: 'Confirm the first payment' },
+    { ja: '室内の最終確認', en: 'Check the unit' },
+    { ja: '鍵の引渡し', en: 'Hand over the keys' },
+  ],
+  move_out: [
+    { ja: '立会い日時の確定', en: 'Book the inspection' },
+    { ja: '退去立会い', en: 'Inspect the unit' },
+    { ja: '鍵の回収', en: 'Collect the keys' },
+    { ja: '敷金の精算', en: 'Settle the deposit' },
+  ],
+};
+
+/** The property's list, else the company's, else the built-in one. */
+export function titlesFor(
+  templates: readonly Template[],
+  wanted: { kind: TemplateKind; propertyId: string; language: Language },
+): string[] {
+  const listOf = (propertyId: string | null): string[] | undefined =>
+    templates.find(
+      (template) => template.kind === wanted.kind && template.propertyId === propertyId,
+    )?.titles;
+  return (
+    listOf(wanted.propertyId) ??
+    listOf(null) ??
+    builtInTitles[wanted.kind].map((title) => title[wanted.language])
+  );
+}

@@ -1,0 +1,109 @@
+import js from '@eslint/js';
+import expo from 'eslint-config-expo/flat.js';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import typescript from 'typescript-eslint';
+
+const tests = ['**/*.test.{ts,tsx}', '**/test/**', 'e2e/**', 'vitest.config.ts'];
+const source = ['{contract,server,mobile,bench,scripts}/**/*.{ts,tsx,mts}'];
+
+/** The app's floors, top down. A floor imports only from itself and those below. */
+const floors = [
+  ['app'],
+  ['components'],
+  ['contexts'],
+  ['hooks'],
+  ['services'],
+  ['locales', 'theme', 'utils'],
+];
+
+const floorRules = floors.map((folders, level) => ({
+  files: folders.map((folder) => `mobile/${folder}/**`),
+  ignores: tests,
+  rules: {
+    'no-restricted-imports': [
+      'error',
+      {
+        patterns: [
+          { regex: '^\\.\\./', message: 'Import from another folder through "@/".' },
+          {
+            regex: `^@/(${['test', ...floors.slice(0, level).flat()].join('|')})(/|$)`,
+            message: 'Imports only point down the floors.',
+          },
+        ],
+      },
+    ],
+  },
+}));
+
+const missingOnHermes = [
+  ...['toSorted', 'toReversed', 'toSpliced', 'localeCompare'].map((property) => ({ property })),
+  ...['Object', 'Map'].map((object) => ({ object, property: 'groupBy' })),
+  ...['PluralRules', 'RelativeTimeFormat', 'ListFormat', 'Segmenter', 'DisplayNames', 'Locale'].map(
+    (property) => ({ object: 'Intl', property }),
+  ),
+].map((rule) => ({ ...rule, message: 'Hermes lacks this, or runs it too slowly.' }));
+
+export default defineConfig(
+  globalIgnores(['**/dist', '**/.expo', '**/test-results', 'mobile/android', 'mobile/ios']),
+  {
+    files: ['mobile/**/*.{ts,tsx}'],
+    extends: [
+      expo.map(({ plugins: { '@typescript-eslint': _own, ...plugins } = {}, ...rest }) => ({
+        ...rest,
+        plugins,
+      })),
+    ],
+    // The compiler checks imports, and these rules would parse all of React Native to do it again.
+    rules: Object.fromEntries(
+      [
+        'no-unresolved',
+        'namespace',
+        'named',
+        'default',
+        'export',
+        'no-duplicates',
+        'no-named-as-default',
+        'no-named-as-default-member',
+      ].map((rule) => [`import/${rule}`, 'off']),
+    ),
+  },
+  js.configs.recommended,
+  typescript.configs.recommended,
+  {
+    languageOptions: { globals: { process: 'readonly', URL: 'readonly', module: 'writable' } },
+    rules: {
+      'no-console': 'error',
+      'no-irregular-whitespace': ['error', { skipTemplates: true, skipRegExps: true }],
+      eqeqeq: ['error', 'smart'],
+      '@typescript-eslint/no-unused-vars': [
+        'error',
+        { ignoreRestSiblings: true, argsIgnorePattern: '^_' },
+      ],
+    },
+  },
+  {
+    files: source,
+    ignores: tests,
+    extends: [typescript.configs.recommendedTypeCheckedOnly],
+    languageOptions: { parserOptions: { projectService: true } },
+    rules: {
+      '@typescript-eslint/no-non-null-assertion': 'error',
+      '@typescript-eslint/unbound-method': 'off',
+      'no-restricted-syntax': [
+        'error',
+        {
+          // A query builder, named select…, is its own type: it cannot be written down any shorter.
+          selector: 'FunctionDeclaration:not([returnType]):not([id.name=/^select[A-Z]/])',
+          message: 'Declare the return type.',
+        },
+      ],
+    },
+  },
+  {
+    files: ['contract/src/**', 'mobile/**'],
+    ignores: [...tests, 'mobile/scripts/**'],
+    rules: { 'no-restricted-properties': ['error', ...missingOnHermes] },
+  },
+  ...floorRules,
+  { files: tests, rules: { '@typescript-eslint/no-require-imports': 'off' } },
+);
