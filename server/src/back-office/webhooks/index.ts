@@ -1,0 +1,3 @@
+import type { BackgroundJob } from '../../server';
+
+export const startWebhooks: BackgroundJob = () => () => Promise.resolve();

@@ -1,0 +1,29 @@
+import type { Kysely } from 'kysely';
+import { migrate } from './migrations';
+import type { Tables } from './tables';
+
+export type DatabaseLocation =
+  { kind: 'sqlite'; file: string } | { kind: 'memory' } | { kind: 'postgres'; url: string };
+
+/** Reads have connections of their own, so that they never queue behind a long write. */
+export interface Database {
+  dialect: 'sqlite' | 'postgres';
+  reader: Kysely<Tables>;
+  writer: Kysely<Tables>;
+  close(): Promise<void>;
+}
+
+/** Connects, and brings the schema up to date. */
+export async function openDatabase(location: DatabaseLocation): Promise<Database> {
+  const database =
+    location.kind === 'postgres'
+      ? (await import('./postgres')).connectPostgres(location.url)
+      : (await import('./sqlite')).connectSqlite(location.kind === 'sqlite' ? location.file : null);
+  try {
+    await migrate(database);
+  } catch (error) {
+    await database.close();
+    throw error;
+  }
+  return database;
+}

@@ -1,0 +1,37 @@
+import { accountSchema, passwordChangeInput, sessionSchema, signInInput } from '@genba/contract';
+import type { Routes } from '../../http/api';
+import { readRoutes } from '../../http/resource-routes';
+import { accountOf, changePassword, signIn, signOut } from './sessions';
+import { getMember, listMembers } from './users';
+
+const tags = ['auth'];
+
+export const signInRoutes: Routes = (api, runtime) => {
+  api.post(
+    '/auth/sign-in',
+    { schema: { tags, body: signInInput, response: { 200: sessionSchema } } },
+    (request) => signIn(runtime, request.body),
+  );
+};
+
+export const accountRoutes: Routes = (api, runtime) => {
+  readRoutes(api, 'members', { list: listMembers, get: getMember });
+
+  api.get('/me', { schema: { tags, response: { 200: accountSchema } } }, ({ scope }) =>
+    accountOf(scope.company, scope.user),
+  );
+
+  api.post('/auth/sign-out', { schema: { tags } }, async (request, reply) => {
+    await signOut(request.scope, request.sessionId);
+    return reply.code(204).send();
+  });
+
+  api.put(
+    '/me/password',
+    { schema: { tags, body: passwordChangeInput } },
+    async (request, reply) => {
+      await changePassword(runtime, request, request.body);
+      return reply.code(204).send();
+    },
+  );
+};

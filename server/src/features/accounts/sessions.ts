@@ -1,0 +1,132 @@
+import { randomUUID } from 'node:crypto';
+import {
+  DAY_MS,
+  foldIdentifier,
+  type Account,
+  type PasswordChangeInput,
+  type Session,
+  type SignInInput,
+  type User,
+} from '@genba/contract';
+import { Refusal } from '../../refusal';
+import type { Runtime } from '../../runtime';
+import { openScope, type CompanyRecord, type Scope } from '../../scope/scope';
+import { companyColumns, findCompany } from './companies';
+import { hashSecret, newSecret, passwordMatches } from './secrets';
+import { countAttempt, forgetAttempts } from './throttle';
+import { publishSessionEnd, setPassword, toUser, userColumns } from './users';
+
+export const SESSION_LIFE_MS = 30 * DAY_MS;
+const NOTE_USE_EVERY_MS = 10 * 60_000;
+
+const accountDisabled = (): Refusal => new Refusal('account_disabled', 'Account disabled');
+const invalidCredentials = (): Refusal => new Refusal('invalid_credentials', 'Invalid credentials');
+
+export function accountOf({ id, code, name, timeZone }: CompanyRecord, user: User): Account {
+  return { user, company: { id, code, name, timeZone } };
+}
+
+export async function signIn(runtime: Runtime, input: SignInInput): Promise<Session> {
+  await countAttempt(runtime, input.companyCode, input.loginId);
+  const company = await findCompany(runtime, input.companyCode);
+  const scope = company && openScope(runtime, company, null);
+  const row = await scope?.db
+    .selectFrom('users')
+    .select([...userColumns, 'passwordHash'])
+    .where('loginKey', '=', foldIdentifier(input.loginId))
+    .executeTakeFirst();
+  const matches = await passwordMatches(row?.passwordHash, input.password);
+  if (!scope || !row || !matches) throw invalidCredentials();
+  await forgetAttempts(runtime, input.companyCode, input.loginId);
+
+  const { passwordHash, ...user } = row;
+  const token = newSecret('gs');
+  await scope.write(async ({ db }) => {
+    // A reset or a disable may have come while the password was being checked.
+    const current = await db
+      .selectFrom('users')
+      .select(['passwordHash', 'isActive'])
+      .where('id', '=', user.id)
+      .executeTakeFirstOrThrow();
+    if (current.passwordHash !== passwordHash) throw invalidCredentials();
+    if (!current.isActive) throw accountDisabled();
+    const session = { userId: user.id, tokenHash: hashSecret(token), lastUsedAt: runtime.now() };
+    await db
+      .insertInto('sessions')
+      .values({ id: randomUUID(), ...session })
+      .execute();
+  });
+  return { token, ...accountOf(scope.company, toUser(user)) };
+}
+
+export interface Authenticated {
+  company: CompanyRecord;
+  user: User;
+  sessionId: string;
+}
+
+export async function authenticateSession(runtime: Runtime, token: string): Promise<Authenticated> {
+  const row = await runtime.database.reader
+    .selectFrom('sessions')
+    .innerJoin('companies', 'companies.id', 'sessions.companyId')
+    .innerJoin('users', (join) =>
+      join
+        .onRef('users.companyId', '=', 'sessions.companyId')
+        .onRef('users.id', '=', 'sessions.userId'),
+    )
+    .select([...companyColumns, 'sessions.id as sessionId', 'userId', 'lastUsedAt', 'ended'])
+    .select(['loginId', 'displayName', 'role', 'isActive'])
+    .where('tokenHash', '=', hashSecret(token))
+    .executeTakeFirst();
+  if (row && !row.isActive) throw accountDisabled();
+  const idleMs = row ? Date.parse(runtime.now()) - Date.parse(row.lastUsedAt) : Infinity;
+  if (!row || row.ended || idleMs > SESSION_LIFE_MS) {
+    throw new Refusal('session_ended', 'Sign in again');
+  }
+
+  const { id, code, name, timeZone, language, epoch, lastChange, sessionId } = row;
+  if (idleMs > NOTE_USE_EVERY_MS) {
+    // A read must not wait for the write lock. If this fails, the next request tries again.
+    runtime.committer
+      .run(id, (db) =>
+        db
+          .updateTable('sessions')
+          .set({ lastUsedAt: runtime.now() })
+          .where('id', '=', sessionId)
+          .execute(),
+      )
+      .catch(() => {});
+  }
+  const { userId, loginId, displayName, role } = row;
+  return {
+    company: { id, code, name, timeZone, language, epoch, lastChange },
+    user: { id: userId, companyId: id, loginId, displayName, role, isActive: true },
+    sessionId,
+  };
+}
+
+export function signOut(scope: Scope<User>, sessionId: string): Promise<void> {
+  return scope.write(async (write) => {
+    await write.db.deleteFrom('sessions').where('id', '=', sessionId).execute();
+    publishSessionEnd(write, write.user.id);
+  });
+}
+
+export async function changePassword(
+  runtime: Runtime,
+  { scope, sessionId }: { scope: Scope<User>; sessionId: string },
+  input: PasswordChangeInput,
+): Promise<void> {
+  const { company, user } = scope;
+  await countAttempt(runtime, company.code, user.loginId);
+  const { passwordHash } = await scope.db
+    .selectFrom('users')
+    .select('passwordHash')
+    .where('id', '=', user.id)
+    .executeTakeFirstOrThrow();
+  if (!(await passwordMatches(passwordHash, input.currentPassword))) {
+    throw new Refusal('wrong_password', 'currentPassword: is wrong');
+  }
+  await forgetAttempts(runtime, company.code, user.loginId);
+  await setPassword(scope, user.id, input.newPassword, sessionId);
+}

@@ -1,0 +1,57 @@
+import { foldIdentifier } from '@genba/contract';
+import { Refusal } from '../../refusal';
+import type { Runtime } from '../../runtime';
+import { hashSecret } from './secrets';
+
+const WINDOW_MINUTES = 15;
+const TRIES_PER_WINDOW = 10;
+
+/** Hashed, because people type their password into the login field. */
+function accountKey(companyCode: string, loginId: string): string {
+  return hashSecret(JSON.stringify([foldIdentifier(companyCode), foldIdentifier(loginId)]));
+}
+
+/**
+ * Counts a try before the password is checked, so parallel guesses count too. The count is per
+ * account, known or not, and in the database, so it holds across server processes.
+ */
+export async function countAttempt(
+  runtime: Runtime,
+  companyCode: string,
+  loginId: string,
+): Promise<void> {
+  const now = runtime.now();
+  const windowStart = new Date(Date.parse(now) - WINDOW_MINUTES * 60_000).toISOString();
+  const { count } = await runtime.database.writer.transaction().execute(async (transaction) => {
+    await transaction.deleteFrom('signInAttempts').where('since', '<=', windowStart).execute();
+    return transaction
+      .insertInto('signInAttempts')
+      .values({ account: accountKey(companyCode, loginId), count: 1, since: now })
+      .onConflict((conflict) =>
+        conflict
+          .column('account')
+          .doUpdateSet((eb) => ({ count: eb('signInAttempts.count', '+', 1) })),
+      )
+      .returning('count')
+      .executeTakeFirstOrThrow();
+  });
+  if (count > TRIES_PER_WINDOW) {
+    const advice = `Too many wrong passwords. Try again in ${WINDOW_MINUTES} minutes.`;
+    throw new Refusal('too_many_attempts', advice);
+  }
+}
+
+export async function forgetAttempts(
+  runtime: Runtime,
+  companyCode: string,
+  loginId: string,
+): Promise<void> {
+  await runtime.database.writer
+    .transaction()
+    .execute((transaction) =>
+      transaction
+        .deleteFrom('signInAttempts')
+        .where('account', '=', accountKey(companyCode, loginId))
+        .execute(),
+    );
+}

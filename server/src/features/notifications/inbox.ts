@@ -1,0 +1,87 @@
+import {
+  notificationKinds,
+  type FilterOf,
+  type InboxItem,
+  type Page,
+  type PageQuery,
+  type PushPreferences,
+  type User,
+} from '@genba/contract';
+import { fetchPage } from '../../db/paging';
+import { bit, fromJson, toJson } from '../../db/tables/columns';
+import { found } from '../../refusal';
+import type { Reader, Write } from '../../scope/scope';
+import { toInboxItem } from './notify';
+
+export function listInbox(
+  { db, user, company }: Reader<User>,
+  { unread, ...page }: FilterOf<'notifications'> & PageQuery,
+): Promise<Page<InboxItem>> {
+  let query = db.selectFrom('notifications').selectAll().where('userId', '=', user.id);
+  if (unread !== undefined) query = query.where('read', '=', bit(!unread));
+  const ordering = { table: 'notifications', by: ['createdAt', 'id'], direction: 'desc' } as const;
+  return fetchPage(query, ordering, page, (row) => toInboxItem(row, company.language));
+}
+
+export async function getInboxItem(
+  { db, user, company }: Reader<User>,
+  id: string,
+): Promise<InboxItem> {
+  const row = await db
+    .selectFrom('notifications')
+    .selectAll()
+    .where('userId', '=', user.id)
+    .where('id', '=', id)
+    .executeTakeFirst();
+  return toInboxItem(found(row, 'notification'), company.language);
+}
+
+export async function markRead(write: Write<User>, ids?: string[]): Promise<void> {
+  if (ids?.length === 0) return;
+  const userId = write.user.id;
+  let update = write.db
+    .updateTable('notifications')
+    .set({ read: 1 })
+    .where('userId', '=', userId)
+    .where('read', '=', 0);
+  if (ids) update = update.where('id', 'in', ids);
+  const { numUpdatedRows } = await update.executeTakeFirst();
+  if (!numUpdatedRows) return;
+  write.publish({
+    type: 'notification.read',
+    id: userId,
+    data: null,
+    stale: ['notifications'],
+    audience: { userId },
+    forOffice: false,
+  });
+}
+
+export async function getPushPreferences({ db, user }: Reader<User>): Promise<PushPreferences> {
+  const { mutedPushKinds } = await db
+    .selectFrom('users')
+    .select('mutedPushKinds')
+    .where('id', '=', user.id)
+    .executeTakeFirstOrThrow();
+  const muted = fromJson(mutedPushKinds);
+  const entries = notificationKinds.map((kind) => [kind, !muted.includes(kind)]);
+  return Object.fromEntries(entries) as PushPreferences;
+}
+
+export async function setPushPreferences(
+  write: Write<User>,
+  preferences: PushPreferences,
+): Promise<PushPreferences> {
+  const userId = write.user.id;
+  const mutedPushKinds = toJson(notificationKinds.filter((kind) => !preferences[kind]));
+  await write.db.updateTable('users').set({ mutedPushKinds }).where('id', '=', userId).execute();
+  write.publish({
+    type: 'preferences.updated',
+    id: userId,
+    data: preferences,
+    stale: ['members'],
+    audience: { userId },
+    forOffice: false,
+  });
+  return preferences;
+}

@@ -1,0 +1,111 @@
+import type { FilterOf, Page, PageQuery, Photo, PhotoParentType } from '@genba/contract';
+import { expressionBuilder, sql, type AliasedSelectQueryBuilder, type Selectable } from 'kysely';
+import { fetchPage } from '../../db/paging';
+import type { CompanyTables } from '../../db/tables';
+import { fromJson, type Json } from '../../db/tables/columns';
+import type { StoredFile } from '../../http/send-file';
+import { thumbnailKeyOf } from '../../media/keys';
+import { found } from '../../refusal';
+import type { Reader } from '../../scope/scope';
+import { requireParent } from '../parents';
+
+export function thumbnailUrlOf({ media }: Reader, photoId: string): string {
+  return `${media.urlPrefix}media/${photoId}/thumbnail`;
+}
+
+type PhotoRow = Selectable<CompanyTables['photos']> & { uploaderName: string | null };
+
+function toPhoto(reader: Reader, row: PhotoRow): Photo {
+  const { companyId, fileKey, createdAt, removedAt, removedBy, ...photo } = row;
+  return {
+    ...photo,
+    url: `${reader.media.urlPrefix}media/${row.id}`,
+    thumbnailUrl: thumbnailUrlOf(reader, row.id),
+    uploaderType: row.uploaderUserId ? 'staff' : 'vendor',
+    marks: fromJson(row.marks),
+  };
+}
+
+function selectPhotos({ db }: Reader) {
+  return db
+    .selectFrom('photos')
+    .leftJoin('users', 'users.id', 'photos.uploaderUserId')
+    .selectAll('photos')
+    .select('users.displayName as uploaderName');
+}
+
+export async function listPhotos(
+  reader: Reader,
+  { parentType, parentId, ...page }: FilterOf<'photos'> & PageQuery,
+): Promise<Page<Photo>> {
+  await requireParent(reader, parentType, parentId);
+  const query = selectPhotos(reader)
+    .where('parentType', '=', parentType)
+    .where('parentId', '=', parentId)
+    .where('removedAt', 'is', null);
+  const ordering = { table: 'photos', by: ['takenAt', 'id'], direction: 'asc' } as const;
+  return fetchPage(query, ordering, page, (row) => toPhoto(reader, row));
+}
+
+export async function getPhoto(
+  reader: Reader,
+  id: string,
+  { evenIfRemoved = false } = {},
+): Promise<Photo> {
+  const row = await selectPhotos(reader)
+    .where('photos.id', '=', id)
+    .$if(!evenIfRemoved, (query) => query.where('removedAt', 'is', null))
+    .executeTakeFirst();
+  return toPhoto(reader, found(row, 'photo'));
+}
+
+export async function readPhotoFile(
+  { db, media }: Reader,
+  id: string,
+  size: 'full' | 'thumbnail',
+): Promise<StoredFile> {
+  const row = await db
+    .selectFrom('photos')
+    .select('fileKey')
+    .where('id', '=', id)
+    .where('removedAt', 'is', null)
+    .executeTakeFirst();
+  const { fileKey } = found(row, 'photo');
+  const bytes = await media.get(size === 'full' ? fileKey : thumbnailKeyOf(fileKey));
+  return { bytes: found(bytes, 'photo'), mime: 'image/jpeg' };
+}
+
+/** Columns to select beside a record, for `photoSummaryOf`. `idColumn` is such as `repairs.id`. */
+export function photoSummaryColumns(
+  parentType: PhotoParentType,
+  idColumn: string,
+): [
+  AliasedSelectQueryBuilder<{ count: number }, 'photoCount'>,
+  AliasedSelectQueryBuilder<{ id: string }, 'coverId'>,
+] {
+  const photos = expressionBuilder<CompanyTables>()
+    .selectFrom('photos')
+    .where('photos.parentId', '=', sql.ref<string>(idColumn))
+    .where('photos.parentType', '=', parentType)
+    .where('photos.removedAt', 'is', null);
+  return [
+    photos.select((eb) => eb.fn.countAll<number>().as('count')).as('photoCount'),
+    photos
+      .select('photos.id')
+      .orderBy('photos.takenAt')
+      .orderBy('photos.id')
+      .limit(1)
+      .as('coverId'),
+  ];
+}
+
+export function photoSummaryOf(
+  reader: Reader,
+  row: { photoIds: Json<string[]>; photoCount: number | null; coverId: string | null },
+): { photoIds: string[]; photoCount: number; thumbnailUrl: string | null } {
+  return {
+    photoIds: fromJson(row.photoIds),
+    photoCount: row.photoCount ?? 0,
+    thumbnailUrl: row.coverId && thumbnailUrlOf(reader, row.coverId),
+  };
+}

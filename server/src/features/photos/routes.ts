@@ -1,0 +1,57 @@
+import { idParams, limits, markupInput, photoInput, photoSchema } from '@genba/contract';
+import type { FastifyRequest } from 'fastify';
+import type { Api, Routes } from '../../http/api';
+import { readRoutes } from '../../http/resource-routes';
+import { sendFile } from '../../http/send-file';
+import { readUpload } from '../../http/uploads';
+import { invalidField } from '../../refusal';
+import type { Scope } from '../../scope/scope';
+import { parseInput } from '../../validation';
+import { getPhoto, listPhotos, readPhotoFile } from './queries';
+import { markUpPhoto, removePhoto, uploadPhoto } from './service';
+
+const tags = ['photos'];
+
+function parseMarks(json = '[]'): unknown {
+  try {
+    return JSON.parse(json);
+  } catch {
+    throw invalidField('marks', 'is not valid JSON');
+  }
+}
+
+/** Upload and download, which the app and the back office share. */
+export function mediaRoutes(api: Api, scopeOf: (request: FastifyRequest) => Scope): void {
+  const description =
+    'Multipart: `id`; optional `parentType`, `parentId`, `takenAt`, `phase`, `caption` and `marks` (JSON); then `file`.';
+  const response = { 200: photoSchema, 201: photoSchema };
+  api.post('/media', { schema: { tags, description, response } }, async (request, reply) => {
+    const { fields, bytes } = await readUpload(request, limits.photoBytes);
+    const input = parseInput(photoInput, { ...fields, marks: parseMarks(fields.marks) });
+    const { record, isNew } = await uploadPhoto(scopeOf(request), input, bytes);
+    return reply.code(isNew ? 201 : 200).send(record);
+  });
+
+  const sizes = { '/media/:id': 'full', '/media/:id/thumbnail': 'thumbnail' } as const;
+  for (const [path, size] of Object.entries(sizes)) {
+    api.get(path, { schema: { tags, params: idParams } }, async (request, reply) =>
+      sendFile(reply, await readPhotoFile(scopeOf(request), request.params.id, size)),
+    );
+  }
+}
+
+export const photoRoutes: Routes = (api) => {
+  mediaRoutes(api, (request) => request.scope);
+  readRoutes(api, 'photos', { list: listPhotos, get: getPhoto });
+
+  api.put(
+    '/photos/:id/markup',
+    { schema: { tags, params: idParams, body: markupInput, response: { 200: photoSchema } } },
+    ({ scope, params, body }) => scope.write((write) => markUpPhoto(write, params.id, body)),
+  );
+
+  api.delete('/photos/:id', { schema: { tags, params: idParams } }, async (request, reply) => {
+    await request.scope.write((write) => removePhoto(write, request.params.id));
+    return reply.code(204).send();
+  });
+};

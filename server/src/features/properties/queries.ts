@@ -1,0 +1,56 @@
+import {
+  occupiedStatuses,
+  vacantCountOf,
+  type FilterOf,
+  type Page,
+  type PageQuery,
+  type Property,
+} from '@genba/contract';
+import type { Selectable } from 'kysely';
+import { inBatches } from '../../db/batches';
+import { fetchPage } from '../../db/paging';
+import type { CompanyTables } from '../../db/tables';
+import { found } from '../../refusal';
+import type { Reader, Write } from '../../scope/scope';
+
+function toProperty({ sortKey, ...row }: Selectable<CompanyTables['properties']>): Property {
+  return { ...row, archived: row.archived === 1, vacantCount: vacantCountOf(row) };
+}
+
+export function listProperties(
+  { db }: Reader,
+  { ids, assigneeId, includeArchived, ...page }: FilterOf<'properties'> & PageQuery,
+): Promise<Page<Property>> {
+  let query = db.selectFrom('properties').selectAll();
+  if (ids) query = query.where('id', 'in', ids);
+  if (assigneeId) query = query.where('assigneeId', '=', assigneeId);
+  if (!includeArchived) query = query.where('archived', '=', 0);
+  const ordering = { table: 'properties', by: ['sortKey', 'id'], direction: 'asc' } as const;
+  return fetchPage(query, ordering, page, toProperty);
+}
+
+export async function getProperty({ db }: Reader, id: string): Promise<Property> {
+  const row = await db.selectFrom('properties').selectAll().where('id', '=', id).executeTakeFirst();
+  return toProperty(found(row, 'property'));
+}
+
+/** Call after any change to these properties' units. */
+export async function recountUnits({ db }: Write, propertyIds: readonly string[]): Promise<void> {
+  for (const ids of inBatches(propertyIds)) {
+    await db
+      .updateTable('properties')
+      .set((eb) => {
+        const units = eb
+          .selectFrom('units')
+          .select(eb.fn.countAll<number>().as('count'))
+          .whereRef('units.propertyId', '=', 'properties.id')
+          .where('units.archived', '=', 0);
+        return {
+          unitCount: units,
+          occupiedCount: units.where('units.status', 'in', occupiedStatuses),
+        };
+      })
+      .where('id', 'in', ids)
+      .execute();
+  }
+}

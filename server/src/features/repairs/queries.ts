@@ -1,0 +1,75 @@
+import {
+  foldForSearch,
+  repairPriorities,
+  type Page,
+  type PageQuery,
+  type Repair,
+  type RepairFilter,
+} from '@genba/contract';
+import type { InferResult } from 'kysely';
+import { contains } from '../../db/contains';
+import { fetchPage } from '../../db/paging';
+import { found } from '../../refusal';
+import type { Reader } from '../../scope/scope';
+import { photoSummaryColumns, photoSummaryOf } from '../photos/queries';
+
+export function selectRepairs({ db }: Reader) {
+  return db
+    .selectFrom('repairs')
+    .innerJoin('properties', 'properties.id', 'repairs.propertyId')
+    .leftJoin('units', 'units.id', 'repairs.unitId')
+    .leftJoin('users as assignee', 'assignee.id', 'repairs.assigneeId')
+    .leftJoin('users as author', 'author.id', 'repairs.createdBy')
+    .selectAll('repairs')
+    .select([
+      'properties.code as propertyCode',
+      'properties.name as propertyName',
+      'units.number as unitNumber',
+      'assignee.displayName as assigneeName',
+      'author.displayName as createdByName',
+      ...photoSummaryColumns('repair', 'repairs.id'),
+    ]);
+}
+
+type RepairRow = InferResult<ReturnType<typeof selectRepairs>>[number];
+
+export function toRepair(reader: Reader, row: RepairRow): Repair {
+  const { companyId, priority, searchText, coverId, ...repair } = row;
+  const mayEnter = row.mayEnter === null ? null : row.mayEnter === 1;
+  return { ...repair, ...photoSummaryOf(reader, row), mayEnter };
+}
+
+/** Open urgent cases first, then other open ones, then closed ones; the newest first in each. */
+export function listRepairs(
+  reader: Reader,
+  filter: RepairFilter & PageQuery,
+): Promise<Page<Repair>> {
+  const { status, unassigned } = filter;
+  let query = selectRepairs(reader);
+  for (const column of ['urgency', 'propertyId', 'unitId', 'reportId', 'assigneeId'] as const) {
+    const wanted = filter[column];
+    if (wanted) query = query.where(`repairs.${column}`, '=', wanted);
+  }
+  if (status === 'open') query = query.where('repairs.priority', '>', repairPriorities.closed);
+  else if (status) query = query.where('repairs.status', '=', status);
+  if (unassigned) query = query.where('repairs.assigneeId', 'is', null);
+  for (const word of (filter.search ?? '').split(/\s+/, 10).filter(Boolean)) {
+    query = query.where(contains('repairs.searchText', foldForSearch(word)));
+  }
+  const by = ['priority', 'number'] as const;
+  const ordering = { table: 'repairs', by, numeric: by, direction: 'desc' } as const;
+  return fetchPage(query, ordering, filter, (row) => toRepair(reader, row));
+}
+
+export async function getRepair(reader: Reader, id: string): Promise<Repair> {
+  const row = await selectRepairs(reader).where('repairs.id', '=', id).executeTakeFirst();
+  return toRepair(reader, found(row, 'repair'));
+}
+
+export async function nextRepairNumber({ db }: Reader): Promise<number> {
+  const { last } = await db
+    .selectFrom('repairs')
+    .select((eb) => eb.fn.max<number | null>('number').as('last'))
+    .executeTakeFirstOrThrow();
+  return (last ?? 0) + 1;
+}

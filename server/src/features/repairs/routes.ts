@@ -1,0 +1,19 @@
+import { idParams, repairChangeInput, repairInput, repairSchema } from '@genba/contract';
+import type { Routes } from '../../http/api';
+import { createRoute, readRoutes } from '../../http/resource-routes';
+import { historyRoute } from '../history/history';
+import { getRepair, listRepairs } from './queries';
+import { changeRepair, logRepair } from './service';
+
+export const repairRoutes: Routes = (api) => {
+  readRoutes(api, 'repairs', { list: listRepairs, get: getRepair });
+  createRoute(api, 'repairs', repairInput, logRepair);
+  historyRoute(api, 'repairs', 'repair', getRepair);
+
+  const response = { 200: repairSchema };
+  api.patch(
+    '/repairs/:id',
+    { schema: { tags: ['repairs'], params: idParams, body: repairChangeInput, response } },
+    ({ scope, params, body }) => scope.write((write) => changeRepair(write, params.id, body)),
+  );
+};

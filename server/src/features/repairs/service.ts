@@ -1,0 +1,178 @@
+import {
+  excerpt,
+  notAfter,
+  repairPriorities,
+  repairPriority,
+  repairSearchText,
+  type HistoryEntry,
+  type NoticeReason,
+  type Repair,
+  type RepairChangeInput,
+  type RepairInput,
+} from '@genba/contract';
+import type { Insertable } from 'kysely';
+import type { CompanyTables } from '../../db/tables';
+import { bit, toJson } from '../../db/tables/columns';
+import { Refusal } from '../../refusal';
+import { createOnce, type Created } from '../../scope/create-once';
+import type { Write } from '../../scope/scope';
+import { approverIds, getAssignable } from '../accounts/users';
+import { recordHistory } from '../history/history';
+import { notify } from '../notifications/notify';
+import { requireParent } from '../parents';
+import { claimPhotos } from '../photos/service';
+import { placeLabel, requirePlace } from '../properties/places';
+import { getProperty } from '../properties/queries';
+import { getRepair, nextRepairNumber } from './queries';
+
+/** The stored form of a repair, with the columns that lists sort and search by. */
+export function repairRow(repair: Repair): Insertable<CompanyTables['repairs']> {
+  const { propertyCode, propertyName, unitNumber, assigneeName, createdByName, ...rest } = repair;
+  const { photoCount, thumbnailUrl, ...own } = rest;
+  return {
+    ...own,
+    mayEnter: repair.mayEnter === null ? null : bit(repair.mayEnter),
+    photoIds: toJson(repair.photoIds),
+    priority: repairPriority(repair),
+    searchText: repairSearchText(repair),
+  };
+}
+
+function publishRepair(write: Write, type: `repair.${string}`, repair: Repair): void {
+  const propertyIds = [repair.propertyId];
+  write.publish({ type, id: repair.id, data: repair, stale: ['repairs'], propertyIds });
+}
+
+function tell(
+  write: Write,
+  userIds: (string | null)[],
+  reason: NoticeReason,
+  repair: Repair,
+): Promise<void> {
+  const subject = `#${repair.number} ${placeLabel(repair)} ${excerpt(repair.description, 40)}`;
+  return notify(write, userIds, { reason, subject, targetType: 'repair', targetId: repair.id });
+}
+
+const isOpenAndUrgent = (repair: Repair): boolean =>
+  repairPriority(repair) === repairPriorities.urgent;
+
+export function logRepair(write: Write, input: RepairInput): Promise<Created<Repair>> {
+  return createOnce(write, 'repair', input, {
+    load: () => getRepair(write, input.id),
+    async create() {
+      const { place, caretakerId } = await requirePlace(write, input.propertyId, input.unitId);
+      if (input.reportId) await requireParent(write, 'report', input.reportId);
+      const now = write.now();
+      const repair: Repair = {
+        ...input,
+        ...place,
+        number: await nextRepairNumber(write),
+        code: null,
+        version: 1,
+        status: 'received',
+        assigneeId: null,
+        assigneeName: null,
+        photoCount: 0,
+        thumbnailUrl: null,
+        createdBy: write.user?.id ?? null,
+        createdByName: write.user?.displayName ?? null,
+        createdAt: notAfter(input.createdAt, now),
+        updatedAt: now,
+      };
+      await write.db.insertInto('repairs').values(repairRow(repair)).execute();
+      const created = { action: 'created', at: repair.createdAt } as const;
+      await recordHistory(write, { type: 'repair', id: repair.id }, created);
+      publishRepair(write, 'repair.created', repair);
+      if (isOpenAndUrgent(repair)) {
+        await tell(write, [caretakerId, ...(await approverIds(write))], 'urgent_repair', repair);
+      }
+      const claimed = await claimPhotos(write, 'repair', repair.id, input.photoIds);
+      return claimed ? getRepair(write, repair.id) : repair;
+    },
+  });
+}
+
+/** Each changeable field, and the field that shows it in the history. */
+const trackedFields = {
+  status: 'status',
+  assigneeId: 'assigneeName',
+  unitId: 'unitNumber',
+  category: 'category',
+  urgency: 'urgency',
+  description: 'description',
+  contractor: 'contractor',
+  visitDate: 'visitDate',
+} as const satisfies Partial<Record<keyof Repair, keyof Repair>>;
+
+export function repairEdits(before: Repair, after: Repair): HistoryEntry['edits'] {
+  return (Object.keys(trackedFields) as (keyof typeof trackedFields)[])
+    .filter((field) => before[field] !== after[field])
+    .map((field) => ({
+      field,
+      from: before[trackedFields[field]],
+      to: after[trackedFields[field]],
+    }));
+}
+
+/** Stores the next version of a repair with its history. It tells nobody: the caller does. */
+export async function storeRepairChange(
+  write: Write,
+  before: Repair,
+  wanted: Repair,
+): Promise<Repair> {
+  const edits = repairEdits(before, wanted);
+  if (edits.length === 0) return before;
+  const after = { ...wanted, version: before.version + 1, updatedAt: write.now() };
+  const { id, number, ...columns } = repairRow(after);
+  await write.db.updateTable('repairs').set(columns).where('id', '=', id).execute();
+  await recordHistory(write, { type: 'repair', id }, { action: 'changed', edits });
+  return after;
+}
+
+/** One notice per person for one change, however much of it concerns them. */
+export async function notifyOfRepairChange(
+  write: Write,
+  before: Repair,
+  after: Repair,
+): Promise<void> {
+  let alerted: (string | null)[] = [];
+  if (isOpenAndUrgent(after) && before.urgency !== 'urgent') {
+    const { assigneeId } = await getProperty(write, after.propertyId);
+    alerted = [assigneeId, after.assigneeId, ...(await approverIds(write))];
+    await tell(write, alerted, 'urgent_repair', after);
+  }
+  if (alerted.includes(after.assigneeId)) return;
+  if (after.assigneeId !== before.assigneeId) {
+    await tell(write, [after.assigneeId], 'assigned', after);
+  } else if (after.status !== before.status) {
+    await tell(write, [after.assigneeId], 'status_changed', after);
+  }
+}
+
+export async function changeRepair(
+  write: Write,
+  id: string,
+  { version, ...change }: RepairChangeInput,
+): Promise<Repair> {
+  const before = await getRepair(write, id);
+  if (version !== before.version) {
+    const detail = `This repair is at version ${before.version}: someone changed it meanwhile`;
+    throw new Refusal('stale_version', detail);
+  }
+  const wanted = { ...before, ...change };
+  wanted.contractor ||= null;
+  if (wanted.assigneeId !== before.assigneeId) {
+    wanted.assigneeName =
+      wanted.assigneeId && (await getAssignable(write, wanted.assigneeId)).displayName;
+  }
+  if (wanted.unitId !== before.unitId) {
+    Object.assign(wanted, (await requirePlace(write, before.propertyId, wanted.unitId)).place);
+  }
+
+  const after = await storeRepairChange(write, before, wanted);
+  if (after !== before) {
+    publishRepair(write, 'repair.updated', after);
+    await notifyOfRepairChange(write, before, after);
+  }
+  return after;
+}

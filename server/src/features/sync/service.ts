@@ -1,0 +1,41 @@
+import { resourceNames, type Sync, type User } from '@genba/contract';
+import { fromJson, type Bit } from '../../db/tables/columns';
+import type { Reader } from '../../scope/scope';
+import { cursorAt, positionOf } from './cursor';
+
+/** A phone further behind than this starts afresh, which is then the smaller job. */
+const MOST_CHANGES_TO_REPLAY = 20_000;
+
+export function mayKnow(
+  user: Pick<User, 'id' | 'role'>,
+  change: { onlyUserId: string | null; alsoApprovers: Bit },
+): boolean {
+  if (change.onlyUserId === null || change.onlyUserId === user.id) return true;
+  return change.alsoApprovers === 1 && user.role === 'approver';
+}
+
+export async function changesSince(
+  { db, company, user }: Reader<User>,
+  since?: string,
+): Promise<Sync> {
+  const cursor = cursorAt(company, company.lastChange);
+  const position = since ? positionOf(company, since) : null;
+  if (position === null || company.lastChange - position > MOST_CHANGES_TO_REPLAY) {
+    return { cursor, reset: true, stale: resourceNames, propertyIds: [] };
+  }
+  if (position === company.lastChange) return { cursor, reset: false, stale: [], propertyIds: [] };
+
+  const changes = await db
+    .selectFrom('changes')
+    .select(['stale', 'propertyIds', 'onlyUserId', 'alsoApprovers'])
+    .where('position', '>', position)
+    .where('position', '<=', company.lastChange)
+    .execute();
+  const visible = changes.filter((change) => mayKnow(user, change));
+  return {
+    cursor,
+    reset: false,
+    stale: [...new Set(visible.flatMap((change) => fromJson(change.stale)))],
+    propertyIds: [...new Set(visible.flatMap((change) => fromJson(change.propertyIds)))],
+  };
+}

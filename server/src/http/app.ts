@@ -1,0 +1,110 @@
+import { deepStrictEqual } from 'node:assert';
+import compress from '@fastify/compress';
+import multipart from '@fastify/multipart';
+import { limits } from '@genba/contract';
+import Fastify, { LogController, type FastifyBaseLogger } from 'fastify';
+import type { ZodTypeProvider } from 'fastify-type-provider-zod';
+import type { z } from 'zod';
+import { officeRoutes } from '../back-office';
+import { appRoutes } from '../features';
+import { signInRoutes } from '../features/accounts/routes';
+import { serveSockets } from '../realtime/routes';
+import { Refusal } from '../refusal';
+import type { Runtime } from '../runtime';
+import { parseInput } from '../validation';
+import type { Api, Routes } from './api';
+import { requireKey, requireSession } from './guards';
+import { healthRoutes } from './health';
+import { sendProblem } from './problems';
+import { serveReference } from './reference';
+import { serveWebApp } from './web-app';
+
+export interface AppOptions {
+  log: FastifyBaseLogger;
+  /** The folder of the web build. */
+  webRoot?: string;
+  /** Fails any answer that differs from its schema. Tests pay for this; production does not. */
+  checkAnswers?: boolean;
+  /** Runs before any route is added, so its hooks apply to all of them. */
+  extend?: Routes;
+}
+
+function useContract(app: Api, checkAnswers: boolean): void {
+  app.setValidatorCompiler<z.ZodType>(({ schema, httpPart }) => (input: unknown) => {
+    try {
+      // A body of only optional fields may be left out.
+      return { value: parseInput(schema, input ?? {}, httpPart) };
+    } catch (error) {
+      return { error: error as Refusal };
+    }
+  });
+  app.setSerializerCompiler<z.ZodType>(({ schema }) => (answer) => {
+    if (checkAnswers) deepStrictEqual(structuredClone(answer), schema.parse(answer));
+    return JSON.stringify(answer);
+  });
+}
+
+/** JSON as Fastify parses it, except that an empty body is no body. */
+function acceptEmptyJson(app: Api): void {
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser<string>(
+    'application/json',
+    { parseAs: 'string' },
+    (request, body, done) =>
+      body === '' ? done(null, undefined) : void parseJson(request, body, done),
+  );
+}
+
+export async function buildApp(runtime: Runtime, options: AppOptions): Promise<Api> {
+  const app: Api = Fastify({
+    loggerInstance: options.log,
+    logController: new LogController({ disableRequestLogging: true }),
+    bodyLimit: limits.jsonBytes,
+    frameworkErrors: sendProblem,
+  }).withTypeProvider<ZodTypeProvider>();
+
+  useContract(app, options.checkAnswers ?? false);
+  acceptEmptyJson(app);
+  app.setErrorHandler(sendProblem);
+  app.setNotFoundHandler((request, reply) =>
+    sendProblem(new Refusal('not_found', 'No such route'), request, reply),
+  );
+  app.decorateRequest('scope');
+  app.decorateRequest('office');
+  app.decorateRequest('sessionId', '');
+  app.addHook('onRequest', (_request, reply, done) => {
+    reply.header('x-content-type-options', 'nosniff').header('cache-control', 'no-store');
+    done();
+  });
+  app.addHook('onResponse', (request, reply, done) => {
+    // The route's pattern, not its URL: a query can hold what a user searched for.
+    const entry = { method: request.method, route: request.routeOptions.url };
+    const level = reply.statusCode >= 400 || request.method !== 'GET' ? 'info' : 'debug';
+    request.log[level]({ ...entry, status: reply.statusCode, ms: Math.round(reply.elapsedTime) });
+    done();
+  });
+
+  await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
+  await app.register(multipart);
+  await serveReference(app);
+  options.extend?.(app, runtime);
+
+  healthRoutes(app, runtime);
+  signInRoutes(app, runtime);
+  await serveSockets(app, runtime);
+  await app.register((api: Api, _options, done) => {
+    requireSession(api, runtime);
+    for (const routes of appRoutes) routes(api, runtime);
+    done();
+  });
+  await app.register(
+    (api: Api, _options, done) => {
+      requireKey(api, runtime);
+      for (const routes of officeRoutes) routes(api, runtime);
+      done();
+    },
+    { prefix: '/back-office' },
+  );
+  if (options.webRoot) await serveWebApp(app, options.webRoot);
+  return app;
+}

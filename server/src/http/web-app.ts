@@ -1,0 +1,49 @@
+import { extname } from 'node:path';
+import helmet from '@fastify/helmet';
+import fastifyStatic from '@fastify/static';
+import { Refusal } from '../refusal';
+import type { Api } from './api';
+import { sendProblem } from './problems';
+
+const MAPBOX = 'https://api.mapbox.com';
+
+/** Hosts the web build under `/app/`. Every path without an extension is a screen of the app. */
+export async function serveWebApp(api: Api, root: string): Promise<void> {
+  const sentry = process.env.EXPO_PUBLIC_SENTRY_DSN;
+  const outside = [
+    ...(process.env.EXPO_PUBLIC_MAPBOX_TOKEN ? [MAPBOX] : []),
+    ...(sentry ? [new URL(sentry).origin] : []),
+  ];
+  api.get('/', { schema: { hide: true } }, (_request, reply) => reply.redirect('/app/'));
+  await api.register(
+    async (web) => {
+      await web.register(helmet, {
+        strictTransportSecurity: false,
+        contentSecurityPolicy: {
+          useDefaults: false,
+          directives: {
+            defaultSrc: ["'self'"],
+            scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
+            // React Native for Web writes its styles into the page at run time.
+            styleSrc: ["'self'", "'unsafe-inline'"],
+            imgSrc: ["'self'", 'blob:', 'data:'],
+            fontSrc: ["'self'", 'blob:', 'data:'],
+            connectSrc: ["'self'", 'blob:', 'data:', ...outside],
+            objectSrc: ["'none'"],
+            baseUri: ["'none'"],
+            formAction: ["'none'"],
+            frameAncestors: ["'none'"],
+          },
+        },
+      });
+      await web.register(fastifyStatic, { root, preCompressed: true, schemaHide: true });
+      web.setNotFoundHandler((request, reply) => {
+        const isScreen = request.method === 'GET' && !extname(request.url.split('?')[0] ?? '');
+        if (request.url === '/app') void reply.redirect('/app/');
+        else if (isScreen) void reply.sendFile('index.html');
+        else sendProblem(new Refusal('not_found', 'No such file'), request, reply);
+      });
+    },
+    { prefix: '/app' },
+  );
+}

@@ -1,0 +1,111 @@
+import { sql, type Transaction } from 'kysely';
+import { inBatches } from '../db/batches';
+import type { Database } from '../db/database';
+import type { Tables } from '../db/tables';
+import type { CommitEvents } from '../runtime';
+import { changeRow, type Change } from './change';
+import { scopeToCompany, type ScopedDb } from './company-filter';
+
+const MOST_WRITES_PER_COMMIT = 64;
+
+type Work<Result> = (db: ScopedDb, publish: (change: Change) => void) => Promise<Result>;
+
+interface Job {
+  work: Work<unknown>;
+  resolve(result: unknown): void;
+  reject(error: unknown): void;
+}
+
+/**
+ * Runs a company's writes one after another, under a lock on its row. So no feature has a race to
+ * think about, and feed positions follow commit order. Writes that queue up share one commit, and
+ * with it one flush to disk; each has a savepoint, so a refusal undoes only its own work.
+ */
+export class Committer {
+  private readonly queues = new Map<string, { waiting: Job[]; drained: Promise<void> }>();
+
+  constructor(
+    private readonly database: Database,
+    private readonly commits: CommitEvents,
+    private readonly now: () => string,
+  ) {}
+
+  run<Result>(companyId: string, work: Work<Result>): Promise<Result> {
+    return new Promise((resolve, reject) => {
+      const job: Job = { work, resolve, reject };
+      const queue = this.queues.get(companyId);
+      if (queue) {
+        queue.waiting.push(job);
+      } else {
+        const waiting = [job];
+        this.queues.set(companyId, { waiting, drained: this.drain(companyId, waiting) });
+      }
+    });
+  }
+
+  async settled(): Promise<void> {
+    await Promise.all([...this.queues.values()].map((queue) => queue.drained));
+  }
+
+  private async drain(companyId: string, waiting: Job[]): Promise<void> {
+    do {
+      // Lets the requests that have already arrived join this commit.
+      await new Promise(setImmediate);
+      const jobs = waiting.splice(0, MOST_WRITES_PER_COMMIT);
+      try {
+        const replies = await this.database.writer
+          .transaction()
+          .execute((transaction) => this.apply(transaction, companyId, jobs));
+        for (const reply of replies) reply();
+        this.commits.emit('commit', companyId);
+      } catch (error) {
+        for (const job of jobs) job.reject(error);
+      }
+    } while (waiting.length > 0);
+    this.queues.delete(companyId);
+  }
+
+  /** Returns the replies, refusals included, to give once the commit holds. */
+  private async apply(
+    transaction: Transaction<Tables>,
+    companyId: string,
+    jobs: Job[],
+  ): Promise<(() => void)[]> {
+    const { lastChange } = await transaction
+      .selectFrom('companies')
+      .select('lastChange')
+      .where('id', '=', companyId)
+      .$if(this.database.dialect === 'postgres', (query) => query.forNoKeyUpdate())
+      .executeTakeFirstOrThrow();
+    const db = scopeToCompany(transaction, companyId);
+    const shared = jobs.length > 1;
+    const changes: Change[] = [];
+    const replies: (() => void)[] = [];
+
+    for (const job of jobs) {
+      const publishedBefore = changes.length;
+      if (shared) await sql`savepoint job`.execute(transaction);
+      try {
+        const result = await job.work(db, (change) => changes.push(change));
+        replies.push(() => job.resolve(result));
+      } catch (error) {
+        if (!shared) throw error;
+        await sql`rollback to savepoint job`.execute(transaction);
+        changes.length = publishedBefore;
+        replies.push(() => job.reject(error));
+      }
+    }
+
+    if (changes.length > 0) {
+      const at = this.now();
+      const rows = changes.map((change, index) => changeRow(change, lastChange + index + 1, at));
+      for (const batch of inBatches(rows)) await db.insertInto('changes').values(batch).execute();
+      await transaction
+        .updateTable('companies')
+        .set({ lastChange: lastChange + changes.length })
+        .where('id', '=', companyId)
+        .execute();
+    }
+    return replies;
+  }
+}

@@ -1,0 +1,52 @@
+import { dayAt, type Company, type Language, type User } from '@genba/contract';
+import type { MediaStore } from '../media/store';
+import type { Runtime } from '../runtime';
+import type { Change } from './change';
+import { scopeToCompany, type ScopedDb } from './company-filter';
+
+export interface CompanyRecord extends Company {
+  language: Language;
+  epoch: string;
+  /** The feed's last position when this record was read. */
+  lastChange: number;
+}
+
+/** Who acts: a signed-in user, or null for the back office. */
+export type Actor = User | null;
+
+/** What a query needs. Both a scope and a write are one. */
+export interface Reader<Who extends Actor = Actor> {
+  company: CompanyRecord;
+  user: Who;
+  db: ScopedDb;
+  media: MediaStore;
+  now(): string;
+}
+
+/** One transaction: a record, its history, its notifications and its changes, or none of them. */
+export interface Write<Who extends Actor = Actor> extends Reader<Who> {
+  publish(change: Change): void;
+}
+
+export interface Scope<Who extends Actor = Actor> extends Reader<Who> {
+  /** Inside `work`, use only the write that it is given: a nested `write` would wait for ever. */
+  write<Result>(work: (write: Write<Who>) => Promise<Result>): Promise<Result>;
+}
+
+export function openScope<Who extends Actor>(
+  runtime: Runtime,
+  company: CompanyRecord,
+  user: Who,
+): Scope<Who> {
+  const shared = { company, user, media: runtime.media, now: runtime.now };
+  return {
+    ...shared,
+    db: scopeToCompany(runtime.database.reader, company.id),
+    write: (work) =>
+      runtime.committer.run(company.id, (db, publish) => work({ ...shared, db, publish })),
+  };
+}
+
+export function todayOf(reader: Reader): string {
+  return dayAt(reader.now(), reader.company.timeZone);
+}

@@ -1,0 +1,35 @@
+import type { FastifyBaseLogger } from 'fastify';
+import { startDropFolders } from './back-office/drop-folder';
+import { startWebhooks } from './back-office/webhooks';
+import type { Api } from './http/api';
+import { buildApp, type AppOptions } from './http/app';
+import { startHousekeeping } from './operations/housekeeping';
+import type { Runtime } from './runtime';
+
+/** Work that runs beside the API. It returns the function that stops it. */
+export type BackgroundJob = (runtime: Runtime, log: FastifyBaseLogger) => () => Promise<void>;
+
+const backgroundJobs: BackgroundJob[] = [startWebhooks, startDropFolders, startHousekeeping];
+
+export interface RunningServer {
+  app: Api;
+  url: string;
+  /** Finishes the requests under way. The runtime stays open. */
+  stop(): Promise<void>;
+}
+
+export async function startServer(
+  runtime: Runtime,
+  options: AppOptions & { host: string; port: number },
+): Promise<RunningServer> {
+  const app = await buildApp(runtime, options);
+  const url = await app.listen({ host: options.host, port: options.port });
+  const stops = backgroundJobs.map((start) => start(runtime, options.log));
+  return {
+    app,
+    url,
+    async stop() {
+      await Promise.all([app.close(), ...stops.map((stop) => stop())]);
+    },
+  };
+}

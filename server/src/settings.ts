@@ -1,0 +1,57 @@
+import { join, resolve } from 'node:path';
+import { z } from 'zod';
+import type { DatabaseLocation } from './db/database';
+import type { MediaLocation } from './media/store';
+import { parseInput } from './validation';
+
+const environment = z.object({
+  GENBA_DATA_DIR: z.string().default('genba-data'),
+  PORT: z.coerce.number().int().min(0).max(65_535).default(8787),
+  HOST: z.string().default('127.0.0.1'),
+  DATABASE_URL: z
+    .url({ protocol: /^postgres(ql)?$/, error: 'must be a postgres:// URL' })
+    .optional(),
+  S3_BUCKET: z.string().optional(),
+  S3_ENDPOINT: z.url().optional(),
+  LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+});
+
+/** Where a server's data lives. Plain data, so that it can be handed to a worker. */
+export interface Storage {
+  dataDir: string;
+  database: DatabaseLocation;
+  media: MediaLocation;
+}
+
+export interface Settings {
+  storage: Storage;
+  host: string;
+  port: number;
+  logLevel: string;
+}
+
+export function storageInFolder(dataDir: string): Storage {
+  return {
+    dataDir,
+    database: { kind: 'sqlite', file: join(dataDir, 'genba.sqlite') },
+    media: { kind: 'folder', path: join(dataDir, 'media') },
+  };
+}
+
+export function readSettings(variables: NodeJS.ProcessEnv = process.env): Settings {
+  const given = Object.fromEntries(Object.entries(variables).filter(([, value]) => value));
+  const env = parseInput(environment, given);
+  const local = storageInFolder(resolve(env.GENBA_DATA_DIR));
+  return {
+    storage: {
+      ...local,
+      ...(env.DATABASE_URL && { database: { kind: 'postgres', url: env.DATABASE_URL } }),
+      ...(env.S3_BUCKET && {
+        media: { kind: 's3', bucket: env.S3_BUCKET, endpoint: env.S3_ENDPOINT },
+      }),
+    },
+    host: env.HOST,
+    port: env.PORT,
+    logLevel: env.LOG_LEVEL,
+  };
+}

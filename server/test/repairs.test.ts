@@ -1,0 +1,172 @@
+import { randomUUID } from 'node:crypto';
+import { beforeEach, describe, expect, it } from 'vitest';
+import { worldForFile } from './support/suite';
+
+const world = await worldForFile();
+let company, property, leak;
+
+beforeEach(async () => {
+  company = await world.addCompany();
+  property = await company.addProperty({
+    assigneeId: company.suzuki.id,
+    units: [{ number: '0101' }],
+  });
+  leak = { propertyId: property.id, category: 'water', urgency: 'normal', description: '水漏れ' };
+});
+
+const reasonsOf = async (member) =>
+  (await member.list('/notifications')).map((item) => item.notice.reason).sort();
+
+describe('logging a repair', () => {
+  it('makes a received case with a short number', async () => {
+    const { status, body } = await company.sato.post('/repairs', {
+      ...leak,
+      id: randomUUID(),
+      unitId: property.units[0].id,
+    });
+    expect(status).toBe(201);
+    expect(body).toMatchObject({ number: 1, version: 1, status: 'received', unitNumber: '0101' });
+    expect((await company.suzuki.get(`/repairs/${body.id}`)).body).toEqual(body);
+  });
+
+  it('has no second effect when it arrives again, even at once', async () => {
+    const repair = { ...leak, id: randomUUID(), urgency: 'urgent' };
+    const answers = await Promise.all([1, 2, 3].map(() => company.sato.post('/repairs', repair)));
+    expect(answers.map(({ status }) => status).sort()).toEqual([200, 200, 201]);
+    expect(await company.sato.list('/repairs')).toHaveLength(1);
+    expect(await company.sato.list(`/repairs/${repair.id}/history`)).toHaveLength(1);
+    expect(await reasonsOf(company.suzuki)).toEqual(['urgent_repair']);
+    expect((await company.changes()).filter(({ type }) => type === 'repair.created')).toHaveLength(
+      1,
+    );
+  });
+
+  it('refuses the same id with other content, and accepts a resend after a change', async () => {
+    const { id } = await company.sato.create('/repairs', leak);
+    await company.tanaka.patch(`/repairs/${id}`, { version: 1, description: '対応済み' });
+    expect((await company.sato.post('/repairs', { ...leak, id })).status).toBe(200);
+    const other = await company.sato.post('/repairs', { ...leak, id, description: '別件' });
+    expect(other).toMatchObject({ status: 409, body: { code: 'id_reused' } });
+  });
+
+  it('keeps the time of saving, unless that lies in the future', async () => {
+    const create = (createdAt) => company.sato.create('/repairs', { ...leak, createdAt });
+    expect((await create('2020-04-01T09:00:00+09:00')).createdAt).toBe('2020-04-01T00:00:00.000Z');
+    expect(Date.parse((await create('2999-01-01T00:00:00Z')).createdAt)).toBeLessThanOrEqual(
+      Date.now(),
+    );
+  });
+
+  it.each([
+    ['description', '　 '],
+    ['description', 'a\0b'],
+    ['description', 'x'.repeat(10_001)],
+    ['category', 'roof'],
+    ['reporterPhone', 'tel:evil'],
+    ['photoIds', Array.from({ length: 11 }, () => randomUUID())],
+  ])('refuses a bad %s and stores nothing', async (field, value) => {
+    const answer = await company.sato.post('/repairs', {
+      ...leak,
+      id: randomUUID(),
+      [field]: value,
+    });
+    expect(answer).toMatchObject({ status: 422, body: { errors: [{ field }] } });
+    expect(await company.sato.list('/repairs')).toEqual([]);
+  });
+
+  it("refuses another property's unit and an archived property, leaving the id free", async () => {
+    const archived = await company.addProperty({ archived: 1, units: [{ number: '1' }] });
+    const id = randomUUID();
+    const post = async (fields) =>
+      (await company.sato.post('/repairs', { ...leak, id, ...fields })).body;
+    expect((await post({ unitId: archived.units[0].id })).code).toBe('unit_not_in_property');
+    expect((await post({ propertyId: archived.id })).code).toBe('property_archived');
+    expect((await post({})).status).toBe('received');
+  });
+
+  it("tells the building's assignee and the approvers of an urgent one, but not its author", async () => {
+    await company.tanaka.create('/repairs', { ...leak, urgency: 'urgent' });
+    await company.sato.create('/repairs', { ...leak, urgency: 'urgent' });
+    await company.sato.create('/repairs', leak);
+    expect(await reasonsOf(company.suzuki)).toHaveLength(2);
+    expect(await reasonsOf(company.tanaka)).toHaveLength(1);
+    expect(await reasonsOf(company.sato)).toEqual([]);
+  });
+});
+
+describe('changing a repair', () => {
+  it('keeps who and when, and tells the assignee once per change', async () => {
+    const { sato, suzuki, tanaka } = company;
+    const { id } = await sato.create('/repairs', leak);
+    await tanaka.patch(`/repairs/${id}`, { version: 1, assigneeId: suzuki.id, status: 'arranged' });
+    await suzuki.patch(`/repairs/${id}`, { version: 2, status: 'in_progress' });
+    await sato.patch(`/repairs/${id}`, { version: 3, status: 'completed' });
+    await sato.create('/comments', { parentType: 'repair', parentId: id, body: '確認しました' });
+    expect(await reasonsOf(suzuki)).toEqual(['assigned', 'commented', 'status_changed']);
+    const history = await sato.list(`/repairs/${id}/history`);
+    expect(history.map((entry) => entry.actorName)).toEqual([
+      '佐藤 花',
+      '田中 誠',
+      '鈴木 健',
+      '佐藤 花',
+    ]);
+    expect(history[1].edits).toEqual([
+      { field: 'status', from: 'received', to: 'arranged' },
+      { field: 'assigneeId', from: null, to: '鈴木 健' },
+    ]);
+  });
+
+  it('lets one of two changes against the same version win', async () => {
+    const { id } = await company.sato.create('/repairs', leak);
+    const answers = await Promise.all(
+      ['arranged', 'cancelled'].map((status) =>
+        company.sato.patch(`/repairs/${id}`, { version: 1, status }),
+      ),
+    );
+    expect(answers.map(({ status }) => status).sort()).toEqual([200, 409]);
+  });
+});
+
+describe('the list of repairs', () => {
+  it('puts open urgent cases first and closed ones last, across pages', async () => {
+    const { sato } = company;
+    await sato.create('/repairs', { ...leak, urgency: 'urgent' });
+    await sato.create('/repairs', leak);
+    const closed = await sato.create('/repairs', { ...leak, urgency: 'urgent' });
+    await sato.patch(`/repairs/${closed.id}`, { version: 1, status: 'completed' });
+    await sato.create('/repairs', leak);
+    const first = (await sato.get('/repairs?limit=2')).body;
+    const rest = await sato.list(`/repairs?cursor=${first.nextCursor}`);
+    expect([...first.items, ...rest].map(({ number }) => number)).toEqual([1, 4, 2, 3]);
+    expect(await sato.list('/repairs?status=open')).toHaveLength(3);
+  });
+
+  it('is searched as Japanese users type, with % as plain text', async () => {
+    const { sato } = company;
+    await sato.create('/repairs', { ...leak, description: 'ｴｱｺﾝが故障' });
+    await sato.create('/repairs', { ...leak, description: '湿度100%' });
+    const search = async (text) =>
+      (await sato.list(`/repairs?search=${encodeURIComponent(text)}`)).map(({ number }) => number);
+    expect(await search('めぞん　えあこん')).toEqual([1]);
+    expect(await search('%')).toEqual([2]);
+    expect(await search('#2')).toEqual([2]);
+  });
+});
+
+describe('sync', () => {
+  it('names only what changed for this user since the cursor', async () => {
+    const { sato, suzuki } = company;
+    const start = (await sato.get('/sync')).body;
+    expect(start.reset).toBe(true);
+    const since = async (member, cursor) => (await member.get(`/sync?cursor=${cursor}`)).body;
+    expect(await since(sato, start.cursor)).toEqual({ ...start, reset: false, stale: [] });
+
+    await sato.create('/repairs', { ...leak, urgency: 'urgent' });
+    expect(await since(sato, start.cursor)).toMatchObject({
+      stale: ['repairs'],
+      propertyIds: [property.id],
+    });
+    expect((await since(suzuki, start.cursor)).stale).toEqual(['repairs', 'notifications']);
+    expect((await since(sato, 'other-epoch.1')).reset).toBe(true);
+  });
+});
