@@ -93,3 +93,52 @@ export function keptSize({ width, height }: PixelSize): PixelSize {
     height: Math.max(1, Math.round(height * scale)),
   };
 }
+
+type Point = readonly [x: number, y: number];
+
+/** How to stroke a mark's path: unfilled, with round caps and joins, alike at every size. */
+export function markStroke({ width, height }: PixelSize): { color: string; width: number } {
+  return { color: '#FF2D20', width: Math.max(width, height) / 110 };
+}
+
+const pathPoint = ([x, y]: Point): string => `${+x.toFixed(2)} ${+y.toFixed(2)}`;
+const polyline = (points: readonly Point[]): string => `M${points.map(pathPoint).join(' L')}`;
+
+/** Four Bézier quarters, which unlike arcs survive a box with no width or height. */
+function ellipseWithin([left, top]: Point, [right, bottom]: Point): string {
+  const pull = 0.5523;
+  const at = (across: number, down: number): string =>
+    pathPoint([
+      (left + right + across * (right - left)) / 2,
+      (top + bottom + down * (bottom - top)) / 2,
+    ]);
+  return [
+    `M${at(1, 0)}`,
+    `C${at(1, pull)} ${at(pull, 1)} ${at(0, 1)}`,
+    `C${at(-pull, 1)} ${at(-1, pull)} ${at(-1, 0)}`,
+    `C${at(-1, -pull)} ${at(-pull, -1)} ${at(0, -1)}`,
+    `C${at(pull, -1)} ${at(1, -pull)} ${at(1, 0)} Z`,
+  ].join(' ');
+}
+
+function arrow(tail: Point, head: Point, strokeWidth: number): string {
+  const [backX, backY] = [tail[0] - head[0], tail[1] - head[1]];
+  const length = Math.min(strokeWidth * 6, Math.hypot(backX, backY) / 2);
+  const barb = (turn: number): Point => {
+    const angle = Math.atan2(backY, backX) + turn;
+    return [head[0] + length * Math.cos(angle), head[1] + length * Math.sin(angle)];
+  };
+  return `${polyline([tail, head])} ${polyline([barb(Math.PI / 6), head, barb(-Math.PI / 6)])}`;
+}
+
+/**
+ * A mark as an SVG path, on a photo shown at `size`. A circle's first and last points are opposite
+ * corners of its box, an arrow's are its tail and its head, and a pen passes through every point.
+ */
+export function markPath(mark: Mark, size: PixelSize): string {
+  const points = mark.points.map(([x, y]): Point => [x * size.width, y * size.height]);
+  const [first, last] = [points[0], points[points.length - 1]];
+  if (!first || !last) return '';
+  if (mark.tool === 'circle') return ellipseWithin(first, last);
+  return mark.tool === 'arrow' ? arrow(first, last, markStroke(size).width) : polyline(points);
+}

@@ -1,4 +1,6 @@
 import { z } from 'zod';
+import type { User } from './accounts';
+import { addDays, daysBetween } from './calendar';
 import {
   choice,
   day,
@@ -14,6 +16,7 @@ import {
 } from './fields';
 import { limits } from './limits';
 import { authorTypes, photoSummaryFields } from './photos';
+import type { Property } from './properties';
 
 export const reportKinds = ['patrol', 'cleaning'] as const;
 export type ReportKind = (typeof reportKinds)[number];
@@ -50,6 +53,19 @@ export const reportSchema = z.object({
 });
 export type Report = z.infer<typeof reportSchema>;
 
+export function problemCountOf({ checklist }: Pick<Report, 'checklist'>): number {
+  return checklist.filter((item) => item.result === 'problem').length;
+}
+
+/** Every photo that a report lists, whether on an item or on the report as a whole. */
+export function listedPhotoIds(report: Pick<Report, 'checklist' | 'photoIds'>): string[] {
+  return [...new Set([...report.photoIds, ...report.checklist.flatMap((item) => item.photoIds)])];
+}
+
+export function mayChangeReport(report: Report, user: Pick<User, 'id' | 'role'>): boolean {
+  return user.role === 'approver' || report.authorUserId === user.id;
+}
+
 export const reportFilter = z.object({
   propertyId: id.optional(),
   kind: z.enum(reportKinds).optional(),
@@ -76,18 +92,25 @@ const checklistInput = z
   .max(500)
   .refine((items) => new Set(items.map((item) => item.id)).size === items.length, 'repeated');
 
-export const reportInput = z.object({
-  id,
-  propertyId: id,
-  kind: choice(reportKinds),
-  date: day,
-  checklist: checklistInput,
-  note: text.default(''),
-  photoIds: reportPhotoIds,
-  createdAt: instant.optional(),
-});
+export const reportInput = z
+  .object({
+    id,
+    propertyId: id,
+    kind: choice(reportKinds),
+    date: day,
+    checklist: checklistInput,
+    note: text.default(''),
+    photoIds: reportPhotoIds,
+    createdAt: instant.optional(),
+  })
+  .refine((report) => listedPhotoIds(report).length <= limits.photosPerParent, {
+    path: ['photoIds'],
+    error: 'too_many_photos',
+    when: ({ issues }) => issues.length === 0,
+  });
 export type ReportInput = z.output<typeof reportInput>;
 
+/** An absent field stays as it is. A checklist holds the same items as before, in any state. */
 export const reportAmendmentInput = z.object({
   version,
   date: day.optional(),
@@ -97,6 +120,20 @@ export const reportAmendmentInput = z.object({
 export type ReportAmendmentInput = z.output<typeof reportAmendmentInput>;
 
 export const reportVoidInput = z.object({ version, reason: optionalText });
+export type ReportVoidInput = z.output<typeof reportVoidInput>;
+
+export const itemParts = ['result', 'note', 'photos'] as const;
+export type ItemPart = (typeof itemParts)[number];
+
+/** How a report's history names part of an item. Its other fields are `date`, `note` and `reason`. */
+export function itemField(part: ItemPart, title: string): string {
+  return `item.${part}:${title}`;
+}
+
+export function readItemField(field: string): { part: ItemPart; title: string } | null {
+  const part = itemParts.find((candidate) => field.startsWith(itemField(candidate, '')));
+  return part ? { part, title: field.slice(itemField(part, '').length) } : null;
+}
 
 /** When a building last had each kind of visit. Its `id` is the property's. */
 export const lastVisitSchema = z.object({
@@ -107,3 +144,33 @@ export const lastVisitSchema = z.object({
 export type LastVisit = z.infer<typeof lastVisitSchema>;
 
 export const lastVisitFilter = z.object({});
+
+export type VisitStanding =
+  /** The building has no interval for this kind of visit. */
+  | { state: 'unscheduled' }
+  /** It has an interval, and no visit on record. */
+  | { state: 'never' }
+  /** `daysLate` is 0 on the due day and negative before it. */
+  | { state: 'overdue' | 'due_today' | 'upcoming'; dueOn: string; daysLate: number };
+
+/** A visit is due the building's interval after the last one, and overdue from the next day. */
+export function visitStanding(
+  property: Pick<Property, 'patrolEveryDays' | 'cleaningEveryDays'>,
+  kind: ReportKind,
+  lastVisit: string | null | undefined,
+  today: string,
+): VisitStanding {
+  const everyDays = property[`${kind}EveryDays`];
+  if (!everyDays) return { state: 'unscheduled' };
+  if (!lastVisit) return { state: 'never' };
+  const dueOn = addDays(lastVisit, everyDays);
+  const daysLate = daysBetween(dueOn, today);
+  const state = daysLate > 0 ? 'overdue' : daysLate === 0 ? 'due_today' : 'upcoming';
+  return { state, dueOn, daysLate };
+}
+
+/** In ascending order: never visited, then the most overdue, and unscheduled buildings last. */
+export function visitSortKey(standing: VisitStanding): number {
+  if (standing.state === 'never') return -Infinity;
+  return standing.state === 'unscheduled' ? Infinity : -standing.daysLate;
+}

@@ -1,3 +1,31 @@
+import {
+  idParams,
+  reportAmendmentInput,
+  reportInput,
+  reportSchema,
+  reportVoidInput,
+} from '@genba/contract';
 import type { Routes } from '../../http/api';
+import { createRoute, readRoutes } from '../../http/resource-routes';
+import { historyRoute } from '../history/history';
+import { getReport, listLastVisits, listReports } from './queries';
+import { amendReport, fileReport, voidReport } from './service';
 
-export const reportRoutes: Routes = () => {};
+export const reportRoutes: Routes = (api) => {
+  readRoutes(api, 'reports', { list: listReports, get: getReport });
+  readRoutes(api, 'last-visits', { list: listLastVisits });
+  createRoute(api, 'reports', reportInput, fileReport);
+  historyRoute(api, 'reports', 'report', getReport);
+
+  const oneReport = { tags: ['reports'], params: idParams, response: { 200: reportSchema } };
+  api.patch(
+    '/reports/:id',
+    { schema: { ...oneReport, body: reportAmendmentInput } },
+    ({ scope, params, body }) => scope.write((write) => amendReport(write, params.id, body)),
+  );
+  api.post(
+    '/reports/:id/void',
+    { schema: { ...oneReport, body: reportVoidInput } },
+    ({ scope, params, body }) => scope.write((write) => voidReport(write, params.id, body)),
+  );
+};

@@ -1,0 +1,126 @@
+import {
+  reportKinds,
+  sortedBy,
+  type LastVisit,
+  type Page,
+  type PageQuery,
+  type Report,
+  type ReportFilter,
+  type ReportKind,
+} from '@genba/contract';
+import { expressionBuilder, type InferResult } from 'kysely';
+import { inBatches } from '../../db/batches';
+import { fetchPage } from '../../db/paging';
+import type { CompanyTables } from '../../db/tables';
+import { fromJson } from '../../db/tables/columns';
+import { found } from '../../refusal';
+import { todayOf, type Reader } from '../../scope/scope';
+import { photoSummaryColumns, photoSummaryOf } from '../photos/queries';
+
+export function selectReports({ db }: Reader) {
+  return db
+    .selectFrom('reports')
+    .innerJoin('properties', 'properties.id', 'reports.propertyId')
+    .leftJoin('users as author', 'author.id', 'reports.authorUserId')
+    .selectAll('reports')
+    .select([
+      'properties.code as propertyCode',
+      'properties.name as propertyName',
+      'author.displayName as authorName',
+      ...photoSummaryColumns('report', 'reports.id'),
+    ]);
+}
+
+type ReportRow = InferResult<ReturnType<typeof selectReports>>[number];
+
+export function toReport(reader: Reader, row: ReportRow): Report {
+  const { companyId, problemCount, coverId, ...report } = row;
+  return {
+    ...report,
+    ...photoSummaryOf(reader, row),
+    authorType: row.authorUserId ? 'staff' : 'vendor',
+    checklist: fromJson(row.checklist),
+  };
+}
+
+const newestFirst = {
+  table: 'reports',
+  by: ['date', 'createdAt', 'id'],
+  direction: 'desc',
+} as const;
+
+/** The newest first, without voided ones. */
+export function listReports(
+  reader: Reader,
+  filter: ReportFilter & PageQuery,
+): Promise<Page<Report>> {
+  const { authorType, hasProblems, from, to } = filter;
+  let query = selectReports(reader).where('reports.voidedAt', 'is', null);
+  for (const column of ['propertyId', 'kind', 'authorUserId'] as const) {
+    const wanted = filter[column];
+    if (wanted) query = query.where(`reports.${column}`, '=', wanted);
+  }
+  if (authorType) {
+    query = query.where('reports.authorUserId', authorType === 'vendor' ? 'is' : 'is not', null);
+  }
+  if (hasProblems !== undefined) {
+    query = query.where('reports.problemCount', hasProblems ? '>' : '=', 0);
+  }
+  if (from) query = query.where('reports.date', '>=', from);
+  if (to) query = query.where('reports.date', '<=', to);
+  return fetchPage(query, newestFirst, filter, (row) => toReport(reader, row));
+}
+
+/** A voided report too, so that a link to it still explains itself. */
+export async function getReport(reader: Reader, id: string): Promise<Report> {
+  const row = await selectReports(reader).where('reports.id', '=', id).executeTakeFirst();
+  return toReport(reader, found(row, 'report'));
+}
+
+/** A subquery for each row of `properties`: one step into the index, however long the history. */
+function selectNewest(kind: ReportKind) {
+  return expressionBuilder<CompanyTables, 'properties'>()
+    .selectFrom('reports')
+    .whereRef('reports.propertyId', '=', 'properties.id')
+    .where('reports.kind', '=', kind)
+    .where('reports.voidedAt', 'is', null)
+    .orderBy('reports.date', 'desc')
+    .orderBy('reports.createdAt', 'desc')
+    .limit(1);
+}
+
+/** Each property's two newest reports of each kind. Within a property, the newest comes first. */
+export async function latestReportsOf(
+  reader: Reader,
+  propertyIds: readonly string[],
+): Promise<Report[]> {
+  const newestIds = reportKinds.flatMap((kind) =>
+    [0, 1].map((age) => selectNewest(kind).select('reports.id').offset(age).as(`${kind}${age}`)),
+  );
+  const reports: Report[] = [];
+  for (const batch of inBatches(propertyIds, 125)) {
+    const perProperty = await reader.db
+      .selectFrom('properties')
+      .select(newestIds)
+      .where('properties.id', 'in', batch)
+      .execute();
+    const ids = perProperty.flatMap((row) => Object.values(row)).filter((id) => id !== null);
+    if (ids.length === 0) continue;
+    const rows = await selectReports(reader).where('reports.id', 'in', ids).execute();
+    reports.push(...rows.map((row) => toReport(reader, row)));
+  }
+  // Sorted here: given an order, SQLite would rather walk all reports by date than look up the ids.
+  return sortedBy(reports, ({ date, createdAt, id }) => date + createdAt + id).reverse();
+}
+
+/** A report dated in the future is no visit yet, so a mistyped year cannot hide an overdue building. */
+export function listLastVisits(reader: Reader, page: PageQuery): Promise<Page<LastVisit>> {
+  const lastDay = <Kind extends ReportKind>(kind: Kind) =>
+    selectNewest(kind).select('reports.date').where('reports.date', '<=', todayOf(reader)).as(kind);
+  const query = reader.db
+    .selectFrom('properties')
+    .select(['properties.id', lastDay('patrol'), lastDay('cleaning')])
+    .where('properties.archived', '=', 0);
+  const ordering = { table: 'properties', by: ['id'], direction: 'asc' } as const;
+  return fetchPage(query, ordering, page, (visit) => visit);
+}

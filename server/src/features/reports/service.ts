@@ -1,0 +1,168 @@
+import {
+  itemField,
+  itemParts,
+  listedPhotoIds,
+  mayChangeReport,
+  notAfter,
+  problemCountOf,
+  type ChecklistItem,
+  type HistoryEntry,
+  type ItemPart,
+  type Report,
+  type ReportAmendmentInput,
+  type ReportInput,
+  type ReportVoidInput,
+  type User,
+} from '@genba/contract';
+import type { Insertable } from 'kysely';
+import type { CompanyTables } from '../../db/tables';
+import { toJson } from '../../db/tables/columns';
+import { invalidField, Refusal } from '../../refusal';
+import { createOnce, type Created } from '../../scope/create-once';
+import type { Write } from '../../scope/scope';
+import { recordHistory } from '../history/history';
+import { claimPhotos } from '../photos/service';
+import { requirePlace } from '../properties/places';
+import { getReport } from './queries';
+
+type Edits = HistoryEntry['edits'];
+
+/** The stored form of a report, with the count that lists filter by. */
+export function reportRow(report: Report): Insertable<CompanyTables['reports']> {
+  const { propertyCode, propertyName, authorType, authorName, ...rest } = report;
+  const { photoCount, thumbnailUrl, ...own } = rest;
+  return {
+    ...own,
+    checklist: toJson(report.checklist),
+    problemCount: problemCountOf(report),
+    photoIds: toJson(report.photoIds),
+  };
+}
+
+function publishReport(write: Write, type: `report.${string}`, report: Report): void {
+  write.publish({
+    type,
+    id: report.id,
+    data: report,
+    stale: ['reports', 'last-visits'],
+    propertyIds: [report.propertyId],
+  });
+}
+
+/** A report that the back office files is a vendor's. */
+export function fileReport(
+  write: Write,
+  input: ReportInput & { code?: string },
+): Promise<Created<Report>> {
+  return createOnce(write, 'report', input, {
+    load: () => getReport(write, input.id),
+    async create() {
+      const { propertyCode, propertyName } = (await requirePlace(write, input.propertyId)).place;
+      const report: Report = {
+        ...input,
+        propertyCode,
+        propertyName,
+        code: input.code ?? null,
+        version: 1,
+        authorType: write.user ? 'staff' : 'vendor',
+        authorUserId: write.user?.id ?? null,
+        authorName: write.user?.displayName ?? null,
+        photoIds: listedPhotoIds(input),
+        photoCount: 0,
+        thumbnailUrl: null,
+        voidedAt: null,
+        createdAt: notAfter(input.createdAt, write.now()),
+      };
+      await write.db.insertInto('reports').values(reportRow(report)).execute();
+      const created = { action: 'created', at: report.createdAt } as const;
+      await recordHistory(write, { type: 'report', id: report.id }, created);
+      publishReport(write, 'report.created', report);
+      const claimed = await claimPhotos(write, 'report', report.id, report.photoIds);
+      return claimed ? getReport(write, report.id) : report;
+    },
+  });
+}
+
+const shownParts: Record<ItemPart, (item: ChecklistItem) => string | null> = {
+  result: (item) => item.result,
+  note: (item) => item.note,
+  photos: (item) => item.photoIds.join(' ') || null,
+};
+
+/** Items are matched by id, and one that only one side has counts as added or removed. */
+export function reportEdits(before: Report, after: Report): Edits {
+  const [was, is] = [itemsById(before), itemsById(after)];
+  const itemEdits = [...new Map([...was, ...is]).values()].flatMap(({ id, title }) =>
+    itemParts.map((part) => {
+      const shown = (item?: ChecklistItem): string | null => (item ? shownParts[part](item) : null);
+      return { field: itemField(part, title), from: shown(was.get(id)), to: shown(is.get(id)) };
+    }),
+  );
+  return [
+    { field: 'date', from: before.date, to: after.date },
+    ...itemEdits,
+    { field: 'note', from: before.note || null, to: after.note || null },
+  ].filter(({ from, to }) => from !== to);
+}
+
+function itemsById({ checklist }: Pick<Report, 'checklist'>): Map<string, ChecklistItem> {
+  return new Map(checklist.map((item) => [item.id, item]));
+}
+
+async function getChangeable(write: Write<User>, id: string, version: number): Promise<Report> {
+  const report = await getReport(write, id);
+  if (!mayChangeReport(report, write.user)) {
+    throw new Refusal('not_allowed', 'Only its author or an approver may change a report');
+  }
+  if (report.voidedAt) throw new Refusal('wrong_state', 'This report is voided');
+  if (version !== report.version) {
+    const detail = `This report is at version ${report.version}: someone changed it meanwhile`;
+    throw new Refusal('stale_version', detail);
+  }
+  return report;
+}
+
+async function storeNextVersion(write: Write, wanted: Report, edits: Edits): Promise<Report> {
+  const report = { ...wanted, version: wanted.version + 1 };
+  const { id, ...columns } = reportRow(report);
+  await write.db.updateTable('reports').set(columns).where('id', '=', id).execute();
+  const action = report.voidedAt ? 'voided' : 'changed';
+  await recordHistory(write, { type: 'report', id }, { action, edits });
+  publishReport(write, report.voidedAt ? 'report.voided' : 'report.updated', report);
+  return report;
+}
+
+/** A report keeps the items that it was made with, in their words and their order. */
+function amendedChecklist(before: Report, checklist: ChecklistItem[]): ChecklistItem[] {
+  const given = itemsById({ checklist });
+  const amended = before.checklist.flatMap(({ id, title }) => {
+    const item = given.get(id);
+    return item?.title === title ? [item] : [];
+  });
+  if (amended.length !== before.checklist.length || amended.length !== given.size) {
+    throw invalidField('checklist', 'must hold the items that the report was made with');
+  }
+  return amended;
+}
+
+export async function amendReport(
+  write: Write<User>,
+  id: string,
+  { version, checklist, ...change }: ReportAmendmentInput,
+): Promise<Report> {
+  const before = await getChangeable(write, id, version);
+  const wanted = { ...before, ...change };
+  if (checklist) wanted.checklist = amendedChecklist(before, checklist);
+  const edits = reportEdits(before, wanted);
+  return edits.length === 0 ? before : storeNextVersion(write, wanted, edits);
+}
+
+export async function voidReport(
+  write: Write<User>,
+  id: string,
+  { version, reason }: ReportVoidInput,
+): Promise<Report> {
+  const report = await getChangeable(write, id, version);
+  const edits = reason ? [{ field: 'reason', from: null, to: reason }] : [];
+  return storeNextVersion(write, { ...report, voidedAt: write.now() }, edits);
+}
