@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { applicationSchema, moveOutSchema } from './cases';
-import { queryIds, rawText } from './fields';
+import { pageQuery, queryIds, rawText } from './fields';
 import { meterReadingSchema } from './meters';
 import { postSchema } from './posts';
 import { propertySchema, unitSchema } from './properties';
@@ -57,3 +57,9 @@ export const feedItemSchema = z.object({
   data: z.unknown(),
 });
 export type FeedItem = z.infer<typeof feedItemSchema>;
+
+export const feedQuery = pageQuery.extend({ limit: pageQuery.shape.limit.unwrap().default(200) });
+
+/** Unlike a list, the feed has no last page: `nextCursor` is always set, for the next poll. */
+export const feedPageSchema = z.object({ items: z.array(feedItemSchema), nextCursor: z.string() });
+export type FeedPage = z.infer<typeof feedPageSchema>;

@@ -1,0 +1,51 @@
+import type { FeedItem, FeedPage, PageQuery } from '@genba/contract';
+import { cursorAt, positionOf } from '../../features/sync/cursor';
+import { Refusal } from '../../refusal';
+import type { Reader } from '../../scope/scope';
+
+export interface FeedEntry {
+  position: number;
+  item: FeedItem;
+}
+
+/** Records hold the app's media URLs, which need a session. A key opens the same under its own root. */
+function withOfficeUrls(json: string): unknown {
+  return JSON.parse(json, (field, value: unknown) =>
+    typeof value === 'string' && (field === 'url' || field.endsWith('Url'))
+      ? value.replace(/^(\/|memory:\/\/)/, '/back-office/')
+      : value,
+  );
+}
+
+/** What the feed and webhooks both carry, up to where the reader's company stood when it was read. */
+export async function readFeed(
+  { db, company }: Reader,
+  after: number,
+  limit: number,
+): Promise<FeedEntry[]> {
+  const rows = await db
+    .selectFrom('changes')
+    .select(['position', 'type', 'recordId', 'at', 'data'])
+    .where('position', '>', after)
+    .where('position', '<=', company.lastChange)
+    .where('forOffice', '=', 1)
+    .orderBy('position')
+    .limit(limit)
+    .execute();
+  return rows.map(({ position, type, recordId, at, data }) => ({
+    position,
+    item: { type, id: recordId, at, data: withOfficeUrls(data) },
+  }));
+}
+
+export async function feedPage(reader: Reader, { cursor, limit }: PageQuery): Promise<FeedPage> {
+  const { company } = reader;
+  const after = cursor ? positionOf(company, cursor) : 0;
+  if (after === null) {
+    const detail = 'cursor: is from before a restore, or another feed. Start again without one.';
+    throw new Refusal('stale_cursor', detail);
+  }
+  const entries = await readFeed(reader, after, limit);
+  const reached = entries[limit - 1]?.position ?? company.lastChange;
+  return { items: entries.map(({ item }) => item), nextCursor: cursorAt(company, reached) };
+}
