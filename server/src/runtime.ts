@@ -1,10 +1,8 @@
-import { EventEmitter } from 'node:events';
 import { openDatabase, type Database } from './db/database';
 import { openMediaStore, type MediaStore } from './media/store';
+import { ChangeWatcher } from './realtime/watcher';
 import { Committer } from './scope/committer';
 import type { Storage } from './settings';
-
-export type CommitEvents = EventEmitter<{ commit: [companyId: string] }>;
 
 /** What the server, the command and workers all run on. Features see only a scope made from it. */
 export interface Runtime {
@@ -12,8 +10,7 @@ export interface Runtime {
   database: Database;
   media: MediaStore;
   committer: Committer;
-  /** Says which company this process has just committed changes for. */
-  commits: CommitEvents;
+  watcher: ChangeWatcher;
   now: () => string;
   close(): Promise<void>;
 }
@@ -24,17 +21,18 @@ export async function openRuntime(
 ): Promise<Runtime> {
   const media = await openMediaStore(storage.media);
   const database = await openDatabase(storage.database);
-  const commits: CommitEvents = new EventEmitter();
-  const committer = new Committer(database, commits, now);
+  const watcher = new ChangeWatcher(database);
+  const committer = new Committer(database, (companyId) => watcher.announce(companyId), now);
   return {
     storage,
     database,
     media,
     committer,
-    commits,
+    watcher,
     now,
     async close() {
       await committer.settled();
+      await watcher.close();
       await database.close();
     },
   };

@@ -10,8 +10,13 @@ export interface Database {
   dialect: 'sqlite' | 'postgres';
   reader: Kysely<Tables>;
   writer: Kysely<Tables>;
+  /** Hears which company any process has committed changes for, where the database can tell. */
+  listen?(heard: (companyId: string) => void): () => Promise<void>;
   close(): Promise<void>;
 }
+
+/** The PostgreSQL channel behind `listen`. */
+export const CHANGES_CHANNEL = 'genba_changes';
 
 /** Connects, and brings the schema up to date. */
 export async function openDatabase(location: DatabaseLocation): Promise<Database> {

@@ -8,7 +8,7 @@ import type { z } from 'zod';
 import { officeRoutes } from '../back-office';
 import { appRoutes } from '../features';
 import { signInRoutes } from '../features/accounts/routes';
-import { serveSockets } from '../realtime/routes';
+import { serveSockets, type SocketTimes } from '../realtime/routes';
 import { Refusal } from '../refusal';
 import type { Runtime } from '../runtime';
 import { parseInput } from '../validation';
@@ -27,6 +27,7 @@ export interface AppOptions {
   checkAnswers?: boolean;
   /** Runs before any route is added, so its hooks apply to all of them. */
   extend?: Routes;
+  socketTimes?: SocketTimes;
 }
 
 function useContract(app: Api, checkAnswers: boolean): void {
@@ -91,7 +92,7 @@ export async function buildApp(runtime: Runtime, options: AppOptions): Promise<A
 
   healthRoutes(app, runtime);
   signInRoutes(app, runtime);
-  await serveSockets(app, runtime);
+  await serveSockets(app, runtime, options.socketTimes);
   await app.register((api: Api, _options, done) => {
     requireSession(api, runtime);
     for (const routes of appRoutes) routes(api, runtime);

@@ -1,8 +1,7 @@
 import { sql, type Transaction } from 'kysely';
 import { inBatches } from '../db/batches';
-import type { Database } from '../db/database';
+import { CHANGES_CHANNEL, type Database } from '../db/database';
 import type { Tables } from '../db/tables';
-import type { CommitEvents } from '../runtime';
 import { changeRow, type Change } from './change';
 import { scopeToCompany, type ScopedDb } from './company-filter';
 
@@ -26,7 +25,7 @@ export class Committer {
 
   constructor(
     private readonly database: Database,
-    private readonly commits: CommitEvents,
+    private readonly onChanges: (companyId: string) => void,
     private readonly now: () => string,
   ) {}
 
@@ -53,11 +52,11 @@ export class Committer {
       await new Promise(setImmediate);
       const jobs = waiting.splice(0, MOST_WRITES_PER_COMMIT);
       try {
-        const replies = await this.database.writer
+        const { replies, published } = await this.database.writer
           .transaction()
           .execute((transaction) => this.apply(transaction, companyId, jobs));
         for (const reply of replies) reply();
-        this.commits.emit('commit', companyId);
+        if (published) this.onChanges(companyId);
       } catch (error) {
         for (const job of jobs) job.reject(error);
       }
@@ -70,7 +69,7 @@ export class Committer {
     transaction: Transaction<Tables>,
     companyId: string,
     jobs: Job[],
-  ): Promise<(() => void)[]> {
+  ): Promise<{ replies: (() => void)[]; published: boolean }> {
     const { lastChange } = await transaction
       .selectFrom('companies')
       .select('lastChange')
@@ -104,8 +103,11 @@ export class Committer {
         .updateTable('companies')
         .set({ lastChange: lastChange + changes.length })
         .where('id', '=', companyId)
+        .$if(this.database.dialect === 'postgres', (query) =>
+          query.returning(sql`pg_notify(${CHANGES_CHANNEL}, ${companyId})`.as('notified')),
+        )
         .execute();
     }
-    return replies;
+    return { replies, published: changes.length > 0 };
   }
 }
