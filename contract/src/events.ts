@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { dayAt, type DayRange } from './calendar';
+import { addDays, dayAt, startOfDay, type DayRange } from './calendar';
 import {
   assigneeFields,
   day,
@@ -62,4 +62,13 @@ export function daysOfEvent(
   timeZone: string,
 ): DayRange {
   return { from: dayAt(event.start, timeZone), to: dayAt(Date.parse(event.end) - 1, timeZone) };
+}
+
+/** How an all-day event is kept: from the company's midnight to the one after its last day. */
+export function wholeDaysOf(
+  event: Pick<ScheduleEvent, 'start' | 'end'>,
+  timeZone: string,
+): Pick<ScheduleEvent, 'start' | 'end'> {
+  const { from, to } = daysOfEvent(event, timeZone);
+  return { start: startOfDay(from, timeZone), end: startOfDay(addDays(to, 1), timeZone) };
 }

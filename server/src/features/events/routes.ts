@@ -1,3 +1,13 @@
+import { eventInput } from '@genba/contract';
 import type { Routes } from '../../http/api';
+import { deleteRoute, replaceRoute } from '../../http/edit-routes';
+import { createRoute, readRoutes } from '../../http/resource-routes';
+import { getEvent, listEvents } from './queries';
+import { changeEvent, planEvent, removeEvent } from './service';
 
-export const eventRoutes: Routes = () => {};
+export const eventRoutes: Routes = (api) => {
+  readRoutes(api, 'events', { list: listEvents, get: getEvent });
+  createRoute(api, 'events', eventInput, planEvent);
+  replaceRoute(api, 'events', eventInput, changeEvent);
+  deleteRoute(api, 'events', (scope, id) => scope.write((write) => removeEvent(write, id)));
+};

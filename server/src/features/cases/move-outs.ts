@@ -1,0 +1,55 @@
+import type { MoveOut, MoveOutFilter, Page, PageQuery } from '@genba/contract';
+import { countRows } from '../../db/count';
+import { fetchPage } from '../../db/paging';
+import { found } from '../../refusal';
+import type { Reader } from '../../scope/scope';
+import { caseLabels, caseListDirection } from './listing';
+import { withTasks } from './tasks';
+
+function matching({ db }: Reader, { propertyId, open, from, to }: MoveOutFilter) {
+  let query = db.selectFrom('moveOuts');
+  if (propertyId) query = query.where('moveOuts.propertyId', '=', propertyId);
+  if (from) query = query.where('moveOutDate', '>=', from);
+  if (to) query = query.where('moveOutDate', '<=', to);
+  return open === undefined ? query : query.where('moveOuts.status', open ? '!=' : '=', 'closed');
+}
+
+function selectMoveOuts(reader: Reader, filter: MoveOutFilter = {}) {
+  return matching(reader, filter)
+    .innerJoin('properties', 'properties.id', 'moveOuts.propertyId')
+    .innerJoin('units', 'units.id', 'moveOuts.unitId')
+    .leftJoin('users', 'users.id', 'moveOuts.assigneeId')
+    .select(['moveOuts.id', 'moveOuts.code', 'moveOuts.status', ...caseLabels])
+    .select(['moveOuts.propertyId', 'unitId', 'moveOuts.assigneeId', 'moveOutDate']);
+}
+
+export function countMoveOuts(reader: Reader, filter: MoveOutFilter): Promise<number> {
+  return countRows(matching(reader, filter));
+}
+
+export async function listMoveOuts(
+  reader: Reader,
+  filter: MoveOutFilter & PageQuery,
+): Promise<Page<MoveOut>> {
+  const direction = caseListDirection(filter);
+  const ordering = { table: 'moveOuts', by: ['moveOutDate', 'id'], direction } as const;
+  const page = await fetchPage(selectMoveOuts(reader, filter), ordering, filter, (row) => row);
+  return { ...page, items: await withTasks(reader, page.items) };
+}
+
+export async function getMoveOut(reader: Reader, id: string): Promise<MoveOut> {
+  const rows = await selectMoveOuts(reader).where('moveOuts.id', '=', id).execute();
+  return found((await withTasks(reader, rows))[0], 'move-out');
+}
+
+export async function openMoveOutsOf(
+  reader: Reader,
+  propertyIds: readonly string[],
+): Promise<MoveOut[]> {
+  const rows = await selectMoveOuts(reader, { open: true })
+    .where('moveOuts.propertyId', 'in', propertyIds)
+    .orderBy('moveOutDate')
+    .orderBy('moveOuts.id')
+    .execute();
+  return withTasks(reader, rows);
+}

@@ -1,0 +1,114 @@
+import {
+  mayUndoTask,
+  notAfter,
+  type FilterOf,
+  type Page,
+  type PageQuery,
+  type Task,
+  type TaskDoneInput,
+  type User,
+} from '@genba/contract';
+import { inBatches } from '../../db/batches';
+import { fetchPage } from '../../db/paging';
+import { found, Refusal } from '../../refusal';
+import type { Reader, Write } from '../../scope/scope';
+
+const caseKinds = {
+  application: { table: 'applications', resource: 'applications' },
+  moveout: { table: 'moveOuts', resource: 'move-outs' },
+} as const;
+
+function selectTasks({ db }: Reader) {
+  return db
+    .selectFrom('tasks')
+    .leftJoin('users', 'users.id', 'tasks.doneBy')
+    .select(['tasks.id', 'parentType', 'parentId', 'title', 'order', 'doneAt', 'doneBy'])
+    .select('users.displayName as doneByName');
+}
+
+export function listTasks(
+  reader: Reader,
+  { parentType, parentId, ...page }: FilterOf<'tasks'> & PageQuery,
+): Promise<Page<Task>> {
+  let query = selectTasks(reader);
+  if (parentType) query = query.where('parentType', '=', parentType);
+  if (parentId) query = query.where('parentId', '=', parentId);
+  const by = ['parentId', 'order', 'id'] as const;
+  const ordering = { table: 'tasks', by, numeric: ['order'], direction: 'asc' } as const;
+  return fetchPage(query, ordering, page, (task) => task);
+}
+
+export async function getTask(reader: Reader, id: string): Promise<Task> {
+  return found(await selectTasks(reader).where('tasks.id', '=', id).executeTakeFirst(), 'task');
+}
+
+export async function withTasks<Case extends { id: string }>(
+  reader: Reader,
+  cases: readonly Case[],
+): Promise<(Case & { tasks: Task[] })[]> {
+  const byId = new Map(cases.map((row) => [row.id, { ...row, tasks: [] as Task[] }]));
+  for (const ids of inBatches([...byId.keys()])) {
+    const tasks = await selectTasks(reader)
+      .where('parentId', 'in', ids)
+      .orderBy('order')
+      .orderBy('tasks.id')
+      .execute();
+    for (const task of tasks) byId.get(task.parentId)?.tasks.push(task);
+  }
+  return [...byId.values()];
+}
+
+/** An undo wins a tie, so that a completion which is sent again cannot bring itself back. */
+async function isOvertaken({ db }: Reader, id: string, tap: TaskDoneInput): Promise<boolean> {
+  const { toggledAt } = await db
+    .selectFrom('tasks')
+    .select('toggledAt')
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow();
+  return toggledAt !== null && (tap.done ? tap.at <= toggledAt : tap.at < toggledAt);
+}
+
+async function publishTask(write: Write, task: Task): Promise<void> {
+  const { table, resource } = caseKinds[task.parentType];
+  const { code, propertyId } = await write.db
+    .selectFrom(table)
+    .select(['code', 'propertyId'])
+    .where('id', '=', task.parentId)
+    .executeTakeFirstOrThrow();
+  write.publish({
+    type: 'task.updated',
+    id: task.id,
+    // The back office knows a case by its code.
+    data: { ...task, caseCode: code },
+    stale: ['tasks', resource],
+    propertyIds: [propertyId],
+  });
+}
+
+/** The first completion stands, and a tap older than the present state changes nothing. */
+export async function setTaskDone(
+  write: Write<User>,
+  id: string,
+  tap: TaskDoneInput,
+): Promise<Task> {
+  const { user } = write;
+  const { done } = tap;
+  const at = notAfter(tap.at, write.now());
+  const before = await getTask(write, id);
+  if (done === (before.doneAt !== null)) return before;
+  if (await isOvertaken(write, id, { done, at })) return before;
+  if (!done && !mayUndoTask(before, user, at)) {
+    const detail = "Only an approver may undo someone else's completion, or one older than 24 h";
+    throw new Refusal('undo_needs_approver', detail);
+  }
+
+  const state = done ? { doneAt: at, doneBy: user.id } : { doneAt: null, doneBy: null };
+  await write.db
+    .updateTable('tasks')
+    .set({ ...state, toggledAt: at })
+    .where('id', '=', id)
+    .execute();
+  const task = { ...before, ...state, doneByName: done ? user.displayName : null };
+  await publishTask(write, task);
+  return task;
+}

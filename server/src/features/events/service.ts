@@ -1,0 +1,84 @@
+import { isDeepStrictEqual } from 'node:util';
+import {
+  excerpt,
+  mayEditEvent,
+  wholeDaysOf,
+  type EventInput,
+  type ScheduleEvent,
+  type User,
+} from '@genba/contract';
+import type { Insertable } from 'kysely';
+import type { CompanyTables } from '../../db/tables';
+import { bit } from '../../db/tables/columns';
+import { Refusal } from '../../refusal';
+import { createOnce, type Created } from '../../scope/create-once';
+import type { Reader, Write } from '../../scope/scope';
+import { getAssignable } from '../accounts/users';
+import { notify } from '../notifications/notify';
+import { requirePlace } from '../properties/places';
+import { getEvent } from './queries';
+
+/** An edit may keep an assignee or a building that has since been retired. */
+async function checkedRow(
+  reader: Reader,
+  input: EventInput,
+  before?: ScheduleEvent,
+): Promise<Insertable<CompanyTables['events']>> {
+  const { assigneeId, propertyId, allDay } = input;
+  if (assigneeId !== before?.assigneeId) await getAssignable(reader, assigneeId);
+  if (propertyId && propertyId !== before?.propertyId) await requirePlace(reader, propertyId);
+  const times = allDay && wholeDaysOf(input, reader.company.timeZone);
+  return { ...input, ...times, allDay: bit(allDay) };
+}
+
+function publishEvent(write: Write, type: `event.${string}`, event: ScheduleEvent): void {
+  write.publish({ type, id: event.id, data: event, stale: ['events'] });
+}
+
+function tellAssignee(write: Write, event: ScheduleEvent): Promise<void> {
+  return notify(write, [event.assigneeId], {
+    reason: 'assigned',
+    subject: excerpt(event.title, 60),
+    targetType: 'event',
+    targetId: event.id,
+  });
+}
+
+async function getOwnEvent(reader: Reader<User>, id: string): Promise<ScheduleEvent> {
+  const event = await getEvent(reader, id);
+  if (!mayEditEvent(event, reader.user.id)) {
+    throw new Refusal('not_allowed', 'Only its creator or assignee may change an event');
+  }
+  return event;
+}
+
+export function planEvent(write: Write<User>, input: EventInput): Promise<Created<ScheduleEvent>> {
+  return createOnce(write, 'event', input, {
+    load: () => getEvent(write, input.id),
+    async create() {
+      const row = { ...(await checkedRow(write, input)), createdBy: write.user.id };
+      await write.db.insertInto('events').values(row).execute();
+      const event = await getEvent(write, input.id);
+      publishEvent(write, 'event.created', event);
+      await tellAssignee(write, event);
+      return event;
+    },
+  });
+}
+
+export async function changeEvent(write: Write<User>, input: EventInput): Promise<ScheduleEvent> {
+  const before = await getOwnEvent(write, input.id);
+  const { id, ...columns } = await checkedRow(write, input, before);
+  await write.db.updateTable('events').set(columns).where('id', '=', id).execute();
+  const after = await getEvent(write, id);
+  if (isDeepStrictEqual(before, after)) return after;
+  publishEvent(write, 'event.updated', after);
+  if (after.assigneeId !== before.assigneeId) await tellAssignee(write, after);
+  return after;
+}
+
+export async function removeEvent(write: Write<User>, id: string): Promise<void> {
+  const event = await getOwnEvent(write, id);
+  await write.db.deleteFrom('events').where('id', '=', id).execute();
+  publishEvent(write, 'event.removed', event);
+}

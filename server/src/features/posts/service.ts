@@ -1,0 +1,91 @@
+import { randomUUID } from 'node:crypto';
+import { excerpt, type Post, type PostInput, type ReactionInput, type User } from '@genba/contract';
+import { toJson } from '../../db/tables/columns';
+import { Refusal } from '../../refusal';
+import { createOnce, type Created } from '../../scope/create-once';
+import type { Reader, Write } from '../../scope/scope';
+import { notify } from '../notifications/notify';
+import { claimPhotos } from '../photos/service';
+import { requirePlace } from '../properties/places';
+import { getUnit } from '../properties/units';
+import { getPost } from './queries';
+
+async function publishPost(
+  write: Write,
+  type: `post.${string}`,
+  id: string,
+  { forOffice = true } = {},
+): Promise<Post> {
+  const post = await getPost(write, id);
+  const propertyIds = [post.propertyId];
+  write.publish({ type, id, data: post, stale: ['posts'], propertyIds, forOffice });
+  return post;
+}
+
+async function requireMembers({ db }: Reader, ids: string[]): Promise<void> {
+  if (ids.length === 0) return;
+  const members = await db.selectFrom('users').select('id').where('id', 'in', ids).execute();
+  if (members.length < ids.length) throw new Refusal('not_found', 'mentions: no such member');
+}
+
+export function writePost(write: Write<User>, input: PostInput): Promise<Created<Post>> {
+  const { id, body, unitId, photoIds } = input;
+  return createOnce(write, 'post', input, {
+    load: () => getPost(write, id),
+    async create() {
+      const propertyId = input.propertyId ?? (unitId && (await getUnit(write, unitId)).propertyId);
+      if (propertyId) await requirePlace(write, propertyId, unitId);
+      const mentions = [...new Set(input.mentions)];
+      await requireMembers(write, mentions);
+      await write.db
+        .insertInto('posts')
+        .values({
+          ...{ id, body, propertyId, unitId },
+          authorId: write.user.id,
+          mentions: toJson(mentions),
+          photoIds: toJson(photoIds),
+          createdAt: write.now(),
+        })
+        .execute();
+
+      const post = await publishPost(write, 'post.created', id);
+      await notify(write, mentions, {
+        reason: 'mentioned',
+        subject: excerpt(body, 60),
+        targetType: 'post',
+        targetId: id,
+      });
+      const claimed = await claimPhotos(write, 'post', id, photoIds);
+      return claimed ? getPost(write, id) : post;
+    },
+  });
+}
+
+/** Anyone may finish or reopen a post. The first to finish it is the one recorded. */
+export async function setPostDone(write: Write<User>, id: string, done: boolean): Promise<Post> {
+  const post = await getPost(write, id);
+  if (post.done === done) return post;
+  await write.db
+    .updateTable('posts')
+    .set(done ? { doneAt: write.now(), doneBy: write.user.id } : { doneAt: null, doneBy: null })
+    .where('id', '=', id)
+    .execute();
+  return publishPost(write, 'post.updated', id);
+}
+
+export async function setReaction(
+  write: Write<User>,
+  postId: string,
+  { emoji, on }: ReactionInput,
+): Promise<Post> {
+  const { db, user } = write;
+  const post = await getPost(write, postId);
+  const own = post.reactions.find((given) => given.userId === user.id && given.emoji === emoji);
+  if (on === (own !== undefined)) return post;
+  const key = { postId, userId: user.id, emoji };
+  const statement = on
+    ? db.insertInto('reactions').values({ ...key, id: randomUUID() })
+    : db.deleteFrom('reactions').where((eb) => eb.and(key));
+  await statement.execute();
+  return publishPost(write, 'post.updated', postId, { forOffice: false });
+}
