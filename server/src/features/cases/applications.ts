@@ -12,7 +12,10 @@ import type { Reader } from '../../scope/scope';
 import { caseLabels, caseListDirection } from './listing';
 import { withTasks } from './tasks';
 
-function matching({ db }: Reader, { propertyId, open, needsAction, from, to }: ApplicationFilter) {
+function selectMatching(
+  { db }: Reader,
+  { propertyId, open, needsAction, from, to }: ApplicationFilter,
+) {
   let query = db.selectFrom('applications');
   if (propertyId) query = query.where('applications.propertyId', '=', propertyId);
   if (from) query = query.where('moveInDate', '>=', from);
@@ -34,7 +37,7 @@ function matching({ db }: Reader, { propertyId, open, needsAction, from, to }: A
 }
 
 function selectApplications(reader: Reader, filter: ApplicationFilter = {}) {
-  return matching(reader, filter)
+  return selectMatching(reader, filter)
     .innerJoin('properties', 'properties.id', 'applications.propertyId')
     .innerJoin('units', 'units.id', 'applications.unitId')
     .leftJoin('users', 'users.id', 'applications.assigneeId')
@@ -44,7 +47,7 @@ function selectApplications(reader: Reader, filter: ApplicationFilter = {}) {
 }
 
 export function countApplications(reader: Reader, filter: ApplicationFilter): Promise<number> {
-  return countRows(matching(reader, filter));
+  return countRows(selectMatching(reader, filter));
 }
 
 export async function listApplications(

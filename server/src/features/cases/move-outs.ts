@@ -6,7 +6,7 @@ import type { Reader } from '../../scope/scope';
 import { caseLabels, caseListDirection } from './listing';
 import { withTasks } from './tasks';
 
-function matching({ db }: Reader, { propertyId, open, from, to }: MoveOutFilter) {
+function selectMatching({ db }: Reader, { propertyId, open, from, to }: MoveOutFilter) {
   let query = db.selectFrom('moveOuts');
   if (propertyId) query = query.where('moveOuts.propertyId', '=', propertyId);
   if (from) query = query.where('moveOutDate', '>=', from);
@@ -15,7 +15,7 @@ function matching({ db }: Reader, { propertyId, open, from, to }: MoveOutFilter)
 }
 
 function selectMoveOuts(reader: Reader, filter: MoveOutFilter = {}) {
-  return matching(reader, filter)
+  return selectMatching(reader, filter)
     .innerJoin('properties', 'properties.id', 'moveOuts.propertyId')
     .innerJoin('units', 'units.id', 'moveOuts.unitId')
     .leftJoin('users', 'users.id', 'moveOuts.assigneeId')
@@ -24,7 +24,7 @@ function selectMoveOuts(reader: Reader, filter: MoveOutFilter = {}) {
 }
 
 export function countMoveOuts(reader: Reader, filter: MoveOutFilter): Promise<number> {
-  return countRows(matching(reader, filter));
+  return countRows(selectMatching(reader, filter));
 }
 
 export async function listMoveOuts(

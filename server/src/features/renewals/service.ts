@@ -15,7 +15,7 @@ import { requirePlace } from '../properties/places';
 import { getUnit, toUnit } from '../properties/units';
 
 /** The contract's `needsRenewal` as a query, over the buildings that are still managed. */
-function dueUnits(reader: Reader) {
+function selectDueUnits(reader: Reader) {
   const { from, to } = renewalWindow(todayOf(reader));
   return reader.db
     .selectFrom('units')
@@ -29,12 +29,12 @@ function dueUnits(reader: Reader) {
 }
 
 export function countRenewals(reader: Reader): Promise<number> {
-  return countRows(dueUnits(reader));
+  return countRows(selectDueUnits(reader));
 }
 
 /** The soonest first. */
 export function listRenewals(reader: Reader, page: PageQuery): Promise<Page<Renewal>> {
-  const query = dueUnits(reader)
+  const query = selectDueUnits(reader)
     .selectAll('units')
     .select(['properties.code as propertyCode', 'properties.name as propertyName']);
   const ordering = { table: 'units', by: ['renewalDate', 'id'], direction: 'asc' } as const;

@@ -6,7 +6,7 @@ import { found } from '../../refusal';
 import type { Reader } from '../../scope/scope';
 
 /** Every read starts here: one's own requests and, for approvers and the office, submitted ones. */
-function visibleRequests({ db, user }: Reader) {
+function selectVisible({ db, user }: Reader) {
   return db.selectFrom('requests').where((eb) => {
     const submitted = eb('requests.status', '!=', 'draft');
     if (!user) return submitted;
@@ -16,7 +16,7 @@ function visibleRequests({ db, user }: Reader) {
 }
 
 export function selectRequests(reader: Reader) {
-  return visibleRequests(reader)
+  return selectVisible(reader)
     .innerJoin('users as applicant', 'applicant.id', 'requests.applicantId')
     .leftJoin('users as approver', 'approver.id', 'requests.approverId')
     .selectAll('requests')
@@ -70,7 +70,7 @@ export async function getRequest(reader: Reader, id: string): Promise<ApprovalRe
 }
 
 export async function getAttachmentRow(reader: Reader, id: string): Promise<AttachmentRow> {
-  const row = await visibleRequests(reader)
+  const row = await selectVisible(reader)
     .innerJoin('attachments', 'attachments.requestId', 'requests.id')
     .selectAll('attachments')
     .where('attachments.id', '=', id)
