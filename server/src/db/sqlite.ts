@@ -1,14 +1,22 @@
-import { mkdirSync } from 'node:fs';
+import { existsSync, mkdirSync, writeFileSync } from 'node:fs';
 import { dirname } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import Sqlite from 'better-sqlite3';
-import { Kysely, SqliteAdapter, SqliteDialect, SqliteDriver, type Driver } from 'kysely';
+import {
+  Kysely,
+  SqliteAdapter,
+  SqliteDialect,
+  SqliteDriver,
+  type DatabaseConnection,
+  type Driver,
+} from 'kysely';
 import type { Database } from './database';
 import type { Tables } from './tables';
 
 const BUSY_WAIT_MS = 5000;
 const WRITE_LOCK_WAIT_MS = 120_000;
 const KEPT_STATEMENTS = 500;
+const KEPT_LOG_BYTES = 32 * 1024 * 1024;
 
 /** Waits for another process's write lock on a timer: SQLite's own wait blocks the event loop. */
 async function beginImmediate(connection: Sqlite.Database): Promise<void> {
@@ -27,21 +35,16 @@ async function beginImmediate(connection: Sqlite.Database): Promise<void> {
   }
 }
 
-function reusingStatements(connection: Sqlite.Database): Pick<Sqlite.Database, 'close'> & {
-  prepare(sql: string): Sqlite.Statement;
-} {
+function reusingStatements(connection: Sqlite.Database): (sql: string) => Sqlite.Statement {
   const statements = new Map<string, Sqlite.Statement>();
-  return {
-    close: () => connection.close(),
-    prepare(sql) {
-      let statement = statements.get(sql);
-      if (!statement) {
-        if (statements.size >= KEPT_STATEMENTS) statements.clear();
-        statement = connection.prepare(sql);
-        statements.set(sql, statement);
-      }
-      return statement;
-    },
+  return (sql) => {
+    let statement = statements.get(sql);
+    if (!statement) {
+      if (statements.size >= KEPT_STATEMENTS) statements.clear();
+      statement = connection.prepare(sql);
+      statements.set(sql, statement);
+    }
+    return statement;
   };
 }
 
@@ -52,39 +55,80 @@ class TransactionalAdapter extends SqliteAdapter {
   }
 }
 
-function connect(file: string): Kysely<Tables> {
-  const connection = new Sqlite(file, { timeout: BUSY_WAIT_MS });
-  connection.exec('pragma journal_mode = wal; pragma synchronous = full; pragma foreign_keys = on');
-  const config = { database: reusingStatements(connection) };
+function open(file: string, alone: boolean): Sqlite.Database {
+  const connection = new Sqlite(file, { timeout: alone ? 0 : BUSY_WAIT_MS });
+  try {
+    if (alone) connection.exec('pragma locking_mode = exclusive; begin exclusive; commit');
+    connection.exec(
+      'pragma journal_mode = wal; pragma synchronous = full; pragma foreign_keys = on',
+    );
+    connection.exec(`pragma journal_size_limit = ${KEPT_LOG_BYTES}`);
+  } catch (error) {
+    connection.close();
+    throw error;
+  }
+  return connection;
+}
+
+function queriesOn(connection: Sqlite.Database): Kysely<Tables> {
+  const statementFor = reusingStatements(connection);
+  let hasBegun = false;
+  const database = {
+    close: () => connection.close(),
+    prepare(sql: string): Sqlite.Statement {
+      // SQLite itself rolls back when the disk fails. What follows must not then commit alone.
+      if (hasBegun && !connection.inTransaction) {
+        throw new Sqlite.SqliteError('The disk failed during a transaction', 'SQLITE_IOERR');
+      }
+      return statementFor(sql);
+    },
+  };
 
   class ImmediateDriver extends SqliteDriver {
-    override beginTransaction(): Promise<void> {
-      return beginImmediate(connection);
+    override async beginTransaction(): Promise<void> {
+      await beginImmediate(connection);
+      hasBegun = true;
+    }
+    override async commitTransaction(open: DatabaseConnection): Promise<void> {
+      await super.commitTransaction(open);
+      hasBegun = false;
+    }
+    override async rollbackTransaction(open: DatabaseConnection): Promise<void> {
+      hasBegun = false;
+      if (connection.inTransaction) await super.rollbackTransaction(open);
     }
   }
   class Dialect extends SqliteDialect {
     override createDriver(): Driver {
-      return new ImmediateDriver(config);
+      return new ImmediateDriver({ database });
     }
     override createAdapter(): SqliteAdapter {
       return new TransactionalAdapter();
     }
   }
-  return new Kysely({ dialect: new Dialect(config) });
+  return new Kysely({ dialect: new Dialect({ database }) });
 }
 
-/** With no file, the database lives in memory, on one connection. */
-export function connectSqlite(file: string | null): Database {
-  if (file) mkdirSync(dirname(file), { recursive: true, mode: 0o700 });
-  const writer = connect(file ?? ':memory:');
-  const reader = file ? connect(file) : writer;
+/**
+ * With no file, the database lives in memory, on one connection. `alone` keeps every other process
+ * out until it closes, and fails with SQLITE_BUSY if one has the file open.
+ */
+export function connectSqlite(file: string | null, { alone = false } = {}): Database {
+  if (file && !existsSync(file)) {
+    mkdirSync(dirname(file), { recursive: true, mode: 0o700 });
+    writeFileSync(file, '', { flag: 'a', mode: 0o600 });
+  }
+  const writing = open(file ?? ':memory:', alone);
+  const reading = file && !alone ? open(file, false) : writing;
+  const writer = queriesOn(writing);
   return {
     dialect: 'sqlite',
-    reader,
+    reader: reading === writing ? writer : queriesOn(reading),
     writer,
-    async close() {
-      await reader.destroy();
-      await writer.destroy();
+    close() {
+      reading.close();
+      writing.close();
+      return Promise.resolve();
     },
   };
 }

@@ -1,7 +1,12 @@
-import { STATUS_CODES } from 'node:http';
+import { STATUS_CODES, type OutgoingHttpHeaders } from 'node:http';
+import { finished } from 'node:stream';
 import { limits, type Problem } from '@genba/contract';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { outageOf } from '../outage';
 import { invalidField, Refusal } from '../refusal';
+
+const PROBLEM_TYPE = 'application/problem+json; charset=utf-8';
+const DRAIN_WAIT_MS = 30_000;
 
 function refusalFor(error: FastifyError): Refusal {
   if (error instanceof Refusal) return error;
@@ -17,7 +22,25 @@ function refusalFor(error: FastifyError): Refusal {
   if (error.statusCode === 413) return new Refusal('too_large', error.message);
   if (error.statusCode === 404) return new Refusal('not_found', 'No such route');
   if (error.statusCode && error.statusCode < 500) return new Refusal('bad_request', error.message);
-  return new Refusal('internal', 'The server could not finish this. Try again.');
+  return outageOf(error) ?? new Refusal('internal', 'The server could not finish this. Try again.');
+}
+
+/**
+ * Sends the whole answer now, and ends it once the rest of the request has been thrown away.
+ * Closing on a client that is still sending would reset the connection and lose the answer.
+ */
+function answerUnfinished(
+  { raw: request }: FastifyRequest,
+  reply: FastifyReply,
+  body: string,
+): void {
+  reply.removeHeader('connection').header('content-length', Buffer.byteLength(body)).hijack();
+  reply.raw.writeHead(reply.statusCode, reply.getHeaders() as OutgoingHttpHeaders).write(body);
+  const giveUp = setTimeout(() => request.socket.destroy(), DRAIN_WAIT_MS).unref();
+  finished(request.unpipe().resume(), () => {
+    clearTimeout(giveUp);
+    reply.raw.end();
+  });
 }
 
 /** Answers any error as RFC 9457 problem JSON, without leaking the text of an unexpected one. */
@@ -36,5 +59,9 @@ export function sendProblem(
     detail: message,
     errors,
   };
-  void reply.code(status).type('application/problem+json').send(JSON.stringify(problem));
+  reply.code(status).type(PROBLEM_TYPE);
+  if (code === 'unavailable') reply.header('retry-after', 5);
+  const isStillSending = request.raw.complete === false && !request.raw.destroyed;
+  if (isStillSending) answerUnfinished(request, reply, JSON.stringify(problem));
+  else void reply.send(JSON.stringify(problem));
 }

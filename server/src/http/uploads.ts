@@ -1,8 +1,21 @@
+import { randomUUID } from 'node:crypto';
+import { open, rm, type FileHandle } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import multipart from '@fastify/multipart';
+import { limits } from '@genba/contract';
 import type { FastifyRequest } from 'fastify';
+import { Budget } from '../budget';
 import { invalidField, Refusal } from '../refusal';
+import type { Api } from './api';
 
-const FIELD_BYTES = 1024 * 1024;
+const FIELD_BYTES = 256 * 1024;
 const MOST_FIELDS = 16;
+
+// Room for the largest import and, beside it, phones' photos.
+const uploadsInMemory = new Budget(limits.importBytes + 10 * 1024 * 1024);
+/** A request's share lasts until its handler answers, even if the client has gone by then. */
+const releases = new WeakMap<FastifyRequest, () => void>();
 
 export interface Upload {
   fields: Record<string, string>;
@@ -10,32 +23,81 @@ export interface Upload {
   bytes: Buffer;
 }
 
-/** Reads a multipart body with one file, named `file`, of at most `maxBytes`. */
-export async function readUpload(request: FastifyRequest, maxBytes: number): Promise<Upload> {
-  if (!request.isMultipart()) throw invalidField('file', 'must be sent as multipart/form-data');
-  const tooLarge = new Refusal('too_large', `file: is larger than ${maxBytes >> 20} MB`);
-  if (Number(request.headers['content-length']) > maxBytes + FIELD_BYTES) throw tooLarge;
+export async function acceptUploads(app: Api): Promise<void> {
+  await app.register(multipart);
+  app.decorate('boundsUploads', true);
+  app.addHook('onSend', (request, _reply, _payload, done) => {
+    releases.get(request)?.();
+    releases.delete(request);
+    done();
+  });
+}
 
+function tooLarge(maxBytes: number): Refusal {
+  return new Refusal('too_large', `file: is larger than ${maxBytes >> 20} MB`);
+}
+
+/** A file with no name, which the system frees even if the process is killed. */
+async function openSpool(): Promise<FileHandle> {
+  const path = join(tmpdir(), `genba-upload-${randomUUID()}`);
+  const spool = await open(path, 'wx+', 0o600);
+  await rm(path);
+  return spool;
+}
+
+async function receiveForm(
+  request: FastifyRequest,
+  maxBytes: number,
+  spool: FileHandle,
+): Promise<{ fields: Upload['fields']; fileName: string; size: number }> {
   const fields = new Map<string, string>();
-  let file: Omit<Upload, 'fields'> | undefined;
-  const limits = { fileSize: maxBytes, files: 1, fields: MOST_FIELDS, fieldSize: FIELD_BYTES };
+  let fileName: string | undefined;
+  let size = 0;
+  const limits = { fileSize: Infinity, files: 1, fields: MOST_FIELDS, fieldSize: FIELD_BYTES };
   try {
     for await (const part of request.parts({ limits })) {
       if (part.type === 'field') {
-        const { value } = part;
-        fields.set(part.fieldname, typeof value === 'string' ? value : JSON.stringify(value));
+        const { fieldname, value, valueTruncated } = part;
+        if (valueTruncated) {
+          throw new Refusal('too_large', `${fieldname}: is larger than ${FIELD_BYTES >> 10} KB`);
+        }
+        fields.set(fieldname, typeof value === 'string' ? value : JSON.stringify(value));
         continue;
       }
-      const bytes = await part.toBuffer();
-      if (part.file.truncated) throw tooLarge;
-      if (part.fieldname === 'file') file = { fileName: part.filename, bytes };
+      for await (const chunk of part.file as AsyncIterable<Buffer>) {
+        size += chunk.length;
+        if (size > maxBytes) throw tooLarge(maxBytes);
+        await spool.appendFile(chunk);
+      }
+      if (part.fieldname === 'file') fileName = part.filename ?? '';
     }
   } catch (error) {
-    if (error === tooLarge || (error as { code?: string }).code === 'FST_REQ_FILE_TOO_LARGE') {
-      throw tooLarge;
-    }
+    const spoolFailed = (error as NodeJS.ErrnoException).syscall === 'write';
+    if (error instanceof Refusal || spoolFailed) throw error;
     throw invalidField('body', 'is not a whole multipart form with one file');
   }
-  if (!file) throw invalidField('file', 'is required');
-  return { fields: Object.fromEntries(fields), ...file };
+  if (fileName === undefined) throw invalidField('file', 'is required');
+  return { fields: Object.fromEntries(fields), fileName, size };
+}
+
+/**
+ * Reads a multipart body with one file, named `file`, of at most `maxBytes`. The file waits on disk
+ * until there is memory for it, so neither many uploads nor slow ones can crowd out the rest.
+ */
+export async function readUpload(request: FastifyRequest, maxBytes: number): Promise<Upload> {
+  if (!request.isMultipart()) throw invalidField('file', 'must be sent as multipart/form-data');
+  if (Number(request.headers['content-length']) > maxBytes + FIELD_BYTES) throw tooLarge(maxBytes);
+
+  const spool = await openSpool();
+  try {
+    const { size, ...form } = await receiveForm(request, maxBytes, spool);
+    if (request.server.hasDecorator('boundsUploads')) {
+      releases.set(request, await uploadsInMemory.take(size));
+    }
+    const { buffer, bytesRead } = await spool.read(Buffer.allocUnsafeSlow(size), 0, size, 0);
+    if (bytesRead !== size) throw new Error('An upload could not be read back');
+    return { ...form, bytes: buffer };
+  } finally {
+    await spool.close();
+  }
 }

@@ -1,25 +1,31 @@
-import { mkdir, open, readFile, rm, writeFile } from 'node:fs/promises';
+import { mkdir, readdir, readFile, rm, stat, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
-import type { MediaStore } from './store';
-
-async function flushFolder(path: string): Promise<void> {
-  // Windows cannot open a folder, and needs no flush of one.
-  if (process.platform === 'win32') return;
-  const folder = await open(path, 'r');
-  try {
-    await folder.sync();
-  } finally {
-    await folder.close();
-  }
-}
+import { checkRoom, flushFolder, nullIfAbsent } from './disk';
+import type { ListedFile, MediaStore } from './store';
 
 export function folderStore(root: string): MediaStore {
+  async function* list(folder: string): AsyncGenerator<ListedFile> {
+    const entries = await readdir(join(root, folder), { withFileTypes: true }).catch(nullIfAbsent);
+    for (const entry of entries ?? []) {
+      const key = `${folder}/${entry.name}`;
+      if (entry.isDirectory()) yield* list(key);
+      const file = entry.isFile() && (await stat(join(root, key)).catch(nullIfAbsent));
+      if (file) yield { key, writtenAt: file.mtime.toISOString() };
+    }
+  }
+
   return {
     urlPrefix: '/',
     async put(key, bytes) {
       const path = join(root, key);
       const firstMade = await mkdir(dirname(path), { recursive: true, mode: 0o700 });
-      await writeFile(path, bytes, { flush: true });
+      try {
+        await writeFile(path, bytes, { flush: true, mode: 0o600 });
+      } catch (error) {
+        // Half a file would keep a full disk full.
+        await rm(path, { force: true });
+        throw error;
+      }
       // A file is durable only once every new name on the way to it is.
       const outermost = dirname(firstMade ?? path);
       for (let folder = dirname(path); ; folder = dirname(folder)) {
@@ -27,14 +33,9 @@ export function folderStore(root: string): MediaStore {
         if (folder === outermost) break;
       }
     },
-    async get(key) {
-      try {
-        return await readFile(join(root, key));
-      } catch (error) {
-        if ((error as NodeJS.ErrnoException).code === 'ENOENT') return null;
-        throw error;
-      }
-    },
+    get: (key) => readFile(join(root, key)).catch(nullIfAbsent),
     remove: (key) => rm(join(root, key), { force: true }),
+    list,
+    check: () => checkRoom(root),
   };
 }

@@ -9,3 +9,8 @@ export function newFileKey(companyId: string): string {
 export function thumbnailKeyOf(fileKey: string): string {
   return `${fileKey}.thumbnail`;
 }
+
+/** The file key that a stored file or thumbnail belongs to. Null for a file that is not Genba's. */
+export function fileKeyOf(key: string): string | null {
+  return /^([\w-]+\/[\da-f]{2}\/[\da-f-]{36})(\.thumbnail)?$/.exec(key)?.[1] ?? null;
+}

@@ -6,6 +6,11 @@ export type MediaLocation =
   | { kind: 'memory' }
   | { kind: 's3'; bucket: string; endpoint?: string };
 
+export interface ListedFile {
+  key: string;
+  writtenAt: string;
+}
+
 /** Files by key. A key is written once, and `put` returns only when the file would survive a crash. */
 export interface MediaStore {
   /** What the API's media URLs start with. */
@@ -13,9 +18,13 @@ export interface MediaStore {
   put(key: string, bytes: Buffer): Promise<void>;
   get(key: string): Promise<Buffer | null>;
   remove(key: string): Promise<void>;
+  /** Every file whose key starts with `folder` and a slash. */
+  list(folder: string): AsyncIterable<ListedFile> | Iterable<ListedFile>;
+  /** Rejects when the store cannot take files. */
+  check(): Promise<void>;
 }
 
-export function openMediaStore(location: MediaLocation): Promise<MediaStore> {
-  if (location.kind === 's3') throw new Error('S3 media storage is not available');
-  return Promise.resolve(location.kind === 'folder' ? folderStore(location.path) : memoryStore());
+export async function openMediaStore(location: MediaLocation): Promise<MediaStore> {
+  if (location.kind === 's3') return (await import('./s3')).s3Store(location);
+  return location.kind === 'folder' ? folderStore(location.path) : memoryStore();
 }
