@@ -6,6 +6,7 @@ import {
   pageQuery,
   type HistoryEntry,
 } from '@genba/contract';
+import { inBatches } from '../../db/batches';
 import { fetchPage } from '../../db/paging';
 import { fromJson, toJson } from '../../db/tables/columns';
 import type { Api } from '../../http/api';
@@ -37,6 +38,35 @@ export async function recordHistory(
       edits: toJson(entry.edits ?? []),
     }))
     .execute();
+}
+
+/** `recordHistory` for many records of one type, a step each. */
+export async function recordHistories(
+  write: Write,
+  recordType: string,
+  entries: Pick<HistoryEntry, 'id' | 'action' | 'edits'>[],
+): Promise<void> {
+  const shared = { recordType, actorId: write.user?.id ?? null, at: write.now() };
+  for (const batch of inBatches(entries)) {
+    const counts = await write.db
+      .selectFrom('history')
+      .select((eb) => ['recordId', eb.fn.countAll<number>().as('count')])
+      .where('recordType', '=', recordType)
+      .where(
+        'recordId',
+        'in',
+        batch.map(({ id }) => id),
+      )
+      .groupBy('recordId')
+      .execute();
+    const taken = new Map(counts.map(({ recordId, count }) => [recordId, count]));
+    const rows = batch.map(({ id: recordId, action, edits }) => ({
+      ...{ id: randomUUID(), recordId, action, ...shared },
+      step: (taken.get(recordId) ?? 0) + 1,
+      edits: toJson(edits),
+    }));
+    await write.db.insertInto('history').values(rows).execute();
+  }
 }
 
 /** `GET /<resource>/:id/history`, oldest first. `getRecord` refuses a record that is not there. */

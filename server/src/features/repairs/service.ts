@@ -11,6 +11,8 @@ import {
   type RepairInput,
 } from '@genba/contract';
 import type { Insertable } from 'kysely';
+import { inBatches } from '../../db/batches';
+import { storeRows } from '../../db/store-rows';
 import type { CompanyTables } from '../../db/tables';
 import { bit, toJson } from '../../db/tables/columns';
 import { Refusal } from '../../refusal';
@@ -23,7 +25,7 @@ import { requireParent } from '../parents';
 import { claimPhotos } from '../photos/service';
 import { placeLabel, requirePlace } from '../properties/places';
 import { getProperty } from '../properties/queries';
-import { getRepair, nextRepairNumber } from './queries';
+import { getRepair, nextRepairNumber, selectRepairs, toRepair } from './queries';
 
 /** The stored form of a repair, with the columns that lists sort and search by. */
 export function repairRow(repair: Repair): Insertable<CompanyTables['repairs']> {
@@ -43,18 +45,32 @@ function publishRepair(write: Write, type: `repair.${string}`, repair: Repair): 
   write.publish({ type, id: repair.id, data: repair, stale: ['repairs'], propertyIds });
 }
 
+/** What a notification calls a repair. */
+export function repairSubject(repair: Repair): string {
+  return `#${repair.number} ${placeLabel(repair)} ${excerpt(repair.description, 40)}`;
+}
+
 function tell(
   write: Write,
   userIds: (string | null)[],
   reason: NoticeReason,
   repair: Repair,
 ): Promise<void> {
-  const subject = `#${repair.number} ${placeLabel(repair)} ${excerpt(repair.description, 40)}`;
+  const subject = repairSubject(repair);
   return notify(write, userIds, { reason, subject, targetType: 'repair', targetId: repair.id });
 }
 
-const isOpenAndUrgent = (repair: Repair): boolean =>
-  repairPriority(repair) === repairPriorities.urgent;
+export function becameUrgent(before: Repair | undefined, after: Repair): boolean {
+  return repairPriority(after) === repairPriorities.urgent && before?.urgency !== 'urgent';
+}
+
+/** Call after these properties are renamed: a search for a repair looks through their names. */
+export async function refreshRepairSearch(write: Write, propertyIds: string[]): Promise<void> {
+  for (const ids of inBatches(propertyIds)) {
+    const rows = await selectRepairs(write).where('repairs.propertyId', 'in', ids).execute();
+    await storeRows(write, 'repairs', rows, (row) => repairRow(toRepair(write, row)));
+  }
+}
 
 export function logRepair(write: Write, input: RepairInput): Promise<Created<Repair>> {
   return createOnce(write, 'repair', input, {
@@ -83,7 +99,7 @@ export function logRepair(write: Write, input: RepairInput): Promise<Created<Rep
       const created = { action: 'created', at: repair.createdAt } as const;
       await recordHistory(write, { type: 'repair', id: repair.id }, created);
       publishRepair(write, 'repair.created', repair);
-      if (isOpenAndUrgent(repair)) {
+      if (becameUrgent(undefined, repair)) {
         await tell(write, [caretakerId, ...(await approverIds(write))], 'urgent_repair', repair);
       }
       const claimed = await claimPhotos(write, 'repair', repair.id, input.photoIds);
@@ -136,7 +152,7 @@ export async function notifyOfRepairChange(
   after: Repair,
 ): Promise<void> {
   let alerted: (string | null)[] = [];
-  if (isOpenAndUrgent(after) && before.urgency !== 'urgent') {
+  if (becameUrgent(before, after)) {
     const { assigneeId } = await getProperty(write, after.propertyId);
     alerted = [assigneeId, after.assigneeId, ...(await approverIds(write))];
     await tell(write, alerted, 'urgent_repair', after);

@@ -1,0 +1,101 @@
+import { day, languages, type Language } from '@genba/contract';
+import Papa from 'papaparse';
+import { z } from 'zod';
+import { invalidField } from '../../refusal';
+import type { Reader } from '../../scope/scope';
+import type { Locale } from '../imports/cells/cell';
+import { guardFormula } from '../imports/cells/formulas';
+import { visibleText } from '../imports/cells/text';
+import { exportKinds, importKinds, kindNamed } from '../imports/kinds';
+import { firstOf, type AnyEntry, type Field, type Listing } from '../imports/kinds/kind';
+
+export const formats = ['csv', 'xlsx'] as const;
+export type Format = (typeof formats)[number];
+
+export const mimeTypes: Record<Format, string> = {
+  csv: 'text/csv; charset=utf-8',
+  xlsx: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+};
+
+export const exportOptions = z
+  .object({
+    format: z.enum(formats).default('csv'),
+    from: day.optional(),
+    to: day.optional(),
+    /** `ja` writes Japanese headers and words. Otherwise they are the API's names. */
+    language: z.enum(languages).optional(),
+  })
+  .refine(({ from, to }) => !from || !to || from <= to, {
+    path: ['to'],
+    error: 'last_day_before_first',
+  });
+export type ExportOptions = z.output<typeof exportOptions>;
+
+export interface Grid {
+  title: string;
+  headers: string[];
+  fields: Field[];
+  rows: (string | number | null)[][];
+}
+
+function written({ type }: Field, stored: unknown, locale: Locale): string | number | null {
+  const value = typeof stored === 'boolean' ? Number(stored) : stored;
+  if (typeof value !== 'string' && typeof value !== 'number') return null;
+  return type.write?.(value, locale) ?? (typeof value === 'string' ? visibleText(value) : value);
+}
+
+function gridOf(
+  name: string,
+  kind: Listing,
+  shown: (field: Field) => boolean,
+  entries: AnyEntry[],
+  locale: Locale,
+): Grid {
+  const columns = Object.entries(kind.fields).filter(([, field]) => shown(field));
+  const japanese = locale.language === 'ja';
+  return {
+    title: japanese ? firstOf(kind.titles) : name,
+    headers: columns.map(([header, field]) => (japanese ? firstOf(field.headers) : header)),
+    fields: columns.map(([, field]) => field),
+    rows: entries.flatMap((entry) =>
+      (entry.items?.length ? entry.items : [{}]).map((item) =>
+        columns.map(([own, field]) => written(field, (field.perItem ? item : entry)[own], locale)),
+      ),
+    ),
+  };
+}
+
+async function toFile(grid: Grid, format: Format): Promise<Buffer> {
+  if (format === 'xlsx') return (await import('./workbook')).toWorkbook(grid);
+  const rows = grid.rows.map((row) =>
+    row.map((cell) => (typeof cell === 'string' ? guardFormula(cell) : cell)),
+  );
+  // Without the mark, Japanese Excel reads a CSV file as CP932.
+  return Buffer.from(`\ufeff${Papa.unparse([grid.headers, ...rows])}\r\n`);
+}
+
+export async function exportFile(
+  reader: Reader,
+  name: string,
+  options: ExportOptions,
+): Promise<Buffer> {
+  const { format, from, to, language = null } = options;
+  const kind = kindNamed(exportKinds, name);
+  if ((from ?? to) && !kind.datedBy)
+    throw invalidField(from ? 'from' : 'to', `${name} have no date to select by`);
+  const entries = await kind.load(reader, { from, to });
+  const locale = { language, timeZone: reader.company.timeZone };
+  return toFile(
+    gridOf(name, kind, ({ secret }) => !secret, entries, locale),
+    format,
+  );
+}
+
+/** A file of just the headers that an import reads. */
+export function blankFile(name: string, format: Format, language: Language): Promise<Buffer> {
+  const isRead = ({ use }: Field): boolean => use !== 'exported';
+  return toFile(
+    gridOf(name, kindNamed(importKinds, name), isRead, [], { language, timeZone: 'UTC' }),
+    format,
+  );
+}

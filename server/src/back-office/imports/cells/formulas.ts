@@ -1,0 +1,12 @@
+const LOOKS_LIKE_FORMULA = /^'*[=+\-@＝＋－＠]/;
+
+/** Keeps a spreadsheet from running a user's text. */
+export function guardFormula(text: string): string {
+  return LOOKS_LIKE_FORMULA.test(text) ? `'${text}` : text;
+}
+
+/** Undoes `guardFormula`, and the `="0101"` by which other systems keep leading zeros. */
+export function unguardFormula(text: string): string {
+  if (text.startsWith("'") && LOOKS_LIKE_FORMULA.test(text)) return text.slice(1);
+  return text.startsWith('="') ? text.replace(/^="([^"]*)"$/, '$1') : text;
+}

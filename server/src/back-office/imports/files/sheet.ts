@@ -1,0 +1,22 @@
+import type { Cell } from '../cells/cell';
+import { Unreadable, type Wording } from '../messages';
+
+export interface SheetRow {
+  /** As a spreadsheet shows it. */
+  number: number;
+  /** An undefined cell is absent, which is not the same as blank. */
+  cells: (Cell | undefined)[];
+  fault?: Wording;
+}
+
+/** One reading of a file: a workbook's sheet, or a text file split at one separator. */
+export interface Sheet {
+  format: 'text' | 'workbook' | 'json';
+  name: string;
+  /** Rows that are not blank. With `most`, at least that many of the first ones. */
+  rows(most?: number): SheetRow[];
+  /** A text file whose last line has no line break may have been cut off. */
+  endsMidLine?: boolean;
+}
+
+export class PastLimit extends Unreadable {}

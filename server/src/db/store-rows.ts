@@ -1,0 +1,26 @@
+import { sql, type Insertable, type Kysely } from 'kysely';
+import type { Write } from '../scope/scope';
+import { inBatches } from './batches';
+import type { CompanyTables } from './tables';
+
+/** Inserts rows, or overwrites the given columns of those that exist. Every row gives the same ones. */
+export async function storeRows<Table extends keyof CompanyTables, Source>(
+  write: Write,
+  table: Table,
+  sources: readonly Source[],
+  rowOf: (source: Source) => Insertable<CompanyTables[Table]>,
+  key = ['id'],
+): Promise<void> {
+  // Kysely cannot type a statement over a table that is not known yet.
+  const db = write.db as unknown as Kysely<Record<string, Record<string, unknown>>>;
+  for (const batch of inBatches(sources)) {
+    const rows = batch.map(rowOf) as Record<string, unknown>[];
+    const columns = Object.keys(rows[0] ?? {}).filter((column) => !key.includes(column));
+    const given = Object.fromEntries(columns.map((name) => [name, sql.ref(`excluded.${name}`)]));
+    await db
+      .insertInto(table as string)
+      .values(rows)
+      .onConflict((conflict) => conflict.columns(['companyId', ...key]).doUpdateSet(given))
+      .execute();
+  }
+}
