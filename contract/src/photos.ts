@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { choice, id, instant, optionalText } from './fields';
+import { choice, day, id, instant, optionalText, requiredText } from './fields';
 import { limits } from './limits';
 
 export const photoParentTypes = ['report', 'moveout', 'repair', 'meter', 'post'] as const;
@@ -54,6 +54,13 @@ export type Photo = z.infer<typeof photoSchema>;
 export const photoFilter = z.object({
   parentType: choice(photoParentTypes),
   parentId: id,
+});
+
+/** `property` is a code or an id. The days are those of capture, both included. */
+export const photoZipOptions = z.object({
+  property: requiredText.optional(),
+  from: day.optional(),
+  to: day.optional(),
 });
 
 /** The fields that precede the file in an upload. */

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { User } from './accounts';
+import { languages, type User } from './accounts';
 import { addDays, daysBetween } from './calendar';
 import {
   choice,
@@ -7,6 +7,7 @@ import {
   distinctIds,
   id,
   instant,
+  month,
   optionalText,
   propertyFields,
   queryFlag,
@@ -174,3 +175,14 @@ export function visitSortKey(standing: VisitStanding): number {
   if (standing.state === 'never') return -Infinity;
   return standing.state === 'unscheduled' ? Infinity : -standing.daysLate;
 }
+
+/** Without a language, a PDF is in the company's. */
+export const pdfOptions = z.object({ language: z.enum(languages).optional() });
+
+export const monthPdfOptions = pdfOptions.extend({ month });
+
+export const workRequestOptions = pdfOptions.extend({
+  accessNotes: queryFlag.default(false),
+  phone: queryFlag.default(false),
+});
+export type WorkRequestOptions = z.output<typeof workRequestOptions>;

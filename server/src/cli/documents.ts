@@ -1,3 +1,78 @@
+import { createWriteStream } from 'node:fs';
+import { writeFile } from 'node:fs/promises';
+import { pipeline } from 'node:stream/promises';
+import { languages, monthPdfOptions, pdfOptions, photoZipOptions } from '@genba/contract';
 import type { Command } from 'commander';
+import { findId } from '../features/documents/look-ups';
+import { monthPdf, reportPdf } from '../features/documents/owner-report';
+import { photoZip } from '../features/documents/photo-files';
+import type { Pdf } from '../features/documents/sheet';
+import { workRequestPdf } from '../features/documents/work-request';
+import type { Reader } from '../scope/scope';
+import { parseInput } from '../validation';
+import { companyCommand, print, withOffice, type CompanyOption } from './context';
 
-export function addDocumentCommands(_program: Command): void {}
+type Options = CompanyOption & { out?: string; accessNotes?: boolean; phone?: boolean };
+
+function pdfCommand(
+  parent: Command,
+  nameAndArgument: string,
+  summary: string,
+  render: (office: Reader, name: string, options: Options) => Promise<Pdf>,
+): Command {
+  return companyCommand(parent, nameAndArgument, summary)
+    .option('--language <language>', `${languages.join(' or ')} (default: the company's)`)
+    .option('--out <file>', 'where to write it (default: a name of its own, which is printed)')
+    .action((name: string, options: Options) =>
+      withOffice(options, async (office) => {
+        const { bytes, fileName } = await render(office, name, options);
+        await writeFile(options.out ?? fileName, bytes);
+        if (!options.out) print(fileName);
+      }),
+    );
+}
+
+export function addDocumentCommands(program: Command): void {
+  const pdf = program.command('pdf').description('write a report or a work request as a PDF');
+
+  pdfCommand(pdf, 'report <id>', 'one report, for the owner', async (office, name, options) => {
+    const { language } = parseInput(pdfOptions, options);
+    return reportPdf(office, await findId(office, 'report', name), language);
+  });
+
+  pdfCommand(
+    pdf,
+    'month <property>',
+    "a property's month, for the owner",
+    async (office, code, options) => {
+      const { month, language } = parseInput(monthPdfOptions, options);
+      return monthPdf(office, await findId(office, 'property', code), month, language);
+    },
+  ).requiredOption('--month <YYYY-MM>', 'the month');
+
+  pdfCommand(
+    pdf,
+    'repair <number>',
+    'a work request, for the contractor',
+    async (office, name, options) => {
+      const { language } = parseInput(pdfOptions, options);
+      return workRequestPdf(office, await findId(office, 'repair', name), { ...options, language });
+    },
+  )
+    .option('--access-notes', "include the property's access notes")
+    .option('--phone', "include the reporter's name and phone number");
+
+  companyCommand(program, 'photos', 'write photos as a zip')
+    .option('--property <code>', 'only this property')
+    .option('--from <date>', 'taken on or after this day')
+    .option('--to <date>', 'taken on or before this day')
+    .requiredOption('--out <file>', 'the zip to write')
+    .action((options: CompanyOption & { out: string }) =>
+      withOffice(options, async (office) => {
+        const { property, ...days } = parseInput(photoZipOptions, options);
+        const propertyId = property && (await findId(office, 'property', property));
+        const zip = await photoZip(office, { propertyId, ...days });
+        await pipeline(zip, createWriteStream(options.out));
+      }),
+    );
+}

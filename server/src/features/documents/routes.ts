@@ -1,5 +1,78 @@
-import type { Routes } from '../../http/api';
+import {
+  monthPdfOptions,
+  pdfOptions,
+  photoZipOptions,
+  rawText,
+  workRequestOptions,
+} from '@genba/contract';
+import type { FastifyRequest } from 'fastify';
+import { z } from 'zod';
+import type { Api, Routes } from '../../http/api';
+import { sendFile } from '../../http/send-file';
+import type { Reader } from '../../scope/scope';
+import { findId } from './look-ups';
+import { monthPdf, reportPdf } from './owner-report';
+import { photoZip } from './photo-files';
+import type { Pdf } from './sheet';
+import { workRequestPdf } from './work-request';
 
-export const documentRoutes: Routes = () => {};
+const tags = ['documents'];
+const params = z.object({ id: rawText.describe("An id, a code, or a repair's number") });
 
-export const officeDocumentRoutes: Routes = () => {};
+function pdfRoutes(api: Api, readerOf: (request: FastifyRequest) => Reader): void {
+  function pdfRoute<Options>(
+    path: string,
+    summary: string,
+    record: Parameters<typeof findId>[1],
+    querystring: z.ZodType<Options>,
+    render: (reader: Reader, id: string, options: Options) => Promise<Pdf>,
+  ): void {
+    api.get(path, { schema: { tags, summary, params, querystring } }, async (request, reply) => {
+      const reader = readerOf(request);
+      const id = await findId(reader, record, request.params.id);
+      return sendFile(reply, await render(reader, id, request.query as Options));
+    });
+  }
+
+  pdfRoute(
+    '/reports/:id/pdf',
+    "The owner's PDF of a report",
+    'report',
+    pdfOptions,
+    (reader, id, { language }) => reportPdf(reader, id, language),
+  );
+  pdfRoute(
+    '/properties/:id/reports-pdf',
+    "The owner's PDF of a month",
+    'property',
+    monthPdfOptions,
+    (reader, id, { month, language }) => monthPdf(reader, id, month, language),
+  );
+  pdfRoute(
+    '/repairs/:id/pdf',
+    "The contractor's work request",
+    'repair',
+    workRequestOptions,
+    workRequestPdf,
+  );
+}
+
+export const documentRoutes: Routes = (api) => pdfRoutes(api, (request) => request.scope);
+
+export const officeDocumentRoutes: Routes = (api) => {
+  pdfRoutes(api, (request) => request.office);
+
+  api.get(
+    '/photos.zip',
+    { schema: { tags, summary: 'Photos as a zip', querystring: photoZipOptions } },
+    async ({ office, query: { property, ...days } }, reply) => {
+      const propertyId = property && (await findId(office, 'property', property));
+      const zip = await photoZip(office, { propertyId, ...days });
+      return reply
+        .header('content-disposition', 'attachment; filename="photos.zip"')
+        .header('cache-control', 'no-store')
+        .type('application/zip')
+        .send(zip);
+    },
+  );
+};

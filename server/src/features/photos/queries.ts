@@ -34,17 +34,34 @@ function selectPhotos({ db }: Reader) {
     .select('users.displayName as uploaderName');
 }
 
+function selectPhotosOf(reader: Reader, parentType: PhotoParentType, parentId: string) {
+  return selectPhotos(reader)
+    .where('parentType', '=', parentType)
+    .where('parentId', '=', parentId)
+    .where('removedAt', 'is', null);
+}
+
 export async function listPhotos(
   reader: Reader,
   { parentType, parentId, ...page }: FilterOf<'photos'> & PageQuery,
 ): Promise<Page<Photo>> {
   await requireParent(reader, parentType, parentId);
-  const query = selectPhotos(reader)
-    .where('parentType', '=', parentType)
-    .where('parentId', '=', parentId)
-    .where('removedAt', 'is', null);
+  const query = selectPhotosOf(reader, parentType, parentId);
   const ordering = { table: 'photos', by: ['takenAt', 'id'], direction: 'asc' } as const;
   return fetchPage(query, ordering, page, (row) => toPhoto(reader, row));
+}
+
+export type StoredPhoto = Photo & { fileKey: string };
+
+/** A record's photos in the order taken, each with where its file is. */
+export async function storedPhotosOf(
+  reader: Reader,
+  parentType: PhotoParentType,
+  parentId: string,
+): Promise<StoredPhoto[]> {
+  const query = selectPhotosOf(reader, parentType, parentId);
+  const rows = await query.orderBy('takenAt').orderBy('photos.id').execute();
+  return rows.map((row) => ({ ...toPhoto(reader, row), fileKey: row.fileKey }));
 }
 
 export async function getPhoto(

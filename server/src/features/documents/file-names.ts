@@ -1,0 +1,28 @@
+import { createHash } from 'node:crypto';
+import type { Language, Report } from '@genba/contract';
+import { wordings } from './wording';
+
+const UNSAFE = /[\\/:*?"<>|.\s\p{Cc}\p{Cf}]+/gu;
+const LONGEST_PART = 24;
+
+/** One name from several texts, which is no path and which Windows, macOS and Linux all accept. */
+export function safeFileName(...parts: (string | number | null)[]): string {
+  return parts
+    .filter((part) => part !== null)
+    .map((part) => Array.from(String(part).replace(UNSAFE, '-')).slice(0, LONGEST_PART).join(''))
+    .join('_');
+}
+
+/** Tells apart files that would otherwise share a name, the same way on every run. */
+export function tagOf(id: string): string {
+  return createHash('sha256').update(id).digest('hex').slice(0, 8);
+}
+
+export function propertyFolder(record: Pick<Report, 'propertyCode' | 'propertyName'>): string {
+  return safeFileName(record.propertyCode, record.propertyName);
+}
+
+export function reportFileName(report: Report, language: Language): string {
+  const title = wordings[language].reportTitles[report.kind];
+  return `${safeFileName(report.propertyName, report.date, title, tagOf(report.id))}.pdf`;
+}

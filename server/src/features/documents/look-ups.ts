@@ -1,0 +1,21 @@
+import { found } from '../../refusal';
+import type { Reader } from '../../scope/scope';
+
+/** The office knows records by its own codes and numbers, and the feed gives it their ids. */
+export async function findId(
+  { db }: Reader,
+  record: 'property' | 'report' | 'repair',
+  name: string,
+): Promise<string> {
+  const table = ({ property: 'properties', report: 'reports', repair: 'repairs' } as const)[record];
+  const idWhere = async (column: 'id' | 'code' | 'number', value: string | number) => {
+    const query = db.selectFrom(table).select('id').where(db.dynamic.ref(column), '=', value);
+    return (await query.executeTakeFirst())?.id;
+  };
+  const number = record === 'repair' && /^#?(\d{1,9})$/.exec(name)?.[1];
+  const id =
+    (number && (await idWhere('number', Number(number)))) ||
+    (await idWhere('code', name)) ||
+    (await idWhere('id', name.toLowerCase()));
+  return found(id, record);
+}

@@ -1,0 +1,110 @@
+import {
+  dayAt,
+  sortedBy,
+  type Property,
+  type Repair,
+  type WorkRequestOptions,
+} from '@genba/contract';
+import type { Reader } from '../../scope/scope';
+import { storedPhotosOf } from '../photos/queries';
+import { getProperty } from '../properties/queries';
+import { getRepair } from '../repairs/queries';
+import { safeFileName } from './file-names';
+import { fullGrid, gridWithin, writePhotos, type Figure } from './photo-grid';
+import { printImages } from './print-images';
+import { colors, HEADING_HEIGHT, page, writePdf, type Pdf, type Sheet } from './sheet';
+import { writeFacts, type Fact } from './tables';
+import { placeOf, wordings } from './wording';
+
+const MOST_PHOTOS = 12;
+const DESCRIPTION_SIZES = [11, 10, 9, 8, 7];
+const ONE_PHOTO_ROW = 150;
+
+function factsOf(
+  { words, reader }: Sheet,
+  repair: Repair,
+  property: Property,
+  shown: Partial<WorkRequestOptions>,
+): Fact[][] {
+  const { contractor, visitDate, mayEnter, reporterPhone, reporterName } = repair;
+  const alarm = repair.urgency === 'urgent' && { bold: true, color: colors.bad };
+  const phone = reporterPhone && [reporterPhone, reporterName].filter(Boolean).join('　');
+  return [
+    [
+      [words.contractor, contractor && { text: words.addressee(contractor), bold: true }],
+      [words.number, { text: `#${repair.number}`, bold: true }],
+    ],
+    [
+      [words.property, { text: property.name, bold: true }],
+      [words.place, { text: placeOf(words, repair), bold: true }],
+    ],
+    [[words.address, property.address]],
+    [
+      [words.category, words.categories[repair.category]],
+      [words.urgency, { text: words.urgencies[repair.urgency], ...alarm }],
+    ],
+    [
+      [words.received, words.longDay(dayAt(repair.createdAt, reader.company.timeZone))],
+      [words.visitDate, visitDate && words.longDay(visitDate)],
+    ],
+    [
+      [words.assignee, repair.assigneeName ?? repair.createdByName],
+      [words.entry, mayEnter !== null && (mayEnter ? words.mayEnter : words.mayNotEnter)],
+    ],
+    [[words.phone, shown.phone ? phone : null]],
+    [[words.accessNotes, shown.accessNotes ? property.accessNotes : null]],
+  ];
+}
+
+/** In the largest type that leaves `spare` points of the page. It is never cut short. */
+async function writeDescription(sheet: Sheet, text: string, spare: number): Promise<void> {
+  await sheet.heading(sheet.words.description);
+  const size = DESCRIPTION_SIZES.find(
+    (size) => sheet.heightOf(text, page.width, { size }) <= sheet.roomLeft - spare,
+  );
+  await sheet.paragraph(text, { size });
+}
+
+/** As many as the rest of the page can show, and the heading says when that is not all. */
+function writeFittingPhotos(sheet: Sheet, figures: Figure[]): Promise<void> {
+  const { words, reader } = sheet;
+  const within = (count: number) => gridWithin(count, sheet.roomLeft - HEADING_HEIGHT);
+  let count = Math.min(figures.length, MOST_PHOTOS);
+  if (within(1)) while (!within(count)) count--;
+  const title = count < figures.length ? words.firstPhotos(count, figures.length) : words.photos;
+  const grid = within(count) ?? fullGrid(3);
+  return writePhotos(sheet, title, figures.slice(0, count), printImages(reader, count), grid);
+}
+
+/**
+ * One page for the contractor. Only a description too long for it runs on to another. Access notes
+ * and the reporter's name and phone number appear only when asked for.
+ */
+export async function workRequestPdf(
+  reader: Reader,
+  repairId: string,
+  { language = reader.company.language, ...shown }: Partial<WorkRequestOptions> = {},
+): Promise<Pdf> {
+  const repair = await getRepair(reader, repairId);
+  const [property, photos] = await Promise.all([
+    getProperty(reader, repair.propertyId),
+    storedPhotosOf(reader, 'repair', repair.id),
+  ]);
+  const words = wordings[language];
+  const faultFirst = sortedBy(photos, ({ phase }) => Number(phase === 'after'));
+  const figures = faultFirst.map((photo) => ({
+    photo,
+    subject: [photo.phase && words.phases[photo.phase], photo.caption],
+  }));
+  const cover = {
+    language,
+    title: words.workRequest,
+    subject: `#${repair.number}　${property.name}`,
+    fileName: `${safeFileName(property.name, words.workRequest, repair.number)}.pdf`,
+  };
+  return writePdf(reader, cover, async (sheet) => {
+    await writeFacts(sheet, factsOf(sheet, repair, property, shown));
+    await writeDescription(sheet, repair.description, figures.length > 0 ? ONE_PHOTO_ROW : 0);
+    if (figures.length > 0) await writeFittingPhotos(sheet, figures);
+  });
+}
