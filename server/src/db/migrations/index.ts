@@ -1,5 +1,6 @@
-import { Migrator, sql, type Migration } from 'kysely';
+import { Migrator, sql, type Kysely, type Migration } from 'kysely';
 import type { Database } from '../database';
+import type { Tables } from '../tables';
 import { coreSchema } from './v1/core';
 import { importSchema } from './v1/imports';
 import { webhookSchema } from './v1/webhooks';
@@ -11,16 +12,33 @@ const versions: Record<string, string[]> = {
 
 export const SCHEMA_VERSION = Object.keys(versions).length;
 
-function migrationOf(statements: string[], { dialect }: Database): Migration {
+/** The PostgreSQL advisory lock that a restore holds. */
+export const RESTORE_LOCK = 0x67656e62;
+
+/** What takes a database from one format version to a later one. Version 0 is an empty one. */
+export function statementsBetween(from: number, to: number): string[] {
+  return Object.values(versions).slice(from, to).flat();
+}
+
+export async function runStatements(
+  db: Kysely<Tables>,
+  dialect: Database['dialect'],
+  statements: string[],
+): Promise<void> {
   // Byte order is what SQLite uses, and what cursors rely on, whatever the cluster's locale.
   const textType = dialect === 'postgres' ? '" text collate "C"' : '" text';
-  return {
-    async up(db) {
-      for (const statement of statements) {
-        await sql.raw(statement.replaceAll('" text', textType)).execute(db);
-      }
-    },
-  };
+  for (const statement of statements) {
+    await sql.raw(statement.replaceAll('" text', textType)).execute(db);
+  }
+}
+
+async function refuseDuringRestore({ reader, dialect }: Database): Promise<void> {
+  // A restore locks an SQLite file outright.
+  if (dialect !== 'postgres') return;
+  const tryLock = sql<{ isFree: boolean }>`
+    select pg_try_advisory_xact_lock_shared(${RESTORE_LOCK}) as "isFree"`;
+  const { rows } = await tryLock.execute(reader);
+  if (!rows[0]?.isFree) throw new Error('A restore is under way. Try again when it has ended.');
 }
 
 async function appliedVersions({ reader }: Database): Promise<string[]> {
@@ -31,6 +49,7 @@ async function appliedVersions({ reader }: Database): Promise<string[]> {
 }
 
 export async function migrate(database: Database): Promise<void> {
+  await refuseDuringRestore(database);
   const applied = await appliedVersions(database);
   if (applied.some((name) => !(name in versions))) {
     throw new Error('The database was written by a newer Genba. Upgrade Genba to open it.');
@@ -38,7 +57,10 @@ export async function migrate(database: Database): Promise<void> {
   if (applied.length === SCHEMA_VERSION) return;
 
   const migrations = Object.fromEntries(
-    Object.entries(versions).map(([name, statements]) => [name, migrationOf(statements, database)]),
+    Object.entries(versions).map(([name, statements]): [string, Migration] => [
+      name,
+      { up: (db: Kysely<Tables>) => runStatements(db, database.dialect, statements) },
+    ]),
   );
   const { error } = await new Migrator({
     db: database.writer,

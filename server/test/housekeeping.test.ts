@@ -1,0 +1,121 @@
+import { randomUUID } from 'node:crypto';
+import { DAY_MS } from '@genba/contract';
+import { pino } from 'pino';
+import { beforeEach, describe, expect, inject, it, onTestFinished } from 'vitest';
+import { newFileKey } from '../src/media/keys';
+import { backUp } from '../src/operations/backup/backup';
+import { restore } from '../src/operations/backup/restore';
+import { keepHouse } from '../src/operations/housekeeping';
+import { openRuntime } from '../src/runtime';
+import { succeeded } from './support/client';
+import { testPhoto } from './support/images';
+import { freshStorage } from './support/storage';
+import { worldForFile } from './support/suite';
+
+const world = await worldForFile();
+const { media, storage } = world.runtime;
+const image = await testPhoto();
+const log = pino({ level: 'silent' });
+const inDays = (days) => new Date(Date.now() + days * DAY_MS).toISOString();
+const tidyAfter = (days, runtime = world.runtime) =>
+  keepHouse({ ...runtime, now: () => inDays(days) }, log);
+
+let company, leak, parent;
+beforeEach(async () => {
+  company = await world.addCompany();
+  const property = await company.addProperty();
+  leak = { propertyId: property.id, category: 'water', urgency: 'low', description: '水漏れ' };
+  parent = { parentType: 'repair', parentId: (await company.sato.create('/repairs', leak)).id };
+});
+
+const upload = async (fields) => succeeded(await company.sato.uploadPhoto(image, fields));
+const statusOf = async ({ url }) => (await company.office.get(`/back-office${url}`)).status;
+
+async function addStray(key = newFileKey(company.id)) {
+  await media.put(key, image);
+  return key;
+}
+
+/** Another database that was pointed at the same media. */
+async function neighbour(prepare = async (_storage) => {}) {
+  const fresh = await freshStorage(inject('postgresUrl'));
+  const shared = { ...fresh.storage, media: storage.media };
+  await prepare(shared);
+  const runtime = await openRuntime(shared);
+  onTestFinished(() => runtime.close().then(fresh.remove));
+  return runtime;
+}
+
+describe('housekeeping', () => {
+  it('keeps a photo for a phone that is offline for two months', async () => {
+    const { id } = await upload();
+    const stray = await addStray();
+    await tidyAfter(62);
+    const repair = await company.sato.create('/repairs', { ...leak, photoIds: [id] });
+    expect(await statusOf({ url: repair.thumbnailUrl })).toBe(200);
+    expect(await media.get(stray)).not.toBeNull();
+  });
+
+  it('clears unattached photos, unnamed files and old sessions, and nothing else', async () => {
+    const [loose, attached] = [await upload(), await upload(parent)];
+    const request = await company.sato.create('/requests', {
+      type: 'expense',
+      amountYen: 1,
+      reason: '鍵',
+    });
+    const attachment = succeeded(
+      await company.sato.upload(`/requests/${request.id}/attachments`, { id: randomUUID() }, image),
+    );
+    const stray = await addStray();
+    const foreign = [
+      await addStray(`${company.id}/notes.txt`),
+      await addStray(newFileKey(randomUUID())),
+    ];
+    const { fileKey } = await company.scope.db
+      .selectFrom('photos')
+      .select('fileKey')
+      .where('id', '=', loose.id)
+      .executeTakeFirst();
+
+    await Promise.all([tidyAfter(91), tidyAfter(91)]);
+    expect(await company.scope.db.selectFrom('sessions').selectAll().execute()).toEqual([]);
+    for (const key of [stray, fileKey, `${fileKey}.thumbnail`])
+      expect(await media.get(key)).toBeNull();
+    for (const key of foreign) expect(await media.get(key)).not.toBeNull();
+    const sato = await company.signIn('sato');
+    for (const url of [attached.url, attached.thumbnailUrl, attachment.url]) {
+      expect((await sato.get(url)).status).toBe(200);
+    }
+    expect(await statusOf(loose)).toBe(404);
+    expect((await sato.uploadPhoto(image, { id: loose.id })).status).toBe(201);
+  });
+
+  it('deletes nothing from media that an empty database shares', async () => {
+    const photo = await upload(parent);
+    await tidyAfter(91, await neighbour());
+    expect(await statusOf(photo)).toBe(200);
+  });
+
+  it('deletes nothing from media that a copy of the database shares', async () => {
+    const copy = await neighbour(async (target) => {
+      await backUp(storage, `${target.dataDir}/copy.zip`);
+      await restore(target, `${target.dataDir}/copy.zip`);
+    });
+    const photo = await upload(parent);
+    await tidyAfter(1);
+    await tidyAfter(91, copy);
+    expect(await statusOf(photo)).toBe(200);
+  });
+
+  it('deletes nothing when the database has been put back in time', async () => {
+    await tidyAfter(0);
+    const stray = await addStray();
+    await world.runtime.database.writer
+      .updateTable('companies')
+      .set({ lastChange: 0 })
+      .where('id', '=', company.id)
+      .execute();
+    await tidyAfter(91);
+    expect(await media.get(stray)).not.toBeNull();
+  });
+});
