@@ -23,7 +23,12 @@ export async function startServer(
   options: AppOptions & { host: string; port: number },
 ): Promise<RunningServer> {
   const app = await buildApp(runtime, options);
-  const url = await app.listen({ host: options.host, port: options.port });
+  const { host, port } = options;
+  const url = await app.listen({ host, port }).catch(async (error: NodeJS.ErrnoException) => {
+    await app.close();
+    if (error.code !== 'EADDRINUSE') throw error;
+    throw new Error(`Port ${port} is in use on ${host}. Set PORT to another one.`);
+  });
   const stops = backgroundJobs.map((start) => start(runtime, options.log));
   return {
     app,

@@ -1,35 +1,53 @@
 import { once } from 'node:events';
-import { rm } from 'node:fs/promises';
-import { join } from 'node:path';
+import type { AddressInfo } from 'node:net';
 import type { Command } from 'commander';
 import { findWebRoot } from '../paths';
-import { openRuntime } from '../runtime';
-import { readSettings, storageInFolder } from '../settings';
+import { openRuntime, type Runtime } from '../runtime';
+import { readSettings, type Settings } from '../settings';
 import { print } from './context';
+import { demoStorage, standInStorage, type HeldStorage } from './serve-storage';
 
-async function serve({ demo }: { demo?: boolean }): Promise<void> {
-  const settings = readSettings();
-  const storage = demo ? storageInFolder(join(settings.storage.dataDir, 'demo')) : settings.storage;
-  // The demo is dated from today, so it is made anew at each start.
-  if (demo) await rm(storage.dataDir, { recursive: true, force: true });
+interface ServeOptions {
+  demo?: boolean;
+  standIn?: boolean;
+}
 
+async function holdStorage({ storage }: Settings, options: ServeOptions): Promise<HeldStorage> {
+  if (options.standIn) return standInStorage();
+  if (options.demo) return demoStorage(storage.dataDir);
+  return { storage, release: () => Promise.resolve() };
+}
+
+// The server is loaded only here, so that every other command starts quickly.
+async function serveUntilStopped(
+  runtime: Runtime,
+  settings: Settings,
+  { demo, standIn }: ServeOptions,
+): Promise<void> {
   const { pino } = await import('pino');
   const { startServer } = await import('../server');
-  const runtime = await openRuntime(storage);
+  const { serveBanner } = await import('./serve-banner');
+  const signIn = demo || standIn ? await (await import('../demo')).seedDemo(runtime) : undefined;
+  const server = await startServer(runtime, {
+    ...settings,
+    log: pino({ level: settings.logLevel }, process.stderr),
+    webRoot: findWebRoot(),
+    ...(standIn &&
+      signIn && { extend: (await import('../stand-in')).standInRoutes(signIn.companyCode) }),
+  });
+  print(serveBanner(server.app.server.address() as AddressInfo, signIn));
+  await Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
+  await server.stop();
+}
+
+async function serve(options: ServeOptions): Promise<void> {
+  const settings = readSettings();
+  const { storage, release } = await holdStorage(settings, options);
   try {
-    const signIn = demo && (await (await import('../demo')).seedDemo(runtime));
-    const log = pino({ level: settings.logLevel }, process.stderr);
-    const server = await startServer(runtime, { ...settings, log, webRoot: findWebRoot() });
-    print(`Genba is running at ${server.url}/app/`);
-    if (signIn) {
-      print(`Company code: ${signIn.companyCode}`);
-      print(`Login ID: ${signIn.staffLogin} (staff) or ${signIn.approverLogin} (approver)`);
-      print(`Password: ${signIn.password}`);
-    }
-    await Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
-    await server.stop();
+    const runtime = await openRuntime(storage);
+    await serveUntilStopped(runtime, settings, options).finally(() => runtime.close());
   } finally {
-    await runtime.close();
+    await release();
   }
 }
 
@@ -38,5 +56,6 @@ export function addServeCommand(program: Command): void {
     .command('serve')
     .description('serve the API and the web app')
     .option('--demo', 'serve a made-up company, kept apart from real data')
+    .option('--stand-in', 'serve the demo from memory, with scripted events and fault switches')
     .action(serve);
 }

@@ -1,0 +1,55 @@
+import { mkdir, mkdtemp, readdir, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { storageInFolder, type Storage } from '../settings';
+
+const DEMO_MARK = 'genba-demo.lock';
+
+export interface HeldStorage {
+  storage: Storage;
+  release(): Promise<void>;
+}
+
+/** Holds a file against other processes. SQLite's lock ends with the process, however that ends. */
+async function lockFile(path: string, whenHeld: string): Promise<() => void> {
+  const { default: Sqlite } = await import('better-sqlite3');
+  const lock = new Sqlite(path, { timeout: 0 });
+  try {
+    lock.exec('pragma journal_mode = memory; begin exclusive');
+  } catch (error) {
+    lock.close();
+    const busy = error instanceof Sqlite.SqliteError && error.code === 'SQLITE_BUSY';
+    throw busy ? new Error(whenHeld) : error;
+  }
+  return () => lock.close();
+}
+
+/**
+ * The demo is dated from today, so it is made anew at each start. Only the database and media of an
+ * earlier demo are removed, in a folder that bears the demo's mark and that no demo is running from.
+ */
+export async function demoStorage(dataDir: string): Promise<HeldStorage> {
+  const folder = join(dataDir, 'demo');
+  await mkdir(folder, { recursive: true, mode: 0o700 });
+  const names = await readdir(folder);
+  if (names.length > 0 && !names.includes(DEMO_MARK)) {
+    throw new Error(`${folder} holds files that are not a demo's. Set another GENBA_DATA_DIR.`);
+  }
+  const unlock = await lockFile(
+    join(folder, DEMO_MARK),
+    `A demo is already running from ${folder}`,
+  );
+  for (const name of ['genba.sqlite', 'genba.sqlite-wal', 'genba.sqlite-shm', 'media']) {
+    await rm(join(folder, name), { recursive: true, force: true });
+  }
+  return { storage: storageInFolder(folder), release: () => Promise.resolve(unlock()) };
+}
+
+/** Records and media live in memory. The folder is for passing files, such as an upload to import. */
+export async function standInStorage(): Promise<HeldStorage> {
+  const dataDir = await mkdtemp(join(tmpdir(), 'genba-stand-in-'));
+  return {
+    storage: { dataDir, database: { kind: 'memory' }, media: { kind: 'memory' } },
+    release: () => rm(dataDir, { recursive: true, force: true }),
+  };
+}
