@@ -5,14 +5,19 @@ import pg from 'pg';
 import { CHANGES_CHANNEL, type Database } from './database';
 import type { Tables } from './tables';
 
-const CONNECT_WITHIN_MS = 10_000;
+/** Keep-alive probes find a host that vanished without closing its connections. */
+const connecting = {
+  connectionTimeoutMillis: 10_000,
+  keepAlive: true,
+  keepAliveInitialDelayMillis: 10_000,
+};
 const RECONNECT_AFTER_MS = 500;
 
 // Every bigint here (counts, yen, feed positions) fits a double, as it does in SQLite.
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 
 function pooled(connectionString: string, max: number): Kysely<Tables> {
-  const pool = new pg.Pool({ connectionString, max, connectionTimeoutMillis: CONNECT_WITHIN_MS });
+  const pool = new pg.Pool({ connectionString, max, ...connecting });
   // A dropped connection fails its query, or leaves the pool; unheard, it would end the process.
   pool.on('error', () => {});
   pool.on('connect', (client) => client.on('error', () => {}));
@@ -25,11 +30,7 @@ function listen(connectionString: string, heard: (companyId: string) => void): (
   const { signal } = stopping;
 
   async function listenUntilLost(): Promise<void> {
-    const client = new pg.Client({
-      connectionString,
-      connectionTimeoutMillis: CONNECT_WITHIN_MS,
-      keepAlive: true,
-    });
+    const client = new pg.Client({ connectionString, ...connecting });
     client.on('error', () => {});
     client.on('notification', ({ payload }) => payload && heard(payload));
     try {

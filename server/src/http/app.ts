@@ -1,6 +1,5 @@
 import { deepStrictEqual } from 'node:assert';
 import compress from '@fastify/compress';
-import multipart from '@fastify/multipart';
 import { limits } from '@genba/contract';
 import Fastify, { LogController, type FastifyBaseLogger } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
@@ -13,10 +12,12 @@ import { Refusal } from '../refusal';
 import type { Runtime } from '../runtime';
 import { parseInput } from '../validation';
 import type { Api, Routes } from './api';
+import { boundConnections } from './connections';
 import { requireKey, requireSession } from './guards';
 import { healthRoutes } from './health';
 import { sendProblem } from './problems';
 import { serveReference } from './reference';
+import { acceptUploads } from './uploads';
 import { serveWebApp } from './web-app';
 
 export interface AppOptions {
@@ -86,7 +87,8 @@ export async function buildApp(runtime: Runtime, options: AppOptions): Promise<A
   });
 
   await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
-  await app.register(multipart);
+  await acceptUploads(app);
+  boundConnections(app);
   await serveReference(app);
   options.extend?.(app, runtime);
 

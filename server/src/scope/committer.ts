@@ -7,6 +7,11 @@ import { scopeToCompany, type ScopedDb } from './company-filter';
 
 const MOST_WRITES_PER_COMMIT = 64;
 
+/** A machine that vanishes in the middle of a write must not keep the company's lock. */
+const giveUpLockWhenIdle = sql`set_config('idle_in_transaction_session_timeout', '60s', true)`.as(
+  'idleLimit',
+);
+
 type Work<Result> = (db: ScopedDb, publish: (change: Change) => void) => Promise<Result>;
 
 interface Job {
@@ -74,7 +79,9 @@ export class Committer {
       .selectFrom('companies')
       .select('lastChange')
       .where('id', '=', companyId)
-      .$if(this.database.dialect === 'postgres', (query) => query.forNoKeyUpdate())
+      .$if(this.database.dialect === 'postgres', (query) =>
+        query.select(giveUpLockWhenIdle).forNoKeyUpdate(),
+      )
       .executeTakeFirstOrThrow();
     const db = scopeToCompany(transaction, companyId);
     const shared = jobs.length > 1;
