@@ -93,6 +93,11 @@ describe("the owner's report", () => {
     expect(text).toContain('済✓1〓');
   });
 
+  it('wraps an endless word without losing any of it', async () => {
+    const report = await company.sato.create('/reports', { ...patrol, note: 'x'.repeat(10_000) });
+    expect((await fetchPdf(`/reports/${report.id}/pdf`)).text.match(/x/g)).toHaveLength(10_000);
+  });
+
   it('is small enough to email with 30 photos that compress badly', async () => {
     const noise = { type: 'gaussian', mean: 128, sigma: 60 };
     const grainy = sharp({ create: { width: 1000, height: 1000, channels: 3, noise } });

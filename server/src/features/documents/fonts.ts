@@ -42,3 +42,11 @@ export function printable(text: string, hasGlyph: (codePoint: number) => boolean
       return standIns.get(character) ?? (DECORATION.test(character) ? '' : '〓');
     });
 }
+
+/** 100 characters with no sure place to break a line: before a word, or before a kanji in prose. */
+const UNBROKEN_RUN = /(?:(?! \p{L}|[ぁ-ん一-鿿][一-鿿]).){100}/gu;
+
+/** Adds invisible places to break, since pdfkit takes quadratic time over one endless word. */
+export function breakable(text: string): string {
+  return text.replace(UNBROKEN_RUN, '$&\u200b');
+}

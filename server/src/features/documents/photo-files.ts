@@ -63,7 +63,10 @@ function selectFiles({ db, company }: Reader, type: PhotoParentType, wanted: Pho
   const start = (day: string): string => startOfDay(day, company.timeZone);
   if (type === 'report') query = query.where(sql.ref('parent.voidedAt'), 'is', null);
   if (ids) query = query.where('photos.id', 'in', ids);
-  if (propertyId) query = query.where('parent.propertyId', '=', propertyId);
+  if (propertyId) {
+    const records = db.selectFrom(table).select('id').where('propertyId', '=', propertyId);
+    query = query.where('photos.parentId', 'in', records);
+  }
   if (from) query = query.where('photos.takenAt', '>=', start(from));
   if (to) query = query.where('photos.takenAt', '<', start(addDays(to, 1)));
   return query.limit(MOST_FILES + 1);

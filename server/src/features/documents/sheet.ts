@@ -3,7 +3,7 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { Language } from '@genba/contract';
 import type { StoredFile } from '../../http/send-file';
 import { todayOf, type Reader } from '../../scope/scope';
-import { printable, readFonts } from './fonts';
+import { breakable, printable, readFonts } from './fonts';
 import { wordings, type Wording } from './wording';
 
 export const colors = {
@@ -55,6 +55,10 @@ export class Sheet {
     this.hasGlyph = (codePoint) => font.hasGlyphForCodePoint(codePoint);
   }
 
+  private typeset(text: string): string {
+    return breakable(printable(text, this.hasGlyph));
+  }
+
   private prepare(width: number, style: TextStyle): PDFKit.Mixins.TextOptions {
     this.pdf.font(style.bold ? 'bold' : 'regular').fontSize(style.size ?? BODY_SIZE);
     const cut = style.lines && {
@@ -65,13 +69,13 @@ export class Sheet {
   }
 
   heightOf(text: string, width: number, style: TextStyle = {}): number {
-    return this.pdf.heightOfString(printable(text, this.hasGlyph), this.prepare(width, style));
+    return this.pdf.heightOfString(this.typeset(text), this.prepare(width, style));
   }
 
   /** Returns where the text ends, which for long text is on a later page. */
   text(text: string, x: number, y: number, width: number, style: TextStyle = {}): number {
     this.pdf.fillColor(style.color ?? colors.text);
-    return this.pdf.text(printable(text, this.hasGlyph), x, y, this.prepare(width, style)).y;
+    return this.pdf.text(this.typeset(text), x, y, this.prepare(width, style)).y;
   }
 
   fill(x: number, y: number, width: number, height: number, color: string): void {
@@ -144,7 +148,7 @@ function writeLetterhead(sheet: Sheet, title: string): void {
   sheet.y += 14;
 }
 
-function writeFeet(sheet: Sheet, label: string): void {
+async function writeFeet(sheet: Sheet, label: string): Promise<void> {
   const { count } = sheet.pdf.bufferedPageRange();
   const style = { size: 7.5, color: colors.muted, lines: 1 };
   const y = page.bottom + 18;
@@ -153,6 +157,7 @@ function writeFeet(sheet: Sheet, label: string): void {
     sheet.rule(y - 4);
     sheet.text(label, page.left, y, page.width - 60, style);
     sheet.text(`${index + 1} / ${count}`, page.left, y, page.width, { ...style, align: 'right' });
+    await nextTurn();
   }
 }
 
@@ -181,8 +186,7 @@ export async function writePdf(
   const sheet = new Sheet(pdf, reader, wordings[language]);
   writeLetterhead(sheet, title);
   await writeBody(sheet);
-  writeFeet(sheet, `${title}　${subject}`);
-  await nextTurn();
+  await writeFeet(sheet, `${title}　${subject}`);
   pdf.end();
   return { bytes: await buffer(pdf), mime: 'application/pdf', fileName };
 }

@@ -17,7 +17,7 @@ import { writeFacts, type Fact } from './tables';
 import { placeOf, wordings } from './wording';
 
 const MOST_PHOTOS = 12;
-const DESCRIPTION_SIZES = [11, 10, 9, 8, 7];
+const DESCRIPTION_SIZES = [7, 8, 9, 10, 11];
 const ONE_PHOTO_ROW = 150;
 
 function factsOf(
@@ -59,9 +59,12 @@ function factsOf(
 /** In the largest type that leaves `spare` points of the page. It is never cut short. */
 async function writeDescription(sheet: Sheet, text: string, spare: number): Promise<void> {
   await sheet.heading(sheet.words.description);
-  const size = DESCRIPTION_SIZES.find(
-    (size) => sheet.heightOf(text, page.width, { size }) <= sheet.roomLeft - spare,
-  );
+  // The smallest type first, so that a text too long for any size is measured only once.
+  let size: number | undefined;
+  for (const larger of DESCRIPTION_SIZES) {
+    if (sheet.heightOf(text, page.width, { size: larger }) > sheet.roomLeft - spare) break;
+    size = larger;
+  }
   await sheet.paragraph(text, { size });
 }
 
