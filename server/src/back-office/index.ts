@@ -1,5 +1,6 @@
 import { officeDocumentRoutes } from '../features/documents/routes';
 import { mediaRoutes } from '../features/photos/routes';
+import { officeRequestRoutes } from '../features/requests/routes';
 import type { Routes } from '../http/api';
 import { exportRoutes } from './exports/routes';
 import { feedRoutes } from './feed/routes';
@@ -11,5 +12,6 @@ export const officeRoutes: Routes[] = [
   exportRoutes,
   feedRoutes,
   officeDocumentRoutes,
+  officeRequestRoutes,
   (api) => mediaRoutes(api, (request) => request.office),
 ];

@@ -197,6 +197,12 @@ export interface CoreTables {
     removedAt: string | null;
     removedBy: string | null;
   };
+  /** Photos that a record lists and that have not arrived. */
+  awaitedPhotos: CompanyRow & {
+    parentType: PhotoParentType;
+    parentId: string;
+    uploaderUserId: string | null;
+  };
   comments: CompanyRow & {
     parentType: CommentParentType;
     parentId: string;

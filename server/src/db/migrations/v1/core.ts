@@ -81,7 +81,7 @@ export const coreSchema: string[] = [
   ),
   `create index "applicationsByDate" on "applications" ("companyId", "moveInDate", "id")`,
   `create index "applicationsByStatus" on "applications" ("companyId", "status", "moveInDate")`,
-  `create index "applicationsByProperty" on "applications" ("companyId", "propertyId")`,
+  `create index "applicationsByProperty" on "applications" ("companyId", "propertyId", "moveInDate", "id")`,
 
   companyTable(
     'moveOuts',
@@ -90,7 +90,7 @@ export const coreSchema: string[] = [
     unique ("companyId", "code"), ${property}, ${unit}, ${assignee}`,
   ),
   `create index "moveOutsByDate" on "moveOuts" ("companyId", "moveOutDate", "id")`,
-  `create index "moveOutsByProperty" on "moveOuts" ("companyId", "propertyId")`,
+  `create index "moveOutsByProperty" on "moveOuts" ("companyId", "propertyId", "moveOutDate", "id")`,
 
   companyTable(
     'tasks',
@@ -137,6 +137,13 @@ export const coreSchema: string[] = [
     ${references('uploaderUserId', 'users')}, ${references('removedBy', 'users')}`,
   ),
   `create index "photosByParent" on "photos" ("companyId", "parentId", "takenAt", "id")`,
+  `create index "photosByTime" on "photos" ("companyId", "takenAt")`,
+
+  companyTable(
+    'awaitedPhotos',
+    `"parentType" text not null, "parentId" text not null, "uploaderUserId" text,
+    ${references('uploaderUserId', 'users')}`,
+  ),
 
   companyTable(
     'comments',
