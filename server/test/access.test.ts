@@ -35,10 +35,13 @@ const routes = guarded.filter(({ method }) => method !== 'HEAD');
 const send = (caller, route, call) => sendCall(world, caller.token, route, call);
 const callerFor = (route, company) => (route.forOffice ? company.office : company.sato);
 
-/** Each call that a GET route takes without an id of anyone else's, for every choice in its path. */
+// A PDF is slow to make and its text cannot be searched. Its ids are tried with all the others.
+const searchable = routes.filter(({ method, url }) => method === 'GET' && !url.endsWith('pdf'));
+
+/** A call of each GET route with the company's own ids, and one for each choice that it offers. */
 async function readsOf(company, forOffice) {
   const reads = [];
-  for (const route of routes.filter((one) => one.method === 'GET' && one.forOffice === forOffice)) {
+  for (const route of searchable.filter((one) => one.forOffice === forOffice)) {
     const choices = route.slots.filter(({ schema }) => schema.enum);
     reads.push([route, await validCall(route, company)]);
     for (const slot of choices) {
