@@ -2,6 +2,7 @@ import { readdirSync } from 'node:fs';
 import { afterAll, afterEach, beforeAll, describe, expect, inject, it } from 'vitest';
 import { apiClient } from './support/client';
 import { serveGenba } from './support/command';
+import { readWholeFeed } from './support/feed';
 import { testPhoto } from './support/images';
 import { listenAs } from './support/socket';
 import { freshStorage } from './support/storage';
@@ -37,6 +38,9 @@ describe.skipIf(inject('postgresUrl'))('the stand-in', () => {
     const { id, url } = (await sato.uploadPhoto(await testPhoto())).body;
     expect(url).toBe(`memory://media/${id}`);
     expect((await sato.get(`/media/${id}`)).headers.get('content-type')).toBe('image/jpeg');
+    const office = apiClient(server.url, /key: (\S+)/.exec(server.output.stdout)[1]);
+    const photo = (await readWholeFeed(office)).items.find(({ type }) => type === 'photo.created');
+    expect((await office.get(photo.data.url)).status).toBe(200);
     expect(readdirSync(storage.env.GENBA_DATA_DIR)).toEqual([]);
   });
 

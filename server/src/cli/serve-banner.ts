@@ -16,13 +16,14 @@ function shownHost(bound: string, interfaces: ReturnType<typeof networkInterface
 
 export function serveBanner(
   { address, port }: AddressInfo,
-  signIn?: DemoSignIn,
+  signIn?: DemoSignIn & { officeKey?: string },
   interfaces = networkInterfaces(),
 ): string {
   const host = shownHost(address, interfaces);
   const origin = `http://${host.includes(':') ? `[${host}]` : host}:${port}`;
   const lines = [`Genba is running at ${origin}/app/`, `API reference: ${origin}/docs`];
   if (!isLoopback(host)) lines.push(renderUnicodeCompact(`${origin}/app/`, { border: 2 }));
+  if (signIn?.officeKey) lines.push(`Back-office key: ${signIn.officeKey}`);
   if (signIn) {
     lines.push(
       `Company code: ${signIn.companyCode}`,

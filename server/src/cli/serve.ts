@@ -28,14 +28,15 @@ async function serveUntilStopped(
   const { startServer } = await import('../server');
   const { serveBanner } = await import('./serve-banner');
   const signIn = demo || standIn ? await (await import('../demo')).seedDemo(runtime) : undefined;
-  const server = await startServer(runtime, {
-    ...settings,
-    log: pino({ level: settings.logLevel }, process.stderr),
-    webRoot: findWebRoot(),
-    ...(standIn &&
-      signIn && { extend: (await import('../stand-in')).standInRoutes(signIn.companyCode) }),
-  });
-  print(serveBanner(server.app.server.address() as AddressInfo, signIn));
+  const extras =
+    standIn && signIn
+      ? await (await import('../stand-in')).prepareStandIn(runtime, signIn.companyCode)
+      : undefined;
+  const log = pino({ level: settings.logLevel }, process.stderr);
+  const options = { ...settings, log, webRoot: findWebRoot(), extend: extras?.routes };
+  const server = await startServer(runtime, options);
+  const address = server.app.server.address() as AddressInfo;
+  print(serveBanner(address, signIn && { ...signIn, officeKey: extras?.officeKey }));
   await Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
   await server.stop();
 }
