@@ -1,7 +1,7 @@
-import { createReadStream } from 'node:fs';
 import { basename, dirname, resolve } from 'node:path';
-import { limits, type Language } from '@genba/contract';
+import type { Language } from '@genba/contract';
 import type { Command } from 'commander';
+import { readImportFile } from '../back-office/imports/files';
 import { importKinds, kindNamed } from '../back-office/imports/kinds';
 import { listImports } from '../back-office/imports/log';
 import { clearMapping, savedMappings } from '../back-office/imports/mapping';
@@ -9,6 +9,7 @@ import { languageOf, wording } from '../back-office/imports/messages';
 import { runImport, type Progress } from '../back-office/imports/run';
 import { describeFailure, describeSummary } from '../back-office/imports/summary';
 import { companyCommand, print, withOffice, type CompanyOption } from './context';
+import { addFolderCommands } from './drop-folder';
 
 const ROWS_WORTH_PROGRESS = 5000;
 
@@ -50,16 +51,12 @@ function importFile(kind: string, file: string, options: ImportOptions): Promise
   return withOffice(options, async (office) => {
     const { dryRun, map, saveMap, sheet, encoding } = options;
     const language = userLanguage();
-    // One byte past the limit is enough to refuse a file of any size.
-    const chunks = (await createReadStream(file, {
-      end: limits.importBytes,
-    }).toArray()) as Buffer[];
     const actor = process.env.USER ?? process.env.USERNAME ?? `uid ${process.getuid?.()}`;
     const summary = await runImport(
       office,
       {
         ...{ kind, language, dryRun, map, saveMap, folder: dirname(resolve(file)) },
-        input: { bytes: Buffer.concat(chunks), sheet, encoding },
+        input: { bytes: await readImportFile(file), sheet, encoding },
         origin: { source: 'command', actor, fileName: basename(file) },
       },
       showProgress,
@@ -129,5 +126,6 @@ export function addImportCommands(program: Command): void {
       }),
   );
 
+  addFolderCommands(program.command('folder').description('manage drop folders'));
   addMappingCommands(program.command('mapping').description('manage what --save-map has kept'));
 }

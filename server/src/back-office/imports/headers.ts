@@ -73,7 +73,9 @@ function best(tables: Table[]): Table | undefined {
 
 function missingKeys(kind: Kind, { columns }: Table): string[] {
   const absent = (name: string): boolean => !columns.some((column) => column.name === name);
-  if (!kind.eitherKey) return fieldNames(kind, ({ use }) => use === 'key').filter(absent);
+  const isEssential = ({ use, perItem }: Field): unknown =>
+    use === 'key' || (use === 'required' && perItem);
+  if (!kind.eitherKey) return fieldNames(kind, isEssential).filter(absent);
   const keys = fieldNames(kind, isKey);
   return keys.every(absent) ? keys.slice(0, 1) : [];
 }

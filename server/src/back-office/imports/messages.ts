@@ -111,6 +111,9 @@ export const rowMessages = {
   required: wording('is required', '必須です'),
   duplicate: (row: number) =>
     wording(`names the same record as row ${row}`, `${row} 行目と重複しています`),
+  listedTwice: wording('is in this list twice', '同じリストに2回あります'),
+  tooManyItems: (most: number) =>
+    wording(`a list takes at most ${most} items`, `項目は1つのリストにつき ${most} 個までです`),
   otherRecord: wording('belongs to another record', '別の記録で使われています'),
   disagrees: (row: number) =>
     wording(

@@ -7,7 +7,7 @@ import type { Input } from './files';
 import { PastLimit } from './files/sheet';
 import { logImport, type Origin } from './log';
 import { saveMapping } from './mapping';
-import { Unreadable } from './messages';
+import { Unreadable, type Wording } from './messages';
 import { notifyOfImport } from './notices';
 import { planImport, type Plan, type ReadFile } from './plan';
 import { readFile } from './read-file';
@@ -47,6 +47,13 @@ function summarise(findings: Findings, plan?: Plan, ignoredColumns: string[] = [
     ignoredColumns,
     ...(warnings.length > 0 && { warnings }),
   };
+}
+
+/** For a fault of the whole file. */
+export function refusedSummary(cause: Wording, language: Language): Summary {
+  const findings = new Findings(language);
+  findings.error({}, cause);
+  return summarise(findings);
 }
 
 async function apply(
@@ -145,9 +152,7 @@ export async function runImport(
     if (!(error instanceof Unreadable)) throw error;
     if (error instanceof PastLimit)
       refusal = new Refusal('too_large', error.wording[request.language]);
-    const findings = new Findings(request.language);
-    findings.error({}, error.wording);
-    return summarise(findings);
+    return refusedSummary(error.wording, request.language);
   });
   if (summary.errors.length > 0 && !request.dryRun) {
     await office.write((write) => logImport(write, request.kind, request.origin, summary));

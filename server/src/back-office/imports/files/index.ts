@@ -1,3 +1,4 @@
+import { createReadStream } from 'node:fs';
 import { limits } from '@genba/contract';
 import { fileMessages, refuse } from '../messages';
 import { readDelimited } from './delimited';
@@ -8,6 +9,13 @@ export type JsonRow = Record<string, string | number | boolean | null | string[]
 export type Input = { bytes: Uint8Array; encoding?: string; sheet?: string } | { rows: JsonRow[] };
 
 const MOST_JSON_KEYS = 200;
+
+/** Stops one byte past the limit, which is enough to refuse a file of any size. */
+export async function readImportFile(path: string): Promise<Buffer> {
+  return Buffer.concat(
+    (await createReadStream(path, { end: limits.importBytes }).toArray()) as Buffer[],
+  );
+}
 
 /** JSON rows as the sheet that they would make, with their keys in row 1. */
 function sheetOfRows(objects: JsonRow[]): Sheet {

@@ -1,9 +1,10 @@
-import { addDays, startOfDay, type DayRange } from '@genba/contract';
+import { addDays, startOfDay, type DayRange, type HistoryEntry } from '@genba/contract';
 import { sql, type Expression, type SqlBool } from 'kysely';
-import type { Reader } from '../../../scope/scope';
+import { recordHistories } from '../../../features/history/history';
+import type { Reader, Write } from '../../../scope/scope';
 import type { CellType } from '../cells/cell';
-import { code, flag, text } from '../cells/text';
-import type { Field, Use } from './kind';
+import { code, flag, foldCode, text } from '../cells/text';
+import type { Entry, Field, Selection, Step, Use } from './kind';
 
 export function field(use: Use, type: CellType, headers: string, more: Partial<Field> = {}): Field {
   return { use, type, headers, ...more };
@@ -90,3 +91,32 @@ export function pick<Source, Name extends keyof Source>(
 export type Loaded<Load extends (...given: never[]) => { execute(): Promise<unknown[]> }> = Awaited<
   ReturnType<ReturnType<Load>['execute']>
 >[number];
+
+const FEW_CODES = 500;
+
+/** Spares a short file from loading years of records. One that staff made goes by its id. */
+export function namedByRows(table: 'reports' | 'events', { rows }: Selection): Expression<SqlBool> {
+  const codes = [...new Set(rows?.map((row) => String(row.code)))];
+  if (codes.length === 0 || codes.length > FEW_CODES) return sql`1 = 1`;
+  const stored = sql`coalesce(${sql.ref(`${table}.code`)}, ${sql.ref(`${table}.id`)})`;
+  const loose = codes.map((given) => foldCode(given).replace(/^0+/, ''));
+  return sql`(${stored} in (${sql.join(codes)}) or ltrim(lower(${stored}), '0') in (${sql.join(loose)}))`;
+}
+
+/** Of a checklist. */
+export const MOST_ITEMS = 500;
+
+/** A history step per record. One whose tracked fields are as they were gets none. */
+export function recordSteps<Record extends Entry>(
+  write: Write,
+  recordType: string,
+  steps: Step<Record>[],
+  editsOf: (before: Record, after: Record) => HistoryEntry['edits'],
+): Promise<void> {
+  const entries = steps.flatMap(({ before, after }) => {
+    const edits = before ? editsOf(before, after) : [];
+    if (before && edits.length === 0) return [];
+    return { id: after.id, action: before ? ('changed' as const) : ('created' as const), edits };
+  });
+  return recordHistories(write, recordType, entries);
+}

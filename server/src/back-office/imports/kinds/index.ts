@@ -1,13 +1,33 @@
 import { Refusal } from '../../../refusal';
+import { applications, moveOuts } from './cases';
+import { events } from './events';
 import type { Kind, Listing } from './kind';
+import { meterReadings } from './meter-readings';
 import { properties } from './properties';
 import { repairs } from './repairs';
+import { reports } from './reports';
+import { requests } from './requests';
+import { tasks } from './tasks';
+import { templates } from './templates';
 import { units } from './units';
+import { users } from './users';
 
 /** Each kind comes after those that it refers to. */
-export const importKinds: Record<string, Kind> = { properties, units, repairs };
+export const importKinds: Record<string, Kind> = {
+  users,
+  properties,
+  units,
+  templates,
+  applications,
+  'move-outs': moveOuts,
+  tasks,
+  events,
+  reports,
+  repairs,
+  'meter-readings': meterReadings,
+};
 
-export const exportKinds: Record<string, Listing> = { ...importKinds };
+export const exportKinds: Record<string, Listing> = { ...importKinds, requests };
 
 export function kindNamed<Found>(kinds: Record<string, Found>, name: string): Found {
   const kind = Object.hasOwn(kinds, name) ? kinds[name] : undefined;

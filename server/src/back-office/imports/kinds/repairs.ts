@@ -2,7 +2,6 @@ import type { Repair, RepairCategory, RepairStatus, Urgency } from '@genba/contr
 import { storeRows } from '../../../db/store-rows';
 import { fromJson } from '../../../db/tables/columns';
 import { approverIds } from '../../../features/accounts/users';
-import { recordHistories } from '../../../features/history/history';
 import { nextRepairNumber, selectRepairs, toRepair } from '../../../features/repairs/queries';
 import {
   becameUrgent,
@@ -21,6 +20,7 @@ import {
   field,
   propertyCode,
   propertyName,
+  recordSteps,
   STATUS_HEADERS,
   unitNumber,
 } from './common';
@@ -179,16 +179,7 @@ export const repairs = defineKind<RepairEntry>({
     await storeRows(write, 'repairs', steps, ({ before, after: { assignee, ...repair } }) =>
       repairRow({ ...repair, version: (before?.version ?? 0) + 1, updatedAt }),
     );
-    const entries = steps.map(({ before, after }) => ({
-      id: after.id,
-      action: before ? ('changed' as const) : ('created' as const),
-      edits: before ? repairEdits(before, after) : [],
-    }));
-    await recordHistories(
-      write,
-      'repair',
-      entries.filter(({ action, edits }) => action === 'created' || edits.length > 0),
-    );
+    await recordSteps(write, 'repair', steps, repairEdits);
   },
   notice: {
     targetType: 'repair',

@@ -1,0 +1,181 @@
+import { existsSync } from 'node:fs';
+import { readFile, rm, rmdir } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
+import { addDays, startOfDay } from '@genba/contract';
+import { sql } from 'kysely';
+import { z } from 'zod';
+import { inBatches } from '../../db/batches';
+import { propertyFolder, reportFileName } from '../../features/documents/file-names';
+import { listPhotoFiles } from '../../features/documents/photo-files';
+import { selectReports, toReport } from '../../features/reports/queries';
+import { todayOf, type Reader } from '../../scope/scope';
+import { exportFile } from '../exports/export';
+import { exportKinds, kindNamed } from '../imports/kinds';
+import { firstOf } from '../imports/kinds/kind';
+import { replaceFile } from './folders';
+
+/** Photos and PDFs are kept current this far back. Older files stay, and are the office's to tidy. */
+const CURRENT_DAYS = 90;
+/** The reports workbook has a row per checklist item, so it cannot hold every year. */
+const WORKBOOK_DAYS = 366;
+const WORK_MS = 5000;
+const INDEX = '.genba-index.json';
+
+export interface OutRequest {
+  folder: string;
+}
+
+export interface OutResult {
+  /** False when time ran out. The next call goes on from there. */
+  finished: boolean;
+  /** Such as a workbook that someone has open in Excel. */
+  failures: string[];
+}
+
+interface OutFile {
+  /** Relative, with `/` between its parts. */
+  path: string;
+  /** Changes whenever the content would. */
+  stamp: string;
+  /** When its record arrived. */
+  since: string;
+  content(): Promise<Buffer | null>;
+}
+
+// Anyone in the office can edit the index, and its paths are ones that get deleted.
+const insideFolder = z
+  .string()
+  .regex(/^(?:[^./\\:][^/\\:]*\/){1,2}[^./\\:][^/\\:]*\.(?:jpg|pdf)$|^[^./\\:]+\.xlsx$/);
+const indexSchema = z.object({
+  version: z.literal(1),
+  files: z.record(insideFolder, z.object({ stamp: z.string(), since: z.string() })),
+});
+
+function readIndex(folder: string): Promise<z.infer<typeof indexSchema>['files']> {
+  return readFile(join(folder, INDEX), 'utf8')
+    .then((json) => indexSchema.parse(JSON.parse(json)).files)
+    .catch(() => ({}));
+}
+
+async function workbooks(reader: Reader): Promise<OutFile[]> {
+  const { language, epoch } = reader.company;
+  const starts = { repairs: undefined, reports: addDays(todayOf(reader), -WORKBOOK_DAYS) };
+  const files: OutFile[] = [];
+  for (const [kind, from] of Object.entries(starts)) {
+    const last = await reader.db
+      .selectFrom('changes')
+      .select('position')
+      .where('stale', 'like', `%"${kind}"%` as never)
+      .orderBy('position', 'desc')
+      .limit(1)
+      .executeTakeFirst();
+    files.push({
+      path: `${language === 'ja' ? firstOf(kindNamed(exportKinds, kind).titles) : kind}.xlsx`,
+      stamp: `${epoch} ${last?.position}`,
+      since: '',
+      content: () => exportFile(reader, kind, { format: 'xlsx', from, language }),
+    });
+  }
+  return files;
+}
+
+async function photos(reader: Reader, since: string): Promise<OutFile[]> {
+  const recent = await reader.db
+    .selectFrom('photos')
+    .select(['id', 'createdAt'])
+    .where('parentType', 'in', ['repair', 'report'])
+    .where('createdAt', '>=', since)
+    .orderBy('createdAt', 'desc')
+    .execute();
+  const files: OutFile[] = [];
+  for (const batch of inBatches(recent)) {
+    const arrivals = new Map(batch.map(({ id, createdAt }) => [id, createdAt]));
+    for (const { id, path, fileKey } of await listPhotoFiles(reader, {
+      ids: [...arrivals.keys()],
+    })) {
+      files.push({
+        path,
+        stamp: id,
+        since: arrivals.get(id) ?? since,
+        content: () => reader.media.get(fileKey),
+      });
+    }
+  }
+  return files;
+}
+
+async function reportPdfs(reader: Reader, since: string): Promise<OutFile[]> {
+  const rows = await selectReports(reader)
+    .select((eb) => [
+      eb
+        .selectFrom('photos')
+        .select((own) => own.fn.sum(sql`length(marks) + length(coalesce(caption, ''))`).as('size'))
+        .whereRef('photos.parentId', '=', 'reports.id')
+        .as('markup'),
+      eb
+        .selectFrom('repairs')
+        .select((own) => own.fn.sum('repairs.version').as('versions'))
+        .whereRef('repairs.reportId', '=', 'reports.id')
+        .as('followUps'),
+    ])
+    .where('reports.createdAt', '>=', since)
+    .where('reports.voidedAt', 'is', null)
+    .orderBy('reports.createdAt', 'desc')
+    .execute();
+  return rows.map(({ markup, followUps, ...row }) => ({
+    path: `${propertyFolder(row)}/${reportFileName(toReport(reader, row), reader.company.language)}`,
+    stamp: [row.version, row.photoCount, markup, followUps].join(' '),
+    since: row.createdAt,
+    async content() {
+      const { reportPdf } = await import('../../features/documents/owner-report');
+      return (await reportPdf(reader, row.id)).bytes;
+    },
+  }));
+}
+
+/** Brings a company's `out` folder up to date, writing only what has changed. */
+export async function refreshOut(reader: Reader, { folder }: OutRequest): Promise<OutResult> {
+  const since = startOfDay(addDays(todayOf(reader), -CURRENT_DAYS), reader.company.timeZone);
+  const wanted = [
+    ...(await workbooks(reader)),
+    ...(await photos(reader, since)),
+    ...(await reportPdfs(reader, since)),
+  ];
+  const written = await readIndex(folder);
+  const result: OutResult = { finished: true, failures: [] };
+  const attempt = (path: string, work: (target: string) => Promise<void>): Promise<unknown> =>
+    work(join(folder, path)).catch((error: Error) =>
+      result.failures.push(`${path}: ${error.message}`),
+    );
+
+  // A photo that was removed, or a report that was voided, must not stay to be sent to an owner.
+  const wantedPaths = new Set(wanted.map(({ path }) => path));
+  for (const [path, entry] of Object.entries(written).filter(([own]) => !wantedPaths.has(own))) {
+    await attempt(path, async (target) => {
+      if (entry.since >= since) {
+        await rm(target, { force: true });
+        await rmdir(dirname(target)).catch(() => {});
+      }
+      delete written[path];
+    });
+  }
+
+  let deadline = Infinity;
+  for (const file of wanted) {
+    const isLost = file.since === '' && !existsSync(join(folder, file.path));
+    if (written[file.path]?.stamp === file.stamp && !isLost) continue;
+    if (Date.now() > deadline) {
+      result.finished = false;
+      break;
+    }
+    await attempt(file.path, async (target) => {
+      const bytes = await file.content();
+      if (bytes) await replaceFile(target, bytes);
+      written[file.path] = { stamp: file.stamp, since: file.since };
+      // The workbooks come first, and however long they take the rest gets its turn.
+      if (file.since) deadline = Math.min(deadline, Date.now() + WORK_MS);
+    });
+  }
+  await replaceFile(join(folder, INDEX), JSON.stringify({ version: 1, files: written }));
+  return result;
+}
