@@ -71,6 +71,7 @@ export async function openApplicationsOf(
 ): Promise<Application[]> {
   const rows = await selectApplications(reader, { open: true })
     .where('applications.propertyId', 'in', propertyIds)
+    .orderBy('applications.propertyId')
     .orderBy('moveInDate')
     .orderBy('applications.id')
     .execute();

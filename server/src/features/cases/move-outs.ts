@@ -48,6 +48,7 @@ export async function openMoveOutsOf(
 ): Promise<MoveOut[]> {
   const rows = await selectMoveOuts(reader, { open: true })
     .where('moveOuts.propertyId', 'in', propertyIds)
+    .orderBy('moveOuts.propertyId')
     .orderBy('moveOutDate')
     .orderBy('moveOuts.id')
     .execute();

@@ -13,6 +13,7 @@ import { fetchPage } from '../../db/paging';
 import { found } from '../../refusal';
 import type { Reader } from '../../scope/scope';
 import { thumbnailUrlOf } from '../photos/queries';
+import { selectPropertyOf } from '../unit-property';
 
 /** The previous value is looked up, not stored, so a late reading corrects the one after it. */
 export function selectReadings({ db }: Reader) {
@@ -62,6 +63,8 @@ export function listReadings(
     const wanted = filter[column];
     if (wanted) query = query.where(`meterReadings.${column}`, '=', wanted);
   }
+  if (filter.unitId)
+    query = query.where('meterReadings.propertyId', '=', selectPropertyOf(reader, filter.unitId));
   const ordering = { table: 'meterReadings', by: ['readAt', 'id'], direction: 'desc' } as const;
   return fetchPage(query, ordering, filter, (row) => toReading(reader, row));
 }

@@ -6,6 +6,7 @@ import { fromJson } from '../../db/tables/columns';
 import { found } from '../../refusal';
 import type { Reader } from '../../scope/scope';
 import { photoSummaryColumns, photoSummaryOf } from '../photos/queries';
+import { selectPropertyOf } from '../unit-property';
 
 const POSTS_KEPT_OFFLINE = 3;
 
@@ -66,7 +67,11 @@ export async function listPosts(
 ): Promise<Page<Post>> {
   let query = selectPosts(reader);
   if (propertyId) query = query.where('posts.propertyId', '=', propertyId);
-  if (unitId) query = query.where('posts.unitId', '=', unitId);
+  if (unitId) {
+    query = query
+      .where('posts.unitId', '=', unitId)
+      .where('posts.propertyId', '=', selectPropertyOf(reader, unitId));
+  }
   if (done !== undefined) query = query.where('posts.doneAt', done ? 'is not' : 'is', null);
   if (mentionsMe) query = query.where(contains('posts.mentions', reader.user.id));
   const ordering = { table: 'posts', by: ['createdAt', 'id'], direction: 'desc' } as const;
