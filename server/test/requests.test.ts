@@ -159,6 +159,15 @@ describe('an attachment', () => {
     expect((await suzuki.get(body.url)).status).toBe(404);
   });
 
+  it('reaches its own back office, once submitted', async () => {
+    const requestId = await draft();
+    const path = `/back-office/attachments/${(await attach(requestId, pdf)).body.id}`;
+    expect((await company.office.get(path)).status).toBe(404);
+    await step(sato, requestId, 'submit');
+    expect((await company.office.get(path)).body).toEqual(pdf);
+    expect((await (await world.addCompany()).office.get(path)).status).toBe(404);
+  });
+
   it('is judged by its content, and an image loses its location', async () => {
     const requestId = await draft();
     const { body } = await attach(requestId, await testPhoto({ gps: true }), '4:1 領収書.pdf');

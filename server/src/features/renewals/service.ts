@@ -17,15 +17,15 @@ import { getUnit, toUnit } from '../properties/units';
 /** The contract's `needsRenewal` as a query, over the buildings that are still managed. */
 function selectDueUnits(reader: Reader) {
   const { from, to } = renewalWindow(todayOf(reader));
+  const retired = reader.db.selectFrom('properties').select('id').where('archived', '=', 1);
   return reader.db
     .selectFrom('units')
-    .innerJoin('properties', 'properties.id', 'units.propertyId')
     .where('renewalDate', '>=', from)
     .where('renewalDate', '<=', to)
     .whereRef('renewedFor', 'is distinct from', 'renewalDate')
     .where('status', '=', 'occupied')
     .where('units.archived', '=', 0)
-    .where('properties.archived', '=', 0);
+    .where('propertyId', 'not in', retired);
 }
 
 export function countRenewals(reader: Reader): Promise<number> {
@@ -35,6 +35,7 @@ export function countRenewals(reader: Reader): Promise<number> {
 /** The soonest first. */
 export function listRenewals(reader: Reader, page: PageQuery): Promise<Page<Renewal>> {
   const query = selectDueUnits(reader)
+    .innerJoin('properties', 'properties.id', 'units.propertyId')
     .selectAll('units')
     .select(['properties.code as propertyCode', 'properties.name as propertyName']);
   const ordering = { table: 'units', by: ['renewalDate', 'id'], direction: 'asc' } as const;
