@@ -105,5 +105,10 @@ export default defineConfig(
     rules: { 'no-restricted-properties': ['error', ...missingOnHermes] },
   },
   ...floorRules,
-  { files: tests, rules: { '@typescript-eslint/no-require-imports': 'off' } },
+  {
+    files: [...tests, 'mobile/**/*.js'],
+    languageOptions: { globals: { require: 'readonly' } },
+    // Playwright reads a fixture's needs from its destructured argument, even an empty one.
+    rules: { '@typescript-eslint/no-require-imports': 'off', 'no-empty-pattern': 'off' },
+  },
 );

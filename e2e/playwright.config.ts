@@ -1,0 +1,25 @@
+import { defineConfig } from '@playwright/test';
+import { findChromium } from './support/browser';
+
+export default defineConfig({
+  globalSetup: './support/browser.ts',
+  fullyParallel: true,
+  workers: process.env.CI ? '100%' : '50%',
+  forbidOnly: Boolean(process.env.CI),
+  timeout: 90_000,
+  expect: { timeout: 15_000 },
+  reporter: 'list',
+  use: {
+    viewport: { width: 390, height: 844 },
+    isMobile: true,
+    hasTouch: true,
+    locale: 'en-US',
+    // Not the company's zone, so that a time shown in the phone's own would fail.
+    timezoneId: 'UTC',
+    // Tests of the offline start turn it on.
+    serviceWorkers: 'block',
+    actionTimeout: 15_000,
+    screenshot: 'only-on-failure',
+    launchOptions: { executablePath: findChromium() },
+  },
+});

@@ -1,0 +1,63 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { loadAsync } from 'expo-font';
+import { hide, preventAutoHideAsync } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+import { EmptyState, Feedback } from '@/components/base';
+import { WorkspaceProvider } from '@/contexts/WorkspaceProvider';
+import { keepAppForOffline } from '@/services/device/hosting';
+import { followLanguage } from '@/services/session/language';
+import { followOtherTabs, resumeSession, session } from '@/services/session/session';
+import { SignedInNavigator, SignedOutNavigator } from './Navigators';
+
+void preventAutoHideAsync();
+void loadAsync(Ionicons.font).catch(() => {});
+followLanguage();
+
+function Screens(): ReactNode {
+  const workspace = useStore(session, (state) => state.workspace);
+  if (!workspace) return <SignedOutNavigator />;
+  return (
+    <WorkspaceProvider key={workspace.token} workspace={workspace}>
+      <SignedInNavigator />
+    </WorkspaceProvider>
+  );
+}
+
+export function Root(): ReactNode {
+  const { t } = useTranslation();
+  const ready = useStore(session, (state) => state.ready);
+  const [failedStarts, setFailedStarts] = useState(0);
+
+  function start(): void {
+    resumeSession()
+      .catch(() => setFailedStarts((count) => count + 1))
+      .finally(hide);
+  }
+  useEffect(() => {
+    start();
+    keepAppForOffline();
+    return followOtherTabs();
+  }, []);
+
+  return (
+    <SafeAreaProvider>
+      <StatusBar style="auto" />
+      {ready && <Screens />}
+      {!ready && failedStarts > 0 && (
+        <SafeAreaView>
+          <EmptyState
+            icon="alert-circle"
+            tone="danger"
+            text={t('common.startFailed')}
+            action={{ label: t('common.retry'), onPress: start }}
+          />
+        </SafeAreaView>
+      )}
+      <Feedback />
+    </SafeAreaProvider>
+  );
+}

@@ -1,0 +1,13 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Page } from '@/components/base';
+import { OutboxCount } from '@/components/outbox/OutboxCount';
+
+export function HomeScreen(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Page title={t('common.tabs.Home')} accessories={<OutboxCount />}>
+      {null}
+    </Page>
+  );
+}

@@ -1,0 +1,92 @@
+import type { ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { radius, space, usePalette, type Tone } from '@/theme';
+import { Icon, type IconName } from './Icon';
+import { Label, type LabelProps } from './Label';
+import { Touchable } from './Touchable';
+
+export interface ButtonProps {
+  label: string;
+  onPress: () => void;
+  icon?: IconName;
+  variant?: 'filled' | 'outline' | 'plain';
+  tone?: Tone;
+  busy?: boolean;
+  disabled?: boolean;
+  /** Shares a row's width with its neighbours. */
+  grow?: boolean;
+}
+
+export function Button(props: ButtonProps): ReactNode {
+  const {
+    label,
+    onPress,
+    icon,
+    variant = 'filled',
+    tone = 'primary',
+    busy,
+    disabled,
+    grow,
+  } = props;
+  const palette = usePalette();
+  const ink = variant === 'filled' ? 'onTone' : tone;
+  const surface = variant !== 'plain' && [
+    styles.framed,
+    {
+      borderColor: palette[tone],
+      backgroundColor: variant === 'filled' ? palette[tone] : palette.card,
+    },
+  ];
+  return (
+    <Touchable
+      onPress={onPress}
+      disabled={disabled || busy}
+      aria-busy={busy}
+      style={[styles.button, surface, grow && styles.grow]}
+    >
+      {busy ? (
+        <ActivityIndicator color={palette[ink]} aria-hidden />
+      ) : (
+        icon && <Icon name={icon} color={ink} />
+      )}
+      <Label
+        variant={variant === 'plain' ? 'detail' : 'strong'}
+        bold
+        centered
+        color={ink}
+        style={styles.label}
+      >
+        {label}
+      </Label>
+    </Touchable>
+  );
+}
+
+interface IconButtonProps {
+  icon: IconName;
+  label: string;
+  onPress: () => void;
+  color?: LabelProps['color'];
+  disabled?: boolean;
+}
+
+export function IconButton({ icon, label, onPress, color, disabled }: IconButtonProps): ReactNode {
+  return (
+    <Touchable aria-label={label} onPress={onPress} disabled={disabled} style={styles.button}>
+      <Icon name={icon} size={24} color={color} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { flexDirection: 'row', alignItems: 'center', gap: space.xs + 2 },
+  framed: {
+    minHeight: 50,
+    paddingHorizontal: space.md,
+    paddingVertical: space.xs,
+    borderRadius: radius.md,
+    borderWidth: 1.5,
+  },
+  grow: { flex: 1 },
+  label: { flexShrink: 1 },
+});

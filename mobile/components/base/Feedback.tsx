@@ -1,0 +1,122 @@
+import { useEffect, useId, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig } from 'react-native-toast-message';
+import { createStore, useStore } from 'zustand';
+import { openQuestion } from '@/services/feedback';
+import { CARD_SHADOW, radius, space, themedStyles } from '@/theme';
+import { Banner } from './Banner';
+import { Button } from './Button';
+import { Card } from './Card';
+import { Label } from './Label';
+import { Row } from './Stack';
+
+function ToastCard({ text, failed }: { text?: string; failed?: boolean }): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.toast}>
+      <Banner
+        text={text ?? ''}
+        tone={failed ? 'danger' : 'success'}
+        icon={failed ? 'alert-circle' : 'checkmark-circle'}
+      />
+    </View>
+  );
+}
+
+const toasts: ToastConfig = {
+  success: ({ text1, isVisible }) => isVisible && <ToastCard text={text1} />,
+  error: ({ text1, isVisible }) => isVisible && <ToastCard text={text1} failed />,
+};
+
+function Toasts(): ReactNode {
+  const { bottom } = useSafeAreaInsets();
+  return <Toast config={toasts} position="bottom" bottomOffset={bottom + 136} />;
+}
+
+function QuestionDialog(): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const question = useStore(openQuestion, (state) => state.current);
+  if (!question) return null;
+  const { title, message, action, destructive, answer } = question;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={() => answer(false)}
+    >
+      <View style={styles.scrim}>
+        <Card style={styles.dialog}>
+          <Label role="heading" aria-level={2} variant="heading">
+            {title}
+          </Label>
+          {message && <Label color="textSoft">{message}</Label>}
+          <Row>
+            <Button
+              grow
+              variant="outline"
+              label={t('common.cancel')}
+              onPress={() => answer(false)}
+            />
+            <Button
+              grow
+              tone={destructive ? 'danger' : 'primary'}
+              label={action}
+              onPress={() => answer(true)}
+            />
+          </Row>
+        </Card>
+      </View>
+    </Modal>
+  );
+}
+
+/** The mounted hosts, innermost last. */
+const hosts = createStore<{ ids: string[] }>(() => ({ ids: [] }));
+
+/**
+ * Shows toasts and `confirm` questions. Every modal mounts one too: it covers the root's toasts,
+ * and iOS presents a dialog only from the topmost modal.
+ */
+export function Feedback(): ReactNode {
+  const id = useId();
+  const isTopmost = useStore(hosts, ({ ids }) => ids.at(-1) === id);
+  useEffect(() => {
+    hosts.setState(({ ids }) => ({ ids: [...ids, id] }));
+    return () => hosts.setState(({ ids }) => ({ ids: ids.filter((other) => other !== id) }));
+  }, [id]);
+  return (
+    <>
+      {isTopmost && <QuestionDialog />}
+      <Toasts />
+    </>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  toast: {
+    width: '90%',
+    maxWidth: 420,
+    borderRadius: radius.md,
+    boxShadow: CARD_SHADOW,
+    pointerEvents: 'none',
+  },
+  scrim: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: space.xxl,
+    backgroundColor: palette.scrim,
+  },
+  dialog: {
+    gap: space.lg,
+    width: '100%',
+    maxWidth: 420,
+    padding: space.xl,
+    borderRadius: radius.lg,
+  },
+}));

@@ -1,0 +1,154 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { use, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, ScrollView, View, type ScrollViewProps } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useGoBack } from '@/hooks/navigation';
+import { PAGE_WIDTH, space, themedStyles, TOUCH_SIZE } from '@/theme';
+import { IconButton } from './Button';
+import { Card } from './Card';
+import { Label } from './Label';
+import { OfflineBanner } from './OfflineBanner';
+import { useRefreshControl } from './Refreshable';
+import { Row } from './Stack';
+
+export interface PageProps {
+  title: string;
+  subtitle?: string;
+  /** The back chevron shows on every screen but a tab, unless this is false. */
+  back?: boolean;
+  /** Right of the title. */
+  accessories?: ReactNode;
+  /** Under the title, inside the header card: a search box, segments or a pager. */
+  controls?: ReactNode;
+  /** The main action, fixed within reach of the thumb. */
+  footer?: ReactNode;
+  /** `scroll` stacks cards; `refresh` adds pull to refresh; `list` leaves scrolling to the content. */
+  body?: 'scroll' | 'refresh' | 'list';
+  children: ReactNode;
+}
+
+function Scrolling(props: ScrollViewProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <ScrollView
+      {...props}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.cards}
+    />
+  );
+}
+
+function Refreshing({ children }: { children: ReactNode }): ReactNode {
+  return <Scrolling refreshControl={useRefreshControl()}>{children}</Scrolling>;
+}
+
+/** Keeps the main action above the home bar. A list that has its own uses it directly. */
+export function PageFooter({ children }: { children: ReactNode }): ReactNode {
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+  const inTab = use(BottomTabBarHeightContext) !== undefined;
+  return (
+    <View
+      style={[styles.footer, inTab ? styles.footerInTab : { paddingBottom: space.md + bottom }]}
+    >
+      <Row>{children}</Row>
+    </View>
+  );
+}
+
+/** The shell of every screen. */
+export function Page({
+  title,
+  subtitle,
+  back,
+  accessories,
+  controls,
+  footer,
+  body = 'scroll',
+  children,
+}: PageProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { top, left, right } = useSafeAreaInsets();
+  const goBack = useGoBack();
+  const inTab = use(BottomTabBarHeightContext) !== undefined;
+  const hasBack = back ?? !inTab;
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.ground, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
+    >
+      <View style={styles.column}>
+        <View style={styles.top}>
+          <Card style={styles.header}>
+            <Row gap="xs" style={[styles.titleLine, hasBack && styles.withBack]}>
+              {hasBack && (
+                <IconButton icon="chevron-back" label={t('common.back')} onPress={goBack} />
+              )}
+              <View style={styles.titles}>
+                <Label
+                  role="heading"
+                  aria-level={1}
+                  variant={title.length > 12 ? 'heading' : 'title'}
+                  numberOfLines={2}
+                  maxFontSizeMultiplier={1.4}
+                >
+                  {title}
+                </Label>
+                {subtitle ? (
+                  <Label variant="detail" numberOfLines={2} maxFontSizeMultiplier={1.4}>
+                    {subtitle}
+                  </Label>
+                ) : null}
+              </View>
+              {accessories}
+            </Row>
+            {controls && <View style={styles.controls}>{controls}</View>}
+          </Card>
+          <OfflineBanner />
+        </View>
+        {body === 'scroll' && <Scrolling>{children}</Scrolling>}
+        {body === 'refresh' && <Refreshing>{children}</Refreshing>}
+        {body === 'list' && <View style={styles.fill}>{children}</View>}
+        {footer ? <PageFooter>{footer}</PageFooter> : null}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  ground: { flex: 1, alignItems: 'center', backgroundColor: palette.ground },
+  column: { flex: 1, width: '100%', maxWidth: PAGE_WIDTH },
+  fill: { flex: 1 },
+  top: {
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingTop: space.md,
+    paddingBottom: space.xs,
+  },
+  header: { gap: space.xs, paddingVertical: space.sm, paddingHorizontal: space.md },
+  titleLine: { minHeight: TOUCH_SIZE, paddingLeft: space.xs },
+  withBack: { marginLeft: -space.md },
+  titles: { flex: 1 },
+  controls: { gap: space.sm, paddingBottom: space.xs },
+  cards: {
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingTop: space.sm,
+    paddingBottom: space.xxxl + space.lg,
+  },
+  footer: {
+    paddingHorizontal: space.lg,
+    paddingTop: space.md,
+    borderTopWidth: 1,
+    borderTopColor: palette.line,
+    backgroundColor: palette.card,
+  },
+  footerInTab: {
+    paddingTop: space.sm,
+    paddingBottom: space.sm,
+    borderTopWidth: 0,
+    backgroundColor: palette.ground,
+  },
+}));

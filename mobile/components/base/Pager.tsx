@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from './Button';
+import { Label } from './Label';
+import { Column, Row } from './Stack';
+
+/** Steps through months or weeks. */
+export function Pager({
+  title,
+  onStep,
+}: {
+  title: string;
+  onStep: (by: 1 | -1) => void;
+}): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Row>
+      <IconButton icon="chevron-back" label={t('common.previous')} onPress={() => onStep(-1)} />
+      <Column grow>
+        <Label variant="strong" centered aria-live="polite">
+          {title}
+        </Label>
+      </Column>
+      <IconButton icon="chevron-forward" label={t('common.next')} onPress={() => onStep(1)} />
+    </Row>
+  );
+}

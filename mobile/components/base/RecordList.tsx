@@ -1,0 +1,68 @@
+import { FlashList } from '@shopify/flash-list';
+import { useCallback, type ComponentType, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Loadable } from '@/hooks/data/cached';
+import type { PagedList } from '@/hooks/data/records';
+import { useOnline } from '@/hooks/workspace';
+import { space } from '@/theme';
+import { Card } from './Card';
+import { useRefreshControl } from './Refreshable';
+import { Awaiting, EmptyState, RefreshFailure, Spinner, type EmptyStateProps } from './States';
+
+interface RecordListProps<Item> {
+  list: Loadable<Item[]> & Partial<Pick<PagedList<Item>, 'hasMore' | 'loadMore'>>;
+  /** One row, which the list puts on a card. Wrap it in `memo`, so that only a changed row is drawn again. */
+  Row: ComponentType<{ item: Item }>;
+  empty: EmptyStateProps;
+  /** Scrolls with the rows. */
+  header?: ReactNode;
+  /** Runs with pull to refresh. */
+  onRefresh?: () => Promise<unknown>;
+}
+
+const keyOf = (item: { id: string }): string => item.id;
+// New rows belong at the top, in view.
+const ANCHORING = { disabled: true };
+
+/** A list of cards with its loading, empty, error and refresh states. It goes in a `Page list`. */
+export function RecordList<Item extends { id: string }>(props: RecordListProps<Item>): ReactNode {
+  const { list, Row, empty, header, onRefresh } = props;
+  const online = useOnline();
+  const renderItem = useCallback(
+    ({ item }: { item: Item }): ReactElement => (
+      <View style={styles.row}>
+        <Card snug>
+          <Row item={item} />
+        </Card>
+      </View>
+    ),
+    [Row],
+  );
+  return (
+    <FlashList
+      data={list.data}
+      renderItem={renderItem}
+      keyExtractor={keyOf}
+      onEndReached={list.loadMore}
+      onEndReachedThreshold={1}
+      refreshControl={useRefreshControl(onRefresh)}
+      maintainVisibleContentPosition={ANCHORING}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      ListHeaderComponent={
+        <View style={styles.header}>
+          {header}
+          {list.data && <RefreshFailure {...list} />}
+        </View>
+      }
+      ListEmptyComponent={list.data ? <EmptyState {...empty} /> : <Awaiting {...list} />}
+      ListFooterComponent={list.hasMore && online ? <Spinner /> : <View style={styles.end} />}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.xs },
+  row: { paddingHorizontal: space.lg, paddingVertical: space.xs },
+  end: { height: space.md },
+});

@@ -1,0 +1,130 @@
+import { formatDistance, metresTo } from '@genba/contract';
+import { useCallback, useState, type ReactNode } from 'react';
+import { useController, type Control, type FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Card, ChoiceSheet, IconRow } from '@/components/base';
+import { usePropertyIndex } from '@/hooks/data/directory';
+import { usePack } from '@/hooks/data/packs';
+import { useBuildingHere, usePosition } from '@/hooks/forms/places';
+import { dotted } from '@/utils/formats';
+import { FaultLine } from './Field';
+import { PropertySheet } from './PropertySheet';
+
+interface PlaceValues {
+  propertyId: string | null;
+  unitId?: string | null;
+}
+
+interface PlaceFieldProps<Values extends FieldValues, Output> {
+  control: Control<Values, unknown, Output>;
+  /** The record may have no property at all. */
+  optional?: boolean;
+  /** Whether it takes a unit too. */
+  unit?: 'optional' | 'required';
+  /** What having no unit is called. */
+  noUnitLabel?: string;
+  /** Fills in the building that the user stands at, while none is chosen. */
+  preselect?: boolean;
+}
+
+function UnitRow({
+  control,
+  propertyId,
+  noneLabel,
+}: {
+  control: Control<PlaceValues>;
+  propertyId: string;
+  noneLabel?: string;
+}): ReactNode {
+  const { t } = useTranslation();
+  const { field, fieldState } = useController({ control, name: 'unitId' });
+  const [choosing, setChoosing] = useState(false);
+  const options = [
+    ...(noneLabel ? [{ value: null, label: noneLabel }] : []),
+    ...(usePack(propertyId).data?.units ?? []).map(({ id, number, status, tenantLabel }) => ({
+      value: id,
+      label: t('common.unitNumber', { number }),
+      detail: dotted(t(`terms.unitStatus.${status}`), tenantLabel),
+    })),
+  ];
+  const value = field.value ?? null;
+  const title = options.find((option) => option.value === value)?.label ?? t('places.chooseUnit');
+  return (
+    <>
+      <IconRow icon="key" tone="secondary" title={title} onPress={() => setChoosing(true)} />
+      <FaultLine fault={fieldState.error?.message} />
+      {choosing && (
+        <ChoiceSheet<string | null>
+          title={t('places.chooseUnit')}
+          options={options}
+          value={value}
+          onChoose={field.onChange}
+          onClose={() => setChoosing(false)}
+        />
+      )}
+    </>
+  );
+}
+
+/** Sets a form's `propertyId` and `unitId`. */
+export function PlaceField<Values extends FieldValues & PlaceValues, Output>(
+  props: PlaceFieldProps<Values, Output>,
+): ReactNode {
+  const { t } = useTranslation();
+  const { optional, unit, noUnitLabel = t('common.none'), preselect = false } = props;
+  const control = props.control as unknown as Control<PlaceValues>;
+  const { field, fieldState } = useController({ control, name: 'propertyId' });
+  const { onChange: setUnitId } = useController({ control, name: 'unitId' }).field;
+  const { value: propertyId, onChange: setPropertyId } = field;
+  const [choosing, setChoosing] = useState(false);
+  const [foundId, setFoundId] = useState<string | null>(null);
+  const { position } = usePosition({ enabled: false });
+  const listed = usePropertyIndex().data?.byId.get(propertyId ?? '');
+  // An archived property is no longer listed, but a refused record may still name it.
+  const property = usePack(propertyId).data?.property ?? listed;
+
+  const onFound = useCallback(
+    ({ id }: { id: string }) => {
+      setFoundId(id);
+      setPropertyId(id);
+    },
+    [setPropertyId],
+  );
+  useBuildingHere(preselect && !propertyId && !choosing, onFound);
+
+  function choose(id: string | null): void {
+    if (id !== propertyId && unit) setUnitId(null);
+    setPropertyId(id);
+  }
+
+  const metres = property?.id === foundId && position ? metresTo(property, position) : null;
+  const subtitle =
+    metres === null
+      ? property?.address
+      : t('places.standingHere', { distance: formatDistance(metres) });
+  return (
+    <Card snug role="group" aria-label={t('common.property')}>
+      <IconRow
+        icon={metres === null ? 'business' : 'location'}
+        title={property?.name ?? t('places.choose')}
+        subtitle={subtitle ?? (optional ? t('common.optional') : null)}
+        onPress={() => setChoosing(true)}
+      />
+      <FaultLine fault={fieldState.error?.message} />
+      {unit && propertyId && (
+        <UnitRow
+          control={control}
+          propertyId={propertyId}
+          noneLabel={unit === 'optional' ? noUnitLabel : undefined}
+        />
+      )}
+      {choosing && (
+        <PropertySheet
+          noneLabel={optional ? t('common.none') : undefined}
+          onChoose={choose}
+          onClose={() => setChoosing(false)}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,22 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useEffect, type ReactNode } from 'react';
+import { watchDayChange } from '@/hooks/formats';
+import { WorkspaceContext } from '@/hooks/workspace';
+import type { Workspace } from '@/services/session/workspace';
+import { keepInTouch } from '@/services/sync/triggers';
+
+export function WorkspaceProvider({
+  workspace,
+  children,
+}: {
+  workspace: Workspace;
+  children: ReactNode;
+}): ReactNode {
+  useEffect(() => keepInTouch(workspace), [workspace]);
+  useEffect(watchDayChange, []);
+  return (
+    <WorkspaceContext value={workspace}>
+      <QueryClientProvider client={workspace.cache.queries}>{children}</QueryClientProvider>
+    </WorkspaceContext>
+  );
+}

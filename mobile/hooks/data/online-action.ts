@@ -1,0 +1,55 @@
+import type { RecordOf, Resource } from '@genba/contract';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWorkspace } from '@/hooks/workspace';
+import type { ApiClient } from '@/services/api/client';
+import { ApiError } from '@/services/api/errors';
+import { describeFailure, showFailure } from '@/services/feedback';
+
+export interface OnlineTools {
+  api: ApiClient;
+  /** Shows the server's answer in every list at once. Returns the record. */
+  written: <Name extends Resource>(
+    resource: Name,
+    record: RecordOf<Name>,
+    options?: { removed: boolean },
+  ) => RecordOf<Name>;
+}
+
+export interface OnlineAction {
+  /** Resolves to whether it succeeded. A failure is shown, and a tap while one is running is ignored. */
+  run: (work: (tools: OnlineTools) => Promise<unknown>) => Promise<boolean>;
+  busy: boolean;
+}
+
+/** For the changes that do not go through the outbox, because they need the server's say. */
+export function useOnlineAction(): OnlineAction {
+  const { api, cache, refresher } = useWorkspace();
+  const { t } = useTranslation();
+  const [busy, setBusy] = useState(false);
+  const running = useRef(false);
+
+  const written: OnlineTools['written'] = (resource, record, options) => {
+    void cache.noteWritten(resource, record, options);
+    return record;
+  };
+
+  const run: OnlineAction['run'] = async (work) => {
+    if (running.current) return false;
+    running.current = true;
+    setBusy(true);
+    try {
+      await work({ api, written });
+      return true;
+    } catch (error) {
+      const unreachable = error instanceof ApiError && error.unreachable;
+      showFailure(unreachable ? t('common.needsConnection') : describeFailure(error));
+      return false;
+    } finally {
+      running.current = false;
+      setBusy(false);
+      refresher.soon();
+    }
+  };
+  return { run, busy };
+}

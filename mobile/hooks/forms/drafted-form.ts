@@ -1,0 +1,135 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useRoute } from '@react-navigation/native';
+import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  useForm,
+  type DefaultValues,
+  type FieldValues,
+  type Resolver,
+  type UseFormReturn,
+} from 'react-hook-form';
+import { useStore } from 'zustand';
+import type { z } from 'zod';
+import { useWorkspace } from '@/hooks/workspace';
+import { savedFeedback } from '@/services/device/haptics';
+import { confirm, describeFault, showFailure } from '@/services/feedback';
+
+export interface DraftedFormOptions<Values, Output> {
+  /** The draft's name: the form and what it was opened for. Null keeps no draft. */
+  draftName: string | null;
+  /** Checks the values and turns them into what is saved. Use the contract's schema. */
+  schema: z.ZodType<Output>;
+  /** The values when there is no draft. `id` becomes the record's id. */
+  initial: () => Values;
+  /** Saves, and resolves to false or throws if it did not. */
+  save: (output: Output, values: Values) => Promise<boolean | void>;
+  onSaved: (output: Output) => void;
+  /** After the user has thrown the draft away. */
+  onDiscarded: () => void;
+}
+
+export interface DraftedForm<Values extends FieldValues, Output> {
+  form: UseFormReturn<Values, unknown, Output>;
+  /** A second tap, however quick, saves nothing more. */
+  submit: () => void;
+  saving: boolean;
+  hasDraft: boolean;
+  discard: () => void;
+}
+
+/** A building alone is no draft: kept, it would be wrong at the next one. */
+function apartFromPlace({ propertyId, unitId, ...typed }: FieldValues): string {
+  return JSON.stringify(typed);
+}
+
+/** A form whose values are stored as the user types, so a kill or the back button loses nothing. */
+export function useDraftedForm<Values extends FieldValues & { id: string }, Output>(
+  options: DraftedFormOptions<Values, Output>,
+): DraftedForm<Values, Output> {
+  const { draftName, schema, initial, save, onSaved, onDiscarded } = options;
+  const { drafts } = useWorkspace();
+  const { t } = useTranslation();
+  const { name: routeName, params } = useRoute();
+  const [defaultValues] = useState(() => ({
+    ...initial(),
+    ...(draftName === null ? undefined : drafts.get(draftName)?.values),
+  }));
+  const form = useForm<Values, unknown, Output>({
+    defaultValues: defaultValues as DefaultValues<Values>,
+    resolver: zodResolver(schema as z.ZodType<FieldValues, FieldValues>) as Resolver<
+      Values,
+      unknown,
+      Output
+    >,
+  });
+  const phase = useRef<'editing' | 'saving' | 'finished'>('editing');
+  const [saving, setSaving] = useState(false);
+  const hasDraft = useStore(
+    drafts.state,
+    (state) => draftName !== null && draftName in state.drafts,
+  );
+
+  useEffect(() => {
+    if (draftName === null) return undefined;
+    let stored = JSON.stringify(form.getValues());
+    const untouched = apartFromPlace(form.getValues());
+    return form.subscribe({
+      formState: { values: true },
+      callback({ values }) {
+        const json = JSON.stringify(values);
+        if (phase.current === 'finished' || json === stored) return;
+        stored = json;
+        if (!drafts.get(draftName) && apartFromPlace(values) === untouched) return;
+        const draft = {
+          name: draftName,
+          values: JSON.parse(json) as Values,
+          route: { name: routeName, params },
+        };
+        drafts.put(draft).catch(showFailure);
+      },
+    });
+  }, [form, drafts, draftName, routeName, params]);
+
+  async function finish(): Promise<void> {
+    phase.current = 'finished';
+    // A draft that stays behind is dropped at the next start.
+    if (draftName !== null) await drafts.remove(draftName).catch(() => {});
+  }
+
+  async function saveOnce(output: Output): Promise<void> {
+    if (phase.current !== 'editing') return;
+    phase.current = 'saving';
+    setSaving(true);
+    const saved = await save(output, form.getValues()).catch((error: unknown) => {
+      showFailure(error);
+      return false;
+    });
+    setSaving(false);
+    if (saved === false) {
+      phase.current = 'editing';
+      return;
+    }
+    await finish();
+    savedFeedback();
+    onSaved(output);
+  }
+
+  async function discard(): Promise<void> {
+    const question = { title: t('common.discardDraftQuestion'), action: t('common.discard') };
+    if (!(await confirm({ ...question, destructive: true }))) return;
+    await finish();
+    onDiscarded();
+  }
+
+  // The wrong field may be scrolled out of sight.
+  const pointAtFault = (): void => showFailure(describeFault(''));
+
+  return {
+    form,
+    saving,
+    hasDraft,
+    submit: () => void form.handleSubmit(saveOnce, pointAtFault)(),
+    discard: () => void discard(),
+  };
+}

@@ -1,0 +1,20 @@
+import { wording } from './wording';
+
+export const places = wording(
+  {
+    choose: 'Choose a property',
+    search: 'Name, code or address',
+    chooseUnit: 'Choose a unit',
+    standingHere: 'You are here · {{distance}}',
+    recent: 'Recent',
+    anyProperty: 'All properties',
+  },
+  {
+    choose: '物件を選択',
+    search: '物件名・コード・住所',
+    chooseUnit: '部屋を選択',
+    standingHere: '現在地の物件 · {{distance}}',
+    recent: '最近',
+    anyProperty: 'すべての物件',
+  },
+);

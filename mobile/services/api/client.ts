@@ -1,0 +1,98 @@
+import axios, { type AxiosRequestConfig } from 'axios';
+import { z } from 'zod';
+import { ApiError, toApiError } from './errors';
+
+const PATIENCE_MS = 15_000;
+
+// Neither Hermes nor the web app's security policy allows the code that zod would generate.
+z.config({ jitless: true });
+
+/** For a call that answers 204. */
+export const noContent = z.literal('');
+
+type Answer<Value> = z.ZodType<Value>;
+
+export interface ApiClient {
+  get<Value>(path: string, answer: Answer<Value>, query?: object): Promise<Value>;
+  send<Value>(
+    method: 'post' | 'put' | 'patch' | 'delete',
+    path: string,
+    answer: Answer<Value>,
+    body?: object,
+  ): Promise<Value>;
+  upload<Value>(
+    path: string,
+    answer: Answer<Value>,
+    form: FormData,
+    onProgress?: (fraction: number) => void,
+  ): Promise<Value>;
+  /** What an image or a document viewer needs to fetch one of the API's URLs. */
+  sourceOf(url: string): { uri: string; headers: Record<string, string> };
+}
+
+export interface ApiOptions {
+  serverUrl: string;
+  token?: string;
+  /** Hears how every call ended: null when it succeeded. */
+  onOutcome?: (error: ApiError | null) => void;
+}
+
+/** A client belongs to one session, so one user's work can never go out under another's token. */
+export function createApiClient({ serverUrl, token, onOutcome }: ApiOptions): ApiClient {
+  const headers: Record<string, string> = token ? { Authorization: `Bearer ${token}` } : {};
+  const http = axios.create({
+    baseURL: serverUrl,
+    allowAbsoluteUrls: false,
+    headers,
+    paramsSerializer: { indexes: null },
+  });
+
+  /** Gives up after 15 s in which nothing moved, and trusts only an answer of the expected shape. */
+  async function call<Value>(
+    request: AxiosRequestConfig,
+    answer: Answer<Value>,
+    onProgress?: (fraction: number) => void,
+  ): Promise<Value> {
+    const patience = new AbortController();
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    const renewPatience = (): void => {
+      clearTimeout(timer);
+      timer = setTimeout(() => patience.abort(), PATIENCE_MS);
+    };
+    renewPatience();
+    try {
+      const response = await http.request<unknown>({
+        ...request,
+        signal: patience.signal,
+        onDownloadProgress: renewPatience,
+        onUploadProgress({ progress }) {
+          renewPatience();
+          onProgress?.(progress ?? 0);
+        },
+      });
+      const parsed = answer.safeParse(response.data ?? '');
+      if (!parsed.success) throw new ApiError('stranger');
+      onOutcome?.(null);
+      return parsed.data;
+    } catch (cause) {
+      const error = toApiError(cause);
+      onOutcome?.(error);
+      throw error;
+    } finally {
+      clearTimeout(timer);
+    }
+  }
+
+  return {
+    get: (url, answer, params) => call({ url, params }, answer),
+    send: (method, url, answer, data = {}) => call({ method, url, data }, answer),
+    upload: (url, answer, data, onProgress) =>
+      // Android sends nothing unless the type is named.
+      call(
+        { method: 'post', url, data, headers: { 'Content-Type': 'multipart/form-data' } },
+        answer,
+        onProgress,
+      ),
+    sourceOf: (url) => ({ uri: `${serverUrl}/${url.replace(/^(memory:\/\/|\/)/, '')}`, headers }),
+  };
+}

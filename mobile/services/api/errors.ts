@@ -1,0 +1,59 @@
+import { problemSchema, type Problem } from '@genba/contract';
+import { isAxiosError } from 'axios';
+
+export type FailureKind =
+  /** Nothing answered. */
+  | 'network'
+  | 'timeout'
+  /** Something answered, but not Genba: a captive portal or a proxy. */
+  | 'stranger'
+  /** Genba cannot do it now: 408, 429 or 5xx. */
+  | 'busy'
+  /** Genba said no, and would again. */
+  | 'refused'
+  /** The session is dead, or the account disabled. */
+  | 'session';
+
+export class ApiError extends Error {
+  constructor(
+    readonly kind: FailureKind,
+    /** The problem's code where there is one, else the kind. */
+    readonly code: string = kind,
+    readonly problem?: Problem,
+  ) {
+    super(problem?.detail ?? code);
+  }
+
+  get unreachable(): boolean {
+    return this.kind === 'network' || this.kind === 'timeout' || this.kind === 'stranger';
+  }
+}
+
+export function hasCode(error: unknown, code: string): boolean {
+  return error instanceof ApiError && error.code === code;
+}
+
+export function toApiError(error: unknown): ApiError {
+  if (error instanceof ApiError) return error;
+  if (!isAxiosError(error)) throw error;
+  const { response } = error;
+  if (!response) return new ApiError(error.code === 'ERR_CANCELED' ? 'timeout' : 'network');
+
+  const { status } = response;
+  const problem = problemSchema.safeParse(response.data).data;
+  const isPage = String(response.headers['content-type']).includes('html');
+  if ((status === 401 || status === 403) && !isPage) {
+    const code = problem?.code ?? (status === 403 ? 'account_disabled' : 'session_ended');
+    return new ApiError('session', code, problem);
+  }
+  if (status === 408 || status === 429 || status >= 500) {
+    return new ApiError('busy', problem?.code ?? 'unavailable', problem);
+  }
+  // A proxy's own size limit is a refusal too, though it does not speak problem JSON.
+  if (status === 413) return new ApiError('refused', 'too_large', problem);
+  if (problem) return new ApiError('refused', problem.code, problem);
+  return new ApiError(
+    status === 422 ? 'refused' : 'stranger',
+    status === 422 ? 'invalid_input' : undefined,
+  );
+}

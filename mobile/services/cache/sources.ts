@@ -1,0 +1,115 @@
+import {
+  homeSchema,
+  limits,
+  pageOf,
+  propertyPackSchema,
+  recordSchemaOf,
+  type FilterOf,
+  type Home,
+  type Page,
+  type PropertyPack,
+  type RecordOf,
+  type Resource,
+} from '@genba/contract';
+import type { ApiClient } from '@/services/api/client';
+import { ApiError } from '@/services/api/errors';
+import type { Cache, Source } from './cache';
+import type { Cached } from './entry-store';
+
+const PAGE_SIZE = 50;
+
+export function fetchPage<Name extends Resource>(
+  api: ApiClient,
+  resource: Name,
+  query: FilterOf<Name> & { limit?: number; cursor?: string },
+): Promise<Page<RecordOf<Name>>> {
+  return api.get(`/${resource}`, pageOf(recordSchemaOf(resource)), query);
+}
+
+/** A list as far as the user has scrolled it. */
+export function pagedSource<Name extends Resource>(
+  resource: Name,
+  filter: FilterOf<Name>,
+): Source<Page<RecordOf<Name>>> {
+  return {
+    key: [resource, 'paged', filter],
+    topics: [resource],
+    fetch(api, previous) {
+      const limit = Math.min(limits.pageSize, Math.max(PAGE_SIZE, previous?.items.length ?? 0));
+      return fetchPage(api, resource, { ...filter, limit });
+    },
+  };
+}
+
+/** A list in full. */
+export function wholeSource<Name extends Resource>(
+  resource: Name,
+  filter: FilterOf<Name>,
+): Source<Page<RecordOf<Name>>> {
+  return {
+    key: [resource, 'whole', filter],
+    topics: [resource],
+    async fetch(api) {
+      const items: RecordOf<Name>[] = [];
+      let cursor: string | undefined;
+      do {
+        const page = await fetchPage(api, resource, { ...filter, limit: limits.pageSize, cursor });
+        items.push(...page.items);
+        cursor = page.nextCursor ?? undefined;
+      } while (cursor);
+      return { items, nextCursor: null };
+    },
+  };
+}
+
+/** Ids are unique, so a record with this id, in any list of any answer in memory, is the one. */
+function findInMemory<Name extends Resource>(
+  cache: Cache,
+  resource: Name,
+  id: string,
+): Cached<RecordOf<Name>> | undefined {
+  let newest: Cached<RecordOf<Name>> | undefined;
+  for (const [key, answer] of cache.queries.getQueriesData<Cached<object>>({})) {
+    if (!answer || ![resource, 'pack', 'home'].includes(key[0] as string)) continue;
+    const lists = Object.values(answer.value).filter(Array.isArray) as { id?: string }[][];
+    const record = lists.flat().find((item) => item.id === id) as RecordOf<Name> | undefined;
+    if (record && answer.tick > (newest?.tick ?? 0)) newest = { value: record, tick: answer.tick };
+  }
+  return newest;
+}
+
+export function recordSource<Name extends Resource>(
+  resource: Name,
+  id: string,
+): Source<RecordOf<Name>> {
+  return {
+    key: [resource, 'one', id],
+    topics: [resource],
+    fetch: (api) => api.get(`/${resource}/${encodeURIComponent(id)}`, recordSchemaOf(resource)),
+    borrow: (cache) => findInMemory(cache, resource, id),
+  };
+}
+
+export async function fetchPacks(api: ApiClient, ids: string[]): Promise<PropertyPack[]> {
+  return (await api.get('/property-packs', pageOf(propertyPackSchema), { ids })).items;
+}
+
+export function packSource(propertyId: string): Source<PropertyPack> {
+  return {
+    key: ['pack', propertyId],
+    topics: [`pack/${propertyId}`],
+    async fetch(api) {
+      const [pack] = await fetchPacks(api, [propertyId]);
+      if (!pack) throw new ApiError('refused', 'not_found');
+      return pack;
+    },
+  };
+}
+
+export function homeSource(today: string): Source<Home> {
+  return {
+    key: ['home', today],
+    topics: ['events', 'repairs', 'applications', 'move-outs', 'renewals'],
+    fetch: (api) => api.get('/home', homeSchema),
+  };
+}

@@ -1,0 +1,51 @@
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { useState, type ReactNode } from 'react';
+import { Platform, Pressable, Text, View, type TextStyle } from 'react-native';
+
+export interface DateTimeInputProps {
+  mode: 'date' | 'time';
+  /** `YYYY-MM-DD` or `HH:mm`: a wall-clock value, in no time zone. */
+  value: string | null;
+  /** Where the picker opens when there is no value. */
+  suggested: string;
+  onChange: (value: string) => void;
+  label: string;
+  /** The value as it should read, or a prompt. */
+  shown: string;
+  language: string;
+  style: TextStyle;
+}
+
+export function DateTimeInput(props: DateTimeInputProps): ReactNode {
+  const { mode, value, suggested, onChange, label, shown, language, style } = props;
+  const [expanded, setExpanded] = useState(false);
+  const current = value ?? suggested;
+  // The picker runs in UTC, so that the phone's own zone cannot shift the value.
+  const picker = {
+    mode,
+    timeZoneName: 'UTC',
+    value: new Date(mode === 'date' ? `${current}T12:00:00Z` : `2000-01-01T${current}:00Z`),
+    onValueChange(_event: unknown, picked: Date): void {
+      const iso = picked.toISOString();
+      onChange(mode === 'date' ? iso.slice(0, 10) : iso.slice(11, 16));
+    },
+  };
+
+  function open(): void {
+    if (Platform.OS === 'android') return DateTimePickerAndroid.open({ ...picker, is24Hour: true });
+    // The iOS picker reports only a change, so the value that it opens on counts as picked.
+    if (value === null) onChange(suggested);
+    setExpanded(!expanded);
+  }
+
+  return (
+    <View>
+      <Pressable role="button" aria-label={`${label}: ${shown}`} onPress={open}>
+        <Text style={style}>{shown}</Text>
+      </Pressable>
+      {expanded && value !== null && (
+        <DateTimePicker {...picker} display="spinner" locale={language} />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,5 @@
+export function tapFeedback(): void {}
+
+export function savedFeedback(): void {
+  navigator.vibrate?.(30);
+}

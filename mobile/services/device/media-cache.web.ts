@@ -1,0 +1,4 @@
+/** The server tells browsers to keep no media. */
+export function clearMediaCache(): Promise<void> {
+  return Promise.resolve();
+}

@@ -1,0 +1,173 @@
+import { sortedBy } from '@genba/contract';
+import { createStore } from 'zustand/vanilla';
+import type { FileShelf } from '@/services/device/file-shelf';
+import type { KeyValueStore } from '@/services/device/key-value-store';
+import type { Siblings } from '@/services/device/siblings';
+import { AppError } from '@/utils/app-error';
+import { createSerial } from '@/utils/serial';
+import {
+  isRevocable,
+  isUnsent,
+  OUTBOX_FORMAT,
+  type EntryPlace,
+  type Intent,
+  type OutboxEntry,
+  type Step,
+} from './entries';
+import { VersionedRows } from './versioned-rows';
+
+export interface LedgerOptions {
+  /** The company and user whose work this is. */
+  owner: string;
+  storage: KeyValueStore;
+  files: Pick<FileShelf, 'remove'>;
+  siblings: Siblings;
+  now: () => string;
+}
+
+export interface LedgerState {
+  /** In the order they were saved. Only what is in durable storage is ever here. */
+  entries: OutboxEntry[];
+  /** Entries that a newer version of the app wrote. */
+  unreadable: number;
+}
+
+const filesOf = (entry: OutboxEntry | null): string[] =>
+  (entry?.steps ?? []).flatMap((step) => (step.kind === 'photo' ? [step.payload.file] : []));
+
+/** A whole record can be given as a place; only its names are stored. */
+function namesOf(place: EntryPlace | null): EntryPlace | null {
+  if (!place) return null;
+  const { propertyId, propertyCode, propertyName, unitNumber = null } = place;
+  return { propertyId, propertyCode, propertyName, unitNumber };
+}
+
+const waiting = (intent: Intent): Step => ({ ...intent, state: 'waiting', refusal: undefined });
+
+/** The outbox's contents. Every change goes to storage first, and is based on what storage holds. */
+export class Ledger {
+  readonly state = createStore<LedgerState>(() => ({ entries: [], unreadable: 0 }));
+  readonly topic: string;
+  private readonly rows: VersionedRows<OutboxEntry>;
+  private readonly inTurn = createSerial();
+
+  constructor(private readonly options: LedgerOptions) {
+    this.topic = `outbox/${options.owner}/`;
+    this.rows = new VersionedRows(options.storage, this.topic, OUTBOX_FORMAT);
+  }
+
+  get entries(): OutboxEntry[] {
+    return this.state.getState().entries;
+  }
+
+  load(): Promise<void> {
+    return this.inTurn(async () => {
+      const { rows, unreadable } = await this.rows.readAll();
+      const entries = sortedBy(rows, (entry) => entry.position);
+      const changed = JSON.stringify(entries) !== JSON.stringify(this.entries);
+      this.state.setState(changed ? { entries, unreadable } : { unreadable });
+    });
+  }
+
+  private change(
+    id: string,
+    edit: (stored: OutboxEntry | null) => OutboxEntry | null,
+  ): Promise<OutboxEntry | null> {
+    const { siblings, files } = this.options;
+    return this.inTurn(() =>
+      siblings.exclusive(this.topic, async () => {
+        const before = await this.rows.read(id);
+        const edited = edit(before);
+        const after = edited?.steps.some(isUnsent) ? edited : null;
+        if (!after) await this.rows.remove(id);
+        else if (after !== before) await this.rows.write(id, after);
+
+        const others = this.entries.filter((entry) => entry.id !== id);
+        const entries = sortedBy(after ? [...others, after] : others, (entry) => entry.position);
+        this.state.setState({ entries });
+        siblings.announce(this.topic);
+        // A file that outlives its entry is swept up later, so a failure here loses nothing.
+        const unneeded = filesOf(before).filter((file) => !filesOf(after).includes(file));
+        await Promise.allSettled(unneeded.map((file) => files.remove(file)));
+        return after;
+      }),
+    );
+  }
+
+  /** Resolves once the work is durable. Adding the same record again changes nothing. */
+  async add(intents: [Intent, ...Intent[]], place: EntryPlace | null): Promise<void> {
+    const { id } = intents[0].payload;
+    await this.change(
+      id,
+      (stored) =>
+        stored ?? {
+          format: OUTBOX_FORMAT,
+          id,
+          position: (this.entries.at(-1)?.position ?? 0) + 1,
+          savedAt: this.options.now(),
+          place: namesOf(place),
+          steps: intents.map(waiting),
+        },
+    );
+  }
+
+  /** Replaces an entry whose record has surely not arrived. What may have arrived stays as it was sent. */
+  async correct(intents: [Intent, ...Intent[]], place: EntryPlace | null): Promise<void> {
+    await this.change(intents[0].payload.id, (stored) => {
+      if (!stored || !isRevocable(stored.steps[0])) throw new AppError('may_have_arrived');
+      const steps = intents.map((intent) => {
+        const earlier = stored.steps.find((step) => step.payload.id === intent.payload.id);
+        return earlier && !isRevocable(earlier) ? earlier : waiting(intent);
+      });
+      return { ...stored, place: namesOf(place), steps };
+    });
+  }
+
+  /** Discards one photo of an entry, or without `stepId` all of it that has not arrived. */
+  async discard(id: string, stepId?: string): Promise<void> {
+    await this.change(id, (stored) => {
+      if (!stored) throw new AppError('may_have_arrived');
+      const doomed = stored.steps.filter(
+        (step) => isUnsent(step) && (stepId === undefined || step.payload.id === stepId),
+      );
+      if (!doomed.every(isRevocable)) throw new AppError('may_have_arrived');
+      return { ...stored, steps: stored.steps.filter((step) => !doomed.includes(step)) };
+    });
+  }
+
+  /** Lets an entry's refused steps, or one of them, be sent again. */
+  async reopen(id: string, stepId?: string): Promise<void> {
+    const chosen = (step: Step): boolean =>
+      step.state === 'refused' && (stepId === undefined || step.payload.id === stepId);
+    await this.change(
+      id,
+      (stored) =>
+        stored && {
+          ...stored,
+          steps: stored.steps.map((step) => (chosen(step) ? waiting(step) : step)),
+        },
+    );
+  }
+
+  /** Moves a step on, and returns it as it now is: it may have been edited or withdrawn meanwhile. */
+  async advance(
+    id: string,
+    stepId: string,
+    to: Pick<Step, 'state' | 'refusal'>,
+  ): Promise<Step | null> {
+    const isMovable = (step: Step): boolean =>
+      step.payload.id === stepId &&
+      isUnsent(step) &&
+      step.state !== 'refused' &&
+      step.state !== to.state;
+    const entry = await this.change(id, (stored) =>
+      stored?.steps.some(isMovable)
+        ? {
+            ...stored,
+            steps: stored.steps.map((step) => (isMovable(step) ? { ...step, ...to } : step)),
+          }
+        : stored,
+    );
+    return entry?.steps.find((step) => step.payload.id === stepId) ?? null;
+  }
+}

@@ -1,0 +1,175 @@
+import { z } from 'zod';
+import { createStore } from 'zustand/vanilla';
+import type { ApiClient } from '@/services/api/client';
+import { ApiError } from '@/services/api/errors';
+import type { FileShelf } from '@/services/device/file-shelf';
+import type { Siblings } from '@/services/device/siblings';
+import { backoffMs } from '@/utils/backoff';
+import { isUnsent, type OutboxEntry, type Step, type StepKind } from './entries';
+import { laneOf, needOf, sendStep, type RecordOfKind } from './kinds';
+import type { Ledger } from './ledger';
+
+/** Enough to keep a slow link full between one photo's last byte and its answer. */
+const AT_ONCE = 3;
+
+export interface SenderOptions {
+  api: ApiClient;
+  files: Pick<FileShelf, 'formPart'>;
+  siblings: Siblings;
+  /** Runs `work` after a delay, and returns the function that cancels it. */
+  schedule: (work: () => void, delayMs: number) => () => void;
+  /** Called with the server's record, before the step leaves the outbox. */
+  onDelivered: (
+    step: Step,
+    record: RecordOfKind<StepKind>,
+    entry: OutboxEntry,
+  ) => void | Promise<void>;
+}
+
+interface Due {
+  entry: OutboxEntry;
+  step: Step;
+}
+
+/** The steps that may go now: records first, since they are small and photos wait for them. */
+function dueSteps(entries: OutboxEntry[]): Due[] {
+  const unsent = entries.flatMap((entry) =>
+    entry.steps.filter(isUnsent).map((step) => ({ entry, step })),
+  );
+  const unsentIds = new Set(unsent.map(({ step }) => step.payload.id));
+  const busyLanes = new Set<string>();
+  const due = unsent.filter(({ step }) => {
+    if (step.state === 'refused') return false;
+    const [need, lane] = [needOf(step), laneOf(step)];
+    const isFirstInLane = lane === null || !busyLanes.has(lane);
+    if (lane !== null) busyLanes.add(lane);
+    return isFirstInLane && !(need !== null && unsentIds.has(need));
+  });
+  const isPhoto = ({ step }: Due): boolean => step.kind === 'photo';
+  return [...due.filter((one) => !isPhoto(one)), ...due.filter(isPhoto)];
+}
+
+/** Sends what the ledger holds until all of it has arrived or been refused. */
+export class Sender {
+  /** How much of each step that is under way has gone out, from 0 to 1, by step id. */
+  readonly progress = createStore<Record<string, number>>(() => ({}));
+  private readonly held = new Set<string>();
+  private running: Promise<void> | null = null;
+  private wokenMeanwhile = false;
+  private failedRounds = 0;
+  private cancelRetry = (): void => {};
+  private stopped = false;
+
+  constructor(
+    private readonly ledger: Ledger,
+    private readonly options: SenderOptions,
+  ) {}
+
+  /** Tries now. Resolves, and never rejects, when nothing more can be done for the moment. */
+  wake(): Promise<void> {
+    this.cancelRetry();
+    this.wokenMeanwhile = true;
+    return (this.running ??= this.run());
+  }
+
+  stop(): void {
+    this.stopped = true;
+    this.cancelRetry();
+  }
+
+  /** Keeps an entry back while the user corrects it. Returns the function that lets it go. */
+  hold(entryId: string): () => void {
+    this.held.add(entryId);
+    return () => {
+      this.held.delete(entryId);
+      void this.wake();
+    };
+  }
+
+  private async run(): Promise<void> {
+    let finished: boolean;
+    do {
+      this.wokenMeanwhile = false;
+      finished = await this.options.siblings
+        .exclusive(`send/${this.ledger.topic}`, () => this.round())
+        .catch(() => false);
+    } while (this.wokenMeanwhile && !this.stopped);
+    this.running = null;
+    if (finished) {
+      this.failedRounds = 0;
+    } else if (!this.stopped) {
+      const delayMs = backoffMs(this.failedRounds++);
+      this.cancelRetry = this.options.schedule(() => void this.wake(), delayMs);
+    }
+  }
+
+  /**
+   * Whether anything answers at all. Without signal nothing is attempted, so the user can still
+   * correct or withdraw it.
+   */
+  private async hasSignal(): Promise<boolean> {
+    try {
+      await this.options.api.get('/health', z.object({ status: z.string() }));
+      return true;
+    } catch (error) {
+      return error instanceof ApiError && error.kind !== 'network' && error.kind !== 'timeout';
+    }
+  }
+
+  /** Gives each due step one try. Returns whether none is left to try again. */
+  private async round(): Promise<boolean> {
+    if (this.stopped) return true;
+    await this.ledger.load();
+    const tried = new Set<string>();
+    const next = (): Due | undefined =>
+      dueSteps(this.ledger.entries).find(
+        ({ entry, step }) => !tried.has(step.payload.id) && !this.held.has(entry.id),
+      );
+    if (!next()) return true;
+
+    let signal = await this.hasSignal();
+    let finished = signal;
+    const underWay = new Set<Promise<void>>();
+    for (;;) {
+      const due = signal && !this.stopped && underWay.size < AT_ONCE ? next() : undefined;
+      if (due) {
+        tried.add(due.step.payload.id);
+        const attempt = this.attempt(due)
+          .catch(async (error: unknown) => {
+            finished = false;
+            // One step that keeps failing must not hold the others back.
+            if (error instanceof ApiError && error.unreachable) signal = await this.hasSignal();
+          })
+          .finally(() => underWay.delete(attempt));
+        underWay.add(attempt);
+      } else if (underWay.size > 0) {
+        await Promise.race(underWay);
+      } else {
+        return finished;
+      }
+    }
+  }
+
+  private async attempt({ entry, step: { payload } }: Due): Promise<void> {
+    const { api, files, onDelivered } = this.options;
+    const step = await this.ledger.advance(entry.id, payload.id, { state: 'attempted' });
+    if (step?.state !== 'attempted') return;
+
+    let active = true;
+    const onProgress = (fraction: number): void => {
+      if (active) this.progress.setState({ [payload.id]: fraction });
+    };
+    try {
+      onProgress(0);
+      await onDelivered(step, await sendStep(step, { api, files, onProgress }), entry);
+      await this.ledger.advance(entry.id, payload.id, { state: 'delivered' });
+    } catch (error) {
+      if (!(error instanceof ApiError && error.kind === 'refused')) throw error;
+      const refusal = { code: error.code, detail: error.message };
+      await this.ledger.advance(entry.id, payload.id, { state: 'refused', refusal });
+    } finally {
+      active = false;
+      this.progress.setState(({ [payload.id]: done, ...others }) => others, true);
+    }
+  }
+}

@@ -1,0 +1,149 @@
+import {
+  accountSchema,
+  sessionSchema,
+  type Account,
+  type Session,
+  type SignInInput,
+} from '@genba/contract';
+import { createStore } from 'zustand/vanilla';
+import { createApiClient, noContent } from '@/services/api/client';
+import { openShelf } from '@/services/device/files';
+import { clearMediaCache } from '@/services/device/media-cache';
+import { siblings } from '@/services/device/siblings';
+import { cacheStorage, workStorage } from '@/services/device/storage';
+import { tokenVault } from '@/services/device/token-vault';
+import { createSerial } from '@/utils/serial';
+import { loadPreferences, preferences, savePreferences } from './preferences';
+import { openWorkspace, type Workspace } from './workspace';
+
+const ACCOUNT_KEY = 'account';
+const SESSION_TOPIC = 'session';
+
+export interface SessionState {
+  /** False until storage has been read. */
+  ready: boolean;
+  workspace: Workspace | null;
+  /** Why the user is looking at Sign-in without having asked to. */
+  endedBy: string | null;
+}
+
+export const session = createStore<SessionState>(() => ({
+  ready: false,
+  workspace: null,
+  endedBy: null,
+}));
+
+// Starting, signing in and signing out each touch several stores, and must not interleave.
+const inTurn = createSerial();
+
+function saveAccount({ user, company }: Account): Promise<void> {
+  return workStorage.setMany([[ACCOUNT_KEY, JSON.stringify({ user, company })]]);
+}
+
+/** Keeps the name, role and time zone as the back office last set them. */
+function followAccount({ api, account, cache, refresher }: Workspace): void {
+  let checkedAt = 0;
+  refresher.onRefreshed(() => {
+    if (checkedAt && !cache.freshness.isStale(['members'], checkedAt)) return;
+    const tick = cache.freshness.tick();
+    api
+      .get('/me', accountSchema)
+      .then((current) => {
+        checkedAt = tick;
+        if (JSON.stringify(current) === JSON.stringify(account.getState())) return;
+        account.setState(current);
+        return inTurn(async () => {
+          if (session.getState().workspace?.account === account) await saveAccount(current);
+        });
+      })
+      .catch(() => {});
+  });
+}
+
+async function open(stored: Session & { serverUrl: string }): Promise<Workspace> {
+  const device = { cacheStorage, workStorage, openShelf, siblings };
+  const workspace = await openWorkspace(
+    stored,
+    device,
+    (error) => void endSession(stored.token, error.code),
+  );
+  followAccount(workspace);
+  return workspace;
+}
+
+async function forgetFetchedData(): Promise<void> {
+  await Promise.all([cacheStorage.removeMany(await cacheStorage.keys('')), clearMediaCache()]);
+}
+
+/** Takes up the session that storage holds. It never needs the network. */
+export function resumeSession(): Promise<Workspace | null> {
+  return inTurn(async () => {
+    const [[account], token] = await Promise.all([
+      workStorage.getMany([ACCOUNT_KEY]),
+      tokenVault.read(),
+      loadPreferences(),
+    ]);
+    const current = session.getState().workspace;
+    if (current && current.token === token) return current;
+    await current?.close();
+    // The keychain outlives a reinstall, so a token alone is no session.
+    const { serverUrl } = preferences.getState();
+    const workspace =
+      account && token
+        ? await open({ ...(JSON.parse(account) as Account), token, serverUrl })
+        : null;
+    session.setState({ ready: true, workspace });
+    return workspace;
+  });
+}
+
+/** Follows a sign-in or sign-out in another browser tab. Returns the function that stops it. */
+export function followOtherTabs(): () => void {
+  return siblings.listen(SESSION_TOPIC, () => void resumeSession());
+}
+
+export async function signIn(serverUrl: string, input: SignInInput): Promise<void> {
+  const granted = await createApiClient({ serverUrl }).send(
+    'post',
+    '/auth/sign-in',
+    sessionSchema,
+    input,
+  );
+  await inTurn(async () => {
+    // The token goes last, so that a kill on the way cannot pair it with another user's account.
+    await tokenVault.clear();
+    await forgetFetchedData();
+    await savePreferences({ serverUrl, companyCode: granted.company.code });
+    await saveAccount(granted);
+    await tokenVault.write(granted.token);
+    const workspace = await open({ ...granted, serverUrl });
+    // With a cursor in hand first, nothing fetched from here on needs fetching twice.
+    await workspace.refresher.now();
+    session.setState({ workspace, endedBy: null });
+    siblings.announce(SESSION_TOPIC);
+  });
+}
+
+/** Clears the token and all that was fetched. The outbox and drafts stay, for their author. */
+export function endSession(token: string, endedBy: string | null): Promise<void> {
+  return inTurn(async () => {
+    const { workspace } = session.getState();
+    if (workspace?.token !== token) return;
+    session.setState({ workspace: null, endedBy });
+    await Promise.all([
+      tokenVault.clear(),
+      workStorage.removeMany([ACCOUNT_KEY]),
+      workspace.close(),
+    ]);
+    siblings.announce(SESSION_TOPIC);
+    await forgetFetchedData();
+  });
+}
+
+export function signOut({ token, serverUrl }: Workspace): Promise<void> {
+  // Works without signal too: the server's copy of the session then runs out by itself.
+  createApiClient({ serverUrl, token })
+    .send('post', '/auth/sign-out', noContent)
+    .catch(() => {});
+  return endSession(token, null);
+}

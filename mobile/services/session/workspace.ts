@@ -1,0 +1,107 @@
+import type { Account, Session } from '@genba/contract';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { createApiClient, type ApiClient } from '@/services/api/client';
+import type { ApiError } from '@/services/api/errors';
+import { Cache } from '@/services/cache/cache';
+import { Overlay } from '@/services/cache/overlay';
+import type { FileShelf } from '@/services/device/file-shelf';
+import type { KeyValueStore } from '@/services/device/key-value-store';
+import type { Siblings } from '@/services/device/siblings';
+import { Drafts } from '@/services/outbox/drafts';
+import { sweepShelf } from '@/services/outbox/kept-photos';
+import { resourceOfKind } from '@/services/outbox/kinds';
+import { Ledger } from '@/services/outbox/ledger';
+import { Sender } from '@/services/outbox/sender';
+import { Refresher } from '@/services/sync/refresher';
+
+/** Everything that belongs to one signed-in user. */
+export interface Workspace {
+  serverUrl: string;
+  token: string;
+  /** The company and user under whom the outbox and drafts are stored. */
+  owner: string;
+  account: StoreApi<Account>;
+  /** Whether the last call reached the server. */
+  connection: StoreApi<{ online: boolean }>;
+  api: ApiClient;
+  cache: Cache;
+  refresher: Refresher;
+  files: FileShelf;
+  ledger: Ledger;
+  sender: Sender;
+  drafts: Drafts;
+  overlay: StoreApi<{ current: Overlay }>;
+  close(): Promise<void>;
+}
+
+/** The phone's parts, passed in so that a test can stand in for them. */
+export interface Device {
+  cacheStorage: KeyValueStore;
+  workStorage: KeyValueStore;
+  openShelf: (owner: string) => FileShelf;
+  siblings: Siblings;
+}
+
+export async function openWorkspace(
+  { serverUrl, token, user, company }: Session & { serverUrl: string },
+  { cacheStorage, workStorage, openShelf, siblings }: Device,
+  onSessionDead: (error: ApiError) => void,
+): Promise<Workspace> {
+  const owner = `${company.id}_${user.id}`;
+  const account = createStore<Account>(() => ({ user, company }));
+  const connection = createStore(() => ({ online: true }));
+  const api = createApiClient({
+    serverUrl,
+    token,
+    onOutcome(error) {
+      const online = !error?.unreachable;
+      if (online !== connection.getState().online) connection.setState({ online });
+      if (error?.kind === 'session') onSessionDead(error);
+    },
+  });
+  const cache = new Cache(cacheStorage, owner, api);
+  const refresher = new Refresher(api, cache);
+  const files = openShelf(owner);
+  const now = (): string => new Date().toISOString();
+  const ledger = new Ledger({ owner, storage: workStorage, files, siblings, now });
+  const drafts = new Drafts(workStorage, owner);
+  const sender = new Sender(ledger, {
+    api,
+    files,
+    siblings,
+    schedule(work, delayMs) {
+      const timer = setTimeout(work, delayMs);
+      return () => clearTimeout(timer);
+    },
+    async onDelivered(step, record) {
+      await cache.noteWritten(resourceOfKind[step.kind], record);
+      refresher.soon();
+    },
+  });
+
+  await Promise.all([cache.load(), ledger.load()]);
+  await drafts.load(new Set(ledger.entries.map((entry) => entry.id)));
+  sweepShelf(files, ledger, drafts).catch(() => {});
+
+  const buildOverlay = (): { current: Overlay } => ({
+    current: new Overlay(
+      account.getState(),
+      ledger.entries,
+      cache.freshness.state.getState().written,
+    ),
+  });
+  const overlay = createStore(buildOverlay);
+  const rebuild = (): void => overlay.setState(buildOverlay());
+  ledger.state.subscribe((state, before) => state.entries !== before.entries && rebuild());
+  cache.freshness.state.subscribe((state, before) => state.written !== before.written && rebuild());
+
+  return {
+    ...{ serverUrl, token, owner, account, connection, api, cache, refresher },
+    ...{ files, ledger, sender, drafts, overlay },
+    async close() {
+      sender.stop();
+      refresher.stop();
+      await Promise.all([cache.close(), drafts.settled()]);
+    },
+  };
+}

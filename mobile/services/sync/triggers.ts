@@ -1,0 +1,44 @@
+import { AppState } from 'react-native';
+import { onConnectivityHint } from '@/services/device/connectivity';
+import { siblings } from '@/services/device/siblings';
+import type { Workspace } from '@/services/session/workspace';
+
+const ONLINE_POLL_MS = 60_000;
+const OFFLINE_POLL_MS = 10_000;
+
+/** Sends and refreshes at every moment when it may work. Returns the function that stops it. */
+export function keepInTouch({
+  ledger,
+  sender,
+  refresher,
+  connection,
+  serverUrl,
+}: Workspace): () => void {
+  function tryNow(): void {
+    void sender.wake();
+    void refresher.now();
+  }
+
+  let poll: ReturnType<typeof setTimeout>;
+  function schedulePoll(): void {
+    clearTimeout(poll);
+    const pollNow = (): void => {
+      if (AppState.currentState !== 'background') void refresher.now();
+      schedulePoll();
+    };
+    poll = setTimeout(pollNow, connection.getState().online ? ONLINE_POLL_MS : OFFLINE_POLL_MS);
+  }
+
+  const foreground = AppState.addEventListener('change', (state) => state === 'active' && tryNow());
+  const stops = [
+    () => foreground.remove(),
+    () => clearTimeout(poll),
+    onConnectivityHint(serverUrl, tryNow),
+    connection.subscribe(schedulePoll),
+    refresher.onRefreshed(() => void sender.wake()),
+    siblings.listen(ledger.topic, () => void ledger.load().catch(() => {})),
+  ];
+  tryNow();
+  schedulePoll();
+  return () => stops.forEach((stop) => stop());
+}

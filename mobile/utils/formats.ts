@@ -1,0 +1,71 @@
+import { clockAt, dayAt, weekdayOf, type Language } from '@genba/contract';
+
+const WEEKDAYS = {
+  ja: ['日', '月', '火', '水', '木', '金', '土'],
+  en: ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'],
+};
+const MONTHS = ['Jan', 'Feb', 'Mar', 'Apr', 'May', 'Jun', 'Jul', 'Aug', 'Sep', 'Oct', 'Nov', 'Dec'];
+
+/** Days and times as the company's clocks show them, whatever the phone's zone. */
+export interface Formats {
+  /** 1月6日(水), with the year when it is not this one. */
+  day(day: string): string;
+  /** 2027年1月6日 */
+  date(day: string): string;
+  /** 2027年1月, from `YYYY-MM`. */
+  month(month: string): string;
+  weekday(day: string): string;
+  clock(instant: string): string;
+  /** The time, with the day when that is not today. */
+  moment(instant: string): string;
+  /** Always the day and the time. */
+  dayAndClock(instant: string): string;
+  number(value: number): string;
+  yen(amount: number): string;
+}
+
+export function createFormats(language: Language, timeZone: string, today: string): Formats {
+  const isJapanese = language === 'ja';
+  const numbers = new Intl.NumberFormat('en-US', { maximumFractionDigits: 4 });
+  const partsOf = (day: string): number[] => day.split('-').map(Number);
+  const weekday = (day: string): string => WEEKDAYS[language][weekdayOf(day)] ?? '';
+
+  function monthDay(day: string, withYear: boolean): string {
+    const [year, month = 1, date] = partsOf(day);
+    if (isJapanese) return `${withYear ? `${year}年` : ''}${month}月${date}日`;
+    return `${MONTHS[month - 1]} ${date}${withYear ? `, ${year}` : ''}`;
+  }
+  const shortDate = (day: string): string => monthDay(day, day.slice(0, 4) !== today.slice(0, 4));
+  const clock = (instant: string): string => clockAt(instant, timeZone);
+  const dayAndClock = (instant: string): string =>
+    `${shortDate(dayAt(instant, timeZone))} ${clock(instant)}`;
+
+  return {
+    weekday,
+    clock,
+    dayAndClock,
+    day: (day) =>
+      isJapanese ? `${shortDate(day)}(${weekday(day)})` : `${weekday(day)}, ${shortDate(day)}`,
+    date: (day) => monthDay(day, true),
+    month(yearAndMonth) {
+      const [year, month = 1] = partsOf(yearAndMonth);
+      return isJapanese ? `${year}年${month}月` : `${MONTHS[month - 1]} ${year}`;
+    },
+    moment: (instant) =>
+      dayAt(instant, timeZone) === today ? clock(instant) : dayAndClock(instant),
+    number: (value) => numbers.format(value),
+    yen: (amount) => `¥${numbers.format(amount)}`,
+  };
+}
+
+/** Joins the parts of a row's second line, leaving out the empty ones. */
+export function dotted(...parts: (string | null | undefined | false)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
+export function placeName(place: {
+  propertyName: string | null;
+  unitNumber?: string | null;
+}): string {
+  return [place.propertyName, place.unitNumber].filter(Boolean).join(' ');
+}

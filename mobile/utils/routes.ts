@@ -1,0 +1,101 @@
+import type { CaseType, ReportKind } from '@genba/contract';
+import type { NavigatorScreenParams } from '@react-navigation/native';
+
+export const workLists = [
+  'move-in',
+  'move-out',
+  'reports',
+  'repairs',
+  'meters',
+  'approvals',
+] as const;
+export type WorkListName = (typeof workLists)[number];
+
+/** How a work list is narrowed when another screen opens it. */
+export interface WorkListScope {
+  propertyId?: string;
+  unitId?: string;
+  /** `needs-action` is what a Home count counts; `upcoming` is the next 14 days. */
+  preset?: 'needs-action' | 'upcoming';
+}
+
+interface PlaceParams {
+  propertyId?: string;
+  unitId?: string;
+}
+
+/** The id of an outbox entry that the form is to correct. */
+interface Correcting {
+  correct?: string;
+}
+
+export type TabParams = {
+  Home: undefined;
+  Properties: undefined;
+  Work: { list?: WorkListName } | undefined;
+  Board: undefined;
+  Schedule: { view?: 'month' | 'week' } | undefined;
+};
+
+export type StackParams = {
+  SignIn: undefined;
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+  WorkList: WorkListScope & { list: WorkListName };
+  Property: { id: string };
+  Unit: { propertyId: string; id: string };
+  Renewals: undefined;
+  Outbox: undefined;
+  Repair: { id: string };
+  RepairIntake:
+    (PlaceParams & Correcting & { reportId?: string; reportItemId?: string }) | undefined;
+  Report: { id: string };
+  ReportForm: ({ propertyId?: string; kind?: ReportKind } & Correcting) | undefined;
+  ReportAmendment: { id: string };
+  /** `path` is a PDF or an image of the API. */
+  Document: { path: string; title: string; mime?: string };
+  Case: { type: CaseType; id: string };
+  MeterForm: (PlaceParams & Correcting) | undefined;
+  Request: { id: string };
+  RequestForm: { id?: string } | undefined;
+  Posts: PlaceParams;
+  Post: { id: string };
+  PostForm: PlaceParams | undefined;
+  EventForm: { id?: string; day?: string } | undefined;
+  Inbox: undefined;
+  Settings: undefined;
+  Password: undefined;
+};
+
+export const tabPaths: Record<keyof TabParams, string> = {
+  Home: '',
+  Properties: 'properties',
+  Work: 'work',
+  Board: 'board',
+  Schedule: 'schedule',
+};
+
+export const stackPaths: Record<Exclude<keyof StackParams, 'Tabs'>, string> = {
+  SignIn: 'sign-in',
+  WorkList: 'work/:list',
+  Property: 'properties/:id',
+  Unit: 'properties/:propertyId/units/:id',
+  Renewals: 'renewals',
+  Outbox: 'outbox',
+  Repair: 'repairs/:id',
+  RepairIntake: 'new-repair',
+  Report: 'reports/:id',
+  ReportForm: 'new-report',
+  ReportAmendment: 'reports/:id/amend',
+  Document: 'document',
+  Case: 'cases/:type/:id',
+  MeterForm: 'new-reading',
+  Request: 'requests/:id',
+  RequestForm: 'request-form',
+  Posts: 'posts',
+  Post: 'posts/:id',
+  PostForm: 'new-post',
+  EventForm: 'event-form',
+  Inbox: 'notifications',
+  Settings: 'settings',
+  Password: 'settings/password',
+};
