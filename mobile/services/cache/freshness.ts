@@ -64,7 +64,8 @@ export class Freshness {
   ): Promise<void> {
     const tick = this.tick();
     const before = this.state.getState();
-    const changedAt: Record<string, number> = changed === 'everything' ? { [EVERYTHING]: tick } : { ...before.changedAt };
+    const changedAt: Record<string, number> =
+      changed === 'everything' ? { [EVERYTHING]: tick } : { ...before.changedAt };
     if (changed !== 'everything') for (const topic of changed) changedAt[topic] = tick;
     this.state.setState({ ...also, changedAt });
     if (written) {

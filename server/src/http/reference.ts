@@ -1,7 +1,7 @@
 import swagger from '@fastify/swagger';
 import swaggerUi from '@fastify/swagger-ui';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
-import manifest from '../../package.json';
+import manifest from '../../package.json' with { type: 'json' };
 import type { Api } from './api';
 import { completeOperations, problemComponents } from './reference-details';
 

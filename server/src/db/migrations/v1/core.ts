@@ -66,7 +66,7 @@ export const coreSchema: string[] = [
     "renewedFor" text, "archived" integer not null default 0,
     unique ("companyId", "propertyId", "number"), ${property}`,
   ),
-  `create index "unitsByRenewal" on "units" ("companyId", "renewalDate", "id")`,
+  `create index "unitsByRenewal" on "units" ("companyId", "renewalDate", "id", "status", "archived", "renewedFor", "propertyId")`,
 
   companyTable(
     'templates',
@@ -80,7 +80,7 @@ export const coreSchema: string[] = [
     "assigneeId" text, unique ("companyId", "code"), ${property}, ${unit}, ${assignee}`,
   ),
   `create index "applicationsByDate" on "applications" ("companyId", "moveInDate", "id")`,
-  `create index "applicationsByStatus" on "applications" ("companyId", "status", "moveInDate")`,
+  `create index "applicationsByStatus" on "applications" ("companyId", "status", "moveInDate", "id")`,
   `create index "applicationsByProperty" on "applications" ("companyId", "propertyId", "moveInDate", "id")`,
 
   companyTable(
@@ -98,7 +98,7 @@ export const coreSchema: string[] = [
     "order" integer not null, "doneAt" text, "doneBy" text, "toggledAt" text,
     ${references('doneBy', 'users')}`,
   ),
-  `create index "tasksByCase" on "tasks" ("companyId", "parentId", "order")`,
+  `create index "tasksByCase" on "tasks" ("companyId", "parentId", "order", "doneAt")`,
 
   companyTable(
     'reports',
@@ -110,6 +110,9 @@ export const coreSchema: string[] = [
   ),
   `create index "reportsByDate" on "reports" ("companyId", "date", "createdAt", "id")`,
   `create index "reportsByProperty" on "reports" ("companyId", "propertyId", "kind", "date", "createdAt")`,
+  `create index "reportsByPropertyDate" on "reports" ("companyId", "propertyId", "date", "createdAt", "id")`,
+  `create index "reportsByAuthor" on "reports" ("companyId", "authorUserId", "date", "createdAt", "id")`,
+  `create index "reportsWithProblems" on "reports" ("companyId", "date", "createdAt", "id") where "problemCount" > 0`,
 
   companyTable(
     'repairs',
@@ -161,7 +164,7 @@ export const coreSchema: string[] = [
   ),
   `create index "readingsByMeter" on "meterReadings" ("companyId", "unitId", "meterType", "readAt", "id")`,
   `create index "readingsByProperty" on "meterReadings" ("companyId", "propertyId", "readAt", "id")`,
-  `create index "readingsByTime" on "meterReadings" ("companyId", "readAt", "id")`,
+  `create index "readingsByTime" on "meterReadings" ("companyId", "readAt", "id", "meterType")`,
 
   companyTable(
     'requests',
