@@ -7,8 +7,9 @@ import { readUpload } from '../../http/uploads';
 import { invalidField } from '../../refusal';
 import type { Scope } from '../../scope/scope';
 import { parseInput } from '../../validation';
+import { markUpPhoto, removePhoto } from './changes';
 import { getPhoto, listPhotos, readPhotoFile } from './queries';
-import { markUpPhoto, removePhoto, uploadPhoto } from './service';
+import { uploadPhoto } from './service';
 
 const tags = ['photos'];
 

@@ -2,11 +2,9 @@ import { createHash } from 'node:crypto';
 import {
   limits,
   notAfter,
-  type Markup,
   type Photo,
   type PhotoInput,
   type PhotoParentType,
-  type User,
 } from '@genba/contract';
 import { toJson } from '../../db/tables/columns';
 import { prepareImage } from '../../media/images';
@@ -14,8 +12,8 @@ import { newFileKey, thumbnailKeyOf } from '../../media/keys';
 import { Refusal } from '../../refusal';
 import { createOnce, type Created } from '../../scope/create-once';
 import type { Reader, Scope, Write } from '../../scope/scope';
-import { recordHistory } from '../history/history';
 import { requireParent, type Parent } from '../parents';
+import { awaitPhotos, findAwaited, photoInUse, stopAwaiting, withdrawPhoto } from './listed';
 import { getPhoto } from './queries';
 
 /** A photo whose files are stored but which no row names yet. */
@@ -39,12 +37,17 @@ export async function removePhotoFiles({ media }: Reader, fileKey: string): Prom
   await Promise.all([media.remove(fileKey), media.remove(thumbnailKeyOf(fileKey))]);
 }
 
-function parentOf(reader: Reader, photo: Partial<Photo>): Promise<Parent> | null {
+export function parentOf(reader: Reader, photo: Partial<Photo>): Promise<Parent> | null {
   const { parentType, parentId } = photo;
   return parentType && parentId ? requireParent(reader, parentType, parentId) : null;
 }
 
-function publishPhoto(write: Write, type: `photo.${string}`, photo: Photo, parent: Parent): void {
+export function publishPhoto(
+  write: Write,
+  type: `photo.${string}`,
+  photo: Photo,
+  parent: Parent,
+): void {
   write.publish({
     type,
     id: photo.id,
@@ -68,6 +71,24 @@ async function requireRoom({ db }: Reader, parent: Parent): Promise<void> {
   }
 }
 
+const uploaderOf = (reader: Reader): string | null => reader.user?.id ?? null;
+
+/** The parent that the upload names, else the record on which its sender listed it. */
+async function destinationOf(
+  write: Write,
+  input: PhotoInput,
+): Promise<Pick<PhotoInput, 'parentType' | 'parentId'>> {
+  const awaited = await findAwaited(write, input.id);
+  if (!awaited) return input;
+  await stopAwaiting(write, input.id);
+  const isExpected = input.parentId
+    ? input.parentId === awaited.parentId && input.parentType === awaited.parentType
+    : awaited.uploaderUserId === uploaderOf(write);
+  if (isExpected) return awaited;
+  await withdrawPhoto(write, input.id, awaited);
+  return input;
+}
+
 /** Records a staged photo. The back office's photos are vendors'. */
 export function savePhoto(
   write: Write,
@@ -78,14 +99,17 @@ export function savePhoto(
   return createOnce(write, 'photo', content, {
     load: () => getPhoto(write, input.id, { evenIfRemoved: true }),
     async create() {
-      const parent = await parentOf(write, input);
+      const { parentType, parentId } = await destinationOf(write, input);
+      const parent = await parentOf(write, { parentType, parentId });
       if (parent) await requireRoom(write, parent);
       await write.db
         .insertInto('photos')
         .values({
           ...input,
           ...file,
-          uploaderUserId: write.user?.id ?? null,
+          parentType,
+          parentId,
+          uploaderUserId: uploaderOf(write),
           takenAt: notAfter(input.takenAt, write.now()),
           marks: toJson(input.marks),
           createdAt: write.now(),
@@ -103,21 +127,31 @@ export async function uploadPhoto(
   input: PhotoInput,
   bytes: Buffer,
 ): Promise<Created<Photo>> {
-  const staged = await stagePhoto(scope, bytes);
+  let fileKey: string | undefined;
   try {
+    const staged = await stagePhoto(scope, bytes);
+    fileKey = staged.fileKey;
     const saved = await scope.write((write) => savePhoto(write, input, staged));
-    if (!saved.isNew) await removePhotoFiles(scope, staged.fileKey);
+    if (!saved.isNew) await removePhotoFiles(scope, fileKey);
     return saved;
   } catch (error) {
-    // After any other failure the commit may have held, so the files must stay.
-    if (error instanceof Refusal) await removePhotoFiles(scope, staged.fileKey);
+    // After any other failure the commit may have held, and the phone will send it again.
+    if (error instanceof Refusal && error.status < 500) {
+      if (fileKey) await removePhotoFiles(scope, fileKey);
+      await scope.write((write) => withdrawRefused(write, input.id));
+    }
     throw error;
   }
 }
 
+async function withdrawRefused(write: Write, id: string): Promise<void> {
+  const awaited = await findAwaited(write, id);
+  if (awaited?.uploaderUserId === uploaderOf(write)) await withdrawPhoto(write, id, awaited);
+}
+
 /**
  * Attaches those of a new record's photos that the same person uploaded ahead of it. The others are
- * still on their way. Call it once the record is stored and published.
+ * awaited. Call it once the record is stored and published.
  */
 export async function claimPhotos(
   write: Write,
@@ -132,11 +166,13 @@ export async function claimPhotos(
     .where('id', 'in', photoIds)
     .where('removedAt', 'is', null)
     .execute();
-  if (arrived.length === 0) return 0;
-  const uploaderId = write.user?.id ?? null;
-  if (arrived.some((photo) => photo.parentId !== null || photo.uploaderUserId !== uploaderId)) {
-    throw new Refusal('photo_in_use', 'A listed photo belongs to another record or uploader');
+  const uploaderUserId = uploaderOf(write);
+  if (arrived.some((photo) => photo.parentId !== null || photo.uploaderUserId !== uploaderUserId)) {
+    throw photoInUse();
   }
+  const onTheirWay = photoIds.filter((id) => !arrived.some((photo) => photo.id === id));
+  await awaitPhotos(write, onTheirWay, { parentType, parentId, uploaderUserId });
+  if (arrived.length === 0) return 0;
   const parent = await requireParent(write, parentType, parentId);
   for (const { id } of arrived) {
     await write.db
@@ -147,41 +183,4 @@ export async function claimPhotos(
     publishPhoto(write, 'photo.created', await getPhoto(write, id), parent);
   }
   return arrived.length;
-}
-
-async function getOwnPhoto(write: Write<User>, id: string): Promise<Photo> {
-  const photo = await getPhoto(write, id);
-  if (photo.uploaderUserId !== write.user.id && write.user.role !== 'approver') {
-    throw new Refusal('not_allowed', 'Only its uploader or an approver may change a photo');
-  }
-  return photo;
-}
-
-export async function markUpPhoto(write: Write<User>, id: string, markup: Markup): Promise<Photo> {
-  const photo = { ...(await getOwnPhoto(write, id)), ...markup };
-  await write.db
-    .updateTable('photos')
-    .set({ caption: markup.caption, marks: toJson(markup.marks) })
-    .where('id', '=', id)
-    .execute();
-  const parent = await parentOf(write, photo);
-  if (parent) publishPhoto(write, 'photo.updated', photo, parent);
-  return photo;
-}
-
-export async function removePhoto(write: Write<User>, id: string): Promise<void> {
-  const photo = await getOwnPhoto(write, id);
-  if (photo.parentType === 'meter') {
-    throw new Refusal('photo_in_use', 'A meter reading cannot be without its photo');
-  }
-  await write.db
-    .updateTable('photos')
-    .set({ removedAt: write.now(), removedBy: write.user.id })
-    .where('id', '=', id)
-    .execute();
-  const parent = await parentOf(write, photo);
-  if (!parent) return;
-  const edits = [{ field: 'photo', from: id, to: null }];
-  await recordHistory(write, parent, { action: 'photo_removed', edits });
-  publishPhoto(write, 'photo.removed', photo, parent);
 }

@@ -8,7 +8,7 @@ import {
   type ReportFilter,
   type ReportKind,
 } from '@genba/contract';
-import { expressionBuilder, type InferResult } from 'kysely';
+import { expressionBuilder, sql, type InferResult } from 'kysely';
 import { inBatches } from '../../db/batches';
 import { fetchPage } from '../../db/paging';
 import type { CompanyTables } from '../../db/tables';
@@ -64,7 +64,7 @@ export function listReports(
     query = query.where('reports.authorUserId', authorType === 'vendor' ? 'is' : 'is not', null);
   }
   if (hasProblems !== undefined) {
-    query = query.where('reports.problemCount', hasProblems ? '>' : '=', 0);
+    query = query.where('reports.problemCount', hasProblems ? '>' : '=', sql.lit(0));
   }
   if (from) query = query.where('reports.date', '>=', from);
   if (to) query = query.where('reports.date', '<=', to);
