@@ -17,6 +17,7 @@ import { boardScreens } from './board';
 import { caseScreens } from './cases';
 import { coreScreens } from './core';
 import { documentScreens } from './documents';
+import { outboxScreens } from './outbox';
 import { repairScreens } from './repairs';
 import { reportScreens } from './reports';
 import { requestScreens } from './requests';
@@ -34,6 +35,7 @@ const screens = Object.entries({
   ...caseScreens,
   ...coreScreens,
   ...documentScreens,
+  ...outboxScreens,
   ...repairScreens,
   ...reportScreens,
   ...requestScreens,

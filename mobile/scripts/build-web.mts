@@ -1,10 +1,36 @@
 import { createHash } from 'node:crypto';
-import { readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
+import { cpSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
+import { basename, dirname, join } from 'node:path';
 import { gzipSync } from 'node:zlib';
 import { buildSync } from 'esbuild';
 import { runExpo } from './expo.mts';
 
 runExpo(['export', '--platform', 'web', '--output-dir', 'dist'], { GENBA_WEB_BUILD: '1' });
+
+// These run workers, which do not survive Metro. The app loads them by URL when it needs them.
+const vendored = {
+  'maplibre-gl': [
+    'dist/maplibre-gl.mjs',
+    'dist/maplibre-gl-shared.mjs',
+    'dist/maplibre-gl-worker.mjs',
+    'dist/maplibre-gl.css',
+  ],
+  'pdfjs-dist': [
+    'legacy/build/pdf.min.mjs',
+    'legacy/build/pdf.worker.min.mjs',
+    'cmaps',
+    'standard_fonts',
+    'wasm',
+    'iccs',
+  ],
+};
+for (const [name, paths] of Object.entries(vendored)) {
+  const root = dirname(createRequire(import.meta.url).resolve(`${name}/package.json`));
+  for (const path of paths) {
+    cpSync(join(root, path), join('dist/vendor', name, basename(path)), { recursive: true });
+  }
+}
 
 const files = readdirSync('dist', { recursive: true, encoding: 'utf8' })
   .map((path) => path.replaceAll('\\', '/'))
@@ -18,9 +44,11 @@ for (const path of files) {
   if (/\.(m?js|css|ttf)$/.test(path)) writeFileSync(`dist/${path}.gz`, gzipSync(bytes));
 }
 
+// A PDF comes from the server, so its viewer is of no use offline.
+const keptOffline = files.filter((path) => !path.startsWith('vendor/pdfjs-dist/'));
 buildSync({
   entryPoints: ['web/service-worker.ts'],
   outfile: 'dist/service-worker.js',
   bundle: true,
-  define: { BUILD: JSON.stringify({ id: digest.digest('hex').slice(0, 16), files }) },
+  define: { BUILD: JSON.stringify({ id: digest.digest('hex').slice(0, 16), files: keptOffline }) },
 });
