@@ -1,0 +1,39 @@
+import { problemCountOf, type ReportKind } from '@genba/contract';
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Badge, DeliveryBadge, IconRow, Row, type IconName } from '@/components/base';
+import { RowThumbnail } from '@/components/photos/Picture';
+import { useFormats } from '@/hooks/formats';
+import { useAppNavigation } from '@/hooks/navigation';
+import type { Shown } from '@/services/cache/overlay';
+import { dotted } from '@/utils/formats';
+
+export const reportIcons: Record<ReportKind, IconName> = { patrol: 'walk', cleaning: 'sparkles' };
+
+export const ReportRow = memo(function ReportRow({ item }: { item: Shown<'reports'> }): ReactNode {
+  const { t } = useTranslation();
+  const [navigation, format] = [useAppNavigation(), useFormats()];
+  const problems = problemCountOf(item);
+  return (
+    <IconRow
+      icon={reportIcons[item.kind]}
+      leading={item.thumbnailUrl && <RowThumbnail url={item.thumbnailUrl} />}
+      title={item.propertyName}
+      subtitle={dotted(t(`terms.reportKind.${item.kind}`), format.day(item.date), item.authorName)}
+      onPress={() => navigation.push('Report', { id: item.id })}
+    >
+      <Row wrap gap="xs">
+        <DeliveryBadge delivery={item.delivery} />
+        {item.authorType === 'vendor' && <Badge tone="secondary" label={t('common.vendor')} />}
+        {problems > 0 ? (
+          <Badge tone="danger" label={`${t('terms.checkResult.problem')} ${problems}`} />
+        ) : (
+          item.checklist.length > 0 && <Badge tone="success" label={t('reports.noProblems')} />
+        )}
+        {item.photoCount > 0 && (
+          <Badge icon="image" label={t('reports.photoCount', { total: item.photoCount })} />
+        )}
+      </Row>
+    </IconRow>
+  );
+});
