@@ -71,12 +71,13 @@ export class Inbox {
   constructor(
     private readonly runtime: Runtime,
     private readonly folder: string,
+    private readonly quietMs = QUIET_MS,
   ) {}
 
   async check(company: CompanyRecord, stopping: AbortSignal): Promise<void> {
     await this.look();
     const now = Date.now();
-    const isQuiet = [...this.seen.values()].every(({ since }) => now - since >= QUIET_MS);
+    const isQuiet = [...this.seen.values()].every(({ since }) => now - since >= this.quietMs);
     const tables = [...this.seen]
       .filter(([name, { since }]) => isTable(name) && (isQuiet || now - since >= PATIENCE_MS))
       .map(([name, seen]) => ({ name, seen, kind: kindOfFile(name) }))

@@ -18,7 +18,7 @@ function cellOf({ type: { inWorkbook } }: Field, value: string | number | null):
     return { value: new Date(`${value.slice(0, 19)}Z`), format: 'yyyy/mm/dd hh:mm' };
   // A text cell never runs as a formula. Only what an import would take for a guard needs one.
   const text = /^('|=")/.test(value) ? guardFormula(value) : value;
-  return { value: text.replace(/_(?=x[\da-f]{4}_)/gi, '_x005F_'), format: TEXT };
+  return { type: String, value: text.replace(/_(?=x[\da-f]{4}_)/gi, '_x005F_'), format: TEXT };
 }
 
 function widthOf(cells: (string | number | null | undefined)[]): number {

@@ -21,17 +21,19 @@ function cellReader(
   { field, name, unit }: Column,
   { sheet }: Table,
   mapping: Mapping,
-  timeZone: string,
+  { timeZone, hasItems }: { timeZone: string; hasItems: boolean },
 ): (cell: Cell | undefined) => Value | undefined {
   const words = mapping.words.get(name);
   const fromSpreadsheet = sheet.format !== 'json' && !field.secret;
+  // A record's later rows need not repeat what its first one says.
+  const isAlwaysRequired = field.use === 'required' && (field.perItem ?? !hasItems);
   function read(raw: Cell): Value | undefined {
     let cell = typeof raw === 'string' && fromSpreadsheet ? unguardFormula(raw.trim()) : raw;
     if (words) cell = words.get(foldWord(shownCell(cell))) ?? cell;
     if (unit && /^[\d,.]+$/.test(plainCell(cell))) cell = `${plainCell(cell)}${unit}`;
     const value = cell === null || isBlank(cell) ? null : field.type.read(cell, timeZone);
     if (value !== null) return value;
-    if (field.use === 'key' || field.use === 'required') refuse(rowMessages.required);
+    if (field.use === 'key' || isAlwaysRequired) refuse(rowMessages.required);
     return field.use === 'optional' ? (field.initial ?? null) : undefined;
   }
 
@@ -88,9 +90,10 @@ export function readRows(
   context: { mapping: Mapping; timeZone: string; findings: Findings; onRow(done: number): void },
 ): Row[] {
   const { mapping, timeZone, findings } = context;
+  const hasItems = fieldNames(kind, ({ perItem }) => perItem).length > 0;
   const readers = table.columns.map((column) => ({
     ...column,
-    read: cellReader(column, table, mapping, timeZone),
+    read: cellReader(column, table, mapping, { timeZone, hasItems }),
   }));
   const isWellShaped = shapeChecker(table, sheetRows, findings);
   const keys = fieldNames(kind, isKey);

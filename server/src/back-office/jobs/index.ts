@@ -14,15 +14,9 @@ import {
 
 const IDLE_MS = 10_000;
 
-function startWorker(): Worker {
-  // Once built, every module lies in one folder, and the worker is an entry of its own there.
-  if (!import.meta.url.endsWith('.ts'))
-    return new Worker(new URL('jobs.worker.js', import.meta.url));
-  const [entry, parent] = ['./jobs.worker.ts', import.meta.url].map((text) => JSON.stringify(text));
-  const fromSource = `const { createRequire } = require('node:module');
-    createRequire(${parent})('tsx/esm/api').tsImport(${entry}, ${parent})`;
-  return new Worker(fromSource, { eval: true, execArgv: [] });
-}
+// Once built, every module lies in one folder, and the worker is an entry of its own there.
+const ENTRY = import.meta.url.endsWith('.ts') ? 'from-source.js' : 'jobs.worker.js';
+const startWorker = (): Worker => new Worker(new URL(ENTRY, import.meta.url), { execArgv: [] });
 
 /** A thread that takes orders in turn, which bounds their memory, and ends when it has none. */
 class Lane {

@@ -10,19 +10,16 @@ const HEAD_CHARACTERS = 200_000;
 /** Blank lines are not rows, but reading them takes time too. Excel can save this many. */
 const MOST_LINES = 1_100_000;
 
-const labels: Record<string, string> = {
-  cp932: 'shift_jis',
-  utf16le: 'utf-16le',
-  utf16be: 'utf-16be',
-  utf16: 'utf-16',
-  eucjp: 'euc-jp',
-};
+/** The decoder's names for what people and the detector call an encoding. */
+const labels: Record<string, string> = { cp932: 'shift_jis', utf16: 'utf-16le', eucjp: 'euc-jp' };
 
 function decode(bytes: Buffer, named?: string): string {
-  const name = named ?? (Encoding.detect(bytes, ['UTF8', 'UTF16BE', 'UTF16LE', 'SJIS']) || 'UTF-8');
+  const name = named ?? (Encoding.detect(bytes, ['UTF8', 'UTF16', 'SJIS']) || 'UTF-8');
+  const label = labels[name.toLowerCase()] ?? name;
+  const isBigEndian = /^utf-?16$/i.test(name) && bytes[0] === 0xfe;
   try {
     // The library's own conversion would turn a broken character into "?" and say nothing.
-    return new TextDecoder(labels[name.toLowerCase()] ?? name, { fatal: true }).decode(bytes);
+    return new TextDecoder(isBigEndian ? 'utf-16be' : label, { fatal: true }).decode(bytes);
   } catch (error) {
     refuse(
       error instanceof RangeError ? fileMessages.unknownEncoding(name) : fileMessages.notText(name),

@@ -1,0 +1,90 @@
+import { appendFileSync, existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { readSheet } from 'read-excel-file/node';
+import { describe, expect, it } from 'vitest';
+import { Inbox } from '../src/back-office/drop-folder/inbox';
+import { refreshOut } from '../src/back-office/drop-folder/out';
+import { runGenba } from './support/command';
+import { companyWithRooms, cp932, folderOf } from './support/files';
+import { testPhoto } from './support/images';
+import { worldForFile } from './support/suite';
+
+const world = await worldForFile();
+const eventually = (read) => expect.poll(read, { timeout: 45_000, interval: 200 });
+
+describe('the drop folder', () => {
+  it('imports whole files in dependency order, leaves results beside them, and hands work back', async () => {
+    const { code, office, sato } = await world.addCompany();
+    const folder = folderOf({
+      'in/1_修繕.csv': 'code,物件コード,号室,内容\nR1,P1,0101,水漏れ\n',
+      'in/units-20270401.csv': '物件コード,号室,入居状況\nP1,0101,空室\n',
+      'in/物件一覧.csv': cp932('物件コード,物件名,住所\nP1,青葉荘,練馬区\n'),
+      'in/memo.csv': 'x\n',
+    });
+    await runGenba(world.env, ['folder', 'add', folder, '--company', code]);
+    for (const number of [102, 103, 104]) {
+      appendFileSync(join(folder, 'in/units-20270401.csv'), `P1,${number},入居中\n`);
+      await sleep(500);
+    }
+    await eventually(() => existsSync(join(folder, 'in/1_修繕.csv.result.json'))).toBe(true);
+    expect((await office.list('/back-office/imports')).reverse()).toMatchObject([
+      { kind: 'properties', source: 'folder', fileName: '物件一覧.csv' },
+      { kind: 'units', created: 4 },
+      { kind: 'repairs', created: 1 },
+    ]);
+    expect(await sato.list('/repairs')).toHaveLength(1);
+    const result = (name) => readFileSync(join(folder, `in/${name}.result.txt`), 'utf8');
+    expect(result('units-20270401.csv')).toContain('追加 4 件');
+    expect(result('memo.csv')).toContain('ファイル名を種類で始めてください');
+    await eventually(() =>
+      readSheet(join(folder, 'out/修繕.xlsx')).then(
+        (rows) => rows[1],
+        () => [],
+      ),
+    ).toEqual(expect.arrayContaining(['水漏れ', '0101', '受付']));
+    await runGenba(world.env, ['folder', 'remove', '--company', code]);
+  });
+
+  it('tries a refused file again when what it lacked arrives, and nothing again after a restart', async () => {
+    const { scope, office } = await world.addCompany();
+    const folder = folderOf({ 'units.csv': 'propertyCode,number,status\nP1,1,vacant\n' });
+    const check = (inbox) => inbox.check(scope.company, new AbortController().signal);
+    const inbox = new Inbox(world.runtime, folder, 0);
+    await check(inbox);
+    await check(inbox);
+    writeFileSync(join(folder, 'properties.csv'), 'code,name,address\nP1,a,b\n');
+    await check(inbox);
+    await check(new Inbox(world.runtime, folder, 0));
+    expect((await office.list('/back-office/imports')).reverse()).toMatchObject([
+      { kind: 'units', errors: 1 },
+      { kind: 'properties', created: 1 },
+      { kind: 'units', created: 1 },
+    ]);
+  });
+
+  it('keeps photos and PDFs by property, and takes back those of a voided report', async () => {
+    const { scope, sato, property } = await companyWithRooms(world);
+    const folder = folderOf({ 'own.xlsx': 'kept' });
+    const files = () =>
+      readdirSync(folder, { recursive: true })
+        .filter((path) => /\.(jpg|pdf|xlsx)$/.test(path))
+        .sort();
+    const report = await sato.create('/reports', {
+      propertyId: property.id,
+      kind: 'patrol',
+      date: '2026-04-01',
+      checklist: [],
+    });
+    await sato.uploadPhoto(await testPhoto(), { parentType: 'report', parentId: report.id });
+    while (!(await refreshOut(scope, { folder })).finished);
+    expect(files()).toEqual([
+      expect.stringMatching(/^P1_メゾン青葉\/.*_巡回\/.*\.jpg$/),
+      expect.stringMatching(/^P1_メゾン青葉\/.*2026-04-01.*\.pdf$/),
+      ...['own.xlsx', '修繕.xlsx', '報告.xlsx'],
+    ]);
+    await sato.post(`/reports/${report.id}/void`, { version: 1 });
+    expect(await refreshOut(scope, { folder })).toEqual({ finished: true, failures: [] });
+    expect(files()).toEqual(['own.xlsx', '修繕.xlsx', '報告.xlsx']);
+  });
+});
