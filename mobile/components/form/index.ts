@@ -6,3 +6,4 @@ export * from './MemberField';
 export * from './PlaceField';
 export * from './PropertySheet';
 export * from './TextField';
+export * from './UnsentActions';

@@ -1,0 +1,20 @@
+const projectFor = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/**/*.test.ts?(x)'],
+  // These drive the real server, and run under Vitest.
+  testPathIgnorePatterns: ['/node_modules/', '<rootDir>/test/simulation/'],
+  setupFiles: ['<rootDir>/test/native-modules.ts'],
+  resolver: 'react-native-worklets/jest/resolver',
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/$1',
+    // Jest has no XMLHttpRequest, so requests go through Node's HTTP.
+    '^axios$': require.resolve('axios'),
+  },
+  transformIgnorePatterns: [
+    '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@shopify|@gorhom|@rnmapbox|@sentry))',
+    '/node_modules/(react-native-reanimated/plugin|@react-native/babel-preset)/',
+  ],
+});
+
+module.exports = { projects: ['ios', 'android'].map(projectFor), testTimeout: 60_000 };

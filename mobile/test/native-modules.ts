@@ -1,0 +1,41 @@
+// Stand-ins for the native halves of libraries. The app's own iOS and Android code runs as it is.
+import 'react-native-gesture-handler/jestSetup';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+jest.mock('react-native-compressor', () => ({ Image: { compress: jest.fn() } }));
+jest.mock('@sentry/react-native', () => ({
+  init: jest.fn(),
+  setUser: jest.fn(),
+  setTag: jest.fn(),
+}));
+
+jest.mock('expo-secure-store', () => {
+  const keychain = new Map();
+  return {
+    AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'after-first-unlock',
+    getItemAsync: jest.fn(async (key) => keychain.get(key) ?? null),
+    setItemAsync: jest.fn(async (key, value) => void keychain.set(key, value)),
+    deleteItemAsync: jest.fn(async (key) => void keychain.delete(key)),
+  };
+});
+
+// FlashList draws only the rows that fit, so it needs sizes.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const sized = (height) => () => ({ x: 0, y: 0, width: 390, height });
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: sized(800),
+    measureFirstChildLayout: sized(800),
+    measureItemLayout: sized(80),
+  };
+});
