@@ -57,7 +57,8 @@ async function readsOf(company, forOffice) {
 async function readsShowing(texts, caller, company) {
   const showing = [];
   for (const [route, call] of await readsOf(company, caller === company.office)) {
-    const { text } = await send(caller, route, call);
+    const { status, text } = await send(caller, route, call);
+    expect([200, 404], `${route.name}: ${text}`).toContain(status);
     if (texts.some((secret) => text.includes(secret))) showing.push(route.name);
   }
   return showing;
@@ -136,6 +137,9 @@ describe('another company', async () => {
       expect(await readsShowing(traces, caller, ours)).toEqual([]);
     }
     expect((await readsShowing(traces, theirs.sato, theirs)).length).toBeGreaterThan(25);
+    expect(await readsShowing(traces, theirs.office, theirs)).toEqual(
+      expect.arrayContaining(['GET /back-office/changes', 'GET /back-office/exports/:kind']),
+    );
   });
 
   it('has ids that work like unknown ones in every path, query and body', async () => {

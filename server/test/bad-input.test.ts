@@ -1,4 +1,7 @@
+import Papa from 'papaparse';
 import { describe, expect, it } from 'vitest';
+import { importKinds } from '../src/back-office/imports/kinds';
+import { runImport } from '../src/back-office/imports/run';
 import { furnishedCompany } from './support/furnished';
 import { sendCall, validCall, Verbatim, withValue, worldWithRoutes } from './support/route-table';
 
@@ -72,4 +75,29 @@ describe('bad input in any field is accepted or refused as a problem, never with
       expect(await faultsOf(route, route.forOffice ? company.office : company.sato)).toEqual([]);
     },
   );
+});
+
+describe('a bad cell in any column of an import is stored or reported, never a crash', async () => {
+  const { office, scope } = await furnishedCompany(world, 'ours');
+  const cells = ['a\0b', 'a\ud800', 2 ** 31, 1e308, '9'.repeat(30), '0000/1/1', ['\0']];
+  const origin = { source: 'api', actor: 'test', fileName: null };
+  const load = (kind, row) =>
+    runImport(scope, { kind, language: 'en', origin, input: { rows: [row] } });
+  await load('templates', { kind: 'patrol', title: '共用灯' });
+
+  it.each(Object.keys(importKinds))('%s', async (kind) => {
+    const csv = (await office.get(`/back-office/exports/${kind}`)).body.toString();
+    const [exported] = Papa.parse(csv, { header: true }).data;
+    // Under a new code the row is the office's own, which no rule about field work holds back.
+    const { version, ...row } = { ...exported, ...(exported.code !== undefined && { code: 'N1' }) };
+    expect((await load(kind, row)).errors).toEqual([]);
+    for (const column of Object.keys(exported)) {
+      for (const cell of cells) {
+        const outcome = load(kind, { ...row, [column]: cell });
+        await expect(outcome, `${column} = ${JSON.stringify(cell)}`).resolves.toHaveProperty(
+          'errors',
+        );
+      }
+    }
+  });
 });

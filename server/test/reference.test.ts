@@ -23,6 +23,11 @@ describe('the API reference', () => {
     }
     expect(paths['/media/{id}'].get.responses[200].description).toBe('The file');
     expect(paths['/photos/{id}'].delete.responses).toHaveProperty('204');
+    const imports = paths['/back-office/imports/{kind}'].post;
+    expect(Object.keys(imports.requestBody.content)).toEqual([
+      'multipart/form-data',
+      'application/json',
+    ]);
     const { responses } = paths['/repairs'].post;
     expect(Object.keys(responses).join()).toBe('200,201,401,403,404,409,413,422,503');
     expect(components.responses.Problem409.description).toContain('`id_reused`');

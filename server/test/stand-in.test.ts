@@ -41,6 +41,8 @@ describe.skipIf(inject('postgresUrl'))('the stand-in', () => {
     const office = apiClient(server.url, /key: (\S+)/.exec(server.output.stdout)[1]);
     const photo = (await readWholeFeed(office)).items.find(({ type }) => type === 'photo.created');
     expect((await office.get(photo.data.url)).status).toBe(200);
+    const rows = [{ code: 'P999', name: '新館', address: '練馬区' }];
+    expect((await office.post('/back-office/imports/properties', { rows })).body.created).toBe(1);
     expect(readdirSync(storage.env.GENBA_DATA_DIR)).toEqual([]);
   });
 

@@ -1,13 +1,17 @@
 import { id, limits, photoInput, problemSchema, problemStatuses } from '@genba/contract';
 import { z } from 'zod';
+import { exportKinds, importKinds } from '../back-office/imports/kinds';
 
 /** The part of an OpenAPI operation that is completed here. */
 interface Operation {
   tags?: string[];
   security?: Record<string, unknown>[];
-  parameters?: unknown[];
+  parameters?: { name: string; in: string; schema: object }[];
   requestBody?: { required?: boolean; content: Record<string, unknown> };
-  responses: Record<string, { description?: string; content?: unknown; $ref?: string }>;
+  responses: Record<
+    string,
+    { description?: string; content?: Record<string, unknown>; $ref?: string }
+  >;
 }
 
 const binary = { type: 'string', format: 'binary' };
@@ -77,11 +81,26 @@ function addUploadBody(operation: Operation, path: string): void {
   operation.requestBody = { required: true, content };
 }
 
+/** Kinds are looked up by name, and an import's JSON is parsed apart from its multipart twin. */
+function describeKinds(operation: Operation, method: string): void {
+  const kind = operation.parameters?.find((given) => given.in === 'path' && given.name === 'kind');
+  if (!kind) return;
+  kind.schema = { type: 'string', enum: Object.keys(method === 'get' ? exportKinds : importKinds) };
+  if (!operation.requestBody) return;
+  const rows = z.array(z.record(z.string(), z.unknown())).describe('Objects keyed by field name');
+  operation.requestBody.content['application/json'] ??= {
+    schema: jsonSchemaOf(z.object({ rows })),
+  };
+}
+
 /** A route that declares no answer sends a file if it reads, and nothing if it writes. */
-function describeSuccess({ responses }: Operation, method: string): void {
+function describeAnswers({ responses }: Operation, method: string): void {
   for (const [status, response] of Object.entries(responses)) {
     if (response.description !== 'Default Response') continue;
     response.description = meanings[Number(status)] ?? 'Done';
+    if (Number(status) >= 400) {
+      response.content = { 'application/problem+json': response.content?.['application/json'] };
+    }
     if (response.content || status !== '200') continue;
     if (method === 'get') {
       responses[200] = { description: 'The file', content: { '*/*': { schema: binary } } };
@@ -118,7 +137,8 @@ export function completeOperations(paths: object): void {
     for (const [method, operation] of Object.entries(operations as Record<string, Operation>)) {
       if (path.startsWith('/back-office/')) operation.tags = ['back office'];
       if (method === 'post') addUploadBody(operation, path);
-      describeSuccess(operation, method);
+      describeKinds(operation, method);
+      describeAnswers(operation, method);
       addProblems(operation, method, path);
     }
   }
