@@ -143,8 +143,9 @@ describe('another company', async () => {
   });
 
   it('has ids that work like unknown ones in every path, query and body', async () => {
-    // The app and the office can each create a photo under their photo's id, so they ask apart.
-    const askers = [await furnishedCompany(world, 'ours'), await furnishedCompany(world, 'ours')];
+    const ours = await furnishedCompany(world, 'ours');
+    // Each of their ids has an unknown twin that goes through the same calls, so both gather one past.
+    const twins = Object.fromEntries(Object.values(theirs.ids).map((id) => [id, randomUUID()]));
     const before = await everyRowOf(world, theirs.id);
     const tries = routes.flatMap((route) =>
       route.slots.filter(holdsId).flatMap((slot) => {
@@ -157,7 +158,6 @@ describe('another company', async () => {
     const creates = tries.filter(({ slot }) => isNewId(slot));
     const references = tries.filter(({ slot }) => !isNewId(slot));
     const attempt = async ({ route, slot, parentType }, id) => {
-      const ours = askers[Number(route.forOffice)];
       const call = await validCall(route, ours, slot, { parentType });
       return send(callerFor(route, ours), route, id ? withValue(call, slot, id) : call);
     };
@@ -166,8 +166,8 @@ describe('another company', async () => {
     for (const one of [...references, ...creates]) {
       const { route, slot, parentType } = one;
       const list = listOf(route, slot, theirs.ids, parentType);
-      const unknown = await attempt(one, randomUUID());
       for (const id of list ? [theirs.ids[list]] : Object.values(theirs.ids)) {
+        const unknown = await attempt(one, twins[id]);
         const { status, code, text } = await attempt(one, id);
         const alike = status === unknown.status && code === unknown.code;
         const fine = slot.way[0] === 'path' ? status === 404 : ![401, 403, 500].includes(status);
