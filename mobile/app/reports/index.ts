@@ -1,3 +1,4 @@
 import type { ScreenTable } from '@/app/screen-table';
+import { ReportFormScreen } from './ReportFormScreen';
 
-export const reportScreens: ScreenTable = {};
+export const reportScreens: ScreenTable = { ReportForm: ReportFormScreen };

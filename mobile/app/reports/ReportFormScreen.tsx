@@ -1,0 +1,47 @@
+import type { ReportKind } from '@genba/contract';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState, Page, Spinner } from '@/components/base';
+import { BuildingChooser } from '@/components/reports/BuildingChooser';
+import { ReportEditor } from '@/components/reports/ReportEditor';
+import { useHeldEntry } from '@/hooks/data/outbox';
+import { useToday } from '@/hooks/formats';
+import type { ScreenProps } from '@/hooks/navigation';
+import { useChecklists } from '@/hooks/reports/checklists';
+import { blankReport, valuesOfEntry, type ReportValues } from '@/hooks/reports/report-values';
+import { isRevocable } from '@/services/outbox/entries';
+
+function NewReport({ propertyId, kind }: { propertyId: string; kind: ReportKind }): ReactNode {
+  const { t } = useTranslation();
+  const [{ ready, titlesAt }, date] = [useChecklists(), useToday()];
+  // Once open it stays open, also while a failed fetch of the checklists is tried again.
+  const [start, setStart] = useState<ReportValues>();
+  if (ready && !start)
+    setStart(blankReport({ propertyId, kind, date }, titlesAt(propertyId, kind)));
+  if (start) return <ReportEditor start={start} />;
+  return (
+    <Page title={t(`reports.title.${kind}`)}>
+      <Spinner />
+    </Page>
+  );
+}
+
+function Correction({ entryId }: { entryId: string }): ReactNode {
+  const { t } = useTranslation();
+  const [entry] = useState(useHeldEntry(entryId));
+  const start = entry && isRevocable(entry.steps[0]) && valuesOfEntry(entry);
+  if (start) return <ReportEditor start={start} corrected={entry} />;
+  return (
+    <Page title={t('reports.report')}>
+      <EmptyState icon="cloud-done" text={t('failures.may_have_arrived')} />
+    </Page>
+  );
+}
+
+export function ReportFormScreen({ route: { params } }: ScreenProps<'ReportForm'>): ReactNode {
+  // A URL can name any kind.
+  const kind = params?.kind === 'cleaning' ? 'cleaning' : 'patrol';
+  if (params?.correct) return <Correction entryId={params.correct} />;
+  if (!params?.propertyId) return <BuildingChooser kind={kind} />;
+  return <NewReport propertyId={params.propertyId} kind={kind} />;
+}

@@ -1,0 +1,79 @@
+import { formatDistance, metresTo, type Property, type ReportKind } from '@genba/contract';
+import { useCallback, useMemo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, IconRow, Label, Loaded, Page, SectionCard } from '@/components/base';
+import { PropertySheet } from '@/components/form';
+import { usePropertyIndex } from '@/hooks/data/directory';
+import { nearestFirst, useBuildingHere, usePosition } from '@/hooks/forms/places';
+import { useAppNavigation } from '@/hooks/navigation';
+import { DraftRows } from './DraftRows';
+
+const OFFERED = 5;
+
+/** Comes before the checklist, and gives way by itself to the building that the user stands at. */
+export function BuildingChooser({ kind }: { kind: ReportKind }): ReactNode {
+  const { t } = useTranslation();
+  const [navigation, properties] = [useAppNavigation(), usePropertyIndex()];
+  const { position, failure } = usePosition();
+  const [searching, setSearching] = useState(false);
+  const choose = useCallback(
+    ({ id }: Pick<Property, 'id'>) => navigation.setParams({ propertyId: id, kind }),
+    [navigation, kind],
+  );
+  useBuildingHere(!searching, choose);
+  const index = properties.data;
+  const offered = useMemo(() => {
+    const byName = index?.byName() ?? [];
+    return (position ? nearestFirst(byName, position) : byName).slice(0, OFFERED);
+  }, [index, position]);
+
+  return (
+    <Page
+      title={t(`reports.title.${kind}`)}
+      subtitle={t('places.choose')}
+      footer={
+        <Button grow icon="search" label={t('reports.find')} onPress={() => setSearching(true)} />
+      }
+    >
+      <DraftRows onOpen={(visit) => navigation.setParams(visit)} />
+      <Loaded from={properties}>
+        {() => (
+          <SectionCard title={t(position ? 'reports.nearby' : 'common.property')}>
+            {!position && (
+              <Label variant="detail">
+                {t(failure ? 'reports.noPosition' : 'reports.locating')}
+              </Label>
+            )}
+            {offered.map((property) => {
+              const metres = position && metresTo(property, position);
+              return (
+                <IconRow
+                  key={property.id}
+                  icon="business"
+                  title={property.name}
+                  subtitle={property.address}
+                  trailing={metres === null ? undefined : <Distance metres={metres} />}
+                  onPress={() => choose(property)}
+                />
+              );
+            })}
+          </SectionCard>
+        )}
+      </Loaded>
+      {searching && (
+        <PropertySheet
+          onChoose={(id) => id && choose({ id })}
+          onClose={() => setSearching(false)}
+        />
+      )}
+    </Page>
+  );
+}
+
+export function Distance({ metres }: { metres: number }): ReactNode {
+  return (
+    <Label bold color="primary">
+      {formatDistance(metres)}
+    </Label>
+  );
+}

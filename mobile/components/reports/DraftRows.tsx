@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconRow, SectionCard } from '@/components/base';
+import { usePropertyIndex } from '@/hooks/data/directory';
+import { useFormats } from '@/hooks/formats';
+import { useReportDrafts } from '@/hooks/reports/report-drafts';
+import { answeredCountOf, type ReportValues } from '@/hooks/reports/report-values';
+import { dotted } from '@/utils/formats';
+
+interface DraftRowsProps {
+  /** Shows only this building's. */
+  propertyId?: string;
+  onOpen: (visit: Pick<ReportValues, 'propertyId' | 'kind'>) => void;
+}
+
+/** The visits that were begun and not submitted, so that none is forgotten. */
+export function DraftRows({ propertyId, onOpen }: DraftRowsProps): ReactNode {
+  const { t } = useTranslation();
+  const [format, byId] = [useFormats(), usePropertyIndex().data?.byId];
+  const drafts = useReportDrafts().filter((one) => !propertyId || one.propertyId === propertyId);
+  if (drafts.length === 0) return null;
+  return (
+    <SectionCard title={t('reports.drafts')}>
+      {drafts.map((draft) => (
+        <IconRow
+          key={draft.id}
+          icon="create"
+          tone="warning"
+          title={byId?.get(draft.propertyId)?.name ?? t('common.unknown')}
+          subtitle={dotted(
+            t(`terms.reportKind.${draft.kind}`),
+            format.day(draft.date),
+            `${answeredCountOf(draft)}/${draft.checklist.length}`,
+          )}
+          onPress={() => onOpen({ propertyId: draft.propertyId, kind: draft.kind })}
+        />
+      ))}
+    </SectionCard>
+  );
+}

@@ -1,0 +1,129 @@
+import { useState, type ReactNode } from 'react';
+import { useController, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Button, Chip, Column, IconButton, Label, Row, SectionCard } from '@/components/base';
+import { PhotoTray } from '@/components/photos/PhotoTray';
+import { useFormats } from '@/hooks/formats';
+import { useAppNavigation } from '@/hooks/navigation';
+import type { EarlierProblem } from '@/hooks/reports/checklists';
+import { useItemRepairs } from '@/hooks/reports/item-repairs';
+import type { ReportForm } from '@/hooks/reports/report-form';
+import { radius, space, usePalette } from '@/theme';
+import { AnswerFields } from './AnswerFields';
+import { ItemPhotos } from './ItemPhotos';
+import { LinkedRepairs } from './LinkedRepairs';
+
+function LastTime({ reportId, date, item, propertyId }: EarlierProblem & Place): ReactNode {
+  const { t } = useTranslation();
+  const repairsOf = useItemRepairs({ id: reportId, propertyId }, { openOnly: true });
+  const day = useFormats().day(date);
+  return (
+    <Column gap="xs" style={[styles.lastTime, { backgroundColor: usePalette().tint.warning }]}>
+      <Label variant="detail" bold color="warning">
+        {t('reports.problemLastTime', { day })}
+      </Label>
+      {item.note && (
+        <Label variant="detail" color="text" numberOfLines={4}>
+          {item.note}
+        </Label>
+      )}
+      {item.photoIds.length > 0 && <ItemPhotos reportId={reportId} ids={item.photoIds} />}
+      <LinkedRepairs repairs={repairsOf(item.id)} />
+    </Column>
+  );
+}
+
+interface Place {
+  propertyId: string;
+}
+
+interface ItemProps extends Place {
+  state: ReportForm;
+  index: number;
+}
+
+/** A repair can name only a saved report, so it follows Submit. An urgent one goes ahead alone. */
+function RepairOffer({ state: { form }, index, propertyId }: ItemProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { control, getValues } = form;
+  const wanted = useController({ control, name: `checklist.${index}.repairWanted` }).field;
+  const reportItemId = getValues(`checklist.${index}.id`);
+  const repairs = useItemRepairs({ id: getValues('id'), propertyId }, { openOnly: true });
+  if (repairs(reportItemId).length > 0) return <LinkedRepairs repairs={repairs(reportItemId)} />;
+
+  function fileNow(): void {
+    wanted.onChange(false);
+    navigation.push('RepairIntake', { propertyId, reportItemId });
+  }
+  return (
+    <Column gap="xs" style={styles.offer}>
+      <Chip
+        icon={wanted.value ? 'checkmark' : 'construct'}
+        label={t('reports.startRepair')}
+        selected={wanted.value}
+        onPress={() => wanted.onChange(!wanted.value)}
+      />
+      {wanted.value && (
+        <Row wrap>
+          <Label variant="detail">{t('reports.repairFollows')}</Label>
+          <Button variant="plain" tone="danger" label={t('reports.repairNow')} onPress={fileNow} />
+        </Row>
+      )}
+    </Column>
+  );
+}
+
+interface ItemCardProps extends ItemProps {
+  earlier: EarlierProblem | undefined;
+  /** How many more photos the report can take. */
+  room: number;
+}
+
+export function ItemCard({ earlier, room, ...props }: ItemCardProps): ReactNode {
+  const { t } = useTranslation();
+  const { state, index, propertyId } = props;
+  const { control } = state.form;
+  const { title, result, note } = useWatch({ control, name: `checklist.${index}` });
+  const photos = useController({ control, name: `checklist.${index}.photos` }).field;
+  const [opened, setOpened] = useState(false);
+  // It stays open once it was, so that emptying the note does not take the keyboard away.
+  if (!opened && (note !== '' || photos.value.length > 0)) setOpened(true);
+  const isOpen = opened || result === 'problem';
+  return (
+    <SectionCard
+      title={title}
+      accessory={
+        !isOpen && (
+          <IconButton
+            icon="camera-outline"
+            label={t('reports.addDetail')}
+            onPress={() => setOpened(true)}
+          />
+        )
+      }
+    >
+      {earlier && <LastTime {...earlier} propertyId={propertyId} />}
+      <AnswerFields control={control} index={index} title={title} withNote={isOpen} />
+      {state.pointsOutGaps && result === null && (
+        <Label variant="detail" bold color="danger">
+          {t('reports.needsAnswer')}
+        </Label>
+      )}
+      {isOpen && (
+        <PhotoTray
+          photos={photos.value}
+          onChange={photos.onChange}
+          limit={photos.value.length + room}
+        />
+      )}
+      {result === 'problem' && <RepairOffer {...props} />}
+    </SectionCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  lastTime: { padding: space.sm, borderRadius: radius.md },
+  offer: { alignItems: 'flex-start' },
+});

@@ -1,0 +1,58 @@
+import { reportKinds, type ReportKind } from '@genba/contract';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card, ChoiceSheet, IconRow, Segmented } from '@/components/base';
+import { PropertySheet } from '@/components/form';
+import { usePropertyIndex } from '@/hooks/data/directory';
+import type { ReportForm } from '@/hooks/reports/report-form';
+import { useVisitSwitch } from '@/hooks/reports/visit-switch';
+
+export function KindSwitch(props: {
+  value: ReportKind;
+  onChange: (kind: ReportKind) => void;
+}): ReactNode {
+  const { t } = useTranslation();
+  const options = reportKinds.map((value) => ({ value, label: t(`terms.reportKind.${value}`) }));
+  return <Segmented {...props} label={t('reports.kind')} options={options} />;
+}
+
+/** A new report's building and kind. What was entered follows to another building only when asked to. */
+export function VisitCard({ state }: { state: ReportForm }): ReactNode {
+  const { t } = useTranslation();
+  const { propertyId, kind } = state.form.getValues();
+  const { open, canMoveTo, moveTo } = useVisitSwitch(state);
+  const byId = usePropertyIndex().data?.byId;
+  const [choosing, setChoosing] = useState(false);
+  const [otherId, setOtherId] = useState<string | null>(null);
+  const [here, other] = [byId?.get(propertyId), byId?.get(otherId ?? '')];
+
+  function choose(id: string | null): void {
+    if (!id || id === propertyId) return;
+    if (canMoveTo(id)) setOtherId(id);
+    else open({ propertyId: id });
+  }
+  return (
+    <Card role="group" aria-label={t('common.property')}>
+      <IconRow
+        icon="business"
+        title={here?.name ?? t('common.unknown')}
+        subtitle={here?.address}
+        onPress={() => setChoosing(true)}
+      />
+      <KindSwitch value={kind} onChange={(next) => open({ kind: next })} />
+      {choosing && <PropertySheet onChoose={choose} onClose={() => setChoosing(false)} />}
+      {other && (
+        <ChoiceSheet<boolean | null>
+          title={other.name}
+          options={[
+            { value: false, label: t('reports.startAfresh'), detail: t('reports.draftStays') },
+            { value: true, label: t('reports.moveDraft'), detail: t('reports.wrongBuilding') },
+          ]}
+          value={null}
+          onChoose={(move) => (move ? moveTo(other.id) : open({ propertyId: other.id }))}
+          onClose={() => setOtherId(null)}
+        />
+      )}
+    </Card>
+  );
+}

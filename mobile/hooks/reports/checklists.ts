@@ -1,0 +1,49 @@
+import { titlesFor, type ChecklistItem, type ReportKind } from '@genba/contract';
+import { useMemo } from 'react';
+import { usePack } from '@/hooks/data/packs';
+import { useAllRecords } from '@/hooks/data/records';
+import { useLanguage } from '@/hooks/formats';
+import type { ReportValues } from './report-values';
+
+export interface Checklists {
+  /** False while the company's lists are being read. */
+  ready: boolean;
+  /** The company's lists never reached this phone, so the built-in one stands in. */
+  missing: boolean;
+  titlesAt: (propertyId: string, kind: ReportKind) => string[];
+}
+
+export function useChecklists(): Checklists {
+  const { data, error } = useAllRecords('templates', {});
+  const language = useLanguage();
+  return {
+    ready: data !== undefined || error !== null,
+    missing: data === undefined && error !== null,
+    titlesAt: (propertyId, kind) => titlesFor(data ?? [], { kind, propertyId, language }),
+  };
+}
+
+export interface EarlierProblem {
+  reportId: string;
+  date: string;
+  item: ChecklistItem;
+}
+
+/** What the building's last visit of this kind found wrong, by the item's title. */
+export function useEarlierProblems({
+  id,
+  propertyId,
+  kind,
+  date,
+}: Pick<ReportValues, 'id' | 'propertyId' | 'kind' | 'date'>): Map<string, EarlierProblem> {
+  const last = usePack(propertyId).data?.latestReports.find(
+    (report) => report.kind === kind && report.id !== id && report.date <= date,
+  );
+  return useMemo(() => {
+    if (!last) return new Map();
+    const problems = last.checklist.filter((item) => item.result === 'problem');
+    return new Map(
+      problems.map((item) => [item.title, { reportId: last.id, date: last.date, item }]),
+    );
+  }, [last]);
+}

@@ -1,0 +1,45 @@
+import { useMemo } from 'react';
+import { useOverlay, type Loadable } from '@/hooks/data/cached';
+import { useAllRecords, useRecord } from '@/hooks/data/records';
+import type { Shown } from '@/services/cache/overlay';
+import type { KeptPhoto } from '@/services/outbox/kept-photos';
+import { useReportDrafts } from './report-drafts';
+
+/** All photos of a saved or pending report. */
+export function useReportPhotos(reportId: string | undefined): Loadable<Shown<'photos'>[]> {
+  const isUnsent = useOverlay().isUnsent('reports', reportId ?? '');
+  const filter = { parentType: 'report', parentId: reportId ?? '' } as const;
+  return useAllRecords('photos', filter, reportId !== undefined && !isUnsent);
+}
+
+export interface ReportItem {
+  title: string;
+  note: string | null;
+  photos: KeptPhoto[] | Shown<'photos'>[];
+}
+
+/**
+ * What a repair starts from: undefined while it is being read, null if there is none. An item of a
+ * draft is asked for without `reportId`, since no repair may name a report that is not saved.
+ */
+export function useReportItem(
+  reportId: string | undefined,
+  itemId: string | undefined,
+): ReportItem | null | undefined {
+  const drafted = useReportDrafts()
+    .flatMap(({ checklist }) => checklist)
+    .find(({ id }) => id === itemId);
+  const savedId = drafted || itemId === undefined ? undefined : reportId;
+  const { data: report, error } = useRecord('reports', savedId);
+  const saved = report?.checklist.find(({ id }) => id === itemId);
+  const { data: photos, error: photoError } = useReportPhotos(
+    saved?.photoIds.length ? savedId : undefined,
+  );
+  const isReading = savedId !== undefined && ((!report && !error) || (!photos && !photoError));
+  return useMemo(() => {
+    if (drafted) return { ...drafted, note: drafted.note.trim() || null };
+    if (isReading) return undefined;
+    if (!saved) return null;
+    return { ...saved, photos: (photos ?? []).filter(({ id }) => saved.photoIds.includes(id)) };
+  }, [drafted, isReading, saved, photos]);
+}

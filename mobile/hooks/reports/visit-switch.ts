@@ -1,0 +1,41 @@
+import type { ReportKind } from '@genba/contract';
+import { useAppNavigation } from '@/hooks/navigation';
+import { useWorkspace } from '@/hooks/workspace';
+import { showFailure } from '@/services/feedback';
+import { useChecklists } from './checklists';
+import type { ReportForm } from './report-form';
+import { carriedOver, reportDraftName } from './report-values';
+
+export interface VisitSwitch {
+  /** Opens the form of another building or kind. This one's draft stays where it is. */
+  open: (visit: { propertyId?: string; kind?: ReportKind }) => void;
+  /** Whether there is a draft to move, and none there that it would replace. */
+  canMoveTo: (propertyId: string) => boolean;
+  /** For a report that was begun under the wrong building. */
+  moveTo: (propertyId: string) => void;
+}
+
+export function useVisitSwitch({ form, hasDraft }: ReportForm): VisitSwitch {
+  const [navigation, { drafts }, { titlesAt }] = [
+    useAppNavigation(),
+    useWorkspace(),
+    useChecklists(),
+  ];
+  const kind = form.getValues('kind');
+
+  async function moveTo(propertyId: string): Promise<void> {
+    const values = form.getValues();
+    const checklist = carriedOver(values.checklist, titlesAt(propertyId, kind));
+    const moved = { ...values, propertyId, checklist };
+    const route = { name: 'ReportForm', params: { propertyId, kind } };
+    await drafts.put({ name: reportDraftName(moved), values: moved, route });
+    await drafts.remove(reportDraftName(values));
+    navigation.setParams(route.params);
+  }
+
+  return {
+    open: (visit) => navigation.setParams(visit),
+    canMoveTo: (propertyId) => hasDraft && !drafts.get(reportDraftName({ propertyId, kind })),
+    moveTo: (propertyId) => void moveTo(propertyId).catch(showFailure),
+  };
+}
