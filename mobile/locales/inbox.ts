@@ -1,3 +1,18 @@
 import { wording } from './wording';
 
-export const inbox = wording({}, {});
+export const inbox = wording(
+  {
+    title: 'Notifications',
+    none: 'No notifications yet',
+    noneHint: 'Mentions, approvals and updates to your work arrive here.',
+    unread: 'Unread',
+    markAllRead: 'Mark all read',
+  },
+  {
+    title: 'お知らせ',
+    none: 'お知らせはまだありません',
+    noneHint: 'メンション、申請・承認、担当業務の更新がここに届きます。',
+    unread: '未読',
+    markAllRead: 'すべて既読にする',
+  },
+);

@@ -1,0 +1,50 @@
+import { noticeText, type InboxItem } from '@genba/contract';
+import { i18n } from '@/locales';
+import { fetchPage } from '@/services/cache/sources';
+import { siblings } from '@/services/device/siblings';
+import { tray } from '@/services/device/tray';
+import { session } from '@/services/session/session';
+import type { Workspace } from '@/services/session/workspace';
+import { createSerial } from '@/utils/serial';
+import { pushSchema, type PushHandler } from './gateway';
+import { pushPreferencesSource } from './preferences';
+
+const SEEN_KEY = 'seen-notifications';
+/** After a long absence only the newest are pushed. The inbox has the rest. */
+const MOST_AT_ONCE = 20;
+
+// The app and its background run may both be looking.
+const inTurn = createSerial();
+
+// The next user of this phone must not read them. A session can end in the background run too.
+session.subscribe(({ workspace }, before) => {
+  if (before.workspace && !workspace) tray.clear().catch(() => {});
+});
+
+/** The unread and unsilenced notifications that this phone has not seen yet, oldest first. */
+async function takeNews({ api, cache }: Workspace): Promise<InboxItem[]> {
+  const seen = await cache.entries.read<string[]>(SEEN_KEY);
+  if (seen && !cache.freshness.isStale(['notifications'], seen.tick)) return [];
+  const tick = cache.freshness.tick();
+  const { items } = await fetchPage(api, 'notifications', { limit: MOST_AT_ONCE });
+  // What was already there at sign-in is no news.
+  const news = seen ? items.filter(({ id, read }) => !read && !seen.value.includes(id)) : [];
+  const wanted = news.length > 0 ? await pushPreferencesSource.fetch(api) : undefined;
+  const value = items.map(({ id }) => id);
+  const remembered = await cache.entries.write([[SEEN_KEY, { value, tick }]], { pinned: true });
+  return remembered ? news.filter(({ kind }) => wanted?.[kind]).reverse() : [];
+}
+
+/** Pushes each new notification once. Never rejects: what it misses, the next call finds. */
+export async function announceNews(workspace: Workspace, handler?: PushHandler): Promise<void> {
+  const news = await inTurn(() => siblings.exclusive(SEEN_KEY, () => takeNews(workspace))).catch(
+    () => [],
+  );
+  const language = i18n.language === 'ja' ? 'ja' : 'en';
+  for (const item of news) {
+    if (session.getState().workspace !== workspace) return;
+    const push = pushSchema.parse({ ...item, text: noticeText(item.notice, language) });
+    const shown = await tray.show(push).catch(() => false);
+    handler?.(push, shown ? 'shown' : 'unshown');
+  }
+}
