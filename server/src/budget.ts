@@ -1,4 +1,18 @@
-/** Shares an amount of memory between jobs. A job that fits may pass one that is waiting. */
+import { setFlagsFromString } from 'node:v8';
+import { runInNewContext } from 'node:vm';
+
+let collect: (() => void) | undefined;
+
+/** V8 lets hundreds of megabytes of dead buffers pile up before it frees them by itself. */
+export function collectGarbage(): void {
+  if (!collect) {
+    setFlagsFromString('--expose-gc');
+    collect = runInNewContext('gc') as () => void;
+  }
+  collect();
+}
+
+/** Shares an amount, of memory or of turns, between jobs. A job that fits may pass one that is waiting. */
 export class Budget {
   private free: number;
   private readonly waiting = new Set<{ share: number; start(): void }>();

@@ -5,15 +5,18 @@ import { join } from 'node:path';
 import multipart from '@fastify/multipart';
 import { limits } from '@genba/contract';
 import type { FastifyRequest } from 'fastify';
-import { Budget } from '../budget';
+import { Budget, collectGarbage } from '../budget';
 import { invalidField, Refusal } from '../refusal';
 import type { Api } from './api';
 
 const FIELD_BYTES = 256 * 1024;
 const MOST_FIELDS = 16;
+/** Above what a phone sends, so that its photos never pay for a collection. */
+const LARGE_FILE_BYTES = 4 * 1024 * 1024;
 
-// Room for the largest import and, beside it, phones' photos.
-const uploadsInMemory = new Budget(limits.importBytes + 10 * 1024 * 1024);
+const LARGEST_SHARE = limits.photoBytes;
+// Room for one of the largest files and, beside it, phones' photos.
+const uploadsInMemory = new Budget(LARGEST_SHARE * 1.75);
 /** A request's share lasts until its handler answers, even if the client has gone by then. */
 const releases = new WeakMap<FastifyRequest, () => void>();
 
@@ -25,7 +28,6 @@ export interface Upload {
 
 export async function acceptUploads(app: Api): Promise<void> {
   await app.register(multipart);
-  app.decorate('boundsUploads', true);
   app.addHook('onSend', (request, _reply, _payload, done) => {
     releases.get(request)?.();
     releases.delete(request);
@@ -91,9 +93,8 @@ export async function readUpload(request: FastifyRequest, maxBytes: number): Pro
   const spool = await openSpool();
   try {
     const { size, ...form } = await receiveForm(request, maxBytes, spool);
-    if (request.server.hasDecorator('boundsUploads')) {
-      releases.set(request, await uploadsInMemory.take(size));
-    }
+    releases.set(request, await uploadsInMemory.take(Math.min(size, LARGEST_SHARE)));
+    if (size > LARGE_FILE_BYTES) collectGarbage();
     const { buffer, bytesRead } = await spool.read(Buffer.allocUnsafeSlow(size), 0, size, 0);
     if (bytesRead !== size) throw new Error('An upload could not be read back');
     return { ...form, bytes: buffer };

@@ -1,23 +1,21 @@
 import { limits } from '@genba/contract';
-import type { Metadata, Sharp } from 'sharp';
+import type { Metadata } from 'sharp';
 import { Budget } from '../budget';
 import { Refusal } from '../refusal';
+import type { PreparedImage } from './encode';
+import { encodeApart } from './encode-apart';
 
-const THUMBNAIL_SIDE = 360;
 const ACCEPTED_FORMATS = new Set(['jpeg', 'png', 'webp']);
+/** Resizing holds hundreds of lines at once, so a thin strip of few pixels can take gigabytes. */
+const LONGEST_SIDE = 16_384;
+const MOST_WORKING_MB = 205;
+/** Measured, to turn an image's width into the memory that resizing it takes. */
+const LINES_HELD = 2000;
+const FIXED_BYTES = 30e6;
 
-const MEGABYTE = 1024 * 1024;
-const WORKING_BYTES = 40 * MEGABYTE;
-const MOST_DECODED_BYTES = 200 * MEGABYTE;
-// Three ordinary images at once, which leaves one of Node's four threads for files and passwords.
-const decoding = new Budget(3.9 * WORKING_BYTES);
-
-export interface PreparedImage {
-  full: Buffer;
-  thumbnail: Buffer;
-  width: number;
-  height: number;
-}
+// Three leave one of Node's four threads for files and passwords.
+const turnsHere = new Budget(3);
+const memoryApart = new Budget(MOST_WORKING_MB * 1e6);
 
 function unreadable(): never {
   throw new Refusal('unreadable_image', 'file: is not a whole JPEG, PNG or WebP image');
@@ -26,10 +24,15 @@ function unreadable(): never {
 /** What the decoder holds of the whole image. Most images are read a few lines at a time. */
 function decodedBytes(image: Metadata): number {
   const pixels = image.width * image.height;
-  if (image.format === 'webp') return pixels * 4;
+  if (image.format === 'webp') return pixels * 3;
   if (!image.isProgressive) return 0;
   if (image.chromaSubsampling === '4:2:0') return pixels * 3;
   return pixels * image.channels * (image.format === 'jpeg' || image.depth === 'ushort' ? 2 : 1);
+}
+
+function workingBytes(image: Metadata): number {
+  const lineBytes = image.width * image.channels * (image.depth === 'ushort' ? 2 : 1);
+  return decodedBytes(image) + lineBytes * LINES_HELD;
 }
 
 function checkHeader(header: Metadata): void {
@@ -41,41 +44,26 @@ function checkHeader(header: Metadata): void {
   if (width * height > limits.photoPixels) {
     throw new Refusal('too_large', `file: has more than ${limits.photoPixels / 1e6} megapixels`);
   }
-  if (decodedBytes(header) > MOST_DECODED_BYTES) {
-    const limit = `${MOST_DECODED_BYTES / MEGABYTE} MB to decode`;
-    throw new Refusal('too_large', `file: needs more than ${limit}. Save it as a baseline JPEG.`);
+  if (Math.max(width, height) > LONGEST_SIDE) {
+    throw new Refusal('too_large', `file: has a side longer than ${LONGEST_SIDE} pixels`);
   }
-}
-
-function jpegWithin(image: Sharp, side: number, fit: 'inside' | 'outside'): Sharp {
-  return image
-    .resize(side, side, { fit, withoutEnlargement: true })
-    .jpeg({ quality: limits.photoQuality * 100 });
+  if (workingBytes(header) > MOST_WORKING_MB * 1e6) {
+    const advice = 'Save it as a baseline JPEG.';
+    throw new Refusal('too_large', `file: needs over ${MOST_WORKING_MB} MB to decode. ${advice}`);
+  }
 }
 
 /** Decodes the whole image and encodes it anew: upright, within the size limit, with no metadata. */
 export async function prepareImage(bytes: Buffer): Promise<PreparedImage> {
   if (bytes.length === 0) unreadable();
   // Loaded on first use, so that commands that touch no image start sooner.
-  const { default: sharp } = await import('sharp');
-  // No image is read twice, so libvips' cache would only hold memory.
-  sharp.cache(false);
+  const [{ default: sharp }, { encode }] = await Promise.all([import('sharp'), import('./encode')]);
   const header = await sharp(bytes, { limitInputPixels: false }).metadata().catch(unreadable);
   checkHeader(header);
 
-  const release = await decoding.take(WORKING_BYTES + decodedBytes(header));
-  try {
-    const upright = sharp(bytes, { limitInputPixels: limits.photoPixels, autoOrient: true });
-    const full = await jpegWithin(
-      upright.flatten({ background: 'white' }),
-      limits.photoLongSide,
-      'inside',
-    )
-      .toBuffer({ resolveWithObject: true })
-      .catch(unreadable);
-    const thumbnail = await jpegWithin(sharp(full.data), THUMBNAIL_SIDE, 'outside').toBuffer();
-    return { full: full.data, thumbnail, width: full.info.width, height: full.info.height };
-  } finally {
-    release();
-  }
+  const isPhoneSized = Math.max(header.width, header.height) <= limits.photoLongSide;
+  const release = await (isPhoneSized
+    ? turnsHere.take(1)
+    : memoryApart.take(FIXED_BYTES + workingBytes(header)));
+  return (await (isPhoneSized ? encode : encodeApart)(bytes).finally(release)) ?? unreadable();
 }

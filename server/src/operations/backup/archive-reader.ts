@@ -3,6 +3,7 @@ import { json } from 'node:stream/consumers';
 import { isDeepStrictEqual } from 'node:util';
 import yauzl from 'yauzl';
 import { SCHEMA_VERSION } from '../../db/migrations';
+import { unframed } from '../../frames';
 import { fileKeyOf } from '../../media/keys';
 import { tablesAt } from '../schema';
 import {
@@ -12,7 +13,6 @@ import {
   manifestVersions,
   MEDIA_ENTRY,
   tableEntry,
-  unframed,
   type Manifest,
   type Row,
 } from './format';

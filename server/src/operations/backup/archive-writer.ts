@@ -3,7 +3,8 @@ import { createWriteStream } from 'node:fs';
 import { PassThrough } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import yazl from 'yazl';
-import { framed, MANIFEST_ENTRY, MEDIA_ENTRY, type Manifest } from './format';
+import { frameOf } from '../../frames';
+import { MANIFEST_ENTRY, MEDIA_ENTRY, type Manifest } from './format';
 
 export type AddEntry = (name: string, frames: AsyncIterable<Buffer>) => Promise<void>;
 
@@ -27,9 +28,11 @@ export async function writeArchive(
     const compress = name !== MEDIA_ENTRY;
     zip.addReadStream(entry, name, { compress, forceZip64Format: true, mode: 0o100600 });
     async function* hashed(): AsyncGenerator<Buffer> {
-      for await (const chunk of framed(frames)) {
-        hash.update(chunk);
-        yield chunk;
+      for await (const frame of frames) {
+        for (const chunk of frameOf(frame)) {
+          hash.update(chunk);
+          yield chunk;
+        }
       }
     }
     await pipeline(hashed, entry, { signal });

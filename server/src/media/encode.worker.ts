@@ -1,0 +1,16 @@
+// A process that encodes each image on its standard input, and answers with its turn in that order.
+import { collectGarbage } from '../budget';
+import { unframed } from '../frames';
+import { encode, type PreparedImage } from './encode';
+
+export interface Encoded {
+  turn: number;
+  image: PreparedImage | null;
+}
+
+let turns = 0;
+for await (const bytes of unframed(process.stdin)) {
+  const turn = turns++;
+  collectGarbage();
+  void encode(bytes).then((image) => process.send?.({ turn, image } satisfies Encoded));
+}

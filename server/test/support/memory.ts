@@ -1,0 +1,29 @@
+import { readFileSync } from 'node:fs';
+
+function kilobytesOf(pid) {
+  try {
+    const children = readFileSync(`/proc/${pid}/task/${pid}/children`, 'utf8').match(/\d+/g) ?? [];
+    const status = readFileSync(`/proc/${pid}/status`, 'utf8');
+    // A child that has not yet started its program shows its parent's memory.
+    const started = children.filter((child) => commandOf(child) !== commandOf(pid));
+    const own = Number(/VmRSS:\s*(\d+)/.exec(status)[1]);
+    return started.reduce((sum, child) => sum + privateKilobytesOf(child), own);
+  } catch {
+    return 0;
+  }
+}
+
+const commandOf = (pid) => readFileSync(`/proc/${pid}/cmdline`, 'utf8');
+const privateKilobytesOf = (pid) =>
+  Number(/RssAnon:\s*(\d+)/.exec(readFileSync(`/proc/${pid}/status`, 'utf8'))?.[1] ?? 0);
+
+/** Watches a Linux process with its children. The function it returns stops, and gives the peak in MB. */
+export function watchMemory(pid) {
+  let peak = 0;
+  const watching = setInterval(() => (peak = Math.max(peak, kilobytesOf(pid))), 10).unref();
+  return () => {
+    clearInterval(watching);
+    const ownPeak = /VmHWM:\s*(\d+)/.exec(readFileSync(`/proc/${pid}/status`, 'utf8'))[1];
+    return Math.max(peak, ownPeak) >> 10;
+  };
+}
