@@ -1,0 +1,66 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Loaded, Page } from '@/components/base';
+import { PostRow } from '@/components/board/PostRow';
+import { CaseRow } from '@/components/cases/CaseRow';
+import { PropertySummary } from '@/components/properties/PropertySummary';
+import { RowsCard } from '@/components/properties/RowsCard';
+import { StartButtons } from '@/components/properties/StartButtons';
+import { UnitGrid } from '@/components/properties/UnitGrid';
+import { RepairRow } from '@/components/repairs/RepairRow';
+import { ReportRow } from '@/components/reports/ReportRow';
+import { usePropertyIndex } from '@/hooks/data/directory';
+import { usePack } from '@/hooks/data/packs';
+import type { ScreenProps } from '@/hooks/navigation';
+
+export function PropertyScreen({ route, navigation }: ScreenProps<'Property'>): ReactNode {
+  const { t } = useTranslation();
+  const propertyId = route.params.id;
+  const pack = usePack(propertyId);
+  // The list knows the address and access notes of a building whose pack was never kept.
+  const listed = usePropertyIndex().data?.byId.get(propertyId);
+  const property = pack.data?.property ?? listed;
+  return (
+    <Page
+      body="refresh"
+      title={property?.name ?? t('common.property')}
+      subtitle={property?.code}
+      footer={property && !property.archived && <StartButtons propertyId={propertyId} />}
+    >
+      {property && <PropertySummary property={property} />}
+      <Loaded from={pack}>
+        {({ units, openRepairs, applications, moveOuts, latestReports, latestPosts }) => (
+          <>
+            <UnitGrid units={units} />
+            <RowsCard
+              title={t('properties.openRepairs')}
+              items={openRepairs}
+              Row={RepairRow}
+              empty={t('properties.noOpenRepairs')}
+              onViewAll={() => navigation.push('WorkList', { list: 'repairs', propertyId })}
+            />
+            <RowsCard
+              title={t('properties.moves')}
+              items={[...moveOuts, ...applications]}
+              Row={CaseRow}
+            />
+            <RowsCard
+              title={t('properties.latestReports')}
+              items={latestReports}
+              Row={ReportRow}
+              empty={t('properties.noReports')}
+              onViewAll={() => navigation.push('WorkList', { list: 'reports', propertyId })}
+            />
+            <RowsCard
+              title={t('properties.posts')}
+              items={latestPosts}
+              Row={PostRow}
+              empty={t('properties.noPosts')}
+              onViewAll={() => navigation.push('Posts', { propertyId })}
+            />
+          </>
+        )}
+      </Loaded>
+    </Page>
+  );
+}

@@ -1,0 +1,51 @@
+import type { Application, MoveOut, Task } from '@genba/contract';
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DeliveryBadge, Icon, IconRow, Label, Row } from '@/components/base';
+import { useFormats } from '@/hooks/formats';
+import { useAppNavigation } from '@/hooks/navigation';
+import type { Shown } from '@/services/cache/overlay';
+import { dotted, placeName } from '@/utils/formats';
+
+function TaskTally({ tasks }: { tasks: Task[] }): ReactNode {
+  const { t } = useTranslation();
+  const [done, total] = [tasks.filter((task) => task.doneAt !== null).length, tasks.length];
+  return (
+    <Row gap="xs">
+      {done === total && <Icon name="checkmark-circle" size={18} color="success" />}
+      <Label variant="strong" aria-label={t('home.tasksDone', { done, total })}>
+        {done}/{total}
+      </Label>
+    </Row>
+  );
+}
+
+/** An application or a move-out. */
+export const CaseRow = memo(function CaseRow({ item }: { item: Application | MoveOut }): ReactNode {
+  const { t } = useTranslation();
+  const [navigation, format] = [useAppNavigation(), useFormats()];
+  const isMoveIn = 'moveInDate' in item;
+  const delivery = item.tasks.map((task: Shown<'tasks'>) => task.delivery).find(Boolean);
+  return (
+    <IconRow
+      icon={isMoveIn ? 'enter' : 'exit'}
+      tone={isMoveIn ? 'success' : 'warning'}
+      title={placeName(item)}
+      subtitle={
+        isMoveIn
+          ? dotted(t('home.moveIn', { day: format.day(item.moveInDate) }), item.applicantLabel)
+          : t('home.moveOut', { day: format.day(item.moveOutDate) })
+      }
+      trailing={item.tasks.length > 0 ? <TaskTally tasks={item.tasks} /> : undefined}
+      onPress={() =>
+        navigation.push('Case', { type: isMoveIn ? 'application' : 'moveout', id: item.id })
+      }
+    >
+      {delivery && (
+        <Row>
+          <DeliveryBadge delivery={delivery} />
+        </Row>
+      )}
+    </IconRow>
+  );
+});

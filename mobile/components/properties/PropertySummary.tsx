@@ -1,0 +1,56 @@
+import type { Property } from '@genba/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner, Button, Card, Column, Icon, Label, Row, SectionCard } from '@/components/base';
+import { useActiveMembers } from '@/hooks/data/directory';
+import { openInMapsApp } from '@/services/device/other-apps';
+import { showFailure } from '@/services/feedback';
+import { Occupancy } from './Occupancy';
+
+/** Where the building is, how full it is and how to get in. */
+export function PropertySummary({ property }: { property: Property }): ReactNode {
+  const { t } = useTranslation();
+  const { address, unitCount, occupiedCount, accessNotes } = property;
+  const assignee = useActiveMembers().find(({ id }) => id === property.assigneeId);
+  const openMaps = (): void =>
+    void openInMapsApp(property).catch(() => showFailure(t('properties.noMapsApp')));
+  return (
+    <>
+      {property.archived && <Banner text={t('properties.archived')} />}
+      <Card>
+        <Label selectable>{address}</Label>
+        <Row wrap style={{ justifyContent: 'space-between', marginTop: -8, rowGap: 0 }}>
+          <Button
+            variant="plain"
+            icon="navigate"
+            label={t('properties.openInMaps')}
+            onPress={openMaps}
+          />
+          {assignee && (
+            <Row gap="xs">
+              <Icon name="person" size={14} color="textFaint" />
+              <Label variant="detail">{`${t('common.assignee')} ${assignee.displayName}`}</Label>
+            </Row>
+          )}
+        </Row>
+        <Column gap="xs">
+          <Row style={{ justifyContent: 'space-between' }}>
+            <Label variant="strong">{t('properties.occupancy')}</Label>
+            {unitCount > 0 && (
+              <Label variant="heading" color="primary">
+                {/* Rounded down, so that 100% means that nothing is vacant. */}
+                {Math.floor((100 * occupiedCount) / unitCount)}%
+              </Label>
+            )}
+          </Row>
+          <Occupancy property={property} />
+        </Column>
+      </Card>
+      {accessNotes && (
+        <SectionCard title={t('properties.accessNotes')}>
+          <Label selectable>{accessNotes}</Label>
+        </SectionCard>
+      )}
+    </>
+  );
+}

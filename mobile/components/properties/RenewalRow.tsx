@@ -1,0 +1,44 @@
+import { daysBetween, needsRenewal, type Renewal, type Unit } from '@genba/contract';
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Badge, IconRow, Row } from '@/components/base';
+import { useFormats, useToday } from '@/hooks/formats';
+import { useAppNavigation } from '@/hooks/navigation';
+import { dotted, placeName } from '@/utils/formats';
+
+/** Nothing for a renewal that needs no action yet. */
+export function RenewalBadge({ unit }: { unit: Unit }): ReactNode {
+  const { t } = useTranslation();
+  const today = useToday();
+  if (unit.renewed) {
+    return <Badge icon="checkmark" tone="success" label={t('properties.renewal.renewed')} />;
+  }
+  if (!unit.renewalDate || !needsRenewal(unit, today)) return null;
+  const days = daysBetween(today, unit.renewalDate);
+  if (days < 0) {
+    const label = t('properties.renewal.overdue', { days: -days });
+    return <Badge icon="alert-circle" tone="danger" label={label} />;
+  }
+  return days === 0 ? (
+    <Badge tone="warning" label={t('properties.renewal.dueToday')} />
+  ) : (
+    <Badge tone="primary" label={t('properties.renewal.dueIn', { days })} />
+  );
+}
+
+export const RenewalRow = memo(function RenewalRow({ item }: { item: Renewal }): ReactNode {
+  const [navigation, format] = [useAppNavigation(), useFormats()];
+  return (
+    <IconRow
+      icon="document-text"
+      tone="secondary"
+      title={placeName({ ...item, unitNumber: item.number })}
+      subtitle={dotted(item.renewalDate && format.day(item.renewalDate), item.tenantLabel)}
+      onPress={() => navigation.push('Unit', { propertyId: item.propertyId, id: item.id })}
+    >
+      <Row>
+        <RenewalBadge unit={item} />
+      </Row>
+    </IconRow>
+  );
+});

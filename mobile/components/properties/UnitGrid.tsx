@@ -1,0 +1,69 @@
+import type { Unit, UnitStatus } from '@genba/contract';
+import { memo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Button, Label, SectionCard, Touchable } from '@/components/base';
+import { useAppNavigation } from '@/hooks/navigation';
+import { radius, space, usePalette, type Tone } from '@/theme';
+
+export const unitStatusTones: Record<UnitStatus, Tone> = {
+  occupied: 'neutral',
+  vacant: 'warning',
+  moving_in: 'success',
+  moving_out: 'secondary',
+};
+
+/** A tower's units would push everything else off the page. */
+const FOLDED_UNITS = 48;
+
+const UnitTile = memo(function UnitTile({ unit }: { unit: Unit }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const tone = unitStatusTones[unit.status];
+  return (
+    <Touchable
+      onPress={() => navigation.push('Unit', { propertyId: unit.propertyId, id: unit.id })}
+      style={[styles.tile, { backgroundColor: usePalette().tint[tone] }]}
+    >
+      <Label variant="strong" centered numberOfLines={2}>
+        {unit.number}
+      </Label>
+      <Label variant="caption" centered bold={tone !== 'neutral'} color={tone}>
+        {t(`terms.unitStatus.${unit.status}`)}
+      </Label>
+    </Touchable>
+  );
+});
+
+export function UnitGrid({ units }: { units: Unit[] }): ReactNode {
+  const { t } = useTranslation();
+  const [unfolded, setUnfolded] = useState(false);
+  const { width, fontScale } = useWindowDimensions();
+  const columns = width / fontScale < 380 ? 3 : 4;
+  const shown = unfolded ? units : units.slice(0, FOLDED_UNITS);
+  return (
+    <SectionCard title={t('properties.units')}>
+      {units.length === 0 && <Label variant="detail">{t('properties.noUnits')}</Label>}
+      <View style={styles.grid}>
+        {shown.map((unit) => (
+          <View key={unit.id} style={[styles.cell, { width: `${100 / columns}%` }]}>
+            <UnitTile unit={unit} />
+          </View>
+        ))}
+      </View>
+      {shown.length < units.length && (
+        <Button
+          variant="plain"
+          label={t('properties.showRest', { total: units.length - shown.length })}
+          onPress={() => setUnfolded(true)}
+        />
+      )}
+    </SectionCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -3 },
+  cell: { padding: 3 },
+  tile: { flexGrow: 1, paddingVertical: space.sm, paddingHorizontal: 2, borderRadius: radius.sm },
+});

@@ -1,0 +1,77 @@
+import { mayEditEvent, type ScheduleEvent } from '@genba/contract';
+import { lazy, Suspense, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, Facts, Icon, Label, Row, Sheet, Touchable } from '@/components/base';
+import { useEventRemoval, useEventWhen } from '@/hooks/home/events';
+import { useAppNavigation } from '@/hooks/navigation';
+import { useAccount } from '@/hooks/workspace';
+
+// A browser that lost signal before it fetched the sliding frame still shows the event.
+const Frame = lazy(() => import('./EventSheetFrame').catch(() => ({ default: Sheet })));
+
+interface EventSheetProps {
+  event: ScheduleEvent;
+  onClose: () => void;
+}
+
+/** An event's details, sliding up from the bottom. Open while it is mounted. */
+export function EventSheet({ event, onClose }: EventSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const [navigation, { user }] = [useAppNavigation(), useAccount()];
+  const { date, time } = useEventWhen(event);
+  const { remove, busy } = useEventRemoval(event, onClose);
+  const { id, propertyId } = event;
+  const propertyLink = propertyId && (
+    <Touchable
+      onPress={() => {
+        onClose();
+        navigation.push('Property', { id: propertyId });
+      }}
+      style={{ maxWidth: '100%' }}
+    >
+      <Row gap="xs">
+        <Label bold color="primary" style={{ flexShrink: 1 }}>
+          {event.propertyName}
+        </Label>
+        <Icon name="chevron-forward" size={16} />
+      </Row>
+    </Touchable>
+  );
+  return (
+    <Suspense>
+      <Frame title={event.title} onClose={onClose}>
+        <Facts
+          facts={[
+            [t('home.event.date'), date],
+            [t('home.event.time'), time],
+            [t('common.property'), propertyLink || t('common.none')],
+            [t('common.assignee'), event.assigneeName ?? t('common.unassigned')],
+            [t('home.event.description'), event.description || t('common.none')],
+          ]}
+        />
+        {mayEditEvent(event, user.id) && (
+          <Row>
+            <Button
+              grow
+              variant="outline"
+              tone="danger"
+              icon="trash-outline"
+              label={t('common.delete')}
+              busy={busy}
+              onPress={() => void remove()}
+            />
+            <Button
+              grow
+              icon="create-outline"
+              label={t('common.edit')}
+              onPress={() => {
+                onClose();
+                navigation.navigate('EventForm', { id });
+              }}
+            />
+          </Row>
+        )}
+      </Frame>
+    </Suspense>
+  );
+}

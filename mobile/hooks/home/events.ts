@@ -1,0 +1,43 @@
+import { daysOfEvent, type ScheduleEvent } from '@genba/contract';
+import { useTranslation } from 'react-i18next';
+import { useOnlineAction } from '@/hooks/data/online-action';
+import { useFormats } from '@/hooks/formats';
+import { useAccount } from '@/hooks/workspace';
+import { noContent } from '@/services/api/client';
+import { confirm, showNotice } from '@/services/feedback';
+
+/** When an event is, in words. The time names its days too when it runs past midnight. */
+export function useEventWhen(event: ScheduleEvent): { date: string; time: string } {
+  const { t } = useTranslation();
+  const format = useFormats();
+  const { from, to } = daysOfEvent(event, useAccount().company.timeZone);
+  const [date, span] =
+    from === to
+      ? [format.day(from), `${format.clock(event.start)}–${format.clock(event.end)}`]
+      : [
+          `${format.day(from)} – ${format.day(to)}`,
+          `${format.dayAndClock(event.start)} – ${format.dayAndClock(event.end)}`,
+        ];
+  return { date, time: event.allDay ? t('home.event.allDay') : span };
+}
+
+/** Asks first. */
+export function useEventRemoval(
+  event: ScheduleEvent,
+  onRemoved: () => void,
+): { remove: () => Promise<void>; busy: boolean } {
+  const { t } = useTranslation();
+  const { run, busy } = useOnlineAction();
+  async function remove(): Promise<void> {
+    const question = { title: t('home.event.deleteQuestion'), message: event.title };
+    if (!(await confirm({ ...question, action: t('common.delete'), destructive: true }))) return;
+    await run(async ({ api, written }) => {
+      await api.send('delete', `/events/${event.id}`, noContent);
+      onRemoved();
+      written('events', event, { removed: true });
+      // The sheet's own toast host goes with it, so this waits for the page's.
+      setTimeout(() => showNotice(t('home.event.deleted')));
+    });
+  }
+  return { remove, busy };
+}
