@@ -33,7 +33,9 @@ function useRetryOnReturn(enabled: boolean, locate: PositionState['locate']): vo
     const subscription = AppState.addEventListener('change', (state) => {
       if (state !== 'active') return;
       // Asking outright would prompt again as soon as the prompt itself closes.
-      void readPosition({ ask: false }).then((result) => result !== 'denied' && locate());
+      void readPosition({ ask: false }).then((result) => {
+        if (result !== 'denied') void locate();
+      });
     });
     return () => subscription.remove();
   }, [enabled, locate]);
