@@ -1,8 +1,9 @@
-import type { RecordOf, Resource } from '@genba/contract';
-import { hashKey, QueryClient, type Query, type UseQueryOptions } from '@tanstack/react-query';
+import type { Account, RecordOf, Resource } from '@genba/contract';
+import { QueryClient, type Query, type UseQueryOptions } from '@tanstack/react-query';
 import type { ApiClient } from '@/services/api/client';
 import type { KeyValueStore } from '@/services/device/key-value-store';
-import { EntryStore, type Cached } from './entry-store';
+import { AppError } from '@/utils/app-error';
+import { EntryStore, type Cached, type Key } from './entry-store';
 import { Freshness, type Topic } from './freshness';
 
 /** Raise it when a cached record's shape changes: the old rows are then simply not read. */
@@ -10,12 +11,14 @@ const CACHE_FORMAT = 1;
 
 /** One answer that the phone keeps. */
 export interface Source<Value> {
-  key: readonly unknown[];
+  key: Key;
   topics: readonly Topic[];
-  /** `previous` is the answer that it replaces, if any. */
-  fetch(api: ApiClient, previous?: Value): Promise<Value>;
+  /** `previous` is the answer that it replaces, and `changedProperties` those changed since it. */
+  fetch(api: ApiClient, previous?: Value, changedProperties?: string[] | null): Promise<Value>;
   /** The same answer, found inside another that is in memory. */
   borrow?(cache: Cache): Cached<Value> | undefined;
+  /** The next best thing to show while there is no answer, made from what is kept. */
+  substitute?(cache: Cache): Promise<Cached<Value> | undefined>;
 }
 
 /** Screens read from memory, else from storage, and the network is asked only about what changed. */
@@ -38,6 +41,7 @@ export class Cache {
     storage: KeyValueStore,
     owner: string,
     private readonly api: ApiClient,
+    readonly account: () => Account,
   ) {
     this.entries = new EntryStore(storage, `${CACHE_FORMAT}/${owner}/`);
     this.freshness = new Freshness(this.entries);
@@ -66,21 +70,29 @@ export class Cache {
   private async resolve<Value>(source: Source<Value>): Promise<Cached<Value>> {
     let known = this.inMemory(source);
     if (!known) {
-      known = await this.entries.read<Value>(hashKey(source.key));
+      known = await this.entries.read<Value>(source.key);
       const borrowed = source.borrow?.(this);
       if (borrowed && borrowed.tick > (known?.tick ?? 0)) {
         known = borrowed;
-        void this.entries.write([[hashKey(source.key), known]]);
+        void this.entries.write([[source.key, known]]);
       }
+      this.noteOpened(source);
       if (known && !this.freshness.isStale(source.topics, known.tick)) return known;
       // Shown while the fetch runs, and kept if it fails.
-      if (known) this.queries.setQueryData(source.key, known);
+      const shown = known ?? (await source.substitute?.(this));
+      if (shown) this.queries.setQueryData(source.key, shown);
     }
     const tick = this.freshness.tick();
-    const fetched = { value: await source.fetch(this.api, known?.value), tick };
-    void this.entries.write([[hashKey(source.key), fetched]]);
+    const changedProperties = known ? this.freshness.propertiesChangedSince(known.tick) : null;
+    const fetched = { value: await source.fetch(this.api, known?.value, changedProperties), tick };
+    void this.entries.write([[source.key, fetched]]);
+    this.noteOpened(source);
     if (this.freshness.isStale(source.topics, tick)) setTimeout(() => void this.refetchStale());
     return fetched;
+  }
+
+  private noteOpened({ key }: Source<unknown>): void {
+    void this.entries.touch(key, 'opened');
   }
 
   inMemory<Value>(source: Source<Value>): Cached<Value> | undefined {
@@ -89,26 +101,38 @@ export class Cache {
 
   /** The kept answer, however old, without asking the network. */
   async peek<Value>(source: Source<Value>): Promise<Cached<Value> | undefined> {
-    return this.inMemory(source) ?? this.entries.read<Value>(hashKey(source.key));
+    return this.inMemory(source) ?? this.entries.read<Value>(source.key);
   }
 
   /** Whether storage holds a current answer. */
   holdsCurrent(source: Source<unknown>): boolean {
-    const tick = this.entries.tickOf(hashKey(source.key));
+    const tick = this.entries.tickOf(source.key);
     return tick !== undefined && !this.freshness.isStale(source.topics, tick);
   }
 
-  /** Keeps answers that were fetched ahead of need. Resolves to whether storage took them. */
-  keep(answers: [Source<unknown>, Cached<unknown>][]): Promise<boolean> {
+  /** Makes storage hold a current answer, sharing the fetch with a screen that wants it too. */
+  async fetchAhead(source: Source<unknown>): Promise<void> {
+    if (this.holdsCurrent(source)) return;
+    const options = this.queryOptions(source);
+    // A substitute may look current, but it is never stored.
+    const isStored = this.entries.tickOf(source.key) !== undefined;
+    const mustFetch = source.substitute && !isStored;
+    const answer = await this.queries.fetchQuery(
+      mustFetch ? { ...options, staleTime: 0 } : options,
+    );
+    await this.entries.touch(source.key, 'ahead');
+    if (this.entries.tickOf(source.key) !== answer.tick) await this.keep([[source, answer]]);
+  }
+
+  /** Keeps answers that were fetched ahead of need. Rejects if storage does not take them. */
+  async keep(answers: [Source<unknown>, Cached<unknown>][]): Promise<void> {
     for (const [source, answer] of answers) {
       const shown = this.inMemory(source);
       if (shown && shown.tick < answer.tick) this.queries.setQueryData(source.key, answer);
     }
-    const rows = answers.map(([{ key }, answer]): [string, Cached<unknown>] => [
-      hashKey(key),
-      answer,
-    ]);
-    return this.entries.write(rows, { pinned: true });
+    const stored = await this.entries.write(answers.map(([{ key }, answer]) => [key, answer]));
+    if (!stored) throw new AppError('storage_full');
+    await Promise.all(answers.map(([{ key }]) => this.entries.touch(key, 'ahead')));
   }
 
   /** Fetches again what is on screen and out of date, and with `failedToo` what had failed. */

@@ -1,10 +1,11 @@
 import { sortedBy } from '@genba/contract';
+import { hashKey } from '@tanstack/react-query';
 import { MOST_ROW_CHARACTERS, type KeyValueStore } from '@/services/device/key-value-store';
 import { createSerial } from '@/utils/serial';
 
-/** About 60 MB at worst. A thousand properties take a quarter of it. */
-const BUDGET_CHARACTERS = 40_000_000;
-const INDEX_KEY = 'index';
+/** Three bytes each at worst, which stays within the 300 MB that the Android build allows. */
+const BUDGET_CHARACTERS = 80_000_000;
+const INDEX_KEY = ['index'];
 const INDEX_WRITE_DELAY_MS = 500;
 
 export interface Cached<Value> {
@@ -13,7 +14,10 @@ export interface Cached<Value> {
   tick: number;
 }
 
-type IndexRow = [tick: number, characters: number, usedAt: number, pinned: 0 | 1];
+export type Key = readonly unknown[];
+
+/** `openedAt` is 0 for what no screen has shown. `aheadAt` is 0 for what was not fetched ahead. */
+type IndexRow = [tick: number, characters: number, openedAt: number, aheadAt: number];
 
 const partCount = (characters: number): number => Math.ceil(characters / MOST_ROW_CHARACTERS);
 
@@ -25,6 +29,7 @@ export class EntryStore {
   private index = new Map<string, IndexRow>();
   private readonly inTurn = createSerial();
   private indexTimer: ReturnType<typeof setTimeout> | undefined;
+  private indexIsStored = true;
   private closed = false;
 
   constructor(
@@ -45,49 +50,84 @@ export class EntryStore {
   }
 
   /** The tick of a stored entry, without reading it. */
-  tickOf(key: string): number | undefined {
-    return this.index.get(key)?.[0];
+  tickOf(key: Key): number | undefined {
+    return this.index.get(hashKey(key))?.[0];
   }
 
-  async read<Value>(key: string): Promise<Cached<Value> | undefined> {
+  openedAt(key: Key): number {
+    return this.index.get(hashKey(key))?.[2] ?? 0;
+  }
+
+  /** Says that a screen showed the entry, or that it was wanted ahead. Either delays its eviction. */
+  touch(key: Key, why: 'opened' | 'ahead'): Promise<void> {
+    return this.inTurn(() => {
+      const indexed = this.index.get(hashKey(key));
+      if (indexed) indexed[why === 'opened' ? 2 : 3] = Date.now();
+      this.indexIsStored = false;
+      return Promise.resolve();
+    });
+  }
+
+  async read<Value>(key: Key): Promise<Cached<Value> | undefined> {
+    const name = hashKey(key);
     try {
-      const [row] = await this.storage.getMany([this.prefix + key]);
-      if (!row) return undefined;
-      const indexed = this.index.get(key);
-      if (indexed) indexed[2] = Date.now();
-      if (row.startsWith('{')) return JSON.parse(row) as Cached<Value>;
+      const [row] = await this.storage.getMany([this.prefix + name]);
+      if (row?.startsWith('{')) return JSON.parse(row) as Cached<Value>;
       // The row of a long entry is its length, and its text follows in parts.
-      const json = (await this.storage.getMany(this.partKeys(key, Number(row)))).join('');
-      return json.length === Number(row) ? (JSON.parse(json) as Cached<Value>) : undefined;
+      const json = row ? (await this.storage.getMany(this.partKeys(name, +row))).join('') : '';
+      if (row && json.length === +row) return JSON.parse(json) as Cached<Value>;
     } catch {
-      return undefined;
+      // As good as missing.
     }
+    this.index.delete(name);
+    return undefined;
   }
 
-  /** Resolves to whether they were stored. Pinned entries are the last to be evicted. */
-  write(entries: [key: string, Cached<unknown>][], { pinned = false } = {}): Promise<boolean> {
-    return this.inTurn(async () => {
-      if (this.closed) return false;
-      const texts = entries.map(([key, entry]) => ({
-        key,
-        tick: entry.tick,
-        json: JSON.stringify(entry),
-      }));
-      await this.storage.setMany(texts.flatMap(({ key, json }) => this.rowsOf(key, json)));
-      for (const { key, tick, json } of texts) {
-        if (key === INDEX_KEY) return true;
-        const staysPinned = pinned || this.index.get(key)?.[3] ? 1 : 0;
-        this.index.set(key, [tick, json.length, Date.now(), staysPinned]);
+  /** Resolves to whether they were stored. One that is older than what is stored is left out. */
+  write(entries: [Key, Cached<unknown>][]): Promise<boolean> {
+    return this.unlessClosed(async () => {
+      const texts = entries
+        .filter(([key, { tick }]) => !this.holdsNewer(key, tick))
+        .map(([key, entry]) => ({ ...entry, name: hashKey(key), json: JSON.stringify(entry) }));
+      await this.storage.setMany(texts.flatMap(({ name, json }) => this.rowsOf(name, json)));
+      for (const { name, tick, json } of texts) {
+        const [, , openedAt = 0, aheadAt = 0] = this.index.get(name) ?? [];
+        this.index.set(name, [tick, json.length, openedAt, aheadAt]);
       }
-      await this.evict();
+      await this.evict(new Set(texts.map(({ name }) => name)));
+      this.indexIsStored = false;
       clearTimeout(this.indexTimer);
       this.indexTimer = setTimeout(() => void this.writeIndex(), INDEX_WRITE_DELAY_MS);
-      return true;
-    }).catch(() => false);
+    });
+  }
+
+  /** A row of the cache's own bookkeeping, which is never evicted. */
+  writeUnindexed(key: Key, entry: Cached<unknown>): Promise<boolean> {
+    return this.unlessClosed(() =>
+      this.storage.setMany(this.rowsOf(hashKey(key), JSON.stringify(entry))),
+    );
   }
 
   writeIndex(): Promise<boolean> {
-    return this.write([[INDEX_KEY, { value: [...this.index], tick: 0 }]]);
+    return this.unlessClosed(async () => {
+      if (this.indexIsStored) return;
+      const json = JSON.stringify({ value: [...this.index], tick: 0 });
+      await this.storage.setMany(this.rowsOf(hashKey(INDEX_KEY), json));
+      this.indexIsStored = true;
+    });
+  }
+
+  /** A tick from the future was given before the clock was set back, and counts for nothing. */
+  private holdsNewer(key: Key, tick: number): boolean {
+    const stored = this.tickOf(key) ?? 0;
+    return stored > tick && stored <= Date.now();
+  }
+
+  private unlessClosed(work: () => Promise<void>): Promise<boolean> {
+    return this.inTurn(async () => {
+      if (!this.closed) await work();
+      return !this.closed;
+    }).catch(() => false);
   }
 
   private partKeys(key: string, characters: number): string[] {
@@ -111,11 +151,15 @@ export class EntryStore {
     return [...parts, [this.prefix + key, String(safe.length)]];
   }
 
-  private async evict(): Promise<void> {
+  /** What was only browsed goes first, and then what was wanted longest ago. */
+  private async evict(spared: ReadonlySet<string>): Promise<void> {
     let excess = -this.budget;
     for (const [, characters] of this.index.values()) excess += characters;
     if (excess <= 0) return;
-    const leastNeededFirst = sortedBy([...this.index], ([, row]) => row[2] * (1 + row[3]));
+    const leastNeededFirst = sortedBy(
+      [...this.index].filter(([name]) => !spared.has(name)),
+      ([, [, , openedAt, aheadAt]]) => (aheadAt ? Date.now() : 0) + Math.max(openedAt, aheadAt),
+    );
     const keys: string[] = [];
     for (const [key, [, characters]] of leastNeededFirst) {
       if (excess <= 0) break;

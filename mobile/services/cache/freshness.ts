@@ -2,7 +2,7 @@ import type { RecordOf, Resource } from '@genba/contract';
 import { createStore } from 'zustand/vanilla';
 import type { EntryStore } from './entry-store';
 
-const KEY = 'freshness';
+const KEY = ['freshness'];
 const REMEMBERED_RECORDS = 300;
 
 /** What an answer depends on: a resource, or one property's pack. */
@@ -18,6 +18,8 @@ export interface FreshnessState {
   cursor: string | null;
   /** When the server was last asked what had changed. */
   syncedAt: string | null;
+  /** The cursor as of which everything for offline use is on the phone. */
+  downloadedTo: string | null;
   changedAt: Record<string, number>;
   written: Written[];
 }
@@ -30,6 +32,7 @@ export class Freshness {
   readonly state = createStore<FreshnessState>(() => ({
     cursor: null,
     syncedAt: null,
+    downloadedTo: null,
     changedAt: {},
     written: [],
   }));
@@ -57,9 +60,17 @@ export class Freshness {
     return [EVERYTHING, ...topics].some((topic) => (changedAt[topic] ?? 0) > tick);
   }
 
+  /** The properties that changed after `tick`, or null if that is not known. */
+  propertiesChangedSince(tick: number): string[] | null {
+    if (this.isStale([], tick)) return null;
+    return Object.entries(this.state.getState().changedAt)
+      .filter(([topic, at]) => at > tick && topic.startsWith('pack/'))
+      .map(([topic]) => topic.slice('pack/'.length));
+  }
+
   async note(
     changed: readonly Topic[] | 'everything',
-    also: Partial<Pick<FreshnessState, 'cursor' | 'syncedAt'>> = {},
+    also: Partial<Pick<FreshnessState, 'cursor' | 'syncedAt' | 'downloadedTo'>> = {},
     written?: Omit<Written, 'tick'>,
   ): Promise<void> {
     const tick = this.tick();
@@ -75,6 +86,6 @@ export class Freshness {
       const latest = { ...written, tick } as Written;
       this.state.setState({ written: [...others.slice(1 - REMEMBERED_RECORDS), latest] });
     }
-    await this.entries.write([[KEY, { value: this.state.getState(), tick }]], { pinned: true });
+    await this.entries.writeUnindexed(KEY, { value: this.state.getState(), tick });
   }
 }

@@ -1,12 +1,17 @@
 import {
+  addDays,
   homeSchema,
   limits,
   pageOf,
   propertyPackSchema,
   recordSchemaOf,
+  sortedBy,
+  startOfWeek,
+  type DayRange,
   type FilterOf,
   type Home,
   type Page,
+  type Property,
   type PropertyPack,
   type RecordOf,
   type Resource,
@@ -15,8 +20,13 @@ import type { ApiClient } from '@/services/api/client';
 import { ApiError } from '@/services/api/errors';
 import type { Cache, Source } from './cache';
 import type { Cached } from './entry-store';
+import { belongsInList } from './list-rules';
+import { withChangedProperties } from './property-list';
 
 const PAGE_SIZE = 50;
+const MOST_IDS = 100;
+/** As long as a session lasts without being used. */
+const HOME_HOLDS_DAYS = 30;
 
 export function fetchPage<Name extends Resource>(
   api: ApiClient,
@@ -41,6 +51,20 @@ export function pagedSource<Name extends Resource>(
   };
 }
 
+/** Fetches only the properties that changed. */
+async function patchProperties(
+  api: ApiClient,
+  { items }: Page<Property>,
+  ids: string[],
+): Promise<Page<Property>> {
+  const changed = await fetchPage(api, 'properties', {
+    ids,
+    includeArchived: true,
+    limit: MOST_IDS,
+  });
+  return { items: withChangedProperties(items, changed.items), nextCursor: null };
+}
+
 /** A list in full. */
 export function wholeSource<Name extends Resource>(
   resource: Name,
@@ -49,7 +73,12 @@ export function wholeSource<Name extends Resource>(
   return {
     key: [resource, 'whole', filter],
     topics: [resource],
-    async fetch(api) {
+    async fetch(api, previous, changedIds) {
+      const isDirectory = resource === 'properties' && Object.keys(filter).length === 0;
+      if (isDirectory && previous && changedIds?.length && changedIds.length <= MOST_IDS) {
+        const patched = await patchProperties(api, previous as Page<Property>, changedIds);
+        return patched as Page<RecordOf<Name>>;
+      }
       const items: RecordOf<Name>[] = [];
       let cursor: string | undefined;
       do {
@@ -106,10 +135,38 @@ export function packSource(propertyId: string): Source<PropertyPack> {
   };
 }
 
+export function weekOf(day: string): DayRange {
+  const from = startOfWeek(day);
+  return { from, to: addDays(from, 6) };
+}
+
+/** This week's schedule and the next's. */
+export function keptWeeks(today: string): Source<Page<RecordOf<'events'>>>[] {
+  return [today, addDays(today, 7)].map((day) => wholeSource('events', weekOf(day)));
+}
+
+/** The last Home that was fetched, with the events of the days that have come since. */
+async function earlierHome(cache: Cache, today: string): Promise<Cached<Home> | undefined> {
+  const days = Array.from({ length: HOME_HOLDS_DAYS }, (_, index) => addDays(today, -1 - index));
+  const last = days.map(homeSource).find(({ key }) => cache.entries.tickOf(key) !== undefined);
+  const earlier = last && (await cache.peek(last));
+  if (!earlier) return undefined;
+  const account = cache.account();
+  const wanted = { from: today, to: addDays(today, 1), assigneeIds: [account.user.id] };
+  const weeks = await Promise.all(keptWeeks(today).map((week) => cache.peek(week)));
+  const known = [...earlier.value.events, ...weeks.flatMap((week) => week?.value.items ?? [])];
+  const events = [...new Map(known.map((event) => [event.id, event])).values()].filter((event) =>
+    belongsInList('events', event, wanted, account),
+  );
+  const value = { ...earlier.value, today, events: sortedBy(events, (event) => event.start) };
+  return { value, tick: earlier.tick };
+}
+
 export function homeSource(today: string): Source<Home> {
   return {
     key: ['home', today],
     topics: ['events', 'repairs', 'applications', 'move-outs', 'renewals'],
     fetch: (api) => api.get('/home', homeSchema),
+    substitute: (cache) => earlierHome(cache, today),
   };
 }

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { accountSchema } from '@genba/contract';
 import { createStore } from 'zustand/vanilla';
 import type { ApiClient } from '@/services/api/client';
 import { ApiError } from '@/services/api/errors';
@@ -58,6 +58,7 @@ export class Sender {
   private wokenMeanwhile = false;
   private failedRounds = 0;
   private cancelRetry = (): void => {};
+  private cutOff = false;
   private stopped = false;
 
   constructor(
@@ -70,6 +71,11 @@ export class Sender {
     this.cancelRetry();
     this.wokenMeanwhile = true;
     return (this.running ??= this.run());
+  }
+
+  /** Ends a wait for signal. A wait for a busy server runs its course. */
+  signalReturned(): void {
+    if (this.cutOff) void this.wake();
   }
 
   stop(): void {
@@ -104,20 +110,20 @@ export class Sender {
   }
 
   /**
-   * Whether anything answers at all. Without signal nothing is attempted, so the user can still
-   * correct or withdraw it.
+   * Whether Genba answers and knows this session. Until it does nothing is attempted, so the user
+   * can still correct or withdraw it.
    */
   private async hasSignal(): Promise<boolean> {
-    try {
-      await this.options.api.get('/health', z.object({ status: z.string() }));
-      return true;
-    } catch (error) {
-      return error instanceof ApiError && error.kind !== 'network' && error.kind !== 'timeout';
-    }
+    this.cutOff = await this.options.api.get('/me', accountSchema).then(
+      () => false,
+      () => true,
+    );
+    return !this.cutOff;
   }
 
   /** Gives each due step one try. Returns whether none is left to try again. */
   private async round(): Promise<boolean> {
+    this.cutOff = false;
     if (this.stopped) return true;
     await this.ledger.load();
     const tried = new Set<string>();

@@ -93,6 +93,8 @@ export function resumeSession(): Promise<Workspace | null> {
         ? await open({ ...(JSON.parse(account) as Account), token, serverUrl })
         : null;
     session.setState({ ready: true, workspace });
+    // Another tab has signed out, or a kill cut a sign-out short.
+    if (!workspace) await forgetFetchedData();
     return workspace;
   });
 }

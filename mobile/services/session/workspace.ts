@@ -1,4 +1,4 @@
-import type { Account, Session } from '@genba/contract';
+import { dayAt, type Account, type Session } from '@genba/contract';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { createApiClient, type ApiClient } from '@/services/api/client';
 import type { ApiError } from '@/services/api/errors';
@@ -12,6 +12,8 @@ import { sweepShelf } from '@/services/outbox/kept-photos';
 import { resourceOfKind } from '@/services/outbox/kinds';
 import { Ledger } from '@/services/outbox/ledger';
 import { Sender } from '@/services/outbox/sender';
+import { LiveSocket } from '@/services/realtime/live-socket';
+import { Downloader } from '@/services/sync/downloader';
 import { Refresher } from '@/services/sync/refresher';
 
 /** Everything that belongs to one signed-in user. */
@@ -26,6 +28,8 @@ export interface Workspace {
   api: ApiClient;
   cache: Cache;
   refresher: Refresher;
+  downloader: Downloader;
+  socket: LiveSocket;
   files: FileShelf;
   ledger: Ledger;
   sender: Sender;
@@ -59,8 +63,9 @@ export async function openWorkspace(
       if (error?.kind === 'session') onSessionDead(error);
     },
   });
-  const cache = new Cache(cacheStorage, owner, api);
+  const cache = new Cache(cacheStorage, owner, api, account.getState);
   const refresher = new Refresher(api, cache);
+  const socket = new LiveSocket({ serverUrl, token, onSessionDead });
   const files = openShelf(owner);
   const now = (): string => new Date().toISOString();
   const ledger = new Ledger({ owner, storage: workStorage, files, siblings, now });
@@ -83,6 +88,9 @@ export async function openWorkspace(
   await drafts.load(new Set(ledger.entries.map((entry) => entry.id)));
   sweepShelf(files, ledger, drafts).catch(() => {});
 
+  const today = (): string => dayAt(Date.now(), account.getState().company.timeZone);
+  const downloader = new Downloader({ api, cache, userId: user.id, today });
+
   const buildOverlay = (): { current: Overlay } => ({
     current: new Overlay(
       account.getState(),
@@ -97,10 +105,12 @@ export async function openWorkspace(
 
   return {
     ...{ serverUrl, token, owner, account, connection, api, cache, refresher },
-    ...{ files, ledger, sender, drafts, overlay },
+    ...{ downloader, socket, files, ledger, sender, drafts, overlay },
     async close() {
       sender.stop();
       refresher.stop();
+      downloader.stop();
+      socket.disconnect();
       await Promise.all([cache.close(), drafts.settled()]);
     },
   };

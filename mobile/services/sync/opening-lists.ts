@@ -1,11 +1,8 @@
-import { addDays, startOfWeek, upcomingMoveWindow, type DayRange } from '@genba/contract';
+import { upcomingMoveWindow } from '@genba/contract';
 import type { Source } from '@/services/cache/cache';
-import { homeSource, pagedSource, wholeSource } from '@/services/cache/sources';
+import { homeSource, keptWeeks, pagedSource, wholeSource } from '@/services/cache/sources';
 
-export function weekOf(day: string): DayRange {
-  const from = startOfWeek(day);
-  return { from, to: addDays(from, 6) };
-}
+export { weekOf } from '@/services/cache/sources';
 
 /**
  * What the app keeps for offline use besides the properties' packs. A screen finds its list here
@@ -19,8 +16,7 @@ export function openingLists(today: string): Source<unknown>[] {
     wholeSource('members', {}),
     wholeSource('templates', {}),
     wholeSource('last-visits', {}),
-    wholeSource('events', weekOf(today)),
-    wholeSource('events', weekOf(addDays(today, 7))),
+    ...keptWeeks(today),
     pagedSource('repairs', { status: 'open' }),
     pagedSource('renewals', {}),
     pagedSource('applications', { open: true }),

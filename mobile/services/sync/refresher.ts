@@ -1,10 +1,13 @@
-import { resourceNames, syncSchema, type Resource } from '@genba/contract';
+import { dayAt, resourceNames, syncSchema, type Resource } from '@genba/contract';
 import type { ApiClient } from '@/services/api/client';
 import type { Cache } from '@/services/cache/cache';
 import type { Topic } from '@/services/cache/freshness';
 
 /** Changes that come in a burst, such as a report's photos, are fetched together. */
 const SETTLE_MS = 150;
+
+/** Lists that change at midnight, though no record does. */
+const DAILY: Topic[] = ['renewals', 'last-visits'];
 
 const isResource = (name: string): name is Resource => resourceNames.includes(name as Resource);
 
@@ -56,14 +59,17 @@ export class Refresher {
   private async refresh(): Promise<void> {
     if (this.stopped) return;
     const { freshness } = this.cache;
-    const since = freshness.state.getState().cursor ?? undefined;
+    const { cursor: since, syncedAt } = freshness.state.getState();
     const { cursor, reset, stale, propertyIds } = await this.api.get('/sync', syncSchema, {
-      cursor: since,
+      cursor: since ?? undefined,
     });
     const changed: Topic[] = [
       ...stale.filter(isResource),
       ...propertyIds.map((id): Topic => `pack/${id}`),
     ];
+    const { timeZone } = this.cache.account().company;
+    if (syncedAt && dayAt(syncedAt, timeZone) !== dayAt(Date.now(), timeZone))
+      changed.push(...DAILY);
     await freshness.note(reset ? 'everything' : changed, {
       cursor,
       syncedAt: new Date().toISOString(),

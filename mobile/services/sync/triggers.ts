@@ -11,12 +11,15 @@ export function keepInTouch({
   ledger,
   sender,
   refresher,
+  downloader,
+  socket,
   connection,
   serverUrl,
 }: Workspace): () => void {
   function tryNow(): void {
     void sender.wake();
     void refresher.now();
+    socket.connect();
   }
 
   let poll: ReturnType<typeof setTimeout>;
@@ -35,7 +38,13 @@ export function keepInTouch({
     () => clearTimeout(poll),
     onConnectivityHint(serverUrl, tryNow),
     connection.subscribe(schedulePoll),
-    refresher.onRefreshed(() => void sender.wake()),
+    () => socket.disconnect(),
+    // `ready` too: it follows a gap, in which anything may have changed.
+    socket.onFrame(() => refresher.soon()),
+    refresher.onRefreshed(() => {
+      sender.signalReturned();
+      downloader.soon();
+    }),
     siblings.listen(ledger.topic, () => void ledger.load().catch(() => {})),
   ];
   tryNow();

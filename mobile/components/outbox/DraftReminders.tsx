@@ -1,0 +1,52 @@
+import { sortedBy } from '@genba/contract';
+import { StackActions } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { IconRow, SectionCard } from '@/components/base';
+import { usePropertyIndex } from '@/hooks/data/directory';
+import { useFormats } from '@/hooks/formats';
+import { useAppNavigation } from '@/hooks/navigation';
+import { useWorkspace } from '@/hooks/workspace';
+import { outbox } from '@/locales/outbox';
+import type { Draft } from '@/services/outbox/drafts';
+import { NewerFormatNotice } from './NewerFormatNotice';
+
+type Form = keyof typeof outbox.en.draftOf;
+
+const formOf = ({ route: { name } }: Draft): Form =>
+  name in outbox.en.draftOf ? (name as Form) : 'other';
+
+function DraftRow({ draft }: { draft: Draft }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { propertyId } = draft.values as { propertyId?: string | null };
+  const property = usePropertyIndex().data?.byId.get(propertyId ?? '');
+  return (
+    <IconRow
+      icon="create"
+      tone="warning"
+      title={[t(`outbox.draftOf.${formOf(draft)}`), property?.name].filter(Boolean).join(' · ')}
+      subtitle={`${t('common.draftSaved')} · ${useFormats().moment(draft.savedAt)}`}
+      onPress={() => navigation.dispatch(StackActions.push(draft.route.name, draft.route.params))}
+    />
+  );
+}
+
+/** The forms that were left unfinished, latest first. A tap takes one up again. */
+export function DraftReminders(): ReactNode {
+  const { t } = useTranslation();
+  const drafts = Object.values(useStore(useWorkspace().drafts.state, (state) => state.drafts));
+  return (
+    <>
+      <NewerFormatNotice />
+      {drafts.length > 0 && (
+        <SectionCard title={t('outbox.drafts')}>
+          {sortedBy(drafts, (draft) => -Date.parse(draft.savedAt)).map((draft) => (
+            <DraftRow key={draft.name} draft={draft} />
+          ))}
+        </SectionCard>
+      )}
+    </>
+  );
+}

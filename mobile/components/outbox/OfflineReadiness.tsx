@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
+import { Banner, Card, Icon, Label, ProgressBar, Row } from '@/components/base';
+import { useOnline, useWorkspace } from '@/hooks/workspace';
+
+/** Whether the phone holds what a day without signal needs. */
+export function OfflineReadiness(): ReactNode {
+  const { t } = useTranslation();
+  const { downloader, refresher } = useWorkspace();
+  const { phase, done, total } = useStore(downloader.readiness);
+  const online = useOnline();
+
+  if (phase === 'ready') {
+    return (
+      <Row role="status" gap="xs" style={styles.ready}>
+        <Icon name="checkmark-circle" size={16} color="success" />
+        <Label variant="detail">{t('outbox.readiness.ready')}</Label>
+      </Row>
+    );
+  }
+  if (phase === 'full') {
+    const onPress = (): void => void refresher.now().then(() => downloader.now());
+    const action = { label: t('common.retry'), onPress };
+    return (
+      <Banner tone="danger" icon="alert-circle" text={t('outbox.readiness.full')} action={action} />
+    );
+  }
+  if (phase === 'waiting' && !online) {
+    return <Banner icon="cloud-download" text={t('outbox.readiness.waiting')} />;
+  }
+  const label = t('outbox.readiness.downloading');
+  return (
+    <Card snug>
+      <Label variant="detail">
+        {total > 0 ? t('outbox.readiness.counted', { done, total }) : label}
+      </Label>
+      <ProgressBar fraction={done / total} label={label} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ ready: { justifyContent: 'center' } });
