@@ -10,6 +10,12 @@ export const outbox = wording(
       waiting: 'Not ready for offline use yet. The download goes on when there is signal.',
       full: 'Not ready for offline use: the phone’s storage is full. Free some space and retry.',
     },
+    signOut: {
+      question: 'Sign out with unsent work?',
+      warning:
+        'Unsent items: {{total}}. They stay on this phone, and are sent only when you sign in here again.',
+      anyway: 'Sign out anyway',
+    },
     drafts: 'Unfinished drafts',
     draftOf: {
       RepairIntake: 'Repair',
@@ -32,6 +38,12 @@ export const outbox = wording(
       ready: 'オフラインでも使えます',
       waiting: 'オフライン用のデータがまだ揃っていません。電波が戻ると続きを保存します。',
       full: '端末の空き容量が足りず、オフライン用のデータを保存できません。空きを作って再試行してください。',
+    },
+    signOut: {
+      question: '未送信のままログアウトしますか？',
+      warning:
+        '未送信が{{total}}件あります。データはこの端末に残り、次にこの端末でログインしたときに送信されます。',
+      anyway: 'このままログアウト',
     },
     drafts: '書きかけの下書き',
     draftOf: {

@@ -1,4 +1,5 @@
-import { useQuery } from '@tanstack/react-query';
+import { hashKey, useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { useWorkspace } from '@/hooks/workspace';
 import type { Source } from '@/services/cache/cache';
@@ -19,6 +20,10 @@ export function useCached<Value>(
 ): Loadable<Value> & { tick: number } {
   const { cache } = useWorkspace();
   const { data, error, refetch } = useQuery({ ...cache.queryOptions(source), enabled });
+  const shownKey = data && hashKey(source.key);
+  useEffect(() => {
+    if (shownKey) void cache.entries.touch(shownKey, 'opened');
+  }, [cache, shownKey]);
   return { data: data?.value, tick: data?.tick ?? 0, error, retry: () => void refetch() };
 }
 

@@ -1,4 +1,4 @@
-import axios, { type AxiosRequestConfig } from 'axios';
+import axios, { type AxiosRequestConfig, type AxiosResponseHeaders } from 'axios';
 import { z } from 'zod';
 import { ApiError, toApiError } from './errors';
 
@@ -9,6 +9,24 @@ z.config({ jitless: true });
 
 /** For a call that answers 204. */
 export const noContent = z.literal('');
+
+const fileAnswer = z.object({
+  bytes: z.custom<ArrayBuffer>(),
+  // Nothing else is ever shown or shared, so a captive portal's page is a stranger's answer.
+  mime: z.enum(['application/pdf', 'image/jpeg', 'image/png', 'image/webp']),
+  disposition: z.string().optional(),
+});
+export type ApiFile = z.infer<typeof fileAnswer>;
+
+/** A file as `fileAnswer` describes it, or the problem that came in its place. */
+function readFileAnswer(bytes: ArrayBuffer, headers: AxiosResponseHeaders): unknown {
+  const mime = String(headers['content-type']);
+  if (mime.includes('json')) return JSON.parse(new TextDecoder().decode(bytes));
+  return { bytes, mime, disposition: headers['content-disposition'] as unknown };
+}
+
+/** The stand-in's media have `memory://` URLs, and are served under the same paths. */
+const pathOf = (url: string): string => url.replace(/^memory:\/\//, '/');
 
 type Answer<Value> = z.ZodType<Value>;
 
@@ -26,6 +44,8 @@ export interface ApiClient {
     form: FormData,
     onProgress?: (fraction: number) => void,
   ): Promise<Value>;
+  /** A photo or a document, by the URL that the API gave. */
+  download(url: string): Promise<ApiFile>;
   /** What an image or a document viewer needs to fetch one of the API's URLs. */
   sourceOf(url: string): { uri: string; headers: Record<string, string> };
 }
@@ -93,6 +113,11 @@ export function createApiClient({ serverUrl, token, onOutcome }: ApiOptions): Ap
         answer,
         onProgress,
       ),
-    sourceOf: (url) => ({ uri: `${serverUrl}/${url.replace(/^(memory:\/\/|\/)/, '')}`, headers }),
+    download: (url) =>
+      call(
+        { url: pathOf(url), responseType: 'arraybuffer', transformResponse: readFileAnswer },
+        fileAnswer,
+      ),
+    sourceOf: (url) => ({ uri: serverUrl + pathOf(url), headers }),
   };
 }

@@ -3,7 +3,7 @@ import { QueryClient, type Query, type UseQueryOptions } from '@tanstack/react-q
 import type { ApiClient } from '@/services/api/client';
 import type { KeyValueStore } from '@/services/device/key-value-store';
 import { AppError } from '@/utils/app-error';
-import { EntryStore, type Cached, type Key } from './entry-store';
+import { EntryStore, type Cached } from './entry-store';
 import { Freshness, type Topic } from './freshness';
 
 /** Raise it when a cached record's shape changes: the old rows are then simply not read. */
@@ -11,7 +11,7 @@ const CACHE_FORMAT = 1;
 
 /** One answer that the phone keeps. */
 export interface Source<Value> {
-  key: Key;
+  key: readonly unknown[];
   topics: readonly Topic[];
   /** `previous` is the answer that it replaces, and `changedProperties` those changed since it. */
   fetch(api: ApiClient, previous?: Value, changedProperties?: string[] | null): Promise<Value>;
@@ -76,7 +76,6 @@ export class Cache {
         known = borrowed;
         void this.entries.write([[source.key, known]]);
       }
-      this.noteOpened(source);
       if (known && !this.freshness.isStale(source.topics, known.tick)) return known;
       // Shown while the fetch runs, and kept if it fails.
       const shown = known ?? (await source.substitute?.(this));
@@ -86,13 +85,8 @@ export class Cache {
     const changedProperties = known ? this.freshness.propertiesChangedSince(known.tick) : null;
     const fetched = { value: await source.fetch(this.api, known?.value, changedProperties), tick };
     void this.entries.write([[source.key, fetched]]);
-    this.noteOpened(source);
     if (this.freshness.isStale(source.topics, tick)) setTimeout(() => void this.refetchStale());
     return fetched;
-  }
-
-  private noteOpened({ key }: Source<unknown>): void {
-    void this.entries.touch(key, 'opened');
   }
 
   inMemory<Value>(source: Source<Value>): Cached<Value> | undefined {
@@ -130,9 +124,11 @@ export class Cache {
       const shown = this.inMemory(source);
       if (shown && shown.tick < answer.tick) this.queries.setQueryData(source.key, answer);
     }
-    const stored = await this.entries.write(answers.map(([{ key }, answer]) => [key, answer]));
+    const stored = await this.entries.write(
+      answers.map(([{ key }, answer]) => [key, answer]),
+      { pinned: true },
+    );
     if (!stored) throw new AppError('storage_full');
-    await Promise.all(answers.map(([{ key }]) => this.entries.touch(key, 'ahead')));
   }
 
   /** Fetches again what is on screen and out of date, and with `failedToo` what had failed. */

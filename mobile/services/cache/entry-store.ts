@@ -5,7 +5,7 @@ import { createSerial } from '@/utils/serial';
 
 /** Three bytes each at worst, which stays within the 300 MB that the Android build allows. */
 const BUDGET_CHARACTERS = 80_000_000;
-const INDEX_KEY = ['index'];
+const INDEX_KEY = 'index';
 const INDEX_WRITE_DELAY_MS = 500;
 
 export interface Cached<Value> {
@@ -14,7 +14,9 @@ export interface Cached<Value> {
   tick: number;
 }
 
-export type Key = readonly unknown[];
+export type Key = string | readonly unknown[];
+
+const nameOf = (key: Key): string => (typeof key === 'string' ? key : hashKey(key));
 
 /** `openedAt` is 0 for what no screen has shown. `aheadAt` is 0 for what was not fetched ahead. */
 type IndexRow = [tick: number, characters: number, openedAt: number, aheadAt: number];
@@ -51,25 +53,25 @@ export class EntryStore {
 
   /** The tick of a stored entry, without reading it. */
   tickOf(key: Key): number | undefined {
-    return this.index.get(hashKey(key))?.[0];
+    return this.index.get(nameOf(key))?.[0];
   }
 
   openedAt(key: Key): number {
-    return this.index.get(hashKey(key))?.[2] ?? 0;
+    return this.index.get(nameOf(key))?.[2] ?? 0;
   }
 
   /** Says that a screen showed the entry, or that it was wanted ahead. Either delays its eviction. */
   touch(key: Key, why: 'opened' | 'ahead'): Promise<void> {
     return this.inTurn(() => {
-      const indexed = this.index.get(hashKey(key));
+      const indexed = this.index.get(nameOf(key));
       if (indexed) indexed[why === 'opened' ? 2 : 3] = Date.now();
-      this.indexIsStored = false;
+      if (indexed) this.writeIndexSoon();
       return Promise.resolve();
     });
   }
 
   async read<Value>(key: Key): Promise<Cached<Value> | undefined> {
-    const name = hashKey(key);
+    const name = nameOf(key);
     try {
       const [row] = await this.storage.getMany([this.prefix + name]);
       if (row?.startsWith('{')) return JSON.parse(row) as Cached<Value>;
@@ -83,28 +85,29 @@ export class EntryStore {
     return undefined;
   }
 
-  /** Resolves to whether they were stored. One that is older than what is stored is left out. */
-  write(entries: [Key, Cached<unknown>][]): Promise<boolean> {
+  /**
+   * Resolves to whether they were stored. One that is older than what is stored is left out.
+   * `pinned` ones are wanted ahead of need.
+   */
+  write(entries: [Key, Cached<unknown>][], { pinned = false } = {}): Promise<boolean> {
     return this.unlessClosed(async () => {
       const texts = entries
         .filter(([key, { tick }]) => !this.holdsNewer(key, tick))
-        .map(([key, entry]) => ({ ...entry, name: hashKey(key), json: JSON.stringify(entry) }));
+        .map(([key, entry]) => ({ ...entry, name: nameOf(key), json: JSON.stringify(entry) }));
       await this.storage.setMany(texts.flatMap(({ name, json }) => this.rowsOf(name, json)));
       for (const { name, tick, json } of texts) {
         const [, , openedAt = 0, aheadAt = 0] = this.index.get(name) ?? [];
-        this.index.set(name, [tick, json.length, openedAt, aheadAt]);
+        this.index.set(name, [tick, json.length, openedAt, pinned ? Date.now() : aheadAt]);
       }
       await this.evict(new Set(texts.map(({ name }) => name)));
-      this.indexIsStored = false;
-      clearTimeout(this.indexTimer);
-      this.indexTimer = setTimeout(() => void this.writeIndex(), INDEX_WRITE_DELAY_MS);
+      this.writeIndexSoon();
     });
   }
 
   /** A row of the cache's own bookkeeping, which is never evicted. */
   writeUnindexed(key: Key, entry: Cached<unknown>): Promise<boolean> {
     return this.unlessClosed(() =>
-      this.storage.setMany(this.rowsOf(hashKey(key), JSON.stringify(entry))),
+      this.storage.setMany(this.rowsOf(nameOf(key), JSON.stringify(entry))),
     );
   }
 
@@ -112,9 +115,16 @@ export class EntryStore {
     return this.unlessClosed(async () => {
       if (this.indexIsStored) return;
       const json = JSON.stringify({ value: [...this.index], tick: 0 });
-      await this.storage.setMany(this.rowsOf(hashKey(INDEX_KEY), json));
+      await this.storage.setMany(this.rowsOf(INDEX_KEY, json));
       this.indexIsStored = true;
     });
+  }
+
+  private writeIndexSoon(): void {
+    this.indexIsStored = false;
+    clearTimeout(this.indexTimer);
+    if (!this.closed)
+      this.indexTimer = setTimeout(() => void this.writeIndex(), INDEX_WRITE_DELAY_MS);
   }
 
   /** A tick from the future was given before the clock was set back, and counts for nothing. */

@@ -2,7 +2,7 @@ import type { RecordOf, Resource } from '@genba/contract';
 import { createStore } from 'zustand/vanilla';
 import type { EntryStore } from './entry-store';
 
-const KEY = ['freshness'];
+const KEY = 'freshness';
 const REMEMBERED_RECORDS = 300;
 
 /** What an answer depends on: a resource, or one property's pack. */

@@ -1,4 +1,4 @@
-import { sortedBy } from '@genba/contract';
+import { sortedBy, type Markup } from '@genba/contract';
 import { createStore } from 'zustand/vanilla';
 import type { FileShelf } from '@/services/device/file-shelf';
 import type { KeyValueStore } from '@/services/device/key-value-store';
@@ -120,6 +120,17 @@ export class Ledger {
         return earlier && !isRevocable(earlier) ? earlier : waiting(intent);
       });
       return { ...stored, place: namesOf(place), steps };
+    });
+  }
+
+  /** Changes the mark-up of a photo that has surely not arrived. */
+  async markUp(id: string, photoId: string, markup: Markup): Promise<void> {
+    await this.change(id, (stored) => {
+      const photo = stored?.steps.find((step) => step.payload.id === photoId);
+      if (!stored || photo?.kind !== 'photo' || !isRevocable(photo))
+        throw new AppError('may_have_arrived');
+      const marked = { ...photo, payload: { ...photo.payload, ...markup } };
+      return { ...stored, steps: stored.steps.map((step) => (step === photo ? marked : step)) };
     });
   }
 

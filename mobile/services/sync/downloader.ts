@@ -4,7 +4,7 @@ import type { ApiClient } from '@/services/api/client';
 import type { Cache } from '@/services/cache/cache';
 import { fetchPacks, keptWeeks, packSource, wholeSource } from '@/services/cache/sources';
 import { AppError } from '@/utils/app-error';
-import { packBatches, propertiesToKeep } from './kept-properties';
+import { lastOpenedFirst, packBatches, propertiesToKeep } from './kept-properties';
 import { openingLists } from './opening-lists';
 
 /** In a busy company changes never stop. They are gathered for this long between two passes. */
@@ -103,12 +103,12 @@ export class Downloader {
 
   private async chooseProperties(): Promise<Property[]> {
     const { cache, userId, today } = this.options;
-    const properties = await cache.peek(wholeSource('properties', {}));
+    const all = (await cache.peek(wholeSource('properties', {})))?.value.items ?? [];
     const weeks = await Promise.all(keptWeeks(today()).map((week) => cache.peek(week)));
-    return propertiesToKeep(properties?.value.items ?? [], {
+    return propertiesToKeep(all, {
       userId,
       events: weeks.flatMap((week) => week?.value.items ?? []),
-      openedAt: (id) => cache.entries.openedAt(packSource(id).key),
+      recent: lastOpenedFirst(all, cache),
     });
   }
 

@@ -1,4 +1,6 @@
 import { sortedBy, type Property, type ScheduleEvent } from '@genba/contract';
+import type { Cache } from '@/services/cache/cache';
+import { packSource } from '@/services/cache/sources';
 
 const MOST_PROPERTIES = 1000;
 const MOST_RECENT = 200;
@@ -9,22 +11,26 @@ const BATCH_UNITS = 400;
 export interface Interests {
   userId: string;
   events: readonly ScheduleEvent[];
-  /** When a screen last showed the property, or 0. */
-  openedAt: (propertyId: string) => number;
+  recent: readonly Property[];
+}
+
+/** Those that a screen has shown. */
+export function lastOpenedFirst(all: readonly Property[], cache: Cache): Property[] {
+  const openedAt = ({ id }: Property): number => cache.entries.openedAt(packSource(id).key);
+  return sortedBy(all.filter(openedAt), (property) => -openedAt(property));
 }
 
 /** The properties whose packs the phone keeps, those needed soonest first. */
 export function propertiesToKeep(
   all: readonly Property[],
-  { userId, events, openedAt }: Interests,
+  { userId, events, recent }: Interests,
 ): Property[] {
   const scheduled = new Set(
     events.filter((event) => event.assigneeId === userId).map((event) => event.propertyId),
   );
-  const opened = all.filter(({ id }) => openedAt(id) > 0);
   const wanted = new Set([
     ...all.filter(({ id }) => scheduled.has(id)),
-    ...sortedBy(opened, ({ id }) => -openedAt(id)).slice(0, MOST_RECENT),
+    ...recent.slice(0, MOST_RECENT),
     ...all.filter(({ assigneeId }) => assigneeId === userId),
     ...(all.length <= MOST_PROPERTIES ? all : []),
   ]);

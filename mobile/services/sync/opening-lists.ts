@@ -1,4 +1,4 @@
-import { upcomingMoveWindow } from '@genba/contract';
+import { daysOfMonth, upcomingMoveWindow } from '@genba/contract';
 import type { Source } from '@/services/cache/cache';
 import { homeSource, keptWeeks, pagedSource, wholeSource } from '@/services/cache/sources';
 
@@ -18,6 +18,7 @@ export function openingLists(today: string): Source<unknown>[] {
     wholeSource('last-visits', {}),
     ...keptWeeks(today),
     pagedSource('repairs', { status: 'open' }),
+    pagedSource('reports', daysOfMonth(today.slice(0, 7))),
     pagedSource('renewals', {}),
     pagedSource('applications', { open: true }),
     pagedSource('applications', { needsAction: true }),
