@@ -28,6 +28,15 @@ export function showNotice(text: string): void {
   Toast.show({ type: 'success', text1: text, visibilityTime: 2000 });
 }
 
+/** News from a teammate. A tap leads to it. */
+export function showNews(text: string, open: () => void): void {
+  const onPress = (): void => {
+    Toast.hide();
+    open();
+  };
+  Toast.show({ type: 'info', text1: text, visibilityTime: 6000, onPress });
+}
+
 export function showFailure(failure: unknown): void {
   const text1 = typeof failure === 'string' ? failure : describeFailure(failure);
   Toast.show({ type: 'error', text1, visibilityTime: 6000 });

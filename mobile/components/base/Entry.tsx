@@ -1,7 +1,15 @@
 import type { ReactNode, Ref } from 'react';
 import { TextInput, View, type TextInputProps, type TextStyle } from 'react-native';
 import { useTranslation } from 'react-i18next';
-import { radius, space, textSize, themedStyles, TOUCH_SIZE, usePalette } from '@/theme';
+import {
+  CARD_SHADOW,
+  radius,
+  space,
+  textSize,
+  themedStyles,
+  TOUCH_SIZE,
+  usePalette,
+} from '@/theme';
 import { IconButton } from './Button';
 import { Icon } from './Icon';
 
@@ -39,13 +47,15 @@ interface SearchBoxProps {
   placeholder: string;
   value: string;
   onChange: (text: string) => void;
+  /** Outside a card, it is one itself. */
+  onGround?: boolean;
 }
 
-export function SearchBox({ placeholder, value, onChange }: SearchBoxProps): ReactNode {
+export function SearchBox({ placeholder, value, onChange, onGround }: SearchBoxProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <View style={styles.search}>
+    <View style={[styles.search, onGround && styles.onGround]}>
       <Icon name="search" size={18} color="textFaint" />
       <Entry
         role="searchbox"
@@ -80,5 +90,12 @@ const useStyles = themedStyles((palette) => ({
     borderRadius: radius.md,
     backgroundColor: palette.well,
   },
-  searchInput: { flex: 1, minWidth: 0, paddingLeft: space.sm, paddingVertical: space.sm },
+  onGround: { marginTop: space.xs, backgroundColor: palette.card, boxShadow: CARD_SHADOW },
+  searchInput: {
+    backgroundColor: 'transparent',
+    flex: 1,
+    minWidth: 0,
+    paddingLeft: space.sm,
+    paddingVertical: space.sm,
+  },
 }));

@@ -11,11 +11,12 @@ import { Button } from './Button';
 import { Card } from './Card';
 import { Label } from './Label';
 import { Row } from './Stack';
+import { Touchable } from './Touchable';
 
 function ToastCard({ text, failed }: { text?: string; failed?: boolean }): ReactNode {
   const styles = useStyles();
   return (
-    <View style={styles.toast}>
+    <View style={[styles.toast, styles.untouchable]}>
       <Banner
         text={text ?? ''}
         tone={failed ? 'danger' : 'success'}
@@ -25,7 +26,16 @@ function ToastCard({ text, failed }: { text?: string; failed?: boolean }): React
   );
 }
 
+function NewsCard({ text, onPress }: { text?: string; onPress: () => void }): ReactNode {
+  return (
+    <Touchable onPress={onPress} style={useStyles().toast}>
+      <Banner text={text ?? ''} tone="primary" icon="notifications" />
+    </Touchable>
+  );
+}
+
 const toasts: ToastConfig = {
+  info: ({ text1, isVisible, onPress }) => isVisible && <NewsCard text={text1} onPress={onPress} />,
   success: ({ text1, isVisible }) => isVisible && <ToastCard text={text1} />,
   error: ({ text1, isVisible }) => isVisible && <ToastCard text={text1} failed />,
 };
@@ -103,8 +113,8 @@ const useStyles = themedStyles((palette) => ({
     maxWidth: 420,
     borderRadius: radius.md,
     boxShadow: CARD_SHADOW,
-    pointerEvents: 'none',
   },
+  untouchable: { pointerEvents: 'none' },
   scrim: {
     flex: 1,
     alignItems: 'center',
