@@ -1,3 +1,4 @@
 import type { ScreenTable } from '@/app/screen-table';
+import { DocumentScreen } from './DocumentScreen';
 
-export const documentScreens: ScreenTable = {};
+export const documentScreens: ScreenTable = { Document: DocumentScreen };

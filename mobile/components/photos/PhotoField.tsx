@@ -17,7 +17,7 @@ export function PhotoField<Values extends FieldValues, Output>(
       label={limit > 1 ? `${label} ${photos.length}/${limit}` : label}
       fault={fieldState.error?.message}
     >
-      <PhotoTray photos={photos} onChange={field.onChange} limit={limit} />
+      <PhotoTray photos={photos} onChange={field.onChange} limit={limit} slot={name} />
     </Field>
   );
 }

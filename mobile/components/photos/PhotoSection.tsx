@@ -1,19 +1,29 @@
-import { limits, type PhotoParentType } from '@genba/contract';
-import type { ReactNode } from 'react';
+import { limits, photoPhases, type PhotoParentType, type PhotoPhase } from '@genba/contract';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Button, Column, DeliveryBadge, Label, Row, SectionCard } from '@/components/base';
+import {
+  Banner,
+  Column,
+  Label,
+  RefreshFailure,
+  Row,
+  SectionCard,
+  Segmented,
+} from '@/components/base';
 import { useEnqueue } from '@/hooks/data/outbox';
-import { useAllRecords } from '@/hooks/data/records';
 import { usePhotoCapture } from '@/hooks/photos/capture';
+import { useSavedPhotoEditing } from '@/hooks/photos/editing';
+import { useParentPhotos, type PhotoParent } from '@/hooks/photos/parent-photos';
 import type { EntryPlace } from '@/services/outbox/entries';
 import { photoIntent } from '@/services/outbox/kept-photos';
-import { Picture } from './Picture';
+import { CaptureNotes, CaptureTiles } from './Capture';
+import { PhotoGrid } from './PhotoGrid';
+import { WaitingTile } from './Tiles';
 
 export interface PhotoSectionProps {
   parentType: PhotoParentType;
   /** The record. Its `photoIds` tell which photos are still on their way. */
-  parent: { id: string; delivery?: string; photoIds?: string[] };
+  parent: PhotoParent;
   /** Names added photos in the outbox. */
   place: EntryPlace | null;
   title?: string;
@@ -21,53 +31,70 @@ export interface PhotoSectionProps {
   phased?: boolean;
 }
 
-/** A saved record's photos with their uploaders, and the buttons that add more. */
-export function PhotoSection({ parentType, parent, place, title }: PhotoSectionProps): ReactNode {
+const limit = limits.photosPerParent;
+
+/** A saved record's photos with their uploaders, and the tiles that add more. */
+export function PhotoSection(props: PhotoSectionProps): ReactNode {
+  const { parentType, parent, place, title, phased } = props;
   const { t } = useTranslation();
   const enqueue = useEnqueue();
-  const filter = { parentType, parentId: parent.id };
-  const photos = useAllRecords('photos', filter, !parent.delivery).data ?? [];
-  const { capture, busy } = usePhotoCapture(
-    limits.photosPerParent - photos.length,
-    async (kept) => {
-      for (const photo of kept) await enqueue([photoIntent(photo, filter)], place);
-    },
-  );
+  const editing = useSavedPhotoEditing();
+  const list = useParentPhotos(parentType, parent);
+  const { data: photos = [], error, count, onTheirWay } = list;
+  const [chosenPhase, setPhase] = useState<PhotoPhase>();
+  const phase =
+    chosenPhase ?? (photos.some((photo) => photo.phase === 'after') ? 'after' : 'before');
+
+  const capture = usePhotoCapture({
+    slot: parent.id,
+    phase: phased ? phase : undefined,
+    room: limit - count - onTheirWay,
+    outlivesScreen: true,
+    onKept: (photo, pickedAs) =>
+      enqueue([photoIntent(photo, { parentType, parentId: parent.id, phase: pickedAs })], place),
+  });
+  const adding = { capture, count: count + onTheirWay, limit };
+  const missing = count - photos.filter((photo) => photo.delivery !== 'failed').length;
+
   return (
-    <SectionCard title={`${title ?? t('photos.title')} ${photos.length}/${limits.photosPerParent}`}>
-      <Row wrap>
-        {photos.map((photo, index) => (
-          <Column key={photo.id} gap="xs">
-            <Picture
-              url={photo.thumbnailUrl}
-              accessibilityLabel={t('photos.one', { index: index + 1 })}
-              style={styles.tile}
+    <SectionCard title={`${title ?? t('photos.title')} ${count}/${limit}`}>
+      <RefreshFailure {...list} />
+      {error && missing > 0 && (
+        <Banner
+          icon="cloud-offline"
+          text={t('photos.notLoaded', { total: missing })}
+          action={{ label: t('common.retry'), onPress: list.retry }}
+        />
+      )}
+      <PhotoGrid photos={photos} editing={editing} withUploaders>
+        {!error && missing > 0 && <WaitingTile label={t('common.loading')} />}
+        {onTheirWay > 0 && (
+          <WaitingTile
+            icon="time-outline"
+            label={t(onTheirWay > 1 ? 'photos.onTheirWay' : 'photos.oneOnItsWay', {
+              total: onTheirWay,
+            })}
+          />
+        )}
+        <CaptureTiles {...adding} />
+      </PhotoGrid>
+      {phased && adding.count < limit && (
+        <Row>
+          <Label variant="detail">{t('photos.addAs')}</Label>
+          <Column grow>
+            <Segmented
+              label={t('photos.addAs')}
+              options={photoPhases.map((value) => ({
+                value,
+                label: t(`terms.photoPhase.${value}`),
+              }))}
+              value={phase}
+              onChange={setPhase}
             />
-            <Label variant="caption">{photo.uploaderName ?? t('common.vendor')}</Label>
-            <DeliveryBadge delivery={photo.delivery} />
           </Column>
-        ))}
-      </Row>
-      <Row>
-        <Button
-          grow
-          variant="outline"
-          icon="camera"
-          label={t('photos.take')}
-          busy={busy}
-          onPress={() => capture('camera')}
-        />
-        <Button
-          grow
-          variant="outline"
-          icon="images"
-          label={t('photos.choose')}
-          disabled={busy}
-          onPress={() => capture('library')}
-        />
-      </Row>
+        </Row>
+      )}
+      <CaptureNotes {...adding} />
     </SectionCard>
   );
 }
-
-const styles = StyleSheet.create({ tile: { width: 96, height: 96 } });

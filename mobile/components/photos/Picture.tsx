@@ -1,11 +1,18 @@
 import { Image, type ImageProps } from 'expo-image';
 import type { ReactNode } from 'react';
-import { useImageSource } from '@/hooks/photos/image-source';
+import { useImageUri } from '@/hooks/photos/image-source';
 import { radius, themedStyles } from '@/theme';
+
+/** An image that is on the phone already, so it needs no second copy on disk. */
+export function LocalImage({ uri, ...image }: { uri: string | undefined } & ImageProps): ReactNode {
+  return (
+    <Image source={uri} cachePolicy="memory" accessibilityLabel="" draggable={false} {...image} />
+  );
+}
 
 /** Any photo, by its URL. */
 export function Picture({ url, ...image }: { url: string } & ImageProps): ReactNode {
-  return <Image source={useImageSource(url)} recyclingKey={url} accessibilityLabel="" {...image} />;
+  return <LocalImage uri={useImageUri(url).data} recyclingKey={url} {...image} />;
 }
 
 /** Stands where a row's icon would. */

@@ -1,20 +1,26 @@
-import { useQuery } from '@tanstack/react-query';
-import type { ImageSource } from 'expo-image';
-import { useMemo } from 'react';
-import { useWorkspace } from '@/hooks/workspace';
-import { keptFileOf } from '@/services/outbox/previews';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useEffect, useEffectEvent } from 'react';
+import type { Loadable } from '@/hooks/data/cached';
+import { useOnline, useWorkspace } from '@/hooks/workspace';
+import { localUriOf } from '@/services/photos/media';
 
-/** What to show for a photo's URL, whether it is on the server or still on the phone. */
-export function useImageSource(url: string): ImageSource | null {
-  const { api, files } = useWorkspace();
-  const file = keptFileOf(url);
-  const { data: uri } = useQuery({
-    queryKey: ['kept-file', file],
-    queryFn: () => files.uriOf(file ?? ''),
-    enabled: file !== null,
+/**
+ * A URI on this phone for a photo's URL. `samePhoto` says that a changed URL is the same picture,
+ * as after its delivery, so the old one may show until the new one is there.
+ */
+export function useImageUri(url: string, { samePhoto = false } = {}): Loadable<string> {
+  const [workspace, online] = [useWorkspace(), useOnline()];
+  const { data, error, refetch } = useQuery({
+    queryKey: ['picture', url],
+    queryFn: () => localUriOf(workspace, url),
+    staleTime: Infinity,
+    // The phone's cache may drop the file, and asking it again is cheap.
+    gcTime: 60_000,
+    placeholderData: samePhoto ? keepPreviousData : undefined,
   });
-  return useMemo(
-    () => (file === null ? api.sourceOf(url) : uri ? { uri } : null),
-    [api, url, file, uri],
-  );
+  const retryFailure = useEffectEvent(() => error && void refetch());
+  useEffect(() => {
+    if (online) retryFailure();
+  }, [online]);
+  return { data, error, retry: () => void refetch() };
 }

@@ -1,4 +1,42 @@
-/** The server tells browsers to keep no media. */
-export function clearMediaCache(): Promise<void> {
-  return Promise.resolve();
+import { clear, delMany, get, set, values } from 'idb-keyval';
+import { indexedStore } from './indexed-db';
+import { beyondBudget, isTrimDue, type CachedFile } from './media-budget';
+
+// The server tells browsers to keep no media, so that signing out can empty all that is kept.
+const contents = indexedStore('media', 'relaxed');
+const index = indexedStore('media-index', 'relaxed');
+const uris = new Map<string, string>();
+
+function expose(name: string, bytes: Uint8Array<ArrayBuffer>): string {
+  const uri = uris.get(name) ?? URL.createObjectURL(new Blob([bytes], { type: 'image/jpeg' }));
+  uris.set(name, uri);
+  return uri;
+}
+
+async function store(name: string, bytes: Uint8Array<ArrayBuffer>): Promise<void> {
+  const file: CachedFile = { name, size: bytes.length, writtenAt: Date.now() };
+  await Promise.all([set(name, file, index), set(name, bytes, contents)]);
+  if (!isTrimDue()) return;
+  const oldest = beyondBudget(await values<CachedFile>(index));
+  await delMany(oldest, contents);
+  await delMany(oldest, index);
+}
+
+export async function cachedMediaUri(name: string): Promise<string | null> {
+  const exposed = uris.get(name);
+  if (exposed) return exposed;
+  const bytes = await get<Uint8Array<ArrayBuffer>>(name, contents).catch(() => undefined);
+  return bytes ? expose(name, bytes) : null;
+}
+
+export function cacheMedia(name: string, bytes: Uint8Array<ArrayBuffer>): Promise<string> {
+  // With storage full it still shows, until the page is closed.
+  store(name, bytes).catch(() => {});
+  return Promise.resolve(expose(name, bytes));
+}
+
+export async function clearMediaCache(): Promise<void> {
+  for (const uri of uris.values()) URL.revokeObjectURL(uri);
+  uris.clear();
+  await Promise.all([clear(contents), clear(index)]);
 }

@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, Loaded, Page } from '@/components/base';
+import { DocumentView } from '@/components/documents/DocumentView';
+import { useDocument } from '@/hooks/documents/document';
+import type { ScreenProps } from '@/hooks/navigation';
+import { shareFile } from '@/services/device/share-file';
+import { showFailure } from '@/services/feedback';
+
+export function DocumentScreen({ route }: ScreenProps<'Document'>): ReactNode {
+  const { t } = useTranslation();
+  // A typed link may lack them.
+  const { path = '', title = t('documents.title') } = route.params ?? {};
+  const loaded = useDocument(path, title);
+  const { data } = loaded;
+  return (
+    <Page
+      body="list"
+      title={title}
+      footer={
+        <Button
+          grow
+          icon="share-outline"
+          label={t('common.share')}
+          disabled={!data}
+          onPress={() => data && void shareFile(data).catch(showFailure)}
+        />
+      }
+    >
+      <Loaded from={loaded}>
+        {(file) => <DocumentView key={file.uri} file={file} onRetry={loaded.retry} />}
+      </Loaded>
+    </Page>
+  );
+}

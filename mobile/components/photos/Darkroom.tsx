@@ -1,0 +1,66 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Feedback, Label, Touchable, type IconName, type LabelProps } from '@/components/base';
+import { darkroom, space } from '@/theme';
+
+interface DarkroomProps {
+  label: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** The whole screen in black, for looking at a photo. Open while it is mounted. */
+export function Darkroom({ label, onClose, children }: DarkroomProps): ReactNode {
+  const { top } = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={label}
+      onRequestClose={onClose}
+    >
+      <StatusBar style="light" />
+      <GestureHandlerRootView style={styles.ground}>
+        <KeyboardAvoidingView behavior="padding" style={[styles.ground, { paddingTop: top }]}>
+          {children}
+        </KeyboardAvoidingView>
+      </GestureHandlerRootView>
+      <Feedback />
+    </Modal>
+  );
+}
+
+export function LightLabel({ style, ...label }: LabelProps): ReactNode {
+  return <Label {...label} style={[styles.text, style]} />;
+}
+
+interface LightButtonProps {
+  icon: IconName;
+  label: string;
+  onPress: () => void;
+  /** Shows the label under the icon, and shares a row with its neighbours. */
+  labelled?: boolean;
+  disabled?: boolean;
+}
+
+export function LightButton({ icon, label, labelled, ...touch }: LightButtonProps): ReactNode {
+  return (
+    <Touchable {...touch} aria-label={label} style={[styles.button, labelled && styles.labelled]}>
+      <Ionicons name={icon} size={24} color={darkroom.text} aria-hidden />
+      {labelled && <LightLabel variant="caption">{label}</LightLabel>}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  ground: { flex: 1, backgroundColor: darkroom.ground },
+  text: { color: darkroom.text },
+  button: { alignItems: 'center' },
+  labelled: { flex: 1, paddingVertical: space.xs },
+});

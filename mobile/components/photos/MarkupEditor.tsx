@@ -1,0 +1,141 @@
+import { markTools, type Mark, type MarkTool, type Photo, type PixelSize } from '@genba/contract';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View, type GestureResponderEvent } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button, Column, Entry, Row, Segmented } from '@/components/base';
+import type { MarkupSession } from '@/hooks/photos/markup';
+import { fitWithin } from '@/hooks/photos/zoom';
+import { markOf, pointAt, type Point } from '@/services/photos/strokes';
+import { PAGE_WIDTH, radius, space, themedStyles } from '@/theme';
+import { LightButton, LightLabel } from './Darkroom';
+import { Frame } from './Frame';
+import { WholePhoto } from './WholePhoto';
+
+interface CanvasProps {
+  photo: Photo;
+  size: PixelSize;
+  tool: MarkTool;
+  onMark: (mark: Mark) => void;
+}
+
+interface Stroke {
+  /** The photo's corner on the screen. Android gives no usable position once a finger has left a view. */
+  left: number;
+  top: number;
+  trail: Point[];
+}
+
+function Canvas({ photo, size, tool, onMark }: CanvasProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const [stroke, setStroke] = useState<Stroke | null>(null);
+  const drawn = stroke && markOf(tool, stroke.trail);
+
+  function begin({ nativeEvent }: GestureResponderEvent): void {
+    const { pageX, pageY, locationX, locationY } = nativeEvent;
+    const trail = [pointAt(locationX, locationY, size)];
+    setStroke({ left: pageX - locationX, top: pageY - locationY, trail });
+  }
+  function extend({ nativeEvent: { pageX, pageY } }: GestureResponderEvent): void {
+    setStroke(
+      (now) =>
+        now && { ...now, trail: [...now.trail, pointAt(pageX - now.left, pageY - now.top, size)] },
+    );
+  }
+  function finish({ nativeEvent: { pageX, pageY } }: GestureResponderEvent): void {
+    if (!stroke) return;
+    const end = pointAt(pageX - stroke.left, pageY - stroke.top, size);
+    const mark = markOf(tool, [...stroke.trail, end]);
+    if (mark) onMark(mark);
+    setStroke(null);
+  }
+
+  return (
+    <View
+      style={[size, styles.canvas]}
+      onStartShouldSetResponder={() => true}
+      onResponderTerminationRequest={() => false}
+      onResponderGrant={begin}
+      onResponderMove={extend}
+      onResponderRelease={finish}
+      onResponderTerminate={() => setStroke(null)}
+    >
+      <WholePhoto
+        photo={drawn ? { ...photo, marks: [...photo.marks, drawn] } : photo}
+        label={t('photos.canvas')}
+      />
+    </View>
+  );
+}
+
+export function MarkupEditor({
+  session,
+  photo,
+}: {
+  session: MarkupSession;
+  photo: Photo;
+}): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+  const [tool, setTool] = useState<MarkTool>('circle');
+  return (
+    <>
+      <Row gap="xs" style={styles.bar}>
+        <LightButton icon="close" label={t('common.cancel')} onPress={session.cancel} />
+        <LightLabel variant="detail" style={styles.hint}>
+          {t(`photos.hints.${tool}`)}
+        </LightLabel>
+      </Row>
+      <Frame>
+        {(frame) => (
+          <Canvas photo={photo} size={fitWithin(photo, frame)} tool={tool} onMark={session.add} />
+        )}
+      </Frame>
+      <Column style={[styles.tools, { paddingBottom: bottom + space.md }]}>
+        <Segmented
+          label={t('photos.tool')}
+          options={markTools.map((value) => ({ value, label: t(`photos.tools.${value}`) }))}
+          value={tool}
+          onChange={setTool}
+        />
+        <Entry
+          label={t('photos.caption')}
+          placeholder={t('photos.caption')}
+          value={photo.caption ?? ''}
+          onChangeText={session.setCaption}
+          enterKeyHint="done"
+        />
+        <Row>
+          <Button
+            grow
+            variant="outline"
+            icon="arrow-undo"
+            label={t('photos.undo')}
+            disabled={photo.marks.length === 0}
+            onPress={session.undo}
+          />
+          <Button grow label={t('common.save')} busy={session.saving} onPress={session.save} />
+        </Row>
+      </Column>
+    </>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  bar: { paddingHorizontal: space.sm, paddingVertical: space.xs },
+  hint: { flex: 1 },
+  // In a browser, a stroke must not scroll or select.
+  canvas: { pointerEvents: 'box-only', touchAction: 'none', userSelect: 'none' },
+  tools: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: PAGE_WIDTH,
+    marginTop: space.sm,
+    padding: space.lg,
+    borderTopLeftRadius: radius.xl,
+    borderTopRightRadius: radius.xl,
+    backgroundColor: palette.card,
+  },
+}));

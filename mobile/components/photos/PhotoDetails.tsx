@@ -1,0 +1,90 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Badge, Banner, Column, DeliveryBadge, Row } from '@/components/base';
+import { useFormats } from '@/hooks/formats';
+import { usePhotoRefusal, type PhotoEditing } from '@/hooks/photos/editing';
+import { useImageUri } from '@/hooks/photos/image-source';
+import type { Shown } from '@/services/cache/overlay';
+import { confirm, describeFailure, showFailure } from '@/services/feedback';
+import { sharePhotoAt } from '@/services/photos/share';
+import { space } from '@/theme';
+import { LightButton, LightLabel } from './Darkroom';
+
+interface PhotoDetailsProps {
+  photo: Shown<'photos'>;
+  editing?: PhotoEditing;
+  onMarkUp: () => void;
+}
+
+/** The foot of the viewer: who took the photo and when, and what can be done with it. */
+export function PhotoDetails({ photo, editing, onMarkUp }: PhotoDetailsProps): ReactNode {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const { bottom } = useSafeAreaInsets();
+  const refusal = usePhotoRefusal(photo.id);
+  const { data: uri, error, retry } = useImageUri(photo.url);
+
+  async function remove(): Promise<void> {
+    const question = {
+      title: t('photos.removeQuestion'),
+      message: t(photo.delivery || !photo.parentId ? 'photos.onlyCopy' : 'photos.removalRecorded'),
+      action: t('photos.remove'),
+    };
+    if (await confirm({ ...question, destructive: true })) await editing?.remove(photo);
+  }
+
+  return (
+    <Column style={[styles.foot, { paddingBottom: bottom + space.sm }]}>
+      {refusal && <Banner tone="danger" icon="alert-circle" text={describeFailure(refusal)} />}
+      {error && (
+        <Banner
+          text={t('photos.notWhole', { reason: describeFailure(error) })}
+          action={{ label: t('common.retry'), onPress: retry }}
+        />
+      )}
+      {photo.caption && (
+        <ScrollView style={styles.caption}>
+          <LightLabel selectable>{photo.caption}</LightLabel>
+        </ScrollView>
+      )}
+      <Row wrap>
+        <LightLabel variant="strong">{photo.uploaderName ?? t('common.vendor')}</LightLabel>
+        <LightLabel variant="detail">{formats.dayAndClock(photo.takenAt)}</LightLabel>
+        {photo.phase && <Badge label={t(`terms.photoPhase.${photo.phase}`)} />}
+        <DeliveryBadge delivery={photo.delivery} />
+      </Row>
+      <Row>
+        {editing?.mayMarkUp(photo) && (
+          <LightButton
+            labelled
+            icon="brush-outline"
+            label={t('photos.markUp')}
+            onPress={onMarkUp}
+          />
+        )}
+        <LightButton
+          labelled
+          icon="share-outline"
+          label={t('common.share')}
+          disabled={!uri}
+          onPress={() => uri && void sharePhotoAt(uri, `${photo.id}.jpg`).catch(showFailure)}
+        />
+        {editing?.mayRemove(photo) && (
+          <LightButton
+            labelled
+            icon="trash-outline"
+            label={t('photos.remove')}
+            onPress={() => void remove()}
+          />
+        )}
+      </Row>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  foot: { paddingHorizontal: space.lg, paddingTop: space.md },
+  caption: { maxHeight: 88, flexGrow: 0 },
+});

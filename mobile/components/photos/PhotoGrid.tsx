@@ -1,0 +1,58 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import type { PhotoEditing } from '@/hooks/photos/editing';
+import { useOnDemand } from '@/hooks/photos/on-demand';
+import type { Shown } from '@/services/cache/overlay';
+import { showFailure } from '@/services/feedback';
+import type { PhotoViewerProps } from './PhotoViewer';
+import { PhotoTile, TileGrid } from './Tiles';
+
+function LoadedViewer(props: PhotoViewerProps): ReactNode {
+  const { data, error } = useOnDemand('viewer', () => import('./PhotoViewer'));
+  const { onClose } = props;
+  useEffect(() => {
+    if (!error) return;
+    showFailure(error);
+    onClose();
+  }, [error, onClose]);
+  return data && <data.PhotoViewer {...props} />;
+}
+
+interface PhotoGridProps {
+  photos: Shown<'photos'>[];
+  /** Without it the photos can only be looked at. */
+  editing?: PhotoEditing;
+  withUploaders?: boolean;
+  /** Tiles that follow the photos. */
+  children?: ReactNode;
+}
+
+/** Thumbnails that open the viewer. */
+export function PhotoGrid(props: PhotoGridProps): ReactNode {
+  const { photos, editing, withUploaders = false, children } = props;
+  const [openedId, setOpenedId] = useState<string | null>(null);
+  if (openedId !== null && photos.length === 0) setOpenedId(null);
+  return (
+    <>
+      <TileGrid>
+        {photos.map((photo, index) => (
+          <PhotoTile
+            key={photo.id}
+            photo={photo}
+            index={index}
+            withUploader={withUploaders}
+            onOpen={setOpenedId}
+          />
+        ))}
+        {children}
+      </TileGrid>
+      {openedId !== null && (
+        <LoadedViewer
+          photos={photos}
+          firstId={openedId}
+          editing={editing}
+          onClose={() => setOpenedId(null)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,57 @@
+import { photoSchema, type Markup, type Photo } from '@genba/contract';
+import { useStore } from 'zustand';
+import { useOnlineAction } from '@/hooks/data/online-action';
+import { useAccount, useWorkspace } from '@/hooks/workspace';
+import { noContent } from '@/services/api/client';
+import type { Shown } from '@/services/cache/overlay';
+import { isUnsent, type OutboxEntry, type StepRefusal } from '@/services/outbox/entries';
+
+/** What the viewer may do with its photos. The changes resolve to whether they were made. */
+export interface PhotoEditing {
+  mayMarkUp(photo: Shown<'photos'>): boolean;
+  mayRemove(photo: Shown<'photos'>): boolean;
+  markUp(photo: Shown<'photos'>, markup: Markup): Promise<boolean>;
+  remove(photo: Shown<'photos'>): Promise<boolean>;
+}
+
+export function entryOfPhoto(entries: OutboxEntry[], photoId: string): OutboxEntry | undefined {
+  return entries.find(({ steps }) =>
+    steps.some((step) => step.payload.id === photoId && isUnsent(step)),
+  );
+}
+
+/** Why the server refused a photo that is still in the outbox. */
+export function usePhotoRefusal(photoId: string): StepRefusal | undefined {
+  return useStore(
+    useWorkspace().ledger.state,
+    ({ entries }) =>
+      entryOfPhoto(entries, photoId)?.steps.find((step) => step.payload.id === photoId)?.refusal,
+  );
+}
+
+/** For the photos of a saved record: changed in the outbox while they are there, else on the server. */
+export function useSavedPhotoEditing(): PhotoEditing {
+  const { ledger } = useWorkspace();
+  const { user } = useAccount();
+  const { run } = useOnlineAction();
+  const hasSay = (photo: Photo): boolean =>
+    photo.uploaderUserId === user.id || user.role === 'approver';
+  return {
+    mayMarkUp: hasSay,
+    // A reading cannot be without its photo.
+    mayRemove: (photo) => hasSay(photo) && photo.parentType !== 'meter' && !!photo.parentType,
+    markUp: ({ id }, markup) =>
+      run(async ({ api, written }) => {
+        const entry = entryOfPhoto(ledger.entries, id);
+        if (entry) await ledger.markUp(entry.id, id, markup);
+        else written('photos', await api.send('put', `/photos/${id}/markup`, photoSchema, markup));
+      }),
+    remove: ({ delivery, ...photo }) =>
+      run(async ({ api, written }) => {
+        const entry = entryOfPhoto(ledger.entries, photo.id);
+        if (entry) return ledger.discard(entry.id, photo.id);
+        await api.send('delete', `/photos/${photo.id}`, noContent);
+        written('photos', photo, { removed: true });
+      }),
+  };
+}

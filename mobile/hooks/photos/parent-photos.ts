@@ -1,0 +1,35 @@
+import type { PhotoParentType } from '@genba/contract';
+import { useOverlay, type Loadable } from '@/hooks/data/cached';
+import { useAllRecords } from '@/hooks/data/records';
+import type { Shown } from '@/services/cache/overlay';
+
+export interface PhotoParent {
+  id: string;
+  delivery?: string;
+  /** The photos that it was saved with. */
+  photoIds?: string[];
+  photoCount?: number;
+}
+
+export interface ParentPhotos extends Loadable<Shown<'photos'>[]> {
+  /** The photos that it has or will have from this phone. Refused ones do not count. */
+  count: number;
+  /** Photos that it was saved with, and that another phone has yet to send. */
+  onTheirWay: number;
+}
+
+/** A record's photos in the order taken, those in the outbox among them. */
+export function useParentPhotos(parentType: PhotoParentType, parent: PhotoParent): ParentPhotos {
+  const list = useAllRecords('photos', { parentType, parentId: parent.id }, !parent.delivery);
+  // These include the photos just removed here, which the record lists until it is fetched again.
+  const touched = useOverlay().newerThan('photos', 0);
+  const photos = list.data ?? [];
+  const known = new Set([...photos, ...touched.map((one) => one.record)].map(({ id }) => id));
+  const isComplete = list.data !== undefined && !list.error;
+  const shown = photos.filter((photo) => photo.delivery !== 'failed').length;
+  return {
+    ...list,
+    count: isComplete ? shown : Math.max(shown, parent.photoCount ?? 0),
+    onTheirWay: isComplete ? (parent.photoIds ?? []).filter((id) => !known.has(id)).length : 0,
+  };
+}

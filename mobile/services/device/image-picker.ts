@@ -1,0 +1,51 @@
+import * as Picker from 'expo-image-picker';
+import { Linking } from 'react-native';
+import { AppError } from '@/utils/app-error';
+
+export type PhotoSource = 'camera' | 'library';
+
+export interface CaptureTags {
+  DateTimeOriginal?: unknown;
+  OffsetTimeOriginal?: unknown;
+}
+
+/** A temporary file, as the camera or the library gave it. */
+export interface PickedImage {
+  uri: string;
+  name: string | null;
+  readTags(): Promise<CaptureTags | undefined>;
+}
+
+/** Whether the camera can open again by itself, for a series of shots. */
+export const cameraReopens: boolean = true;
+
+function imagesOf({ assets }: Picker.ImagePickerResult): PickedImage[] {
+  return (assets ?? []).map(({ uri, fileName, exif }) => ({
+    uri,
+    name: fileName ?? null,
+    readTags: () => Promise.resolve(exif ?? undefined),
+  }));
+}
+
+/** Resolves to nothing when the user backs out. */
+export async function pickImages(source: PhotoSource, most: number): Promise<PickedImage[]> {
+  if (source === 'library') {
+    // The system's picker needs no permission.
+    const options = { exif: true, allowsMultipleSelection: most > 1, selectionLimit: most };
+    return imagesOf(await Picker.launchImageLibraryAsync(options));
+  }
+  const { granted } = await Picker.requestCameraPermissionsAsync();
+  if (!granted) throw new AppError('camera_denied');
+  // A shot needs no tags: it is of this moment, whatever zone the phone is set to.
+  return imagesOf(await Picker.launchCameraAsync());
+}
+
+/** What was picked while Android had killed the app behind the picker. */
+export async function takePendingImages(): Promise<PickedImage[]> {
+  const result = await Picker.getPendingResultAsync();
+  return result && 'assets' in result ? imagesOf(result) : [];
+}
+
+export function openAppSettings(): Promise<void> {
+  return Linking.openSettings();
+}

@@ -1,0 +1,7 @@
+import { shareAsync } from 'expo-sharing';
+import { writeTemporaryFile, type NamedBytes } from './temporary-files';
+
+/** Opens the share sheet, from which a file can be saved too. */
+export async function shareFile(file: NamedBytes): Promise<void> {
+  await shareAsync(writeTemporaryFile(file), { mimeType: file.mime, dialogTitle: file.name });
+}

@@ -1,0 +1,71 @@
+import { HOUR_MS, photoPhases, type PhotoPhase } from '@genba/contract';
+import { z } from 'zod';
+import { createStore } from 'zustand/vanilla';
+import { takePendingImages, type PickedImage } from '@/services/device/image-picker';
+import { workStorage } from '@/services/device/storage';
+import type { KeptPhoto } from '@/services/outbox/kept-photos';
+
+const noteSchema = z.object({
+  format: z.literal(1),
+  openedAt: z.number(),
+  route: z.object({ name: z.string(), params: z.custom<object>().optional() }),
+  slot: z.string(),
+  phase: z.enum(photoPhases).optional(),
+});
+
+/** Where picked photos are to go: a screen, and which of its grids. */
+export type Destination = Pick<z.infer<typeof noteSchema>, 'route' | 'slot' | 'phase'>;
+
+const noteKey = (owner: string): string => `picker/${owner}`;
+
+/** Notes the destination for as long as a picker is open, since the system may kill the app behind it. */
+export async function whilePicking<Result>(
+  owner: string,
+  destination: Destination,
+  pick: () => Promise<Result>,
+): Promise<Result> {
+  const note = JSON.stringify({ format: 1, openedAt: Date.now(), ...destination });
+  await workStorage.setMany([[noteKey(owner), note]]).catch(() => {});
+  try {
+    return await pick();
+  } finally {
+    workStorage.removeMany([noteKey(owner)]).catch(() => {});
+  }
+}
+
+/** What the user was doing if the app was killed behind a picker, and what they picked meanwhile. */
+export async function takeInterruption(
+  owner: string,
+): Promise<{ destination: Destination; images: PickedImage[] } | null> {
+  const [json] = await workStorage.getMany([noteKey(owner)]);
+  if (!json) return null;
+  await workStorage.removeMany([noteKey(owner)]);
+  const { data: note } = noteSchema.safeParse(JSON.parse(json));
+  const images = await takePendingImages().catch(() => []);
+  if (!note || (images.length === 0 && Date.now() - note.openedAt > HOUR_MS)) return null;
+  return { destination: note, images };
+}
+
+export interface Arrival {
+  /** A picked file, or a photo that was ready only after its form had been left. */
+  image: PickedImage | KeptPhoto;
+  /** As it was chosen when the picker opened. */
+  phase?: PhotoPhase;
+}
+
+/** What waits for its grid to be on screen, by address. */
+export const waitingRoom = createStore<Record<string, Arrival[] | undefined>>(() => ({}));
+
+export function addressOf(owner: string, { route, slot }: Destination): string {
+  return JSON.stringify([owner, route.name, route.params ?? {}, slot]);
+}
+
+export function leaveFor(address: string, arrivals: Arrival[]): void {
+  waitingRoom.setState((waiting) => ({ [address]: [...(waiting[address] ?? []), ...arrivals] }));
+}
+
+export function collectFor(address: string): Arrival[] {
+  const { [address]: arrivals = [], ...others } = waitingRoom.getState();
+  if (arrivals.length > 0) waitingRoom.setState(others, true);
+  return arrivals;
+}

@@ -1,0 +1,24 @@
+import type { Shown } from '@/services/cache/overlay';
+import type { KeptPhoto } from '@/services/outbox/kept-photos';
+import { keptFileOf } from '@/services/outbox/previews';
+import type { Workspace } from '@/services/session/workspace';
+import { shelve } from './keep';
+import { localUriOf, mediaUrl } from './media';
+
+/**
+ * A copy of a photo under a new id, for another record. Offline it works for a photo that was taken
+ * on this phone or opened in the viewer, and rejects with the network's error for any other.
+ */
+export async function reusePhoto(
+  workspace: Pick<Workspace, 'api' | 'files'>,
+  photo: Shown<'photos'> | KeptPhoto,
+): Promise<KeptPhoto> {
+  const { files } = workspace;
+  const { id, width, height, takenAt, caption, marks } = photo;
+  const file = 'file' in photo ? photo.file : keptFileOf(photo.url);
+  const shelved = file && (await files.uriOf(file));
+  // Delivery takes a file off the shelf, and may do so during the copy.
+  const fromShelf = shelved ? await shelve(files, shelved).catch(() => null) : null;
+  const copy = fromShelf ?? (await shelve(files, await localUriOf(workspace, mediaUrl(id))));
+  return { ...copy, width, height, takenAt, caption, marks };
+}

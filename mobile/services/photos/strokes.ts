@@ -1,0 +1,29 @@
+import type { Mark, MarkTool, PixelSize } from '@genba/contract';
+
+export type Point = Mark['points'][number];
+
+/** The most that the server takes. */
+export const MOST_MARKS = 50;
+const MOST_POINTS = 500;
+/** A touch that moved less than this share of the photo is a slip, not a mark. */
+const LEAST_REACH = 0.015;
+
+/** A touch on a photo shown at `size`, as fractions of it. A finger may leave the photo; its mark does not. */
+export function pointAt(x: number, y: number, size: PixelSize): Point {
+  const fraction = (value: number): number =>
+    Math.round(Math.min(1, Math.max(0, value)) * 1000) / 1000;
+  return [fraction(x / size.width), fraction(y / size.height)];
+}
+
+/** The mark that a finger's trail makes, or null if it barely moved. */
+export function markOf(tool: MarkTool, trail: Point[]): Mark | null {
+  const [first, last] = [trail[0], trail.at(-1)];
+  if (!first || !last) return null;
+  const stride = Math.ceil(trail.length / (MOST_POINTS - 1));
+  const points =
+    tool === 'pen'
+      ? [...trail.slice(0, -1).filter((_, index) => index % stride === 0), last]
+      : [first, last];
+  const reaches = ([x, y]: Point): boolean => Math.hypot(x - first[0], y - first[1]) >= LEAST_REACH;
+  return points.some(reaches) ? { tool, points } : null;
+}
