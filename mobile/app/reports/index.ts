@@ -1,4 +1,10 @@
 import type { ScreenTable } from '@/app/screen-table';
+import { ReportAmendmentScreen } from './ReportAmendmentScreen';
 import { ReportFormScreen } from './ReportFormScreen';
+import { ReportScreen } from './ReportScreen';
 
-export const reportScreens: ScreenTable = { ReportForm: ReportFormScreen };
+export const reportScreens: ScreenTable = {
+  Report: ReportScreen,
+  ReportForm: ReportFormScreen,
+  ReportAmendment: ReportAmendmentScreen,
+};

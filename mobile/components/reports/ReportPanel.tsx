@@ -1,6 +1,59 @@
-import type { ReactNode } from 'react';
+import { reportKinds } from '@genba/contract';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, PageFooter, Segmented } from '@/components/base';
+import { useAppNavigation } from '@/hooks/navigation';
+import type { ReportNarrowing } from '@/hooks/reports/report-list';
 import type { WorkListScope } from '@/utils/routes';
+import { DraftRows } from './DraftRows';
+import { DueList } from './DueList';
+import { MonthList } from './MonthList';
+import { reportIcons } from './ReportRow';
 
-export function ReportPanel(_scope: WorkListScope): ReactNode {
-  return null;
+const views = ['filed', 'due'] as const;
+
+export function ReportPanel(scope: WorkListScope): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const [view, setView] = useState<(typeof views)[number]>('filed');
+  const [narrowing, setNarrowing] = useState<ReportNarrowing>({ propertyId: scope.propertyId });
+  const fixedProperty = scope.propertyId !== undefined;
+  const propertyId = view === 'filed' ? narrowing.propertyId : undefined;
+  const header = (
+    <>
+      <DraftRows
+        propertyId={scope.propertyId}
+        onOpen={(visit) => navigation.navigate('ReportForm', visit)}
+      />
+      {!fixedProperty && (
+        <Segmented
+          label={t('reports.view')}
+          options={views.map((value) => ({ value, label: t(`reports.${value}`) }))}
+          value={view}
+          onChange={setView}
+        />
+      )}
+    </>
+  );
+  return (
+    <>
+      {view === 'due' ? (
+        <DueList header={header} />
+      ) : (
+        <MonthList {...{ header, narrowing, fixedProperty }} onNarrow={setNarrowing} />
+      )}
+      <PageFooter>
+        {reportKinds.map((kind) => (
+          <Button
+            key={kind}
+            grow
+            variant={kind === 'patrol' ? 'filled' : 'outline'}
+            icon={reportIcons[kind]}
+            label={t(`reports.start.${kind}`)}
+            onPress={() => navigation.navigate('ReportForm', { propertyId, kind })}
+          />
+        ))}
+      </PageFooter>
+    </>
+  );
 }

@@ -1,0 +1,56 @@
+import type { Report } from '@genba/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Awaiting, Banner, Page, SectionCard } from '@/components/base';
+import { DateField, FormPage, TextField } from '@/components/form';
+import { AnswerFields } from '@/components/reports/AnswerFields';
+import { VoidedBanner } from '@/components/reports/ReportActions';
+import { useRecord } from '@/hooks/data/records';
+import type { ScreenProps } from '@/hooks/navigation';
+import { useAmendmentForm } from '@/hooks/reports/amendment-form';
+
+function Amendment({ report }: { report: Report }): ReactNode {
+  const { t } = useTranslation();
+  const state = useAmendmentForm(report);
+  const { control, getValues } = state.form;
+  return (
+    <FormPage
+      state={state}
+      title={t('reports.amendTitle')}
+      subtitle={report.propertyName}
+      submitLabel={t('common.save')}
+    >
+      <VoidedBanner report={report} />
+      {state.isBehind && !report.voidedAt && (
+        <Banner
+          text={t('reports.changedMeanwhile')}
+          action={{ label: t('reports.takeTheirs'), onPress: state.catchUp }}
+        />
+      )}
+      <DateField control={control} name="date" label={t('reports.dateField')} />
+      {getValues('checklist').map(({ id, title }, index) => (
+        <SectionCard key={id} title={title}>
+          <AnswerFields control={control} index={index} title={title} withNote />
+        </SectionCard>
+      ))}
+      <TextField
+        control={control}
+        name="note"
+        label={t('reports.generalNote')}
+        optional
+        multiline
+      />
+    </FormPage>
+  );
+}
+
+export function ReportAmendmentScreen({ route }: ScreenProps<'ReportAmendment'>): ReactNode {
+  const { t } = useTranslation();
+  const loaded = useRecord('reports', route.params.id);
+  if (loaded.data) return <Amendment report={loaded.data} />;
+  return (
+    <Page title={t('reports.amendTitle')}>
+      <Awaiting {...loaded} />
+    </Page>
+  );
+}

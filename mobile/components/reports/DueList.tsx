@@ -1,0 +1,67 @@
+import { reportKinds, type ReportKind } from '@genba/contract';
+import { useMemo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner, Chip, ChipBar, Label, RecordList } from '@/components/base';
+import { usePosition } from '@/hooks/forms/places';
+import { isDueNow, useDueVisits } from '@/hooks/reports/due-visits';
+import { useAccount } from '@/hooks/workspace';
+import { DueRow } from './DueRow';
+
+/** Where to go next. `header` scrolls with it. */
+export function DueList({ header }: { header: ReactNode }): ReactNode {
+  const { t } = useTranslation();
+  const userId = useAccount().user.id;
+  const [kind, setKind] = useState<ReportKind>('patrol');
+  const [{ nearest, dueNow, mine }, setSwitches] = useState({
+    nearest: false,
+    dueNow: false,
+    mine: false,
+  });
+  const { position, failure, locate } = usePosition({ enabled: nearest, ask: true });
+  const visits = useDueVisits(kind, nearest ? position : null);
+  const data = useMemo(
+    () =>
+      visits.data?.filter(
+        (visit) => (!mine || visit.property.assigneeId === userId) && (!dueNow || isDueNow(visit)),
+      ),
+    [visits.data, mine, dueNow, userId],
+  );
+  const flip = (name: 'nearest' | 'dueNow' | 'mine') => (): void =>
+    setSwitches((switches) => ({ ...switches, [name]: !switches[name] }));
+  return (
+    <RecordList
+      list={{ ...visits, data }}
+      Row={DueRow}
+      empty={
+        dueNow
+          ? { icon: 'checkmark-done', tone: 'success', text: t('reports.nothingDue') }
+          : { icon: 'business', text: t('reports.noProperties') }
+      }
+      onRefresh={nearest ? locate : undefined}
+      header={
+        <>
+          {header}
+          <ChipBar>
+            {reportKinds.map((one) => (
+              <Chip
+                key={one}
+                label={t(`terms.reportKind.${one}`)}
+                selected={one === kind}
+                onPress={() => setKind(one)}
+              />
+            ))}
+            <Chip label={t('reports.byDistance')} selected={nearest} onPress={flip('nearest')} />
+            <Chip label={t('reports.overdueOnly')} selected={dueNow} onPress={flip('dueNow')} />
+            <Chip label={t('common.mine')} selected={mine} onPress={flip('mine')} />
+          </ChipBar>
+          {nearest && failure && <Banner text={t('reports.distanceUnknown')} />}
+          {data && (
+            <Label variant="detail">
+              {t('reports.dueCount', { total: data.filter(isDueNow).length })}
+            </Label>
+          )}
+        </>
+      }
+    />
+  );
+}

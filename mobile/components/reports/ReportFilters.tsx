@@ -1,0 +1,78 @@
+import { reportKinds } from '@genba/contract';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Chip, ChipBar, ChoiceSheet } from '@/components/base';
+import { PropertyChip } from '@/components/form';
+import { useAllRecords } from '@/hooks/data/records';
+import type { ReportNarrowing } from '@/hooks/reports/report-list';
+
+interface FilterProps {
+  value: ReportNarrowing;
+  onChange: (value: ReportNarrowing) => void;
+}
+
+function AuthorChip({ value, onChange }: FilterProps): ReactNode {
+  const { t } = useTranslation();
+  const [choosing, setChoosing] = useState(false);
+  // Those who have left wrote reports too.
+  const members = useAllRecords('members', {}).data ?? [];
+  const authors = [
+    { value: 'vendor', label: t('common.vendor') },
+    ...members.map(({ id, displayName }) => ({ value: id, label: displayName })),
+  ];
+  const chosen = value.authorType ?? value.authorUserId;
+  return (
+    <>
+      <Chip
+        icon="person"
+        label={authors.find((author) => author.value === chosen)?.label ?? t('reports.author')}
+        selected={chosen !== undefined}
+        onPress={() => setChoosing(true)}
+      />
+      {choosing && (
+        <ChoiceSheet<string | undefined>
+          title={t('reports.author')}
+          options={[{ value: undefined, label: t('reports.anyAuthor') }, ...authors]}
+          value={chosen}
+          onChoose={(author) =>
+            onChange({
+              ...value,
+              authorType: author === 'vendor' ? author : undefined,
+              authorUserId: author === 'vendor' ? undefined : author,
+            })
+          }
+          onClose={() => setChoosing(false)}
+        />
+      )}
+    </>
+  );
+}
+
+export function ReportFilters(props: FilterProps & { withProperty: boolean }): ReactNode {
+  const { t } = useTranslation();
+  const { value, onChange, withProperty } = props;
+  return (
+    <ChipBar>
+      {withProperty && (
+        <PropertyChip
+          value={value.propertyId}
+          onChange={(propertyId) => onChange({ ...value, propertyId })}
+        />
+      )}
+      <Chip
+        label={t('reports.hasProblems')}
+        selected={value.hasProblems === true}
+        onPress={() => onChange({ ...value, hasProblems: value.hasProblems ? undefined : true })}
+      />
+      {reportKinds.map((kind) => (
+        <Chip
+          key={kind}
+          label={t(`terms.reportKind.${kind}`)}
+          selected={value.kind === kind}
+          onPress={() => onChange({ ...value, kind: value.kind === kind ? undefined : kind })}
+        />
+      ))}
+      <AuthorChip value={value} onChange={onChange} />
+    </ChipBar>
+  );
+}

@@ -1,0 +1,60 @@
+import {
+  metresTo,
+  sortedBy,
+  visitSortKey,
+  visitStanding,
+  type Position,
+  type Property,
+  type ReportKind,
+  type VisitStanding,
+} from '@genba/contract';
+import { useMemo } from 'react';
+import { useCached, useOverlay, type Loadable } from '@/hooks/data/cached';
+import { usePropertyIndex } from '@/hooks/data/directory';
+import { useToday } from '@/hooks/formats';
+import { wholeSource } from '@/services/cache/sources';
+
+export interface DueVisit {
+  id: string;
+  kind: ReportKind;
+  property: Property;
+  lastDay: string | null;
+  standing: VisitStanding;
+  metres: number | null;
+}
+
+export const isDueNow = ({ standing }: DueVisit): boolean => visitSortKey(standing) <= 0;
+
+/** The day of each building's last visit, counting the reports that this phone has only just saved. */
+function useLastDays(kind: ReportKind): Loadable<Map<string, string | null>> {
+  const [overlay, today] = [useOverlay(), useToday()];
+  const { data: fetched, tick, error, retry } = useCached(wholeSource('last-visits', {}));
+  const data = useMemo(() => {
+    if (!fetched) return undefined;
+    const days = new Map(fetched.items.map((visit) => [visit.id, visit[kind]]));
+    const saved = overlay.list('reports', { kind, to: today }, [], tick);
+    for (const { propertyId, date, delivery } of saved) {
+      if (delivery !== 'failed' && date > (days.get(propertyId) ?? '')) days.set(propertyId, date);
+    }
+    return days;
+  }, [fetched, overlay, tick, kind, today]);
+  return { data, error, retry };
+}
+
+/** Every building, the most overdue first, or with `nearTo` the nearest first. */
+export function useDueVisits(kind: ReportKind, nearTo: Position | null): Loadable<DueVisit[]> {
+  const [properties, visits, today] = [usePropertyIndex(), useLastDays(kind), useToday()];
+  const [index, lastDays] = [properties.data, visits.data];
+  const data = useMemo(() => {
+    if (!index || !lastDays) return undefined;
+    const due = index.byCode.map((property): DueVisit => {
+      const lastDay = lastDays.get(property.id) ?? null;
+      const standing = visitStanding(property, kind, lastDay, today);
+      const metres = nearTo && metresTo(property, nearTo);
+      return { id: property.id, kind, property, lastDay, standing, metres };
+    });
+    return sortedBy(due, (one) => (nearTo ? (one.metres ?? Infinity) : visitSortKey(one.standing)));
+  }, [index, lastDays, kind, today, nearTo]);
+  const failed = properties.error ? properties : visits;
+  return { data, error: failed.error, retry: failed.retry };
+}

@@ -1,0 +1,25 @@
+import { reportSchema, reportVoidInput, type Report } from '@genba/contract';
+import { useState } from 'react';
+import { useOnlineAction } from '@/hooks/data/online-action';
+
+export interface VoidForm {
+  reason: string;
+  setReason: (reason: string) => void;
+  fault: string | undefined;
+  submit: () => void;
+  busy: boolean;
+}
+
+export function useVoidForm({ id, version }: Report, onVoided: () => void): VoidForm {
+  const { run, busy } = useOnlineAction();
+  const [reason, setReason] = useState('');
+  const { data: input, error } = reportVoidInput.safeParse({ version, reason });
+  function submit(): void {
+    if (!input) return;
+    void run(async ({ api, written }) => {
+      written('reports', await api.send('post', `/reports/${id}/void`, reportSchema, input));
+      onVoided();
+    });
+  }
+  return { reason, setReason, fault: error?.issues[0]?.message, submit, busy };
+}
