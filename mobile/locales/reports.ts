@@ -67,8 +67,7 @@ export const reports = wording(
     voided: 'Voided · {{time}}',
 
     view: 'View',
-    filed: 'Reports',
-    due: 'Due',
+    views: { filed: 'Reports', patrol: 'Patrols due', cleaning: 'Cleaning due' },
     hasProblems: 'Has problems',
     anyAuthor: 'Anyone',
     noneThisMonth: 'No reports this month',
@@ -155,8 +154,7 @@ export const reports = wording(
     voided: '無効にされた報告です · {{time}}',
 
     view: '表示',
-    filed: '報告一覧',
-    due: '実施期限',
+    views: { filed: '報告一覧', patrol: '巡回の期限', cleaning: '清掃の期限' },
     hasProblems: '問題あり',
     anyAuthor: 'すべての報告者',
     noneThisMonth: 'この月の報告はありません',

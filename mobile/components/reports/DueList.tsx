@@ -1,4 +1,4 @@
-import { reportKinds, type ReportKind } from '@genba/contract';
+import type { ReportKind } from '@genba/contract';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, Chip, ChipBar, Label, RecordList } from '@/components/base';
@@ -8,10 +8,10 @@ import { useAccount } from '@/hooks/workspace';
 import { DueRow } from './DueRow';
 
 /** Where to go next. `header` scrolls with it. */
-export function DueList({ header }: { header: ReactNode }): ReactNode {
+export function DueList({ kind, header }: { kind: ReportKind; header: ReactNode }): ReactNode {
   const { t } = useTranslation();
   const userId = useAccount().user.id;
-  const [kind, setKind] = useState<ReportKind>('patrol');
+
   const [{ nearest, dueNow, mine }, setSwitches] = useState({
     nearest: false,
     dueNow: false,
@@ -42,14 +42,6 @@ export function DueList({ header }: { header: ReactNode }): ReactNode {
         <>
           {header}
           <ChipBar>
-            {reportKinds.map((one) => (
-              <Chip
-                key={one}
-                label={t(`terms.reportKind.${one}`)}
-                selected={one === kind}
-                onPress={() => setKind(one)}
-              />
-            ))}
             <Chip label={t('reports.byDistance')} selected={nearest} onPress={flip('nearest')} />
             <Chip label={t('reports.overdueOnly')} selected={dueNow} onPress={flip('dueNow')} />
             <Chip label={t('common.mine')} selected={mine} onPress={flip('mine')} />

@@ -1,12 +1,12 @@
 import type { VisitStanding } from '@genba/contract';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge, IconRow, Row } from '@/components/base';
+import { Badge, IconRow, Label, Row } from '@/components/base';
 import { useFormats } from '@/hooks/formats';
 import { useAppNavigation } from '@/hooks/navigation';
 import type { DueVisit } from '@/hooks/reports/due-visits';
 import type { Tone } from '@/theme';
-import { dotted } from '@/utils/formats';
+
 import { Distance } from './BuildingChooser';
 import { reportIcons } from './ReportRow';
 
@@ -30,18 +30,18 @@ export const DueRow = memo(function DueRow({ item }: { item: DueVisit }): ReactN
       icon={reportIcons[kind]}
       tone={tones[standing.state]}
       title={property.name}
-      subtitle={dotted(
-        lastDay && t('reports.lastVisit', { day: format.day(lastDay) }),
-        everyDays ? t('reports.every', { days: everyDays }) : null,
-      )}
+      subtitle={lastDay && t('reports.lastVisit', { day: format.day(lastDay) })}
       trailing={metres === null ? undefined : <Distance metres={metres} />}
       onPress={() => navigation.navigate('ReportForm', { propertyId: property.id, kind })}
     >
-      <Row>
+      <Row wrap>
         <Badge
           tone={tones[standing.state]}
           label={t(`reports.standing.${standing.state}`, { ...when })}
         />
+        {everyDays ? (
+          <Label variant="caption">{t('reports.every', { days: everyDays })}</Label>
+        ) : null}
       </Row>
     </IconRow>
   );

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button, Chip, Column, IconButton, Label, Row, SectionCard } from '@/components/base';
 import { PhotoTray } from '@/components/photos/PhotoTray';
 import { useFormats } from '@/hooks/formats';
@@ -58,20 +58,24 @@ function RepairOffer({ state: { form }, index, propertyId }: ItemProps): ReactNo
     navigation.push('RepairIntake', { propertyId, reportItemId });
   }
   return (
-    <Column gap="xs" style={styles.offer}>
-      <Chip
-        icon={wanted.value ? 'checkmark' : 'construct'}
-        label={t('reports.startRepair')}
-        selected={wanted.value}
-        onPress={() => wanted.onChange(!wanted.value)}
-      />
+    <View>
+      <Row>
+        <Chip
+          icon={wanted.value ? 'checkmark' : 'construct'}
+          label={t('reports.startRepair')}
+          selected={wanted.value}
+          onPress={() => wanted.onChange(!wanted.value)}
+        />
+      </Row>
       {wanted.value && (
-        <Row wrap>
-          <Label variant="detail">{t('reports.repairFollows')}</Label>
+        <Row>
+          <Label variant="detail" style={styles.hint}>
+            {t('reports.repairFollows')}
+          </Label>
           <Button variant="plain" tone="danger" label={t('reports.repairNow')} onPress={fileNow} />
         </Row>
       )}
-    </Column>
+    </View>
   );
 }
 
@@ -125,5 +129,5 @@ export function ItemCard({ earlier, room, ...props }: ItemCardProps): ReactNode 
 
 const styles = StyleSheet.create({
   lastTime: { padding: space.sm, borderRadius: radius.md },
-  offer: { alignItems: 'flex-start' },
+  hint: { flex: 1 },
 });

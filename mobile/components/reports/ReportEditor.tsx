@@ -11,7 +11,7 @@ import { useChecklists, useEarlierProblems } from '@/hooks/reports/checklists';
 import { useReportForm } from '@/hooks/reports/report-form';
 import type { ReportValues } from '@/hooks/reports/report-values';
 import type { OutboxEntry } from '@/services/outbox/entries';
-import { dotted } from '@/utils/formats';
+
 import { ItemCard } from './ItemCard';
 import { VisitCard } from './VisitCard';
 
@@ -36,7 +36,7 @@ export function ReportEditor({ start, corrected }: ReportEditorProps): ReactNode
     <FormPage
       state={state}
       title={t(`reports.title.${kind}`)}
-      subtitle={dotted(property?.name, format.day(date))}
+      subtitle={property?.name}
       accessories={
         <Label variant="strong" aria-label={t('reports.progress', progress)}>
           {progress.answered}/{progress.total}
@@ -64,7 +64,7 @@ export function ReportEditor({ start, corrected }: ReportEditorProps): ReactNode
         />
       )}
       {missing && <Banner text={t('reports.builtInList')} />}
-      {corrected ? <PlaceField control={control} /> : <VisitCard state={state} />}
+      {corrected ? <PlaceField control={control} /> : <VisitCard state={state} date={date} />}
       {checklist.map((item, index) => (
         <ItemCard
           key={item.id}

@@ -1,16 +1,18 @@
 import { reportKinds } from '@genba/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, PageFooter, Segmented } from '@/components/base';
+import { StyleSheet } from 'react-native';
+import { Button, Card, PageFooter, Segmented } from '@/components/base';
 import { useAppNavigation } from '@/hooks/navigation';
 import type { ReportNarrowing } from '@/hooks/reports/report-list';
+import { space } from '@/theme';
 import type { WorkListScope } from '@/utils/routes';
 import { DraftRows } from './DraftRows';
 import { DueList } from './DueList';
 import { MonthList } from './MonthList';
 import { reportIcons } from './ReportRow';
 
-const views = ['filed', 'due'] as const;
+const views = ['filed', ...reportKinds] as const;
 
 export function ReportPanel(scope: WorkListScope): ReactNode {
   const { t } = useTranslation();
@@ -26,19 +28,21 @@ export function ReportPanel(scope: WorkListScope): ReactNode {
         onOpen={(visit) => navigation.navigate('ReportForm', visit)}
       />
       {!fixedProperty && (
-        <Segmented
-          label={t('reports.view')}
-          options={views.map((value) => ({ value, label: t(`reports.${value}`) }))}
-          value={view}
-          onChange={setView}
-        />
+        <Card style={styles.views}>
+          <Segmented
+            label={t('reports.view')}
+            options={views.map((value) => ({ value, label: t(`reports.views.${value}`) }))}
+            value={view}
+            onChange={setView}
+          />
+        </Card>
       )}
     </>
   );
   return (
     <>
-      {view === 'due' ? (
-        <DueList header={header} />
+      {view !== 'filed' ? (
+        <DueList kind={view} header={header} />
       ) : (
         <MonthList {...{ header, narrowing, fixedProperty }} onNarrow={setNarrowing} />
       )}
@@ -57,3 +61,5 @@ export function ReportPanel(scope: WorkListScope): ReactNode {
     </>
   );
 }
+
+const styles = StyleSheet.create({ views: { marginTop: space.xs, padding: space.xs } });

@@ -1,27 +1,20 @@
-import { reportKinds, type ReportKind } from '@genba/contract';
+import { reportKinds } from '@genba/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, ChoiceSheet, IconRow, Segmented } from '@/components/base';
 import { PropertySheet } from '@/components/form';
 import { usePropertyIndex } from '@/hooks/data/directory';
+import { useFormats } from '@/hooks/formats';
 import type { ReportForm } from '@/hooks/reports/report-form';
 import { useVisitSwitch } from '@/hooks/reports/visit-switch';
-
-export function KindSwitch(props: {
-  value: ReportKind;
-  onChange: (kind: ReportKind) => void;
-}): ReactNode {
-  const { t } = useTranslation();
-  const options = reportKinds.map((value) => ({ value, label: t(`terms.reportKind.${value}`) }));
-  return <Segmented {...props} label={t('reports.kind')} options={options} />;
-}
+import { dotted } from '@/utils/formats';
 
 /** A new report's building and kind. What was entered follows to another building only when asked to. */
-export function VisitCard({ state }: { state: ReportForm }): ReactNode {
+export function VisitCard({ state, date }: { state: ReportForm; date: string }): ReactNode {
   const { t } = useTranslation();
   const { propertyId, kind } = state.form.getValues();
   const { open, canMoveTo, moveTo } = useVisitSwitch(state);
-  const byId = usePropertyIndex().data?.byId;
+  const [format, byId] = [useFormats(), usePropertyIndex().data?.byId];
   const [choosing, setChoosing] = useState(false);
   const [otherId, setOtherId] = useState<string | null>(null);
   const [here, other] = [byId?.get(propertyId), byId?.get(otherId ?? '')];
@@ -36,10 +29,15 @@ export function VisitCard({ state }: { state: ReportForm }): ReactNode {
       <IconRow
         icon="business"
         title={here?.name ?? t('common.unknown')}
-        subtitle={here?.address}
+        subtitle={dotted(format.day(date), here?.address)}
         onPress={() => setChoosing(true)}
       />
-      <KindSwitch value={kind} onChange={(next) => open({ kind: next })} />
+      <Segmented
+        label={t('reports.kind')}
+        options={reportKinds.map((value) => ({ value, label: t(`terms.reportKind.${value}`) }))}
+        value={kind}
+        onChange={(next) => open({ kind: next })}
+      />
       {choosing && <PropertySheet onChoose={choose} onClose={() => setChoosing(false)} />}
       {other && (
         <ChoiceSheet<boolean | null>
