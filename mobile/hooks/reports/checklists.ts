@@ -40,7 +40,7 @@ export function useEarlierProblems({
     (report) => report.kind === kind && report.id !== id && report.date <= date,
   );
   return useMemo(() => {
-    if (!last) return new Map();
+    if (!last) return new Map<string, EarlierProblem>();
     const problems = last.checklist.filter((item) => item.result === 'problem');
     return new Map(
       problems.map((item) => [item.title, { reportId: last.id, date: last.date, item }]),
