@@ -1,13 +1,47 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Page } from '@/components/base';
+import { IconButton, Loaded, Page, Row } from '@/components/base';
+import { AgendaCard } from '@/components/home/AgendaCard';
+import { CountsCard } from '@/components/home/CountsCard';
+import { MovesCard } from '@/components/home/MovesCard';
+import { InboxBell } from '@/components/inbox/InboxBell';
 import { OutboxCount } from '@/components/outbox/OutboxCount';
+import { StartButtons } from '@/components/properties/StartButtons';
+import { useToday } from '@/hooks/formats';
+import { useHomeAnswer } from '@/hooks/home/answer';
+import { useAppNavigation } from '@/hooks/navigation';
 
 export function HomeScreen(): ReactNode {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   return (
-    <Page title={t('common.tabs.Home')} accessories={<OutboxCount />}>
-      {null}
+    <Page
+      body="refresh"
+      title={t('common.tabs.Home')}
+      accessories={
+        <Row style={{ gap: 0 }}>
+          <OutboxCount />
+          <InboxBell />
+          <IconButton
+            icon="person-circle-outline"
+            label={t('home.settings')}
+            onPress={() => navigation.navigate('Settings')}
+          />
+        </Row>
+      }
+    >
+      <Row>
+        <StartButtons />
+      </Row>
+      <Loaded from={useHomeAnswer(useToday())}>
+        {(answer) => (
+          <>
+            <CountsCard answer={answer} />
+            <AgendaCard answer={answer} />
+            <MovesCard answer={answer} />
+          </>
+        )}
+      </Loaded>
     </Page>
   );
 }

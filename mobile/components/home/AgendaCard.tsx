@@ -1,0 +1,36 @@
+import { addDays, type Home, type ScheduleEvent } from '@genba/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Label, SectionCard } from '@/components/base';
+import { EventRow } from '@/components/schedule/EventRow';
+import { useFormats, useToday } from '@/hooks/formats';
+import { useOwnEvents } from '@/hooks/home/agenda';
+import { useAppNavigation } from '@/hooks/navigation';
+import type { Cached } from '@/services/cache/entry-store';
+
+function DayEvents({ events }: { events: ScheduleEvent[] | null }): ReactNode {
+  const { t } = useTranslation();
+  if (events?.length) return events.map((event) => <EventRow key={event.id} item={event} />);
+  return <Label variant="detail">{t(events ? 'home.noEvents' : 'home.eventsNotKept')}</Label>;
+}
+
+/** The user's own events, today and tomorrow. */
+export function AgendaCard({ answer }: { answer: Cached<Home> }): ReactNode {
+  const { t } = useTranslation();
+  const [navigation, format, today] = [useAppNavigation(), useFormats(), useToday()];
+  const tomorrow = addDays(today, 1);
+  return (
+    <SectionCard
+      title={t('home.today', { day: format.day(today) })}
+      onViewAll={() =>
+        navigation.navigate('Tabs', { screen: 'Schedule', params: { view: 'week' } })
+      }
+    >
+      <DayEvents events={useOwnEvents(answer, today)} />
+      <Label role="heading" aria-level={2} variant="strong">
+        {t('home.tomorrow', { day: format.day(tomorrow) })}
+      </Label>
+      <DayEvents events={useOwnEvents(answer, tomorrow)} />
+    </SectionCard>
+  );
+}

@@ -1,0 +1,70 @@
+import type { Home } from '@genba/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Badge, Card, Label, Touchable } from '@/components/base';
+import { useFormats } from '@/hooks/formats';
+import { useHomeCounts } from '@/hooks/home/counts';
+import { useAppNavigation } from '@/hooks/navigation';
+import type { Cached } from '@/services/cache/entry-store';
+import { space } from '@/theme';
+
+interface CountProps {
+  label: string;
+  total: number;
+  onPress: () => void;
+  children?: ReactNode;
+}
+
+function Count({ label, total, onPress, children }: CountProps): ReactNode {
+  const format = useFormats();
+  return (
+    <Touchable onPress={onPress} style={styles.count}>
+      <Label
+        variant="figure"
+        color={total > 0 ? 'primary' : 'textFaint'}
+        maxFontSizeMultiplier={1.4}
+      >
+        {format.number(total)}
+      </Label>
+      <Label variant="detail" centered maxFontSizeMultiplier={1.4}>
+        {label}
+      </Label>
+      {children}
+    </Touchable>
+  );
+}
+
+export function CountsCard({ answer }: { answer: Cached<Home> }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const counts = useHomeCounts(answer);
+  return (
+    <Card style={styles.card}>
+      <Count
+        label={t('home.openRepairs')}
+        total={counts.openRepairs}
+        onPress={() => navigation.navigate('WorkList', { list: 'repairs', preset: 'needs-action' })}
+      >
+        {counts.urgentRepairs > 0 && (
+          <Badge tone="danger" label={t('home.urgent', { total: counts.urgentRepairs })} />
+        )}
+      </Count>
+      <Count
+        label={t('home.applications')}
+        total={counts.applications}
+        onPress={() => navigation.navigate('WorkList', { list: 'move-in', preset: 'needs-action' })}
+      />
+      <Count
+        label={t('home.renewals')}
+        total={counts.renewals}
+        onPress={() => navigation.navigate('Renewals')}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', gap: 0, paddingHorizontal: space.xs, paddingVertical: space.md },
+  count: { flex: 1, alignItems: 'center', justifyContent: 'flex-start', gap: 2 },
+});
