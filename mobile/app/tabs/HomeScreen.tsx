@@ -5,6 +5,8 @@ import { AgendaCard } from '@/components/home/AgendaCard';
 import { CountsCard } from '@/components/home/CountsCard';
 import { MovesCard } from '@/components/home/MovesCard';
 import { InboxBell } from '@/components/inbox/InboxBell';
+import { DraftReminders } from '@/components/outbox/DraftReminders';
+import { OfflineReadiness } from '@/components/outbox/OfflineReadiness';
 import { OutboxCount } from '@/components/outbox/OutboxCount';
 import { StartButtons } from '@/components/properties/StartButtons';
 import { useToday } from '@/hooks/formats';
@@ -33,6 +35,7 @@ export function HomeScreen(): ReactNode {
       <Row>
         <StartButtons />
       </Row>
+      <DraftReminders />
       <Loaded from={useHomeAnswer(useToday())}>
         {(answer) => (
           <>
@@ -42,6 +45,7 @@ export function HomeScreen(): ReactNode {
           </>
         )}
       </Loaded>
+      <OfflineReadiness />
     </Page>
   );
 }
