@@ -85,7 +85,7 @@ export async function openDirectory({ db }: Reader, kind: Kind, rows: Row[]): Pr
     if (!property) error('propertyCode', notFound(lookalike?.code, rowMessages.unknownProperty));
     after.propertyId = property?.id ?? null;
     after.propertyCode = property?.code ?? after.propertyCode;
-    after.propertyName = property?.name;
+    if ('propertyName' in after) after.propertyName = property?.name;
   }
 
   function resolveUnit({ before, after, error }: Draft<AnyEntry>): void {

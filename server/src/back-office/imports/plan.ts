@@ -57,12 +57,17 @@ function merger(kind: Kind): {
   changedFields(before: AnyEntry, after: AnyEntry): string[];
 } {
   const fields = Object.entries(kind.fields).filter(([, { perItem }]) => !perItem);
-  const blank = Object.fromEntries(fields.map(([name, { initial }]) => [name, initial ?? null]));
+  // Adding a key to a copy is slow, so the keys that every entry comes to have are here already.
+  const blank = Object.fromEntries([
+    ...['id', 'propertyId'].map((name) => [name, null] as const),
+    ...fields.map(([name, { initial }]) => [name, initial ?? null] as const),
+  ]);
   const imported = fields.filter(([name, { use }]) => use !== 'exported' && name !== 'version');
   const itemNames = fieldNames(kind, ({ perItem }) => perItem);
 
   function merge({ before, given, itemRows }: Match, previous: Partial<Cells>): AnyEntry {
-    const after: AnyEntry = before ? { ...before } : { ...blank, id: randomUUID() };
+    // A fresh UUID is a tree of its pieces, ten times its size, until something reads it whole.
+    const after: AnyEntry = before ? { ...before } : { ...blank, id: randomUUID().toLowerCase() };
     for (const [name, field] of imported) {
       const value = given[name];
       if (value === undefined) continue;
@@ -133,7 +138,10 @@ export async function planImport(
     const errors: Parameters<Findings['error']>[] = [];
     let conflict: Parameters<Findings['conflict']> | undefined;
     const draft: Draft<AnyEntry> = {
-      ...{ before, after, given, previous },
+      before,
+      after,
+      given,
+      previous,
       error: (field, cause, item) =>
         errors.push([spotOf(match.itemRows?.[item ?? 0] ?? match, field), cause]),
       warn: (field, cause) => findings.warn(spotOf(match, field), cause),

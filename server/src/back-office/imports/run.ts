@@ -1,10 +1,11 @@
-import type { Language } from '@genba/contract';
+import type { Language, Resource } from '@genba/contract';
 import { storeRows } from '../../db/store-rows';
-import { toJson } from '../../db/tables/columns';
+import { fromJson, toJson } from '../../db/tables/columns';
 import { Refusal } from '../../refusal';
-import type { Scope, Write } from '../../scope/scope';
+import type { Reader, Scope, Write } from '../../scope/scope';
 import type { Input } from './files';
 import { PastLimit } from './files/sheet';
+import type { Kind } from './kinds/kind';
 import { logImport, type Origin } from './log';
 import { saveMapping } from './mapping';
 import { Unreadable, type Wording } from './messages';
@@ -33,6 +34,11 @@ export interface Progress {
   total: number;
 }
 export type OnProgress = (progress: Progress) => void;
+
+interface Planned {
+  plan: Plan;
+  findings: Findings;
+}
 
 function summarise(findings: Findings, plan?: Plan, ignoredColumns: string[] = []): Summary {
   const { errors, conflicts, warnings, failed } = findings;
@@ -89,15 +95,14 @@ async function apply(
   await notifyOfImport(write, kind, steps, data.id);
 }
 
-/** Checks the file on a reading connection, and does its kind's slow work if it is sound. */
-async function rehearse(
+/** Does a kind's slow work, and reports on the row that it fails for. */
+function prepare(
   office: Scope,
   { dryRun = false, folder }: ImportRequest,
   file: ReadFile,
-  findings: Findings,
-): Promise<{ plan: Plan; prepared: unknown }> {
-  const plan = await planImport(office, file, findings);
-  const prepared = await file.kind.prepare?.(office, plan.steps, {
+  { plan, findings }: Planned,
+): Promise<unknown> | undefined {
+  return file.kind.prepare?.(office, plan.steps, {
     ...{ dryRun: dryRun || findings.failed, folder },
     error(entryId, field, cause, value) {
       const match = plan.steps.find(({ after }) => after.id === entryId)?.match;
@@ -106,7 +111,20 @@ async function rehearse(
       findings.error({ ...(row && file.spotOf(row, field)), value }, cause);
     },
   });
-  return { plan, prepared };
+}
+
+/** Whether anything that a plan may rest on was committed after this position of the feed. */
+async function changedSince({ db }: Reader, position: number, kind: Kind): Promise<boolean> {
+  const relevant = new Set<Resource>([...kind.stale, 'members', 'properties', 'units']);
+  const changes = await db
+    .selectFrom('changes')
+    .select(['type', 'stale'])
+    .where('position', '>', position)
+    .execute();
+  return changes.some(
+    ({ type, stale }) =>
+      type === 'import.completed' || fromJson(stale).some((list) => relevant.has(list)),
+  );
 }
 
 async function attempt(
@@ -114,31 +132,35 @@ async function attempt(
   request: ImportRequest,
   onProgress: OnProgress,
 ): Promise<Summary> {
-  const findings = new Findings(request.language);
-  const file = await readFile(office, request, findings, onProgress);
+  const fileFindings = new Findings(request.language);
+  const file = await readFile(office, request, fileFindings, onProgress);
   const { kind, rows, ignoredColumns } = file;
-  onProgress({ stage: 'comparing', total: rows.length });
-
-  let prepared: unknown;
-  let summary: Summary | undefined;
-  if (request.dryRun || findings.failed || kind.prepare) {
-    const rehearsed = findings.copy();
-    const rehearsal = await rehearse(office, request, file, rehearsed);
-    prepared = rehearsal.prepared;
-    if (request.dryRun || rehearsed.failed)
-      summary = summarise(rehearsed, rehearsal.plan, ignoredColumns);
+  async function planWith(reader: Reader): Promise<Planned> {
+    onProgress({ stage: 'comparing', total: rows.length });
+    const findings = fileFindings.copy();
+    return { plan: await planImport(reader, file, findings), findings };
   }
-  // The plan that counts is made under the lock, so that nothing saved meanwhile is overwritten.
-  summary ??= await office.write(async (write) => {
-    const plan = await planImport(write, file, findings);
-    const outcome = summarise(findings, plan, ignoredColumns);
-    if (findings.failed) return outcome;
-    onProgress({ stage: 'saving', total: plan.steps.length });
-    await apply(write, request, file, { plan, prepared, summary: outcome });
-    return outcome;
-  });
-  if (summary.errors.length > 0) await kind.discard?.(office, prepared);
-  return summary;
+
+  // Phones' writes wait while the lock is held, so the plan is made before it is taken.
+  const { last } = await office.db
+    .selectFrom('changes')
+    .select((eb) => eb.fn.max<number | null>('position').as('last'))
+    .executeTakeFirstOrThrow();
+  let planned = await planWith(office);
+  const prepared = await prepare(office, request, file, planned);
+  const outcome = (): Summary => summarise(planned.findings, planned.plan, ignoredColumns);
+  if (!request.dryRun && !planned.findings.failed) {
+    await office.write(async (write) => {
+      // Uploads that a plan claims come and go with no word in the feed.
+      if (kind.prepare || (await changedSince(write, last ?? 0, kind)))
+        planned = await planWith(write);
+      if (planned.findings.failed) return;
+      onProgress({ stage: 'saving', total: planned.plan.steps.length });
+      await apply(write, request, file, { plan: planned.plan, prepared, summary: outcome() });
+    });
+  }
+  if (planned.findings.failed) await kind.discard?.(office, prepared);
+  return outcome();
 }
 
 /** The one importer. A file with an error changes nothing; one past a limit is a `Refusal`. */

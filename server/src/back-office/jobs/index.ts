@@ -16,7 +16,10 @@ const IDLE_MS = 10_000;
 
 // Once built, every module lies in one folder, and the worker is an entry of its own there.
 const ENTRY = import.meta.url.endsWith('.ts') ? 'from-source.js' : 'jobs.worker.js';
-const startWorker = (): Worker => new Worker(new URL(ENTRY, import.meta.url), { execArgv: [] });
+// The limit fits the largest import. Below 2 GB, V8 also collects garbage far sooner.
+const resourceLimits = { maxOldGenerationSizeMb: 1900, maxYoungGenerationSizeMb: 16 };
+const startWorker = (): Worker =>
+  new Worker(new URL(ENTRY, import.meta.url), { execArgv: [], resourceLimits });
 
 /** A thread that takes orders in turn, which bounds their memory, and ends when it has none. */
 class Lane {

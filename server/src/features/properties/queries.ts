@@ -42,7 +42,8 @@ export async function recountUnits({ db }: Write, propertyIds: readonly string[]
       .set((eb) => {
         const units = eb
           .selectFrom('units')
-          .select(eb.fn.countAll<number>().as('count'))
+          // With count(*), SQLite walks the company's whole renewal index for each property.
+          .select((own) => own.fn.count<number>('units.number').as('count'))
           .whereRef('units.propertyId', '=', 'properties.id')
           .where('units.archived', '=', 0);
         return {

@@ -59,7 +59,7 @@ function settleRenewal({ before, after, given, previous }: Draft<UnitEntry>): vo
   const withdrawn = given.renewed === 0 && previous.renewed === 1;
   const renewed = after.renewalDate !== null && (given.renewed === 1 || (recorded && !withdrawn));
   after.renewed = renewed ? 1 : 0;
-  after.renewedFor = renewed ? after.renewalDate : recorded ? null : recordedFor;
+  if (renewed || recorded) after.renewedFor = renewed ? after.renewalDate : null;
 }
 
 const status = choice<UnitStatus>({
@@ -132,7 +132,10 @@ export const units = defineKind<UnitEntry>({
   },
   async save(write, steps) {
     await storeRows(write, 'units', steps, ({ after }) =>
-      Object.assign(pick(after, storedColumns), { sortKey: naturalSortKey(after.number) }),
+      Object.assign(pick(after, storedColumns), {
+        sortKey: naturalSortKey(after.number),
+        renewedFor: after.renewedFor ?? null,
+      }),
     );
     await recountUnits(write, [...new Set(steps.map(({ after }) => after.propertyId))]);
   },
