@@ -7,7 +7,9 @@
       content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
     />
     <title>Genba</title>
-    <link rel="icon" href="data:," />
+    <link rel="icon" href="/app/icon-192.png" />
+    <link rel="apple-touch-icon" href="/app/icon-192.png" />
+    <link rel="manifest" href="/app/manifest.webmanifest" />
     <style>
       html,
       body,
