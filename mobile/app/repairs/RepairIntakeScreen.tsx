@@ -1,43 +1,57 @@
-import { limits, repairCategories, urgencies } from '@genba/contract';
+import { limits } from '@genba/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ChoiceField, FormPage, PlaceField, TextField } from '@/components/form';
+import { Page, Spinner } from '@/components/base';
+import { FormPage, PlaceField } from '@/components/form';
 import { PhotoField } from '@/components/photos/PhotoField';
+import { AlreadyOpen } from '@/components/repairs/AlreadyOpen';
+import { CommonPlaces, DescriptionField, OptionalDetails } from '@/components/repairs/IntakeFields';
+import { KindFields } from '@/components/repairs/RepairFields';
 import type { ScreenProps } from '@/hooks/navigation';
-import { useIntakeForm } from '@/hooks/repairs/intake-form';
+import { useIntakeForm, type IntakeParams, type IntakePrefill } from '@/hooks/repairs/intake-form';
+import { useIntakePrefill } from '@/hooks/repairs/intake-prefill';
 
-export function RepairIntakeScreen({ route }: ScreenProps<'RepairIntake'>): ReactNode {
+function Intake({ params, prefill }: { params: IntakeParams; prefill: IntakePrefill }): ReactNode {
   const { t } = useTranslation();
-  const intake = useIntakeForm(route.params);
-  const { control } = intake.form;
+  const intake = useIntakeForm(params, prefill);
+  const { form } = intake;
   return (
-    <FormPage state={intake} title={t('repairs.new')} submitLabel={t('repairs.submit')}>
+    <FormPage
+      state={intake}
+      title={t(params.correct ? 'repairs.correcting' : 'repairs.new')}
+      submitLabel={t('repairs.submit')}
+    >
       <PlaceField
-        control={control}
+        control={form.control}
         unit="optional"
         noUnitLabel={t('common.commonArea')}
         preselect
-      />
-      <ChoiceField
-        control={control}
-        name="category"
-        label={t('repairs.category')}
-        columns={3}
-        options={repairCategories.map((value) => ({ value, label: t(`terms.category.${value}`) }))}
-      />
-      <ChoiceField
-        control={control}
-        name="urgency"
-        label={t('repairs.urgency')}
-        options={urgencies.map((value) => ({ value, label: t(`terms.urgency.${value}`) }))}
-      />
-      <TextField control={control} name="description" label={t('repairs.description')} multiline />
+      >
+        <CommonPlaces form={form} />
+      </PlaceField>
+      {!params.correct && <AlreadyOpen intake={intake} />}
+      <KindFields control={form.control} />
+      <DescriptionField form={form} />
       <PhotoField
-        control={control}
+        control={form.control}
         name="photos"
         label={t('photos.title')}
         limit={limits.photosAtIntake}
       />
+      <OptionalDetails form={form} />
     </FormPage>
+  );
+}
+
+export function RepairIntakeScreen({
+  route: { params = {} },
+}: ScreenProps<'RepairIntake'>): ReactNode {
+  const { t } = useTranslation();
+  const prefill = useIntakePrefill(params);
+  if (prefill) return <Intake params={params} prefill={prefill} />;
+  return (
+    <Page title={t('repairs.new')}>
+      <Spinner />
+    </Page>
   );
 }

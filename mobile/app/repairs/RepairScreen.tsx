@@ -1,34 +1,48 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, Facts, Label, Loaded, Page } from '@/components/base';
+import { Loaded, Page } from '@/components/base';
 import { CommentComposer, CommentThread } from '@/components/comments/CommentThread';
+import { UnsentActions } from '@/components/form';
 import { PhotoSection } from '@/components/photos/PhotoSection';
-import { RepairBadges } from '@/components/repairs/RepairRow';
+import { SourceReport, UnitRepairs } from '@/components/repairs/RepairLinks';
+import { RepairProgress } from '@/components/repairs/RepairProgress';
+import { RepairSummary } from '@/components/repairs/RepairSummary';
+import { RepairTimeline } from '@/components/repairs/RepairTimeline';
+import { WorkRequestButton } from '@/components/repairs/WorkRequestButton';
 import { useRecord } from '@/hooks/data/records';
 import type { ScreenProps } from '@/hooks/navigation';
 import { placeName } from '@/utils/formats';
 
-export function RepairScreen({ route }: ScreenProps<'Repair'>): ReactNode {
+export function RepairScreen({ route, navigation }: ScreenProps<'Repair'>): ReactNode {
   const { t } = useTranslation();
-  const loaded = useRecord('repairs', route.params.id);
-  const parent = { parentType: 'repair', parentId: route.params.id } as const;
+  const { id } = route.params;
+  const loaded = useRecord('repairs', id);
+  const arrived = loaded.data?.delivery ? undefined : loaded.data;
+  const parent = { parentType: 'repair', parentId: id } as const;
   return (
     <Page
       body="refresh"
-      title={t('repairs.title')}
+      title={arrived ? t('repairs.numbered', { number: arrived.number }) : t('repairs.title')}
       subtitle={loaded.data && placeName(loaded.data)}
+      accessories={arrived && <WorkRequestButton repair={arrived} />}
       footer={loaded.data && <CommentComposer {...parent} place={loaded.data} />}
     >
       <Loaded from={loaded}>
         {(repair) => (
           <>
-            <Card>
-              <RepairBadges repair={repair} />
-              <Label selectable>{repair.description}</Label>
-              <Facts facts={[[t('repairs.category'), t(`terms.category.${repair.category}`)]]} />
-            </Card>
-            <PhotoSection parentType="repair" parent={repair} place={repair} />
+            <UnsentActions
+              id={id}
+              onCorrect={() => navigation.navigate('RepairIntake', { correct: id })}
+            />
+            <RepairSummary repair={repair} />
+            {arrived && <RepairProgress repair={arrived} />}
+            <PhotoSection phased parentType="repair" parent={repair} place={repair} />
             <CommentThread {...parent} />
+            {repair.reportId && (
+              <SourceReport reportId={repair.reportId} propertyId={repair.propertyId} />
+            )}
+            <RepairTimeline id={id} />
+            {repair.unitId && <UnitRepairs repair={repair} unitId={repair.unitId} />}
           </>
         )}
       </Loaded>

@@ -8,7 +8,7 @@ import { usePack } from '@/hooks/data/packs';
 import { useBuildingHere, usePosition } from '@/hooks/forms/places';
 import { dotted } from '@/utils/formats';
 import { FaultLine } from './Field';
-import { PropertySheet } from './PropertySheet';
+import { LikelyProperties, PropertySheet } from './PropertySheet';
 
 interface PlaceValues {
   propertyId: string | null;
@@ -23,8 +23,10 @@ interface PlaceFieldProps<Values extends FieldValues, Output> {
   unit?: 'optional' | 'required';
   /** What having no unit is called. */
   noUnitLabel?: string;
-  /** Fills in the building that the user stands at, while none is chosen. */
+  /** While none is chosen, fills in the building that the user stands at, or offers likely ones. */
   preselect?: boolean;
+  /** More about the place, at the foot of the card. */
+  children?: ReactNode;
 }
 
 function UnitRow({
@@ -71,7 +73,7 @@ export function PlaceField<Values extends FieldValues & PlaceValues, Output>(
   props: PlaceFieldProps<Values, Output>,
 ): ReactNode {
   const { t } = useTranslation();
-  const { optional, unit, noUnitLabel = t('common.none'), preselect = false } = props;
+  const { optional, unit, noUnitLabel = t('common.none'), preselect = false, children } = props;
   const control = props.control as unknown as Control<PlaceValues>;
   const { field, fieldState } = useController({ control, name: 'propertyId' });
   const { onChange: setUnitId } = useController({ control, name: 'unitId' }).field;
@@ -111,6 +113,7 @@ export function PlaceField<Values extends FieldValues & PlaceValues, Output>(
         onPress={() => setChoosing(true)}
       />
       <FaultLine fault={fieldState.error?.message} />
+      {preselect && !propertyId && <LikelyProperties onChoose={choose} />}
       {unit && propertyId && (
         <UnitRow
           control={control}
@@ -118,6 +121,7 @@ export function PlaceField<Values extends FieldValues & PlaceValues, Output>(
           noneLabel={unit === 'optional' ? noUnitLabel : undefined}
         />
       )}
+      {children}
       {choosing && (
         <PropertySheet
           noneLabel={optional ? t('common.none') : undefined}

@@ -1,11 +1,51 @@
-import { formatDistance, metresTo } from '@genba/contract';
+import { formatDistance, metresTo, type Position, type Property } from '@genba/contract';
 import { FlashList } from '@shopify/flash-list';
-import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip, EmptyState, IconRow, Label, Loaded, SearchBox, Sheet } from '@/components/base';
 import { usePropertyIndex } from '@/hooks/data/directory';
-import { nearestFirst, usePosition } from '@/hooks/forms/places';
+import { useOfferedProperties } from '@/hooks/forms/offered-properties';
 import { dotted } from '@/utils/formats';
+
+interface OfferProps {
+  property: Property;
+  position: Position | null;
+  isRecent: boolean;
+  onChoose: (propertyId: string) => void;
+}
+
+function Offer({ property, position, isRecent, onChoose }: OfferProps): ReactNode {
+  const { t } = useTranslation();
+  const metres = position && metresTo(property, position);
+  return (
+    <IconRow
+      icon={isRecent ? 'time-outline' : 'business'}
+      tone="neutral"
+      title={property.name}
+      subtitle={dotted(isRecent && t('places.recent'), property.code, property.address)}
+      trailing={
+        metres === null ? undefined : (
+          <Label bold color="primary">
+            {formatDistance(metres)}
+          </Label>
+        )
+      }
+      onPress={() => onChoose(property.id)}
+    />
+  );
+}
+
+/** The nearest and the recent buildings, one tap away. */
+export function LikelyProperties({ onChoose }: Pick<OfferProps, 'onChoose'>): ReactNode {
+  const { likely, recentIds, position } = useOfferedProperties();
+  return likely.map((property) => (
+    <Offer
+      key={property.id}
+      {...{ property, position, onChoose }}
+      isRecent={recentIds.includes(property.id)}
+    />
+  ));
+}
 
 interface PropertySheetProps {
   onChoose: (propertyId: string | null) => void;
@@ -14,18 +54,12 @@ interface PropertySheetProps {
   noneLabel?: string;
 }
 
-/** Picks a property: the nearest first where the position is known, else by name. */
 export function PropertySheet({ onChoose, onClose, noneLabel }: PropertySheetProps): ReactNode {
   const { t } = useTranslation();
   const properties = usePropertyIndex();
-  const { position } = usePosition();
+  const { all, recentIds, position } = useOfferedProperties();
   const [typed, setTyped] = useState('');
   const searched = useDeferredValue(typed);
-  const index = properties.data;
-  const ordered = useMemo(
-    () => (!index ? [] : position ? nearestFirst(index.byName(), position) : index.byName()),
-    [index, position],
-  );
   function choose(propertyId: string | null): void {
     onClose();
     onChoose(propertyId);
@@ -39,29 +73,19 @@ export function PropertySheet({ onChoose, onClose, noneLabel }: PropertySheetPro
       <Loaded from={properties}>
         {({ search }) => (
           <FlashList
-            data={search(ordered, searched)}
+            data={search(all, searched)}
             keyExtractor={({ id }) => id}
             keyboardShouldPersistTaps="handled"
             maintainVisibleContentPosition={{ disabled: true }}
             ListEmptyComponent={<EmptyState icon="search" text={t('common.noMatches')} />}
-            renderItem={({ item }) => {
-              const metres = position && metresTo(item, position);
-              return (
-                <IconRow
-                  icon="business"
-                  title={item.name}
-                  subtitle={dotted(item.code, item.address)}
-                  trailing={
-                    metres === null ? undefined : (
-                      <Label bold color="primary">
-                        {formatDistance(metres)}
-                      </Label>
-                    )
-                  }
-                  onPress={() => choose(item.id)}
-                />
-              );
-            }}
+            renderItem={({ item }) => (
+              <Offer
+                property={item}
+                position={position}
+                isRecent={recentIds.includes(item.id)}
+                onChoose={choose}
+              />
+            )}
           />
         )}
       </Loaded>

@@ -1,28 +1,117 @@
-import type { ReactNode } from 'react';
+import { repairStatuses, urgencies, type RepairFilter } from '@genba/contract';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, PageFooter, RecordList } from '@/components/base';
-import { usePagedRecords } from '@/hooks/data/records';
+import {
+  Banner,
+  Button,
+  Chip,
+  ChipBar,
+  ChoiceChip,
+  PageFooter,
+  RecordList,
+  SearchBox,
+} from '@/components/base';
+import { PropertyChip } from '@/components/form';
 import { useAppNavigation } from '@/hooks/navigation';
+import { useRepairList } from '@/hooks/repairs/lists';
+import { useAccount } from '@/hooks/workspace';
 import type { WorkListScope } from '@/utils/routes';
 import { RepairRow } from './RepairRow';
+
+interface FiltersProps {
+  filter: RepairFilter;
+  onChange: (change: RepairFilter) => void;
+  /** Whether the list is one property's already. */
+  scoped: boolean;
+}
+
+function Filters({ filter, onChange, scoped }: FiltersProps): ReactNode {
+  const { t } = useTranslation();
+  const { id: userId } = useAccount().user;
+  const [typed, setTyped] = useState('');
+  const statuses = repairStatuses.map((value) => ({
+    value,
+    label: t(`terms.repairStatus.${value}`),
+  }));
+  function search(text: string): void {
+    setTyped(text);
+    onChange({ search: text.trim() || undefined });
+  }
+  return (
+    <>
+      <SearchBox onGround placeholder={t('repairs.search')} value={typed} onChange={search} />
+      <ChipBar>
+        <ChoiceChip
+          title={t('repairs.fields.status')}
+          anyLabel={t('repairs.anyStatus')}
+          options={[{ value: 'open' as const, label: t('repairs.open') }, ...statuses]}
+          value={filter.status}
+          onChange={(status) => onChange({ status })}
+        />
+        <Chip
+          label={t('repairs.onlyMine')}
+          selected={filter.assigneeId !== undefined}
+          onPress={() =>
+            onChange({ assigneeId: filter.assigneeId ? undefined : userId, unassigned: undefined })
+          }
+        />
+        <Chip
+          label={t('common.unassigned')}
+          selected={filter.unassigned === true}
+          onPress={() =>
+            onChange({ unassigned: filter.unassigned ? undefined : true, assigneeId: undefined })
+          }
+        />
+        <ChoiceChip
+          title={t('repairs.fields.urgency')}
+          anyLabel={t('repairs.anyUrgency')}
+          options={urgencies.map((value) => ({ value, label: t(`terms.urgency.${value}`) }))}
+          value={filter.urgency}
+          onChange={(urgency) => onChange({ urgency })}
+        />
+        {!scoped && (
+          <PropertyChip
+            value={filter.propertyId}
+            onChange={(propertyId) => onChange({ propertyId })}
+          />
+        )}
+      </ChipBar>
+    </>
+  );
+}
 
 export function RepairPanel({ propertyId, unitId }: WorkListScope): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const repairs = usePagedRecords('repairs', { status: 'open', propertyId, unitId });
+  const [filter, setFilter] = useState<RepairFilter>({ status: 'open', propertyId, unitId });
+  const repairs = useRepairList(filter);
+  const { status, search, urgency, assigneeId, unassigned } = filter;
+  const isNarrowed = status !== 'open' || [search, urgency, assigneeId, unassigned].some(Boolean);
   return (
     <>
       <RecordList
         list={repairs}
         Row={RepairRow}
-        empty={{ icon: 'construct', text: t('repairs.none') }}
+        empty={{ icon: 'construct', text: t(isNarrowed ? 'common.noMatches' : 'repairs.none') }}
+        header={
+          <>
+            <Filters
+              filter={filter}
+              scoped={propertyId !== undefined}
+              onChange={(change) => setFilter({ ...filter, ...change })}
+            />
+            {repairs.partial && <Banner tone="primary" text={t('repairs.partial')} />}
+          </>
+        }
       />
       <PageFooter>
         <Button
           grow
           icon="add"
           label={t('repairs.new')}
-          onPress={() => navigation.navigate('RepairIntake', { propertyId, unitId })}
+          onPress={() =>
+            navigation.navigate('RepairIntake', { propertyId: filter.propertyId, unitId })
+          }
         />
       </PageFooter>
     </>

@@ -14,6 +14,7 @@ import type { z } from 'zod';
 import { useWorkspace } from '@/hooks/workspace';
 import { savedFeedback } from '@/services/device/haptics';
 import { confirm, describeFault, showFailure } from '@/services/feedback';
+import { photosSettled } from '@/services/photos/under-way';
 
 export interface DraftedFormOptions<Values, Output> {
   /** The draft's name: the form and what it was opened for. Null keeps no draft. */
@@ -36,6 +37,8 @@ export interface DraftedForm<Values extends FieldValues, Output> {
   saving: boolean;
   hasDraft: boolean;
   discard: () => void;
+  /** Drops the draft, for a form whose content has gone elsewhere. */
+  finish: () => Promise<void>;
 }
 
 /** A building alone is no draft: kept, it would be wrong at the next one. */
@@ -100,12 +103,10 @@ export function useDraftedForm<Values extends FieldValues & { id: string }, Outp
   async function saveOnce(output: Output): Promise<void> {
     if (phase.current !== 'editing') return;
     phase.current = 'saving';
-    setSaving(true);
     const saved = await save(output, form.getValues()).catch((error: unknown) => {
       showFailure(error);
       return false;
     });
-    setSaving(false);
     if (saved === false) {
       phase.current = 'editing';
       return;
@@ -125,11 +126,21 @@ export function useDraftedForm<Values extends FieldValues & { id: string }, Outp
   // The wrong field may be scrolled out of sight.
   const pointAtFault = (): void => showFailure(describeFault(''));
 
+  async function submit(): Promise<void> {
+    if (phase.current !== 'editing') return;
+    setSaving(true);
+    // A photo that is still being compressed belongs to this record.
+    await photosSettled();
+    await form.handleSubmit(saveOnce, pointAtFault)();
+    if (phase.current === 'editing') setSaving(false);
+  }
+
   return {
     form,
     saving,
     hasDraft,
-    submit: () => void form.handleSubmit(saveOnce, pointAtFault)(),
+    finish,
+    submit: () => void submit(),
     discard: () => void discard(),
   };
 }

@@ -1,53 +1,87 @@
-import { repairInput, type RepairCategory, type RepairInput, type Urgency } from '@genba/contract';
+import { repairInput, type RepairInput } from '@genba/contract';
 import { useTranslation } from 'react-i18next';
-import { useEnqueue } from '@/hooks/data/outbox';
+import { useEnqueue, useHeldEntry } from '@/hooks/data/outbox';
 import { useDraftedForm, type DraftedForm } from '@/hooks/forms/drafted-form';
 import { useEntryPlace } from '@/hooks/forms/places';
-import { useGoBack } from '@/hooks/navigation';
+import { useAppNavigation, useGoBack } from '@/hooks/navigation';
+import type { Shown } from '@/services/cache/overlay';
 import { newId } from '@/services/device/ids';
-import { showNotice } from '@/services/feedback';
+import { showFailure, showNotice } from '@/services/feedback';
+import type { Intent, OutboxEntry } from '@/services/outbox/entries';
 import { photoIntent, type KeptPhoto } from '@/services/outbox/kept-photos';
+import { photosSettled } from '@/services/photos/under-way';
 import type { StackParams } from '@/utils/routes';
 
-export interface IntakeValues {
-  id: string;
+export type IntakeParams = NonNullable<StackParams['RepairIntake']>;
+
+export interface IntakeValues extends Omit<RepairInput, 'propertyId' | 'category' | 'photoIds'> {
   propertyId: string | null;
-  unitId: string | null;
-  category: RepairCategory | null;
-  urgency: Urgency;
-  description: string;
+  category: RepairInput['category'] | null;
   photos: KeptPhoto[];
 }
 
-export function useIntakeForm(
-  params: StackParams['RepairIntake'] = {},
-): DraftedForm<IntakeValues, RepairInput> {
+/** What a report's problem item brings with it. */
+export type IntakePrefill = Partial<Pick<IntakeValues, 'place' | 'description' | 'photos'>>;
+
+export interface IntakeForm extends DraftedForm<IntakeValues, RepairInput> {
+  /** Gives the text and photos to a repair that is already open, instead of making a second one. */
+  addTo: (repair: Shown<'repairs'>) => void;
+}
+
+export function intakeDraftName({
+  propertyId,
+  unitId,
+  reportId,
+  reportItemId,
+}: IntakeParams): string {
+  return ['repair', propertyId, unitId, reportId, reportItemId].join('/');
+}
+
+function blankValues(params: IntakeParams): IntakeValues {
+  const { propertyId = null, unitId = null, reportId = null, reportItemId = null } = params;
+  return {
+    ...{ id: newId(), propertyId, unitId, reportId, reportItemId, place: null },
+    ...{ category: null, urgency: 'normal', description: '', photos: [] },
+    ...{
+      reporterName: null,
+      reporterPhone: null,
+      mayEnter: null,
+      contractor: null,
+      visitDate: null,
+    },
+  };
+}
+
+function valuesOf({ steps }: OutboxEntry): Partial<IntakeValues> {
+  const photos = steps.flatMap((step) => (step.kind === 'photo' ? [step.payload] : []));
+  return steps[0]?.kind === 'repair' ? { ...steps[0].payload, photos } : {};
+}
+
+const photoIntents = (photos: KeptPhoto[], parentId: string): Intent[] =>
+  photos.map((photo) => photoIntent(photo, { parentType: 'repair', parentId, phase: 'before' }));
+
+export function useIntakeForm(params: IntakeParams, prefill: IntakePrefill): IntakeForm {
   const { t } = useTranslation();
-  const { propertyId = null, unitId = null } = params;
-  const [enqueue, placeOf, goBack] = [useEnqueue(), useEntryPlace(), useGoBack()];
-  return useDraftedForm<IntakeValues, RepairInput>({
-    draftName: ['repair', propertyId, unitId].join('/'),
+  const [enqueue, placeOf] = [useEnqueue(), useEntryPlace()];
+  const [navigation, goBack] = [useAppNavigation(), useGoBack()];
+  const correcting = params.correct !== undefined;
+  const entry = useHeldEntry(params.correct);
+
+  const intake = useDraftedForm<IntakeValues, RepairInput>({
+    draftName: correcting ? null : intakeDraftName(params),
     schema: repairInput,
-    initial: () => ({
-      id: newId(),
-      propertyId,
-      unitId,
-      category: null,
-      urgency: 'normal',
-      description: '',
-      photos: [],
-    }),
+    initial: () => ({ ...blankValues(params), ...prefill, ...(entry && valuesOf(entry)) }),
     async save(repair, { photos }) {
       const payload = {
         ...repair,
+        place: repair.unitId ? null : repair.place,
         photoIds: photos.map(({ id }) => id),
-        createdAt: new Date().toISOString(),
+        createdAt: repair.createdAt ?? new Date().toISOString(),
       };
-      const parent = { parentType: 'repair', parentId: repair.id } as const;
-      await enqueue(
-        [{ kind: 'repair', payload }, ...photos.map((photo) => photoIntent(photo, parent))],
-        await placeOf(repair.propertyId, repair.unitId),
-      );
+      const place = await placeOf(repair.propertyId, repair.unitId);
+      await enqueue([{ kind: 'repair', payload }, ...photoIntents(photos, repair.id)], place, {
+        correcting,
+      });
     },
     onSaved() {
       showNotice(t('repairs.saved'));
@@ -55,4 +89,29 @@ export function useIntakeForm(
     },
     onDiscarded: goBack,
   });
+
+  async function addTo(repair: Shown<'repairs'>): Promise<void> {
+    await photosSettled();
+    const { id, description, photos } = intake.form.getValues();
+    const body = description.trim();
+    const comment = {
+      id,
+      parentType: 'repair',
+      parentId: repair.id,
+      body,
+      createdAt: new Date().toISOString(),
+    } as const;
+    const [first, ...rest]: Intent[] = [
+      ...(body ? [{ kind: 'comment', payload: comment } as const] : []),
+      ...photoIntents(photos, repair.id),
+    ];
+    if (first) {
+      await enqueue([first, ...rest], repair);
+      showNotice(t('repairs.added'));
+    }
+    await intake.finish();
+    navigation.replace('Repair', { id: repair.id });
+  }
+
+  return { ...intake, addTo: (repair) => void addTo(repair).catch(showFailure) };
 }

@@ -1,0 +1,110 @@
+import { useState, type ReactNode } from 'react';
+import { useFormState, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Card, Chip, ChipBar, Icon, IconRow, Row, Segmented } from '@/components/base';
+import { Field, TextField } from '@/components/form';
+import type { IntakeForm } from '@/hooks/repairs/intake-form';
+import { VisitFields } from './RepairFields';
+
+type FormProps = Pick<IntakeForm, 'form'>;
+
+/** One-tap places, while no unit is chosen. */
+export function CommonPlaces({ form: { control, setValue } }: FormProps): ReactNode {
+  const { t } = useTranslation();
+  const [propertyId, unitId, place] = useWatch({
+    control,
+    name: ['propertyId', 'unitId', 'place'],
+  });
+  if (!propertyId || unitId) return null;
+  const usual = t('repairs.commonPlaces', { returnObjects: true });
+  return (
+    <ChipBar>
+      {(place && !usual.includes(place) ? [place, ...usual] : usual).map((name) => (
+        <Chip
+          key={name}
+          label={name}
+          selected={name === place}
+          onPress={() => setValue('place', name === place ? null : name)}
+        />
+      ))}
+    </ChipBar>
+  );
+}
+
+export function DescriptionField({ form: { control, getValues, setValue } }: FormProps): ReactNode {
+  const { t } = useTranslation();
+  const category = useWatch({ control, name: 'category' });
+  function append(phrase: string): void {
+    const typed = getValues('description').trimEnd();
+    setValue('description', typed ? `${typed}\n${phrase}` : phrase, { shouldValidate: true });
+  }
+  return (
+    <TextField
+      control={control}
+      name="description"
+      label={t('repairs.fields.description')}
+      multiline
+    >
+      {category && (
+        <Row wrap gap="xs">
+          {t(`repairs.phrases.${category}`, { returnObjects: true }).map((phrase) => (
+            <Chip
+              key={phrase}
+              icon="add"
+              label={phrase.replace(/[.。]$/, '')}
+              onPress={() => append(phrase)}
+            />
+          ))}
+        </Row>
+      )}
+    </TextField>
+  );
+}
+
+const entryAnswers = { allowed: true, refused: false, unknown: null } as const;
+type EntryAnswer = keyof typeof entryAnswers;
+
+/** Folded away, unless one of them is filled in or wrong. */
+export function OptionalDetails({ form: { control, getValues, setValue } }: FormProps): ReactNode {
+  const { t } = useTranslation();
+  const [unfolded, setUnfolded] = useState(() =>
+    getValues(['reporterName', 'reporterPhone', 'mayEnter', 'contractor', 'visitDate']).some(
+      (value) => value !== null,
+    ),
+  );
+  const { errors } = useFormState({ control });
+  const mayEnter = useWatch({ control, name: 'mayEnter' });
+  const open =
+    unfolded || Boolean(errors.reporterPhone ?? errors.reporterName ?? errors.contractor);
+  const answers = Object.keys(entryAnswers) as EntryAnswer[];
+  const field = { control, bare: true, optional: true };
+  return (
+    <Card snug={!open}>
+      <IconRow
+        title={t('repairs.moreDetails')}
+        trailing={<Icon name={open ? 'chevron-up' : 'chevron-down'} />}
+        onPress={() => setUnfolded(!open)}
+      />
+      {open && (
+        <>
+          <TextField {...field} name="reporterName" label={t('repairs.fields.reporterName')} />
+          <TextField
+            {...field}
+            name="reporterPhone"
+            label={t('repairs.fields.reporterPhone')}
+            inputMode="tel"
+          />
+          <Field bare optional label={t('repairs.fields.mayEnter')}>
+            <Segmented
+              label={t('repairs.fields.mayEnter')}
+              options={answers.map((value) => ({ value, label: t(`repairs.entry.${value}`) }))}
+              value={answers.find((answer) => entryAnswers[answer] === mayEnter)}
+              onChange={(answer) => setValue('mayEnter', entryAnswers[answer])}
+            />
+          </Field>
+          <VisitFields control={control} bare />
+        </>
+      )}
+    </Card>
+  );
+}
