@@ -17,6 +17,7 @@ import { boardScreens } from './board';
 import { caseScreens } from './cases';
 import { coreScreens } from './core';
 import { documentScreens } from './documents';
+import { meterScreens } from './meters';
 import { outboxScreens } from './outbox';
 import { repairScreens } from './repairs';
 import { reportScreens } from './reports';
@@ -35,6 +36,7 @@ const screens = Object.entries({
   ...caseScreens,
   ...coreScreens,
   ...documentScreens,
+  ...meterScreens,
   ...outboxScreens,
   ...repairScreens,
   ...reportScreens,

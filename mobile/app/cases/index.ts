@@ -1,3 +1,4 @@
 import type { ScreenTable } from '@/app/screen-table';
+import { CaseScreen } from './CaseScreen';
 
-export const caseScreens: ScreenTable = {};
+export const caseScreens: ScreenTable = { Case: CaseScreen };

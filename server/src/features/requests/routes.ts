@@ -43,13 +43,15 @@ function downloadRoute(api: Api, scopeOf: (request: FastifyRequest) => Scope): v
 }
 
 function uploadRoute(api: Api): void {
-  const description = 'Multipart: `id`, then `file`, a PDF or an image. The request is a draft.';
+  const description =
+    'Multipart: `id`, an optional `fileName`, then `file`, a PDF or an image. The request is a draft.';
   const response = { 200: attachmentSchema, 201: attachmentSchema };
   api.post(
     '/requests/:id/attachments',
     { schema: { tags, description, params: idParams, response } },
     async (request, reply) => {
-      const { fields, ...file } = await readUpload(request, limits.attachmentBytes);
+      const { fields, bytes, fileName } = await readUpload(request, limits.attachmentBytes);
+      const file = { bytes, fileName: fields.fileName ?? fileName };
       const ids = { id: parseInput(id, fields.id, 'id'), requestId: request.params.id };
       const { record, isNew } = await attachFile(request.scope, ids, file);
       return reply.code(isNew ? 201 : 200).send(record);

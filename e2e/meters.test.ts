@@ -1,0 +1,84 @@
+import { testPhoto } from '../server/test/support/images';
+import { addEarlierReading } from '../server/test/support/records';
+import { expect, test } from './support/fixtures';
+import { readyOffline } from './support/offline';
+
+async function atMeter(phone, company, value) {
+  const [unit] = (await company.addProperty({ units: [{ number: '101' }] })).units;
+  await addEarlierReading(company, unit, { value });
+  await phone.signIn(company);
+  await phone.open(`work/meters?propertyId=${unit.propertyId}&unitId=${unit.id}`);
+  await readyOffline(phone);
+  return unit;
+}
+
+async function enter(phone, value) {
+  await phone.tap('Meter reading');
+  await phone.field('Value').fill(value);
+  await phone.pickFiles('Take photo', await testPhoto());
+}
+
+const stored = async (company) =>
+  (await company.sato.list('/meter-readings')).map(({ value, usage }) => [value, usage]);
+
+test('a lower value asks "Meter replaced?" and is saved only after a yes', async ({
+  phone,
+  company,
+}) => {
+  await atMeter(phone, company, 1200);
+  await phone.goOffline();
+  await enter(phone, '1100');
+  await expect(phone.role('group', 'Previous value')).toContainText('1,200');
+  await phone.tap(/^Save$/);
+  await expect(phone.heading('Meter replaced?')).toBeVisible();
+  await phone.tap('Cancel');
+  await expect(phone.field('Value')).toHaveValue('1100');
+  await phone.tap(/^Save$/);
+  await phone.tap('Yes, replaced');
+
+  await enter(phone, '１，１００．２');
+  await expect(phone.role('group', 'Usage')).toContainText('0.2');
+  await phone.tap(/^Save$/);
+  await expect(phone.button('1,100.2')).toContainText('Pending');
+  await phone.goOnline();
+  await expect
+    .poll(() => stored(company))
+    .toEqual([
+      [1100.2, 0.2],
+      [1100, null],
+      [1200, null],
+    ]);
+});
+
+test('a reading needs its photo and a value that is a number', async ({ phone, company }) => {
+  await atMeter(phone, company, 10);
+  await phone.tap('Meter reading');
+  await phone.field('Value').fill('-1');
+  await phone.tap(/^Save$/);
+  await expect(phone.text('Enter a number of 0 or more')).toBeVisible();
+  await expect(phone.text('Required')).toBeVisible();
+});
+
+test('a reading that turns out lower only at sync is asked about then, and nothing is dropped', async ({
+  phone,
+  company,
+}) => {
+  const unit = await atMeter(phone, company, 1000);
+  await phone.goOffline();
+  await enter(phone, '1100');
+  await phone.tap(/^Save$/);
+  await expect(phone.button('1,100')).toContainText('Pending');
+  await addEarlierReading(company, unit, { value: 1200, readAt: '2021-01-01T00:00:00.000Z' });
+  await phone.goOnline();
+  await expect(phone.button('1,100')).toContainText('Not sent');
+  await phone.open('outbox');
+  await expect(phone.text('Meter replaced?')).toBeVisible();
+  await phone.tap(/replaced/);
+  await expect
+    .poll(() => stored(company))
+    .toEqual([
+      [1100, null],
+      [1200, 200],
+      [1000, null],
+    ]);
+});

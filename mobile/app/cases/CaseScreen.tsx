@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Loaded, Page } from '@/components/base';
+import { CaseSummary, TaskChecklist } from '@/components/cases/CaseCards';
+import { PhotoSection } from '@/components/photos/PhotoSection';
+import { useRecord } from '@/hooks/data/records';
+import type { ScreenProps } from '@/hooks/navigation';
+
+export function CaseScreen({ route }: ScreenProps<'Case'>): ReactNode {
+  const { t } = useTranslation();
+  const isMoveOut = route.params.type === 'moveout';
+  const loaded = useRecord(isMoveOut ? 'move-outs' : 'applications', route.params.id);
+  return (
+    <Page body="refresh" title={t(isMoveOut ? 'cases.titles.moveout' : 'cases.titles.application')}>
+      <Loaded from={loaded}>
+        {(record) => (
+          <>
+            <CaseSummary record={record} />
+            <TaskChecklist record={record} />
+            {isMoveOut && (
+              <PhotoSection
+                title={t('cases.inspectionPhotos')}
+                parentType="moveout"
+                parent={record}
+                place={record}
+              />
+            )}
+          </>
+        )}
+      </Loaded>
+    </Page>
+  );
+}

@@ -1,0 +1,29 @@
+import { meterTypes } from '@genba/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ChoiceField, FormPage, PlaceField, TextField } from '@/components/form';
+import { UsagePreview } from '@/components/meters/UsagePreview';
+import { PhotoField } from '@/components/photos/PhotoField';
+import { useReadingForm } from '@/hooks/meters/reading-form';
+import type { ScreenProps } from '@/hooks/navigation';
+
+export function MeterFormScreen({ route }: ScreenProps<'MeterForm'>): ReactNode {
+  const { t } = useTranslation();
+  const reading = useReadingForm(route.params ?? {});
+  const { control } = reading.form;
+  return (
+    <FormPage state={reading} title={t('meters.new')} submitLabel={t('common.save')}>
+      <PlaceField control={control} unit="required" preselect />
+      <ChoiceField
+        control={control}
+        name="meterType"
+        label={t('meters.type')}
+        options={meterTypes.map((value) => ({ value, label: t(`terms.meterType.${value}`) }))}
+      />
+      <TextField control={control} name="value" label={t('meters.value')} inputMode="decimal">
+        <UsagePreview reading={reading} />
+      </TextField>
+      <PhotoField control={control} name="photos" label={t('meters.photo')} limit={1} />
+    </FormPage>
+  );
+}

@@ -1,0 +1,96 @@
+import { limits, requestTypes, type ApprovalRequest } from '@genba/contract';
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Awaiting, Button, Card, Page } from '@/components/base';
+import { ChoiceField, DateField, Field, FormPage, TextField } from '@/components/form';
+import { PhotoField } from '@/components/photos/PhotoField';
+import { AttachmentRow } from '@/components/requests/AttachmentRow';
+import { useRecord } from '@/hooks/data/records';
+import type { ScreenProps } from '@/hooks/navigation';
+import { useRequestForm } from '@/hooks/requests/request-form';
+
+function RequestFields({ existing }: { existing?: ApprovalRequest }): ReactNode {
+  const { t } = useTranslation();
+  const request = useRequestForm(existing);
+  const { control } = request.form;
+  const [type, photos] = useWatch({ control, name: ['type', 'photos'] });
+  return (
+    <FormPage
+      state={request}
+      title={t(existing ? 'requests.editing' : 'requests.new')}
+      submitLabel={t('requests.steps.submit')}
+      secondary={
+        <Button
+          grow
+          variant="outline"
+          label={t('requests.saveDraft')}
+          disabled={request.saving}
+          onPress={request.saveAsDraft}
+        />
+      }
+    >
+      <ChoiceField
+        control={control}
+        name="type"
+        label={t('requests.type')}
+        columns={2}
+        options={requestTypes.map((value) => ({ value, label: t(`terms.requestType.${value}`) }))}
+      />
+      {type === 'leave' ? (
+        <Card>
+          <DateField control={control} bare name="leaveFrom" label={t('requests.leaveFrom')} />
+          <DateField control={control} bare name="leaveTo" label={t('requests.leaveTo')} />
+        </Card>
+      ) : (
+        <TextField
+          control={control}
+          name="amountYen"
+          label={t('requests.amount')}
+          inputMode="numeric"
+        />
+      )}
+      <TextField control={control} name="reason" label={t('requests.reason')} multiline />
+      <Field optional label={t('requests.attachments')}>
+        {existing?.attachments.map(({ id, fileName, sizeBytes }) => (
+          <AttachmentRow key={id} name={fileName} sizeBytes={sizeBytes} />
+        ))}
+        {request.files.map(({ id, name, sizeBytes }) => (
+          <AttachmentRow
+            key={id}
+            name={name}
+            sizeBytes={sizeBytes}
+            onRemove={() => request.removeFile(id)}
+          />
+        ))}
+        <Button
+          variant="outline"
+          icon="attach"
+          label={t('requests.attach')}
+          onPress={request.addFiles}
+        />
+      </Field>
+      {(type !== 'leave' || photos.length > 0) && (
+        <PhotoField
+          control={control}
+          optional
+          name="photos"
+          label={t('requests.receipts')}
+          limit={limits.photosAtIntake}
+        />
+      )}
+    </FormPage>
+  );
+}
+
+export function RequestFormScreen({ route }: ScreenProps<'RequestForm'>): ReactNode {
+  const { t } = useTranslation();
+  const id = route.params?.id;
+  const loaded = useRecord('requests', id);
+  if (id === undefined || loaded.data) return <RequestFields existing={loaded.data} />;
+  return (
+    <Page title={t('requests.editing')}>
+      <Awaiting {...loaded} />
+    </Page>
+  );
+}

@@ -1,0 +1,98 @@
+import type { ApprovalRequest } from '@genba/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Awaiting,
+  Card,
+  Facts,
+  IconButton,
+  Label,
+  Page,
+  Row,
+  SectionCard,
+} from '@/components/base';
+import { AttachmentRow } from '@/components/requests/AttachmentRow';
+import { RequestActions } from '@/components/requests/RequestActions';
+import { askedFor, RequestBadge } from '@/components/requests/RequestRow';
+import { useRecord } from '@/hooks/data/records';
+import { useFormats } from '@/hooks/formats';
+import { useAppNavigation, type ScreenProps } from '@/hooks/navigation';
+import { useRequestSteps } from '@/hooks/requests/steps';
+import { dotted } from '@/utils/formats';
+
+function RequestPage({ request }: { request: ApprovalRequest }): ReactNode {
+  const { t } = useTranslation();
+  const [format, navigation, steps] = [useFormats(), useAppNavigation(), useRequestSteps(request)];
+  const { id, submittedAt, decidedAt, decisionComment, attachments } = request;
+  const isDraft = steps.role === 'drafter';
+  return (
+    <Page
+      body="refresh"
+      title={t(`terms.requestType.${request.type}`)}
+      accessories={
+        isDraft && (
+          <IconButton
+            icon="trash-outline"
+            color="textSoft"
+            label={t('common.delete')}
+            onPress={steps.remove}
+          />
+        )
+      }
+      footer={
+        steps.role && (
+          <RequestActions steps={steps} onEdit={() => navigation.navigate('RequestForm', { id })} />
+        )
+      }
+    >
+      <Card>
+        <Row>
+          <RequestBadge status={request.status} />
+        </Row>
+        <Label variant="title">{askedFor(request, format)}</Label>
+        <Facts
+          facts={[
+            [t('requests.reason'), request.reason],
+            [t('requests.applicant'), request.applicantName],
+            submittedAt !== null && [t('requests.submittedAt'), format.dayAndClock(submittedAt)],
+            decidedAt !== null && [
+              t('requests.decision'),
+              dotted(request.approverName, format.dayAndClock(decidedAt)),
+            ],
+            decisionComment !== null && [t('requests.comment'), decisionComment],
+          ]}
+        />
+      </Card>
+      {attachments.length > 0 && (
+        <SectionCard title={t('requests.attachments')}>
+          {attachments.map(({ id: fileId, fileName, sizeBytes, mime }) => (
+            <AttachmentRow
+              key={fileId}
+              name={fileName}
+              sizeBytes={sizeBytes}
+              onOpen={() =>
+                navigation.navigate('Document', {
+                  path: `/attachments/${fileId}`,
+                  title: fileName,
+                  mime,
+                })
+              }
+              onRemove={isDraft ? () => steps.removeAttachment(fileId) : undefined}
+            />
+          ))}
+        </SectionCard>
+      )}
+    </Page>
+  );
+}
+
+export function RequestScreen({ route }: ScreenProps<'Request'>): ReactNode {
+  const { t } = useTranslation();
+  const loaded = useRecord('requests', route.params.id);
+  if (loaded.data) return <RequestPage request={loaded.data} />;
+  return (
+    <Page title={t('requests.title')}>
+      <Awaiting {...loaded} />
+    </Page>
+  );
+}

@@ -1,0 +1,93 @@
+import type { Application, MoveOut } from '@genba/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Card,
+  CheckRow,
+  DeliveryBadge,
+  Facts,
+  IconRow,
+  Label,
+  ProgressBar,
+  Row,
+  SectionCard,
+} from '@/components/base';
+import { useTaskToggle } from '@/hooks/cases/task-toggle';
+import { useFormats } from '@/hooks/formats';
+import { useAppNavigation } from '@/hooks/navigation';
+import type { Shown } from '@/services/cache/overlay';
+import { dotted, placeName } from '@/utils/formats';
+
+interface CaseProps {
+  record: Application | MoveOut;
+}
+
+export function CaseSummary({ record }: CaseProps): ReactNode {
+  const { t } = useTranslation();
+  const [format, navigation] = [useFormats(), useAppNavigation()];
+  const facts: [string, string][] =
+    'moveInDate' in record
+      ? [
+          [t('cases.dates.application'), format.day(record.moveInDate)],
+          [t('cases.applicant'), record.applicantLabel],
+          [t('cases.status'), t(`terms.applicationStatus.${record.status}`)],
+        ]
+      : [
+          [t('cases.dates.moveout'), format.day(record.moveOutDate)],
+          [t('cases.status'), t(`terms.moveOutStatus.${record.status}`)],
+        ];
+  return (
+    <Card>
+      <IconRow
+        icon="key"
+        title={placeName(record)}
+        subtitle={record.code}
+        onPress={() =>
+          navigation.push('Unit', { propertyId: record.propertyId, id: record.unitId })
+        }
+      />
+      <Facts
+        facts={[...facts, [t('common.assignee'), record.assigneeName ?? t('common.unassigned')]]}
+      />
+    </Card>
+  );
+}
+
+export function TaskChecklist({ record }: CaseProps): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormats();
+  const toggle = useTaskToggle(record);
+  const tasks: Shown<'tasks'>[] = record.tasks;
+  const done = tasks.filter((task) => task.doneAt !== null).length;
+  return (
+    <SectionCard
+      title={t('cases.tasks')}
+      accessory={<Label bold>{`${done}/${tasks.length}`}</Label>}
+    >
+      {tasks.length === 0 ? (
+        <Label variant="detail">{t('cases.noTasks')}</Label>
+      ) : (
+        <ProgressBar label={t('cases.tasks')} fraction={done / tasks.length} />
+      )}
+      {tasks.map(({ delivery, ...task }) => (
+        <CheckRow
+          key={task.id}
+          label={task.title}
+          checked={task.doneAt !== null}
+          onChange={(checked) => toggle(task, checked)}
+        >
+          {(task.doneAt ?? delivery) && (
+            <Row wrap>
+              {task.doneAt && (
+                <Label variant="caption">
+                  {dotted(task.doneByName, format.dayAndClock(task.doneAt))}
+                </Label>
+              )}
+              <DeliveryBadge delivery={delivery} />
+            </Row>
+          )}
+        </CheckRow>
+      ))}
+    </SectionCard>
+  );
+}

@@ -1,0 +1,29 @@
+import { meterValue, usageOf } from '@genba/contract';
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Facts, Label } from '@/components/base';
+import { useFormats } from '@/hooks/formats';
+import type { ReadingForm } from '@/hooks/meters/reading-form';
+import { dotted } from '@/utils/formats';
+
+export function UsagePreview({ reading: { form, previous } }: { reading: ReadingForm }): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormats();
+  const [typed, unitId] = useWatch({ control: form.control, name: ['value', 'unitId'] });
+  if (!previous) return unitId && <Label variant="detail">{t('meters.first')}</Label>;
+  const value = meterValue.safeParse(typed).data;
+  const usage =
+    value === undefined ? null : usageOf({ value, previousValue: previous.value, replaced: false });
+  return (
+    <Facts
+      facts={[
+        [
+          t('meters.previous'),
+          dotted(format.number(previous.value), format.dayAndClock(previous.readAt)),
+        ],
+        [t('meters.usage'), usage === null ? '–' : format.number(usage)],
+      ]}
+    />
+  );
+}

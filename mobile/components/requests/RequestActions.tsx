@@ -1,0 +1,70 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, Column, Entry, Row } from '@/components/base';
+import { FaultLine } from '@/components/form';
+import type { RequestSteps } from '@/hooks/requests/steps';
+
+/** The footer of a request: the steps that are open to this user. */
+export function RequestActions({
+  steps,
+  onEdit,
+}: {
+  steps: RequestSteps;
+  onEdit: () => void;
+}): ReactNode {
+  const { t } = useTranslation();
+  const { role, take, busy: disabled } = steps;
+  if (role === 'applicant') {
+    return (
+      <Button
+        grow
+        variant="outline"
+        tone="danger"
+        disabled={disabled}
+        label={t('requests.steps.withdraw')}
+        onPress={() => take('withdraw')}
+      />
+    );
+  }
+  if (role === 'drafter') {
+    return (
+      <>
+        <Button grow variant="outline" label={t('common.edit')} onPress={onEdit} />
+        <Button
+          grow
+          disabled={disabled}
+          label={t('requests.steps.submit')}
+          onPress={() => take('submit')}
+        />
+      </>
+    );
+  }
+  const label = t('requests.comment');
+  return (
+    <Column grow>
+      <Entry
+        label={label}
+        placeholder={`${label} (${t('requests.commentHint')})`}
+        value={steps.comment}
+        onChangeText={steps.setComment}
+      />
+      <FaultLine fault={steps.commentFault} />
+      <Row>
+        <Button
+          grow
+          variant="outline"
+          tone="danger"
+          disabled={disabled}
+          label={t('requests.steps.reject')}
+          onPress={() => take('reject')}
+        />
+        <Button
+          grow
+          disabled={disabled}
+          label={t('requests.steps.approve')}
+          onPress={() => take('approve')}
+        />
+      </Row>
+    </Column>
+  );
+}

@@ -1,0 +1,87 @@
+import {
+  approvalRequestSchema,
+  rejectionInput,
+  requestStepInput,
+  type ApprovalRequest,
+  type RequestStep,
+} from '@genba/contract';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useOnlineAction } from '@/hooks/data/online-action';
+import { useGoBack } from '@/hooks/navigation';
+import { useAccount } from '@/hooks/workspace';
+import { noContent } from '@/services/api/client';
+import { confirm } from '@/services/feedback';
+
+export interface RequestSteps {
+  /** What this user can do with it now. */
+  role: 'drafter' | 'applicant' | 'decider' | null;
+  comment: string;
+  setComment: (comment: string) => void;
+  commentFault: string | undefined;
+  take: (step: RequestStep) => void;
+  remove: () => void;
+  removeAttachment: (id: string) => void;
+  busy: boolean;
+}
+
+export function useRequestSteps(request: ApprovalRequest): RequestSteps {
+  const { t } = useTranslation();
+  const [{ user }, goBack, { run, busy }] = [useAccount(), useGoBack(), useOnlineAction()];
+  const [comment, setComment] = useState('');
+  const [commentFault, setCommentFault] = useState<string>();
+  const path = `/requests/${request.id}`;
+
+  async function take(step: RequestStep): Promise<void> {
+    const { data, error } = (step === 'reject' ? rejectionInput : requestStepInput).safeParse({
+      comment,
+    });
+    setCommentFault(error?.issues[0]?.message);
+    if (!data) return;
+    const question = {
+      title: t('requests.withdrawQuestion'),
+      action: t('requests.steps.withdraw'),
+      destructive: true,
+    };
+    if (step === 'withdraw' && !(await confirm(question))) return;
+    await run(async ({ api, written }) =>
+      written('requests', await api.send('post', `${path}/${step}`, approvalRequestSchema, data)),
+    );
+  }
+
+  async function remove(): Promise<void> {
+    if (
+      !(await confirm({
+        title: t('requests.deleteQuestion'),
+        action: t('common.delete'),
+        destructive: true,
+      }))
+    )
+      return;
+    await run(async ({ api, written }) => {
+      await api.send('delete', path, noContent);
+      written('requests', request, { removed: true });
+      goBack();
+    });
+  }
+
+  const removeAttachment = (id: string): Promise<boolean> =>
+    run(async ({ api, written }) => {
+      await api.send('delete', `/attachments/${id}`, noContent);
+      written('requests', {
+        ...request,
+        attachments: request.attachments.filter((file) => file.id !== id),
+      });
+    });
+
+  const isOwn = request.applicantId === user.id;
+  const whilePending = isOwn ? 'applicant' : user.role === 'approver' ? 'decider' : null;
+  return {
+    role:
+      request.status === 'draft' ? 'drafter' : request.status === 'pending' ? whilePending : null,
+    ...{ comment, setComment, commentFault, busy },
+    take: (step) => void take(step),
+    remove: () => void remove(),
+    removeAttachment: (id) => void removeAttachment(id),
+  };
+}
