@@ -1,3 +1,10 @@
 import type { ScreenTable } from '@/app/screen-table';
+import { PostFormScreen } from './PostFormScreen';
+import { PostScreen } from './PostScreen';
+import { PostsScreen } from './PostsScreen';
 
-export const boardScreens: ScreenTable = {};
+export const boardScreens: ScreenTable = {
+  Posts: PostsScreen,
+  Post: PostScreen,
+  PostForm: PostFormScreen,
+};

@@ -1,13 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Page } from '@/components/base';
+import { PostFeed } from '@/components/board/PostFeed';
 import { OutboxCount } from '@/components/outbox/OutboxCount';
 
 export function BoardScreen(): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <Page title={t('common.tabs.Board')} accessories={<OutboxCount />}>
-      {null}
-    </Page>
-  );
+  return <PostFeed accessories={<OutboxCount />} />;
 }

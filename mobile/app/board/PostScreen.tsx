@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Loaded, Page } from '@/components/base';
+import { PostCard } from '@/components/board/PostCard';
+import { CommentComposer, CommentThread } from '@/components/comments/CommentThread';
+import { PhotoSection } from '@/components/photos/PhotoSection';
+import { placeOfPost } from '@/hooks/board/post';
+import { useRecord } from '@/hooks/data/records';
+import type { ScreenProps } from '@/hooks/navigation';
+import { placeName } from '@/utils/formats';
+
+export function PostScreen({ route }: ScreenProps<'Post'>): ReactNode {
+  const { t } = useTranslation();
+  const loaded = useRecord('posts', route.params.id);
+  const parent = { parentType: 'post', parentId: route.params.id } as const;
+  return (
+    <Page
+      body="refresh"
+      title={t('board.post')}
+      subtitle={loaded.data && placeName(loaded.data)}
+      footer={loaded.data && <CommentComposer {...parent} place={placeOfPost(loaded.data)} />}
+    >
+      <Loaded from={loaded}>
+        {(post) => (
+          <>
+            <PostCard post={post} />
+            <PhotoSection parentType="post" parent={post} place={placeOfPost(post)} />
+            <CommentThread {...parent} />
+          </>
+        )}
+      </Loaded>
+    </Page>
+  );
+}

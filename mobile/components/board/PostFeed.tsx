@@ -1,0 +1,79 @@
+import type { FilterOf } from '@genba/contract';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, Chip, Page, RecordList, Row, Segmented, type PageProps } from '@/components/base';
+import { PropertyChip } from '@/components/form';
+import { usePack } from '@/hooks/data/packs';
+import { usePagedRecords } from '@/hooks/data/records';
+import { useAppNavigation } from '@/hooks/navigation';
+import type { StackParams } from '@/utils/routes';
+import { PostRow } from './PostRow';
+
+const states = ['all', 'open', 'done'] as const;
+const doneOf = { all: undefined, open: false, done: true };
+const labelOf = { all: 'common.all', open: 'board.open', done: 'common.done' } as const;
+
+/** The board with its filters, which start at `place`. */
+export function PostFeed({
+  place,
+  accessories,
+}: { place?: StackParams['Posts'] } & Pick<PageProps, 'accessories'>): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const [{ propertyId, unitId }, setPlace] = useState({ ...place });
+  const [state, setState] = useState<(typeof states)[number]>('all');
+  const [mentionsMe, setMentionsMe] = useState<true>();
+  const filter: FilterOf<'posts'> = { propertyId, unitId, mentionsMe, done: doneOf[state] };
+  const unit = usePack(unitId && propertyId).data?.units.find(({ id }) => id === unitId);
+  return (
+    <Page
+      body="list"
+      title={t('common.tabs.Board')}
+      accessories={accessories}
+      controls={
+        <Segmented
+          label={t('common.tabs.Board')}
+          options={states.map((value) => ({ value, label: t(labelOf[value]) }))}
+          value={state}
+          onChange={setState}
+        />
+      }
+      footer={
+        <Button
+          grow
+          icon="add"
+          label={t('board.new')}
+          onPress={() => navigation.navigate('PostForm', { propertyId, unitId })}
+        />
+      }
+    >
+      <RecordList
+        list={usePagedRecords('posts', filter)}
+        Row={PostRow}
+        empty={{
+          icon: 'chatbubbles',
+          text: t(mentionsMe || state !== 'all' ? 'common.noMatches' : 'board.none'),
+        }}
+        header={
+          <Row wrap>
+            <PropertyChip value={propertyId} onChange={(id) => setPlace({ propertyId: id })} />
+            {unit && (
+              <Chip
+                selected
+                icon="close"
+                label={t('common.unitNumber', { number: unit.number })}
+                onPress={() => setPlace({ propertyId })}
+              />
+            )}
+            <Chip
+              icon="at"
+              label={t('board.mentionsMe')}
+              selected={mentionsMe ?? false}
+              onPress={() => setMentionsMe(mentionsMe ? undefined : true)}
+            />
+          </Row>
+        }
+      />
+    </Page>
+  );
+}
