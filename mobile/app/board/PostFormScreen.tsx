@@ -14,8 +14,19 @@ export function PostFormScreen({ route }: ScreenProps<'PostForm'>): ReactNode {
   return (
     <FormPage state={state} title={t('board.new')} submitLabel={t('board.submit')}>
       <MessageField form={state.form} />
-      <PlaceField control={control} optional unit="optional" noUnitLabel={t('board.wholeProperty')} />
-      <PhotoField control={control} name="photos" label={t('photos.title')} optional limit={limits.photosPerParent} />
+      <PlaceField
+        control={control}
+        optional
+        unit="optional"
+        noUnitLabel={t('board.wholeProperty')}
+      />
+      <PhotoField
+        control={control}
+        name="photos"
+        label={t('photos.title')}
+        optional
+        limit={limits.photosPerParent}
+      />
     </FormPage>
   );
 }

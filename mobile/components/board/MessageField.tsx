@@ -39,7 +39,12 @@ export function MessageField({
         <View role="group" aria-label={t('board.teammates')}>
           <ChipBar>
             {candidates.map((member) => (
-              <Chip key={member.id} icon="person-add" label={member.displayName} onPress={() => pick(member)} />
+              <Chip
+                key={member.id}
+                icon="person-add"
+                label={member.displayName}
+                onPress={() => pick(member)}
+              />
             ))}
           </ChipBar>
         </View>

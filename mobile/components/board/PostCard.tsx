@@ -14,7 +14,11 @@ export function PostCard({ post }: { post: Post }): ReactNode {
   const { done, doneAt, doneByName, mentions } = post;
   return (
     <Card>
-      <IconRow icon="person" title={post.authorName} subtitle={format.dayAndClock(post.createdAt)} />
+      <IconRow
+        icon="person"
+        title={post.authorName}
+        subtitle={format.dayAndClock(post.createdAt)}
+      />
       <Label selectable>{post.body}</Label>
       {mentions.length > 0 && (
         <Row role="group" aria-label={t('board.mentioned')} wrap gap="xs">

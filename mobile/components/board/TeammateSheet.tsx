@@ -25,13 +25,19 @@ export function TeammateSheet({ value, onChange, ...sheet }: TeammateSheetProps)
             key={id}
             role="checkbox"
             aria-checked={chosen}
-            onPress={() => onChange(chosen ? value.filter((other) => other !== id) : [...value, id])}
+            onPress={() =>
+              onChange(chosen ? value.filter((other) => other !== id) : [...value, id])
+            }
           >
             <IconRow
               icon="person"
               title={displayName}
               trailing={
-                <Icon name={chosen ? 'checkbox' : 'square-outline'} size={24} color={chosen ? 'primary' : 'textFaint'} />
+                <Icon
+                  name={chosen ? 'checkbox' : 'square-outline'}
+                  size={24}
+                  color={chosen ? 'primary' : 'textFaint'}
+                />
               }
             />
           </Touchable>

@@ -1,7 +1,6 @@
 import { foldForSearch, type User } from '@genba/contract';
 
-// An @ inside an email address opens nothing.
-const TYPED_MENTION = /(?<![a-z.])[@＠]([^\s@＠]{0,20})$/i;
+const TYPED_MENTION = /[@＠]([^\s@＠]{0,20})$/;
 /** Kana that are not converted yet, perhaps with the start of the next one in romaji. */
 const READING = /^[ぁ-ゖ-]{1,8}[a-z]{0,2}$/;
 

@@ -22,7 +22,10 @@ export interface PostValues {
 }
 
 /** `earlier` means that a try whose reply was lost had arrived, and the form was changed since. */
-async function sendPost(api: ApiClient, input: PostInput): Promise<{ post: Post; earlier: boolean }> {
+async function sendPost(
+  api: ApiClient,
+  input: PostInput,
+): Promise<{ post: Post; earlier: boolean }> {
   try {
     return { post: await api.send('post', '/posts', postSchema, input), earlier: false };
   } catch (error) {

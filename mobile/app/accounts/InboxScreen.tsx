@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, Page, RecordList } from '@/components/base';
+import { InboxRow } from '@/components/inbox/InboxRow';
+import { usePagedRecords } from '@/hooks/data/records';
+import { useMarkAllRead } from '@/hooks/inbox/mark-read';
+
+export function InboxScreen(): ReactNode {
+  const { t } = useTranslation();
+  const inbox = usePagedRecords('notifications', {});
+  const { markAllRead, busy } = useMarkAllRead();
+  return (
+    <Page
+      body="list"
+      title={t('inbox.title')}
+      footer={
+        inbox.data?.some(({ read }) => !read) && (
+          <Button
+            grow
+            variant="outline"
+            icon="checkmark-done"
+            label={t('inbox.markAllRead')}
+            busy={busy}
+            onPress={markAllRead}
+          />
+        )
+      }
+    >
+      <RecordList
+        list={inbox}
+        Row={InboxRow}
+        empty={{ icon: 'notifications', text: t('inbox.none'), hint: t('inbox.noneHint') }}
+      />
+    </Page>
+  );
+}

@@ -1,0 +1,33 @@
+import { noticeText, type InboxItem } from '@genba/contract';
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Column, IconCircle, Label, Row, Touchable } from '@/components/base';
+import { useFormats, useLanguage } from '@/hooks/formats';
+import { openNotification } from '@/hooks/inbox/open-notification';
+import { useWorkspace } from '@/hooks/workspace';
+import { radius, space, themedStyles } from '@/theme';
+import { kindLooks } from './kind-looks';
+
+export const InboxRow = memo(function InboxRow({ item }: { item: InboxItem }): ReactNode {
+  const { t } = useTranslation();
+  const [workspace, format, styles] = [useWorkspace(), useFormats(), useStyles()];
+  const { icon, tone } = kindLooks[item.kind];
+  return (
+    <Touchable onPress={() => openNotification(workspace, item)} style={styles.row}>
+      <Row gap="md">
+        <IconCircle name={icon} tone={tone} />
+        <Column grow gap="xs">
+          <Label bold={!item.read}>{noticeText(item.notice, useLanguage())}</Label>
+          <Label variant="caption">{format.moment(item.createdAt)}</Label>
+        </Column>
+        {!item.read && <View role="img" aria-label={t('inbox.unread')} style={styles.dot} />}
+      </Row>
+    </Touchable>
+  );
+});
+
+const useStyles = themedStyles((palette) => ({
+  row: { paddingVertical: space.xs },
+  dot: { width: 10, height: 10, borderRadius: radius.round, backgroundColor: palette.primary },
+}));

@@ -1,0 +1,70 @@
+import type { EventInput } from '@genba/contract';
+import type { ReactNode } from 'react';
+import { useController, type Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Platform, StyleSheet, View } from 'react-native';
+import { Card } from '@/components/base';
+import { DateEntry, FaultLine, Field } from '@/components/form';
+import { SwitchRow } from '@/components/settings/SwitchRow';
+import type { EventValues } from '@/hooks/schedule/event-form';
+import { faultOf, withStart, type WallTimes } from '@/hooks/schedule/event-times';
+import { useAccount } from '@/hooks/workspace';
+import { space } from '@/theme';
+
+interface MomentProps {
+  edge: 'start' | 'end';
+  times: WallTimes;
+  onChange: (change: Partial<WallTimes>) => void;
+}
+
+function Moment({ edge, times, onChange }: MomentProps): ReactNode {
+  const { t } = useTranslation();
+  const entry = (part: 'Day' | 'Clock'): ReactNode => (
+    <View style={styles[part]}>
+      <DateEntry
+        mode={part === 'Day' ? 'date' : 'time'}
+        label={t(`schedule.${edge}${part}`)}
+        value={times[`${edge}${part}`]}
+        onChange={(value) => onChange({ [`${edge}${part}`]: value })}
+      />
+    </View>
+  );
+  return (
+    <Field bare label={t(`schedule.${edge}`)}>
+      <View style={styles.moment}>
+        {entry('Day')}
+        {!times.allDay && entry('Clock')}
+      </View>
+    </Field>
+  );
+}
+
+export function TimesField({
+  control,
+}: {
+  control: Control<EventValues, unknown, EventInput>;
+}): ReactNode {
+  const { t } = useTranslation();
+  const { timeZone } = useAccount().company;
+  const { value: times, onChange } = useController({ control, name: 'times' }).field;
+  const set = (change: Partial<WallTimes>): void => onChange({ ...times, ...change });
+  return (
+    <Card>
+      <SwitchRow
+        title={t('schedule.allDay')}
+        value={times.allDay}
+        onChange={(allDay) => set({ allDay })}
+      />
+      <Moment edge="start" times={times} onChange={(change) => set(withStart(times, change))} />
+      <Moment edge="end" times={times} onChange={set} />
+      <FaultLine fault={faultOf(times, timeZone)} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  moment: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  // On iOS the picker unfolds under its entry, and needs the card's whole width.
+  Day: { flexGrow: 1, flexBasis: Platform.OS === 'ios' ? '100%' : 160 },
+  Clock: { flexGrow: 1, flexBasis: 130 },
+});

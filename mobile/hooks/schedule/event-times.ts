@@ -1,0 +1,72 @@
+import {
+  addDays,
+  clockAt,
+  day,
+  dayAt,
+  daysOfEvent,
+  instantAt,
+  startOfDay,
+  type ScheduleEvent,
+} from '@genba/contract';
+import { z } from 'zod';
+
+const clock = z.iso.time({ precision: -1 });
+
+/** An event's times as the form has them: on the company's clocks, with the last day included. */
+export const wallTimes = z.object({
+  allDay: z.boolean(),
+  startDay: day,
+  startClock: clock,
+  endDay: day,
+  endClock: clock,
+});
+export type WallTimes = z.infer<typeof wallTimes>;
+
+type Span = Pick<ScheduleEvent, 'start' | 'end'>;
+
+export const USUAL_HOURS = { startClock: '09:00', endClock: '10:00' };
+
+export function spanOf(times: WallTimes, timeZone: string): Span {
+  const { allDay, startDay, startClock, endDay, endClock } = times;
+  return allDay
+    ? { start: startOfDay(startDay, timeZone), end: startOfDay(addDays(endDay, 1), timeZone) }
+    : {
+        start: instantAt(startDay, startClock, timeZone),
+        end: instantAt(endDay, endClock, timeZone),
+      };
+}
+
+/** Why the times cannot be saved, as a schema's message. */
+export function faultOf(times: WallTimes, timeZone: string): string | undefined {
+  if (!wallTimes.safeParse(times).success) return 'invalid';
+  const { start, end } = spanOf(times, timeZone);
+  if (end > start) return undefined;
+  return times.allDay ? 'last_day_before_first' : 'end_before_start';
+}
+
+export function wallTimesOf(event: Span & { allDay: boolean }, timeZone: string): WallTimes {
+  const { allDay, start, end } = event;
+  const { from, to } = daysOfEvent(event, timeZone);
+  if (allDay) return { allDay, startDay: from, endDay: to, ...USUAL_HOURS };
+  return {
+    allDay,
+    startDay: from,
+    startClock: clockAt(start, timeZone),
+    endDay: dayAt(end, timeZone),
+    endClock: clockAt(end, timeZone),
+  };
+}
+
+/** Moving the start takes the end along, so the event keeps its length. */
+export function withStart(
+  times: WallTimes,
+  change: Partial<Pick<WallTimes, 'startDay' | 'startClock'>>,
+): WallTimes {
+  const moved = { ...times, ...change };
+  const onWall = (date: string, time: string): number => Date.parse(`${date}T${time}Z`);
+  const length = onWall(times.endDay, times.endClock) - onWall(times.startDay, times.startClock);
+  const end = new Date(onWall(moved.startDay, moved.startClock) + length).toJSON() as string | null;
+  // A browser reports a year as it is typed, digit by digit.
+  if (!end || length < 0 || !day.safeParse(end.slice(0, 10)).success) return moved;
+  return { ...moved, endDay: end.slice(0, 10), endClock: end.slice(11, 16) };
+}

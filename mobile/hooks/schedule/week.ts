@@ -1,0 +1,41 @@
+import { addDays, daysOfEvent, type ScheduleEvent } from '@genba/contract';
+import { useMemo } from 'react';
+import { useStore } from 'zustand';
+import type { Loadable } from '@/hooks/data/cached';
+import { useAllRecords } from '@/hooks/data/records';
+import { useAccount, useWorkspace } from '@/hooks/workspace';
+import { weekOf } from '@/services/sync/opening-lists';
+import { focusOf } from './focus';
+
+export interface ScheduleDay {
+  /** The day, `YYYY-MM-DD`. */
+  id: string;
+  events: ScheduleEvent[];
+}
+
+export function daysOfWeek(day: string): string[] {
+  const { from } = weekOf(day);
+  return Array.from({ length: 7 }, (_, index) => addDays(from, index));
+}
+
+/**
+ * The seven days around `day`, with the events of the user, the chosen teammates and nobody in
+ * particular. Everyone's are fetched, since that is the list that the phone keeps.
+ */
+export function useWeek(day: string): Loadable<ScheduleDay[]> {
+  const { user, company } = useAccount();
+  const teammateIds = useStore(focusOf(useWorkspace()), (focus) => focus.teammateIds);
+  const { data: events, ...list } = useAllRecords('events', weekOf(day));
+  const data = useMemo(() => {
+    if (!events) return undefined;
+    const shown = new Set([null, user.id, ...teammateIds]);
+    const spans = events
+      .filter(({ assigneeId }) => shown.has(assigneeId))
+      .map((event) => ({ event, ...daysOfEvent(event, company.timeZone) }));
+    return daysOfWeek(day).map((id) => ({
+      id,
+      events: spans.filter(({ from, to }) => from <= id && id <= to).map(({ event }) => event),
+    }));
+  }, [events, day, user.id, teammateIds, company.timeZone]);
+  return { ...list, data };
+}
