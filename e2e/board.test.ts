@@ -2,7 +2,10 @@ import { testPhoto } from '../server/test/support/images';
 import { expect, test } from './support/fixtures';
 import { loseNextReply } from './support/lost-reply';
 
-test('a mention is picked during Japanese composition without disturbing it', async ({ phone, company }) => {
+test('a mention is picked during Japanese composition without disturbing it', async ({
+  phone,
+  company,
+}) => {
   await phone.signIn(company);
   await phone.openTab('Board');
   await expect(phone.text('No posts yet – start one')).toBeVisible();
@@ -11,7 +14,11 @@ test('a mention is picked during Japanese composition without disturbing it', as
   const offered = phone.role('group', 'Teammates to mention').getByRole('button');
   const keyboard = await phone.context.newCDPSession(phone.page);
   const compose = (text) =>
-    keyboard.send('Input.imeSetComposition', { text, selectionStart: text.length, selectionEnd: text.length });
+    keyboard.send('Input.imeSetComposition', {
+      text,
+      selectionStart: text.length,
+      selectionEnd: text.length,
+    });
 
   await message.click();
   await keyboard.send('Input.insertText', { text: '至急＠' });
@@ -35,7 +42,10 @@ test('a mention is picked during Japanese composition without disturbing it', as
   expect(await company.sato.list('/posts')).toMatchObject([{ mentions: [company.suzuki.id] }]);
 });
 
-test('a post waits as a draft without signal, and a lost reply makes only one', async ({ phone, company }) => {
+test('a post waits as a draft without signal, and a lost reply makes only one', async ({
+  phone,
+  company,
+}) => {
   const property = await company.addProperty({ units: [{ number: '101' }] });
   const place = { propertyId: property.id, unitId: property.units[0].id };
   const form = `new-post?${new URLSearchParams(place)}`;
@@ -66,7 +76,10 @@ test('a post waits as a draft without signal, and a lost reply makes only one', 
   await expect(phone.text('鍵を2本交換しました')).toBeVisible();
 });
 
-test('a post takes reactions and comments, is done and reopened, and filters find it', async ({ phone, company }) => {
+test('a post takes reactions and comments, is done and reopened, and filters find it', async ({
+  phone,
+  company,
+}) => {
   const { sato, suzuki } = company;
   const property = await company.addProperty({ name: 'コーポ桜台' });
   await suzuki.create('/posts', { body: '掲示物の貼り替え', propertyId: property.id });

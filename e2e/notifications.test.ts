@@ -31,7 +31,11 @@ async function allowNotifications(phone) {
 
 const unreadDots = (phone) => phone.role('img', 'Unread');
 
-test('a mention reaches the teammate as a push and an inbox item, and both open the post', async ({ phone, newPhone, company }) => {
+test('a mention reaches the teammate as a push and an inbox item, and both open the post', async ({
+  phone,
+  newPhone,
+  company,
+}) => {
   const theirs = await newPhone();
   const pushes = await allowNotifications(theirs);
   await Promise.all([phone.signIn(company), signInListening(theirs, company, 'suzuki')]);
@@ -57,7 +61,10 @@ test('a mention reaches the teammate as a push and an inbox item, and both open 
   await expect(theirs.text('水漏れの確認をお願いします', true)).toBeVisible();
 });
 
-test('a toggle silences the push but not the inbox, and sign-out clears the tray', async ({ phone, company }) => {
+test('a toggle silences the push but not the inbox, and sign-out clears the tray', async ({
+  phone,
+  company,
+}) => {
   const { sato, suzuki } = company;
   const pushes = await allowNotifications(phone);
   await signInListening(phone, company, 'sato');
@@ -87,7 +94,10 @@ test('a toggle silences the push but not the inbox, and sign-out clears the tray
   await expect.poll(pushes).toEqual([]);
 });
 
-test('without permission a push is a toast, and the inbox still fills and opens each target', async ({ phone, company }) => {
+test('without permission a push is a toast, and the inbox still fills and opens each target', async ({
+  phone,
+  company,
+}) => {
   const { sato, suzuki } = company;
   const property = await company.addProperty({ name: 'コーポ桜台', units: [{ number: '101' }] });
   const [propertyId, [unit]] = [property.id, property.units];
@@ -97,14 +107,22 @@ test('without permission a push is a toast, and the inbox still fills and opens 
   const targets = {
     repair: ['repairs', await suzuki.create('/repairs', leak)],
     report: ['reports', await suzuki.create('/reports', patrol)],
-    request: ['requests', await sato.create('/requests', { type: 'expense', amountYen: 500, reason: '電球' })],
+    request: [
+      'requests',
+      await sato.create('/requests', { type: 'expense', amountYen: 500, reason: '電球' }),
+    ],
     property: ['properties', property],
     application: ['cases/application', await addApplication(company, unit)],
     moveout: ['cases/moveout', await addMoveOut(company, unit)],
   };
   const tell = (targetType, targetId) =>
     company.scope.write((write) =>
-      notify(write, [sato.id], { reason: 'assigned', subject: `a ${targetType}`, targetType, targetId }),
+      notify(write, [sato.id], {
+        reason: 'assigned',
+        subject: `a ${targetType}`,
+        targetType,
+        targetId,
+      }),
     );
   for (const [targetType, [, { id }]] of Object.entries(targets)) await tell(targetType, id);
   await tell('import', propertyId);

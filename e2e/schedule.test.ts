@@ -4,8 +4,7 @@ import { loseNextReply } from './support/lost-reply';
 // A Wednesday morning in Tokyo, and still Tuesday in Los Angeles.
 const NOW = '2030-04-10T00:30:00Z';
 
-async function openSchedule(phone, world, company) {
-  world.setClock(NOW);
+async function openSchedule(phone, company) {
   await phone.context.clock.setSystemTime(new Date(NOW));
   await phone.signIn(company);
   await phone.openTab('Schedule');
@@ -13,9 +12,12 @@ async function openSchedule(phone, world, company) {
 
 const fact = (phone, name) => phone.role('dialog').getByRole('group', { name, exact: true });
 
-test('an end before the start blocks saving, and a saved event shows its five fields', async ({ phone, world, company }) => {
+test('an end before the start blocks saving, and a saved event shows its five fields', async ({
+  phone,
+  company,
+}) => {
   await company.addProperty({ name: 'コーポ桜台' });
-  await openSchedule(phone, world, company);
+  await openSchedule(phone, company);
   await phone.choose('Week');
   await expect(phone.text('No events this week')).toBeVisible();
   await phone.tap('New event');
@@ -45,9 +47,12 @@ test('an end before the start blocks saving, and a saved event shows its five fi
   expect(await company.sato.list('/events')).toMatchObject([{ start: '2030-04-10T05:00:00.000Z' }]);
 });
 
-test('all-day and overnight events fall on the company’s days, whatever the phone’s zone', async ({ newPhone, world, company }) => {
+test('all-day and overnight events fall on the company’s days, whatever the phone’s zone', async ({
+  newPhone,
+  company,
+}) => {
   const phone = await newPhone({ timezoneId: 'America/Los_Angeles' });
-  await openSchedule(phone, world, company);
+  await openSchedule(phone, company);
   await company.sato.create('/events', {
     ...{ title: '夜間工事', assigneeId: company.sato.id },
     ...{ start: '2030-04-14T23:00:00+09:00', end: '2030-04-15T01:00:00+09:00' },
@@ -78,12 +83,15 @@ test('all-day and overnight events fall on the company’s days, whatever the ph
   await expect(phone.field('End date')).toHaveValue('2030-04-11');
 });
 
-test('teammates’ events show when chosen, and only the creator or assignee changes one', async ({ phone, world, company }) => {
+test('teammates’ events show when chosen, and only the creator or assignee changes one', async ({
+  phone,
+  company,
+}) => {
   const { sato, suzuki } = company;
   const hours = { start: '2030-04-12T10:00:00+09:00', end: '2030-04-12T11:00:00+09:00' };
   const theirs = await suzuki.create('/events', { ...hours, title: '内見', assigneeId: suzuki.id });
   await suzuki.create('/events', { ...hours, title: '鍵の引渡し', assigneeId: sato.id });
-  await openSchedule(phone, world, company);
+  await openSchedule(phone, company);
   await expect(phone.button('鍵の引渡し')).toBeVisible();
   await expect(phone.button('内見')).toBeHidden();
 

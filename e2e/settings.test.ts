@@ -1,7 +1,10 @@
 import { PASSWORD } from '../server/test/support/world';
 import { expect, test } from './support/fixtures';
 
-test('the chosen language outlives a restart, and words the inbox too', async ({ phone, company }) => {
+test('the chosen language outlives a restart, and words the inbox too', async ({
+  phone,
+  company,
+}) => {
   await company.suzuki.create('/posts', { body: '鍵の件', mentions: [company.sato.id] });
   await phone.signIn(company);
   await phone.open('settings');
@@ -17,7 +20,10 @@ test('the chosen language outlives a restart, and words the inbox too', async ({
   await expect(phone.heading('Settings')).toBeVisible();
 });
 
-test('a password changes only with the current one, and the new one signs in', async ({ phone, company }) => {
+test('a password changes only with the current one, and the new one signs in', async ({
+  phone,
+  company,
+}) => {
   const chosen = 'a brand new password';
   await phone.signIn(company);
   await phone.open('settings');

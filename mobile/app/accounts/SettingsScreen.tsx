@@ -4,15 +4,15 @@ import { Button, Card, IconRow, Label, Page } from '@/components/base';
 import { LanguageRow } from '@/components/settings/LanguageRow';
 import { PushSection } from '@/components/settings/PushSection';
 import type { ScreenProps } from '@/hooks/navigation';
-import { useAccount, useWorkspace } from '@/hooks/workspace';
+import { useSignOut } from '@/hooks/outbox/sign-out';
+import { useAccount } from '@/hooks/workspace';
 import manifest from '@/package.json';
-import { signOut } from '@/services/session/session';
 import { dotted } from '@/utils/formats';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNode {
   const { t } = useTranslation();
   const { user, company } = useAccount();
-  const workspace = useWorkspace();
+  const signOut = useSignOut();
   return (
     <Page title={t('settings.title')}>
       <Card snug role="group" aria-label={t('settings.profile')}>
@@ -43,7 +43,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
         tone="danger"
         icon="log-out-outline"
         label={t('settings.signOut')}
-        onPress={() => void signOut(workspace)}
+        onPress={signOut}
       />
       <Label variant="detail" centered>
         {t('settings.version', { version: manifest.version })}

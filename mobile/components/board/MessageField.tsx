@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View, type TextInput } from 'react-native';
 import { Chip, ChipBar, Entry, Row } from '@/components/base';
 import { FaultLine, Field } from '@/components/form';
-import { useMemberNames } from '@/hooks/board/member-names';
+import { useMemberNames } from '@/hooks/board/members';
 import { useMentionEntry } from '@/hooks/board/mention-entry';
 import type { PostValues } from '@/hooks/board/post-form';
 import { TeammateSheet } from './TeammateSheet';

@@ -2,7 +2,7 @@ import type { Post } from '@genba/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge, Banner, Button, Card, IconRow, Label, Row } from '@/components/base';
-import { useMemberNames } from '@/hooks/board/member-names';
+import { useMemberNames } from '@/hooks/board/members';
 import { usePostActions } from '@/hooks/board/post';
 import { useFormats } from '@/hooks/formats';
 import { Reactions } from './Reactions';

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Icon, IconRow, Sheet, Touchable } from '@/components/base';
-import { useActiveMembers } from '@/hooks/data/directory';
-import { useAccount } from '@/hooks/workspace';
+import { Button, CheckRow, Sheet } from '@/components/base';
+import { useTeammates } from '@/hooks/board/members';
 
 interface TeammateSheetProps {
   title: string;
@@ -14,35 +13,17 @@ interface TeammateSheetProps {
 /** Picks any number of the other members. */
 export function TeammateSheet({ value, onChange, ...sheet }: TeammateSheetProps): ReactNode {
   const { t } = useTranslation();
-  const { user } = useAccount();
-  const teammates = useActiveMembers().filter(({ id }) => id !== user.id);
+  const teammates = useTeammates();
   return (
     <Sheet {...sheet}>
-      {teammates.map(({ id, displayName }) => {
-        const chosen = value.includes(id);
-        return (
-          <Touchable
-            key={id}
-            role="checkbox"
-            aria-checked={chosen}
-            onPress={() =>
-              onChange(chosen ? value.filter((other) => other !== id) : [...value, id])
-            }
-          >
-            <IconRow
-              icon="person"
-              title={displayName}
-              trailing={
-                <Icon
-                  name={chosen ? 'checkbox' : 'square-outline'}
-                  size={24}
-                  color={chosen ? 'primary' : 'textFaint'}
-                />
-              }
-            />
-          </Touchable>
-        );
-      })}
+      {teammates.map(({ id, displayName }) => (
+        <CheckRow
+          key={id}
+          label={displayName}
+          checked={value.includes(id)}
+          onChange={(on) => onChange(on ? [...value, id] : value.filter((other) => other !== id))}
+        />
+      ))}
       <Button label={t('common.done')} onPress={sheet.onClose} />
     </Sheet>
   );

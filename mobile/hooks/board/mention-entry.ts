@@ -2,8 +2,7 @@ import type { PostInput, User } from '@genba/contract';
 import { useRef, useState, type RefObject } from 'react';
 import { useController, type UseFormReturn } from 'react-hook-form';
 import type { TextInput } from 'react-native';
-import { useActiveMembers } from '@/hooks/data/directory';
-import { useAccount } from '@/hooks/workspace';
+import { useTeammates } from './members';
 import { mentionCandidates, typedMention, withMention, type TypedMention } from './mentions';
 import type { PostValues } from './post-form';
 
@@ -24,8 +23,7 @@ export function useMentionEntry(
   { control, getValues }: UseFormReturn<PostValues, unknown, PostInput>,
   input: RefObject<TextInput | null>,
 ): MentionEntry {
-  const { user } = useAccount();
-  const teammates = useActiveMembers().filter(({ id }) => id !== user.id);
+  const teammates = useTeammates();
   const { field: body, fieldState } = useController({ control, name: 'body' });
   const { field: mentions } = useController({ control, name: 'mentions' });
   const [typed, setTyped] = useState<TypedMention | null>(null);

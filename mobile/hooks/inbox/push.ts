@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useWorkspace } from '@/hooks/workspace';
-import { showNotice } from '@/services/feedback';
+import { showNews } from '@/services/feedback';
 import { createDeviceGateway } from '@/services/push/device-gateway';
 import type { PushGateway } from '@/services/push/gateway';
 import type { Workspace } from '@/services/session/workspace';
@@ -17,7 +17,7 @@ export function usePushNotices(
     return gateway.onReceive((push, outcome) => {
       const open = (): void => openNotification(workspace, push);
       if (outcome === 'tapped') open();
-      if (outcome === 'unshown') showNotice(push.text);
+      if (outcome === 'unshown') showNews(push.text, open);
     });
   }, [workspace, createGateway]);
 }

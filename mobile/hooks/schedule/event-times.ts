@@ -66,7 +66,6 @@ export function withStart(
   const onWall = (date: string, time: string): number => Date.parse(`${date}T${time}Z`);
   const length = onWall(times.endDay, times.endClock) - onWall(times.startDay, times.startClock);
   const end = new Date(onWall(moved.startDay, moved.startClock) + length).toJSON() as string | null;
-  // A browser reports a year as it is typed, digit by digit.
-  if (!end || length < 0 || !day.safeParse(end.slice(0, 10)).success) return moved;
+  if (!end || length < 0) return moved;
   return { ...moved, endDay: end.slice(0, 10), endClock: end.slice(11, 16) };
 }

@@ -1,5 +1,13 @@
+import type { User } from '@genba/contract';
 import { useTranslation } from 'react-i18next';
+import { useActiveMembers } from '@/hooks/data/directory';
 import { useAllRecords } from '@/hooks/data/records';
+import { useAccount } from '@/hooks/workspace';
+
+export function useTeammates(): User[] {
+  const { user } = useAccount();
+  return useActiveMembers().filter(({ id }) => id !== user.id);
+}
 
 /** Names any member, also one who has left. */
 export function useMemberNames(): (id: string) => string {
