@@ -1,6 +1,7 @@
 import { Migrator, sql, type Kysely, type Migration } from 'kysely';
 import type { Database } from '../database';
 import type { Tables } from '../tables';
+import { storePlannerHints } from './planner-hints';
 import { coreSchema } from './v1/core';
 import { importSchema } from './v1/imports';
 import { webhookSchema } from './v1/webhooks';
@@ -30,6 +31,7 @@ export async function runStatements(
   for (const statement of statements) {
     await sql.raw(statement.replaceAll('" text', textType)).execute(db);
   }
+  if (dialect === 'sqlite') await storePlannerHints(db);
 }
 
 async function refuseDuringRestore({ reader, dialect }: Database): Promise<void> {
