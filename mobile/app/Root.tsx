@@ -9,13 +9,18 @@ import { useStore } from 'zustand';
 import { EmptyState, Feedback } from '@/components/base';
 import { WorkspaceProvider } from '@/contexts/WorkspaceProvider';
 import { keepAppForOffline } from '@/services/device/hosting';
+import { startCrashReports } from '@/services/session/crash-reports';
 import { followLanguage } from '@/services/session/language';
 import { followOtherTabs, resumeSession, session } from '@/services/session/session';
+import { startBackgroundRuns } from '@/services/sync/background';
 import { SignedInNavigator, SignedOutNavigator } from './Navigators';
 
 void preventAutoHideAsync();
 void loadAsync(Ionicons.font).catch(() => {});
 followLanguage();
+void startCrashReports();
+// The system may start the app for this alone, without drawing anything.
+startBackgroundRuns();
 
 function Screens(): ReactNode {
   const workspace = useStore(session, (state) => state.workspace);

@@ -1,3 +1,4 @@
 import type { ScreenTable } from '@/app/screen-table';
+import { OutboxScreen } from './OutboxScreen';
 
-export const outboxScreens: ScreenTable = {};
+export const outboxScreens: ScreenTable = { Outbox: OutboxScreen };

@@ -99,7 +99,16 @@ export class EntryStore {
         const [, , openedAt = 0, aheadAt = 0] = this.index.get(name) ?? [];
         this.index.set(name, [tick, json.length, openedAt, pinned ? Date.now() : aheadAt]);
       }
-      await this.evict(new Set(texts.map(({ name }) => name)));
+      const used = [...this.index.values()].reduce((sum, [, characters]) => sum + characters, 0);
+      await this.evict(used - this.budget, new Set(texts.map(({ name }) => name)));
+      this.writeIndexSoon();
+    });
+  }
+
+  /** Gives up what is least needed, so that a full disk can take the user's own work. */
+  makeRoom(): Promise<boolean> {
+    return this.unlessClosed(async () => {
+      await this.evict(MOST_ROW_CHARACTERS);
       this.writeIndexSoon();
     });
   }
@@ -162,20 +171,19 @@ export class EntryStore {
   }
 
   /** What was only browsed goes first, and then what was wanted longest ago. */
-  private async evict(spared: ReadonlySet<string>): Promise<void> {
-    let excess = -this.budget;
-    for (const [, characters] of this.index.values()) excess += characters;
+  private async evict(characters: number, spared = new Set<string>()): Promise<void> {
+    let excess = characters;
     if (excess <= 0) return;
     const leastNeededFirst = sortedBy(
       [...this.index].filter(([name]) => !spared.has(name)),
       ([, [, , openedAt, aheadAt]]) => (aheadAt ? Date.now() : 0) + Math.max(openedAt, aheadAt),
     );
     const keys: string[] = [];
-    for (const [key, [, characters]] of leastNeededFirst) {
+    for (const [key, [, length]] of leastNeededFirst) {
       if (excess <= 0) break;
-      excess -= characters;
+      excess -= length;
       this.index.delete(key);
-      keys.push(this.prefix + key, ...this.partKeys(key, characters));
+      keys.push(this.prefix + key, ...this.partKeys(key, length));
     }
     await this.storage.removeMany(keys);
   }

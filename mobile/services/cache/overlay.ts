@@ -33,6 +33,7 @@ export class Overlay {
   }
 
   private addPending(step: Step, entry: OutboxEntry, user: User): void {
+    if (step.kind === 'withdrawal') return;
     const failed = step.state === 'refused';
     // A refused toggle did not happen; a refused record stays in view until the user decides.
     if (failed && step.kind === 'toggle') return;

@@ -20,8 +20,12 @@ export interface Payloads {
   comment: CommentInput;
   toggle: TaskDoneInput & { id: string; task: Task };
   photo: PhotoInput & PixelSize & { takenAt: string; file: string };
+  /** Tells the server that a photo which its record lists was discarded. `id` is the photo's. */
+  withdrawal: { id: string; parentId: string };
 }
 export type StepKind = keyof Payloads;
+/** The kinds that make or change a record which screens show. */
+export type RecordKind = Exclude<StepKind, 'withdrawal'>;
 
 /** One request to make. Its id is its payload's. */
 export type Intent<Kind extends StepKind = StepKind> = {

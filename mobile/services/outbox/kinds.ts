@@ -1,8 +1,8 @@
 import { recordSchemaOf, type RecordOf, type Resource } from '@genba/contract';
-import type { ApiClient } from '@/services/api/client';
-import { ApiError } from '@/services/api/errors';
+import { noContent, type ApiClient } from '@/services/api/client';
+import { ApiError, hasCode } from '@/services/api/errors';
 import type { FileShelf } from '@/services/device/file-shelf';
-import type { Intent, Payloads, StepKind } from './entries';
+import type { Intent, Payloads, RecordKind, StepKind } from './entries';
 
 export interface Courier {
   api: ApiClient;
@@ -17,9 +17,11 @@ export const resourceOfKind = {
   comment: 'comments',
   toggle: 'tasks',
   photo: 'photos',
-} as const satisfies Record<StepKind, Resource>;
+} as const satisfies Record<RecordKind, Resource>;
 
-export type RecordOfKind<Kind extends StepKind> = RecordOf<(typeof resourceOfKind)[Kind]>;
+export type RecordOfKind<Kind extends StepKind> = Kind extends RecordKind
+  ? RecordOf<(typeof resourceOfKind)[Kind]>
+  : null;
 
 interface KindRules<Kind extends StepKind> {
   send(payload: Payloads[Kind], courier: Courier): Promise<RecordOfKind<Kind>>;
@@ -55,8 +57,11 @@ const kinds: { [Kind in StepKind]: KindRules<Kind> } = {
     lane: (comment) => comment.parentId,
   },
   toggle: {
-    send: ({ task, done, at }, { api }) =>
-      api.send('put', `/tasks/${task.id}/done`, recordSchemaOf('tasks'), { done, at }),
+    send({ task, done, at }, { api }) {
+      // An undo came after the completion that the user saw, whatever a slow clock says.
+      const tap = { done, at: !done && task.doneAt && task.doneAt > at ? task.doneAt : at };
+      return api.send('put', `/tasks/${task.id}/done`, recordSchemaOf('tasks'), tap);
+    },
     lane: ({ task }) => task.id,
   },
   photo: {
@@ -71,6 +76,18 @@ const kinds: { [Kind in StepKind]: KindRules<Kind> } = {
       return api.upload('/media', samePhoto, form, onProgress);
     },
     needs: (photo) => photo.parentId,
+  },
+  withdrawal: {
+    async send({ id }, { api }) {
+      try {
+        await api.send('delete', `/photos/${id}`, noContent);
+      } catch (error) {
+        // Nobody is waiting for a photo that the server does not know.
+        if (!hasCode(error, 'not_found')) throw error;
+      }
+      return null;
+    },
+    needs: (withdrawal) => withdrawal.parentId,
   },
 };
 

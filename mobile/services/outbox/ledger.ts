@@ -14,6 +14,15 @@ import {
   type OutboxEntry,
   type Step,
 } from './entries';
+import { needOf } from './kinds';
+import {
+  corrected,
+  waiting,
+  withMeterReplaced,
+  withoutLinkTo,
+  withoutPhoto,
+  withoutUnsent,
+} from './revisions';
 import { VersionedRows } from './versioned-rows';
 
 export interface LedgerOptions {
@@ -42,13 +51,12 @@ function namesOf(place: EntryPlace | null): EntryPlace | null {
   return { propertyId, propertyCode, propertyName, unitNumber };
 }
 
-const waiting = (intent: Intent): Step => ({ ...intent, state: 'waiting', refusal: undefined });
-
 /** The outbox's contents. Every change goes to storage first, and is based on what storage holds. */
 export class Ledger {
   readonly state = createStore<LedgerState>(() => ({ entries: [], unreadable: 0 }));
   readonly topic: string;
   private readonly rows: VersionedRows<OutboxEntry>;
+  private readonly discardListeners = new Set<() => void>();
   private readonly inTurn = createSerial();
 
   constructor(private readonly options: LedgerOptions) {
@@ -87,63 +95,81 @@ export class Ledger {
         this.state.setState({ entries });
         siblings.announce(this.topic);
         // A file that outlives its entry is swept up later, so a failure here loses nothing.
-        const unneeded = filesOf(before).filter((file) => !filesOf(after).includes(file));
+        const unneeded = filesOf(before).filter(
+          (file) => !entries.some((entry) => filesOf(entry).includes(file)),
+        );
         await Promise.allSettled(unneeded.map((file) => files.remove(file)));
         return after;
       }),
     );
   }
 
-  /** Resolves once the work is durable. Adding the same record again changes nothing. */
-  async add(intents: [Intent, ...Intent[]], place: EntryPlace | null): Promise<void> {
-    const { id } = intents[0].payload;
-    await this.change(
-      id,
-      (stored) =>
-        stored ?? {
-          format: OUTBOX_FORMAT,
-          id,
-          position: (this.entries.at(-1)?.position ?? 0) + 1,
-          savedAt: this.options.now(),
-          place: namesOf(place),
-          steps: intents.map(waiting),
-        },
-    );
+  private async revise(id: string, edit: (steps: Step[]) => Step[]): Promise<void> {
+    await this.change(id, (stored) => {
+      if (!stored) throw new AppError('may_have_arrived');
+      return { ...stored, steps: edit(stored.steps) };
+    });
   }
 
-  /** Replaces an entry whose record has surely not arrived. What may have arrived stays as it was sent. */
+  /** Resolves once the work is durable. A record that is already here is corrected. */
+  async add(intents: [Intent, ...Intent[]], place: EntryPlace | null): Promise<void> {
+    const { id } = intents[0].payload;
+    await this.change(id, (stored) => ({
+      format: OUTBOX_FORMAT,
+      id,
+      position: stored?.position ?? (this.entries.at(-1)?.position ?? 0) + 1,
+      savedAt: stored?.savedAt ?? this.options.now(),
+      place: namesOf(place),
+      steps: stored ? corrected(stored.steps, intents) : intents.map(waiting),
+    }));
+  }
+
+  /** Replaces an entry whose record has surely not arrived. */
   async correct(intents: [Intent, ...Intent[]], place: EntryPlace | null): Promise<void> {
     await this.change(intents[0].payload.id, (stored) => {
-      if (!stored || !isRevocable(stored.steps[0])) throw new AppError('may_have_arrived');
-      const steps = intents.map((intent) => {
-        const earlier = stored.steps.find((step) => step.payload.id === intent.payload.id);
-        return earlier && !isRevocable(earlier) ? earlier : waiting(intent);
-      });
-      return { ...stored, place: namesOf(place), steps };
+      if (!stored) throw new AppError('may_have_arrived');
+      return { ...stored, place: namesOf(place), steps: corrected(stored.steps, intents) };
     });
   }
 
   /** Changes the mark-up of a photo that has surely not arrived. */
-  async markUp(id: string, photoId: string, markup: Markup): Promise<void> {
-    await this.change(id, (stored) => {
-      const photo = stored?.steps.find((step) => step.payload.id === photoId);
-      if (!stored || photo?.kind !== 'photo' || !isRevocable(photo))
-        throw new AppError('may_have_arrived');
+  markUp(id: string, photoId: string, markup: Markup): Promise<void> {
+    return this.revise(id, (steps) => {
+      const photo = steps.find((step) => step.payload.id === photoId);
+      if (photo?.kind !== 'photo' || !isRevocable(photo)) throw new AppError('may_have_arrived');
       const marked = { ...photo, payload: { ...photo.payload, ...markup } };
-      return { ...stored, steps: stored.steps.map((step) => (step === photo ? marked : step)) };
+      return steps.map((step) => (step === photo ? marked : step));
     });
   }
 
-  /** Discards one photo of an entry, or without `stepId` all of it that has not arrived. */
-  async discard(id: string, stepId?: string): Promise<void> {
-    await this.change(id, (stored) => {
-      if (!stored) throw new AppError('may_have_arrived');
-      const doomed = stored.steps.filter(
-        (step) => isUnsent(step) && (stepId === undefined || step.payload.id === stepId),
-      );
-      if (!doomed.every(isRevocable)) throw new AppError('may_have_arrived');
-      return { ...stored, steps: stored.steps.filter((step) => !doomed.includes(step)) };
+  confirmMeterReplaced(id: string): Promise<void> {
+    return this.revise(id, withMeterReplaced);
+  }
+
+  /** Discards one photo of an entry, or without `photoId` all of it that has not arrived. */
+  async discard(id: string, photoId?: string): Promise<void> {
+    if (photoId === undefined) await this.discardUnsent(id);
+    else await this.revise(id, (steps) => withoutPhoto(steps, photoId));
+    for (const listener of this.discardListeners) listener();
+  }
+
+  /** Returns the function that stops the calls. */
+  onDiscarded(listener: () => void): () => void {
+    this.discardListeners.add(listener);
+    return () => this.discardListeners.delete(listener);
+  }
+
+  private async discardUnsent(id: string): Promise<void> {
+    let recordIsGone = false;
+    await this.revise(id, (steps) => {
+      recordIsGone = isRevocable(steps[0]);
+      return withoutUnsent(steps);
     });
+    const linked = this.entries.filter(({ steps }) => steps.some((step) => needOf(step) === id));
+    for (const entry of recordIsGone ? linked : []) {
+      // Left linked, it is refused with a reason, so a failure here loses nothing.
+      await this.revise(entry.id, (steps) => withoutLinkTo(steps, id)).catch(() => {});
+    }
   }
 
   /** Lets an entry's refused steps, or one of them, be sent again. */

@@ -1,5 +1,5 @@
 import { usageOf, type User } from '@genba/contract';
-import type { EntryPlace, Intent, OutboxEntry, Payloads, StepKind } from './entries';
+import type { EntryPlace, Intent, OutboxEntry, Payloads, RecordKind } from './entries';
 import type { RecordOfKind } from './kinds';
 
 const KEPT_SCHEME = 'kept://';
@@ -27,7 +27,7 @@ const NOWHERE: EntryPlace = {
 const firstVersion = { code: null, version: 1, photoCount: 0, thumbnailUrl: null };
 
 const previews: {
-  [Kind in StepKind]: (payload: Payloads[Kind], context: Context) => RecordOfKind<Kind>;
+  [Kind in RecordKind]: (payload: Payloads[Kind], context: Context) => RecordOfKind<Kind>;
 } = {
   repair: (repair, { user, place, savedAt }) => ({
     ...place,
@@ -89,7 +89,7 @@ const previews: {
 };
 
 /** The record as it will be once the step has arrived. */
-export function previewOf<Kind extends StepKind>(
+export function previewOf<Kind extends RecordKind>(
   { kind, payload }: Intent<Kind>,
   { place, savedAt }: OutboxEntry,
   user: User,

@@ -53,6 +53,8 @@ function dueSteps(entries: OutboxEntry[]): Due[] {
 export class Sender {
   /** How much of each step that is under way has gone out, from 0 to 1, by step id. */
   readonly progress = createStore<Record<string, number>>(() => ({}));
+  /** Why the last round left something to try again, or null. */
+  readonly obstacle = createStore<{ error: unknown }>(() => ({ error: null }));
   private readonly held = new Set<string>();
   private running: Promise<void> | null = null;
   private wokenMeanwhile = false;
@@ -98,11 +100,15 @@ export class Sender {
       this.wokenMeanwhile = false;
       finished = await this.options.siblings
         .exclusive(`send/${this.ledger.topic}`, () => this.round())
-        .catch(() => false);
+        .catch((error: unknown) => {
+          this.obstacle.setState({ error });
+          return false;
+        });
     } while (this.wokenMeanwhile && !this.stopped);
     this.running = null;
     if (finished) {
       this.failedRounds = 0;
+      this.obstacle.setState({ error: null });
     } else if (!this.stopped) {
       const delayMs = backoffMs(this.failedRounds++);
       this.cancelRetry = this.options.schedule(() => void this.wake(), delayMs);
@@ -116,7 +122,10 @@ export class Sender {
   private async hasSignal(): Promise<boolean> {
     this.cutOff = await this.options.api.get('/me', accountSchema).then(
       () => false,
-      () => true,
+      (error: unknown) => {
+        this.obstacle.setState({ error });
+        return true;
+      },
     );
     return !this.cutOff;
   }
@@ -143,6 +152,7 @@ export class Sender {
         const attempt = this.attempt(due)
           .catch(async (error: unknown) => {
             finished = false;
+            this.obstacle.setState({ error });
             // One step that keeps failing must not hold the others back.
             if (error instanceof ApiError && error.unreachable) signal = await this.hasSignal();
           })

@@ -1,13 +1,20 @@
 import { MOST_ROW_CHARACTERS, type KeyValueStore } from '@/services/device/key-value-store';
 import { AppError } from '@/utils/app-error';
 
-/** Rows of the user's own work under one prefix, each marked with its format. */
+/**
+ * Rows of the user's own work under one prefix, each marked with its format. The format is in
+ * the key too, so a write can never replace a row of another format.
+ */
 export class VersionedRows<Row extends { format: number }> {
   constructor(
     private readonly storage: KeyValueStore,
     private readonly prefix: string,
     private readonly format: Row['format'],
   ) {}
+
+  private keyOf(name: string): string {
+    return `${this.prefix}${this.format}/${name}`;
+  }
 
   private parse(json: string): Row | null {
     try {
@@ -27,7 +34,7 @@ export class VersionedRows<Row extends { format: number }> {
   }
 
   async read(name: string): Promise<Row | null> {
-    const [json] = await this.storage.getMany([this.prefix + name]);
+    const [json] = await this.storage.getMany([this.keyOf(name)]);
     return json ? this.parse(json) : null;
   }
 
@@ -36,13 +43,13 @@ export class VersionedRows<Row extends { format: number }> {
     // Android would accept a longer row, and then fail to read it.
     if (json.length > MOST_ROW_CHARACTERS) throw new AppError('too_large');
     try {
-      await this.storage.setMany([[this.prefix + name, json]]);
+      await this.storage.setMany([[this.keyOf(name), json]]);
     } catch (cause) {
       throw new AppError('storage_full', cause);
     }
   }
 
   remove(name: string): Promise<void> {
-    return this.storage.removeMany([this.prefix + name]);
+    return this.storage.removeMany([this.keyOf(name)]);
   }
 }

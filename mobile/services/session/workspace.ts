@@ -46,6 +46,23 @@ export interface Device {
   siblings: Siblings;
 }
 
+/** What can be fetched again gives way to what cannot, once between two writes that succeed. */
+function withRoomFrom(cache: Cache, storage: KeyValueStore): KeyValueStore {
+  let hasGivenWay = false;
+  return {
+    ...storage,
+    async setMany(entries) {
+      await storage.setMany(entries).catch(async (error: unknown) => {
+        if (hasGivenWay) throw error;
+        hasGivenWay = true;
+        await cache.entries.makeRoom();
+        await storage.setMany(entries);
+      });
+      hasGivenWay = false;
+    },
+  };
+}
+
 export async function openWorkspace(
   { serverUrl, token, user, company }: Session & { serverUrl: string },
   { cacheStorage, workStorage, openShelf, siblings }: Device,
@@ -68,8 +85,9 @@ export async function openWorkspace(
   const socket = new LiveSocket({ serverUrl, token, onSessionDead });
   const files = openShelf(owner);
   const now = (): string => new Date().toISOString();
-  const ledger = new Ledger({ owner, storage: workStorage, files, siblings, now });
-  const drafts = new Drafts(workStorage, owner);
+  const storage = withRoomFrom(cache, workStorage);
+  const ledger = new Ledger({ owner, storage, files, siblings, now });
+  const drafts = new Drafts(storage, owner);
   const sender = new Sender(ledger, {
     api,
     files,
@@ -79,7 +97,8 @@ export async function openWorkspace(
       return () => clearTimeout(timer);
     },
     async onDelivered(step, record) {
-      await cache.noteWritten(resourceOfKind[step.kind], record);
+      if (record && step.kind !== 'withdrawal')
+        await cache.noteWritten(resourceOfKind[step.kind], record);
       refresher.soon();
     },
   });

@@ -45,6 +45,8 @@ export function keepInTouch({
       sender.signalReturned();
       downloader.soon();
     }),
+    // A discard leaves a withdrawal to send, or lets go what waited for the discarded record.
+    ledger.onDiscarded(() => void sender.wake()),
     siblings.listen(ledger.topic, () => void ledger.load().catch(() => {})),
   ];
   tryNow();

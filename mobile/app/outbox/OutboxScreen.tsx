@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, Page, RecordList } from '@/components/base';
+import { EntryRow } from '@/components/outbox/EntryRow';
+import { NewerFormatNotice } from '@/components/outbox/NewerFormatNotice';
+import { SendingObstacle } from '@/components/outbox/SendingObstacle';
+import { useUnsent } from '@/hooks/outbox/unsent';
+
+export function OutboxScreen(): ReactNode {
+  const { t } = useTranslation();
+  const unsent = useUnsent();
+  const hasAny = unsent.data.length > 0;
+  const sendNow = (
+    <Button grow label={t('outbox.sendNow')} busy={unsent.sending} onPress={unsent.retry} />
+  );
+  return (
+    <Page
+      title={t('outbox.title')}
+      subtitle={t('outbox.byItself')}
+      body="list"
+      footer={hasAny ? sendNow : undefined}
+    >
+      <RecordList
+        list={unsent}
+        Row={EntryRow}
+        onRefresh={unsent.sendNow}
+        empty={{ icon: 'checkmark-circle', tone: 'success', text: t('outbox.empty') }}
+        header={
+          <>
+            <NewerFormatNotice />
+            {hasAny && <SendingObstacle />}
+          </>
+        }
+      />
+    </Page>
+  );
+}

@@ -1,0 +1,148 @@
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import {
+  Button,
+  Column,
+  IconRow,
+  Label,
+  ProgressBar,
+  Row,
+  type ButtonProps,
+} from '@/components/base';
+import { RowThumbnail } from '@/components/photos/Picture';
+import { useFormats } from '@/hooks/formats';
+import { useEntryActions, type EntryActions } from '@/hooks/outbox/entry-actions';
+import { useEntryStatus } from '@/hooks/outbox/entry-status';
+import { describeFailure } from '@/services/feedback';
+import type { OutboxEntry, Step } from '@/services/outbox/entries';
+import { keptUrl } from '@/services/outbox/previews';
+import { space } from '@/theme';
+
+const looks = {
+  waiting: { icon: 'time', tone: 'warning' },
+  sending: { icon: 'cloud-upload', tone: 'primary' },
+  refused: { icon: 'alert-circle', tone: 'danger' },
+} as const;
+
+type Choice = Omit<ButtonProps, 'onPress'> & { onPress: (() => void) | undefined };
+
+/** The choices that are open, side by side. */
+function Choices({ of, quiet }: { of: Choice[]; quiet?: boolean }): ReactNode {
+  if (!of.some((choice) => choice.onPress)) return null;
+  const look = quiet
+    ? ({ variant: 'plain' } as const)
+    : ({ variant: 'outline', grow: true } as const);
+  return (
+    <Row gap={quiet ? 'lg' : 'sm'} style={quiet ? styles.quiet : styles.choices}>
+      {of.map(
+        ({ onPress, ...button }) =>
+          onPress && <Button key={button.label} {...look} {...button} onPress={onPress} />,
+      )}
+    </Row>
+  );
+}
+
+function RefusedPhoto({
+  photo,
+  actions,
+}: {
+  photo: Step<'photo'>;
+  actions: EntryActions;
+}): ReactNode {
+  const { t } = useTranslation();
+  const { savePhoto, retry, discardPhoto } = actions;
+  return (
+    <Column role="group" aria-label={t('outbox.kinds.photo')}>
+      <Row gap="md">
+        <RowThumbnail url={keptUrl(photo.payload.file)} />
+        <Column grow>
+          <Label variant="detail" color="danger">
+            {t('outbox.refused', { reason: describeFailure(photo.refusal) })}
+          </Label>
+        </Column>
+      </Row>
+      <Choices
+        of={[
+          { label: t('outbox.savePhoto'), onPress: () => savePhoto(photo) },
+          { label: t('outbox.resend'), onPress: () => retry(photo) },
+          {
+            label: t('common.discard'),
+            tone: 'danger',
+            onPress: discardPhoto && (() => discardPhoto(photo)),
+          },
+        ]}
+      />
+    </Column>
+  );
+}
+
+/** What the entry is, where it was made, and enough of its content to know it by. */
+function useEntryNames({ steps: [first], place }: OutboxEntry): {
+  title: string;
+  subtitle?: string;
+} {
+  const { t } = useTranslation();
+  const format = useFormats();
+  const kind = first?.kind === 'report' ? first.payload.kind : (first?.kind ?? 'photo');
+  const where = [place?.propertyName, place?.unitNumber].filter(Boolean).join(' ');
+  const title = [t(`outbox.kinds.${kind}`), where].filter(Boolean).join(' · ');
+  switch (first?.kind) {
+    case 'repair':
+      return { title, subtitle: first.payload.description };
+    case 'comment':
+      return { title, subtitle: first.payload.body };
+    case 'toggle':
+      return { title, subtitle: first.payload.task.title };
+    case 'reading': {
+      const { meterType, value } = first.payload;
+      return { title, subtitle: `${t(`terms.meterType.${meterType}`)} ${format.number(value)}` };
+    }
+    default:
+      return { title };
+  }
+}
+
+export const EntryRow = memo(function EntryRow({ item }: { item: OutboxEntry }): ReactNode {
+  const { t } = useTranslation();
+  const [names, status, actions] = [
+    useEntryNames(item),
+    useEntryStatus(item),
+    useEntryActions(item),
+  ];
+  const refused = item.steps.filter((step) => step.state === 'refused');
+  const record = refused.find((step) => step.kind !== 'photo');
+  const photos = refused.filter((step) => step.kind === 'photo');
+  const isLower = record?.refusal?.code === 'meter_lower';
+  // Refused photos have buttons of their own, unless a record is waiting for them.
+  const isOnlyPhotos = photos.length > 0 && !record && !actions.correct;
+  const choices: Choice[] = [
+    isLower
+      ? { label: t('outbox.confirmReplaced'), variant: 'filled', onPress: actions.confirmReplaced }
+      : { label: t('outbox.resend'), onPress: record && (() => actions.retry(record)) },
+    { label: t('common.correct'), onPress: actions.correct },
+    { label: t('common.discard'), tone: 'danger', onPress: actions.discard },
+  ];
+  return (
+    <Column role="group" aria-label={names.title} gap="xs">
+      <IconRow {...looks[status.state]} {...names}>
+        <Label variant="detail" color={status.state === 'refused' ? 'danger' : undefined}>
+          {status.text}
+        </Label>
+        {isLower && <Label bold>{t('outbox.meterReplaced')}</Label>}
+      </IconRow>
+      {status.fraction !== undefined && (
+        <ProgressBar fraction={status.fraction} label={status.text} />
+      )}
+      {photos.map((photo) => (
+        <RefusedPhoto key={photo.payload.id} photo={photo} actions={actions} />
+      ))}
+      {!isOnlyPhotos && status.state !== 'sending' && <Choices of={choices} quiet={!record} />}
+    </Column>
+  );
+});
+
+const styles = StyleSheet.create({
+  choices: { alignItems: 'stretch', paddingBottom: space.sm },
+  quiet: { justifyContent: 'flex-end', marginVertical: -space.sm },
+});

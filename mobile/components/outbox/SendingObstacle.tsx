@@ -1,0 +1,19 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { Banner } from '@/components/base';
+import { useWorkspace } from '@/hooks/workspace';
+import { hasCode } from '@/services/api/errors';
+import { describeFailure } from '@/services/feedback';
+import { AppError } from '@/utils/app-error';
+
+/** Why sending has paused. Having no signal is the page's own banner to tell. */
+export function SendingObstacle(): ReactNode {
+  const { t } = useTranslation();
+  const { error } = useStore(useWorkspace().sender.obstacle);
+  if (!error || hasCode(error, 'network')) return null;
+  if (error instanceof AppError && error.code === 'storage_full') {
+    return <Banner tone="danger" icon="alert-circle" text={t('outbox.noRoom')} />;
+  }
+  return <Banner text={t('outbox.obstacle', { reason: describeFailure(error) })} />;
+}

@@ -1,0 +1,57 @@
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { useFormats } from '@/hooks/formats';
+import { useWorkspace } from '@/hooks/workspace';
+import { describeFailure } from '@/services/feedback';
+import { isUnsent, type OutboxEntry, type Step } from '@/services/outbox/entries';
+import { needOf } from '@/services/outbox/kinds';
+
+export interface EntryStatus {
+  state: 'waiting' | 'sending' | 'refused';
+  text: string;
+  /** While it is being sent: how much of it has gone. */
+  fraction?: number;
+}
+
+const isRefused = (step: Step): boolean => step.state === 'refused';
+
+export function useEntryStatus({ steps, savedAt }: OutboxEntry): EntryStatus {
+  const { t } = useTranslation();
+  const { ledger, sender } = useWorkspace();
+  const time = useFormats().moment(savedAt);
+  // A number, so that one entry's progress does not draw the others again.
+  const underWay = useStore(sender.progress, (progress) => {
+    const fractions = steps.filter(isUnsent).flatMap((step) => progress[step.payload.id] ?? []);
+    return fractions.length > 0 ? fractions.reduce((sum, one) => sum + one) : null;
+  });
+  const need = steps[0] && needOf(steps[0]);
+  const isHeldBack = useStore(ledger.state, ({ entries }) =>
+    entries.some((other) =>
+      other.steps.some((step) => isRefused(step) && step.payload.id === need),
+    ),
+  );
+
+  const photos = steps.filter((step) => step.kind === 'photo');
+  const [total, sent] = [photos.length, photos.filter((photo) => !isUnsent(photo)).length];
+  const refusedRecord = steps.find((step) => step.kind !== 'photo' && isRefused(step));
+  if (refusedRecord) {
+    const reason = describeFailure(refusedRecord.refusal);
+    return { state: 'refused', text: t('outbox.refused', { reason }) };
+  }
+  if (underWay !== null) {
+    const arrived = steps.length - steps.filter(isUnsent).length;
+    const current = Math.min(total, sent + 1);
+    const text = total > 0 ? t('outbox.sendingPhotos', { current, total }) : t('outbox.sending');
+    return { state: 'sending', text, fraction: (arrived + underWay) / steps.length };
+  }
+  if (isHeldBack) return { state: 'refused', text: t('outbox.heldBack') };
+  if (steps.filter(isUnsent).every(isRefused)) {
+    const someArrived = !steps.every(isUnsent);
+    return { state: 'refused', text: someArrived ? t('outbox.partlySent') : t('common.notSent') };
+  }
+  const counts = { time, sent, total };
+  return {
+    state: 'waiting',
+    text: total > 0 ? t('outbox.waitingWithPhotos', counts) : t('outbox.waiting', counts),
+  };
+}

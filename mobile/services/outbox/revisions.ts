@@ -1,0 +1,86 @@
+import { listedPhotoIds } from '@genba/contract';
+import { AppError } from '@/utils/app-error';
+import { isRevocable, isUnsent, type Intent, type Step } from './entries';
+
+// What the user may do to an entry's steps. Each throws rather than touch what may have arrived.
+
+export const waiting = (intent: Intent): Step => ({
+  ...intent,
+  state: 'waiting',
+  refusal: undefined,
+});
+
+function requireRevocable(step: Step | undefined): asserts step is Step {
+  if (!isRevocable(step)) throw new AppError('may_have_arrived');
+}
+
+/** What may have arrived, such as a meter's photo, stays as it was sent. */
+export function corrected(steps: Step[], intents: Intent[]): Step[] {
+  requireRevocable(steps[0]);
+  return intents.map((intent) => {
+    const earlier = steps.find((step) => step.payload.id === intent.payload.id);
+    return earlier?.kind === intent.kind && !isRevocable(earlier) ? earlier : waiting(intent);
+  });
+}
+
+function listsPhoto({ kind, payload }: Step, photoId: string): boolean {
+  if (kind === 'report') return listedPhotoIds(payload).includes(photoId);
+  return kind === 'repair' && payload.photoIds.includes(photoId);
+}
+
+function unlisted(record: Step, photoId: string): Step {
+  const without = <Lister extends { photoIds: string[] }>(lister: Lister): Lister => ({
+    ...lister,
+    photoIds: lister.photoIds.filter((id) => id !== photoId),
+  });
+  if (record.kind === 'repair') return { ...record, payload: without(record.payload) };
+  if (record.kind !== 'report') return record;
+  const checklist = record.payload.checklist.map(without);
+  return { ...record, payload: { ...without(record.payload), checklist } };
+}
+
+/** A record that lists the photo stops doing so: here if it has not left, else on the server. */
+export function withoutPhoto(steps: Step[], photoId: string): Step[] {
+  const photo = steps.find((step) => step.kind === 'photo' && step.payload.id === photoId);
+  requireRevocable(photo);
+  const [record, ...rest] = steps;
+  if (record?.kind === 'reading') throw new AppError('photo_in_use');
+  if (!record || !listsPhoto(record, photoId)) return steps.filter((step) => step !== photo);
+  const others = rest.filter((step) => step !== photo);
+  if (isRevocable(record)) return [unlisted(record, photoId), ...others];
+  const payload = { id: photoId, parentId: record.payload.id };
+  return [record, ...others, waiting({ kind: 'withdrawal', payload })];
+}
+
+/** Whether `withoutUnsent` would be allowed, and have something to do. */
+export function isDiscardable(steps: Step[]): boolean {
+  if (steps[0]?.kind !== 'photo' && isRevocable(steps[0])) return true;
+  const unsent = steps.filter((step) => isUnsent(step) && step.kind !== 'withdrawal');
+  return unsent.length > 0 && unsent.every(isRevocable);
+}
+
+/** Gives up all that has not arrived. The server clears away a meter's photo that went ahead. */
+export function withoutUnsent(steps: Step[]): Step[] {
+  if (!isDiscardable(steps)) throw new AppError('may_have_arrived');
+  if (isUnsent(steps[0] as Step) && steps[0]?.kind !== 'photo') return [];
+  return steps
+    .filter((step) => step.kind === 'photo' && isUnsent(step))
+    .reduce((left, photo) => withoutPhoto(left, photo.payload.id), steps);
+}
+
+/** A repair outlives the report that it was started from. */
+export function withoutLinkTo(steps: Step[], reportId: string): Step[] {
+  return steps.map((step) =>
+    step.kind === 'repair' && step.payload.reportId === reportId && isRevocable(step)
+      ? waiting({ ...step, payload: { ...step.payload, reportId: null, reportItemId: null } })
+      : step,
+  );
+}
+
+/** The answer "yes" to "Meter replaced?". */
+export function withMeterReplaced(steps: Step[]): Step[] {
+  const [reading, ...rest] = steps;
+  requireRevocable(reading);
+  if (reading.kind !== 'reading') return steps;
+  return [waiting({ ...reading, payload: { ...reading.payload, replaced: true } }), ...rest];
+}
