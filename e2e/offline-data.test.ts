@@ -1,5 +1,7 @@
+import { clockAt, DAY_MS } from '@genba/contract';
+import { addEarlierReading, addOfficeEvent } from '../server/test/support/records';
 import { expect, test } from './support/fixtures';
-import { readyOffline, storedRows } from './support/offline';
+import { preparedPhone, readyOffline, storedRows } from './support/offline';
 
 test('after the first download, only what changed is fetched', async ({ phone, company }) => {
   await company.addProperties([{ code: 'P1' }, { code: 'P3' }]);
@@ -19,4 +21,94 @@ test('after the first download, only what changed is fetched', async ({ phone, c
   expect(idsAskedOf('/members')).toEqual([]);
   const [list] = Object.values(await storedRows(phone, 'cache', '"properties"'));
   expect(JSON.parse(list).value.items.map(({ code }) => code)).toEqual(['P1', 'P2', 'P3']);
+});
+
+const leakAt = (property) => ({
+  propertyId: property.id,
+  category: 'water',
+  urgency: 'normal',
+  description: '天井から水漏れ',
+});
+
+test('what was never opened shows offline, also on a second start three days later', async ({
+  newPhone,
+  company,
+}) => {
+  const property = await company.addProperty({
+    units: [
+      { number: '101', rentYen: 85_000, contractStart: '2025-04-01', contractEnd: '2031-03-31' },
+    ],
+  });
+  const [unit] = property.units;
+  await addEarlierReading(company, unit, { value: 1234.5 });
+  await company.suzuki.create('/repairs', leakAt(property));
+  const later = Date.now() + 3 * DAY_MS;
+  const [start, end] = [later, later + 60_000].map((ms) => new Date(ms).toISOString());
+  await addOfficeEvent(company, { title: '消防点検', assigneeId: company.sato.id, start, end });
+  const phone = await preparedPhone(newPhone, company);
+  await expect(phone.text('Ready for offline use')).toBeVisible();
+
+  await phone.goOffline();
+  await phone.restart(`properties/${property.id}/units/${unit.id}`);
+  await expect(phone.text(/Offline – last updated \d\d:\d\d/)).toBeVisible();
+  for (const fact of ['85,000', '2031', '1,234.5'])
+    await expect(phone.text(fact).first()).toBeVisible();
+
+  await phone.context.clock.setSystemTime(later);
+  await phone.restart();
+  await expect(phone.text(/Offline – last updated \D+\d+.* \d\d?:\d\d/)).toBeVisible();
+  await expect(phone.button('消防点検')).toContainText(clockAt(start, 'Asia/Tokyo'));
+  await phone.openTab('Work');
+  await expect(phone.button('天井から水漏れ')).toBeVisible();
+});
+
+test('kept data shows while the server is slow, and a call gives up after 15 s', async ({
+  phone,
+  company,
+}) => {
+  const property = await company.addProperty({ accessNotes: 'メーターは北側' });
+  await phone.context.clock.install();
+  await phone.signIn(company);
+  await readyOffline(phone);
+  const repair = await company.suzuki.create('/repairs', leakAt(property));
+  const calls = (url) => !url.pathname.startsWith('/app/');
+  await phone.context.route(calls, () => {});
+
+  await phone.restart(`properties/${property.id}`);
+  await expect(phone.text('メーターは北側')).toBeVisible();
+  await expect(phone.text('Offline –')).toHaveCount(0);
+
+  const asked = phone.page.waitForRequest(`${phone.serverUrl}/repairs/${repair.id}`);
+  await phone.open(`repairs/${repair.id}`);
+  await asked;
+  await phone.context.clock.fastForward(15_000);
+  await expect(phone.text('The server is taking too long')).toBeVisible();
+  await phone.context.unroute(calls);
+  await phone.button('Retry').last().click();
+  await expect(phone.text('天井から水漏れ').first()).toBeVisible();
+});
+
+test('a colleague’s change shows live, and so does one made while the socket was down', async ({
+  phone,
+  company,
+}) => {
+  const property = await company.addProperty();
+  let link;
+  let reachable = true;
+  await phone.context.routeWebSocket('**/ws', (socket) => {
+    if (!reachable) return socket.close();
+    link = socket;
+    socket.connectToServer();
+  });
+  await phone.signIn(company);
+  await phone.openTab('Work');
+  await readyOffline(phone);
+  await company.suzuki.create('/repairs', leakAt(property));
+  await expect(phone.button('天井から水漏れ')).toBeVisible();
+
+  reachable = false;
+  await link.close();
+  await company.suzuki.create('/repairs', { ...leakAt(property), description: '排水の詰まり' });
+  reachable = true;
+  await expect(phone.button('排水の詰まり')).toBeVisible();
 });

@@ -42,3 +42,29 @@ export async function readyOffline(phone: Phone) {
   }
   await expect.poll(missing, { intervals: [100], timeout: 60_000 }).toEqual([]);
 }
+
+/** Fills in the repair form that is open. */
+export async function describeRepair(phone: Phone, description: string, ...photos: Buffer[]) {
+  await phone.choose('Water');
+  await phone.field('Description').fill(description);
+  for (const [index, photo] of photos.entries()) {
+    await phone.pickFiles('Take photo', photo);
+    await expect(phone.text(`${index + 1}/10`)).toBeVisible();
+  }
+}
+
+/** Files a repair at a property. Offline, it needs the service worker. */
+export async function fileRepair(phone: Phone, property, description: string, ...photos: Buffer[]) {
+  await phone.open(`new-repair?propertyId=${property.id}`);
+  await describeRepair(phone, description, ...photos);
+  await phone.tap('Save repair');
+  await expect(phone.text('Repair saved')).toBeVisible();
+}
+
+/** A signed-in phone that can start without signal. */
+export async function preparedPhone(newPhone, company, loginId = 'sato'): Promise<Phone> {
+  const phone = await newPhone({ serviceWorkers: 'allow' });
+  await phone.signIn(company, loginId);
+  await Promise.all([phone.installed(), readyOffline(phone)]);
+  return phone;
+}

@@ -46,8 +46,8 @@ export interface ApiClient {
   ): Promise<Value>;
   /** A photo or a document, by the URL that the API gave. */
   download(url: string): Promise<ApiFile>;
-  /** What an image or a document viewer needs to fetch one of the API's URLs. */
-  sourceOf(url: string): { uri: string; headers: Record<string, string> };
+  /** Ends the calls under way and allows no more, so that nothing arrives after a sign-out. */
+  close(): void;
 }
 
 export interface ApiOptions {
@@ -67,13 +67,18 @@ export function createApiClient({ serverUrl, token, onOutcome }: ApiOptions): Ap
     paramsSerializer: { indexes: null },
   });
 
+  const underWay = new Set<AbortController>();
+  let closed = false;
+
   /** Gives up after 15 s in which nothing moved, and trusts only an answer of the expected shape. */
   async function call<Value>(
     request: AxiosRequestConfig,
     answer: Answer<Value>,
     onProgress?: (fraction: number) => void,
   ): Promise<Value> {
+    if (closed) throw new ApiError('network');
     const patience = new AbortController();
+    underWay.add(patience);
     let timer: ReturnType<typeof setTimeout> | undefined;
     const renewPatience = (): void => {
       clearTimeout(timer);
@@ -100,6 +105,7 @@ export function createApiClient({ serverUrl, token, onOutcome }: ApiOptions): Ap
       throw error;
     } finally {
       clearTimeout(timer);
+      underWay.delete(patience);
     }
   }
 
@@ -118,6 +124,9 @@ export function createApiClient({ serverUrl, token, onOutcome }: ApiOptions): Ap
         { url: pathOf(url), responseType: 'arraybuffer', transformResponse: readFileAnswer },
         fileAnswer,
       ),
-    sourceOf: (url) => ({ uri: serverUrl + pathOf(url), headers }),
+    close() {
+      closed = true;
+      for (const call of underWay) call.abort();
+    },
   };
 }

@@ -1,5 +1,12 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
 import type { FileShelf } from './file-shelf';
+
+/** Tenants' rooms do not belong in a member of staff's own iCloud backup. */
+async function keepOutOfBackup({ uri }: Directory): Promise<void> {
+  const { default: blobUtil } = await import('react-native-blob-util');
+  await blobUtil.ios.excludeFromBackupKey(uri.replace('file://', ''));
+}
 
 export function openShelf(owner: string): FileShelf {
   const folder = new Directory(Paths.document, 'unsent', owner);
@@ -10,6 +17,7 @@ export function openShelf(owner: string): FileShelf {
   return {
     async keep(name, sourceUri) {
       folder.create({ intermediates: true, idempotent: true });
+      if (Platform.OS === 'ios') await keepOutOfBackup(folder).catch(() => {});
       await new File(sourceUri).copy(new File(folder, name));
     },
     names: () => Promise.resolve(folder.exists ? folder.list().map((file) => file.name) : []),

@@ -12,6 +12,7 @@ import { clearMediaCache } from '@/services/device/media-cache';
 import { siblings } from '@/services/device/siblings';
 import { cacheStorage, workStorage } from '@/services/device/storage';
 import { tokenVault } from '@/services/device/token-vault';
+import { localUriOf } from '@/services/photos/media';
 import { createSerial } from '@/utils/serial';
 import { loadPreferences, preferences, savePreferences } from './preferences';
 import { openWorkspace, type Workspace } from './workspace';
@@ -61,7 +62,7 @@ function followAccount({ api, account, cache, refresher }: Workspace): void {
 }
 
 async function open(stored: Session & { serverUrl: string }): Promise<Workspace> {
-  const device = { cacheStorage, workStorage, openShelf, siblings };
+  const device = { cacheStorage, workStorage, openShelf, siblings, keepPicture: localUriOf };
   const workspace = await openWorkspace(
     stored,
     device,

@@ -44,6 +44,8 @@ export interface Device {
   workStorage: KeyValueStore;
   openShelf: (owner: string) => FileShelf;
   siblings: Siblings;
+  /** Brings a photo into the phone's own cache. */
+  keepPicture: (reach: Pick<Workspace, 'api' | 'files'>, url: string) => Promise<unknown>;
 }
 
 /** What can be fetched again gives way to what cannot, once between two writes that succeed. */
@@ -65,7 +67,7 @@ function withRoomFrom(cache: Cache, storage: KeyValueStore): KeyValueStore {
 
 export async function openWorkspace(
   { serverUrl, token, user, company }: Session & { serverUrl: string },
-  { cacheStorage, workStorage, openShelf, siblings }: Device,
+  { cacheStorage, workStorage, openShelf, siblings, keepPicture }: Device,
   onSessionDead: (error: ApiError) => void,
 ): Promise<Workspace> {
   const owner = `${company.id}_${user.id}`;
@@ -108,7 +110,13 @@ export async function openWorkspace(
   sweepShelf(files, ledger, drafts).catch(() => {});
 
   const today = (): string => dayAt(Date.now(), account.getState().company.timeZone);
-  const downloader = new Downloader({ api, cache, userId: user.id, today });
+  const downloader = new Downloader({
+    api,
+    cache,
+    userId: user.id,
+    today,
+    keepPicture: (url) => keepPicture({ api, files }, url),
+  });
 
   const buildOverlay = (): { current: Overlay } => ({
     current: new Overlay(
@@ -130,6 +138,7 @@ export async function openWorkspace(
       refresher.stop();
       downloader.stop();
       socket.disconnect();
+      api.close();
       await Promise.all([cache.close(), drafts.settled()]);
     },
   };

@@ -6,6 +6,7 @@ import { fetchPacks, keptWeeks, packSource, wholeSource } from '@/services/cache
 import { AppError } from '@/utils/app-error';
 import { lastOpenedFirst, packBatches, propertiesToKeep } from './kept-properties';
 import { openingLists } from './opening-lists';
+import { ProblemPhotos } from './problem-photos';
 
 /** In a busy company changes never stop. They are gathered for this long between two passes. */
 const REST_MS = 2000;
@@ -27,17 +28,20 @@ export interface DownloaderOptions {
   cache: Cache;
   userId: string;
   today: () => string;
+  keepPicture: (url: string) => Promise<unknown>;
 }
 
 /** Keeps on the phone, unasked, what a day without signal needs. It fetches only what changed. */
 export class Downloader {
   readonly readiness = createStore<Readiness>(() => ({ phase: 'waiting', done: 0, total: 0 }));
+  private readonly problemPhotos: ProblemPhotos;
   private running: Promise<void> | null = null;
   private resting: ReturnType<typeof setTimeout> | undefined;
   private wanted = false;
   private stopped = false;
 
   constructor(private readonly options: DownloaderOptions) {
+    this.problemPhotos = new ProblemPhotos(options.cache, options.keepPicture);
     if (this.wasComplete) this.readiness.setState({ phase: 'ready' });
   }
 
@@ -88,10 +92,11 @@ export class Downloader {
     // Three at a time leaves the link free enough for the screen that the user is on.
     const lists = openingLists(today());
     const fetchLists = async (): Promise<void> => {
-      for (let list; !this.stopped && (list = lists.shift());) await cache.fetchAhead(list);
+      for (let list; (list = lists.shift());) await cache.fetchAhead(list);
     };
     await Promise.all([fetchLists(), fetchLists(), fetchLists()]);
     await this.fetchChangedPacks(await this.chooseProperties());
+    await this.problemPhotos.fetch();
 
     // The index is what tells the next start that all of this is here.
     const stored = await cache.entries.writeIndex();
@@ -128,6 +133,7 @@ export class Downloader {
       const tick = cache.freshness.tick();
       const packs = await fetchPacks(api, ids);
       await cache.keep(packs.map((value) => [packSource(value.property.id), { value, tick }]));
+      for (const pack of packs) this.problemPhotos.lookIn(pack);
       fetchedIds.push(...packs.map((pack) => pack.property.id));
       this.readiness.setState({ done: (done += ids.length) });
     }
