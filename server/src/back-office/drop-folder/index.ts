@@ -22,14 +22,13 @@ function outTurn(runtime: Runtime, folder: string, log: FastifyBaseLogger): Turn
   let shownChange = -1;
   return async (company) => {
     if (company.lastChange === shownChange) return 0;
-    const started = Date.now();
-    const { finished, failures } = await runJob(runtime, company, 'out', { folder });
+    const { finished, failures, tookMs } = await runJob(runtime, company, 'out', { folder });
     if (failures.length > 0)
       log.warn({ folder, failures: failures.slice(0, 5) }, 'files could not be written');
     if (!finished) return 0;
     if (failures.length > 0) return RETRY_AFTER_MS;
     shownChange = company.lastChange;
-    return Math.min((Date.now() - started) * REST_FACTOR, LONGEST_REST_MS);
+    return Math.min(tookMs * REST_FACTOR, LONGEST_REST_MS);
   };
 }
 

@@ -30,6 +30,7 @@ export interface OutResult {
   finished: boolean;
   /** Such as a workbook that someone has open in Excel. */
   failures: string[];
+  tookMs: number;
 }
 
 interface OutFile {
@@ -135,6 +136,7 @@ async function reportPdfs(reader: Reader, since: string): Promise<OutFile[]> {
 
 /** Brings a company's `out` folder up to date, writing only what has changed. */
 export async function refreshOut(reader: Reader, { folder }: OutRequest): Promise<OutResult> {
+  const started = Date.now();
   const since = startOfDay(addDays(todayOf(reader), -CURRENT_DAYS), reader.company.timeZone);
   const wanted = [
     ...(await workbooks(reader)),
@@ -142,7 +144,7 @@ export async function refreshOut(reader: Reader, { folder }: OutRequest): Promis
     ...(await reportPdfs(reader, since)),
   ];
   const written = await readIndex(folder);
-  const result: OutResult = { finished: true, failures: [] };
+  const result = { finished: true, failures: [] as string[] };
   const attempt = (path: string, work: (target: string) => Promise<void>): Promise<unknown> =>
     work(join(folder, path)).catch((error: Error) =>
       result.failures.push(`${path}: ${error.message}`),
@@ -177,5 +179,5 @@ export async function refreshOut(reader: Reader, { folder }: OutRequest): Promis
     });
   }
   await replaceFile(join(folder, INDEX), JSON.stringify({ version: 1, files: written }));
-  return result;
+  return { ...result, tookMs: Date.now() - started };
 }

@@ -1,9 +1,9 @@
-import { randomUUID } from 'node:crypto';
 import { fromJson } from '../../db/tables/columns';
 import type { Reader } from '../../scope/scope';
 import { visibleText } from './cells/text';
 import { openDirectory } from './directory';
 import { reportMissingColumn, type Table } from './headers';
+import { idSeries } from './ids';
 import {
   fieldNames,
   isKey,
@@ -62,12 +62,12 @@ function merger(kind: Kind): {
     ...['id', 'propertyId'].map((name) => [name, null] as const),
     ...fields.map(([name, { initial }]) => [name, initial ?? null] as const),
   ]);
+  const nextId = idSeries();
   const imported = fields.filter(([name, { use }]) => use !== 'exported' && name !== 'version');
   const itemNames = fieldNames(kind, ({ perItem }) => perItem);
 
   function merge({ before, given, itemRows }: Match, previous: Partial<Cells>): AnyEntry {
-    // A fresh UUID is a tree of its pieces, ten times its size, until something reads it whole.
-    const after: AnyEntry = before ? { ...before } : { ...blank, id: randomUUID().toLowerCase() };
+    const after: AnyEntry = before ? { ...before } : { ...blank, id: nextId() };
     for (const [name, field] of imported) {
       const value = given[name];
       if (value === undefined) continue;

@@ -14,6 +14,8 @@ import type { Findings, Spot } from './summary';
 
 const ROWS_PER_PROGRESS = 10_000;
 
+const noRows = (): never[] => [];
+
 /** From bytes to rows of values. It takes no lock. Throws `Unreadable` for a fault of the whole file. */
 export async function readFile(
   reader: Reader,
@@ -41,7 +43,7 @@ export async function readFile(
       });
   const ignored = ignoredColumns(kind, table, sheetRows);
   // The sheet itself is let go here: it is most of a large import's memory.
-  const lean = { ...table, sheet: { ...table.sheet, rows: () => [] } };
+  const lean = { ...table, sheet: { ...table.sheet, rows: noRows } };
   return {
     kindName,
     kind,

@@ -12,7 +12,9 @@ import {
   type Order,
 } from './jobs';
 
-const IDLE_MS = 10_000;
+const IDLE_MS = 60_000;
+/** A thread that has grown past this ends with its job, which gives the memory back at once. */
+const KEPT_HEAP_BYTES = 128 * 2 ** 20;
 
 // Once built, every module lies in one folder, and the worker is an entry of its own there.
 const ENTRY = import.meta.url.endsWith('.ts') ? 'from-source.js' : 'jobs.worker.js';
@@ -43,12 +45,16 @@ class Lane {
     const worker = (this.worker ??= startWorker().on('error', () => (this.worker = undefined)));
     worker.ref();
     worker.postMessage(order);
-    const [answer] = (await once(worker, 'message')) as [Answer];
-    worker.unref();
-    this.idle = setTimeout(() => {
+    const [[answer, heapBytes]] = (await once(worker, 'message')) as [[Answer, number]];
+    const retire = (): Promise<number> => {
       this.worker = undefined;
-      void worker.terminate();
-    }, IDLE_MS).unref();
+      return worker.terminate();
+    };
+    if (heapBytes > KEPT_HEAP_BYTES) await retire();
+    else {
+      worker.unref();
+      this.idle = setTimeout(() => void retire(), IDLE_MS).unref();
+    }
     return answer;
   }
 }

@@ -1,3 +1,4 @@
+import { getHeapStatistics } from 'node:v8';
 import { parentPort } from 'node:worker_threads';
 import { Refusal } from '../../refusal';
 import { openRuntime } from '../../runtime';
@@ -26,5 +27,5 @@ function failure(error: NodeJS.ErrnoException): Answer {
 parentPort?.on('message', (order: Order) => {
   void fill(order)
     .catch(failure)
-    .then((answer) => parentPort?.postMessage(answer));
+    .then((answer) => parentPort?.postMessage([answer, getHeapStatistics().total_heap_size]));
 });

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import {
   titlesFor,
   type ApplicationStatus,
@@ -10,6 +9,7 @@ import { placeLabel } from '../../../features/properties/places';
 import type { Reader, Write } from '../../../scope/scope';
 import { day } from '../cells/dates';
 import { choice, code, text } from '../cells/text';
+import { idSeries } from '../ids';
 import {
   assignee,
   assigneeColumns,
@@ -76,7 +76,8 @@ async function addTasks(
     const titles = titlesFor(candidates, { kind, propertyId, language: write.company.language });
     return titles.map((title, index) => ({ parentType, parentId, title, order: index + 1 }));
   });
-  await storeRows(write, 'tasks', tasks, (task) => ({ id: randomUUID(), ...task }));
+  const nextId = idSeries();
+  await storeRows(write, 'tasks', tasks, (task) => ({ id: nextId(), ...task }));
 }
 
 const vagueHeaders = 'コード|管理番号|番号';
