@@ -129,7 +129,8 @@ const useStyles = themedStyles((palette) => ({
   },
   header: { gap: space.xs, paddingVertical: space.sm, paddingHorizontal: space.md },
   titleLine: { minHeight: TOUCH_SIZE, paddingLeft: space.xs },
-  withBack: { marginLeft: -space.md },
+  // Tall enough for a subtitle, so that a form does not jump when "Draft saved" appears.
+  withBack: { minHeight: TOUCH_SIZE + space.md, marginLeft: -space.md },
   titles: { flex: 1 },
   controls: { gap: space.sm, paddingBottom: space.xs },
   cards: {

@@ -1,5 +1,12 @@
-import { FlashList } from '@shopify/flash-list';
-import { useCallback, type ComponentType, type ReactElement, type ReactNode } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import {
+  useCallback,
+  useEffect,
+  useRef,
+  type ComponentType,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Loadable } from '@/hooks/data/cached';
 import type { PagedList } from '@/hooks/data/records';
@@ -16,6 +23,8 @@ interface RecordListProps<Item> {
   empty: EmptyStateProps;
   /** Scrolls with the rows. */
   header?: ReactNode;
+  /** The list goes back to its top when this changes, as for a new search. */
+  subject?: string;
   /** Runs with pull to refresh. */
   onRefresh?: () => Promise<unknown>;
 }
@@ -26,7 +35,9 @@ const ANCHORING = { disabled: true };
 
 /** A list of cards with its loading, empty, error and refresh states. It goes in a `Page list`. */
 export function RecordList<Item extends { id: string }>(props: RecordListProps<Item>): ReactNode {
-  const { list, Row, empty, header, onRefresh } = props;
+  const { list, Row, empty, header, subject, onRefresh } = props;
+  const scroller = useRef<FlashListRef<Item>>(null);
+  useEffect(() => scroller.current?.scrollToOffset({ offset: 0, animated: false }), [subject]);
   const online = useOnline();
   const renderItem = useCallback(
     ({ item }: { item: Item }): ReactElement => (
@@ -40,6 +51,7 @@ export function RecordList<Item extends { id: string }>(props: RecordListProps<I
   );
   return (
     <FlashList
+      ref={scroller}
       data={list.data}
       renderItem={renderItem}
       keyExtractor={keyOf}

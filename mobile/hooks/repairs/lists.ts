@@ -60,7 +60,9 @@ export function useLikelyDuplicates({
     () =>
       sortedBy(
         (open ?? []).filter((repair) => repair.id !== id && repair.delivery !== 'failed'),
-        (repair) => (repair.unitId === unitId ? 0 : 2) + (repair.category === category ? 0 : 1),
+        // With no unit chosen yet, the category says more than the place does.
+        (repair) =>
+          (repair.unitId === unitId ? 0 : unitId ? 4 : 1) + (repair.category === category ? 0 : 2),
       ),
     [open, id, unitId, category],
   );
