@@ -107,7 +107,7 @@ export default defineConfig(
   ...floorRules,
   {
     files: [...tests, 'mobile/**/*.js'],
-    languageOptions: { globals: { require: 'readonly' } },
+    languageOptions: { globals: { require: 'readonly', __dirname: 'readonly' } },
     // Playwright reads a fixture's needs from its destructured argument, even an empty one.
     rules: { '@typescript-eslint/no-require-imports': 'off', 'no-empty-pattern': 'off' },
   },

@@ -1,0 +1,21 @@
+const { request } = require('node:http');
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+
+/** The web app calls its own origin. Under the development bundler, that must lead to the server. */
+function passOnToServer(incoming, outgoing) {
+  const { url: path, method, headers } = incoming;
+  const options = { host: '127.0.0.1', port: process.env.PORT ?? 8787, path, method, headers };
+  const passed = request(options, (answer) =>
+    answer.pipe(outgoing.writeHead(answer.statusCode, answer.headers)),
+  );
+  incoming.pipe(passed.on('error', () => outgoing.destroy()));
+}
+
+config.server.enhanceMiddleware = (bundler) => (incoming, outgoing, next) =>
+  incoming.headers.authorization || /^\/(auth\/|health|app\/vendor\/)/.test(incoming.url)
+    ? passOnToServer(incoming, outgoing)
+    : bundler(incoming, outgoing, next);
+
+module.exports = config;
