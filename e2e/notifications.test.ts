@@ -4,11 +4,12 @@ import { expect, test } from './support/fixtures';
 
 /** Signs in, and waits until the phone has looked at what was in the inbox before. */
 async function signInListening(phone, company, loginId) {
-  const looked = phone.context.waitForEvent('response', (response) =>
-    response.url().endsWith('/notifications?limit=20'),
-  );
+  let looked = false;
+  phone.context.on('response', (response) => {
+    looked ||= response.url().endsWith('/notifications?limit=20');
+  });
   await phone.signIn(company, loginId);
-  await looked;
+  await expect.poll(() => looked).toBe(true);
 }
 
 /** A test cannot see the system's tray, so the browser's notifications are collected instead. */
@@ -38,7 +39,8 @@ test('a mention reaches the teammate as a push and an inbox item, and both open 
 }) => {
   const theirs = await newPhone();
   const pushes = await allowNotifications(theirs);
-  await Promise.all([phone.signIn(company), signInListening(theirs, company, 'suzuki')]);
+  await signInListening(theirs, company, 'suzuki');
+  await phone.signIn(company);
   await phone.openTab('Board');
   await phone.tap('New post');
   await phone.field('Message').fill('水漏れの確認をお願いします');
@@ -129,7 +131,7 @@ test('without permission a push is a toast, and the inbox still fills and opens 
   await signInListening(phone, company, 'sato');
 
   await suzuki.create('/events', { ...hours, title: '内見', assigneeId: sato.id });
-  await phone.tap('鈴木 健 assigned you: 内見');
+  await phone.text('鈴木 健 assigned you: 内見').click();
   await expect(phone.role('dialog')).toContainText('Apr 12');
   await phone.tap('Close');
   await expect(phone.role('group', 'Apr 12')).toContainText('内見');

@@ -28,8 +28,17 @@ export function ScheduleScreen(): ReactNode {
   const isWeek = useRoute<RouteProp<TabParams, 'Schedule'>>().params?.view !== 'month';
   const { day, openEventId, set } = useScheduleFocus();
   const [month, week] = [day.slice(0, 7), weekOf(day)];
-  const step = (by: number): void =>
-    set({ day: isWeek ? addDays(day, by * 7) : `${addMonths(month, by)}-01` });
+  // A narrow screen breaks the line at the dash, not inside a day.
+  const title = isWeek
+    ? [week.from, week.to].map((edge) => format.day(edge).replaceAll(' ', '\u00a0')).join(' – ')
+    : format.month(month);
+
+  function step(by: number): void {
+    if (isWeek) return set({ day: addDays(day, by * 7) });
+    const next = addMonths(month, by);
+    set({ day: today.startsWith(next) ? null : `${next}-01` });
+  }
+
   return (
     <Page
       body="list"
@@ -43,12 +52,7 @@ export function ScheduleScreen(): ReactNode {
             value={isWeek ? 'week' : 'month'}
             onChange={(view) => tab.setParams({ view })}
           />
-          <Pager
-            title={
-              isWeek ? `${format.day(week.from)} – ${format.day(week.to)}` : format.month(month)
-            }
-            onStep={step}
-          />
+          <Pager title={title} onStep={step} />
         </>
       }
       footer={
@@ -61,6 +65,8 @@ export function ScheduleScreen(): ReactNode {
       }
     >
       <Agenda
+        // Another week or month starts at its top.
+        key={title}
         day={day}
         wholeWeek={isWeek}
         header={
