@@ -88,13 +88,13 @@ interface ItemCardProps extends ItemProps {
 export function ItemCard({ earlier, room, ...props }: ItemCardProps): ReactNode {
   const { t } = useTranslation();
   const { state, index, propertyId } = props;
-  const { control } = state.form;
-  const { title, result, note } = useWatch({ control, name: `checklist.${index}` });
+  const { control, setValue } = state.form;
+  const { id, title, result, note, detailed } = useWatch({ control, name: `checklist.${index}` });
   const photos = useController({ control, name: `checklist.${index}.photos` }).field;
-  const [opened, setOpened] = useState(false);
-  // It stays open once it was, so that emptying the note does not take the keyboard away.
-  if (!opened && (note !== '' || photos.value.length > 0)) setOpened(true);
-  const isOpen = opened || result === 'problem';
+  const [isOpen, setOpen] = useState(false);
+  const hasDetail = detailed || result === 'problem' || note !== '' || photos.value.length > 0;
+  // It never closes again: that would take away the keyboard, or a photo that is being prepared.
+  if (hasDetail && !isOpen) setOpen(true);
   return (
     <SectionCard
       title={title}
@@ -103,7 +103,7 @@ export function ItemCard({ earlier, room, ...props }: ItemCardProps): ReactNode 
           <IconButton
             icon="camera-outline"
             label={t('reports.addDetail')}
-            onPress={() => setOpened(true)}
+            onPress={() => setValue(`checklist.${index}.detailed`, true)}
           />
         )
       }
@@ -117,6 +117,7 @@ export function ItemCard({ earlier, room, ...props }: ItemCardProps): ReactNode 
       )}
       {isOpen && (
         <PhotoTray
+          slot={id}
           photos={photos.value}
           onChange={photos.onChange}
           limit={photos.value.length + room}

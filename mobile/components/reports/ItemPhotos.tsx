@@ -1,15 +1,14 @@
 import type { ReactNode } from 'react';
-import { Row } from '@/components/base';
-import { RowThumbnail } from '@/components/photos/Picture';
+import { useTranslation } from 'react-i18next';
+import { Label } from '@/components/base';
+import { PhotoStrip } from '@/components/photos/PhotoStrip';
 import { useReportPhotos } from '@/hooks/reports/report-item';
 
+/** The photos of one item of a saved report. */
 export function ItemPhotos({ reportId, ids }: { reportId: string; ids: string[] }): ReactNode {
-  const photos = useReportPhotos(reportId).data?.filter(({ id }) => ids.includes(id)) ?? [];
-  return (
-    <Row wrap>
-      {photos.map((photo) => (
-        <RowThumbnail key={photo.id} url={photo.thumbnailUrl} />
-      ))}
-    </Row>
-  );
+  const { t } = useTranslation();
+  const { data, error } = useReportPhotos(reportId);
+  const photos = data?.filter(({ id }) => ids.includes(id)) ?? [];
+  if (photos.length > 0 || !error) return <PhotoStrip photos={photos} />;
+  return <Label variant="caption">{t('reports.photosNotKept')}</Label>;
 }

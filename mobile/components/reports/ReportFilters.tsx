@@ -1,7 +1,7 @@
 import { reportKinds } from '@genba/contract';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Chip, ChipBar, ChoiceSheet } from '@/components/base';
+import { Chip, ChipBar, ChoiceChip } from '@/components/base';
 import { PropertyChip } from '@/components/form';
 import { useAllRecords } from '@/hooks/data/records';
 import type { ReportNarrowing } from '@/hooks/reports/report-list';
@@ -13,38 +13,26 @@ interface FilterProps {
 
 function AuthorChip({ value, onChange }: FilterProps): ReactNode {
   const { t } = useTranslation();
-  const [choosing, setChoosing] = useState(false);
   // Those who have left wrote reports too.
   const members = useAllRecords('members', {}).data ?? [];
   const authors = [
     { value: 'vendor', label: t('common.vendor') },
     ...members.map(({ id, displayName }) => ({ value: id, label: displayName })),
   ];
-  const chosen = value.authorType ?? value.authorUserId;
   return (
-    <>
-      <Chip
-        icon="person"
-        label={authors.find((author) => author.value === chosen)?.label ?? t('reports.author')}
-        selected={chosen !== undefined}
-        onPress={() => setChoosing(true)}
-      />
-      {choosing && (
-        <ChoiceSheet<string | undefined>
-          title={t('reports.author')}
-          options={[{ value: undefined, label: t('reports.anyAuthor') }, ...authors]}
-          value={chosen}
-          onChoose={(author) =>
-            onChange({
-              ...value,
-              authorType: author === 'vendor' ? author : undefined,
-              authorUserId: author === 'vendor' ? undefined : author,
-            })
-          }
-          onClose={() => setChoosing(false)}
-        />
-      )}
-    </>
+    <ChoiceChip
+      title={t('reports.author')}
+      anyLabel={t('reports.anyAuthor')}
+      options={authors}
+      value={value.authorType ?? value.authorUserId}
+      onChange={(author) =>
+        onChange({
+          ...value,
+          authorType: author === 'vendor' ? author : undefined,
+          authorUserId: author === 'vendor' ? undefined : author,
+        })
+      }
+    />
   );
 }
 

@@ -11,6 +11,8 @@ export interface ItemValues {
   result: CheckResult | null;
   note: string;
   photos: KeptPhoto[];
+  /** Its note and photos were asked for. Kept in the draft, so that a kill behind the camera finds them open. */
+  detailed: boolean;
   /** The repair intake opens for it once the report is saved. */
   repairWanted: boolean;
 }
@@ -38,7 +40,15 @@ export function reportDraftsAmong(drafts: Record<string, Draft>): ReportValues[]
 }
 
 function blankItem(title: string): ItemValues {
-  return { id: newId(), title, result: null, note: '', photos: [], repairWanted: false };
+  return {
+    id: newId(),
+    title,
+    result: null,
+    note: '',
+    photos: [],
+    detailed: false,
+    repairWanted: false,
+  };
 }
 
 export function blankReport(
@@ -89,6 +99,7 @@ export function valuesOfEntry({ steps }: OutboxEntry): ReportValues | null {
       ...item,
       note: note ?? '',
       photos: photos.filter(({ id }) => own.includes(id)),
+      detailed: false,
       repairWanted: false,
     })),
     photos: photos.filter(({ id }) => !onItems.has(id)),

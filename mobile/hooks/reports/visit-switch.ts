@@ -2,6 +2,7 @@ import type { ReportKind } from '@genba/contract';
 import { useAppNavigation } from '@/hooks/navigation';
 import { useWorkspace } from '@/hooks/workspace';
 import { showFailure } from '@/services/feedback';
+import { photosSettled } from '@/services/photos/under-way';
 import { useChecklists } from './checklists';
 import type { ReportForm } from './report-form';
 import { carriedOver, reportDraftName } from './report-values';
@@ -24,6 +25,7 @@ export function useVisitSwitch({ form, hasDraft }: ReportForm): VisitSwitch {
   const kind = form.getValues('kind');
 
   async function moveTo(propertyId: string): Promise<void> {
+    await photosSettled();
     const values = form.getValues();
     const checklist = carriedOver(values.checklist, titlesAt(propertyId, kind));
     const moved = { ...values, propertyId, checklist };

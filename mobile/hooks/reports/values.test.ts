@@ -1,0 +1,41 @@
+import { rebased } from './amendment-values';
+import { blankReport, carriedOver } from './report-values';
+
+jest.mock('@/services/device/ids', () => ({ newId: () => String(Math.random()) }));
+
+describe('a draft that moves to another building', () => {
+  const visit = { propertyId: 'p', kind: 'patrol', date: '2027-01-06' };
+
+  it('takes that building’s items, and loses nothing that was entered', () => {
+    const { checklist } = blankReport(visit, ['玄関', '屋上', '池', '廊下', '廊下']);
+    checklist[0].result = 'ok';
+    checklist[1].note = 'ひび';
+    checklist[3].result = 'problem';
+    const moved = carriedOver(checklist, ['廊下', '廊下', '駐輪場', '玄関']);
+    expect(moved.map(({ title, result, note }) => [title, result, note])).toEqual([
+      ['廊下', 'problem', ''],
+      ['廊下', null, ''],
+      ['駐輪場', null, ''],
+      ['玄関', 'ok', ''],
+      ['屋上', null, 'ひび'],
+    ]);
+  });
+});
+
+describe('an amendment that catches up with another', () => {
+  const findings = (version, note, item) => ({
+    version,
+    date: '2027-01-06',
+    note,
+    checklist: [{ id: 'a', title: '共用灯', result: 'ok', note: '', ...item }],
+  });
+
+  it('keeps the user’s edits, an emptied note too, and takes the rest from the latest', () => {
+    const base = findings(1, '晴天', {});
+    const mine = findings(1, '', { result: 'problem' });
+    const latest = findings(2, '雨天', { note: '交換済み' });
+    expect(rebased(mine, base, latest)).toEqual(
+      findings(2, '', { result: 'problem', note: '交換済み' }),
+    );
+  });
+});
