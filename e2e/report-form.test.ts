@@ -57,11 +57,8 @@ test('a draft keeps its building, day and items through a kill and a new checkli
   await phone.context.clock.setSystemTime(Date.now());
   await setChecklist(company, ['駐輪場']);
   await phone.context.setGeolocation(standingAt(SAKURA).geolocation);
-  await phone.restart();
-  await expect(async () => {
-    await phone.open('new-report');
-    await expect(itemOf(phone, '駐輪場')).toBeVisible({ timeout: 2000 });
-  }).toPass();
+  await phone.restart('new-report');
+  await expect(itemOf(phone, '駐輪場')).toBeVisible();
   await expect(itemOf(phone, 'Property')).toContainText('コーポ桜台');
   await expect(phone.text('0/1')).toBeVisible();
 
@@ -116,7 +113,7 @@ test('between buildings the nearest is offered first, and a draft moves only whe
   await expect(phone.heading('Unfinished')).toBeHidden();
 });
 
-test('an item shows last time’s problem with its photo, and a refused report can be corrected', async ({
+test('an item shows last time’s problem and photo offline, and a refused report can be corrected', async ({
   newPhone,
   company,
 }) => {
@@ -134,11 +131,15 @@ test('an item shows last time’s problem with its photo, and a refused report c
   await company.suzuki.create('/reports', patrolOf(company, aoba, lastWeek));
   const phone = await newPhone(standingAt(AOBA));
   await phone.signIn(company);
-  await phone.open('work?list=reports');
+  await readyOffline(phone);
+  await phone.goOffline();
+  await phone.openTab('Work');
+  await phone.choose('Patrol/Cleaning');
   await phone.tap('Start patrol');
   await expect(itemOf(phone, '共用灯')).toContainText(/Problem last time.*球切れ/);
   await expect(itemOf(phone, '共用灯').locator('img')).toHaveJSProperty('naturalWidth', 300);
   await expect(itemOf(phone, '玄関')).not.toContainText('Problem last time');
+  await phone.goOnline();
 
   await itemOf(phone, '玄関').getByRole('button', { name: 'Add a note or photo' }).click();
   await addPhotos(phone, itemOf(phone, '玄関'), [await testPhoto()]);
@@ -164,6 +165,7 @@ test('a day of offline patrols arrives whole and once after a kill, with capture
 }) => {
   await company.addProperty(AOBA);
   await setChecklist(company, ['玄関']);
+  test.slow();
   const small = await testPhoto({ width: 40, height: 30 });
   const minutes = [10, 11, 12, 13, 14, 15, 16, 17];
   const shots = await Promise.all(
@@ -177,12 +179,12 @@ test('a day of offline patrols arrives whole and once after a kill, with capture
   );
   const phone = await newPhone({ ...standingAt(AOBA), serviceWorkers: 'allow' });
   await phone.signIn(company);
-  await readyOffline(phone);
+  await Promise.all([readyOffline(phone), phone.installed()]);
   await phone.goOffline();
   for (let visit = 0; visit < 12; visit++) {
     await phone.tap('Start patrol');
-    await resultOf(phone, '玄関', 'Problem').click();
-    await addPhotos(phone, itemOf(phone, '玄関'), shots);
+    await addPhotos(phone, phone.page, shots);
+    await phone.tap('The rest are OK');
     await phone.tap('Submit');
   }
   await expect(phone.heading('Home')).toBeVisible();

@@ -129,7 +129,7 @@ test('offline, the due view orders buildings, and a saved patrol clears its buil
   await company.sato.create('/reports', patrolOf(company, sakura, { date: daysAgo(company, 12) }));
   const phone = await newPhone({ ...standingAt(AOBA), serviceWorkers: 'allow' });
   await phone.signIn(company);
-  await readyOffline(phone);
+  await Promise.all([readyOffline(phone), phone.installed()]);
   await phone.goOffline();
   await phone.restart('work?list=reports');
   await phone.choose('Patrols due');

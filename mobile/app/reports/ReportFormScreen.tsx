@@ -5,20 +5,15 @@ import { EmptyState, Page, Spinner } from '@/components/base';
 import { BuildingChooser } from '@/components/reports/BuildingChooser';
 import { ReportEditor } from '@/components/reports/ReportEditor';
 import { useHeldEntry } from '@/hooks/data/outbox';
-import { useToday } from '@/hooks/formats';
 import type { ScreenProps } from '@/hooks/navigation';
-import { useChecklists } from '@/hooks/reports/checklists';
-import { blankReport, valuesOfEntry, type ReportValues } from '@/hooks/reports/report-values';
+import { useBlankReport } from '@/hooks/reports/checklists';
+import { valuesOfEntry } from '@/hooks/reports/report-values';
 import { isRevocable } from '@/services/outbox/entries';
 
 function NewReport({ propertyId, kind }: { propertyId: string; kind: ReportKind }): ReactNode {
   const { t } = useTranslation();
-  const [{ ready, titlesAt }, date] = [useChecklists(), useToday()];
-  // Once open it stays open, also while a failed fetch of the checklists is tried again.
-  const [start, setStart] = useState<ReportValues>();
-  if (ready && !start)
-    setStart(blankReport({ propertyId, kind, date }, titlesAt(propertyId, kind)));
-  if (start) return <ReportEditor start={start} />;
+  const start = useBlankReport({ propertyId, kind });
+  if (start) return <ReportEditor key={start.id} start={start} />;
   return (
     <Page title={t(`reports.title.${kind}`)}>
       <Spinner />

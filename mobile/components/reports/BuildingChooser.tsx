@@ -1,11 +1,18 @@
-import { formatDistance, metresTo, type Property, type ReportKind } from '@genba/contract';
-import { useCallback, useMemo, useState, type ReactNode } from 'react';
+import {
+  buildingAt,
+  formatDistance,
+  metresTo,
+  type Property,
+  type ReportKind,
+} from '@genba/contract';
+import { useCallback, useEffect, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, IconRow, Label, Loaded, Page, SectionCard } from '@/components/base';
 import { PropertySheet } from '@/components/form';
 import { usePropertyIndex } from '@/hooks/data/directory';
-import { nearestFirst, useBuildingHere, usePosition } from '@/hooks/forms/places';
+import { nearestFirst, usePosition } from '@/hooks/forms/places';
 import { useAppNavigation } from '@/hooks/navigation';
+import type { PositionResult } from '@/services/device/position';
 import { DraftRows } from './DraftRows';
 
 const OFFERED = 5;
@@ -14,14 +21,23 @@ const OFFERED = 5;
 export function BuildingChooser({ kind }: { kind: ReportKind }): ReactNode {
   const { t } = useTranslation();
   const [navigation, properties] = [useAppNavigation(), usePropertyIndex()];
-  const { position, failure } = usePosition();
+  const { locate } = usePosition({ enabled: false });
+  const [fix, setFix] = useState<PositionResult | null>(null);
+  const position = typeof fix === 'string' ? null : fix;
   const [searching, setSearching] = useState(false);
   const choose = useCallback(
     ({ id }: Pick<Property, 'id'>) => navigation.setParams({ propertyId: id, kind }),
     [navigation, kind],
   );
-  useBuildingHere(!searching, choose);
   const index = properties.data;
+
+  // One fix, taken now, both preselects and orders: an earlier one may be of the building before.
+  useEffect(() => void locate().then(setFix), [locate]);
+  useEffect(() => {
+    const here = index && position && !searching && buildingAt(index.byCode, position);
+    if (here) choose(here);
+  }, [index, position, searching, choose]);
+
   const offered = useMemo(() => {
     const byName = index?.byName() ?? [];
     return (position ? nearestFirst(byName, position) : byName).slice(0, OFFERED);
@@ -40,9 +56,7 @@ export function BuildingChooser({ kind }: { kind: ReportKind }): ReactNode {
         {() => (
           <SectionCard title={t(position ? 'reports.nearby' : 'common.property')}>
             {!position && (
-              <Label variant="detail">
-                {t(failure ? 'reports.noPosition' : 'reports.locating')}
-              </Label>
+              <Label variant="detail">{t(fix ? 'reports.noPosition' : 'reports.locating')}</Label>
             )}
             {offered.map((property) => {
               const metres = position && metresTo(property, position);

@@ -1,9 +1,10 @@
 import { titlesFor, type ChecklistItem, type ReportKind } from '@genba/contract';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { usePack } from '@/hooks/data/packs';
 import { useAllRecords } from '@/hooks/data/records';
-import { useLanguage } from '@/hooks/formats';
-import type { ReportValues } from './report-values';
+import { useLanguage, useToday } from '@/hooks/formats';
+import { useWorkspace } from '@/hooks/workspace';
+import { blankReport, reportDraftName, type ReportValues } from './report-values';
 
 export interface Checklists {
   /** False while the company's lists are being read. */
@@ -21,6 +22,21 @@ export function useChecklists(): Checklists {
     missing: data === undefined && error !== null,
     titlesAt: (propertyId, kind) => titlesFor(data ?? [], { kind, propertyId, language }),
   };
+}
+
+/** What a new report's form starts from. It follows a newer checklist only until a draft exists. */
+export function useBlankReport(
+  visit: Pick<ReportValues, 'propertyId' | 'kind'>,
+): ReportValues | undefined {
+  const [{ ready, titlesAt }, { drafts }, date] = [useChecklists(), useWorkspace(), useToday()];
+  const [made, setMade] = useState<{ from: string; blank: ReportValues }>();
+  const titles = titlesAt(visit.propertyId, visit.kind);
+  const from = JSON.stringify(titles);
+  if (ready && made?.from !== from) {
+    const begun = drafts.get(reportDraftName(visit)) && made?.blank;
+    setMade({ from, blank: begun ?? blankReport({ ...visit, date }, titles) });
+  }
+  return made?.blank;
 }
 
 export interface EarlierProblem {

@@ -1,0 +1,81 @@
+import { testPhoto } from '../server/test/support/images';
+import { expect, test } from './support/fixtures';
+import { readyOffline } from './support/offline';
+import { addPhotos, AOBA, itemOf, resultOf, setChecklist, standingAt } from './support/reports';
+
+async function noteDarkCorridor(phone) {
+  await phone.tap('Start patrol');
+  await resultOf(phone, '共用灯', 'Problem').click();
+  await phone.field('Note on 共用灯').fill('2階が点かない');
+  await addPhotos(phone, itemOf(phone, '共用灯'), [await testPhoto({ width: 301 })]);
+  await phone.role('checkbox', 'Start a repair from this').click();
+}
+
+async function saveRepair(phone) {
+  await expect(phone.field('Description')).toHaveValue('2階が点かない');
+  await phone.choose('Electric');
+  await phone.tap('Save repair');
+}
+
+test.beforeEach(async ({ company }) => {
+  await company.addProperty(AOBA);
+  await setChecklist(company, ['共用灯', '屋上']);
+});
+
+test('offline, a problem becomes a linked repair, and each photo stays on its own parent', async ({
+  newPhone,
+  company,
+}) => {
+  const phone = await newPhone(standingAt(AOBA));
+  await phone.signIn(company);
+  await readyOffline(phone);
+  await phone.goOffline();
+  await noteDarkCorridor(phone);
+  await phone.tap('The rest are OK');
+  await phone.tap('Submit');
+  await saveRepair(phone);
+
+  await phone.pickFiles('Choose photos', await testPhoto({ width: 302 }));
+  await expect(phone.heading('Photos 2/30')).toBeVisible();
+  await itemOf(phone, '共用灯')
+    .getByRole('button', { name: /Repair.*Pending/ })
+    .click();
+  await expect(itemOf(phone, 'From a report')).toContainText('メゾン青葉');
+  await phone.pickFiles('Choose photos', await testPhoto({ width: 303 }));
+  await expect(phone.heading('Photos 2/30')).toBeVisible();
+  await phone.tap('Back');
+
+  await phone.goOnline();
+  await expect(itemOf(phone, '共用灯')).toContainText(/Repair #1.*Received/);
+  const [[report], [repair]] = [
+    await company.sato.list('/reports'),
+    await company.sato.list('/repairs'),
+  ];
+  expect(repair).toMatchObject({ reportId: report.id, reportItemId: report.checklist[0].id });
+  const widthsOn = async (parentType, { id }) =>
+    (await company.sato.list(`/photos?parentType=${parentType}&parentId=${id}`)).map(
+      ({ width }) => width,
+    );
+  await expect.poll(() => widthsOn('report', report)).toEqual([301, 302]);
+  await expect.poll(() => widthsOn('repair', repair)).toEqual([301, 303]);
+});
+
+test('an urgent repair arrives while its patrol is still a draft', async ({
+  newPhone,
+  company,
+}) => {
+  const phone = await newPhone(standingAt(AOBA));
+  await phone.signIn(company);
+  await noteDarkCorridor(phone);
+  await phone.tap('Urgent? File it now');
+  await saveRepair(phone);
+  await expect.poll(() => company.sato.list('/repairs')).toMatchObject([{ photoCount: 1 }]);
+  expect(await company.sato.list('/reports')).toEqual([]);
+
+  await expect(itemOf(phone, '共用灯')).toContainText('Repair #1');
+  await phone.tap('The rest are OK');
+  await phone.tap('Submit');
+  await expect.poll(() => company.sato.list('/reports')).toMatchObject([{ photoCount: 1 }]);
+  await phone.open(`reports/${(await company.sato.list('/reports'))[0].id}`);
+  await expect(itemOf(phone, '共用灯')).toContainText(/Repair #1.*Received/);
+});
