@@ -5,7 +5,7 @@ import { readSheet } from 'read-excel-file/node';
 import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
 import { setEnabled } from '../src/features/accounts/users';
-import { companyWithRooms, csvOf, folderOf, rowsOf } from './support/files';
+import { companyWithRooms, csvOf, filesOf, folderOf, rowsOf } from './support/files';
 import { testPhoto } from './support/images';
 import { worldForFile } from './support/suite';
 import { PASSWORD } from './support/world';
@@ -83,9 +83,22 @@ describe('importing repairs', () => {
     expect(
       await company.load('repairs', [{ number, status: 'completed', code: 'R-9' }]),
     ).toMatchObject({ updated: 1 });
+    expect(await company.load('repairs', [{ code: 'r-9' }])).toMatchObject({ unchanged: 1 });
     expect((await company.put('repairs', [{ number }, { code: 'r-9' }])).errors).toMatchObject([
       { row: 3 },
     ]);
+  });
+
+  it('overwrites nothing that staff save while a file is being compared', async () => {
+    const company = await companyWithRooms(world);
+    const { id, number } = await logRepair(company);
+    async function write(work) {
+      await company.sato.patch(`/repairs/${id}`, { version: 1, status: 'completed' });
+      return company.scope.write(work);
+    }
+    const { load } = filesOf({ scope: { ...company.scope, write } });
+    await load('repairs', [{ number, contractor: '青葉設備' }]);
+    expect(await company.sato.list('/repairs')).toMatchObject([{ status: 'completed', contractor: '青葉設備', version: 3 }]);
   });
 
   it('is one item in the feed and one notification a person, and reaches phones', async () => {
@@ -202,9 +215,13 @@ describe('importing the portfolio', () => {
       { allDay: true, start: '2027-03-31T15:00:00.000Z', end: '2027-04-01T15:00:00.000Z' },
       { allDay: false, start: '2027-04-02T01:00:00.000Z' },
     ]);
+    const split = 'code,開始日,開始時刻,終了日,終了時刻\nE2,2027/4/2,10:00,2027/4/2,11時\n';
+    expect(await load('events', split)).toMatchObject({ unchanged: 1, ignoredColumns: [] });
     await sato.delete(`/events/${events[1].id}`);
     expect(await load('events', file)).toMatchObject({ unchanged: 2 });
     expect(await list()).toHaveLength(1);
+    await load('events', [{ code: 'E1', start: '2027/4/5' }]);
+    expect(await list()).toMatchObject([{ end: '2027-04-05T15:00:00.000Z' }]);
     expect((await put('events', [{ code: 'E1', end: '2027/3/1' }])).errors).toMatchObject([
       { column: 'end' },
     ]);

@@ -31,7 +31,8 @@ function valuesOf({ type, initial, note, fixed }: Field): string {
 function sectionOf(name: string, { titles, about, fields, datedBy }: Listing): string {
   const rows = Object.entries(fields).map(([own, field]) => {
     const vague = field.vagueHeaders ? ` (${field.vagueHeaders})` : '';
-    const headers = (field.headers + vague).replaceAll('|', ', ');
+    const time = field.timeHeaders ? `. Its time may stand under ${field.timeHeaders}` : '';
+    const headers = (field.headers + vague + time).replaceAll('|', ', ');
     return `| \`${own}\` | ${uses[field.use]} | ${valuesOf(field)} | ${headers} |`;
   });
   const dates = datedBy ? ` \`--from\` and \`--to\` select by ${datedBy}.` : '';

@@ -21,6 +21,8 @@ export interface Column {
   rank: number;
   /** The unit that a header such as 賃料(万円) gives its amounts. */
   unit?: string;
+  /** Where the time of day has a column of its own. */
+  timeIndex?: number;
 }
 
 export interface Table {
@@ -128,9 +130,9 @@ export function settleColumns(
   findings: Findings,
 ): Table {
   const row = table.headerRow.number;
-  const present = new Set(table.headerRow.cells.map((cell) => foldWord(shownCell(cell))));
+  const present = table.headerRow.cells.map((cell) => foldWord(shownCell(cell)));
   for (const [folded, { header, saved }] of mapping.headers) {
-    if (saved || present.has(folded)) continue;
+    if (saved || present.includes(folded)) continue;
     findings.error(
       { row, column: header },
       fileMessages.mappedHeaderMissing(headersFound(kind, table)),
@@ -147,7 +149,13 @@ export function settleColumns(
       findings.error({ row, column: column.header }, cause);
     }
   }
-  return { ...table, columns: [...chosen.values()].sort((a, b) => a.index - b.index) };
+  const columns = [...chosen.values()].sort((a, b) => a.index - b.index);
+  for (const column of columns) {
+    const wanted = column.field.timeHeaders?.split('|').map(foldWord) ?? [];
+    const index = present.findIndex((header) => wanted.includes(header) && !mapping.headers.has(header));
+    if (index >= 0) column.timeIndex = index;
+  }
+  return { ...table, columns };
 }
 
 const columnLetters = (index: number): string =>
@@ -157,7 +165,7 @@ const columnLetters = (index: number): string =>
 /** The columns that nothing is read from. One with values but no header goes by its letter. */
 export function ignoredColumns(kind: Kind, table: Table, rows: SheetRow[]): string[] {
   if (headersFound(kind, table).length === 0) return [];
-  const read = new Set(table.columns.map(({ index }) => index));
+  const read = new Set(table.columns.flatMap(({ index, timeIndex }) => [index, timeIndex]));
   return table.headerRow.cells.slice(0, MOST_HEADERS).flatMap((cell, index) => {
     if (read.has(index)) return [];
     if (!isBlank(cell)) return [shownCell(cell)];

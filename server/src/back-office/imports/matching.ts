@@ -12,7 +12,7 @@ export interface Match extends Row {
 
 export type RowError = (row: Row, field: string, cause: Wording) => void;
 
-const keyPart = (value: unknown): string =>
+export const keyPart = (value: unknown): string =>
   typeof value === 'string' ? foldCode(value) : typeof value === 'number' ? String(value) : '';
 
 /** The keys that a record or a row answers to. */

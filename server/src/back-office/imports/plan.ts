@@ -1,12 +1,9 @@
 import { fromJson } from '../../db/tables/columns';
 import type { Reader } from '../../scope/scope';
-import { visibleText } from './cells/text';
 import { openDirectory } from './directory';
 import { reportMissingColumn, type Table } from './headers';
-import { idSeries } from './ids';
 import {
   fieldNames,
-  isKey,
   type AnyEntry,
   type Cells,
   type Draft,
@@ -14,6 +11,7 @@ import {
   type Step,
 } from './kinds/kind';
 import { matchRows, type Match } from './matching';
+import { merger } from './merge';
 import { rowMessages } from './messages';
 import type { Row } from './rows';
 import type { Findings, Spot } from './summary';
@@ -34,14 +32,6 @@ export interface Plan {
   remembered: { id: string; cells: Cells }[];
 }
 
-/** Equal as far as a spreadsheet can tell. */
-function same(stored: unknown, wanted: unknown): boolean {
-  if ((stored ?? null) === (wanted ?? null)) return true;
-  if (typeof stored === 'number' && typeof wanted === 'number')
-    return Math.abs(stored - wanted) < 1e-9;
-  return typeof stored === 'string' && visibleText(stored) === (wanted ?? '');
-}
-
 async function lastImportedCells({ db }: Reader, kindName: string): Promise<Map<string, Cells>> {
   const rows = await db
     .selectFrom('importedCells')
@@ -49,51 +39,6 @@ async function lastImportedCells({ db }: Reader, kindName: string): Promise<Map<
     .where('kind', '=', kindName)
     .execute();
   return new Map(rows.map(({ id, cells }) => [id, fromJson(cells)]));
-}
-
-/** Lays a file's cells over a record, and tells which field of the result differs from it. */
-function merger(kind: Kind): {
-  merge(match: Match, previous: Partial<Cells>): AnyEntry;
-  changedFields(before: AnyEntry, after: AnyEntry): string[];
-} {
-  const fields = Object.entries(kind.fields).filter(([, { perItem }]) => !perItem);
-  // Adding a key to a copy is slow, so the keys that every entry comes to have are here already.
-  const blank = Object.fromEntries([
-    ...['id', 'propertyId'].map((name) => [name, null] as const),
-    ...fields.map(([name, { initial }]) => [name, initial ?? null] as const),
-  ]);
-  const nextId = idSeries();
-  const imported = fields.filter(([name, { use }]) => use !== 'exported' && name !== 'version');
-  const itemNames = fieldNames(kind, ({ perItem }) => perItem);
-
-  function merge({ before, given, itemRows }: Match, previous: Partial<Cells>): AnyEntry {
-    const after: AnyEntry = before ? { ...before } : { ...blank, id: nextId() };
-    for (const [name, field] of imported) {
-      const value = given[name];
-      if (value === undefined) continue;
-      if (before) {
-        const repeated = field.shared && !given.version && previous[name] === value;
-        const names = isKey(field) && before[name] !== null && !kind.eitherKey;
-        if (repeated || names || field.secret || same(before[name], value)) continue;
-      }
-      after[name] = value;
-    }
-    if (itemRows) {
-      after.items = itemRows.map((row) =>
-        Object.fromEntries(itemNames.map((name) => [name, row.given[name]])),
-      );
-    }
-    return after;
-  }
-
-  function changedFields(before: AnyEntry, after: AnyEntry): string[] {
-    const changed = imported.filter(([name]) => before[name] !== after[name]).map(([name]) => name);
-    const differs = (name: string): boolean =>
-      before.items?.length !== after.items?.length ||
-      (before.items ?? []).some((item, index) => !same(item[name], after.items?.[index]?.[name]));
-    return [...changed, ...itemNames.filter(differs)];
-  }
-  return { merge, changedFields };
 }
 
 /** Works out what a file would change, and adds to `findings` what stands in its way. */
@@ -132,6 +77,12 @@ export async function planImport(
     if (!before && last && freshCells.length === 0) {
       plan.unchanged += 1;
       continue;
+    }
+
+    for (const name of match.itemRows && table.sheet.format !== 'json' ? requiredNames : []) {
+      // No row of the record has it, though each by itself may leave it blank.
+      const isBlank = before && columnNames.includes(name) && !(name in given);
+      if (isBlank) findings.error(spotOf(match, name), rowMessages.required);
     }
 
     const after = merge(match, previous);

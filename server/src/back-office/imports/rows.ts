@@ -1,4 +1,5 @@
 import { isBlank, plainCell, shownCell, type Cell, type Value } from './cells/cell';
+import { withTime } from './cells/dates';
 import { unguardFormula } from './cells/formulas';
 import { foldWord } from './cells/text';
 import type { SheetRow } from './files/sheet';
@@ -115,13 +116,14 @@ export function readRows(
 
     const errorsBefore = findings.errors.length;
     const given: Partial<Cells> = {};
-    for (const { index, header, name, field, read } of readers) {
+    for (const { index, timeIndex, header, name, field, read } of readers) {
+      const cell = timeIndex === undefined ? cells[index] : withTime(cells[index], cells[timeIndex]);
       try {
-        const value = read(cells[index]);
+        const value = read(cell);
         if (value !== undefined) given[name] = value;
       } catch (error) {
         if (!(error instanceof Unreadable)) throw error;
-        const value = field.secret ? null : shownCell(cells[index]);
+        const value = field.secret ? null : shownCell(cell);
         findings.error({ row: number, column: header, value }, error.wording);
       }
     }

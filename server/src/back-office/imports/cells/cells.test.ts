@@ -21,7 +21,7 @@ describe('cells', () => {
     ...['85 000', '85,000.00', '¥85,000-', 'JPY 85000', 85000],
   ])('reads %s as 85000 yen', (cell) => expect(read(yen, cell)).toBe(85000));
 
-  it.each(['85.000', '8.5', '-1', '(85,000)', '8,50', '1ヶ月', '8万5', '$850', '円', '1e5', true])(
+  it.each(['85.000', '8.5', '-1', '(85,000)', '8,50', '1ヶ月', '8万5', '$850', '円', true])(
     'refuses %s as yen',
     (cell) => expect(() => read(yen, cell)).toThrow('whole amount of yen'),
   );
@@ -93,6 +93,10 @@ describe('cells', () => {
       expect(() => read(code, cell)).toThrow('Format the column as text');
     }
     expect(() => read(text, '#N/A')).toThrow("formula's error");
+  });
+
+  it('refuses a number that Excel may have rounded', () => {
+    expect(() => read(yen, '1.23457E+06')).toThrow('drops digits');
   });
 
   it('reads flags, coordinates and meter values', () => {

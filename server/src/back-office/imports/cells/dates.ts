@@ -1,6 +1,6 @@
 import { dayAt, instantAt, wallTimeAt } from '@genba/contract';
 import { refuse, wording } from '../messages';
-import { plainCell, saysNothing, type Cell, type CellType, type Locale } from './cell';
+import { isBlank, plainCell, saysNothing, shownCell, type Cell, type CellType, type Locale } from './cell';
 
 const faults = {
   notADate: wording(
@@ -71,11 +71,20 @@ function dayIn(typed: string): string {
   return exists ? day : refuse(faults.impossible);
 }
 
+/** A workbook keeps a time as a fraction of a day, which is a little off. */
+const toTheSecond = (cell: Cell): Cell =>
+  cell instanceof Date ? new Date(Math.round(cell.getTime() / 1000) * 1000) : cell;
+
+/** Joins a date and a time of day that stand in two columns. */
+export function withTime(date: Cell | undefined, time: Cell | undefined): Cell | undefined {
+  if (isBlank(time)) return date;
+  const clock = toTheSecond(time ?? null);
+  return `${shownCell(toTheSecond(date ?? null))} ${clock instanceof Date ? clock.toISOString().slice(11, 19) : shownCell(clock)}`;
+}
+
 /** A day, or an instant when the cell has a time. A time with no offset is the company's. */
 function readMoment(cell: Cell, timeZone: string): string | null {
-  // A workbook keeps a time as a fraction of a day, which is a little off.
-  const exact = cell instanceof Date ? new Date(Math.round(cell.getTime() / 1000) * 1000) : cell;
-  const plain = plainCell(exact)
+  const plain = plainCell(toTheSecond(cell))
     .toLowerCase()
     .replace(/ ?\([月火水木金土日]曜?日?\)|^(mon|tue|wed|thu|fri|sat|sun)[a-z]*,? /, '');
   if (saysNothing(plain)) return null;

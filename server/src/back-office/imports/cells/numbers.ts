@@ -4,6 +4,11 @@ import { plainCell, saysNothing, type Cell, type CellType } from './cell';
 
 const MOST_YEN = 999_999_999_999;
 
+const rounded = wording(
+  'is in exponent form, in which Excel drops digits. Format the column as numbers and save again',
+  '指数表記のため桁が落ちている可能性があります。列の表示形式を数値にして保存し直してください',
+);
+
 /** Thousands may also be set apart by spaces. */
 function numberIn(plain: string): number {
   return parseTypedNumber(plain.replace(/(?<=\d) (?=\d{3}\b)/g, ',').replace(/^\+/, '')) ?? NaN;
@@ -20,6 +25,7 @@ function numberType(
     read(cell) {
       const plain = plainCell(cell);
       if (saysNothing(plain)) return null;
+      if (typeof cell === 'string' && /^[\d.]+e[+-]?\d+$/i.test(plain)) refuse(rounded);
       const number = read(plain, cell);
       return Number.isNaN(number) ? refuse(fault) : number;
     },

@@ -1,4 +1,4 @@
-import { addDays, dayAt, daysOfEvent, startOfDay } from '@genba/contract';
+import { addDays, dayAt, daysBetween, daysOfEvent, startOfDay } from '@genba/contract';
 import { storeRows } from '../../../db/store-rows';
 import type { Reader } from '../../../scope/scope';
 import { dayOrInstant, isDay } from '../cells/dates';
@@ -53,6 +53,9 @@ function settleTimes({ before, after, given, error }: Draft<EventEntry>, timeZon
     after.allDay = isDay(after.start) && isDay(after.end ?? after.start) ? 1 : 0;
   }
   if (after.allDay) {
+    if (before?.allDay && given.end === undefined && isDay(after.start)) {
+      after.end = addDays(after.start, daysBetween(before.start, before.end));
+    }
     const end = after.end ?? after.start;
     // A time that ends at midnight does not reach into the next day.
     const lastDay = isDay(end)
@@ -97,13 +100,15 @@ export const events = defineKind<EventEntry>({
     }),
     title: field('required', text, '件名|タイトル|予定|予定名|subject', { shared }),
     start: field('required', dayOrInstant, '開始|開始日時|starts|start at', {
-      vagueHeaders: '開始日|日時|日付|date|start date|start time',
+      vagueHeaders: '開始日|日時|日付|date|start date',
+ timeHeaders: '開始時刻|開始時間|start time',
       shared,
     }),
     end: field('kept', dayOrInstant, '終了|終了日時|ends|end at', {
-      vagueHeaders: '終了日|end date|end time',
+      vagueHeaders: '終了日|end date',
+ timeHeaders: '終了時刻|終了時間|end time',
       shared,
-      note: 'For an all-day event, its last day; blank makes a new one last one day.',
+      note: 'For an all-day event, its last day; left blank, a new one lasts a day and a moved one keeps its length.',
     }),
     allDay: field('kept', flag('終日'), '終日', {
       shared,

@@ -20,6 +20,8 @@ export interface Field {
   headers: string;
   /** Headers that count only when no column has a clearer one. */
   vagueHeaders?: string;
+  /** Headers of a second column that holds the time of day. */
+  timeHeaders?: string;
   /** What a new record, or a cleared cell, holds instead of null. */
   initial?: Value;
   /** The record that it names. The importer adds that record's id and name to the entry. */
