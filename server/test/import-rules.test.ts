@@ -98,7 +98,9 @@ describe('importing repairs', () => {
     }
     const { load } = filesOf({ scope: { ...company.scope, write } });
     await load('repairs', [{ number, contractor: '青葉設備' }]);
-    expect(await company.sato.list('/repairs')).toMatchObject([{ status: 'completed', contractor: '青葉設備', version: 3 }]);
+    expect(await company.sato.list('/repairs')).toMatchObject([
+      { status: 'completed', contractor: '青葉設備', version: 3 },
+    ]);
   });
 
   it('is one item in the feed and one notification a person, and reaches phones', async () => {

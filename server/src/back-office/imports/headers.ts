@@ -152,7 +152,9 @@ export function settleColumns(
   const columns = [...chosen.values()].sort((a, b) => a.index - b.index);
   for (const column of columns) {
     const wanted = column.field.timeHeaders?.split('|').map(foldWord) ?? [];
-    const index = present.findIndex((header) => wanted.includes(header) && !mapping.headers.has(header));
+    const index = present.findIndex(
+      (header) => wanted.includes(header) && !mapping.headers.has(header),
+    );
     if (index >= 0) column.timeIndex = index;
   }
   return { ...table, columns };

@@ -34,7 +34,7 @@ export function merger(kind: Kind): {
       if (before) {
         const repeated = field.shared && !given.version && previous[name] === value;
         // A key keeps the spelling that it was stored with.
- const names = isKey(field) && keyPart(before[name]) === keyPart(value);
+        const names = isKey(field) && keyPart(before[name]) === keyPart(value);
         if (repeated || names || field.secret || same(before[name], value)) continue;
       }
       after[name] = value;
@@ -56,4 +56,3 @@ export function merger(kind: Kind): {
   }
   return { merge, changedFields };
 }
-

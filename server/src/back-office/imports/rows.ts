@@ -117,7 +117,8 @@ export function readRows(
     const errorsBefore = findings.errors.length;
     const given: Partial<Cells> = {};
     for (const { index, timeIndex, header, name, field, read } of readers) {
-      const cell = timeIndex === undefined ? cells[index] : withTime(cells[index], cells[timeIndex]);
+      const cell =
+        timeIndex === undefined ? cells[index] : withTime(cells[index], cells[timeIndex]);
       try {
         const value = read(cell);
         if (value !== undefined) given[name] = value;

@@ -1,6 +1,14 @@
 import { dayAt, instantAt, wallTimeAt } from '@genba/contract';
 import { refuse, wording } from '../messages';
-import { isBlank, plainCell, saysNothing, shownCell, type Cell, type CellType, type Locale } from './cell';
+import {
+  isBlank,
+  plainCell,
+  saysNothing,
+  shownCell,
+  type Cell,
+  type CellType,
+  type Locale,
+} from './cell';
 
 const faults = {
   notADate: wording(

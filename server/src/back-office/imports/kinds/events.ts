@@ -101,12 +101,12 @@ export const events = defineKind<EventEntry>({
     title: field('required', text, '件名|タイトル|予定|予定名|subject', { shared }),
     start: field('required', dayOrInstant, '開始|開始日時|starts|start at', {
       vagueHeaders: '開始日|日時|日付|date|start date',
- timeHeaders: '開始時刻|開始時間|start time',
+      timeHeaders: '開始時刻|開始時間|start time',
       shared,
     }),
     end: field('kept', dayOrInstant, '終了|終了日時|ends|end at', {
       vagueHeaders: '終了日|end date',
- timeHeaders: '終了時刻|終了時間|end time',
+      timeHeaders: '終了時刻|終了時間|end time',
       shared,
       note: 'For an all-day event, its last day; left blank, a new one lasts a day and a moved one keeps its length.',
     }),

@@ -41,7 +41,8 @@ export const meterReadings = defineKind<MeterReading>({
     unitNumber: unitNumber('key'),
     meterType: field('key', meterType, 'メーター種別|種別|種類|検針種別|meter|type'),
     readAt: field('key', instant, '検針日時|検針日|reading date', {
-      vagueHeaders: '日時|日付|date', timeHeaders: '検針時刻|時刻|time',
+      vagueHeaders: '日時|日付|date',
+      timeHeaders: '検針時刻|時刻|time',
     }),
     value: field('required', meterNumber, '指針|指針値|検針値|今回指針|メーター値|reading', {
       vagueHeaders: '値',
