@@ -9,8 +9,7 @@ import { DraftReminders } from '@/components/outbox/DraftReminders';
 import { OfflineReadiness } from '@/components/outbox/OfflineReadiness';
 import { OutboxCount } from '@/components/outbox/OutboxCount';
 import { StartButtons } from '@/components/properties/StartButtons';
-import { useToday } from '@/hooks/formats';
-import { useHomeAnswer } from '@/hooks/home/answer';
+import { useHomeAnswer } from '@/hooks/home/agenda';
 import { useAppNavigation } from '@/hooks/navigation';
 
 export function HomeScreen(): ReactNode {
@@ -36,7 +35,7 @@ export function HomeScreen(): ReactNode {
         <StartButtons />
       </Row>
       <DraftReminders />
-      <Loaded from={useHomeAnswer(useToday())}>
+      <Loaded from={useHomeAnswer()}>
         {(answer) => (
           <>
             <CountsCard answer={answer} />

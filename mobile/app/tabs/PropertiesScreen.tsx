@@ -1,38 +1,71 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Page, SearchBox, Segmented } from '@/components/base';
+import { useWindowDimensions, View } from 'react-native';
+import { Column, Page, Row, SearchBox, Segmented } from '@/components/base';
 import { OutboxCount } from '@/components/outbox/OutboxCount';
 import { PropertyList } from '@/components/properties/PropertyList';
+import { PropertyMap } from '@/components/properties/PropertyMap';
 import { propertySorts, usePropertyControls } from '@/hooks/properties/browse';
+
+const views = ['list', 'map'] as const;
+const TOGGLE_WIDTH = 96;
+/** Below it, the title's line has no room for both the toggle and the outbox's count. */
+const ROOMY_WIDTH = 390;
 
 export function PropertiesScreen(): ReactNode {
   const { t } = useTranslation();
   const { query, settled, change } = usePropertyControls();
+  const [view, setView] = useState<(typeof views)[number]>('list');
+  const { width, fontScale } = useWindowDimensions();
+  const isRoomy = width / fontScale >= ROOMY_WIDTH;
+  const toggle = (
+    <View style={{ width: TOGGLE_WIDTH * fontScale }}>
+      <Segmented
+        label={t('properties.view')}
+        options={views.map((value) => ({ value, label: t(`properties.views.${value}`) }))}
+        value={view}
+        onChange={setView}
+      />
+    </View>
+  );
+  const Content = view === 'list' ? PropertyList : PropertyMap;
   return (
     <Page
       body="list"
       title={t('common.tabs.Properties')}
-      accessories={<OutboxCount />}
+      accessories={
+        <>
+          <OutboxCount />
+          {isRoomy && toggle}
+        </>
+      }
       controls={
         <>
-          <SearchBox
-            placeholder={t('places.search')}
-            value={query.typed}
-            onChange={(typed) => change({ typed })}
-          />
-          <Segmented
-            label={t('properties.sort')}
-            options={propertySorts.map((value) => ({
-              value,
-              label: t(`properties.sorts.${value}`),
-            }))}
-            value={query.sort}
-            onChange={(sort) => change({ sort })}
-          />
+          <Row>
+            <Column grow>
+              <SearchBox
+                placeholder={t('places.search')}
+                value={query.typed}
+                onChange={(typed) => change({ typed })}
+              />
+            </Column>
+            {!isRoomy && toggle}
+          </Row>
+          {view === 'list' && (
+            <Segmented
+              label={t('properties.sort')}
+              options={propertySorts.map((value) => ({
+                value,
+                label: t(`properties.sorts.${value}`),
+              }))}
+              value={query.sort}
+              onChange={(sort) => change({ sort })}
+            />
+          )}
         </>
       }
     >
-      <PropertyList query={settled} change={change} />
+      <Content query={settled} change={change} />
     </Page>
   );
 }

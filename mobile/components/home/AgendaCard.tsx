@@ -8,10 +8,10 @@ import { useOwnEvents } from '@/hooks/home/agenda';
 import { useAppNavigation } from '@/hooks/navigation';
 import type { Cached } from '@/services/cache/entry-store';
 
-function DayEvents({ events }: { events: ScheduleEvent[] | null }): ReactNode {
+function DayEvents({ events }: { events: ScheduleEvent[] }): ReactNode {
   const { t } = useTranslation();
-  if (events?.length) return events.map((event) => <EventRow key={event.id} item={event} />);
-  return <Label variant="detail">{t(events ? 'home.noEvents' : 'home.eventsNotKept')}</Label>;
+  if (events.length > 0) return events.map((event) => <EventRow key={event.id} item={event} />);
+  return <Label variant="detail">{t('home.noEvents')}</Label>;
 }
 
 /** The user's own events, today and tomorrow. */

@@ -1,6 +1,5 @@
 import {
-  addDays,
-  daysOfEvent,
+  dayAt,
   sortedBy,
   upcomingMoveWindow,
   type Application,
@@ -8,32 +7,25 @@ import {
   type MoveOut,
   type ScheduleEvent,
 } from '@genba/contract';
-import { useCached, useOverlay } from '@/hooks/data/cached';
+import { useCached, useOverlay, type Loadable } from '@/hooks/data/cached';
 import { useToday } from '@/hooks/formats';
 import { useAccount } from '@/hooks/workspace';
 import type { Cached } from '@/services/cache/entry-store';
-import { pagedSource, wholeSource } from '@/services/cache/sources';
-import { weekOf } from '@/services/sync/opening-lists';
+import { belongsInList } from '@/services/cache/list-rules';
+import { homeSource, pagedSource } from '@/services/cache/sources';
 import { distinct } from './counts';
 
-/** The user's own events on a day. Null when the phone cannot know them. */
-export function useOwnEvents(
-  { value: home, tick }: Cached<Home>,
-  day: string,
-): ScheduleEvent[] | null {
-  const [overlay, { user, company }] = [useOverlay(), useAccount()];
-  // An answer from an earlier day stops short of this one, but the kept week does not.
-  const isAnswered = day >= home.today && day <= addDays(home.today, 1);
-  const week = useCached(wholeSource('events', weekOf(day)), !isAnswered);
-  const events = isAnswered ? home.events : week.data?.items;
-  if (!events) return null;
-  const isWanted = (event: ScheduleEvent): boolean => {
-    const { from, to } = daysOfEvent(event, company.timeZone);
-    return from <= day && day <= to;
-  };
-  return overlay
-    .list('events', {}, events, isAnswered ? tick : week.tick)
-    .filter((event) => event.assigneeId === user.id && isWanted(event));
+export function useHomeAnswer(): Loadable<Cached<Home>> {
+  const { data, tick, error, retry } = useCached(homeSource(useToday()));
+  return { data: data && { value: data, tick }, error, retry };
+}
+
+/** The user's own events on a day. */
+export function useOwnEvents({ value: home, tick }: Cached<Home>, day: string): ScheduleEvent[] {
+  const account = useAccount();
+  const filter = { from: day, to: day, assigneeIds: [account.user.id] };
+  const answered = home.events.filter((event) => belongsInList('events', event, filter, account));
+  return useOverlay().list('events', filter, answered, tick);
 }
 
 type Move = Application | MoveOut;
@@ -49,7 +41,7 @@ export interface UpcomingMoves {
 
 export function useUpcomingMoves({ value: home, tick }: Cached<Home>): UpcomingMoves {
   const [overlay, today] = [useOverlay(), useToday()];
-  const isOutdated = home.today < today;
+  const isOutdated = dayAt(tick, useAccount().company.timeZone) < today;
   const openIn = useCached(pagedSource('applications', { open: true }), isOutdated);
   const openOut = useCached(pagedSource('move-outs', { open: true }), isOutdated);
   const answered = [

@@ -1,0 +1,118 @@
+import { formatDistance } from '@genba/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { Card, IconButton, Label } from '@/components/base';
+import type { PositionState } from '@/hooks/forms/places';
+import type { PropertyMapState } from '@/hooks/properties/map';
+import { showFailure } from '@/services/feedback';
+import { CARD_SHADOW, radius, space, themedStyles } from '@/theme';
+import { scaleBarOf, STREET_ZOOM, zoomed } from '@/utils/map-geometry';
+import { DistanceOrigin, PropertyRow } from './PropertyRow';
+
+const SCALE_WIDTH = 96;
+/** An office may give hundreds of properties the same stand-in coordinates. */
+const MOST_PREVIEWED = 30;
+
+interface MapControlsProps extends Pick<PositionState, 'position' | 'locate'> {
+  map: PropertyMapState;
+  /** What the map does not show. */
+  note: string;
+  /** Leaves room for Mapbox's logo and credit. */
+  streets: boolean;
+  onShowAll: () => void;
+}
+
+/** What floats over the map: its scale, its buttons and the tapped pin's preview. */
+export function MapControls(props: MapControlsProps): ReactNode {
+  const { map, note, streets, position, locate, onShowAll } = props;
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { camera, moveTo, previewed } = map;
+  const scale = scaleBarOf(camera, SCALE_WIDTH);
+
+  async function goToPosition(): Promise<void> {
+    const found = await locate();
+    if (typeof found === 'string') showFailure(t('properties.map.noPosition'));
+    else moveTo({ lat: found.lat, lng: found.lng, zoom: Math.max(camera.zoom, STREET_ZOOM - 1) });
+  }
+
+  return (
+    <View style={[styles.layer, streets && styles.aboveCredit]}>
+      <View style={styles.legend}>
+        <Label variant="caption">{formatDistance(scale.metres)}</Label>
+        <View style={[styles.scale, { width: scale.width }]} />
+        {note !== '' && <Label variant="caption">{note}</Label>}
+      </View>
+      {previewed.length > 0 ? (
+        <View style={styles.previewed}>
+          <View style={styles.buttons}>
+            <IconButton icon="close" label={t('common.close')} onPress={map.closePreview} />
+          </View>
+          <Card snug role="group" aria-label={t('properties.map.preview')} style={styles.preview}>
+            <ScrollView>
+              <DistanceOrigin value={position}>
+                {previewed.slice(0, MOST_PREVIEWED).map((property) => (
+                  <PropertyRow key={property.id} item={property} />
+                ))}
+              </DistanceOrigin>
+              {previewed.length > MOST_PREVIEWED && (
+                <Label variant="detail" centered>
+                  {t('properties.map.more', { total: previewed.length - MOST_PREVIEWED })}
+                </Label>
+              )}
+            </ScrollView>
+          </Card>
+        </View>
+      ) : (
+        <View style={styles.buttons}>
+          <IconButton
+            icon="add"
+            label={t('properties.map.zoomIn')}
+            onPress={() => moveTo(zoomed(camera, 1))}
+          />
+          <IconButton
+            icon="remove"
+            label={t('properties.map.zoomOut')}
+            onPress={() => moveTo(zoomed(camera, -1))}
+          />
+          <IconButton icon="scan" label={t('properties.map.showAll')} onPress={onShowAll} />
+          <IconButton
+            icon="locate"
+            label={t('properties.map.locate')}
+            onPress={() => void goToPosition()}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  layer: {
+    position: 'absolute',
+    inset: 0,
+    justifyContent: 'space-between',
+    padding: space.sm,
+    pointerEvents: 'box-none',
+  },
+  aboveCredit: { paddingBottom: space.xxxl + space.sm },
+  legend: {
+    alignSelf: 'flex-start',
+    gap: 2,
+    padding: space.xs,
+    borderRadius: radius.sm,
+    backgroundColor: palette.tint.primary,
+    pointerEvents: 'none',
+  },
+  scale: { height: 5, borderWidth: 1.5, borderTopWidth: 0, borderColor: palette.textSoft },
+  buttons: {
+    flexDirection: 'row',
+    alignSelf: 'flex-end',
+    borderRadius: radius.md,
+    backgroundColor: palette.card,
+    boxShadow: CARD_SHADOW,
+  },
+  previewed: { flexShrink: 1, maxHeight: '75%', gap: space.sm, pointerEvents: 'box-none' },
+  preview: { flexShrink: 1 },
+}));

@@ -1,0 +1,96 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Icon, Label, Touchable } from '@/components/base';
+import type { Placed } from '@/hooks/properties/map';
+import { CARD_SHADOW, radius, space, themedStyles } from '@/theme';
+import type { Cluster } from '@/utils/map-geometry';
+
+interface PinProps {
+  cluster: Cluster<Placed>;
+  chosen: boolean;
+  /** Writes a single property's name under its pin. */
+  named: boolean;
+  onPress: () => void;
+}
+
+export function Pin({ cluster, chosen, named, onPress }: PinProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const [{ name }, total] = [cluster[0], cluster.length];
+  const showsName = total === 1 && (named || chosen);
+  return (
+    <Touchable
+      aria-label={total === 1 ? name : t('properties.map.cluster', { total })}
+      onPress={onPress}
+      style={[styles.target, showsName && styles.balanced]}
+    >
+      <View style={[styles.head, total > 1 && styles.many, chosen && styles.chosen]}>
+        {total === 1 ? (
+          <Icon name="business" size={chosen ? 22 : 16} color="onTone" />
+        ) : (
+          <Label variant="detail" bold color="onTone" maxFontSizeMultiplier={1.2}>
+            {total}
+          </Label>
+        )}
+      </View>
+      {showsName && (
+        <Label
+          variant="caption"
+          bold
+          color="text"
+          numberOfLines={1}
+          allowFontScaling={false}
+          style={styles.name}
+        >
+          {name}
+        </Label>
+      )}
+    </Touchable>
+  );
+}
+
+export function YouAreHere(): ReactNode {
+  const { t } = useTranslation();
+  return <View role="img" aria-label={t('properties.map.you')} style={useStyles().you} />;
+}
+
+const useStyles = themedStyles((palette) => ({
+  target: { alignItems: 'center' },
+  // As much room above as the name takes below, so that the pin stays on its place.
+  balanced: { paddingTop: 16 },
+  head: {
+    minWidth: 34,
+    minHeight: 34,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.round,
+    borderWidth: 2,
+    borderColor: palette.card,
+    backgroundColor: palette.primary,
+    boxShadow: CARD_SHADOW,
+  },
+  many: {
+    minWidth: 42,
+    minHeight: 42,
+    paddingHorizontal: space.xs,
+    backgroundColor: palette.secondary,
+  },
+  chosen: { minWidth: 46, minHeight: 46, borderWidth: 3, borderColor: palette.text },
+  name: {
+    maxWidth: 104,
+    paddingHorizontal: space.xs,
+    borderRadius: radius.sm,
+    backgroundColor: palette.card,
+  },
+  you: {
+    width: 18,
+    height: 18,
+    borderRadius: radius.round,
+    borderWidth: 3,
+    borderColor: palette.card,
+    backgroundColor: palette.success,
+    boxShadow: CARD_SHADOW,
+    pointerEvents: 'none',
+  },
+}));

@@ -1,0 +1,113 @@
+import { memo, useMemo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { EmptyState, Loaded } from '@/components/base';
+import { usePosition } from '@/hooks/forms/places';
+import { useBrowsedProperties, type PropertyControls } from '@/hooks/properties/browse';
+import { isPlaced, usePropertyMap, type Placed } from '@/hooks/properties/map';
+import { useOnline } from '@/hooks/workspace';
+import { mapboxToken, type MapMarker } from '@/services/device/map-surface';
+import { MapEngine } from '@/services/device/MapEngine';
+import { radius, space, themedStyles } from '@/theme';
+import { dotted } from '@/utils/formats';
+import { cameraAround, STREET_ZOOM, type Size } from '@/utils/map-geometry';
+import { MapControls } from './MapControls';
+import { Pin, YouAreHere } from './MapPins';
+import { PlainGround } from './PlainGround';
+import { ScopeBar, useEmptyProperties } from './ScopeBar';
+
+/** With more pins than this in view, their names would cover each other. */
+const MOST_NAMED = 16;
+
+interface PinnedProps {
+  places: Placed[];
+  unplaced: number;
+  size: Size;
+  subject: string;
+}
+
+function Pinned({ places, unplaced, size, subject }: PinnedProps): ReactNode {
+  const { t } = useTranslation();
+  const map = usePropertyMap(places, size, subject);
+  const { position, locate } = usePosition();
+  const streets = useOnline() && mapboxToken !== null;
+
+  const markers: MapMarker[] = map.clusters.map((cluster) => {
+    const [{ id, lat, lng }] = cluster;
+    const view = (
+      <Pin
+        cluster={cluster}
+        chosen={id === map.previewed[0]?.id}
+        named={map.clusters.length <= MOST_NAMED}
+        onPress={() => map.open(cluster)}
+      />
+    );
+    return { key: id, lat, lng, view };
+  });
+  if (position) markers.push({ key: 'you', ...position, view: <YouAreHere /> });
+  const { camera, moveTo: onMoved, closePreview: onPressGround } = map;
+  const surface = { camera, size, markers, onMoved, onPressGround };
+
+  return (
+    <>
+      <MapEngine {...surface} streets={streets} fallback={<PlainGround {...surface} />} />
+      <MapControls
+        {...{ map, streets, position, locate }}
+        note={dotted(
+          !streets && t('properties.map.plain'),
+          unplaced > 0 && t('properties.map.unplaced', { total: unplaced }),
+        )}
+        onShowAll={() => map.moveTo(cameraAround(places, size, STREET_ZOOM))}
+      />
+    </>
+  );
+}
+
+/** The properties that the search and the filter leave, as pins. */
+export const PropertyMap = memo(function PropertyMap({
+  query,
+  change,
+}: Omit<PropertyControls, 'settled'>): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const [size, setSize] = useState<Size>();
+  const browsed = useBrowsedProperties({ ...query, sort: 'code' });
+  const empty = useEmptyProperties(browsed, change);
+  const places = useMemo(() => browsed.data?.filter(isPlaced) ?? [], [browsed.data]);
+  return (
+    <View style={styles.page}>
+      <ScopeBar total={browsed.data?.length} mineOnly={query.mineOnly} change={change} />
+      <View
+        testID="map"
+        style={styles.ground}
+        // A hidden tab measures nothing.
+        onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setSize(layout)}
+      >
+        <Loaded from={browsed}>
+          {({ length }) => {
+            if (length === 0) return <EmptyState {...empty} />;
+            if (places.length === 0) {
+              return <EmptyState icon="location" text={t('properties.map.nonePlaced')} />;
+            }
+            const subject = `${query.mineOnly}/${query.typed}`;
+            return (
+              size && <Pinned {...{ places, size, subject }} unplaced={length - places.length} />
+            );
+          }}
+        </Loaded>
+      </View>
+    </View>
+  );
+});
+
+const useStyles = themedStyles((palette) => ({
+  page: { flex: 1, gap: space.xs, paddingHorizontal: space.lg, paddingBottom: space.md },
+  ground: {
+    flex: 1,
+    overflow: 'hidden',
+    borderRadius: radius.md,
+    borderWidth: 1,
+    borderColor: palette.line,
+    backgroundColor: palette.tint.primary,
+  },
+}));

@@ -1,0 +1,67 @@
+import type { Coordinates, Property } from '@genba/contract';
+import { useMemo, useState } from 'react';
+import {
+  cameraAround,
+  clustersAt,
+  isInView,
+  MAX_ZOOM,
+  PIN_SPACING,
+  STREET_ZOOM,
+  type Camera,
+  type Cluster,
+  type Size,
+} from '@/utils/map-geometry';
+
+export type Placed = Property & Coordinates;
+
+export const isPlaced = (property: Property): property is Placed =>
+  property.lat !== null && property.lng !== null;
+
+export interface PropertyMapState {
+  camera: Camera;
+  moveTo: (camera: Camera) => void;
+  /** Only those in and just around the view, so their number does not grow with the company. */
+  clusters: Cluster<Placed>[];
+  /** The tapped pin's properties. */
+  previewed: Placed[];
+  open: (cluster: Cluster<Placed>) => void;
+  closePreview: () => void;
+}
+
+/** The map frames all its places again when `subject` changes, but not when they are merely refetched. */
+export function usePropertyMap(places: Placed[], size: Size, subject: string): PropertyMapState {
+  const framed = (): { subject: string; camera: Camera } => ({
+    subject,
+    camera: cameraAround(places, size, STREET_ZOOM),
+  });
+  const [view, setView] = useState(framed);
+  if (view.subject !== subject) setView(framed());
+  const { camera } = view;
+  const moveTo = (next: Camera): void => setView({ subject, camera: next });
+  const [previewedIds, setPreviewedIds] = useState<ReadonlySet<string>>(new Set());
+
+  // In half steps, so that pins do not regroup at every small pinch.
+  const level = Math.floor(camera.zoom * 2) / 2;
+  const everywhere = useMemo(() => clustersAt(places, level), [places, level]);
+  const clusters = useMemo(
+    () => everywhere.filter(([first]) => isInView(first, camera, size, PIN_SPACING)),
+    [everywhere, camera, size],
+  );
+
+  function open(cluster: Cluster<Placed>): void {
+    // Buildings on one site never come apart, however close the camera.
+    const splits = clustersAt(cluster, MAX_ZOOM).length > 1;
+    setPreviewedIds(new Set(splits ? [] : cluster.map(({ id }) => id)));
+    if (splits)
+      moveTo(cameraAround(cluster, size, Math.min(MAX_ZOOM, Math.max(STREET_ZOOM, level + 2))));
+  }
+
+  return {
+    ...{ camera, moveTo, clusters, open },
+    previewed: useMemo(
+      () => places.filter(({ id }) => previewedIds.has(id)),
+      [places, previewedIds],
+    ),
+    closePreview: () => setPreviewedIds(new Set()),
+  };
+}
