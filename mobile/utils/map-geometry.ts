@@ -61,7 +61,7 @@ export function dragged(camera: Camera, from: Point, to: Point, levels: number):
   return { ...unproject(moved, zoom), zoom };
 }
 
-const FIT_MARGIN = 64;
+const FIT_MARGIN = 52;
 
 /** The closest camera, up to `mostZoom`, that shows all of at least one place. */
 export function cameraAround(places: readonly Coordinates[], size: Size, mostZoom: number): Camera {
@@ -86,7 +86,7 @@ export function cameraAround(places: readonly Coordinates[], size: Size, mostZoo
 }
 
 /** Pins keep this far apart, so that a thumb can hit each. */
-export const PIN_SPACING = 64;
+export const PIN_SPACING = 52;
 
 /** Places that share a pin. It stands on the first. */
 export type Cluster<Place> = [Place, ...Place[]];
@@ -119,6 +119,17 @@ export function clustersAt<Place extends Coordinates>(
     }
   }
   return clusters;
+}
+
+/** How much room a pin with its name under it takes. */
+export const NAMED_PIN: Size = { width: 104, height: 52 };
+
+/** For each pin, whether its name would cover no other pin or name. */
+export function roomForNames(pins: readonly Coordinates[], zoom: number): boolean[] {
+  const points = pins.map((pin) => project(pin, zoom));
+  const crowds = (a: Point, b: Point): boolean =>
+    a !== b && Math.abs(a.x - b.x) < NAMED_PIN.width && Math.abs(a.y - b.y) < NAMED_PIN.height;
+  return points.map((point) => !points.some((other) => crowds(point, other)));
 }
 
 export function isInView(place: Coordinates, camera: Camera, size: Size, margin = 0): boolean {

@@ -102,7 +102,7 @@ const useStyles = themedStyles((palette) => ({
     gap: 2,
     padding: space.xs,
     borderRadius: radius.sm,
-    backgroundColor: palette.tint.primary,
+    backgroundColor: palette.tint.success,
     pointerEvents: 'none',
   },
   scale: { height: 5, borderWidth: 1.5, borderTopWidth: 0, borderColor: palette.textSoft },

@@ -4,13 +4,13 @@ import { View } from 'react-native';
 import { Icon, Label, Touchable } from '@/components/base';
 import type { Placed } from '@/hooks/properties/map';
 import { CARD_SHADOW, radius, space, themedStyles } from '@/theme';
-import type { Cluster } from '@/utils/map-geometry';
+import { NAMED_PIN, type Cluster } from '@/utils/map-geometry';
 
 interface PinProps {
   cluster: Cluster<Placed>;
   chosen: boolean;
   /** Writes a single property's name under its pin. */
-  named: boolean;
+  named?: boolean;
   onPress: () => void;
 }
 
@@ -52,7 +52,13 @@ export function Pin({ cluster, chosen, named, onPress }: PinProps): ReactNode {
 
 export function YouAreHere(): ReactNode {
   const { t } = useTranslation();
-  return <View role="img" aria-label={t('properties.map.you')} style={useStyles().you} />;
+  const styles = useStyles();
+  return (
+    <View role="img" aria-label={t('properties.map.you')} style={styles.around}>
+      <View style={styles.halo} />
+      <View style={styles.you} />
+    </View>
+  );
 }
 
 const useStyles = themedStyles((palette) => ({
@@ -78,10 +84,25 @@ const useStyles = themedStyles((palette) => ({
   },
   chosen: { minWidth: 46, minHeight: 46, borderWidth: 3, borderColor: palette.text },
   name: {
-    maxWidth: 104,
+    maxWidth: NAMED_PIN.width,
     paddingHorizontal: space.xs,
     borderRadius: radius.sm,
     backgroundColor: palette.card,
+  },
+  // Wider than a pin, so that it still shows when the user stands at a building.
+  around: {
+    width: 64,
+    height: 64,
+    alignItems: 'center',
+    justifyContent: 'center',
+    pointerEvents: 'none',
+  },
+  halo: {
+    position: 'absolute',
+    inset: 0,
+    borderRadius: radius.round,
+    backgroundColor: palette.primary,
+    opacity: 0.2,
   },
   you: {
     width: 18,
@@ -89,8 +110,7 @@ const useStyles = themedStyles((palette) => ({
     borderRadius: radius.round,
     borderWidth: 3,
     borderColor: palette.card,
-    backgroundColor: palette.success,
+    backgroundColor: palette.primary,
     boxShadow: CARD_SHADOW,
-    pointerEvents: 'none',
   },
 }));

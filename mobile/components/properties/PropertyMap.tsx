@@ -10,14 +10,11 @@ import { mapboxToken, type MapMarker } from '@/services/device/map-surface';
 import { MapEngine } from '@/services/device/MapEngine';
 import { radius, space, themedStyles } from '@/theme';
 import { dotted } from '@/utils/formats';
-import { cameraAround, STREET_ZOOM, type Size } from '@/utils/map-geometry';
+import { cameraAround, roomForNames, STREET_ZOOM, type Size } from '@/utils/map-geometry';
 import { MapControls } from './MapControls';
 import { Pin, YouAreHere } from './MapPins';
 import { PlainGround } from './PlainGround';
 import { ScopeBar, useEmptyProperties } from './ScopeBar';
-
-/** With more pins than this in view, their names would cover each other. */
-const MOST_NAMED = 16;
 
 interface PinnedProps {
   places: Placed[];
@@ -32,19 +29,23 @@ function Pinned({ places, unplaced, size, subject }: PinnedProps): ReactNode {
   const { position, locate } = usePosition();
   const streets = useOnline() && mapboxToken !== null;
 
-  const markers: MapMarker[] = map.clusters.map((cluster) => {
+  const named = roomForNames(
+    map.clusters.map(([first]) => first),
+    map.camera.zoom,
+  );
+  const markers: MapMarker[] = map.clusters.map((cluster, index) => {
     const [{ id, lat, lng }] = cluster;
     const view = (
       <Pin
         cluster={cluster}
         chosen={id === map.previewed[0]?.id}
-        named={map.clusters.length <= MOST_NAMED}
+        named={named[index]}
         onPress={() => map.open(cluster)}
       />
     );
     return { key: id, lat, lng, view };
   });
-  if (position) markers.push({ key: 'you', ...position, view: <YouAreHere /> });
+  if (position) markers.unshift({ key: 'you', behind: true, ...position, view: <YouAreHere /> });
   const { camera, moveTo: onMoved, closePreview: onPressGround } = map;
   const surface = { camera, size, markers, onMoved, onPressGround };
 
@@ -108,6 +109,6 @@ const useStyles = themedStyles((palette) => ({
     borderRadius: radius.md,
     borderWidth: 1,
     borderColor: palette.line,
-    backgroundColor: palette.tint.primary,
+    backgroundColor: palette.tint.success,
   },
 }));

@@ -47,12 +47,14 @@ function streetsIn(style: string): MapLibre.StyleSpecification {
   };
 }
 
-function Marker({ library, map, lat, lng, view }: Running & Omit<MapMarker, 'key'>): ReactNode {
+function Marker(props: Running & Omit<MapMarker, 'key'>): ReactNode {
+  const { library, map, lat, lng, view, behind } = props;
   const [element] = useState(() => document.createElement('div'));
   useEffect(() => {
+    Object.assign(element.style, behind ? { pointerEvents: 'none' } : { zIndex: 1 });
     const marker = new library.Marker({ element }).setLngLat({ lng, lat }).addTo(map);
     return () => void marker.remove();
-  }, [library, map, element, lat, lng]);
+  }, [library, map, element, lat, lng, behind]);
   return createPortal(view, element);
 }
 
@@ -93,7 +95,7 @@ export function MapEngine(props: EngineProps): ReactNode {
       opened = fresh;
       fresh.touchZoomRotate.disableRotation();
       fresh.keyboard.disableRotation();
-      fresh.on('moveend', ({ originalEvent }) => originalEvent && report(fresh));
+      fresh.on('moveend', (event) => !('byApp' in event) && report(fresh));
       fresh.on('click', ({ originalEvent }) => {
         if (originalEvent.target === fresh.getCanvas()) pressGround();
       });
@@ -114,13 +116,13 @@ export function MapEngine(props: EngineProps): ReactNode {
   useEffect(() => {
     if (camera === shown.current) return;
     shown.current = camera;
-    map?.easeTo({ center: camera, zoom: camera.zoom, duration: CAMERA_GLIDE_MS });
+    map?.easeTo({ center: camera, zoom: camera.zoom, duration: CAMERA_GLIDE_MS }, { byApp: true });
   }, [map, camera]);
 
   if (running === 'failed') return fallback;
   return (
     <>
-      <div ref={container} style={{ position: 'absolute', inset: 0 }} />
+      <div ref={container} style={{ position: 'absolute', inset: 0, zIndex: 0 }} />
       {running &&
         markers.map(({ key, ...marker }) => <Marker key={key} {...running} {...marker} />)}
     </>

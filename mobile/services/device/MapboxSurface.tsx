@@ -72,8 +72,14 @@ export function MapboxSurface(props: EngineProps): ReactNode {
         minZoomLevel={MIN_ZOOM}
         maxZoomLevel={MAX_ZOOM}
       />
-      {markers.map(({ key, lat, lng, view }) => (
-        <Mapbox.MarkerView key={key} allowOverlap coordinate={[lng, lat]}>
+      {markers.map(({ key, lat, lng, view, behind }) => (
+        <Mapbox.MarkerView
+          key={key}
+          allowOverlap
+          isSelected={!behind}
+          pointerEvents={behind ? 'none' : 'auto'}
+          coordinate={[lng, lat]}
+        >
           {view}
         </Mapbox.MarkerView>
       ))}

@@ -6,6 +6,8 @@ import type { Camera, Size } from '@/utils/map-geometry';
 export interface MapMarker extends Coordinates {
   key: string;
   view: ReactElement;
+  /** Lies under the others and takes no taps. Such markers come first. */
+  behind?: boolean;
 }
 
 /** Whatever draws the ground: it pans and zooms, and carries the markers along. */
