@@ -190,5 +190,5 @@ test("an event's sheet shows its five fields, and its assignee can delete it", a
   await phone.role('dialog', 'Delete this event?').getByRole('button', { name: 'Delete' }).click();
   await expect(phone.text('Event deleted')).toBeVisible();
   await expect(phone.button('消防点検')).toBeHidden();
-  expect(await company.sato.list('/events')).toEqual([]);
+  expect(await (await company.signIn('sato')).list('/events')).toEqual([]);
 });

@@ -61,7 +61,8 @@ export function dragged(camera: Camera, from: Point, to: Point, levels: number):
   return { ...unproject(moved, zoom), zoom };
 }
 
-const FIT_MARGIN = 52;
+/** Keeps pins clear of the edges, and of the scale and buttons above and below. */
+const FIT_MARGIN = { x: 52, y: 88 };
 
 /** The closest camera, up to `mostZoom`, that shows all of at least one place. */
 export function cameraAround(places: readonly Coordinates[], size: Size, mostZoom: number): Camera {
@@ -76,10 +77,11 @@ export function cameraAround(places: readonly Coordinates[], size: Size, mostZoo
       most[axis] = Math.max(most[axis], point[axis]);
     }
   }
-  const room = (length: number): number => Math.max(length / 3, length - 2 * FIT_MARGIN);
+  const room = (length: number, margin: number): number =>
+    Math.max(length / 3, length - 2 * margin);
   const scale = Math.min(
-    room(size.width) / (most.x - least.x),
-    room(size.height) / (most.y - least.y),
+    room(size.width, FIT_MARGIN.x) / (most.x - least.x),
+    room(size.height, FIT_MARGIN.y) / (most.y - least.y),
   );
   const middle = unproject({ x: (least.x + most.x) / 2, y: (least.y + most.y) / 2 }, 0);
   return { ...middle, zoom: clamp(Math.log2(scale), MIN_ZOOM, mostZoom) };

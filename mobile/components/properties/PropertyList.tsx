@@ -36,8 +36,8 @@ export const PropertyList = memo(function PropertyList({
   return (
     <DistanceOrigin value={browsed.origin}>
       <RecordList
-        // Another order starts from its top.
-        key={query.sort}
+        // Recycled rows would keep their old order for a screen reader.
+        key={`${query.sort}/${browsed.origin !== null}`}
         list={browsed}
         Row={PropertyRow}
         empty={useEmptyProperties(browsed, change)}
