@@ -31,7 +31,7 @@ function workbookOfGigabyte() {
 }
 
 // No limit depends on the database.
-describe.skipIf(inject('postgresUrl'))('a server under strain', () => {
+describe.skipIf(inject('postgresUrl'))('a server under strain', { timeout: 300_000 }, () => {
   let server, company, sato, office, remove, peakMemory;
   beforeAll(async () => {
     const fresh = await freshStorage();
@@ -79,6 +79,18 @@ describe.skipIf(inject('postgresUrl'))('a server under strain', () => {
       /16384 pixels/,
       async () => sato.uploadPhoto(await plain(20_000, 2).png().toBuffer()),
     ],
+    [
+      'decoding',
+      413,
+      /205 MB/,
+      async () =>
+        sato.uploadPhoto(
+          await plain(12_000, 2100)
+            .toColourspace('rgb16')
+            .png({ progressive: true, compressionLevel: 1 })
+            .toBuffer(),
+        ),
+    ],
     ['attachment', 413, /10 MB/, () => attach(Buffer.alloc(limits.attachmentBytes + 1))],
     ['import', 413, /50 MB/, () => importFile(Buffer.alloc(limits.importBytes + 1), 'a.csv')],
     ['row count', 413, /500,?000/, () => importFile(tooManyRows(), 'a.csv')],
@@ -88,7 +100,7 @@ describe.skipIf(inject('postgresUrl'))('a server under strain', () => {
       /\d+ ?MB/,
       async () => importFile(await workbookOfGigabyte(), 'a.xlsx'),
     ],
-  ])('refuses too large a %s, and names the limit', async (_name, status, limit, send) => {
+  ])('refuses an over-size %s, and names the limit', async (_name, status, limit, send) => {
     expect(await send()).toMatchObject({ status, body: { detail: expect.stringMatching(limit) } });
   });
 
