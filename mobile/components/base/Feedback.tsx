@@ -28,7 +28,7 @@ function ToastCard({ text, failed }: { text?: string; failed?: boolean }): React
 
 function NewsCard({ text, onPress }: { text?: string; onPress: () => void }): ReactNode {
   return (
-    <Touchable onPress={onPress} style={useStyles().toast}>
+    <Touchable aria-label={text} onPress={onPress} style={useStyles().toast}>
       <Banner text={text ?? ''} tone="primary" icon="notifications" />
     </Touchable>
   );
