@@ -1,0 +1,153 @@
+import { testPhoto } from '../server/test/support/images';
+import { expect, test } from './support/fixtures';
+import {
+  addRepair,
+  arrivedPhotos,
+  dragFingers,
+  sizeShown,
+  startIntake,
+  tile,
+  viewerOf,
+} from './support/photos';
+
+test('a grid fetches each thumbnail once, and the viewer swipes, zooms and removes', async ({
+  phone,
+  company,
+}) => {
+  const repair = await addRepair(
+    company,
+    Array(3).fill(await testPhoto({ width: 1200, height: 1600 })),
+  );
+  const photos = await repair.photos();
+  await phone.signIn(company, 'tanaka');
+  const fetched = [];
+  phone.context.on(
+    'request',
+    (request) => request.url().includes('/media/') && fetched.push(request.url()),
+  );
+  await phone.context.route(
+    `**${photos[2].thumbnailUrl}`,
+    (route) => route.fulfill({ status: 500 }),
+    { times: 1 },
+  );
+  await phone.open(repair.path);
+  await expect.poll(() => sizeShown(phone.role('img', 'Photo 2'))).toEqual([360, 480]);
+  await expect.poll(() => fetched).toHaveLength(3);
+  await phone.open(repair.path);
+  await expect.poll(() => sizeShown(phone.role('img', 'Photo 3'))).toEqual([360, 480]);
+  expect(fetched.sort()).toEqual(
+    [...photos, photos[2]].map(({ thumbnailUrl }) => phone.serverUrl + thumbnailUrl).sort(),
+  );
+
+  await tile(phone, 1).click();
+  const viewer = viewerOf(phone);
+  await expect(viewer).toContainText('佐藤 花');
+  const tokyo = { timeZone: 'Asia/Tokyo', timeStyle: 'short' } as const;
+  await expect(viewer).toContainText(
+    new Date(photos[0].takenAt).toLocaleTimeString('en-GB', tokyo),
+  );
+  await expect(viewer.getByRole('img', { name: 'Photo 1' })).toBeVisible();
+  await dragFingers(phone, [
+    [320, 400],
+    [60, 400],
+  ]);
+  await expect(viewer.getByRole('heading')).toHaveText('2 / 3');
+  const image = viewer.getByRole('img', { name: 'Photo 2' });
+  await expect.poll(() => sizeShown(image)).toEqual([1200, 1600]);
+
+  const width = async () => Math.round((await image.boundingBox()).width);
+  await expect.poll(() => image.boundingBox()).toMatchObject({ x: 0, width: 390 });
+  await dragFingers(
+    phone,
+    [
+      [170, 400],
+      [40, 400],
+    ],
+    [
+      [220, 400],
+      [350, 400],
+    ],
+  );
+  await expect.poll(width).toBeGreaterThan(600);
+  await dragFingers(phone, [
+    [320, 400],
+    [60, 400],
+  ]);
+  await expect(viewer.getByRole('heading')).toHaveText('2 / 3');
+  await phone.page.mouse.dblclick(200, 400);
+  await expect.poll(width).toBe(390);
+  await phone.page.mouse.dblclick(200, 400);
+  await expect.poll(width).toBe(975);
+
+  await phone.tap('Remove photo');
+  await phone.role('dialog', 'Remove this photo?').getByText('Remove photo').click();
+  await expect(viewer.getByRole('heading')).toHaveText('2 / 2');
+  expect(await repair.photos()).toEqual([photos[0], photos[2]]);
+});
+
+test('mark-up made in a form, in the outbox and on a saved photo reaches a colleague', async ({
+  phone,
+  newPhone,
+  company,
+}) => {
+  async function draw(tool, from, to) {
+    await phone.choose(tool);
+    const box = await phone.role('img', 'Photo to draw on').boundingBox();
+    const at = ([x, y]) => [box.x + x * box.width, box.y + y * box.height];
+    await dragFingers(phone, [at(from), at(to)]);
+  }
+  async function markUp(drawing) {
+    await viewerOf(phone).getByLabel('Mark up').click();
+    await drawing();
+    await viewerOf(phone).getByText('Save', { exact: true }).click();
+    await expect(viewerOf(phone).getByLabel('Mark up')).toBeVisible();
+  }
+  await phone.signIn(company);
+  await startIntake(phone, company);
+  await phone.pickFiles('Take photo', await testPhoto());
+  await tile(phone, 1).click();
+  await markUp(async () => {
+    await draw('Circle', [0.2, 0.2], [0.6, 0.5]);
+    await draw('Freehand', [0.1, 0.9], [0.9, 0.9]);
+    await phone.tap('Undo');
+    await phone.field('Caption').fill('配管の継ぎ目 ①');
+  });
+  await viewerOf(phone).getByLabel('Close').click();
+  await expect(tile(phone, 1).getByLabel('Marks: 1')).toBeVisible();
+
+  await phone.context.route('**/health', (route) => route.abort());
+  await phone.tap('Save repair');
+  await phone.openTab('Work');
+  await phone.tap('天井から水漏れ');
+  await tile(phone, 1).click();
+  await expect(viewerOf(phone)).toContainText('Pending');
+  await markUp(() => draw('Arrow', [0.9, 0.9], [0.6, 0.6]));
+  await phone.context.unroute('**/health');
+  await phone.page.evaluate(() => dispatchEvent(new Event('online')));
+  const [{ url, parentId }] = await arrivedPhotos(company, 1);
+  const untouched = (await company.sato.get(url)).body;
+  await expect(viewerOf(phone)).not.toContainText('Pending');
+  await markUp(() => draw('Freehand', [0.1, 0.8], [0.5, 0.8]));
+
+  const near = (...point) => point.map((value) => expect.closeTo(value, 1));
+  expect(await arrivedPhotos(company, 1)).toMatchObject([
+    {
+      caption: '配管の継ぎ目 ①',
+      marks: [
+        { tool: 'circle', points: [near(0.2, 0.2), near(0.6, 0.5)] },
+        { tool: 'arrow', points: [near(0.9, 0.9), near(0.6, 0.6)] },
+        { tool: 'pen', points: expect.arrayContaining([near(0.1, 0.8), near(0.5, 0.8)]) },
+      ],
+    },
+  ]);
+  expect((await company.sato.get(url)).body).toEqual(untouched);
+
+  const colleague = await newPhone();
+  await colleague.signIn(company, 'suzuki');
+  await colleague.open(`repairs/${parentId}`);
+  await tile(colleague, 1).getByLabel('Marks: 3').waitFor();
+  await tile(colleague, 1).click();
+  await expect(viewerOf(colleague)).toContainText('配管の継ぎ目 ①');
+  await expect(viewerOf(colleague).getByLabel('Marks: 3').locator('path')).toHaveCount(3);
+  await expect(viewerOf(colleague).getByLabel(/Mark up|Remove photo/)).toHaveCount(0);
+});
