@@ -115,15 +115,14 @@ test('mark-up made in a form, in the outbox and on a saved photo reaches a colle
   await viewerOf(phone).getByLabel('Close').click();
   await expect(tile(phone, 1).getByLabel('Marks: 1')).toBeVisible();
 
-  await phone.context.route('**/health', (route) => route.abort());
+  await phone.goOffline();
   await phone.tap('Save repair');
   await phone.openTab('Work');
   await phone.tap('天井から水漏れ');
   await tile(phone, 1).click();
   await expect(viewerOf(phone)).toContainText('Pending');
   await markUp(() => draw('Arrow', [0.9, 0.9], [0.6, 0.6]));
-  await phone.context.unroute('**/health');
-  await phone.page.evaluate(() => dispatchEvent(new Event('online')));
+  await phone.goOnline();
   const [{ url, parentId }] = await arrivedPhotos(company, 1);
   const untouched = (await company.sato.get(url)).body;
   await expect(viewerOf(phone)).not.toContainText('Pending');

@@ -21,7 +21,6 @@ export function Darkroom({ label, onClose, children }: DarkroomProps): ReactNode
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType="fade"
       aria-label={label}
       onRequestClose={onClose}
     >

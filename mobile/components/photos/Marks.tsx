@@ -3,35 +3,32 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
+import type { Crop } from '@/services/photos/strokes';
 
 export interface MarksProps {
   marks: Mark[];
   /** The photo's. */
   size: PixelSize;
-  /** Over a tile, which crops the photo and is too small for the usual stroke. */
-  cropped?: boolean;
+  /** The part that a tile shows. A tile is too small for the usual stroke, too. */
+  crop?: Crop;
 }
 
 /** Lies over a photo that fills the same box. */
-export function Marks({ marks, size, cropped }: MarksProps): ReactNode {
+export function Marks({ marks, size, crop }: MarksProps): ReactNode {
   const { t } = useTranslation();
   const { color, width } = markStroke(size);
+  const { left, top, width: across, height: down } = crop ?? { left: 0, top: 0, ...size };
   const label = t('photos.marks', { total: marks.length });
   return (
     <View role="img" aria-label={label} style={[StyleSheet.absoluteFill, styles.passive]}>
-      <Svg
-        width="100%"
-        height="100%"
-        viewBox={`0 0 ${size.width} ${size.height}`}
-        preserveAspectRatio={cropped ? 'xMidYMid slice' : 'xMidYMid meet'}
-      >
+      <Svg width="100%" height="100%" viewBox={`${left} ${top} ${across} ${down}`}>
         {marks.map((mark, index) => (
           <Path
             key={index}
             d={markPath(mark, size)}
             fill="none"
             stroke={color}
-            strokeWidth={cropped ? width * 2 : width}
+            strokeWidth={crop ? width * 2 : width}
             strokeLinecap="round"
             strokeLinejoin="round"
           />

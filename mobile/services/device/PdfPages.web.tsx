@@ -7,8 +7,8 @@ import { readLocalFile } from './temporary-files';
 
 /** The build copies pdf.js here, with the tables that it needs for fonts that are not embedded. */
 const VENDOR = '/app/vendor/pdfjs-dist/';
-/** Sharp enough to pinch into, and small enough for a phone to hold a few pages. */
-const DRAWN_WIDTH = 1600;
+/** Small enough for a phone to hold a few pages. */
+const MOST_DRAWN_WIDTH = 1800;
 const MOST_DRAWN_HEIGHT = 4096;
 
 let failedLoads = 0;
@@ -52,7 +52,12 @@ function Sheet({ page, label, drawn, onError }: SheetProps): ReactNode {
 
   useEffect(() => {
     if (!drawn) return undefined;
-    const scale = Math.min(DRAWN_WIDTH / width, MOST_DRAWN_HEIGHT / height);
+    // Twice the screen's pixels, to stay sharp when it is pinched into.
+    const wantedWidth = (holder.current?.clientWidth || width) * devicePixelRatio * 2;
+    const scale = Math.min(
+      Math.min(wantedWidth, MOST_DRAWN_WIDTH) / width,
+      MOST_DRAWN_HEIGHT / height,
+    );
     const viewport = page.getViewport({ scale });
     const canvas = document.createElement('canvas');
     Object.assign(canvas, { width: viewport.width, height: viewport.height });

@@ -1,9 +1,11 @@
+import type { ApiClient } from '@/services/api/client';
 import { cachedMediaUri, cacheMedia } from '@/services/device/media-cache';
 import { keptFileOf } from '@/services/outbox/previews';
 import type { Workspace } from '@/services/session/workspace';
 import { AppError } from '@/utils/app-error';
+import { createSerial, type Serial } from '@/utils/serial';
 
-type Reach = Pick<Workspace, 'api' | 'files'>;
+export type Reach = Pick<Workspace, 'api' | 'files' | 'connection'>;
 
 const THUMBNAIL = '/thumbnail';
 
@@ -19,18 +21,35 @@ export async function rememberPhoto(id: string, bytes: Uint8Array<ArrayBuffer>):
   await cacheMedia(cacheNameOf(mediaUrl(id)), bytes).catch(() => {});
 }
 
+// A grid's thumbnails must leave connections free for the outbox and for the photo in the viewer.
+const lanes = [createSerial(), createSerial(), createSerial(), createSerial()];
+let turn = 0;
+
+async function fetchOnce(api: ApiClient, url: string): Promise<string> {
+  return cacheMedia(cacheNameOf(url), new Uint8Array((await api.download(url)).bytes));
+}
+
+/** Without signal, the whole photo stands in for its thumbnail if the phone has it. */
+async function fetchThumbnail({ api, connection }: Reach, url: string): Promise<string> {
+  const standIn = (): Promise<string | null> =>
+    cachedMediaUri(cacheNameOf(url.slice(0, -THUMBNAIL.length)));
+  const atOnce = !connection.getState().online && (await standIn());
+  if (atOnce) return atOnce;
+  const inLane = lanes[turn++ % lanes.length] as Serial;
+  try {
+    return await inLane(() => fetchOnce(api, url));
+  } catch (error) {
+    const whole = await standIn();
+    if (!whole) throw error;
+    return whole;
+  }
+}
+
 /** A URI on this phone for a photo's URL. The server is asked only for what was never seen. */
-export async function localUriOf({ api, files }: Reach, url: string): Promise<string> {
+export async function localUriOf(reach: Reach, url: string): Promise<string> {
   const file = keptFileOf(url);
-  const uri = await (file === null ? cachedMediaUri(cacheNameOf(url)) : files.uriOf(file));
+  const uri = await (file === null ? cachedMediaUri(cacheNameOf(url)) : reach.files.uriOf(file));
   if (uri) return uri;
   if (file !== null) throw new AppError('file_missing');
-  try {
-    return await cacheMedia(cacheNameOf(url), new Uint8Array((await api.download(url)).bytes));
-  } catch (error) {
-    const whole = url.endsWith(THUMBNAIL) && cacheNameOf(url.slice(0, -THUMBNAIL.length));
-    const standIn = whole && (await cachedMediaUri(whole));
-    if (standIn) return standIn;
-    throw error;
-  }
+  return url.endsWith(THUMBNAIL) ? fetchThumbnail(reach, url) : fetchOnce(reach.api, url);
 }

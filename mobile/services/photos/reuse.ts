@@ -1,16 +1,15 @@
 import type { Shown } from '@/services/cache/overlay';
 import type { KeptPhoto } from '@/services/outbox/kept-photos';
 import { keptFileOf } from '@/services/outbox/previews';
-import type { Workspace } from '@/services/session/workspace';
 import { shelve } from './keep';
-import { localUriOf, mediaUrl } from './media';
+import { localUriOf, mediaUrl, type Reach } from './media';
 
 /**
  * A copy of a photo under a new id, for another record. Offline it works for a photo that was taken
  * on this phone or opened in the viewer, and rejects with the network's error for any other.
  */
 export async function reusePhoto(
-  workspace: Pick<Workspace, 'api' | 'files'>,
+  workspace: Reach,
   photo: Shown<'photos'> | KeptPhoto,
 ): Promise<KeptPhoto> {
   const { files } = workspace;

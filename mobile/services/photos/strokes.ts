@@ -27,3 +27,22 @@ export function markOf(tool: MarkTool, trail: Point[]): Mark | null {
   const reaches = ([x, y]: Point): boolean => Math.hypot(x - first[0], y - first[1]) >= LEAST_REACH;
   return points.some(reaches) ? { tool, points } : null;
 }
+
+/** A part of a photo, in its pixels. */
+export interface Crop extends PixelSize {
+  left: number;
+  top: number;
+}
+
+/** The largest part of this shape, centred on the photo's marks so that a tile does not hide them. */
+export function cropAround(photo: PixelSize & { marks: Mark[] }, aspectRatio: number): Crop {
+  const width = Math.min(photo.width, photo.height * aspectRatio);
+  const height = width / aspectRatio;
+  const points = photo.marks.flatMap((mark) => mark.points);
+  const start = (axis: 0 | 1, whole: number, part: number): number => {
+    const least = points.reduce((low, point) => Math.min(low, point[axis]), 1);
+    const most = points.reduce((high, point) => Math.max(high, point[axis]), 0);
+    return Math.min(whole - part, Math.max(0, ((least + most) * whole - part) / 2));
+  };
+  return { width, height, left: start(0, photo.width, width), top: start(1, photo.height, height) };
+}
