@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, Button } from '@/components/base';
 import type { PhotoCapture, RefusedFile } from '@/hooks/photos/capture';
-import { cameraReopens, openAppSettings } from '@/services/device/image-picker';
+import { cameraClosed, openAppSettings } from '@/services/device/image-picker';
 import { describeFailure, showFailure } from '@/services/feedback';
 import { AppError } from '@/utils/app-error';
 import { AddTile, WaitingTile } from './Tiles';
@@ -73,7 +73,7 @@ export function CaptureNotes({ capture, count, limit }: CaptureProps): ReactNode
           />
         </>
       )}
-      {cameraReopens && !cameraDenied && count > 0 && limit - count - preparing > 1 && (
+      {cameraClosed && !cameraDenied && count > 0 && limit - count - preparing > 1 && (
         <Button
           variant="plain"
           icon="copy-outline"

@@ -1,7 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
-import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { notifyManager, QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { act, cleanup, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { Directory, File, Paths } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as Picker from 'expo-image-picker';
@@ -29,6 +29,9 @@ jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
   SaveFormat: { JPEG: 'jpeg' },
 }));
+
+// A tile then gets its picture within the step that added it.
+notifyManager.setScheduler(queueMicrotask);
 
 // In these tests a picture is a file that names its format and size.
 function picture(content: string) {
@@ -105,7 +108,8 @@ function startApp() {
 }
 
 const openForm = () => act(() => navigationRef.navigate('ReportForm', { propertyId: 'p1' }));
-const tapLast = (name) => fireEvent.press(screen.getAllByRole('button', { name }).at(-1));
+const tapLast = (name) =>
+  fireEvent.press(screen.getAllByRole('button', { name: new RegExp(name) }).at(-1));
 const contentOf = async ({ file }) => new File(await workspace.files.uriOf(file)).textSync();
 
 async function takeOne(content = 'jpeg 800x600') {
@@ -135,7 +139,7 @@ beforeEach(async () => {
 });
 
 afterEach(async () => {
-  await screen.unmount();
+  await cleanup();
   queries.clear();
 });
 
@@ -166,7 +170,7 @@ test('a series reopens the camera until the tray is full', async () => {
   await takeOne();
   Picker.launchCameraAsync.mockImplementation(async () => picked('jpeg 800x600'));
   await tapLast('Several shots in a row');
-  await waitFor(() => expect(trays.lights).toHaveLength(4));
+  await waitFor(() => expect(trays.lights).toHaveLength(4), { timeout: 20_000 });
   expect(Picker.launchCameraAsync).toHaveBeenCalledTimes(4);
 });
 
@@ -188,6 +192,7 @@ test('after a kill behind the camera the form reopens, with the photo in the tra
   await tapLast('Take photo');
   await waitFor(() => expect(Picker.launchCameraAsync).toHaveBeenCalled());
   await screen.unmount();
+  queries.clear();
 
   Picker.getPendingResultAsync.mockResolvedValueOnce(picked('jpeg 800x600'));
   await startApp();

@@ -3,7 +3,7 @@ import { useRoute } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
 import { useStore } from 'zustand';
 import { useAccount, useWorkspace } from '@/hooks/workspace';
-import { pickImages, type PhotoSource } from '@/services/device/image-picker';
+import { cameraClosed, pickImages, type PhotoSource } from '@/services/device/image-picker';
 import { removeTemporaryFile } from '@/services/device/temporary-files';
 import { showFailure } from '@/services/feedback';
 import type { KeptPhoto } from '@/services/outbox/kept-photos';
@@ -108,13 +108,15 @@ export function usePhotoCapture(options: CaptureOptions): PhotoCapture {
   async function capture(source: PhotoSource | 'series'): Promise<void> {
     setTrouble(NO_TROUBLE);
     let room = Math.max(1, options.room - preparing);
-    let images;
-    do {
+    for (;;) {
       const pick = pickImages.bind(null, source === 'library' ? source : 'camera', room);
-      images = await whilePicking(owner, destination, pick);
+      const images = await whilePicking(owner, destination, pick);
       receive(images.map((image) => ({ image, phase: options.phase })));
       room -= images.length;
-    } while (source === 'series' && images.length > 0 && room > 0);
+      if (source !== 'series' || images.length === 0 || room <= 0) return;
+      await cameraClosed?.();
+      if (!latest.current.onScreen) return;
+    }
   }
 
   function explain(error: unknown): void {

@@ -1,5 +1,5 @@
 import * as Picker from 'expo-image-picker';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { AppError } from '@/utils/app-error';
 
 export type PhotoSource = 'camera' | 'library';
@@ -16,8 +16,12 @@ export interface PickedImage {
   readTags(): Promise<CaptureTags | undefined>;
 }
 
-/** Whether the camera can open again by itself, for a series of shots. */
-export const cameraReopens: boolean = true;
+/**
+ * Resolves when the camera can open again by itself, for a series of shots. iOS hands over a shot
+ * while its camera is still sliding away, and presents nothing new until that is gone.
+ */
+export const cameraClosed: (() => Promise<void>) | null = () =>
+  new Promise((resolve) => setTimeout(resolve, Platform.OS === 'ios' ? 700 : 0));
 
 function imagesOf({ assets }: Picker.ImagePickerResult): PickedImage[] {
   return (assets ?? []).map(({ uri, fileName, exif }) => ({

@@ -1,7 +1,7 @@
 import type { CaptureTags, PhotoSource, PickedImage } from './image-picker';
 
-/** A browser opens the camera only on a tap. */
-export const cameraReopens: boolean = false;
+/** A browser opens the camera only on a tap, so it takes no series. */
+export const cameraClosed = null;
 
 async function readTags(file: File): Promise<CaptureTags | undefined> {
   const { parse } = await import('exifr/dist/lite.esm.js');
