@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { testPhoto } from '../server/test/support/images';
 import { expect, test } from './support/fixtures';
 import {
@@ -149,4 +150,33 @@ test('mark-up made in a form, in the outbox and on a saved photo reaches a colle
   await expect(viewerOf(colleague)).toContainText('配管の継ぎ目 ①');
   await expect(viewerOf(colleague).getByLabel('Marks: 3').locator('path')).toHaveCount(3);
   await expect(viewerOf(colleague).getByLabel(/Mark up|Remove photo/)).toHaveCount(0);
+});
+
+test('a record says how many of its photos are on their way, and when they cannot be listed', async ({
+  phone,
+  company,
+}) => {
+  const { id: propertyId } = await company.addProperty();
+  const photoIds = [randomUUID(), randomUUID(), randomUUID()];
+  const fields = {
+    propertyId,
+    category: 'water',
+    urgency: 'normal',
+    description: '水漏れ',
+    photoIds,
+  };
+  const { id: parentId } = await company.suzuki.create('/repairs', fields);
+  const upload = async (id) =>
+    company.suzuki.uploadPhoto(await testPhoto(), { id, parentType: 'repair', parentId });
+  await upload(photoIds[0]);
+  await phone.context.route('**/photos?*', (route) => route.fulfill({ status: 503 }));
+  await phone.signIn(company);
+  await phone.open(`repairs/${parentId}`);
+  await expect(phone.text('Earlier photos could not be loaded')).toBeVisible();
+  await phone.context.unroute('**/photos?*');
+  await phone.open(`repairs/${parentId}`);
+  await expect(phone.text('2 on their way')).toBeVisible();
+  await upload(photoIds[1]);
+  await expect(phone.text('1 on its way')).toBeVisible();
+  await expect(phone.role('group', 'Photos 2/30')).toContainText('鈴木 健');
 });

@@ -10,7 +10,7 @@ export const photos = wording(
     preparing: 'Preparing {{total}}',
     onTheirWay: '{{total}} on their way',
     oneOnItsWay: '1 on its way',
-    notLoaded: '{{total}} more could not be loaded',
+    notLoaded: 'Earlier photos could not be loaded. You can still add new ones.',
     addAs: 'Add as',
     refused: {
       cut_off: 'This file is cut off, so it is not a whole photo',
@@ -50,7 +50,7 @@ export const photos = wording(
     preparing: '{{total}}枚を準備中',
     onTheirWay: '{{total}}枚 到着待ち',
     oneOnItsWay: '1枚 到着待ち',
-    notLoaded: 'ほか{{total}}枚を読み込めませんでした',
+    notLoaded: 'これまでの写真を読み込めませんでした。追加はできます。',
     addAs: '追加する写真',
     refused: {
       cut_off: 'ファイルが途中で切れています',

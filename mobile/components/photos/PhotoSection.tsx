@@ -40,7 +40,7 @@ export function PhotoSection(props: PhotoSectionProps): ReactNode {
   const enqueue = useEnqueue();
   const editing = useSavedPhotoEditing();
   const list = useParentPhotos(parentType, parent);
-  const { data: photos = [], error, count, onTheirWay } = list;
+  const { data: photos = [], error, count, onTheirWay, incomplete } = list;
   const [chosenPhase, setPhase] = useState<PhotoPhase>();
   const phase =
     chosenPhase ?? (photos.some((photo) => photo.phase === 'after') ? 'after' : 'before');
@@ -54,20 +54,19 @@ export function PhotoSection(props: PhotoSectionProps): ReactNode {
       enqueue([photoIntent(photo, { parentType, parentId: parent.id, phase: pickedAs })], place),
   });
   const adding = { capture, count: count + onTheirWay, limit };
-  const missing = count - photos.filter((photo) => photo.delivery !== 'failed').length;
 
   return (
     <SectionCard title={`${title ?? t('photos.title')} ${count}/${limit}`}>
-      <RefreshFailure {...list} />
-      {error && missing > 0 && (
+      {!incomplete && <RefreshFailure {...list} />}
+      {error && incomplete && (
         <Banner
           icon="cloud-offline"
-          text={t('photos.notLoaded', { total: missing })}
+          text={t('photos.notLoaded')}
           action={{ label: t('common.retry'), onPress: list.retry }}
         />
       )}
       <PhotoGrid photos={photos} editing={editing} withUploaders>
-        {!error && missing > 0 && <WaitingTile label={t('common.loading')} />}
+        {!error && incomplete && <WaitingTile label={t('common.loading')} />}
         {onTheirWay > 0 && (
           <WaitingTile
             icon="time-outline"

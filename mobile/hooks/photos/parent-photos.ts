@@ -16,6 +16,8 @@ export interface ParentPhotos extends Loadable<Shown<'photos'>[]> {
   count: number;
   /** Photos that it was saved with, and that another phone has yet to send. */
   onTheirWay: number;
+  /** It has photos, or may have, that this phone has not been able to list. */
+  incomplete: boolean;
 }
 
 /** A record's photos in the order taken, those in the outbox among them. */
@@ -25,11 +27,13 @@ export function useParentPhotos(parentType: PhotoParentType, parent: PhotoParent
   const touched = useOverlay().newerThan('photos', 0);
   const photos = list.data ?? [];
   const known = new Set([...photos, ...touched.map((one) => one.record)].map(({ id }) => id));
-  const isComplete = list.data !== undefined && !list.error;
+  const isCurrent = list.data !== undefined && !list.error;
   const shown = photos.filter((photo) => photo.delivery !== 'failed').length;
+  const count = isCurrent ? shown : Math.max(shown, parent.photoCount ?? 0);
   return {
     ...list,
-    count: isComplete ? shown : Math.max(shown, parent.photoCount ?? 0),
-    onTheirWay: isComplete ? (parent.photoIds ?? []).filter((id) => !known.has(id)).length : 0,
+    count,
+    incomplete: count > shown || (!list.data && parent.photoCount === undefined),
+    onTheirWay: isCurrent ? (parent.photoIds ?? []).filter((id) => !known.has(id)).length : 0,
   };
 }

@@ -5,7 +5,7 @@ import type { Workspace } from '@/services/session/workspace';
 import { AppError } from '@/utils/app-error';
 import { createSerial, type Serial } from '@/utils/serial';
 
-export type Reach = Pick<Workspace, 'api' | 'files' | 'connection'>;
+export type Reach = Pick<Workspace, 'api' | 'files'> & Partial<Pick<Workspace, 'connection'>>;
 
 const THUMBNAIL = '/thumbnail';
 
@@ -33,7 +33,7 @@ async function fetchOnce(api: ApiClient, url: string): Promise<string> {
 async function fetchThumbnail({ api, connection }: Reach, url: string): Promise<string> {
   const standIn = (): Promise<string | null> =>
     cachedMediaUri(cacheNameOf(url.slice(0, -THUMBNAIL.length)));
-  const atOnce = !connection.getState().online && (await standIn());
+  const atOnce = connection?.getState().online === false && (await standIn());
   if (atOnce) return atOnce;
   const inLane = lanes[turn++ % lanes.length] as Serial;
   try {
