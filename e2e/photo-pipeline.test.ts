@@ -207,11 +207,14 @@ test('the sample photos are upright in the grid and the viewer', async ({ phone,
   await expect(phone.text('arrow.heic: This is a HEIC photo')).toBeVisible();
   await expect.poll(repair.photos).toMatchObject(Array(3).fill({ width: 1200, height: 1800 }));
 
-  const cropped = await sharp(photos[0]).resize(115, 100).toBuffer();
+  // A label covers the foot of a tile.
+  const topOfTile = (bytes: Buffer) =>
+    sharp(bytes).resize(115, 100).extract({ left: 0, top: 0, width: 115, height: 75 }).toBuffer();
+  const cropped = await topOfTile(photos[0]);
   for (const index of [1, 2, 3]) {
     await expect
-      .poll(async () => difference(await tile(phone, index).screenshot(), cropped))
-      .toBeLessThan(15);
+      .poll(async () => difference(await topOfTile(await tile(phone, index).screenshot()), cropped))
+      .toBeLessThan(8);
     await tile(phone, index).click();
     const image = viewerOf(phone).getByRole('img', { name: `Photo ${index}` });
     await expect.poll(() => sizeShown(image)).toEqual([1200, 1800]);
