@@ -1,3 +1,4 @@
+import { fileURLToPath } from 'node:url';
 import { defineConfig } from 'vitest/config';
 import { findPostgres } from './server/test/support/postgres.ts';
 
@@ -12,6 +13,10 @@ export default defineConfig({
     projects: [
       { test: { name: 'units', include: ['{contract,server}/src/**/*.test.ts'] } },
       { test: { name: 'sqlite', ...server } },
+      {
+        resolve: { alias: { '@': fileURLToPath(new URL('mobile', import.meta.url)) } },
+        test: { name: 'phone', ...server, include: ['mobile/test/simulation/*.test.ts'] },
+      },
       ...(hasPostgres
         ? [
             {

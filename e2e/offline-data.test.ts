@@ -78,12 +78,13 @@ test('kept data shows while the server is slow, and a call gives up after 15 s',
   await expect(phone.text('メーターは北側')).toBeVisible();
   await expect(phone.text('Offline –')).toHaveCount(0);
 
-  const asked = phone.page.waitForRequest(`${phone.serverUrl}/repairs/${repair.id}`);
+  const repairUrl = `${phone.serverUrl}/repairs/${repair.id}`;
+  const asked = phone.page.waitForRequest(repairUrl);
   await phone.open(`repairs/${repair.id}`);
   await asked;
   await phone.context.clock.fastForward(15_000);
   await expect(phone.text('The server is taking too long')).toBeVisible();
-  await phone.context.unroute(calls);
+  await phone.context.route(repairUrl, (route) => route.continue());
   await phone.button('Retry').last().click();
   await expect(phone.text('天井から水漏れ').first()).toBeVisible();
 });

@@ -64,7 +64,7 @@ test('a refused photo holds nothing back, can be saved, and is not awaited once 
   expect((await download).suggestedFilename()).toMatch(/\.jpg$/);
 
   await phone.tap('Discard');
-  await phone.role('alertdialog').getByRole('button', { name: 'Discard' }).click();
+  await phone.role('dialog').getByRole('button', { name: 'Discard' }).click();
   await expect(phone.text('Everything has been sent')).toBeVisible();
   const [repair] = await company.suzuki.list('/repairs');
   expect([repair.photoCount, repair.photoIds.length]).toEqual([2, 2]);
@@ -88,7 +88,7 @@ test('two tabs share one outbox, in which waiting work can be corrected or disca
   await first.field('Description').fill('階段の照明');
   await first.tap(/^Save/);
   await entry('間違えた受付').getByRole('button', { name: 'Discard' }).click();
-  await first.role('alertdialog').getByRole('button', { name: 'Discard' }).click();
+  await first.role('dialog').getByRole('button', { name: 'Discard' }).click();
   await expect(second.button('Unsent 1')).toBeVisible();
 
   let posts = 0;

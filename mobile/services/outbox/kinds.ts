@@ -57,9 +57,9 @@ const kinds: { [Kind in StepKind]: KindRules<Kind> } = {
     lane: (comment) => comment.parentId,
   },
   toggle: {
-    send({ task, done, at }, { api }) {
+    send({ id, task, done, at }, { api }) {
       // An undo came after the completion that the user saw, whatever a slow clock says.
-      const tap = { done, at: !done && task.doneAt && task.doneAt > at ? task.doneAt : at };
+      const tap = { id, done, at: !done && task.doneAt && task.doneAt > at ? task.doneAt : at };
       return api.send('put', `/tasks/${task.id}/done`, recordSchemaOf('tasks'), tap);
     },
     lane: ({ task }) => task.id,

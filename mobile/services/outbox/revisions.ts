@@ -52,20 +52,28 @@ export function withoutPhoto(steps: Step[], photoId: string): Step[] {
   return [record, ...others, waiting({ kind: 'withdrawal', payload })];
 }
 
+/** Nothing of it shows anywhere else. The server clears away a meter's photo that went ahead. */
+function isWhollyOnPhone([record]: Step[]): boolean {
+  return isRevocable(record) && ['repair', 'report', 'reading'].includes(record?.kind ?? '');
+}
+
 /** Whether `withoutUnsent` would be allowed, and have something to do. */
 export function isDiscardable(steps: Step[]): boolean {
-  if (steps[0]?.kind !== 'photo' && isRevocable(steps[0])) return true;
+  if (isWhollyOnPhone(steps)) return true;
   const unsent = steps.filter((step) => isUnsent(step) && step.kind !== 'withdrawal');
   return unsent.length > 0 && unsent.every(isRevocable);
 }
 
-/** Gives up all that has not arrived. The server clears away a meter's photo that went ahead. */
+/** Gives up all that has not arrived. */
 export function withoutUnsent(steps: Step[]): Step[] {
   if (!isDiscardable(steps)) throw new AppError('may_have_arrived');
-  if (isUnsent(steps[0] as Step) && steps[0]?.kind !== 'photo') return [];
-  return steps
+  if (isWhollyOnPhone(steps)) return [];
+  const kept = steps.filter(
+    (step) => ['photo', 'withdrawal'].includes(step.kind) || !isUnsent(step),
+  );
+  return kept
     .filter((step) => step.kind === 'photo' && isUnsent(step))
-    .reduce((left, photo) => withoutPhoto(left, photo.payload.id), steps);
+    .reduce((left, photo) => withoutPhoto(left, photo.payload.id), kept);
 }
 
 /** A repair outlives the report that it was started from. */

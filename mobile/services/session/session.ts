@@ -15,7 +15,7 @@ import { tokenVault } from '@/services/device/token-vault';
 import { localUriOf } from '@/services/photos/media';
 import { createSerial } from '@/utils/serial';
 import { loadPreferences, preferences, savePreferences } from './preferences';
-import { openWorkspace, type Workspace } from './workspace';
+import { openWorkspace, type Device, type Workspace } from './workspace';
 
 const ACCOUNT_KEY = 'account';
 const SESSION_TOPIC = 'session';
@@ -61,8 +61,16 @@ function followAccount({ api, account, cache, refresher }: Workspace): void {
   });
 }
 
+const device: Device = {
+  ...{ cacheStorage, workStorage, openShelf, siblings },
+  keepPicture: localUriOf,
+  schedule(work, delayMs) {
+    const timer = setTimeout(work, delayMs);
+    return () => clearTimeout(timer);
+  },
+};
+
 async function open(stored: Session & { serverUrl: string }): Promise<Workspace> {
-  const device = { cacheStorage, workStorage, openShelf, siblings, keepPicture: localUriOf };
   const workspace = await openWorkspace(
     stored,
     device,

@@ -11,7 +11,7 @@ import { Drafts } from '@/services/outbox/drafts';
 import { sweepShelf } from '@/services/outbox/kept-photos';
 import { resourceOfKind } from '@/services/outbox/kinds';
 import { Ledger } from '@/services/outbox/ledger';
-import { Sender } from '@/services/outbox/sender';
+import { Sender, type SenderOptions } from '@/services/outbox/sender';
 import { LiveSocket } from '@/services/realtime/live-socket';
 import { Downloader } from '@/services/sync/downloader';
 import { Refresher } from '@/services/sync/refresher';
@@ -44,6 +44,7 @@ export interface Device {
   workStorage: KeyValueStore;
   openShelf: (owner: string) => FileShelf;
   siblings: Siblings;
+  schedule: SenderOptions['schedule'];
   /** Brings a photo into the phone's own cache. */
   keepPicture: (reach: Pick<Workspace, 'api' | 'files'>, url: string) => Promise<unknown>;
 }
@@ -67,7 +68,7 @@ function withRoomFrom(cache: Cache, storage: KeyValueStore): KeyValueStore {
 
 export async function openWorkspace(
   { serverUrl, token, user, company }: Session & { serverUrl: string },
-  { cacheStorage, workStorage, openShelf, siblings, keepPicture }: Device,
+  { cacheStorage, workStorage, openShelf, siblings, schedule, keepPicture }: Device,
   onSessionDead: (error: ApiError) => void,
 ): Promise<Workspace> {
   const owner = `${company.id}_${user.id}`;
@@ -94,10 +95,7 @@ export async function openWorkspace(
     api,
     files,
     siblings,
-    schedule(work, delayMs) {
-      const timer = setTimeout(work, delayMs);
-      return () => clearTimeout(timer);
-    },
+    schedule,
     async onDelivered(step, record) {
       if (record && step.kind !== 'withdrawal')
         await cache.noteWritten(resourceOfKind[step.kind], record);

@@ -1,0 +1,81 @@
+import assert from 'node:assert/strict';
+import { needOf } from '@/services/outbox/kinds';
+
+const authorOf = (record) =>
+  record.createdBy ??
+  record.authorUserId ??
+  record.authorId ??
+  record.readBy ??
+  record.uploaderUserId;
+
+const tables = {
+  repair: 'repairs',
+  report: 'reports',
+  reading: 'meterReadings',
+  comment: 'comments',
+  photo: 'photos',
+};
+
+/** Throws unless the server and the phones hold what their users were led to believe. */
+export async function checkPromises({ db, since, users, leftOnPhones, approverId }) {
+  const unsent = new Map(leftOnPhones.map((left) => [left.step.payload.id, left]));
+  const isFailed = (id) => {
+    const step = unsent.get(id)?.step;
+    return Boolean(step) && (step.state === 'refused' || isFailed(needOf(step)));
+  };
+
+  for (const { step, user, hasFile } of leftOnPhones) {
+    const { id } = step.payload;
+    assert(isFailed(id), `A ${step.kind} is stuck, with no reason given`);
+    assert(step.kind !== 'photo' || hasFile, 'An unsent photo has lost its file');
+    const belief = users.beliefs.get(id);
+    assert.equal(belief?.user.id, user.id, 'Work shows in another user’s outbox');
+    if (step.state !== 'refused') continue;
+    const deserved = {
+      unreadable_image: belief.isSound === false,
+      meter_lower: step.kind === 'reading',
+      not_found: users.beliefs.get(needOf(step))?.status !== 'saved',
+    };
+    assert(deserved[step.refusal.code], `A good ${step.kind} was refused: ${step.refusal.code}`);
+  }
+
+  const changes = await db
+    .selectFrom('changes')
+    .select(['type', 'recordId'])
+    .where('position', '>', since)
+    .execute();
+  const creations = changes
+    .filter(({ type }) => type.endsWith('.created'))
+    .map(({ recordId }) => recordId);
+  assert.equal(new Set(creations).size, creations.length, 'Something arrived twice');
+
+  const find = (table, id) =>
+    db.selectFrom(table).selectAll().where('id', '=', id).executeTakeFirst();
+  let arrivedRepairs = 0;
+  for (const { id, kind, status, user, descriptions, parentId } of users.beliefs.values()) {
+    const record = await find(tables[kind], id);
+    if (status === 'saved') assert(record || isFailed(id), `A saved ${kind} was lost`);
+    if (!record) continue;
+    assert(status === 'saved' || status === 'unsure', `A ${kind} that was ${status} arrived`);
+    assert.equal(authorOf(record), user.id, `A ${kind} arrived under another’s name`);
+    if (parentId) assert.equal(record.parentId, parentId, `A ${kind} is on the wrong record`);
+    if (kind === 'repair') {
+      arrivedRepairs += 1;
+      assert(descriptions.includes(record.description), 'A correction was lost');
+    }
+    for (const photoId of JSON.parse(record.photoIds ?? '[]')) {
+      assert((await find('photos', photoId)) || unsent.has(photoId), 'A photo is awaited for ever');
+    }
+  }
+
+  // Each repair is urgent, and the company has one approver.
+  const notices = changes.filter(({ type }) => type === 'notification.created');
+  const noticed = await Promise.all(notices.map(({ recordId }) => find('notifications', recordId)));
+  const urgent = noticed.filter(({ userId }) => userId === approverId);
+  assert.equal(urgent.length, arrivedRepairs, 'The approver was not told once of each repair');
+
+  for (const [taskId, { done, sure, user }] of users.taps) {
+    const { doneBy } = await find('tasks', taskId);
+    if (sure) assert.equal(doneBy, done ? user.id : null, 'A task is not as its last tap left it');
+  }
+}

@@ -1,0 +1,91 @@
+import { setImmediate as settle } from 'node:timers/promises';
+import axios from 'axios';
+import { isUnsent } from '@/services/outbox/entries';
+import { addApplication } from '../../../server/test/support/records';
+import { inject, Network } from './network';
+import { checkPromises } from './promises';
+import { PHONES } from './schedules';
+import { SimulatedPhone } from './simulated-phone';
+import { Users } from './users';
+
+/** More than any schedule needs. What has not gone by then never will. */
+const MOST_REQUESTS_TO_DRAIN = 400;
+
+async function flow(network, requests) {
+  for (let left = requests; left > 0 && network.waiting.length > 0; left -= 1) {
+    await network.decide(0, 'delivered');
+    await settle();
+  }
+}
+
+const mishaps = {
+  decide: (_phone, { pick, fate }, network) => network.decide(pick, fate),
+  flow: (_phone, { requests }, network) => flow(network, requests),
+  straggle: (_phone, { pick }, network) => network.releaseStraggler(pick),
+  passTime: ({ hardware }) => [...hardware.timers].forEach((retry) => retry()),
+  killSoon: ({ hardware }, { writes, takesEffect }) => hardware.killAt(writes, takesEffect),
+  restart: (phone) => phone.restart(),
+  fillDisk: ({ hardware }) => (hardware.isFull = true),
+  freeDisk: ({ hardware }) => (hardware.isFull = false),
+  skewClock: (phone, { ms }) => (phone.skewMs = ms),
+  switchUser: (phone) => phone.switchUser(),
+};
+
+/** With every fault gone, each user signs in once more. Returns the steps that are still unsent. */
+async function drain(phone, network) {
+  const left = [];
+  phone.hardware.repair();
+  for (let turn = 0; turn < phone.sessions.length; turn += 1) {
+    // The first user is not restarted: the sender's own retries must be enough.
+    if (turn > 0) await phone.switchUser();
+    for (let round = 0; round < 3; round += 1) {
+      mishaps.passTime(phone);
+      await settle();
+      await flow(network, MOST_REQUESTS_TO_DRAIN);
+    }
+    const { ledger, owner } = phone.workspace;
+    await ledger.load();
+    for (const step of ledger.entries.flatMap(({ steps }) => steps.filter(isUnsent))) {
+      const hasFile = phone.hardware.files.has(`${owner}/${step.payload.file}`);
+      left.push({ step, user: phone.user, hasFile });
+    }
+  }
+  return left;
+}
+
+/** Plays one schedule at a building of its own, and throws if a promise was broken. */
+export async function runSchedule({ world, company, sessions, jpeg }, schedule) {
+  const phones = Array.from({ length: PHONES }, () => new SimulatedPhone(sessions));
+  const [unit] = (await company.addProperty({ units: [{ number: '101' }] })).units;
+  const titles = phones.flatMap((_, index) => sessions.map(({ user }) => `${index} ${user.id}`));
+  const { tasks } = await addApplication(company, unit, { tasks: titles });
+  const taskOf = (phone) =>
+    tasks.find(({ title }) => title === `${phones.indexOf(phone)} ${phone.user.id}`);
+  const users = new Users({ propertyId: unit.propertyId, unitId: unit.id, taskOf }, jpeg);
+  const { db } = company.scope;
+  const { position: since } = await db
+    .selectFrom('changes')
+    .select('position')
+    .orderBy('position', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+
+  const network = new Network((request) => inject(world.app, request));
+  axios.defaults.adapter = network.adapter;
+  try {
+    for (const phone of phones) await phone.restart();
+    for (const event of schedule) {
+      const phone = phones[event.phone];
+      await (mishaps[event.type] ?? users[event.type].bind(users))(phone, event, network);
+      await settle();
+      for (const one of phones) if (!one.hardware.process.alive) await one.restart();
+    }
+    for (const { hardware } of phones) hardware.repair();
+    const leftOnPhones = [];
+    for (const phone of phones) leftOnPhones.push(...(await drain(phone, network)));
+    while (network.stragglers.length > 0) await network.releaseStraggler(0);
+    await checkPromises({ db, since, users, leftOnPhones, approverId: company.tanaka.id });
+  } finally {
+    for (const phone of phones) void phone.workspace?.close();
+  }
+}

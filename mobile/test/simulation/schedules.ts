@@ -1,0 +1,44 @@
+import { DAY_MS } from '@genba/contract';
+import fc from 'fast-check';
+import { fates } from './network';
+
+export const PHONES = 2;
+
+const pick = fc.nat(7);
+const phone = fc.nat(PHONES - 1);
+/** False is a file that the server refuses. */
+const soundness = fc.nat(4).map((number) => number < 4);
+const photos = fc.array(soundness, { maxLength: 3 });
+
+const event = (weight, type, fields = {}) => ({
+  weight,
+  arbitrary: fc.record({ type: fc.constant(type), phone, ...fields }, { noNullPrototype: true }),
+});
+
+/** A run of things that users do and that happen to their phones. */
+export const schedules = fc.array(
+  fc.oneof(
+    event(3, 'saveRepair', { photos, fromReport: fc.boolean(), pick }),
+    event(2, 'saveReport', { photos }),
+    event(2, 'saveReading', { photo: soundness, value: fc.nat(9) }),
+    event(2, 'saveComment', { photos, pick }),
+    event(1, 'savePhotos', { photos, pick }),
+    event(2, 'toggleTask'),
+    event(2, 'correct', { pick }),
+    event(1, 'discard', { pick }),
+    event(2, 'discardPhoto', { pick }),
+    event(1, 'retry', { pick }),
+    event(1, 'confirmReplaced'),
+    event(12, 'decide', { pick, fate: fc.constantFrom(...fates) }),
+    event(6, 'flow', { requests: fc.integer({ min: 1, max: 4 }) }),
+    event(2, 'straggle', { pick }),
+    event(4, 'passTime'),
+    event(2, 'killSoon', { writes: fc.nat(4), takesEffect: fc.boolean() }),
+    event(1, 'restart'),
+    event(1, 'fillDisk'),
+    event(2, 'freeDisk'),
+    event(1, 'skewClock', { ms: fc.integer({ min: -3 * DAY_MS, max: 3 * DAY_MS }) }),
+    event(1, 'switchUser'),
+  ),
+  { maxLength: 60, size: 'max' },
+);
