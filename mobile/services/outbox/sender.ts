@@ -5,9 +5,10 @@ import { ApiError } from '@/services/api/errors';
 import type { FileShelf } from '@/services/device/file-shelf';
 import type { Siblings } from '@/services/device/siblings';
 import { backoffMs } from '@/utils/backoff';
-import { isUnsent, type OutboxEntry, type Step, type StepKind } from './entries';
-import { laneOf, needOf, sendStep, type RecordOfKind } from './kinds';
+import type { OutboxEntry, Step, StepKind } from './entries';
+import { sendStep, type RecordOfKind } from './kinds';
 import type { Ledger } from './ledger';
+import { dueSteps, type Due } from './sending-order';
 
 /** Enough to keep a slow link full between one photo's last byte and its answer. */
 const AT_ONCE = 3;
@@ -24,29 +25,6 @@ export interface SenderOptions {
     record: RecordOfKind<StepKind>,
     entry: OutboxEntry,
   ) => void | Promise<void>;
-}
-
-interface Due {
-  entry: OutboxEntry;
-  step: Step;
-}
-
-/** The steps that may go now: records first, since they are small and photos wait for them. */
-function dueSteps(entries: OutboxEntry[]): Due[] {
-  const unsent = entries.flatMap((entry) =>
-    entry.steps.filter(isUnsent).map((step) => ({ entry, step })),
-  );
-  const unsentIds = new Set(unsent.map(({ step }) => step.payload.id));
-  const busyLanes = new Set<string>();
-  const due = unsent.filter(({ step }) => {
-    if (step.state === 'refused') return false;
-    const [need, lane] = [needOf(step), laneOf(step)];
-    const isFirstInLane = lane === null || !busyLanes.has(lane);
-    if (lane !== null) busyLanes.add(lane);
-    return isFirstInLane && !(need !== null && unsentIds.has(need));
-  });
-  const isPhoto = ({ step }: Due): boolean => step.kind === 'photo';
-  return [...due.filter((one) => !isPhoto(one)), ...due.filter(isPhoto)];
 }
 
 /** Sends what the ledger holds until all of it has arrived or been refused. */

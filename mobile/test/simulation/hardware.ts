@@ -33,7 +33,7 @@ export class Hardware {
     const write = async (effect, grows) => {
       await null;
       if (!process.alive) return never();
-      const fuse = this.fuse?.writes-- === 0 ? this.fuse : null;
+      const fuse = this.fuse && this.fuse.writes-- === 0 ? this.fuse : null;
       const fits = !(grows && this.isFull);
       if (fits && (fuse?.takesEffect ?? true)) effect();
       if (fuse) {

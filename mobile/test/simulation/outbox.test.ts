@@ -50,7 +50,13 @@ afterEach(() => {
 
 it(
   'delivers each saved item once under its author, or keeps it with a reason',
-  () => fc.assert(keepsItsPromises, { seed, numRuns, includeErrorInReport: true }),
+  () =>
+    fc.assert(keepsItsPromises, {
+      seed,
+      numRuns,
+      includeErrorInReport: true,
+      endOnFailure: !process.env.GENBA_SHRINK,
+    }),
   60_000 + numRuns * 2000,
 );
 
