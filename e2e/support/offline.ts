@@ -68,3 +68,23 @@ export async function preparedPhone(newPhone, company, loginId = 'sato'): Promis
   await Promise.all([phone.installed(), readyOffline(phone)]);
   return phone;
 }
+
+/** Writes rows as an earlier run of the app would have. A file is an array of bytes. */
+export function putRows(phone: Phone, store: 'work' | 'files', rows) {
+  return phone.page.evaluate(
+    ([name, entries]) =>
+      new Promise((resolve) => {
+        const opening = indexedDB.open(name);
+        opening.onupgradeneeded = () => opening.result.createObjectStore('rows');
+        opening.onsuccess = () => {
+          const writing = opening.result.transaction('rows', 'readwrite');
+          for (const [key, value] of entries) {
+            const stored = typeof value === 'string' ? value : new Uint8Array(value).buffer;
+            writing.objectStore('rows').put(stored, key);
+          }
+          writing.oncomplete = () => resolve(null);
+        };
+      }),
+    [`genba-${store}`, rows],
+  );
+}
