@@ -24,7 +24,8 @@ export const taskFilter = z.object({
 });
 
 /** The wanted state and the time of the tap, so that a late delivery means the same. */
-export const taskDoneInput = z.object({ done: z.boolean(), at: instant });
+/** `id` names the tap, so that sending it again has no second effect. */
+export const taskDoneInput = z.object({ id: id.optional(), done: z.boolean(), at: instant });
 export type TaskDoneInput = z.output<typeof taskDoneInput>;
 
 /** One's own completion can be undone for 24 h. Anything else needs an approver. */

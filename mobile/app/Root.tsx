@@ -9,7 +9,6 @@ import { useStore } from 'zustand';
 import { EmptyState, Feedback } from '@/components/base';
 import { WorkspaceProvider } from '@/contexts/WorkspaceProvider';
 import { keepAppForOffline } from '@/services/device/hosting';
-import { startCrashReports } from '@/services/session/crash-reports';
 import { followLanguage } from '@/services/session/language';
 import { followOtherTabs, resumeSession, session } from '@/services/session/session';
 import { startBackgroundRuns } from '@/services/sync/background';
@@ -18,7 +17,13 @@ import { SignedInNavigator, SignedOutNavigator } from './Navigators';
 void preventAutoHideAsync();
 void loadAsync(Ionicons.font).catch(() => {});
 followLanguage();
-void startCrashReports();
+// A build without a DSN holds none of Sentry's code.
+if (process.env.EXPO_PUBLIC_SENTRY_DSN) {
+  const dsn = process.env.EXPO_PUBLIC_SENTRY_DSN;
+  import('@/services/session/crash-reports')
+    .then(({ reportCrashes }) => reportCrashes(dsn))
+    .catch(() => {});
+}
 // The system may start the app for this alone, without drawing anything.
 startBackgroundRuns();
 

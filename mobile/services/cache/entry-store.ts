@@ -105,7 +105,7 @@ export class EntryStore {
     });
   }
 
-  /** Gives up what is least needed, so that a full disk can take the user's own work. */
+  /** Frees as much as the largest row takes. */
   makeRoom(): Promise<boolean> {
     return this.unlessClosed(async () => {
       await this.evict(MOST_ROW_CHARACTERS);

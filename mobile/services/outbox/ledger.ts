@@ -44,6 +44,9 @@ export interface LedgerState {
 const filesOf = (entry: OutboxEntry | null): string[] =>
   (entry?.steps ?? []).flatMap((step) => (step.kind === 'photo' ? [step.payload.file] : []));
 
+const contentOf = (intents: Intent[]): string =>
+  JSON.stringify(intents.map(({ payload }) => payload));
+
 /** A whole record can be given as a place; only its names are stored. */
 function namesOf(place: EntryPlace | null): EntryPlace | null {
   if (!place) return null;
@@ -111,17 +114,24 @@ export class Ledger {
     });
   }
 
-  /** Resolves once the work is durable. A record that is already here is corrected. */
+  /** Resolves once the work is durable. Adding the same work again changes nothing. */
   async add(intents: [Intent, ...Intent[]], place: EntryPlace | null): Promise<void> {
     const { id } = intents[0].payload;
-    await this.change(id, (stored) => ({
-      format: OUTBOX_FORMAT,
-      id,
-      position: stored?.position ?? (this.entries.at(-1)?.position ?? 0) + 1,
-      savedAt: stored?.savedAt ?? this.options.now(),
-      place: namesOf(place),
-      steps: stored ? corrected(stored.steps, intents) : intents.map(waiting),
-    }));
+    await this.change(id, (stored) => {
+      // Two tabs may have taken up one draft. Neither's work may vanish behind the other's.
+      if (stored && contentOf(stored.steps) !== contentOf(intents))
+        throw new AppError('already_exists');
+      return (
+        stored ?? {
+          format: OUTBOX_FORMAT,
+          id,
+          position: (this.entries.at(-1)?.position ?? 0) + 1,
+          savedAt: this.options.now(),
+          place: namesOf(place),
+          steps: intents.map(waiting),
+        }
+      );
+    });
   }
 
   /** Replaces an entry whose record has surely not arrived. */

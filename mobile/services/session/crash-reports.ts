@@ -1,4 +1,4 @@
-import type { ErrorEvent } from '@sentry/react-native';
+import { init, setTag, setUser, type ErrorEvent } from '@sentry/react-native';
 import { session, type SessionState } from './session';
 
 /** The engine words these from the code alone. Any other message may quote what a user typed. */
@@ -19,28 +19,25 @@ function withoutTenantData({
   return { ...event, exception: values && { values } };
 }
 
-/** Reports unhandled errors to Sentry, in a build that has a DSN. No other build holds its code. */
-export async function startCrashReports(): Promise<void> {
-  if (process.env.EXPO_PUBLIC_SENTRY_DSN) {
-    const sentry = await import('@sentry/react-native').catch(() => null);
-    if (!sentry) return;
-    sentry.init({
-      dsn: process.env.EXPO_PUBLIC_SENTRY_DSN,
-      sendDefaultPii: false,
-      // These reach the native half too, whose crash reports do not pass through `beforeSend`.
-      maxBreadcrumbs: 0,
-      enableAutoSessionTracking: false,
-      enableAutoPerformanceTracing: false,
-      enableCaptureFailedRequests: false,
-      sendClientReports: false,
-      beforeSend: withoutTenantData,
-    });
-    const tagUser = ({ workspace }: SessionState): void => {
-      const user = workspace?.account.getState().user;
-      sentry.setUser(user ? { id: user.id } : null);
-      sentry.setTag('companyId', user?.companyId);
-    };
-    tagUser(session.getState());
-    session.subscribe(tagUser);
-  }
+function tagUser({ workspace }: SessionState): void {
+  const user = workspace?.account.getState().user;
+  setUser(user ? { id: user.id } : null);
+  setTag('companyId', user?.companyId);
+}
+
+/** Reports unhandled errors to Sentry. If it cannot be reached, the app carries on silently. */
+export function reportCrashes(dsn: string): void {
+  init({
+    dsn,
+    sendDefaultPii: false,
+    // These reach the native half too, whose crash reports do not pass through `beforeSend`.
+    maxBreadcrumbs: 0,
+    enableAutoSessionTracking: false,
+    enableAutoPerformanceTracing: false,
+    enableCaptureFailedRequests: false,
+    sendClientReports: false,
+    beforeSend: withoutTenantData,
+  });
+  tagUser(session.getState());
+  session.subscribe(tagUser);
 }

@@ -50,7 +50,7 @@ export interface Device {
 }
 
 /** What can be fetched again gives way to what cannot, once between two writes that succeed. */
-function withRoomFrom(cache: Cache, storage: KeyValueStore): KeyValueStore {
+function withRoomFrom(downloader: Downloader, storage: KeyValueStore): KeyValueStore {
   let hasGivenWay = false;
   return {
     ...storage,
@@ -58,7 +58,7 @@ function withRoomFrom(cache: Cache, storage: KeyValueStore): KeyValueStore {
       await storage.setMany(entries).catch(async (error: unknown) => {
         if (hasGivenWay) throw error;
         hasGivenWay = true;
-        await cache.entries.makeRoom();
+        await downloader.giveWay();
         await storage.setMany(entries);
       });
       hasGivenWay = false;
@@ -87,8 +87,16 @@ export async function openWorkspace(
   const refresher = new Refresher(api, cache);
   const socket = new LiveSocket({ serverUrl, token, onSessionDead });
   const files = openShelf(owner);
+  const today = (): string => dayAt(Date.now(), account.getState().company.timeZone);
+  const downloader = new Downloader({
+    api,
+    cache,
+    userId: user.id,
+    today,
+    keepPicture: (url) => keepPicture({ api, files }, url),
+  });
   const now = (): string => new Date().toISOString();
-  const storage = withRoomFrom(cache, workStorage);
+  const storage = withRoomFrom(downloader, workStorage);
   const ledger = new Ledger({ owner, storage, files, siblings, now });
   const drafts = new Drafts(storage, owner);
   const sender = new Sender(ledger, {
@@ -106,15 +114,6 @@ export async function openWorkspace(
   await Promise.all([cache.load(), ledger.load()]);
   await drafts.load(new Set(ledger.entries.map((entry) => entry.id)));
   sweepShelf(files, ledger, drafts).catch(() => {});
-
-  const today = (): string => dayAt(Date.now(), account.getState().company.timeZone);
-  const downloader = new Downloader({
-    api,
-    cache,
-    userId: user.id,
-    today,
-    keepPicture: (url) => keepPicture({ api, files }, url),
-  });
 
   const buildOverlay = (): { current: Overlay } => ({
     current: new Overlay(

@@ -59,6 +59,17 @@ export class Downloader {
     return (this.running ??= this.run());
   }
 
+  /** Gives up what is least needed, so that a full disk can take the user's own work. */
+  async giveWay(): Promise<void> {
+    await this.options.cache.entries.makeRoom();
+    await this.noteIncomplete();
+    this.readiness.setState({ phase: 'full' });
+  }
+
+  private noteIncomplete(): Promise<void> {
+    return this.options.cache.freshness.note([], { downloadedTo: null });
+  }
+
   stop(): void {
     this.stopped = true;
     clearTimeout(this.resting);
@@ -74,6 +85,7 @@ export class Downloader {
         return this.wasComplete ? 'ready' : 'waiting';
       },
     );
+    if (phase === 'full') await this.noteIncomplete();
     this.running = null;
     if (this.stopped) return;
     this.readiness.setState({ phase });
@@ -125,7 +137,7 @@ export class Downloader {
     this.readiness.setState({ done, total });
     if (changed.length >= WORTH_SHOWING) {
       this.readiness.setState({ phase: 'downloading' });
-      await cache.freshness.note([], { downloadedTo: null });
+      await this.noteIncomplete();
     }
 
     const fetchedIds: string[] = [];

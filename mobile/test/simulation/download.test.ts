@@ -78,6 +78,19 @@ it('keeps only own, scheduled and opened properties when there are more than 1,0
   expect(Math.max(...sizes)).toBeLessThan(2 * MEGABYTE);
 });
 
+it('gives up fetched data so that a full disk still takes the user’s work', async () => {
+  const company = await world.addCompany();
+  await company.addProperty();
+  const app = await startApp(company.sato);
+  await app.download();
+  Object.defineProperty(app.hardware, 'isFull', { get: () => app.keptPacks().length > 0 });
+
+  const payload = { id: 'note', parentType: 'post', parentId: 'post', body: '了解です' };
+  await app.ledger.add([{ kind: 'comment', payload }], null);
+  expect([...app.hardware.work.values()].join()).toContain('了解です');
+  expect(app.downloader.readiness.getState().phase).toBe('full');
+});
+
 it('says when storage is full, and finishes once there is room', async () => {
   const company = await world.addCompany();
   const property = await company.addProperty();

@@ -6,7 +6,7 @@ import type { createOnce } from '../../../server/src/scope/create-once';
 import { testPhoto } from '../../../server/test/support/images';
 import { startWorld } from '../../../server/test/support/world';
 import { runSchedule } from './run-schedule';
-import { schedules } from './schedules';
+import { knownTraps, schedules } from './schedules';
 
 const numRuns = Number(process.env.GENBA_SCHEDULES ?? 50);
 const seed = Number(process.env.GENBA_SEED ?? 1);
@@ -54,6 +54,7 @@ it(
     fc.assert(keepsItsPromises, {
       seed,
       numRuns,
+      examples: knownTraps,
       includeErrorInReport: true,
       endOnFailure: !process.env.GENBA_SHRINK,
     }),

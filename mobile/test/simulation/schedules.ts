@@ -42,3 +42,22 @@ export const schedules = fc.array(
   ),
   { maxLength: 60, size: 'max' },
 );
+
+const onOnePhone = (...events) => [events.map((event) => ({ phone: 0, ...event }))];
+
+/** Schedules that every run plays first. */
+export const knownTraps = [
+  // A reading whose photo is refused must not hold up the meter's next one.
+  onOnePhone(
+    { type: 'saveReading', photo: false, value: 0 },
+    { type: 'saveReading', photo: true, value: 0 },
+  ),
+  // On a fast clock, a late copy of a completion looks newer than its undo.
+  onOnePhone(
+    { type: 'skewClock', ms: DAY_MS },
+    { type: 'toggleTask' },
+    { type: 'flow', requests: 1 },
+    { type: 'decide', pick: 0, fate: 'repeated later' },
+    { type: 'toggleTask' },
+  ),
+];

@@ -11,6 +11,7 @@ import {
 import { inBatches } from '../../db/batches';
 import { fetchPage } from '../../db/paging';
 import { found, Refusal } from '../../refusal';
+import { createOnce } from '../../scope/create-once';
 import type { Reader, Write } from '../../scope/scope';
 
 const caseKinds = {
@@ -86,11 +87,7 @@ async function publishTask(write: Write, task: Task): Promise<void> {
 }
 
 /** The first completion stands, and a tap older than the present state changes nothing. */
-export async function setTaskDone(
-  write: Write<User>,
-  id: string,
-  tap: TaskDoneInput,
-): Promise<Task> {
+async function applyTap(write: Write<User>, id: string, tap: TaskDoneInput): Promise<Task> {
   const { user } = write;
   const { done } = tap;
   const at = notAfter(tap.at, write.now());
@@ -111,4 +108,17 @@ export async function setTaskDone(
   const task = { ...before, ...state, doneByName: done ? user.displayName : null };
   await publishTask(write, task);
   return task;
+}
+
+/** A tap with an id counts once. Its time cannot tell a repeat when the phone's clock runs fast. */
+export async function setTaskDone(
+  write: Write<User>,
+  id: string,
+  tap: TaskDoneInput,
+): Promise<Task> {
+  const create = (): Promise<Task> => applyTap(write, id, tap);
+  if (!tap.id) return create();
+  const content = { id: tap.id, taskId: id, done: tap.done };
+  return (await createOnce(write, 'tap', content, { create, load: () => getTask(write, id) }))
+    .record;
 }
