@@ -53,7 +53,7 @@ test('a version-1 outbox and its drafts open and are sent, and a newer format is
 
   const { sato } = company;
   const [report] = await sato.list('/reports');
-  expect(report).toMatchObject({ photoCount: 1, photoIds: [] });
+  expect(report).toMatchObject({ photoCount: 1, photoIds: [expect.stringMatching(/2$/)] });
   expect(await sato.list('/repairs')).toMatchObject([
     { description: '受水槽から水漏れ', photoCount: 1 },
     { reportId: report.id, photoCount: 1 },
