@@ -163,6 +163,8 @@ describe('reading files', () => {
     const book = await workbook({ data: [['code'], ['P1']] });
     const sparse = await edited(book, (xml) => xml.replace('r="A2"', 'r="XFD900000"'));
     await expect(check('properties', sparse)).rejects.toThrow('spans more than');
+    const far = await edited(book, (xml) => xml.replace('<row r="2"', '<row r="999999999"'));
+    await expect(check('properties', far)).rejects.toThrow('spans more than');
     const huge = await edited(book, (xml) => xml);
     huge.writeUInt32LE(4e9, huge.indexOf('PK\x01\x02') + 24);
     const { status, body } = await shared.office.upload(

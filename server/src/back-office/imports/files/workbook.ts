@@ -1,3 +1,4 @@
+import { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 import readXlsxFile from 'read-excel-file/node';
 import yauzl from 'yauzl';
@@ -9,24 +10,42 @@ import { PastLimit, type Sheet } from './sheet';
 const MOST_UNPACKED_MB = 300;
 const MOST_PARTS = 5000;
 const MOST_CELLS = 20_000_000;
-const MOST_SHEET_ROWS = 1_048_576;
+const FILLED_CELL = /\br=["']([A-Z]+)(\d+)["'][^<>]{0,200}(?<!\/)>/g;
 
-/** The rows times the columns that a sheet's values reach over. The reader fills all of them. */
-function cellsSpanned(xml: string): number {
-  let rows = 0;
-  let widest = '';
-  for (const [, row] of xml.matchAll(/<(?:\w+:)?row\b[^<>]*?\br=["'](\d+)/g)) {
-    if (Number(row) > MOST_SHEET_ROWS) return Infinity;
-  }
-  for (const [, column = '', row] of xml.matchAll(
-    /\br=["']([A-Z]+)(\d+)["'][^<>]{0,200}(?<!\/)>/g,
-  )) {
-    rows = Math.max(rows, Number(row));
-    if (column.length > widest.length || (column.length === widest.length && column > widest)) {
-      widest = column;
+/** How far a sheet's values reach. The reader fills every cell up to there. */
+class Extent {
+  private rows = 0;
+  private widest = '';
+
+  add(xml: string): void {
+    // Excel's last row is 1,048,576.
+    if (/<(\w+:)?row\b[^<>]*?\br=["'](?!10[0-4]\d{4}\D)\d{7}/.test(xml)) this.rows = MOST_CELLS + 1;
+    for (const [, column = '', row] of xml.matchAll(FILLED_CELL)) {
+      this.rows = Math.max(this.rows, Number(row));
+      const isWider = (column.length - this.widest.length || (column > this.widest ? 1 : 0)) > 0;
+      if (isWider) this.widest = column;
     }
   }
-  return rows * [...widest].reduce((count, letter) => count * 26 + letter.charCodeAt(0) - 64, 0);
+
+  get cells(): number {
+    const columns = [...this.widest].reduce(
+      (count, letter) => count * 26 + letter.charCodeAt(0) - 64,
+      0,
+    );
+    return this.rows * Math.max(1, columns);
+  }
+}
+
+/** Pieces that split no tag. One character is one byte, so every byte comes back as it was. */
+async function* piecesOf(xml: Readable): AsyncGenerator<string> {
+  let rest = '';
+  for await (const chunk of xml as AsyncIterable<Buffer>) {
+    const text = chunk.toString('latin1');
+    const lastTag = text.lastIndexOf('<');
+    if (lastTag >= 0) yield rest + text.slice(0, lastTag);
+    rest = lastTag >= 0 ? text.slice(lastTag) : rest + text;
+  }
+  yield rest;
 }
 
 /** The reader takes `#N/A` for a blank, which would clear a field, and an era date for a number. */
@@ -51,12 +70,14 @@ async function checkedCopy(bytes: Buffer): Promise<Buffer> {
   const copy = new yazl.ZipFile();
   let cells = 0;
   for (const part of parts) {
-    const chunks = (await (await zip.openReadStreamPromise(part)).toArray()) as Buffer[];
-    // One character a byte, so every byte comes back as it was.
-    const xml = Buffer.concat(chunks).toString('latin1');
-    cells += cellsSpanned(xml);
+    const [extent, pieces] = [new Extent(), [] as Buffer[]];
+    for await (const xml of piecesOf(await zip.openReadStreamPromise(part))) {
+      extent.add(xml);
+      pieces.push(Buffer.from(mended(xml), 'latin1'));
+    }
+    cells += extent.cells;
     if (cells > MOST_CELLS) throw new PastLimit(fileMessages.tooManyCells(MOST_CELLS));
-    copy.addBuffer(Buffer.from(mended(xml), 'latin1'), part.fileName, { compressionLevel: 1 });
+    copy.addReadStream(Readable.from(pieces), part.fileName, { compressionLevel: 1 });
   }
   copy.end();
   return buffer(copy.outputStream);
