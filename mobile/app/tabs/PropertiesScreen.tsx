@@ -1,11 +1,10 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
-import { Column, Page, Row, SearchBox, Segmented } from '@/components/base';
+import { Column, Page, Row, Segmented } from '@/components/base';
 import { OutboxCount } from '@/components/outbox/OutboxCount';
-import { PropertyList } from '@/components/properties/PropertyList';
-import { PropertyMap } from '@/components/properties/PropertyMap';
-import { propertySorts, usePropertyControls } from '@/hooks/properties/browse';
+import { PropertyResults, PropertySearch, SortChoice } from '@/components/properties/Browsing';
+import { useQueryStore } from '@/hooks/properties/browse';
 
 const views = ['list', 'map'] as const;
 const TOGGLE_WIDTH = 96;
@@ -14,7 +13,7 @@ const ROOMY_WIDTH = 390;
 
 export function PropertiesScreen(): ReactNode {
   const { t } = useTranslation();
-  const { query, settled, change } = usePropertyControls();
+  const store = useQueryStore();
   const [view, setView] = useState<(typeof views)[number]>('list');
   const { width, fontScale } = useWindowDimensions();
   const isRoomy = width / fontScale >= ROOMY_WIDTH;
@@ -28,7 +27,6 @@ export function PropertiesScreen(): ReactNode {
       />
     </View>
   );
-  const Content = view === 'list' ? PropertyList : PropertyMap;
   return (
     <Page
       body="list"
@@ -43,29 +41,15 @@ export function PropertiesScreen(): ReactNode {
         <>
           <Row>
             <Column grow>
-              <SearchBox
-                placeholder={t('places.search')}
-                value={query.typed}
-                onChange={(typed) => change({ typed })}
-              />
+              <PropertySearch store={store} />
             </Column>
             {!isRoomy && toggle}
           </Row>
-          {view === 'list' && (
-            <Segmented
-              label={t('properties.sort')}
-              options={propertySorts.map((value) => ({
-                value,
-                label: t(`properties.sorts.${value}`),
-              }))}
-              value={query.sort}
-              onChange={(sort) => change({ sort })}
-            />
-          )}
+          {view === 'list' && <SortChoice store={store} />}
         </>
       }
     >
-      <Content query={settled} change={change} />
+      <PropertyResults store={store} view={view} />
     </Page>
   );
 }

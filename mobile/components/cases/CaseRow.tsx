@@ -1,7 +1,12 @@
-import type { Application, MoveOut, Task } from '@genba/contract';
+import {
+  openApplicationStatuses,
+  type Application,
+  type MoveOut,
+  type Task,
+} from '@genba/contract';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DeliveryBadge, Icon, IconRow, Label, Row } from '@/components/base';
+import { Badge, DeliveryBadge, Icon, IconRow, Label, Row } from '@/components/base';
 import { useFormats } from '@/hooks/formats';
 import { useAppNavigation } from '@/hooks/navigation';
 import type { Shown } from '@/services/cache/overlay';
@@ -26,10 +31,13 @@ export const CaseRow = memo(function CaseRow({ item }: { item: Application | Mov
   const [navigation, format] = [useAppNavigation(), useFormats()];
   const isMoveIn = 'moveInDate' in item;
   const delivery = item.tasks.map((task: Shown<'tasks'>) => task.delivery).find(Boolean);
+  const ending = isMoveIn
+    ? !openApplicationStatuses.includes(item.status) && t(`terms.applicationStatus.${item.status}`)
+    : item.status === 'closed' && t('terms.moveOutStatus.closed');
   return (
     <IconRow
       icon={isMoveIn ? 'enter' : 'exit'}
-      tone={isMoveIn ? 'success' : 'warning'}
+      tone={ending ? 'neutral' : isMoveIn ? 'success' : 'warning'}
       title={placeName(item)}
       subtitle={
         isMoveIn
@@ -41,8 +49,9 @@ export const CaseRow = memo(function CaseRow({ item }: { item: Application | Mov
         navigation.push('Case', { type: isMoveIn ? 'application' : 'moveout', id: item.id })
       }
     >
-      {delivery && (
-        <Row>
+      {(ending || delivery) && (
+        <Row wrap gap="xs">
+          {ending && <Badge label={ending} />}
           <DeliveryBadge delivery={delivery} />
         </Row>
       )}

@@ -6,6 +6,8 @@ import { EventRow } from '@/components/schedule/EventRow';
 import { useFormats, useToday } from '@/hooks/formats';
 import { useOwnEvents } from '@/hooks/home/agenda';
 import { useAppNavigation } from '@/hooks/navigation';
+import { focusOf } from '@/hooks/schedule/focus';
+import { useWorkspace } from '@/hooks/workspace';
 import type { Cached } from '@/services/cache/entry-store';
 
 function DayEvents({ events }: { events: ScheduleEvent[] }): ReactNode {
@@ -18,14 +20,14 @@ function DayEvents({ events }: { events: ScheduleEvent[] }): ReactNode {
 export function AgendaCard({ answer }: { answer: Cached<Home> }): ReactNode {
   const { t } = useTranslation();
   const [navigation, format, today] = [useAppNavigation(), useFormats(), useToday()];
+  const workspace = useWorkspace();
   const tomorrow = addDays(today, 1);
+  function openThisWeek(): void {
+    focusOf(workspace).setState({ day: null });
+    navigation.navigate('Tabs', { screen: 'Schedule', params: { view: 'week' } });
+  }
   return (
-    <SectionCard
-      title={t('home.today', { day: format.day(today) })}
-      onViewAll={() =>
-        navigation.navigate('Tabs', { screen: 'Schedule', params: { view: 'week' } })
-      }
-    >
+    <SectionCard title={t('home.today', { day: format.day(today) })} onViewAll={openThisWeek}>
       <DayEvents events={useOwnEvents(answer, today)} />
       <Label role="heading" aria-level={2} variant="strong">
         {t('home.tomorrow', { day: format.day(tomorrow) })}

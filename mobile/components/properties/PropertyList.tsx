@@ -31,13 +31,14 @@ function FallbackBanner({ fallback, locate }: BrowsedProperties): ReactNode {
 export const PropertyList = memo(function PropertyList({
   query,
   change,
-}: Omit<PropertyControls, 'settled'>): ReactNode {
+}: PropertyControls): ReactNode {
   const browsed = useBrowsedProperties(query);
   return (
     <DistanceOrigin value={browsed.origin}>
       <RecordList
         // Recycled rows would keep their old order for a screen reader.
         key={`${query.sort}/${browsed.origin !== null}`}
+        subject={`${query.mineOnly}/${query.typed}`}
         list={browsed}
         Row={PropertyRow}
         empty={useEmptyProperties(browsed, change)}

@@ -68,7 +68,7 @@ function Pinned({ places, unplaced, size, subject }: PinnedProps): ReactNode {
 export const PropertyMap = memo(function PropertyMap({
   query,
   change,
-}: Omit<PropertyControls, 'settled'>): ReactNode {
+}: PropertyControls): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const [size, setSize] = useState<Size>();

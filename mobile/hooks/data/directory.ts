@@ -10,7 +10,12 @@ export interface PropertyIndex {
   byName(): Property[];
   /** Those of `among` whose name, reading, code or address holds every typed word. */
   search(among: Property[], typed: string): Property[];
+  /** Readies the search a slice at a time, ahead of the first keystroke. Returns what stops it. */
+  prepareSearch(): () => void;
 }
+
+/** Few enough to fold within a frame on a slow phone. */
+const SLICE = 200;
 
 const indexes = new WeakMap<Property[], PropertyIndex>();
 
@@ -38,6 +43,15 @@ function indexOf(byCode: Property[]): PropertyIndex {
       return among.filter((property) =>
         words.every((word) => searchTextOf(property).includes(word)),
       );
+    },
+    prepareSearch() {
+      let timer: ReturnType<typeof setTimeout>;
+      function prepareFrom(start: number): void {
+        byCode.slice(start, start + SLICE).forEach(searchTextOf);
+        if (searchTexts.size < byCode.length) timer = setTimeout(prepareFrom, 0, start + SLICE);
+      }
+      timer = setTimeout(prepareFrom, 0, 0);
+      return () => clearTimeout(timer);
     },
   };
   indexes.set(byCode, index);

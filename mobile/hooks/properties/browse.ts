@@ -1,6 +1,7 @@
 import type { Position, Property } from '@genba/contract';
-import { useDeferredValue, useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { AppState } from 'react-native';
+import { createStore, type StoreApi } from 'zustand';
 import type { Loadable } from '@/hooks/data/cached';
 import { usePropertyIndex } from '@/hooks/data/directory';
 import { nearestFirst, usePosition, type PositionState } from '@/hooks/forms/places';
@@ -44,6 +45,7 @@ function useRetryOnReturn(enabled: boolean, locate: PositionState['locate']): vo
 /** Filters and sorts on the phone, so it works without signal. */
 export function useBrowsedProperties({ typed, sort, mineOnly }: PropertyQuery): BrowsedProperties {
   const { data: index, error, retry } = usePropertyIndex();
+  useEffect(() => index?.prepareSearch(), [index]);
   const userId = useAccount().user.id;
   const byDistance = sort === 'distance';
   const { position, failure, locate } = usePosition({ enabled: byDistance, ask: true });
@@ -64,15 +66,12 @@ export function useBrowsedProperties({ typed, sort, mineOnly }: PropertyQuery): 
 
 export interface PropertyControls {
   query: PropertyQuery;
-  /** Lags behind `query`, so that the controls answer before the list is drawn. */
-  settled: PropertyQuery;
   change: (change: Partial<PropertyQuery>) => void;
 }
 
-export function usePropertyControls(): PropertyControls {
-  const [query, setQuery] = useState<PropertyQuery>({ typed: '', sort: 'name', mineOnly: false });
-  const [change] = useState(
-    () => (next: Partial<PropertyQuery>) => setQuery((current) => ({ ...current, ...next })),
-  );
-  return { query, settled: useDeferredValue(query), change };
+/** A store, so that a keystroke draws the search box again and not the page around it. */
+export function useQueryStore(): StoreApi<PropertyQuery> {
+  return useState(() =>
+    createStore<PropertyQuery>(() => ({ typed: '', sort: 'name', mineOnly: false })),
+  )[0];
 }
