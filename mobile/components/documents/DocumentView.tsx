@@ -35,7 +35,7 @@ function PdfView({ uri, onError }: Omit<ZoomedImageProps, 'label'>): ReactNode {
 }
 
 function ImageView(props: ZoomedImageProps): ReactNode {
-  const code = useOnDemand('zoomed-image', () => import('./ZoomedImage'));
+  const code = useOnDemand('heavy', () => import('@/components/heavy'));
   return code.data ? <code.data.ZoomedImage {...props} /> : <Awaiting {...code} />;
 }
 

@@ -7,7 +7,7 @@ import type { PhotoViewerProps } from './PhotoViewer';
 import { PhotoTile, TileGrid } from './Tiles';
 
 function LoadedViewer(props: PhotoViewerProps): ReactNode {
-  const { data, error } = useOnDemand('viewer', () => import('./PhotoViewer'));
+  const { data, error } = useOnDemand('heavy', () => import('@/components/heavy'));
   const { onClose } = props;
   useEffect(() => {
     if (!error) return;

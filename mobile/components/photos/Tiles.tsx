@@ -19,7 +19,7 @@ export function TileGrid({ children }: { children: ReactNode }): ReactNode {
 }
 
 function TileMarks(props: MarksProps): ReactNode {
-  const { data } = useOnDemand('marks', () => import('./Marks'));
+  const { data } = useOnDemand('heavy', () => import('@/components/heavy'));
   return data && <data.Marks {...props} />;
 }
 
