@@ -12,8 +12,8 @@ import { Inbox } from './inbox';
 const LOOK_EVERY_MS = 1000;
 const RETRY_AFTER_MS = 30_000;
 /** After refreshing `out`, wait this many times as long as it took. */
-const REST_FACTOR = 10;
-const LONGEST_REST_MS = 60_000;
+const REST_FACTOR = 4;
+const LONGEST_REST_MS = 30_000;
 
 /** Does a turn of work on a company's folder. Returns how long to wait before the next. */
 type Turn = (company: CompanyRecord) => Promise<number>;
