@@ -2,7 +2,8 @@ import { createHash } from 'node:crypto';
 import { cpSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { basename, dirname, join } from 'node:path';
-import { gzipSync } from 'node:zlib';
+import { promisify } from 'node:util';
+import { brotliCompress, constants, gzip } from 'node:zlib';
 import { buildSync } from 'esbuild';
 import { runExpo } from './expo.mts';
 
@@ -38,11 +39,18 @@ const files = readdirSync('dist', { recursive: true, encoding: 'utf8' })
   .sort();
 
 const digest = createHash('sha256');
-for (const path of files) {
-  const bytes = readFileSync(`dist/${path}`);
-  digest.update(bytes);
-  if (/\.(m?js|css|ttf)$/.test(path)) writeFileSync(`dist/${path}.gz`, gzipSync(bytes));
+for (const path of files) digest.update(readFileSync(`dist/${path}`));
+
+/** Browsers ask for Brotli only under HTTPS and on localhost, so there is a gzip copy too. */
+async function precompress(path: string): Promise<void> {
+  const bytes = readFileSync(path);
+  // The highest quality saves a tenth more, and takes twenty times as long.
+  const params = { [constants.BROTLI_PARAM_QUALITY]: 9 };
+  writeFileSync(`${path}.br`, await promisify(brotliCompress)(bytes, { params }));
+  writeFileSync(`${path}.gz`, await promisify(gzip)(bytes));
 }
+const compressible = files.filter((path) => /\.(m?js|css|ttf)$/.test(path));
+await Promise.all(compressible.map((path) => precompress(`dist/${path}`)));
 
 // A PDF comes from the server, so its viewer is of no use offline.
 const keptOffline = files.filter((path) => !path.startsWith('vendor/pdfjs-dist/'));

@@ -1,4 +1,4 @@
-import { extname } from 'node:path';
+import { basename, extname } from 'node:path';
 import helmet from '@fastify/helmet';
 import fastifyStatic from '@fastify/static';
 import { Refusal } from '../refusal';
@@ -6,6 +6,8 @@ import type { Api } from './api';
 import { sendProblem } from './problems';
 
 const MAPBOX = 'https://api.mapbox.com';
+const NAMED_BY_CONTENT = /[.-][0-9a-f]{32}[.@]/;
+const FOR_EVER = 'public, max-age=31536000, immutable';
 
 /** Hosts the web build under `/app/`. Every path without an extension is a screen of the app. */
 export async function serveWebApp(api: Api, root: string): Promise<void> {
@@ -36,7 +38,14 @@ export async function serveWebApp(api: Api, root: string): Promise<void> {
           },
         },
       });
-      await web.register(fastifyStatic, { root, preCompressed: true, schemaHide: true });
+      await web.register(fastifyStatic, {
+        root,
+        preCompressed: true,
+        schemaHide: true,
+        setHeaders(reply, path) {
+          if (NAMED_BY_CONTENT.test(basename(path))) void reply.header('cache-control', FOR_EVER);
+        },
+      });
       web.setNotFoundHandler((request, reply) => {
         const isScreen = request.method === 'GET' && !extname(request.url.split('?')[0] ?? '');
         if (request.url === '/app') void reply.redirect('/app/');
