@@ -11,3 +11,18 @@ export function companyTable(name: string, columns: string, key: string[] = ['id
 export function references(column: string, table: string): string {
   return `foreign key ("companyId", "${column}") references "${table}" ("companyId", "id")`;
 }
+
+/**
+ * Ends an index with a column of long text, so that a search reads the index alone. PostgreSQL
+ * would refuse rows of a few kilobytes there, so it goes without.
+ */
+export function searchedInSqlite(column: string): string {
+  return `, "${column}" /* SQLite */`;
+}
+
+export function forPostgres(statement: string): string {
+  // Byte order is what SQLite uses, and what cursors rely on, whatever the cluster's locale.
+  return statement
+    .replaceAll('" text', '" text collate "C"')
+    .replace(/, "\w+" \/\* SQLite \*\//, '');
+}

@@ -1,6 +1,7 @@
 import { Migrator, sql, type Kysely, type Migration } from 'kysely';
 import type { Database } from '../database';
 import type { Tables } from '../tables';
+import { forPostgres } from './ddl';
 import { storePlannerHints } from './planner-hints';
 import { coreSchema } from './v1/core';
 import { importSchema } from './v1/imports';
@@ -26,10 +27,8 @@ export async function runStatements(
   dialect: Database['dialect'],
   statements: string[],
 ): Promise<void> {
-  // Byte order is what SQLite uses, and what cursors rely on, whatever the cluster's locale.
-  const textType = dialect === 'postgres' ? '" text collate "C"' : '" text';
   for (const statement of statements) {
-    await sql.raw(statement.replaceAll('" text', textType)).execute(db);
+    await sql.raw(dialect === 'postgres' ? forPostgres(statement) : statement).execute(db);
   }
   if (dialect === 'sqlite') await storePlannerHints(db);
 }

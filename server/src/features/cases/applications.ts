@@ -5,12 +5,16 @@ import {
   type Page,
   type PageQuery,
 } from '@genba/contract';
+import { sql } from 'kysely';
 import { countRows } from '../../db/count';
 import { fetchPage } from '../../db/paging';
 import { found } from '../../refusal';
 import type { Reader } from '../../scope/scope';
 import { caseLabels, caseListDirection } from './listing';
 import { withTasks } from './tasks';
+
+// Written out, since an index of open cases serves only a query that repeats its condition.
+const openStatuses = openApplicationStatuses.map((status) => sql.lit(status));
 
 function selectMatching(
   { db }: Reader,
@@ -21,7 +25,7 @@ function selectMatching(
   if (from) query = query.where('moveInDate', '>=', from);
   if (to) query = query.where('moveInDate', '<=', to);
   if (open !== undefined) {
-    query = query.where('applications.status', open ? 'in' : 'not in', openApplicationStatuses);
+    query = query.where('applications.status', open ? 'in' : 'not in', openStatuses);
   }
   if (needsAction === undefined) return query;
   return query.where((eb) => {
@@ -30,7 +34,7 @@ function selectMatching(
       .select('tasks.id')
       .whereRef('tasks.parentId', '=', 'applications.id')
       .where('tasks.doneAt', 'is', null);
-    const isOpen = eb('applications.status', 'in', openApplicationStatuses);
+    const isOpen = eb('applications.status', 'in', openStatuses);
     const waiting = eb.and([isOpen, eb.exists(openTasks)]);
     return needsAction ? waiting : eb.not(waiting);
   });

@@ -1,4 +1,5 @@
 import type { MoveOut, MoveOutFilter, Page, PageQuery } from '@genba/contract';
+import { sql } from 'kysely';
 import { countRows } from '../../db/count';
 import { fetchPage } from '../../db/paging';
 import { found } from '../../refusal';
@@ -11,7 +12,8 @@ function selectMatching({ db }: Reader, { propertyId, open, from, to }: MoveOutF
   if (propertyId) query = query.where('moveOuts.propertyId', '=', propertyId);
   if (from) query = query.where('moveOutDate', '>=', from);
   if (to) query = query.where('moveOutDate', '<=', to);
-  return open === undefined ? query : query.where('moveOuts.status', open ? '!=' : '=', 'closed');
+  if (open === undefined) return query;
+  return query.where('moveOuts.status', open ? '!=' : '=', sql.lit('closed'));
 }
 
 function selectMoveOuts(reader: Reader, filter: MoveOutFilter = {}) {

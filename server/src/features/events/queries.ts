@@ -6,7 +6,7 @@ import {
   type PageQuery,
   type ScheduleEvent,
 } from '@genba/contract';
-import type { InferResult } from 'kysely';
+import { sql, type InferResult } from 'kysely';
 import { fetchPage } from '../../db/paging';
 import { found } from '../../refusal';
 import type { Reader } from '../../scope/scope';
@@ -30,6 +30,15 @@ export function toEvent({ companyId, ...row }: EventRow): ScheduleEvent {
   return { ...row, allDay: row.allDay === 1 };
 }
 
+/** Where the list of events that end after `since` begins, so that it need not walk the past. */
+function selectFirstStart({ db }: Reader, since: string) {
+  // For a bare `min("start")`, the databases would walk the past here instead.
+  return db
+    .selectFrom('events as ahead')
+    .select(sql<string>`min(${sql.ref('ahead.start')} || '')`.as('start'))
+    .where('ahead.end', '>', since);
+}
+
 /** Every event that touches the company's days `from` to `to`, the earliest first. */
 export function listEvents(
   reader: Reader,
@@ -37,7 +46,11 @@ export function listEvents(
 ): Promise<Page<ScheduleEvent>> {
   const { timeZone } = reader.company;
   let query = selectEvents(reader);
-  if (from) query = query.where('events.end', '>', startOfDay(from, timeZone));
+  const since = from && startOfDay(from, timeZone);
+  if (since) query = query.where('events.end', '>', since);
+  if (since && !assigneeIds && !propertyId) {
+    query = query.where('events.start', '>=', selectFirstStart(reader, since));
+  }
   if (to) query = query.where('events.start', '<', startOfDay(addDays(to, 1), timeZone));
   if (assigneeIds) query = query.where('events.assigneeId', 'in', assigneeIds);
   if (propertyId) query = query.where('events.propertyId', '=', propertyId);

@@ -79,10 +79,26 @@ export async function latestReadingsOf(
   reader: Reader,
   propertyIds: readonly string[],
 ): Promise<MeterReading[]> {
+  const metered = await reader.db
+    .selectFrom('properties')
+    .select('id')
+    .where('id', 'in', propertyIds)
+    .where((eb) =>
+      eb.exists(
+        eb
+          .selectFrom('meterReadings')
+          .select('propertyId')
+          .whereRef('propertyId', '=', 'properties.id'),
+      ),
+    )
+    .execute();
+  if (metered.length === 0) return [];
+  const meteredIds = metered.map(({ id }) => id);
+
   const latestIds = (meterType: MeterType) =>
     reader.db
       .selectFrom('units as metered')
-      .where('metered.propertyId', 'in', propertyIds)
+      .where('metered.propertyId', 'in', meteredIds)
       .where('metered.archived', '=', 0)
       .select((eb) =>
         eb

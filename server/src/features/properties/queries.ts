@@ -13,8 +13,25 @@ import type { CompanyTables } from '../../db/tables';
 import { found } from '../../refusal';
 import type { Reader, Write } from '../../scope/scope';
 
-function toProperty({ sortKey, ...row }: Selectable<CompanyTables['properties']>): Property {
-  return { ...row, archived: row.archived === 1, vacantCount: vacantCountOf(row) };
+function toProperty(row: Selectable<CompanyTables['properties']>): Property {
+  return {
+    id: row.id,
+    companyId: row.companyId,
+    code: row.code,
+    name: row.name,
+    nameKana: row.nameKana,
+    address: row.address,
+    lat: row.lat,
+    lng: row.lng,
+    assigneeId: row.assigneeId,
+    accessNotes: row.accessNotes,
+    patrolEveryDays: row.patrolEveryDays,
+    cleaningEveryDays: row.cleaningEveryDays,
+    archived: row.archived === 1,
+    unitCount: row.unitCount,
+    occupiedCount: row.occupiedCount,
+    vacantCount: vacantCountOf(row),
+  };
 }
 
 export function listProperties(

@@ -6,6 +6,7 @@ import {
   type Unit,
   type User,
 } from '@genba/contract';
+import { sql } from 'kysely';
 import { countRows } from '../../db/count';
 import { fetchPage } from '../../db/paging';
 import { Refusal } from '../../refusal';
@@ -17,7 +18,10 @@ import { getUnit, toUnit } from '../properties/units';
 /** The contract's `needsRenewal` as a query, over the buildings that are still managed. */
 function selectDueUnits(reader: Reader) {
   const { from, to } = renewalWindow(todayOf(reader));
-  const retired = reader.db.selectFrom('properties').select('id').where('archived', '=', 1);
+  const retired = reader.db
+    .selectFrom('properties')
+    .select('id')
+    .where('archived', '=', sql.lit(1));
   return reader.db
     .selectFrom('units')
     .where('renewalDate', '>=', from)

@@ -12,6 +12,7 @@ import { fetchPage } from '../../db/paging';
 import { found } from '../../refusal';
 import type { Reader } from '../../scope/scope';
 import { photoSummaryColumns, photoSummaryOf } from '../photos/queries';
+import { selectPropertyOf } from '../unit-property';
 
 export function selectRepairs({ db }: Reader) {
   return db
@@ -44,12 +45,13 @@ export function listRepairs(
   reader: Reader,
   filter: RepairFilter & PageQuery,
 ): Promise<Page<Repair>> {
-  const { status, unassigned } = filter;
+  const { status, unassigned, unitId } = filter;
   let query = selectRepairs(reader);
   for (const column of ['urgency', 'propertyId', 'unitId', 'reportId', 'assigneeId'] as const) {
     const wanted = filter[column];
     if (wanted) query = query.where(`repairs.${column}`, '=', wanted);
   }
+  if (unitId) query = query.where('repairs.propertyId', '=', selectPropertyOf(reader, unitId));
   if (status === 'open') query = query.where('repairs.priority', '>', repairPriorities.closed);
   else if (status) query = query.where('repairs.status', '=', status);
   if (unassigned) query = query.where('repairs.assigneeId', 'is', null);

@@ -1,4 +1,4 @@
-import { companyTable, references } from '../ddl';
+import { companyTable, references, searchedInSqlite } from '../ddl';
 
 const property = references('propertyId', 'properties');
 const unit = references('unitId', 'units');
@@ -56,6 +56,8 @@ export const coreSchema: string[] = [
     "unitCount" integer not null default 0, "occupiedCount" integer not null default 0,
     unique ("companyId", "code"), ${assignee}`,
   ),
+  `create index "propertiesByAssignee" on "properties" ("companyId", "assigneeId", "sortKey", "id")`,
+  `create index "archivedProperties" on "properties" ("companyId", "id") where "archived" = 1`,
   `create index "propertiesInOrder" on "properties" ("companyId", "sortKey", "id")`,
 
   companyTable(
@@ -66,6 +68,7 @@ export const coreSchema: string[] = [
     "renewedFor" text, "archived" integer not null default 0,
     unique ("companyId", "propertyId", "number"), ${property}`,
   ),
+  `create index "unitsInOrder" on "units" ("companyId", "propertyId", "sortKey", "id")`,
   `create index "unitsByRenewal" on "units" ("companyId", "renewalDate", "id", "status", "archived", "renewedFor", "propertyId")`,
 
   companyTable(
@@ -80,7 +83,7 @@ export const coreSchema: string[] = [
     "assigneeId" text, unique ("companyId", "code"), ${property}, ${unit}, ${assignee}`,
   ),
   `create index "applicationsByDate" on "applications" ("companyId", "moveInDate", "id")`,
-  `create index "applicationsByStatus" on "applications" ("companyId", "status", "moveInDate", "id")`,
+  `create index "openApplications" on "applications" ("companyId", "moveInDate", "id") where "status" in ('received', 'screening', 'contracted')`,
   `create index "applicationsByProperty" on "applications" ("companyId", "propertyId", "moveInDate", "id")`,
 
   companyTable(
@@ -90,6 +93,7 @@ export const coreSchema: string[] = [
     unique ("companyId", "code"), ${property}, ${unit}, ${assignee}`,
   ),
   `create index "moveOutsByDate" on "moveOuts" ("companyId", "moveOutDate", "id")`,
+  `create index "openMoveOuts" on "moveOuts" ("companyId", "moveOutDate", "id") where "status" != 'closed'`,
   `create index "moveOutsByProperty" on "moveOuts" ("companyId", "propertyId", "moveOutDate", "id")`,
 
   companyTable(
@@ -126,7 +130,10 @@ export const coreSchema: string[] = [
     unique ("companyId", "number"), ${property}, ${unit}, ${assignee},
     ${references('reportId', 'reports')}, ${references('createdBy', 'users')}`,
   ),
-  `create index "repairsInOrder" on "repairs" ("companyId", "priority", "number")`,
+  `create index "repairsInOrder" on "repairs" ("companyId", "priority", "number"${searchedInSqlite('searchText')})`,
+  `create index "repairsByStatus" on "repairs" ("companyId", "status", "priority", "number")`,
+  `create index "repairsByUrgency" on "repairs" ("companyId", "urgency", "priority", "number")`,
+  `create index "repairsByAssignee" on "repairs" ("companyId", "assigneeId", "priority", "number") where "assigneeId" is not null`,
   `create index "repairsByProperty" on "repairs" ("companyId", "propertyId", "priority", "number")`,
   `create unique index "repairsByCode" on "repairs" ("companyId", "code") where "code" is not null`,
   `create index "repairsByReport" on "repairs" ("companyId", "reportId") where "reportId" is not null`,
@@ -164,7 +171,8 @@ export const coreSchema: string[] = [
   ),
   `create index "readingsByMeter" on "meterReadings" ("companyId", "unitId", "meterType", "readAt", "id")`,
   `create index "readingsByProperty" on "meterReadings" ("companyId", "propertyId", "readAt", "id")`,
-  `create index "readingsByTime" on "meterReadings" ("companyId", "readAt", "id", "meterType")`,
+  `create index "readingsByType" on "meterReadings" ("companyId", "meterType", "readAt", "id")`,
+  `create index "readingsByTime" on "meterReadings" ("companyId", "readAt", "id")`,
 
   companyTable(
     'requests',
@@ -173,6 +181,7 @@ export const coreSchema: string[] = [
     "decisionComment" text, "decidedAt" text, "submittedAt" text, "createdAt" text not null,
     ${references('applicantId', 'users')}, ${references('approverId', 'users')}`,
   ),
+  `create index "requestsByTime" on "requests" ("companyId", "createdAt", "id")`,
   `create index "requestsByApplicant" on "requests" ("companyId", "applicantId", "createdAt", "id")`,
   `create index "requestsByStatus" on "requests" ("companyId", "status", "createdAt", "id")`,
 
@@ -191,7 +200,8 @@ export const coreSchema: string[] = [
     "createdAt" text not null, ${property}, ${unit},
     ${references('authorId', 'users')}, ${references('doneBy', 'users')}`,
   ),
-  `create index "postsByTime" on "posts" ("companyId", "createdAt", "id")`,
+  `create index "postsByTime" on "posts" ("companyId", "createdAt", "id"${searchedInSqlite('mentions')})`,
+  `create index "openPosts" on "posts" ("companyId", "createdAt", "id") where "doneAt" is null`,
   `create index "postsByProperty" on "posts" ("companyId", "propertyId", "createdAt", "id")`,
 
   companyTable(
@@ -208,7 +218,9 @@ export const coreSchema: string[] = [
     "description" text not null, "createdBy" text,
     unique ("companyId", "code"), ${property}, ${assignee}, ${references('createdBy', 'users')}`,
   ),
-  `create index "eventsByEnd" on "events" ("companyId", "end")`,
+  `create index "eventsByStart" on "events" ("companyId", "start", "id")`,
+  `create index "eventsByProperty" on "events" ("companyId", "propertyId", "start", "id")`,
+  `create index "eventsByEnd" on "events" ("companyId", "end", "start")`,
   `create index "eventsByAssignee" on "events" ("companyId", "assigneeId", "end")`,
 
   companyTable(
