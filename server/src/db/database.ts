@@ -10,6 +10,8 @@ export interface Database {
   dialect: 'sqlite' | 'postgres';
   reader: Kysely<Tables>;
   writer: Kysely<Tables>;
+  /** A transaction whose statements do not wait for each other's answers, where that saves time. */
+  pipelined?<Result>(work: (db: Kysely<Tables>) => Promise<Result>): Promise<Result>;
   /** Hears which company any process has committed changes for, where the database can tell. */
   listen?(heard: (companyId: string) => void): () => Promise<void>;
   close(): Promise<void>;

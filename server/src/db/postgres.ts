@@ -1,8 +1,9 @@
 import { once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { Kysely, PostgresDialect } from 'kysely';
+import type { Kysely } from 'kysely';
 import pg from 'pg';
 import { CHANGES_CHANNEL, type Database } from './database';
+import { borrow, queriesThrough } from './postgres-statements';
 import type { Tables } from './tables';
 
 /** Keep-alive probes find a host that vanished without closing its connections. */
@@ -12,16 +13,44 @@ const connecting = {
   keepAliveInitialDelayMillis: 10_000,
 };
 const RECONNECT_AFTER_MS = 500;
+/** A new connection drops the prepared statements that are no longer used. */
+const maxLifetimeSeconds = 600;
 
 // Every bigint here (counts, yen, feed positions) fits a double, as it does in SQLite.
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 
-function pooled(connectionString: string, max: number): Kysely<Tables> {
-  const pool = new pg.Pool({ connectionString, max, ...connecting });
+function openPool(config: pg.PoolConfig): pg.Pool {
+  const pool = new pg.Pool({ ...config, ...connecting, maxLifetimeSeconds });
   // A dropped connection fails its query, or leaves the pool; unheard, it would end the process.
   pool.on('error', () => {});
   pool.on('connect', (client) => client.on('error', () => {}));
-  return new Kysely({ dialect: new PostgresDialect({ pool }) });
+  return pool;
+}
+
+function queriesOn(pool: pg.Pool): Kysely<Tables> {
+  return queriesThrough(
+    () => borrow(pool),
+    () => pool.end(),
+  );
+}
+
+/** Kysely's own transaction handle sends one statement at a time. This one sends each at once. */
+async function pipelined<Result>(
+  pool: pg.Pool,
+  work: (db: Kysely<Tables>) => Promise<Result>,
+): Promise<Result> {
+  const connection = await borrow(pool);
+  let isBroken = false;
+  const held = { ...connection, release: (broken = false) => void (isBroken ||= broken) };
+  const db = queriesThrough(
+    () => Promise.resolve(held),
+    () => Promise.resolve(),
+  );
+  try {
+    return await db.transaction().execute(() => work(db));
+  } finally {
+    connection.release(isBroken);
+  }
 }
 
 /** Keeps one connection listening, and makes a new one whenever it is lost. */
@@ -55,15 +84,16 @@ function listen(connectionString: string, heard: (companyId: string) => void): (
 }
 
 export function connectPostgres(url: string): Database {
-  const reader = pooled(url, 10);
-  const writer = pooled(url, 5);
+  const reading = openPool({ connectionString: url, max: 10 });
+  const writing = openPool({ connectionString: url, max: 5, pipeline: true });
   return {
     dialect: 'postgres',
-    reader,
-    writer,
+    reader: queriesOn(reading),
+    writer: queriesOn(writing),
+    pipelined: (work) => pipelined(writing, work),
     listen: (heard) => listen(url, heard),
     async close() {
-      await Promise.all([reader.destroy(), writer.destroy()]);
+      await Promise.all([reading.end(), writing.end()]);
     },
   };
 }

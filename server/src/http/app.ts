@@ -20,6 +20,9 @@ import { serveReference } from './reference';
 import { acceptUploads } from './uploads';
 import { serveWebApp } from './web-app';
 
+/** Up to the size of a page, compressing on the spot costs less than setting up a stream. */
+const PAGE_BYTES = 64 * 1024;
+
 export interface AppOptions {
   log: FastifyBaseLogger;
   /** The folder of the web build. */
@@ -86,7 +89,11 @@ export async function buildApp(runtime: Runtime, options: AppOptions): Promise<A
     done();
   });
 
-  await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
+  await app.register(compress, {
+    encodings: ['gzip'],
+    globalDecompression: false,
+    syncThreshold: PAGE_BYTES,
+  });
   await acceptUploads(app);
   boundConnections(app);
   await serveReference(app);

@@ -1,4 +1,4 @@
-import { sql, type Transaction } from 'kysely';
+import { sql, type Kysely } from 'kysely';
 import { inBatches } from '../db/batches';
 import { CHANGES_CHANNEL, type Database } from '../db/database';
 import type { Tables } from '../db/tables';
@@ -57,9 +57,9 @@ export class Committer {
       await new Promise(setImmediate);
       const jobs = waiting.splice(0, MOST_WRITES_PER_COMMIT);
       try {
-        const { replies, published } = await this.database.writer
-          .transaction()
-          .execute((transaction) => this.apply(transaction, companyId, jobs));
+        const { replies, published } = await this.inTransaction((transaction) =>
+          this.apply(transaction, companyId, jobs),
+        );
         for (const reply of replies) reply();
         if (published) this.onChanges(companyId);
       } catch (error) {
@@ -69,9 +69,13 @@ export class Committer {
     this.queues.delete(companyId);
   }
 
+  private inTransaction<Result>(work: (db: Kysely<Tables>) => Promise<Result>): Promise<Result> {
+    return this.database.pipelined?.(work) ?? this.database.writer.transaction().execute(work);
+  }
+
   /** Returns the replies, refusals included, to give once the commit holds. */
   private async apply(
-    transaction: Transaction<Tables>,
+    transaction: Kysely<Tables>,
     companyId: string,
     jobs: Job[],
   ): Promise<{ replies: (() => void)[]; published: boolean }> {
@@ -90,15 +94,19 @@ export class Committer {
 
     for (const job of jobs) {
       const publishedBefore = changes.length;
-      if (shared) await sql`savepoint job`.execute(transaction);
-      try {
-        const result = await job.work(db, (change) => changes.push(change));
-        replies.push(() => job.resolve(result));
-      } catch (error) {
-        if (!shared) throw error;
+      // Statements run in the order sent, so the job need not wait for its savepoint.
+      const [marked, worked] = await Promise.allSettled([
+        shared ? sql`savepoint job`.execute(transaction) : null,
+        (async () => job.work(db, (change) => changes.push(change)))(),
+      ]);
+      if (marked.status === 'rejected') throw marked.reason;
+      if (worked.status === 'fulfilled') {
+        replies.push(() => job.resolve(worked.value));
+      } else {
+        if (!shared) throw worked.reason;
         await sql`rollback to savepoint job`.execute(transaction);
         changes.length = publishedBefore;
-        replies.push(() => job.reject(error));
+        replies.push(() => job.reject(worked.reason));
       }
     }
 

@@ -8,6 +8,8 @@ import {
   type SignInInput,
   type User,
 } from '@genba/contract';
+import type { InferResult } from 'kysely';
+import { gathered } from '../../db/gathered';
 import { Refusal } from '../../refusal';
 import type { Runtime } from '../../runtime';
 import { openScope, type CompanyRecord, type Scope } from '../../scope/scope';
@@ -65,8 +67,8 @@ export interface Authenticated {
   sessionId: string;
 }
 
-export async function authenticateSession(runtime: Runtime, token: string): Promise<Authenticated> {
-  const row = await runtime.database.reader
+function selectSessions({ database }: Runtime) {
+  return database.reader
     .selectFrom('sessions')
     .innerJoin('companies', 'companies.id', 'sessions.companyId')
     .innerJoin('users', (join) =>
@@ -75,9 +77,29 @@ export async function authenticateSession(runtime: Runtime, token: string): Prom
         .onRef('users.id', '=', 'sessions.userId'),
     )
     .select([...companyColumns, 'sessions.id as sessionId', 'userId', 'lastUsedAt', 'ended'])
-    .select(['loginId', 'displayName', 'role', 'isActive'])
-    .where('tokenHash', '=', hashSecret(token))
-    .executeTakeFirst();
+    .select(['tokenHash', 'loginId', 'displayName', 'role', 'isActive']);
+}
+
+type SessionRow = InferResult<ReturnType<typeof selectSessions>>[number];
+
+const finders = new WeakMap<Runtime, (tokenHash: string) => Promise<SessionRow | undefined>>();
+
+/** Nothing is kept between requests, but those that arrive together share one query. */
+function findSession(runtime: Runtime, token: string): Promise<SessionRow | undefined> {
+  let find = finders.get(runtime);
+  if (!find) {
+    const sessions = selectSessions(runtime);
+    find = gathered(async (hashes) => {
+      const rows = await sessions.where('tokenHash', 'in', hashes).execute();
+      return new Map(rows.map((row) => [row.tokenHash, row]));
+    });
+    finders.set(runtime, find);
+  }
+  return find(hashSecret(token));
+}
+
+export async function authenticateSession(runtime: Runtime, token: string): Promise<Authenticated> {
+  const row = await findSession(runtime, token);
   if (row && !row.isActive) throw accountDisabled();
   const idleMs = row ? Date.parse(runtime.now()) - Date.parse(row.lastUsedAt) : Infinity;
   if (!row || row.ended || idleMs > SESSION_LIFE_MS) {

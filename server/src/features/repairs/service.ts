@@ -76,13 +76,16 @@ export function logRepair(write: Write, input: RepairInput): Promise<Created<Rep
   return createOnce(write, 'repair', input, {
     load: () => getRepair(write, input.id),
     async create() {
-      const { place, caretakerId } = await requirePlace(write, input.propertyId, input.unitId);
+      const [{ place, caretakerId }, number] = await Promise.all([
+        requirePlace(write, input.propertyId, input.unitId),
+        nextRepairNumber(write),
+      ]);
       if (input.reportId) await requireParent(write, 'report', input.reportId);
       const now = write.now();
       const repair: Repair = {
         ...input,
         ...place,
-        number: await nextRepairNumber(write),
+        number,
         code: null,
         version: 1,
         status: 'received',
@@ -95,9 +98,11 @@ export function logRepair(write: Write, input: RepairInput): Promise<Created<Rep
         createdAt: notAfter(input.createdAt, now),
         updatedAt: now,
       };
-      await write.db.insertInto('repairs').values(repairRow(repair)).execute();
       const created = { action: 'created', at: repair.createdAt } as const;
-      await recordHistory(write, { type: 'repair', id: repair.id }, created);
+      await Promise.all([
+        write.db.insertInto('repairs').values(repairRow(repair)).execute(),
+        recordHistory(write, { type: 'repair', id: repair.id }, created),
+      ]);
       publishRepair(write, 'repair.created', repair);
       if (becameUrgent(undefined, repair)) {
         await tell(write, [caretakerId, ...(await approverIds(write))], 'urgent_repair', repair);

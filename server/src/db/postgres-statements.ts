@@ -1,0 +1,73 @@
+import {
+  Kysely,
+  OperatorNode,
+  PostgresDialect,
+  PostgresQueryCompiler,
+  PrimitiveValueListNode,
+  type BinaryOperationNode,
+  type PostgresPoolClient,
+  type QueryCompiler,
+} from 'kysely';
+import type pg from 'pg';
+import type { Tables } from './tables';
+
+/** Each takes memory in PostgreSQL for as long as its connection lives. */
+const MOST_PREPARED = 200;
+/** Bulk work grows tables as it goes, so it must not go on with a plan made for small ones. */
+const BULK = { values: 100, statements: 1000 };
+
+const preparedOn = new WeakMap<pg.PoolClient, Map<string, string>>();
+
+/** Sends a list as one array, so that a statement's text does not depend on the list's length. */
+class ArrayCompiler extends PostgresQueryCompiler {
+  protected override visitBinaryOperation(node: BinaryOperationNode): void {
+    const { leftOperand, operator, rightOperand } = node;
+    const isIn = OperatorNode.is(operator) && operator.operator === 'in';
+    if (!isIn || !PrimitiveValueListNode.is(rightOperand)) return super.visitBinaryOperation(node);
+    this.visitNode(leftOperand);
+    this.append(' = any(');
+    this.appendValue(rightOperand.values);
+    this.append(')');
+  }
+}
+
+class Dialect extends PostgresDialect {
+  override createQueryCompiler(): QueryCompiler {
+    return new ArrayCompiler();
+  }
+}
+
+export function queriesThrough(
+  connect: () => Promise<PostgresPoolClient>,
+  end: () => Promise<void>,
+): Kysely<Tables> {
+  return new Kysely({ dialect: new Dialect({ pool: { connect, end } }) });
+}
+
+/**
+ * Takes a connection on which everyday statements are parsed and planned only once, and on which
+ * those made in the same turn leave in one packet.
+ */
+export async function borrow(pool: pg.Pool): Promise<PostgresPoolClient> {
+  const client = await pool.connect();
+  const names = preparedOn.get(client) ?? new Map<string, string>();
+  preparedOn.set(client, names);
+  let statements = 0;
+
+  function nameOf(text: string, values: unknown[]): string | undefined {
+    let count = 0;
+    for (const value of values) count += Array.isArray(value) ? value.length : 1;
+    if (++statements > BULK.statements || count === 0 || count > BULK.values) return undefined;
+    if (!names.has(text) && names.size < MOST_PREPARED) names.set(text, `s${names.size}`);
+    return names.get(text);
+  }
+
+  function query(text: string, values: unknown[]): Promise<pg.QueryResult> {
+    const { stream } = client.connection;
+    stream.cork();
+    process.nextTick(() => stream.uncork());
+    return client.query({ text, values, name: nameOf(text, values) });
+  }
+  // The other form of `query` takes a cursor, and Kysely is given none.
+  return { query, release: client.release } as unknown as PostgresPoolClient;
+}
