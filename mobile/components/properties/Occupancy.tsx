@@ -1,8 +1,7 @@
 import type { Property } from '@genba/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Label, ProgressBar } from '@/components/base';
-import { dotted } from '@/utils/formats';
+import { Label, ProgressBar, Row } from '@/components/base';
 
 /** The bar, and the counts that it stands for. */
 export function Occupancy({ property }: { property: Property }): ReactNode {
@@ -14,13 +13,13 @@ export function Occupancy({ property }: { property: Property }): ReactNode {
   return (
     <>
       <ProgressBar label={t('properties.occupancy')} fraction={occupiedCount / unitCount} />
-      <Label variant="detail">
-        {dotted(units, t('properties.occupiedCount', { total: occupiedCount }))}
-        {' · '}
+      <Row wrap style={{ gap: 0 }}>
+        <Label variant="detail">{`${units} · `}</Label>
+        <Label variant="detail">{`${t('properties.occupiedCount', { total: occupiedCount })} · `}</Label>
         <Label variant="detail" color={vacantCount > 0 ? 'warning' : undefined}>
           {t('properties.vacantCount', { total: vacantCount })}
         </Label>
-      </Label>
+      </Row>
     </>
   );
 }
