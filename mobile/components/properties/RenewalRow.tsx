@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Badge, IconRow, Row } from '@/components/base';
 import { useFormats, useToday } from '@/hooks/formats';
 import { useAppNavigation } from '@/hooks/navigation';
-import { dotted, placeName } from '@/utils/formats';
+import { useUnitNaming } from '@/hooks/properties/unit-naming';
+import { dotted } from '@/utils/formats';
 
 /** Nothing for a renewal that needs no action yet. */
 export function RenewalBadge({ unit }: { unit: Unit }): ReactNode {
@@ -28,12 +29,17 @@ export function RenewalBadge({ unit }: { unit: Unit }): ReactNode {
 
 export const RenewalRow = memo(function RenewalRow({ item }: { item: Renewal }): ReactNode {
   const [navigation, format] = [useAppNavigation(), useFormats()];
+  const { title, overflow } = useUnitNaming(item.propertyName, item.number);
   return (
     <IconRow
       icon="document-text"
       tone="secondary"
-      title={placeName({ ...item, unitNumber: item.number })}
-      subtitle={dotted(item.renewalDate && format.day(item.renewalDate), item.tenantLabel)}
+      title={title}
+      subtitle={dotted(
+        overflow,
+        item.renewalDate && format.day(item.renewalDate),
+        item.tenantLabel,
+      )}
       onPress={() => navigation.push('Unit', { propertyId: item.propertyId, id: item.id })}
     >
       <Row>

@@ -7,7 +7,12 @@ import { useAppNavigation } from '@/hooks/navigation';
 import { useAccount } from '@/hooks/workspace';
 
 // A browser that lost signal before it fetched the sliding frame still shows the event.
-const Frame = lazy(() => import('./EventSheetFrame').catch(() => ({ default: Sheet })));
+const Frame = lazy(() =>
+  import('@/components/heavy').then(
+    (heavy) => ({ default: heavy.EventSheetFrame }),
+    () => ({ default: Sheet }),
+  ),
+);
 
 interface EventSheetProps {
   event: ScheduleEvent;
