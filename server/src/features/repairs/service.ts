@@ -80,7 +80,6 @@ export function logRepair(write: Write, input: RepairInput): Promise<Created<Rep
         requirePlace(write, input.propertyId, input.unitId),
         nextRepairNumber(write),
       ]);
-      if (input.reportId) await requireParent(write, 'report', input.reportId);
       const now = write.now();
       const repair: Repair = {
         ...input,

@@ -1,0 +1,36 @@
+import { id as idSchema, type RepairInput, type Report } from '@genba/contract';
+import { contains } from '../../db/contains';
+import type { Write } from '../../scope/scope';
+import { requireParent } from '../parents';
+
+// An urgent repair is filed from a patrol that is still a draft, so it can name only the item. The
+// two are linked when the second of them arrives. Only a UUID is sure to mean one item.
+const isUuid = (itemId: string | null): itemId is string => idSchema.safeParse(itemId).success;
+
+/** The report that a new repair came from, if it has arrived. */
+export async function sourceReportOf(write: Write, repair: RepairInput): Promise<string | null> {
+  if (repair.reportId) return (await requireParent(write, 'report', repair.reportId)).id;
+  if (!isUuid(repair.reportItemId)) return null;
+  const report = await write.db
+    .selectFrom('reports')
+    .select('id')
+    .where('propertyId', '=', repair.propertyId)
+    .where(contains('checklist', repair.reportItemId))
+    .executeTakeFirst();
+  return report?.id ?? null;
+}
+
+/** Links the repairs that were filed ahead of a new report, and returns their ids. */
+export async function linkEarlierRepairs({ db }: Write, report: Report): Promise<string[]> {
+  const itemIds = report.checklist.map((item) => item.id).filter(isUuid);
+  if (itemIds.length === 0) return [];
+  const linked = await db
+    .updateTable('repairs')
+    .set({ reportId: report.id })
+    .where('propertyId', '=', report.propertyId)
+    .where('reportId', 'is', null)
+    .where('reportItemId', 'in', itemIds)
+    .returning('id')
+    .execute();
+  return linked.map((repair) => repair.id);
+}
