@@ -94,6 +94,30 @@ describe('logging a repair', () => {
   });
 });
 
+describe('a repair filed from a patrol that is still a draft', () => {
+  it('is linked to the report, whichever of them arrives first', async () => {
+    const { sato } = company;
+    const item = { id: randomUUID(), title: '共用灯', result: 'problem' };
+    const patrol = { propertyId: property.id, kind: 'patrol', date: '2027-01-06' };
+    await sato.create('/repairs', { ...leak, reportItemId: item.id });
+    await sato.create('/repairs', { ...leak, reportItemId: '1' });
+    const report = await sato.create('/reports', {
+      ...patrol,
+      checklist: [item, { ...item, id: '1' }],
+    });
+    await sato.create('/repairs', { ...leak, reportItemId: item.id });
+    expect(await sato.list(`/repairs?reportId=${report.id}`)).toMatchObject([
+      { number: 3 },
+      { number: 1 },
+    ]);
+  });
+
+  it('cannot name a report that is not there', async () => {
+    const repair = { ...leak, id: randomUUID(), reportId: randomUUID() };
+    expect((await company.sato.post('/repairs', repair)).status).toBe(404);
+  });
+});
+
 describe('changing a repair', () => {
   it('keeps who and when, and tells the assignee once per change', async () => {
     const { sato, suzuki, tanaka } = company;

@@ -21,11 +21,11 @@ import type { Write } from '../../scope/scope';
 import { approverIds, getAssignable } from '../accounts/users';
 import { recordHistory } from '../history/history';
 import { notify } from '../notifications/notify';
-import { requireParent } from '../parents';
 import { claimPhotos } from '../photos/service';
 import { placeLabel, requirePlace } from '../properties/places';
 import { getProperty } from '../properties/queries';
 import { getRepair, nextRepairNumber, selectRepairs, toRepair } from './queries';
+import { sourceReportOf } from './report-links';
 
 /** The stored form of a repair, with the columns that lists sort and search by. */
 export function repairRow(repair: Repair): Insertable<CompanyTables['repairs']> {
@@ -40,7 +40,7 @@ export function repairRow(repair: Repair): Insertable<CompanyTables['repairs']> 
   };
 }
 
-function publishRepair(write: Write, type: `repair.${string}`, repair: Repair): void {
+export function publishRepair(write: Write, type: `repair.${string}`, repair: Repair): void {
   const propertyIds = [repair.propertyId];
   write.publish({ type, id: repair.id, data: repair, stale: ['repairs'], propertyIds });
 }
@@ -84,6 +84,7 @@ export function logRepair(write: Write, input: RepairInput): Promise<Created<Rep
       const repair: Repair = {
         ...input,
         ...place,
+        reportId: await sourceReportOf(write, input),
         number,
         code: null,
         version: 1,

@@ -23,6 +23,9 @@ import type { Write } from '../../scope/scope';
 import { recordHistory } from '../history/history';
 import { claimPhotos } from '../photos/service';
 import { requirePlace } from '../properties/places';
+import { getRepair } from '../repairs/queries';
+import { linkEarlierRepairs } from '../repairs/report-links';
+import { publishRepair } from '../repairs/service';
 import { getReport } from './queries';
 
 type Edits = HistoryEntry['edits'];
@@ -77,6 +80,9 @@ export function fileReport(
       const created = { action: 'created', at: report.createdAt } as const;
       await recordHistory(write, { type: 'report', id: report.id }, created);
       publishReport(write, 'report.created', report);
+      for (const repairId of await linkEarlierRepairs(write, report)) {
+        publishRepair(write, 'repair.updated', await getRepair(write, repairId));
+      }
       const claimed = await claimPhotos(write, 'report', report.id, report.photoIds);
       return claimed ? getReport(write, report.id) : report;
     },
