@@ -118,7 +118,7 @@ test('an item shows last time’s problem and photo offline, and a refused repor
   company,
 }) => {
   const [aoba, sakura] = await company.addProperties([AOBA, SAKURA]);
-  await setChecklist(company, ['玄関', '共用灯']);
+  // The built-in list, which the last visitor's phone showed in Japanese.
   const photo = (await company.suzuki.uploadPhoto(await testPhoto())).body;
   const light = {
     id: 'a',
@@ -127,7 +127,10 @@ test('an item shows last time’s problem and photo offline, and a refused repor
     note: '球切れ',
     photoIds: [photo.id],
   };
-  const lastWeek = { date: daysAgo(company, 7), checklist: [light] };
+  const lastWeek = {
+    date: daysAgo(company, 7),
+    checklist: [light, { id: 'b', title: '浄化槽', result: 'problem' }],
+  };
   await company.suzuki.create('/reports', patrolOf(company, aoba, lastWeek));
   const phone = await newPhone(standingAt(AOBA));
   await phone.signIn(company);
@@ -136,13 +139,17 @@ test('an item shows last time’s problem and photo offline, and a refused repor
   await phone.openTab('Work');
   await phone.choose('Patrol/Cleaning');
   await phone.tap('Start patrol');
-  await expect(itemOf(phone, '共用灯')).toContainText(/Problem last time.*球切れ/);
-  await expect(itemOf(phone, '共用灯').locator('img')).toHaveJSProperty('naturalWidth', 300);
-  await expect(itemOf(phone, '玄関')).not.toContainText('Problem last time');
+  await expect(itemOf(phone, 'Common lighting')).toContainText(/Problem last time.*球切れ/);
+  await expect(itemOf(phone, 'Common lighting').locator('img')).toHaveJSProperty(
+    'naturalWidth',
+    300,
+  );
+  await expect(itemOf(phone, 'Entrance')).not.toContainText('Problem last time');
+  await expect(itemOf(phone, '浄化槽')).toContainText('Problem last time');
   await phone.goOnline();
 
-  await itemOf(phone, '玄関').getByRole('button', { name: 'Add a note or photo' }).click();
-  await addPhotos(phone, itemOf(phone, '玄関'), [await testPhoto()]);
+  await itemOf(phone, 'Entrance').getByRole('button', { name: 'Add a note or photo' }).click();
+  await addPhotos(phone, itemOf(phone, 'Entrance'), [await testPhoto()]);
   await phone.tap('The rest are OK');
   await company.scope.write(({ db }) =>
     db.updateTable('properties').set({ archived: 1 }).where('id', '=', aoba.id).execute(),
@@ -156,7 +163,22 @@ test('an item shows last time’s problem and photo offline, and a refused repor
   await phone.tap('Submit');
   await expect
     .poll(() => company.sato.list(`/reports?propertyId=${sakura.id}`))
-    .toMatchObject([{ photoCount: 1, checklist: [{ photoIds: [expect.any(String)] }, {}] }]);
+    .toMatchObject([
+      { photoCount: 1, checklist: [{ photoIds: [expect.any(String)] }, ...Array(7).fill({})] },
+    ]);
+});
+
+test('a report takes 30 photos in all, on whichever items', async ({ newPhone, company }) => {
+  await company.addProperty(AOBA);
+  const small = await testPhoto({ width: 40, height: 30 });
+  const phone = await newPhone(standingAt(AOBA));
+  await phone.signIn(company);
+  await phone.tap('Start patrol');
+  await addPhotos(phone, phone.page, Array(29).fill(small));
+  await resultOf(phone, 'Entrance', 'Problem').click();
+  await addPhotos(phone, itemOf(phone, 'Entrance'), [small, small], 1);
+  await expect(itemOf(phone, 'Entrance')).toContainText('1 not added');
+  await expect(phone.button('Choose photos')).toHaveCount(0);
 });
 
 test('a day of offline patrols arrives whole and once after a kill, with capture times', async ({

@@ -40,10 +40,10 @@ export const resultOf = (phone, title, result) =>
   itemOf(phone, title).getByRole('radio', { name: result, exact: true });
 
 /** Picks library photos in one card of a screen that has several, and waits for their tiles. */
-export async function addPhotos(phone, card, files) {
+export async function addPhotos(phone, card, files, taken = files.length) {
   const chooser = phone.page.waitForEvent('filechooser');
   await card.getByRole('button', { name: 'Choose photos' }).click();
   const named = files.map((buffer) => ({ name: 'image.jpg', mimeType: 'image/jpeg', buffer }));
   await (await chooser).setFiles(named);
-  await expect(card.getByRole('button', { name: /^Photo \d/ })).toHaveCount(files.length);
+  await expect(card.getByRole('button', { name: /^Photo \d/ })).toHaveCount(taken);
 }

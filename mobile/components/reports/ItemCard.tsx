@@ -2,43 +2,18 @@ import { useState, type ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button, Chip, Column, IconButton, Label, Row, SectionCard } from '@/components/base';
+import { Button, Chip, IconButton, Label, Row, SectionCard } from '@/components/base';
 import { PhotoTray } from '@/components/photos/PhotoTray';
-import { useFormats } from '@/hooks/formats';
 import { useAppNavigation } from '@/hooks/navigation';
 import type { EarlierProblem } from '@/hooks/reports/checklists';
 import { useItemRepairs } from '@/hooks/reports/item-repairs';
 import type { ReportForm } from '@/hooks/reports/report-form';
-import { radius, space, usePalette } from '@/theme';
 import { AnswerFields } from './AnswerFields';
-import { ItemPhotos } from './ItemPhotos';
+import { LastTime } from './LastTime';
 import { LinkedRepairs } from './LinkedRepairs';
 
-function LastTime({ reportId, date, item, propertyId }: EarlierProblem & Place): ReactNode {
-  const { t } = useTranslation();
-  const repairsOf = useItemRepairs({ id: reportId, propertyId }, { openOnly: true });
-  const day = useFormats().day(date);
-  return (
-    <Column gap="xs" style={[styles.lastTime, { backgroundColor: usePalette().tint.warning }]}>
-      <Label variant="detail" bold color="warning">
-        {t('reports.problemLastTime', { day })}
-      </Label>
-      {item.note && (
-        <Label variant="detail" color="text" numberOfLines={4}>
-          {item.note}
-        </Label>
-      )}
-      {item.photoIds.length > 0 && <ItemPhotos reportId={reportId} ids={item.photoIds} />}
-      <LinkedRepairs repairs={repairsOf(item.id)} />
-    </Column>
-  );
-}
-
-interface Place {
+interface ItemProps {
   propertyId: string;
-}
-
-interface ItemProps extends Place {
   state: ReportForm;
   index: number;
 }
@@ -129,6 +104,5 @@ export function ItemCard({ earlier, room, ...props }: ItemCardProps): ReactNode 
 }
 
 const styles = StyleSheet.create({
-  lastTime: { padding: space.sm, borderRadius: radius.md },
   hint: { flex: 1 },
 });

@@ -18,7 +18,6 @@ export function LinkedRepairs({ repairs }: { repairs: Shown<'repairs'>[] }): Rea
             : t('reports.repair')}
         </Label>
         <RepairBadges repair={repair} />
-        <Icon name="chevron-forward" size={18} color="textFaint" />
       </Row>
     </Touchable>
   ));

@@ -2,7 +2,7 @@ import { limits } from '@genba/contract';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Banner, Button, Label } from '@/components/base';
+import { Banner, Button, Label, SectionCard } from '@/components/base';
 import { DateField, FormPage, PlaceField, TextField } from '@/components/form';
 import { PhotoField } from '@/components/photos/PhotoField';
 import { usePropertyIndex } from '@/hooks/data/directory';
@@ -13,6 +13,7 @@ import type { ReportValues } from '@/hooks/reports/report-values';
 import type { OutboxEntry } from '@/services/outbox/entries';
 
 import { ItemCard } from './ItemCard';
+import { LastTime } from './LastTime';
 import { VisitCard } from './VisitCard';
 
 interface ReportEditorProps {
@@ -26,8 +27,8 @@ export function ReportEditor({ start, corrected }: ReportEditorProps): ReactNode
   const state = useReportForm(start, corrected);
   const { control, getValues, setValue } = state.form;
   const [propertyId, date, photos] = useWatch({ control, name: ['propertyId', 'date', 'photos'] });
-  const { id, kind, checklist } = getValues();
-  const earlier = useEarlierProblems({ id, propertyId, kind, date });
+  const { kind, checklist } = getValues();
+  const earlier = useEarlierProblems(getValues());
   const property = usePropertyIndex().data?.byId.get(propertyId);
   const { missing } = useChecklists();
   const room = limits.photosPerParent - state.photoCount;
@@ -69,8 +70,13 @@ export function ReportEditor({ start, corrected }: ReportEditorProps): ReactNode
         <ItemCard
           key={item.id}
           {...{ state, index, propertyId, room }}
-          earlier={earlier.get(item.title)}
+          earlier={earlier.byItem[index]}
         />
+      ))}
+      {earlier.others.map((problem) => (
+        <SectionCard key={problem.item.id} title={problem.item.title}>
+          <LastTime {...problem} propertyId={propertyId} />
+        </SectionCard>
       ))}
       <TextField
         control={control}

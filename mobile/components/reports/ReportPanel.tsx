@@ -10,7 +10,6 @@ import type { WorkListScope } from '@/utils/routes';
 import { DraftRows } from './DraftRows';
 import { DueList } from './DueList';
 import { MonthList } from './MonthList';
-import { reportIcons } from './ReportRow';
 
 const views = ['filed', ...reportKinds] as const;
 
@@ -52,7 +51,7 @@ export function ReportPanel(scope: WorkListScope): ReactNode {
             key={kind}
             grow
             variant={kind === 'patrol' ? 'filled' : 'outline'}
-            icon={reportIcons[kind]}
+
             label={t(`reports.start.${kind}`)}
             onPress={() => navigation.navigate('ReportForm', { propertyId, kind })}
           />

@@ -1,5 +1,5 @@
-import { titlesFor, type ChecklistItem, type ReportKind } from '@genba/contract';
-import { useMemo, useState } from 'react';
+import { languages, titlesFor, type ChecklistItem, type ReportKind } from '@genba/contract';
+import { useState } from 'react';
 import { usePack } from '@/hooks/data/packs';
 import { useAllRecords } from '@/hooks/data/records';
 import { useLanguage, useToday } from '@/hooks/formats';
@@ -45,21 +45,44 @@ export interface EarlierProblem {
   item: ChecklistItem;
 }
 
-/** What the building's last visit of this kind found wrong, by the item's title. */
+/** The built-in items are the same ones in whichever language a phone showed them. */
+function sameItemKey(title: string, kind: ReportKind): string | number {
+  const places = languages.map((language) =>
+    titlesFor([], { kind, propertyId: '', language }).indexOf(title),
+  );
+  return places.find((place) => place >= 0) ?? title;
+}
+
+export interface EarlierProblems {
+  /** In the checklist's order. */
+  byItem: (EarlierProblem | undefined)[];
+  /** Of items that this checklist no longer has. */
+  others: EarlierProblem[];
+}
+
+/** What the building's last visit of this kind found wrong. */
 export function useEarlierProblems({
   id,
   propertyId,
   kind,
   date,
-}: Pick<ReportValues, 'id' | 'propertyId' | 'kind' | 'date'>): Map<string, EarlierProblem> {
+  checklist,
+}: ReportValues): EarlierProblems {
   const last = usePack(propertyId).data?.latestReports.find(
     (report) => report.kind === kind && report.id !== id && report.date <= date,
   );
-  return useMemo(() => {
-    if (!last) return new Map<string, EarlierProblem>();
-    const problems = last.checklist.filter((item) => item.result === 'problem');
-    return new Map(
-      problems.map((item) => [item.title, { reportId: last.id, date: last.date, item }]),
-    );
-  }, [last]);
+  if (!last) return { byItem: [], others: [] };
+  const unmatched = last.checklist.map((item) => ({
+    key: sameItemKey(item.title, kind),
+    reportId: last.id,
+    date: last.date,
+    item,
+  }));
+  const isProblem = (one?: EarlierProblem): boolean => one?.item.result === 'problem';
+  const byItem = checklist.map(({ title }) => {
+    const key = sameItemKey(title, kind);
+    const index = unmatched.findIndex((one) => one.key === key);
+    return index < 0 ? undefined : unmatched.splice(index, 1).find(isProblem);
+  });
+  return { byItem, others: unmatched.filter(isProblem) };
 }
