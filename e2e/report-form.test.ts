@@ -174,9 +174,9 @@ test('a report takes 30 photos in all, on whichever items', async ({ newPhone, c
   const phone = await newPhone(standingAt(AOBA));
   await phone.signIn(company);
   await phone.tap('Start patrol');
-  await addPhotos(phone, phone.page, Array(29).fill(small));
+  await addPhotos(phone, phone.page, Array(28).fill(small));
   await resultOf(phone, 'Entrance', 'Problem').click();
-  await addPhotos(phone, itemOf(phone, 'Entrance'), [small, small], 1);
+  await addPhotos(phone, itemOf(phone, 'Entrance'), [small, small, small], 2);
   await expect(itemOf(phone, 'Entrance')).toContainText('1 not added');
   await expect(phone.button('Choose photos')).toHaveCount(0);
 });
