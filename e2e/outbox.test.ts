@@ -57,7 +57,7 @@ test('a refused photo holds nothing back, can be saved, and is not awaited once 
   await fileRepair(phone, property, '外壁のひび', photo, photo, photo);
   await phone.tap('Unsent 1');
   await expect(phone.text('Not sent: This is too large for the server')).toBeVisible();
-  await expect(phone.text('Sent, except for what is listed here')).toBeVisible();
+  await expect(phone.text('Sent, except for this')).toBeVisible();
 
   const download = phone.page.waitForEvent('download');
   await phone.tap('Save photo');

@@ -22,7 +22,7 @@ export const outbox = wording(
     heldBack: 'Waits for a record that could not be sent',
     sending: 'Sending',
     sendingPhotos: 'Sending photos {{current}}/{{total}}',
-    partlySent: 'Sent, except for what is listed here',
+    partlySent: 'Sent, except for this',
     refused: 'Not sent: {{reason}}',
     obstacle: 'Could not send just now: {{reason}}',
     noRoom: 'The phone’s storage is full, so sending has paused. Nothing is lost. Free some space.',

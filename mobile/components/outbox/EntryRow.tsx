@@ -1,6 +1,6 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import {
   Button,
   Column,
@@ -30,14 +30,15 @@ type Choice = Omit<ButtonProps, 'onPress'> & { onPress: (() => void) | undefined
 /** The choices that are open, side by side. */
 function Choices({ of, quiet }: { of: Choice[]; quiet?: boolean }): ReactNode {
   if (!of.some((choice) => choice.onPress)) return null;
-  const look = quiet
-    ? ({ variant: 'plain' } as const)
-    : ({ variant: 'outline', grow: true } as const);
   return (
-    <Row gap={quiet ? 'lg' : 'sm'} style={quiet ? styles.quiet : styles.choices}>
+    <Row gap={quiet ? 'lg' : 'sm'} wrap style={quiet ? styles.quiet : styles.choices}>
       {of.map(
         ({ onPress, ...button }) =>
-          onPress && <Button key={button.label} {...look} {...button} onPress={onPress} />,
+          onPress && (
+            <View key={button.label} style={!quiet && styles.choice}>
+              <Button variant={quiet ? 'plain' : 'outline'} {...button} onPress={onPress} />
+            </View>
+          ),
       )}
     </Row>
   );
@@ -143,6 +144,8 @@ export const EntryRow = memo(function EntryRow({ item }: { item: OutboxEntry }):
 });
 
 const styles = StyleSheet.create({
-  choices: { alignItems: 'stretch', paddingBottom: space.sm },
+  choices: { paddingBottom: space.sm },
+  // As wide as its label needs, so that a word is never broken in two.
+  choice: { flexGrow: 1 },
   quiet: { justifyContent: 'flex-end', marginVertical: -space.sm },
 });
