@@ -28,11 +28,14 @@ export async function checkPromises({ db, since, users, leftOnPhones, approverId
     const { id } = step.payload;
     assert(isFailed(id), `A ${step.kind} is stuck, with no reason given`);
     assert(step.kind !== 'photo' || hasFile, 'An unsent photo has lost its file');
-    const belief = users.beliefs.get(id);
+    const belief = users.beliefs.get(id) ?? users.taps.get(step.payload.task?.id);
     assert.equal(belief?.user.id, user.id, 'Work shows in another user’s outbox');
     if (step.state !== 'refused') continue;
+    if (step.kind === 'toggle') belief.sure = false;
     const deserved = {
       unreadable_image: belief.isSound === false,
+      // A clock that jumps can put more than 24 h between a completion and its undo.
+      undo_needs_approver: step.kind === 'toggle' && !step.payload.done,
       meter_lower: step.kind === 'reading',
       not_found: users.beliefs.get(needOf(step))?.status !== 'saved',
     };
