@@ -1,8 +1,11 @@
+import { createRequire } from 'node:module';
 import AxeBuilder from '@axe-core/playwright';
-import { stackPaths } from '../mobile/utils/routes';
 import { findWebRoot } from '../server/src/paths';
 import { startDemo } from '../server/test/support/demo';
 import { expect, test } from './support/fixtures';
+
+// The app's package is not an ES module.
+const { stackPaths } = createRequire(import.meta.url)('../mobile/utils/routes');
 
 const views = {
   'in English on the narrowest phone': { locale: 'en-US', viewport: { width: 320, height: 640 } },
