@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { describe, expect, it } from 'vitest';
 import { gathered } from '../src/db/gathered';
 import { openOffice } from '../src/features/accounts/companies';
-import { Remembered } from '../src/scope/remembered';
+import { recall, Remembered } from '../src/scope/remembered';
 import { runGenba } from './support/command';
 import { worldForFile } from './support/suite';
 
@@ -56,6 +56,17 @@ describe('remembered answers', () => {
     expect(['a', 'b', 'c'].map(memory.get)).toEqual([1, undefined, 3]);
   });
 
+  it('are read once for requests that come together, and again after a failure', async () => {
+    const memory = await open(new Remembered(10), await world.addCompany());
+    let reads = 0;
+    const ask = () =>
+      recall(memory, 'a', [], async () =>
+        ++reads === 1 ? Promise.reject(new Error('away')) : reads,
+      );
+    await expect(ask()).rejects.toThrow('away');
+    expect(await Promise.all([ask(), ask()])).toEqual([2, 2]);
+  });
+
   it("show another process's import on the very next request", async () => {
     const company = await world.addCompany();
     const { sato } = company;
@@ -64,6 +75,7 @@ describe('remembered answers', () => {
     await sato.create('/repairs', repair);
     const shown = async () => ({
       open: (await sato.get('/home')).body.counts.openRepairs,
+      listed: (await sato.get('/repairs?status=open')).body.items.map((one) => one.createdByName),
       authors: (await sato.list(`/property-packs?ids=${id}`))[0].openRepairs.map(
         (one) => one.createdByName,
       ),
@@ -75,11 +87,11 @@ describe('remembered answers', () => {
       expect(await runGenba(world.env, args)).toMatchObject({ code: 0 });
     }
 
-    expect(await shown()).toEqual({ open: 1, authors: ['佐藤 花'] });
+    expect(await shown()).toEqual({ open: 1, listed: ['佐藤 花'], authors: ['佐藤 花'] });
     await importByCommand('users', 'loginId,displayName\nsato,山田 花\n');
-    expect(await shown()).toEqual({ open: 1, authors: ['山田 花'] });
+    expect(await shown()).toEqual({ open: 1, listed: ['山田 花'], authors: ['山田 花'] });
     await importByCommand('repairs', 'number,version,status\n1,1,completed\n');
-    expect(await shown()).toEqual({ open: 0, authors: [] });
+    expect(await shown()).toEqual({ open: 0, listed: [], authors: [] });
   }, 60_000);
 });
 

@@ -20,6 +20,7 @@ export interface Memory<Value> {
   get(key: string): Value | undefined;
   /** `value` must have been read after this memory was opened, and be the same for every user. */
   set(key: string, value: Value, topics: Topic[], size?: number): void;
+  forget(key: string): void;
 }
 
 /**
@@ -49,6 +50,7 @@ export class Remembered<Value> {
         if (this.positions.get(companyId) !== position) return;
         this.store(companyId + key, { companyId, value, topics, size });
       },
+      forget: (key) => this.drop(companyId + key),
     };
   }
 
@@ -81,6 +83,21 @@ export class Remembered<Value> {
     this.size -= this.entries.get(key)?.size ?? 0;
     this.entries.delete(key);
   }
+}
+
+/** The remembered answer, or else a new one, which requests that come meanwhile share. */
+export function recall<Answer>(
+  memory: Memory<Promise<unknown>>,
+  key: string,
+  topics: Topic[],
+  read: () => Promise<Answer>,
+): Promise<Answer> {
+  const known = memory.get(key);
+  if (known) return known as Promise<Answer>;
+  const answer = read();
+  memory.set(key, answer, topics);
+  answer.catch(() => memory.forget(key));
+  return answer;
 }
 
 /** Null when anything may have changed. */

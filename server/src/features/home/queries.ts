@@ -8,7 +8,7 @@ import {
   type User,
 } from '@genba/contract';
 import { countRows } from '../../db/count';
-import type { Remembered } from '../../scope/remembered';
+import { recall, type Remembered } from '../../scope/remembered';
 import { todayOf, type Reader } from '../../scope/scope';
 import { countApplications, listApplications } from '../cases/applications';
 import { countMoveOuts, listMoveOuts } from '../cases/move-outs';
@@ -21,37 +21,44 @@ function countRepairs({ db }: Reader, leastPriority: number): Promise<number> {
   return countRows(db.selectFrom('repairs').where('priority', '>=', leastPriority));
 }
 
-export async function readHome(reader: Reader<User>, counts: Remembered<number>): Promise<Home> {
+export async function readHome(
+  reader: Reader<User>,
+  remembered: Remembered<Promise<unknown>>,
+): Promise<Home> {
   const today = todayOf(reader);
   const ownDays = { from: today, to: addDays(today, 1), assigneeIds: [reader.user.id] };
   const moves = { ...upcomingMoveWindow(today), open: true, limit: MOVES_SHOWN };
 
-  // Counting takes longer the larger the company, so each count is kept until its list changes.
-  const memory = await counts.open(reader);
-  async function counted(
-    name: string,
-    list: Resource,
-    count: () => Promise<number>,
-  ): Promise<number> {
-    const value = memory.get(today + name) ?? (await count());
-    memory.set(today + name, value, [list]);
-    return value;
-  }
+  // All but the events are the same for everyone, and are kept until their list changes.
+  const memory = await remembered.open(reader);
+  const shared = <Part>(list: Resource, read: () => Promise<Part>): Promise<Part> =>
+    recall(memory, `${list} ${today}`, [list, 'members'], read);
 
-  const [openRepairs, urgentRepairs, applications, renewals, moveIns, moveOuts] = await Promise.all(
-    [
-      counted('open', 'repairs', () => countRepairs(reader, repairPriorities.open)),
-      counted('urgent', 'repairs', () => countRepairs(reader, repairPriorities.urgent)),
-      counted('waiting', 'applications', () => countApplications(reader, { needsAction: true })),
-      counted('due', 'renewals', () => countRenewals(reader)),
-      counted('in', 'applications', () => countApplications(reader, moves)),
-      counted('out', 'move-outs', () => countMoveOuts(reader, moves)),
-    ],
-  );
-  const [events, soonestIn, soonestOut] = await Promise.all([
+  const [
+    [openRepairs, urgentRepairs],
+    [applications, moveIns, soonestIn],
+    [moveOuts, soonestOut],
+    renewals,
+    events,
+  ] = await Promise.all([
+    shared('repairs', () =>
+      Promise.all([
+        countRepairs(reader, repairPriorities.open),
+        countRepairs(reader, repairPriorities.urgent),
+      ]),
+    ),
+    shared('applications', () =>
+      Promise.all([
+        countApplications(reader, { needsAction: true }),
+        countApplications(reader, moves),
+        listApplications(reader, moves),
+      ]),
+    ),
+    shared('move-outs', () =>
+      Promise.all([countMoveOuts(reader, moves), listMoveOuts(reader, moves)]),
+    ),
+    shared('renewals', () => countRenewals(reader)),
     listEvents(reader, { ...ownDays, limit: limits.pageSize }),
-    listApplications(reader, moves),
-    listMoveOuts(reader, moves),
   ]);
   return {
     today,

@@ -3,11 +3,11 @@ import type { Routes } from '../../http/api';
 import { Remembered } from '../../scope/remembered';
 import { readHome } from './queries';
 
-const REMEMBERED_COUNTS = 5000;
+const REMEMBERED_PARTS = 400;
 
 export const homeRoutes: Routes = (api) => {
-  const counts = new Remembered<number>(REMEMBERED_COUNTS);
+  const remembered = new Remembered<Promise<unknown>>(REMEMBERED_PARTS);
   api.get('/home', { schema: { tags: ['home'], response: { 200: homeSchema } } }, ({ scope }) =>
-    readHome(scope, counts),
+    readHome(scope, remembered),
   );
 };

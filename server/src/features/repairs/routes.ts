@@ -6,7 +6,7 @@ import { getRepair, listRepairs } from './queries';
 import { changeRepair, logRepair } from './service';
 
 export const repairRoutes: Routes = (api) => {
-  readRoutes(api, 'repairs', { list: listRepairs, get: getRepair });
+  readRoutes(api, 'repairs', { list: listRepairs, get: getRepair, popular: { status: 'open' } });
   createRoute(api, 'repairs', repairInput, logRepair);
   historyRoute(api, 'repairs', 'repair', getRepair);
 
