@@ -1,3 +1,4 @@
+import assert from 'node:assert/strict';
 import { createHash } from 'node:crypto';
 import { cpSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
@@ -6,6 +7,7 @@ import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 import { buildSync } from 'esbuild';
 import { runExpo } from './expo.mts';
+import { keepUsedIcons } from './icon-font.mts';
 
 runExpo(['export', '--platform', 'web', '--output-dir', 'dist'], { GENBA_WEB_BUILD: '1' });
 
@@ -37,6 +39,12 @@ const files = readdirSync('dist', { recursive: true, encoding: 'utf8' })
   .map((path) => path.replaceAll('\\', '/'))
   .filter((path) => statSync(`dist/${path}`).isFile())
   .sort();
+
+assert(
+  !files.some((path) => path.includes('__common')),
+  'Two on-demand modules share code, which would join the first load. See components/heavy.ts.',
+);
+for (const path of files) if (/\/Ionicons\..*ttf$/.test(path)) await keepUsedIcons(`dist/${path}`);
 
 const digest = createHash('sha256');
 for (const path of files) digest.update(readFileSync(`dist/${path}`));

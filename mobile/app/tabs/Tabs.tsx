@@ -2,6 +2,7 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ComponentType, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { IconName } from '@/components/base';
 import { tapFeedback } from '@/services/device/haptics';
@@ -28,6 +29,8 @@ export function Tabs(): ReactNode {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
   const { textSoft } = usePalette();
+  // A label may reach into its tab's padding, which a narrow phone needs for English.
+  const tabWidth = useWindowDimensions().width / tabs.length;
   return (
     <Tab.Navigator
       screenListeners={{ tabPress: tapFeedback }}
@@ -36,7 +39,12 @@ export function Tabs(): ReactNode {
         tabBarInactiveTintColor: textSoft,
         tabBarHideOnKeyboard: true,
         tabBarLabelPosition: 'below-icon',
-        tabBarLabelStyle: { fontSize: textSize.xs, lineHeight: 16 },
+        tabBarLabelStyle: {
+          fontSize: textSize.xs,
+          lineHeight: 16,
+          width: tabWidth,
+          maxWidth: tabWidth,
+        },
         tabBarStyle: { height: BAR_HEIGHT + bottom },
       }}
     >

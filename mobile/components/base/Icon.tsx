@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { radius, usePalette, type Tone } from '@/theme';
 import type { LabelProps } from './Label';
 
+/** Write a name whole: the web build keeps only the icons that it finds in the source. */
 export type IconName = ComponentProps<typeof Ionicons>['name'];
 
 interface IconProps {

@@ -6,7 +6,8 @@ import type { Api } from './api';
 import { sendProblem } from './problems';
 
 const MAPBOX = 'https://api.mapbox.com';
-const NAMED_BY_CONTENT = /[.-][0-9a-f]{32}[.@]/;
+// Not the icon font: the build cuts it down after it is named.
+const NAMED_BY_CONTENT = /-[0-9a-f]{32}\.js/;
 const FOR_EVER = 'public, max-age=31536000, immutable';
 
 /** Hosts the web build under `/app/`. Every path without an extension is a screen of the app. */
