@@ -55,6 +55,7 @@ it(
       seed,
       numRuns,
       examples: knownTraps,
+      path: process.env.GENBA_PATH ?? '',
       includeErrorInReport: true,
       endOnFailure: !process.env.GENBA_SHRINK,
     }),
