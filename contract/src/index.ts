@@ -20,4 +20,5 @@ export * from './requests';
 export * from './resources';
 export * from './sync';
 export * from './templates';
+export * from './terms';
 export * from './text';

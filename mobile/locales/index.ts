@@ -1,4 +1,4 @@
-import type { Language } from '@genba/contract';
+import { terms, type Language } from '@genba/contract';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { board } from './board';
@@ -17,7 +17,6 @@ import { reports } from './reports';
 import { requests } from './requests';
 import { schedule } from './schedule';
 import { settings } from './settings';
-import { terms } from './terms';
 import { failures, faults } from './failures';
 import { signIn } from './sign-in';
 

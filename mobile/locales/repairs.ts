@@ -144,7 +144,7 @@ export const repairs = wording(
     photosLeftBehind: '一部の写真を引き継げませんでした。写真は報告に残っています。',
     source: '元の報告',
     earlier: 'この部屋のほかの修繕',
-    workRequest: '作業依頼書',
+    workRequest: '修繕依頼書',
     makePdf: 'PDFを開く',
     workRequestHint: '業者に渡すPDFです。次の項目は、選んだ場合だけ記載します。',
     withAccessNotes: '現地メモ',
