@@ -137,7 +137,7 @@ test('an item shows last time’s problem and photo offline, and a refused repor
   await readyOffline(phone);
   await phone.goOffline();
   await phone.openTab('Work');
-  await phone.choose('Patrol/Cleaning');
+  await phone.choose(/^Patrol\/.?Cleaning$/);
   await phone.tap('Start patrol');
   await expect(itemOf(phone, 'Common lighting')).toContainText(/Problem last time.*球切れ/);
   await expect(itemOf(phone, 'Common lighting').locator('img')).toHaveJSProperty(

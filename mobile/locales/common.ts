@@ -37,7 +37,7 @@ export const common = wording(
     offlineSince: 'Offline – last updated {{time}}',
     offline: 'Offline',
     notKept: 'This is not on the phone yet. Open it once with signal.',
-    needsConnection: 'This needs a connection. What you typed is kept.',
+    needsConnection: 'This needs a connection. Nothing is lost: try again with signal.',
     draftSaved: 'Draft saved',
     discardDraft: 'Discard draft',
     discardDraftQuestion: 'Discard this draft?',
@@ -73,7 +73,8 @@ export const common = wording(
     workLists: {
       'move-in': 'Move-in',
       'move-out': 'Move-out',
-      reports: 'Patrol/Cleaning',
+      // The line may break after the slash.
+      reports: 'Patrol/\u200bCleaning',
       repairs: 'Repairs',
       meters: 'Meters',
       approvals: 'Approvals',
@@ -115,7 +116,7 @@ export const common = wording(
     offlineSince: 'オフライン – 最終更新 {{time}}',
     offline: 'オフライン',
     notKept: 'まだ端末に保存されていません。電波のある場所で一度開いてください。',
-    needsConnection: 'この操作には通信が必要です。入力内容は残っています。',
+    needsConnection: 'この操作には通信が必要です。電波のある場所でもう一度お試しください。',
     draftSaved: '下書き保存済み',
     discardDraft: '下書きを破棄',
     discardDraftQuestion: 'この下書きを破棄しますか？',

@@ -2,8 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, Button } from '@/components/base';
 import type { PhotoCapture, RefusedFile } from '@/hooks/photos/capture';
-import { cameraClosed, openAppSettings } from '@/services/device/image-picker';
-import { describeFailure, showFailure } from '@/services/feedback';
+import { cameraClosed } from '@/services/device/image-picker';
+import { openPermissionSettings } from '@/services/device/other-apps';
+import { describeFailure } from '@/services/feedback';
 import { AppError } from '@/utils/app-error';
 import { AddTile, WaitingTile } from './Tiles';
 
@@ -69,7 +70,7 @@ export function CaptureNotes({ capture, count, limit }: CaptureProps): ReactNode
             variant="outline"
             icon="settings-outline"
             label={t('photos.openSettings')}
-            onPress={() => void openAppSettings().catch(showFailure)}
+            onPress={() => openPermissionSettings?.()}
           />
         </>
       )}

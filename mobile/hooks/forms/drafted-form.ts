@@ -15,6 +15,7 @@ import { useWorkspace } from '@/hooks/workspace';
 import { savedFeedback } from '@/services/device/haptics';
 import { confirm, describeFault, showFailure } from '@/services/feedback';
 import { photosSettled } from '@/services/photos/under-way';
+import { useAskBeforeLeaving } from './leaving';
 
 export interface DraftedFormOptions<Values, Output> {
   /** The draft's name: the form and what it was opened for. Null keeps no draft. */
@@ -68,13 +69,15 @@ export function useDraftedForm<Values extends FieldValues & { id: string }, Outp
   });
   const phase = useRef<'editing' | 'saving' | 'finished'>('editing');
   const [saving, setSaving] = useState(false);
+  // Edits that no draft holds: those of a correction, or any on a full disk.
+  const [unkept, setUnkept] = useState(false);
+  useAskBeforeLeaving(unkept, () => phase.current === 'finished');
   const hasDraft = useStore(
     drafts.state,
     (state) => draftName !== null && draftName in state.drafts,
   );
 
   useEffect(() => {
-    if (draftName === null) return undefined;
     let stored = JSON.stringify(form.getValues());
     const untouched = apartFromPlace(form.getValues());
     return form.subscribe({
@@ -83,13 +86,20 @@ export function useDraftedForm<Values extends FieldValues & { id: string }, Outp
         const json = JSON.stringify(values);
         if (phase.current === 'finished' || json === stored) return;
         stored = json;
+        if (draftName === null) return setUnkept(true);
         if (!drafts.get(draftName) && apartFromPlace(values) === untouched) return;
         const draft = {
           name: draftName,
           values: JSON.parse(json) as Values,
           route: { name: routeName, params },
         };
-        drafts.put(draft).catch(showFailure);
+        drafts.put(draft).then(
+          () => setUnkept(false),
+          (error: unknown) => {
+            setUnkept(true);
+            showFailure(error);
+          },
+        );
       },
     });
   }, [form, drafts, draftName, routeName, params]);
@@ -138,7 +148,7 @@ export function useDraftedForm<Values extends FieldValues & { id: string }, Outp
   return {
     form,
     saving,
-    hasDraft,
+    hasDraft: hasDraft && !unkept,
     finish,
     submit: () => void submit(),
     discard: () => void discard(),

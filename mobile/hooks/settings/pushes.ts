@@ -1,10 +1,11 @@
 import { pushPreferencesSchema, type PushPreferences } from '@genba/contract';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppState, Linking, Platform } from 'react-native';
+import { AppState } from 'react-native';
 import { useCached, type Loadable } from '@/hooks/data/cached';
 import { useOnlineAction } from '@/hooks/data/online-action';
 import { useWorkspace } from '@/hooks/workspace';
+import { openPermissionSettings } from '@/services/device/other-apps';
 import { tray } from '@/services/device/tray';
 import { showFailure } from '@/services/feedback';
 import { PUSH_PREFERENCES_PATH, pushPreferencesSource } from '@/services/push/preferences';
@@ -36,8 +37,8 @@ export function usePushPermission(): { allowed: boolean; allow: () => void } {
 
   async function allow(): Promise<void> {
     if (await tray.requestPermission()) setAllowed(true);
-    else if (Platform.OS === 'web') showFailure(t('settings.allowInBrowser'));
-    else await Linking.openSettings();
+    else if (openPermissionSettings) openPermissionSettings();
+    else showFailure(t('settings.allowInBrowser'));
   }
   return { allowed, allow: () => void allow().catch(showFailure) };
 }

@@ -1,5 +1,5 @@
 import * as Picker from 'expo-image-picker';
-import { Linking, Platform } from 'react-native';
+import { Platform } from 'react-native';
 import { AppError } from '@/utils/app-error';
 
 export type PhotoSource = 'camera' | 'library';
@@ -48,8 +48,4 @@ export async function pickImages(source: PhotoSource, most: number): Promise<Pic
 export async function takePendingImages(): Promise<PickedImage[]> {
   const result = await Picker.getPendingResultAsync();
   return result && 'assets' in result ? imagesOf(result) : [];
-}
-
-export function openAppSettings(): Promise<void> {
-  return Linking.openSettings();
 }

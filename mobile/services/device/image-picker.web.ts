@@ -40,8 +40,3 @@ export function pickImages(source: PhotoSource, most: number): Promise<PickedIma
 export function takePendingImages(): Promise<PickedImage[]> {
   return Promise.resolve([]);
 }
-
-/** Never asked for: a page is not told that the camera is denied. */
-export function openAppSettings(): Promise<void> {
-  return Promise.resolve();
-}
