@@ -16,7 +16,19 @@ const MOST_PREPARED = 200;
 /** Bulk work grows tables as it goes, so it must not go on with a plan made for small ones. */
 const BULK = { values: 100, statements: 1000 };
 
-const preparedOn = new WeakMap<pg.PoolClient, Map<string, string>>();
+/** Statements' names by their text. Null where none can be prepared. */
+const preparedOn = new WeakMap<pg.PoolClient, Map<string, string> | null>();
+
+/** A pooler makes up the process id that it greets with, and may switch backends between statements. */
+async function isBehindPooler(client: pg.PoolClient): Promise<boolean> {
+  try {
+    const { rows } = await client.query<{ pid: number }>('select pg_backend_pid() as pid');
+    return rows[0]?.pid !== (client as { processID?: number }).processID;
+  } catch (error) {
+    client.release(true);
+    throw error;
+  }
+}
 
 /** Sends a list as one array, so that a statement's text does not depend on the list's length. */
 class ArrayCompiler extends PostgresQueryCompiler {
@@ -50,11 +62,13 @@ export function queriesThrough(
  */
 export async function borrow(pool: pg.Pool): Promise<PostgresPoolClient> {
   const client = await pool.connect();
-  const names = preparedOn.get(client) ?? new Map<string, string>();
-  preparedOn.set(client, names);
+  if (!preparedOn.has(client))
+    preparedOn.set(client, (await isBehindPooler(client)) ? null : new Map());
+  const names = preparedOn.get(client);
   let statements = 0;
 
   function nameOf(text: string, values: unknown[]): string | undefined {
+    if (!names) return undefined;
     let count = 0;
     for (const value of values) count += Array.isArray(value) ? value.length : 1;
     if (++statements > BULK.statements || count === 0 || count > BULK.values) return undefined;

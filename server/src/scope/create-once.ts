@@ -8,6 +8,13 @@ export interface Created<Record> {
   isNew: boolean;
 }
 
+interface Steps<Record, Facts> {
+  /** Reads for `create`, sent together with the receipt. A repeat ignores them, and their refusals. */
+  lookUp?: () => Promise<Facts>;
+  create: (facts: Facts) => Promise<Record>;
+  load: () => Promise<Record>;
+}
+
 /** Leaves out what is empty, so that a field added later does not make a resend look different. */
 function fingerprintOf(content: unknown): string {
   const json = JSON.stringify(content, (_key, value: unknown) =>
@@ -20,20 +27,22 @@ function fingerprintOf(content: unknown): string {
  * Makes a create safe to repeat. The first arrival runs `create`; a repeat has no effect and gets
  * the stored record; the same id with other content, or from someone else, is refused.
  */
-export async function createOnce<Record>(
+export async function createOnce<Record, Facts = undefined>(
   write: Write,
   kind: string,
   input: { id: string },
-  steps: { create: () => Promise<Record>; load: () => Promise<Record> },
+  steps: Steps<Record, Facts>,
 ): Promise<Created<Record>> {
   const fingerprint = fingerprintOf([write.user?.id, input]);
-  const claimed = await write.db
+  const claiming = write.db
     .insertInto('receipts')
     .values({ id: input.id, kind, fingerprint })
     .onConflict((conflict) => conflict.doNothing())
     .returning('id')
     .executeTakeFirst();
-  if (claimed) return { record: await steps.create(), isNew: true };
+  const facts = steps.lookUp?.();
+  await Promise.allSettled([claiming, facts]);
+  if (await claiming) return { record: await steps.create((await facts) as Facts), isNew: true };
 
   const first = await write.db
     .selectFrom('receipts')

@@ -75,11 +75,9 @@ export async function refreshRepairSearch(write: Write, propertyIds: string[]): 
 export function logRepair(write: Write, input: RepairInput): Promise<Created<Repair>> {
   return createOnce(write, 'repair', input, {
     load: () => getRepair(write, input.id),
-    async create() {
-      const [{ place, caretakerId }, number] = await Promise.all([
-        requirePlace(write, input.propertyId, input.unitId),
-        nextRepairNumber(write),
-      ]);
+    lookUp: () =>
+      Promise.all([requirePlace(write, input.propertyId, input.unitId), nextRepairNumber(write)]),
+    async create([{ place, caretakerId }, number]) {
       const now = write.now();
       const repair: Repair = {
         ...input,
