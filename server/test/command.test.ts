@@ -37,6 +37,7 @@ describe('the command', () => {
     ['company add ../x --name X', '', 'code'],
     ['company add aoba --name X', '', 'already exists'],
     ['user add --company nowhere --login a', PASSWORD, 'No such company'],
+    ['import units absent.csv --company aoba', '', 'There is no such file or folder'],
     ['user add --company aoba --login a', 'short\n', 'at least 12'],
     ['user add --company aoba --login a', '', 'standard input'],
     ['user add --company aoba --login SATO', PASSWORD, 'already exists'],

@@ -1,5 +1,5 @@
 import type { Command } from 'commander';
-import { openOffice } from '../features/accounts/companies';
+import { findCompany, openOffice } from '../features/accounts/companies';
 import { openRuntime, type Runtime } from '../runtime';
 import type { Scope } from '../scope/scope';
 import { readSettings } from '../settings';
@@ -37,5 +37,13 @@ export function withOffice(
   { company }: CompanyOption,
   work: (office: Scope<null>, runtime: Runtime) => Promise<void>,
 ): Promise<void> {
-  return withRuntime(async (runtime) => work(await openOffice(runtime, company), runtime));
+  return withRuntime(async (runtime) => {
+    if (!(await findCompany(runtime, company))) {
+      // The usual cause is a command run from another folder than the server's.
+      const { database, dataDir } = runtime.storage;
+      const place = database.kind === 'sqlite' ? `${dataDir} (GENBA_DATA_DIR)` : 'DATABASE_URL';
+      throw new Error(`No such company: "${company}" in ${place}. See "genba company list"`);
+    }
+    await work(await openOffice(runtime, company), runtime);
+  });
 }

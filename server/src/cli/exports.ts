@@ -35,8 +35,10 @@ function withFileOptions(command: Command): Command {
 const formatOf = ({ format, out }: FileOptions): Format =>
   format ?? (/\.xlsx$/i.test(out ?? '') ? 'xlsx' : 'csv');
 
-async function deliver(bytes: Buffer, { out }: FileOptions): Promise<void> {
+async function deliver(bytes: Buffer, { out, format }: FileOptions): Promise<void> {
   if (out) await writeFile(out, bytes);
+  else if (format === 'xlsx' && process.stdout.isTTY)
+    throw new Error('A terminal cannot show a workbook. Add --out FILE.xlsx');
   else process.stdout.write(bytes);
 }
 

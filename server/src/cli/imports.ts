@@ -1,3 +1,4 @@
+import { stat } from 'node:fs/promises';
 import { basename, dirname, resolve } from 'node:path';
 import type { Language } from '@genba/contract';
 import type { Command } from 'commander';
@@ -50,6 +51,8 @@ interface ImportOptions extends CompanyOption {
 function importFile(kind: string, file: string, options: ImportOptions): Promise<void> {
   return withOffice(options, async (office) => {
     const { dryRun, map, saveMap, sheet, encoding } = options;
+    kindNamed(importKinds, kind);
+    if ((await stat(file)).isDirectory()) throw new Error(`${file} is a folder. Name a file in it`);
     const language = userLanguage();
     const actor = process.env.USER ?? process.env.USERNAME ?? `uid ${process.getuid?.()}`;
     const summary = await runImport(

@@ -1,3 +1,4 @@
+import { resolve } from 'node:path';
 import { Command } from 'commander';
 import manifest from '../../package.json';
 import { addAccountCommands } from './accounts';
@@ -30,10 +31,23 @@ process.stdout.on('error', (error: NodeJS.ErrnoException) => {
   if (error.code !== 'EPIPE') throw error;
 });
 
+const fileFaults: Record<string, string> = {
+  ENOENT: 'There is no such file or folder',
+  ENOTDIR: 'There is no such file or folder',
+  EISDIR: 'This is a folder, not a file',
+  EACCES: 'Permission is denied',
+  EBUSY: 'Another program, such as Excel, has this file open',
+};
+
+function causeOf({ message, code = '', path }: NodeJS.ErrnoException): string {
+  const fault = fileFaults[code];
+  if (fault && path) return `${fault}: ${resolve(path)}`;
+  return (message || code || 'failed').replace(/\s*\n\s*/g, ' ');
+}
+
 try {
   await program.parseAsync();
 } catch (error) {
-  const { message, code } = error as NodeJS.ErrnoException;
-  process.stderr.write(`error: ${(message || code || 'failed').replace(/\s*\n\s*/g, ' ')}\n`);
+  process.stderr.write(`error: ${causeOf(error as NodeJS.ErrnoException)}\n`);
   process.exitCode = 1;
 }

@@ -47,6 +47,10 @@ const notReadable = wording(
   'The server may not read this file',
   'サーバーにこのファイルの読み取り権限がありません',
 );
+const optionsHint = wording(
+  'Options belong to "genba import". Run it once with --map and --save-map, and this folder uses that too.',
+  'オプションは genba import のものです。--map と --save-map を付けて一度実行すると、このフォルダーにも適用されます。',
+);
 const verdicts = {
   imported: wording('Imported.', '取り込みました。'),
   refused: wording('Nothing was imported.', '何も取り込んでいません。'),
@@ -158,6 +162,9 @@ export class Inbox {
     const lines = [
       verdicts[seen.ok ? 'imported' : 'refused'][language],
       ...describeSummary(summary, language),
+      ...(summary.errors.some(({ message }) => message.includes('--map'))
+        ? [optionsHint[language]]
+        : []),
     ];
     await replaceFile(`${path}.result.txt`, `\ufeff${lines.join('\r\n')}\r\n`);
     const result = { ok: seen.ok, kind, at: this.runtime.now(), stamp: seen.stamp, ...summary };
