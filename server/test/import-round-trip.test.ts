@@ -80,7 +80,7 @@ const rowsByKind = {
     number: code,
     layout: words,
     rentYen: yen,
-    depositYen: yen,
+    depositYen: yen.filter((amount) => !(amount > 0 && amount <= 12)),
     status: one('vacant', 'moving_out'),
     renewalDate: maybe(day),
     renewed: fc.boolean(),

@@ -23,6 +23,8 @@ export interface Column {
   unit?: string;
   /** Where the time of day has a column of its own. */
   timeIndex?: number;
+  /** Where the column holds a time of day alone, and another field's column has the day. */
+  dayIndex?: number;
 }
 
 export interface Table {
@@ -31,11 +33,15 @@ export interface Table {
   columns: Column[];
 }
 
+/** The other ways to end a header such as 申込番号 or 物件コード. */
+const shortened = (header: string): string =>
+  header.replace(/番号$/, 'No').replace(/コード$/, 'CD');
+
 function columnFinder(kind: Kind, mapping: Mapping): (row: SheetRow) => Column[] {
   const known = new Map<string, { name: string; rank: number }>();
   for (const [name, { use, headers, vagueHeaders = '' }] of Object.entries(kind.fields)) {
     if (use === 'exported') continue;
-    for (const header of vagueHeaders.split('|'))
+    for (const header of [...vagueHeaders.split('|'), ...headers.split('|').map(shortened)])
       known.set(foldWord(header), { name, rank: ranks.vague });
     for (const header of [name, ...headers.split('|')])
       known.set(foldWord(header), { name, rank: ranks.usual });
@@ -150,12 +156,18 @@ export function settleColumns(
     }
   }
   const columns = [...chosen.values()].sort((a, b) => a.index - b.index);
-  for (const column of columns) {
-    const wanted = column.field.timeHeaders?.split('|').map(foldWord) ?? [];
+  for (const [name, field] of Object.entries(kind.fields)) {
+    const wanted = field.timeHeaders?.split('|').map(foldWord) ?? [];
     const index = present.findIndex(
       (header) => wanted.includes(header) && !mapping.headers.has(header),
     );
-    if (index >= 0) column.timeIndex = index;
+    if (index < 0) continue;
+    const [column, dayIndex] = [chosen.get(name), chosen.get(field.sameDayAs ?? '')?.index];
+    if (column) column.timeIndex = index;
+    else if (dayIndex !== undefined) {
+      const header = shownCell(table.headerRow.cells[index]);
+      columns.push({ index, header, name, field, rank: ranks.usual, dayIndex });
+    }
   }
   return { ...table, columns };
 }

@@ -108,6 +108,7 @@ export const rowMessages = {
     '見出しより列が多い行です。カンマを含む値は " で囲んでください',
   ),
   totalSkipped: wording('a row of totals was skipped', '合計の行を読み飛ばしました'),
+  noteSkipped: wording('a note was skipped', '注記の行を読み飛ばしました'),
   required: wording('is required', '必須です'),
   duplicate: (row: number) =>
     wording(`names the same record as row ${row}`, `${row} 行目と重複しています`),

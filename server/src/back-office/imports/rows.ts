@@ -1,3 +1,4 @@
+import { asideFinder } from './asides';
 import { isBlank, plainCell, shownCell, type Cell, type Value } from './cells/cell';
 import { withTime } from './cells/dates';
 import { unguardFormula } from './cells/formulas';
@@ -50,11 +51,10 @@ function cellReader(
   };
 }
 
-function isTotal({ cells }: SheetRow): boolean {
-  const label = shownCell(cells.find((cell) => !isBlank(cell)));
-  if (!/^(?:[合小総]\s*計|総合計|計|(?:sub|grand )?totals?|sum):?$/i.test(label)) return false;
-  const figures = cells.filter((cell) => !isBlank(cell)).slice(1);
-  return figures.every((cell) => /^[¥\\]?-?[\d,. ]+[万円戸室件%]*$/.test(plainCell(cell ?? null)));
+function cellOf({ index, timeIndex, dayIndex }: Column, { cells }: SheetRow): Cell | undefined {
+  const own = cells[index];
+  if (timeIndex !== undefined) return withTime(own, cells[timeIndex]);
+  return dayIndex === undefined || isBlank(own) ? own : withTime(cells[dayIndex], own);
 }
 
 /** Reports a text file's row whose cells cannot be trusted to lie under their headers. */
@@ -97,6 +97,7 @@ export function readRows(
     read: cellReader(column, table, mapping, { timeZone, hasItems }),
   }));
   const isWellShaped = shapeChecker(table, sheetRows, findings);
+  const asideIn = asideFinder(table.columns);
   const keys = fieldNames(kind, isKey);
   const rows: Row[] = [];
 
@@ -107,8 +108,9 @@ export function readRows(
     if (table.sheet.format !== 'json') {
       // A printed list repeats its header on each page.
       if (readers.every(({ index, header }) => shownCell(cells[index]) === header)) continue;
-      if (isTotal(sheetRow)) {
-        findings.warn({ row: number }, rowMessages.totalSkipped);
+      const aside = asideIn(sheetRow);
+      if (aside) {
+        findings.warn({ row: number }, aside);
         continue;
       }
     }
@@ -116,9 +118,9 @@ export function readRows(
 
     const errorsBefore = findings.errors.length;
     const given: Partial<Cells> = {};
-    for (const { index, timeIndex, header, name, field, read } of readers) {
-      const cell =
-        timeIndex === undefined ? cells[index] : withTime(cells[index], cells[timeIndex]);
+    for (const column of readers) {
+      const { header, name, field, read } = column;
+      const cell = cellOf(column, sheetRow);
       try {
         const value = read(cell);
         if (value !== undefined) given[name] = value;

@@ -40,6 +40,10 @@ const ERA_FIRST = new RegExp(String.raw`^([rhs令平昭])[和成.]? ?(\d\d?|元)
 const CLOCK =
   /(?:t|,? |(?<=日))(午前|午後)? ?(\d\d?)(?:時|[:時](\d\d?)分?(?::?(\d\d)秒?(\.\d+)?)?) ?(am|pm)? ?(z|utc|jst|[+-]\d\d:?\d\d)?$/;
 
+/** What databases and Excel put where there is no date, and 9999/12/31 for "no end". */
+const NO_DATE =
+  /^(0000\D?00\D?00|9999\D?(12\D?31|99\D?99)|1900\D0?1\D0?0|1899-12-30|なし|無し?)([ t]00?:00(:00)?)?$/;
+
 type Parts = (string | number | undefined)[];
 
 function yearMonthDay(typed: string): Parts {
@@ -95,7 +99,7 @@ function readMoment(cell: Cell, timeZone: string): string | null {
   const plain = plainCell(toTheSecond(cell))
     .toLowerCase()
     .replace(/ ?\([月火水木金土日]曜?日?\)|^(mon|tue|wed|thu|fri|sat|sun)[a-z]*,? /, '');
-  if (saysNothing(plain)) return null;
+  if (saysNothing(plain) || NO_DATE.test(plain)) return null;
   const clock = CLOCK.exec(plain);
   const day = dayIn(plain.slice(0, clock?.index).trim());
   if (!clock) return day;

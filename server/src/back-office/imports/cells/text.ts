@@ -58,6 +58,12 @@ export const code: CellType = {
   },
 };
 
+export const roomNumber: CellType = {
+  description: `${code.description}. \`101号室\` is \`101\``,
+  read: (cell, timeZone) =>
+    String(code.read(cell, timeZone) ?? '').replace(/(?<=[\da-z])\s?号室?$/i, '') || null,
+};
+
 /** The form in which codes are matched. */
 export function foldCode(typed: string): string {
   if (/^[ -~]*$/.test(typed)) return typed.toLowerCase();

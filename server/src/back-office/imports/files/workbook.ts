@@ -1,10 +1,19 @@
 import { Readable } from 'node:stream';
-import { buffer } from 'node:stream/consumers';
+import { buffer, text } from 'node:stream/consumers';
 import readXlsxFile from 'read-excel-file/node';
 import yauzl from 'yauzl';
 import yazl from 'yazl';
 import { isBlank, type Cell } from '../cells/cell';
 import { fileMessages, refuse, Unreadable } from '../messages';
+import {
+  columnNumber,
+  fillMerged,
+  mergesIn,
+  paddedStyles,
+  sheetFiles,
+  withZeros,
+  type Merge,
+} from './appearance';
 import { PastLimit, type Sheet } from './sheet';
 
 const MOST_UNPACKED_MB = 300;
@@ -28,22 +37,19 @@ class Extent {
   }
 
   get cells(): number {
-    const columns = [...this.widest].reduce(
-      (count, letter) => count * 26 + letter.charCodeAt(0) - 64,
-      0,
-    );
-    return this.rows * Math.max(1, columns);
+    return this.rows * Math.max(1, columnNumber(this.widest));
   }
 }
 
-/** Pieces that split no tag. One character is one byte, so every byte comes back as it was. */
+/** Pieces that split no tag and no cell. One character is one byte, so every byte comes back as it was. */
 async function* piecesOf(xml: Readable): AsyncGenerator<string> {
   let rest = '';
   for await (const chunk of xml as AsyncIterable<Buffer>) {
     const text = chunk.toString('latin1');
-    const lastTag = text.lastIndexOf('<');
-    if (lastTag >= 0) yield rest + text.slice(0, lastTag);
-    rest = lastTag >= 0 ? text.slice(lastTag) : rest + text;
+    const lastCell = text.lastIndexOf('<c ');
+    const cut = lastCell >= 0 ? lastCell : text.lastIndexOf('<');
+    if (cut >= 0) yield rest + text.slice(0, cut);
+    rest = cut >= 0 ? text.slice(cut) : rest + text;
   }
   yield rest;
 }
@@ -56,7 +62,7 @@ function mended(xml: string): string {
 }
 
 /** Packs the XML parts anew, so that the reader sees only what was measured here. */
-async function checkedCopy(bytes: Buffer): Promise<Buffer> {
+async function checkedCopy(bytes: Buffer): Promise<{ copy: Buffer; mergesBySheet: Merge[][] }> {
   const zip = await yauzl.fromBufferPromise(bytes, { validateEntrySizes: true });
   if (zip.entryCount > MOST_PARTS) refuse(fileMessages.brokenWorkbook);
   const parts: yauzl.Entry[] = [];
@@ -67,29 +73,47 @@ async function checkedCopy(bytes: Buffer): Promise<Buffer> {
     throw new PastLimit(fileMessages.unpacksTooLarge(MOST_UNPACKED_MB));
   }
 
+  async function partText(name: string): Promise<string> {
+    const part = parts.find(({ fileName }) => fileName === name);
+    return part ? text(await zip.openReadStreamPromise(part)) : '';
+  }
+  const padded = paddedStyles(await partText('xl/styles.xml'));
+  const files = sheetFiles(
+    await partText('xl/workbook.xml'),
+    await partText('xl/_rels/workbook.xml.rels'),
+  );
+
+  const merges = new Map<string, Merge[]>();
   const copy = new yazl.ZipFile();
   let cells = 0;
   for (const part of parts) {
-    const [extent, pieces] = [new Extent(), [] as Buffer[]];
+    const [extent, pieces, merged] = [new Extent(), [] as Buffer[], [] as Merge[][]];
     for await (const xml of piecesOf(await zip.openReadStreamPromise(part))) {
       extent.add(xml);
-      pieces.push(Buffer.from(mended(xml), 'latin1'));
+      merged.push(mergesIn(xml));
+      pieces.push(Buffer.from(withZeros(mended(xml), padded), 'latin1'));
     }
+    merges.set(part.fileName, merged.flat());
     cells += extent.cells;
     if (cells > MOST_CELLS) throw new PastLimit(fileMessages.tooManyCells(MOST_CELLS));
     copy.addReadStream(Readable.from(pieces), part.fileName, { compressionLevel: 1 });
   }
   copy.end();
-  return buffer(copy.outputStream);
+  return {
+    copy: await buffer(copy.outputStream),
+    mergesBySheet: files.map((file) => merges.get(file) ?? []),
+  };
 }
 
 export async function readWorkbook(bytes: Buffer): Promise<Sheet[]> {
   try {
-    const sheets = await readXlsxFile(await checkedCopy(bytes), { trim: false });
-    return sheets.map(({ sheet: name, data }) => {
+    const { copy, mergesBySheet } = await checkedCopy(bytes);
+    const sheets = await readXlsxFile(copy, { trim: false });
+    return sheets.map(({ sheet: name, data }, position) => {
       const rows = (data as Cell[][])
         .map((cells, index) => ({ number: index + 1, cells }))
         .filter(({ cells }) => !cells.every(isBlank));
+      fillMerged(rows, mergesBySheet[position] ?? []);
       return { format: 'workbook', name, rows: () => rows };
     });
   } catch (error) {

@@ -3,7 +3,7 @@ import { sql, type Expression, type SqlBool } from 'kysely';
 import { recordHistories } from '../../../features/history/history';
 import type { Reader, Write } from '../../../scope/scope';
 import type { CellType } from '../cells/cell';
-import { code, flag, foldCode, text } from '../cells/text';
+import { code, flag, foldCode, roomNumber, text } from '../cells/text';
 import type { Entry, Field, Selection, Step, Use } from './kind';
 
 export function field(use: Use, type: CellType, headers: string, more: Partial<Field> = {}): Field {
@@ -23,7 +23,7 @@ export const propertyCode = (use: Use, more: Partial<Field> = {}): Field =>
   });
 
 export const unitNumber = (use: Use, more: Partial<Field> = {}): Field =>
-  field(use, code, UNIT_NUMBER_HEADERS, {
+  field(use, roomNumber, UNIT_NUMBER_HEADERS, {
     refers: 'unit',
     vagueHeaders: '部屋|unit|room',
     ...more,

@@ -107,6 +107,7 @@ export const events = defineKind<EventEntry>({
     end: field('kept', dayOrInstant, '終了|終了日時|ends|end at', {
       vagueHeaders: '終了日|end date',
       timeHeaders: '終了時刻|終了時間|end time',
+      sameDayAs: 'start',
       shared,
       note: 'For an all-day event, its last day; left blank, a new one lasts a day and a moved one keeps its length.',
     }),

@@ -22,6 +22,8 @@ export interface Field {
   vagueHeaders?: string;
   /** Headers of a second column that holds the time of day. */
   timeHeaders?: string;
+  /** The field whose day it takes when a file gives only its time. */
+  sameDayAs?: string;
   /** What a new record, or a cleared cell, holds instead of null. */
   initial?: Value;
   /** The record that it names. The importer adds that record's id and name to the entry. */

@@ -5,7 +5,7 @@ import { recountUnits } from '../../../features/properties/queries';
 import type { Reader } from '../../../scope/scope';
 import { day } from '../cells/dates';
 import { yen } from '../cells/numbers';
-import { choice, code, flag, text } from '../cells/text';
+import { choice, flag, roomNumber, text } from '../cells/text';
 import { wording } from '../messages';
 import {
   archived,
@@ -51,6 +51,20 @@ const endsBeforeStart = wording(
   '契約開始日より前の日付です',
 );
 
+const inMonths = wording(
+  "looks like months of rent, but must be yen. Give the amount, or skip the column with --map 'HEADER='",
+  "月数のようです。円の金額にするか、--map '見出し=' でこの列を除いてください",
+);
+const MOST_MONTHS = 12;
+
+/** Rent rolls often give a deposit as so many months of rent. */
+function checkDeposit({ given, error }: Draft<UnitEntry>): void {
+  const deposit = Number(given.depositYen);
+  if (deposit > 0 && deposit <= MOST_MONTHS) {
+    error('depositYen', inMonths);
+  }
+}
+
 /** A renewal is recorded against its due date, so it does not carry over to the next one. */
 function settleRenewal({ before, after, given, previous }: Draft<UnitEntry>): void {
   const recordedFor = before?.renewedFor ?? null;
@@ -74,7 +88,7 @@ export const units = defineKind<UnitEntry>({
   about: 'A row per unit, as in a rent roll.',
   fields: {
     propertyCode: propertyCode('key'),
-    number: field('key', code, UNIT_NUMBER_HEADERS, { vagueHeaders: '部屋|unit|room' }),
+    number: field('key', roomNumber, UNIT_NUMBER_HEADERS, { vagueHeaders: '部屋|unit|room' }),
     layout: field('optional', text, '間取り|間取|floor plan', { vagueHeaders: 'タイプ' }),
     rentYen: field('optional', yen, '賃料|家賃|月額賃料|月額家賃|rent|monthly rent'),
     commonFeeYen: field(
@@ -125,6 +139,7 @@ export const units = defineKind<UnitEntry>({
   load: (reader, selection) => selectEntries(reader, selection).execute(),
   rules: () => (draft) => {
     settleRenewal(draft);
+    checkDeposit(draft);
     const { contractStart, contractEnd } = draft.after;
     if (contractStart && contractEnd && contractEnd < contractStart) {
       draft.warn('contractEnd', endsBeforeStart);
