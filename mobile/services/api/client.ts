@@ -63,6 +63,8 @@ export function createApiClient({ serverUrl, token, onOutcome }: ApiOptions): Ap
   const http = axios.create({
     baseURL: serverUrl,
     allowAbsoluteUrls: false,
+    // There are no cookies, and looking for one blocks the page at every call.
+    withXSRFToken: false,
     headers,
     paramsSerializer: { indexes: null },
   });

@@ -16,6 +16,7 @@ import {
   type RecordOf,
   type Resource,
 } from '@genba/contract';
+import { z } from 'zod';
 import type { ApiClient } from '@/services/api/client';
 import { ApiError } from '@/services/api/errors';
 import type { Cache, Source } from './cache';
@@ -119,8 +120,13 @@ export function recordSource<Name extends Resource>(
   };
 }
 
+/** One pack shows who is answering. Checking them all was the largest cost of a full download. */
+const packsAnswer = pageOf(z.custom<PropertyPack>()).refine(
+  ({ items: [first] }) => first === undefined || propertyPackSchema.safeParse(first).success,
+);
+
 export async function fetchPacks(api: ApiClient, ids: string[]): Promise<PropertyPack[]> {
-  return (await api.get('/property-packs', pageOf(propertyPackSchema), { ids })).items;
+  return (await api.get('/property-packs', packsAnswer, { ids })).items;
 }
 
 export function packSource(propertyId: string): Source<PropertyPack> {

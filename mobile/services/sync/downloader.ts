@@ -31,6 +31,24 @@ export interface DownloaderOptions {
   keepPicture: (url: string) => Promise<unknown>;
 }
 
+/** Three at a time leaves the link free enough for the screen that the user is on. */
+async function fetchSideBySide<Item>(
+  queue: Item[],
+  fetchOne: (item: Item) => Promise<void>,
+): Promise<void> {
+  async function lane(): Promise<void> {
+    try {
+      for (let item; (item = queue.shift());) await fetchOne(item);
+    } finally {
+      // After a failure the other lanes take up nothing more.
+      queue.length = 0;
+    }
+  }
+  const lanes = [lane(), lane(), lane()];
+  await Promise.allSettled(lanes);
+  await Promise.all(lanes);
+}
+
 /** Keeps on the phone, unasked, what a day without signal needs. It fetches only what changed. */
 export class Downloader {
   readonly readiness = createStore<Readiness>(() => ({ phase: 'waiting', done: 0, total: 0 }));
@@ -101,12 +119,7 @@ export class Downloader {
     const { cursor } = cache.freshness.state.getState();
     if (!this.wasComplete) this.readiness.setState({ phase: 'downloading' });
 
-    // Three at a time leaves the link free enough for the screen that the user is on.
-    const lists = openingLists(today());
-    const fetchLists = async (): Promise<void> => {
-      for (let list; (list = lists.shift());) await cache.fetchAhead(list);
-    };
-    await Promise.all([fetchLists(), fetchLists(), fetchLists()]);
+    await fetchSideBySide(openingLists(today()), (list) => cache.fetchAhead(list));
     await this.fetchChangedPacks(await this.chooseProperties());
     await this.problemPhotos.fetch();
 
@@ -141,14 +154,14 @@ export class Downloader {
     }
 
     const fetchedIds: string[] = [];
-    for (const ids of packBatches(changed)) {
+    await fetchSideBySide(packBatches(changed), async (ids) => {
       const tick = cache.freshness.tick();
       const packs = await fetchPacks(api, ids);
       await cache.keep(packs.map((value) => [packSource(value.property.id), { value, tick }]));
       for (const pack of packs) this.problemPhotos.lookIn(pack);
       fetchedIds.push(...packs.map((pack) => pack.property.id));
       this.readiness.setState({ done: (done += ids.length) });
-    }
+    });
     // Past the cache's budget, the later packs have pushed out the earlier ones.
     if (fetchedIds.some((id) => cache.entries.tickOf(packSource(id).key) === undefined)) {
       throw new AppError('storage_full');
