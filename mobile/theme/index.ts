@@ -1,4 +1,6 @@
-import { StyleSheet, useColorScheme } from 'react-native';
+import { useSyncExternalStore } from 'react';
+import { Appearance, StyleSheet } from 'react-native';
+import { createStore } from 'zustand/vanilla';
 import { darkPalette, lightPalette, type Palette } from './palettes';
 
 export { darkroom, type Palette, type Tone } from './palettes';
@@ -13,8 +15,14 @@ export const TOUCH_SIZE = 44;
 export const PAGE_WIDTH = 720;
 export const CARD_SHADOW = '0 1px 4px rgba(16, 16, 24, 0.12)';
 
+// One listener for the app: `useColorScheme` would add one to the system for every label.
+const systemPalette = (): Palette =>
+  Appearance.getColorScheme() === 'dark' ? darkPalette : lightPalette;
+const current = createStore(systemPalette);
+Appearance.addChangeListener(() => current.setState(systemPalette(), true));
+
 export function usePalette(): Palette {
-  return useColorScheme() === 'dark' ? darkPalette : lightPalette;
+  return useSyncExternalStore(current.subscribe, current.getState);
 }
 
 /** Makes a hook that gives these styles in the current colour scheme. */

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Loaded, Page } from '@/components/base';
+import { BelowFold } from '@/components/base/BelowFold';
 import { PostRow } from '@/components/board/PostRow';
 import { CaseRow } from '@/components/cases/CaseRow';
 import { PropertySummary } from '@/components/properties/PropertySummary';
@@ -32,32 +33,34 @@ export function PropertyScreen({ route, navigation }: ScreenProps<'Property'>): 
         {({ units, openRepairs, applications, moveOuts, latestReports, latestPosts }) => (
           <>
             <UnitGrid units={units} />
-            <RowsCard
-              title={t('properties.openRepairs')}
-              items={openRepairs}
-              Row={RepairRow}
-              empty={t('properties.noOpenRepairs')}
-              onViewAll={() => navigation.push('WorkList', { list: 'repairs', propertyId })}
-            />
-            <RowsCard
-              title={t('properties.moves')}
-              items={[...moveOuts, ...applications]}
-              Row={CaseRow}
-            />
-            <RowsCard
-              title={t('properties.latestReports')}
-              items={latestReports}
-              Row={ReportRow}
-              empty={t('properties.noReports')}
-              onViewAll={() => navigation.push('WorkList', { list: 'reports', propertyId })}
-            />
-            <RowsCard
-              title={t('properties.posts')}
-              items={latestPosts}
-              Row={PostRow}
-              empty={t('properties.noPosts')}
-              onViewAll={() => navigation.push('Posts', { propertyId })}
-            />
+            <BelowFold>
+              <RowsCard
+                title={t('properties.openRepairs')}
+                items={openRepairs}
+                Row={RepairRow}
+                empty={t('properties.noOpenRepairs')}
+                onViewAll={() => navigation.push('WorkList', { list: 'repairs', propertyId })}
+              />
+              <RowsCard
+                title={t('properties.moves')}
+                items={[...moveOuts, ...applications]}
+                Row={CaseRow}
+              />
+              <RowsCard
+                title={t('properties.latestReports')}
+                items={latestReports}
+                Row={ReportRow}
+                empty={t('properties.noReports')}
+                onViewAll={() => navigation.push('WorkList', { list: 'reports', propertyId })}
+              />
+              <RowsCard
+                title={t('properties.posts')}
+                items={latestPosts}
+                Row={PostRow}
+                empty={t('properties.noPosts')}
+                onViewAll={() => navigation.push('Posts', { propertyId })}
+              />
+            </BelowFold>
           </>
         )}
       </Loaded>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Loaded, Page } from '@/components/base';
+import { BelowFold } from '@/components/base/BelowFold';
 import { CommentComposer, CommentThread } from '@/components/comments/CommentThread';
 import { UnsentActions } from '@/components/form';
 import { PhotoSection } from '@/components/photos/PhotoSection';
@@ -36,13 +37,15 @@ export function RepairScreen({ route, navigation }: ScreenProps<'Repair'>): Reac
             />
             <RepairSummary repair={repair} />
             {arrived && <RepairProgress repair={arrived} />}
-            <PhotoSection phased parentType="repair" parent={repair} place={repair} />
-            <CommentThread {...parent} />
-            {repair.reportId && (
-              <SourceReport reportId={repair.reportId} propertyId={repair.propertyId} />
-            )}
-            <RepairTimeline id={id} />
-            {repair.unitId && <UnitRepairs repair={repair} unitId={repair.unitId} />}
+            <BelowFold>
+              <PhotoSection phased parentType="repair" parent={repair} place={repair} />
+              <CommentThread {...parent} />
+              {repair.reportId && (
+                <SourceReport reportId={repair.reportId} propertyId={repair.propertyId} />
+              )}
+              <RepairTimeline id={id} />
+              {repair.unitId && <UnitRepairs repair={repair} unitId={repair.unitId} />}
+            </BelowFold>
           </>
         )}
       </Loaded>

@@ -12,6 +12,7 @@ import {
   Row,
   SectionCard,
 } from '@/components/base';
+import { BelowFold } from '@/components/base/BelowFold';
 import { CommentComposer, CommentThread } from '@/components/comments/CommentThread';
 import { UnsentActions } from '@/components/form';
 import { PhotoSection } from '@/components/photos/PhotoSection';
@@ -109,13 +110,15 @@ export function ReportScreen({ route, navigation }: ScreenProps<'Report'>): Reac
               </SectionCard>
             )}
             <PhotoSection parentType="report" parent={report} place={report} />
-            <CommentThread {...parent} />
-            {!report.delivery && (
-              <>
-                <ReportHistory id={id} />
-                <ReportActions report={report} />
-              </>
-            )}
+            <BelowFold>
+              <CommentThread {...parent} />
+              {!report.delivery && (
+                <>
+                  <ReportHistory id={id} />
+                  <ReportActions report={report} />
+                </>
+              )}
+            </BelowFold>
           </>
         )}
       </Loaded>

@@ -32,6 +32,8 @@ interface RecordListProps<Item> {
 const keyOf = (item: { id: string }): string => item.id;
 // New rows belong at the top, in view.
 const ANCHORING = { disabled: true };
+/** As on a phone. The web's default is twice this, which every search and opening would pay for. */
+const DRAW_AHEAD = 250;
 
 /** A list of cards with its loading, empty, error and refresh states. It goes in a `Page list`. */
 export function RecordList<Item extends { id: string }>(props: RecordListProps<Item>): ReactNode {
@@ -57,6 +59,7 @@ export function RecordList<Item extends { id: string }>(props: RecordListProps<I
       keyExtractor={keyOf}
       onEndReached={list.loadMore}
       onEndReachedThreshold={1}
+      drawDistance={DRAW_AHEAD}
       refreshControl={useRefreshControl(onRefresh)}
       maintainVisibleContentPosition={ANCHORING}
       keyboardShouldPersistTaps="handled"

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Banner, Button, Label, SectionCard } from '@/components/base';
+import { BelowFold } from '@/components/base/BelowFold';
 import { DateField, FormPage, PlaceField, TextField } from '@/components/form';
 import { PhotoField } from '@/components/photos/PhotoField';
 import { usePropertyIndex } from '@/hooks/data/directory';
@@ -15,6 +16,8 @@ import type { OutboxEntry } from '@/services/outbox/entries';
 import { ItemCard } from './ItemCard';
 import { LastTime } from './LastTime';
 import { VisitCard } from './VisitCard';
+
+const ITEMS_IN_VIEW = 4;
 
 interface ReportEditorProps {
   start: ReportValues;
@@ -33,6 +36,13 @@ export function ReportEditor({ start, corrected }: ReportEditorProps): ReactNode
   const { missing } = useChecklists();
   const room = limits.photosPerParent - state.photoCount;
   const progress = { answered: state.answered, total: checklist.length };
+  const cards = checklist.map((item, index) => (
+    <ItemCard
+      key={item.id}
+      {...{ state, index, propertyId, room }}
+      earlier={earlier.byItem[index]}
+    />
+  ));
   return (
     <FormPage
       state={state}
@@ -66,33 +76,30 @@ export function ReportEditor({ start, corrected }: ReportEditorProps): ReactNode
       )}
       {missing && <Banner text={t('reports.builtInList')} />}
       {corrected ? <PlaceField control={control} /> : <VisitCard state={state} date={date} />}
-      {checklist.map((item, index) => (
-        <ItemCard
-          key={item.id}
-          {...{ state, index, propertyId, room }}
-          earlier={earlier.byItem[index]}
-        />
-      ))}
+      {cards.slice(0, ITEMS_IN_VIEW)}
       {earlier.others.map((problem) => (
         <SectionCard key={problem.item.id} title={problem.item.title}>
           <LastTime {...problem} propertyId={propertyId} />
         </SectionCard>
       ))}
-      <TextField
-        control={control}
-        name="note"
-        label={t('reports.generalNote')}
-        optional
-        multiline
-      />
-      <PhotoField
-        control={control}
-        name="photos"
-        label={t('reports.generalPhotos')}
-        limit={photos.length + room}
-        optional
-      />
-      <DateField control={control} name="date" label={t('reports.dateField')} />
+      <BelowFold>
+        {cards.slice(ITEMS_IN_VIEW)}
+        <TextField
+          control={control}
+          name="note"
+          label={t('reports.generalNote')}
+          optional
+          multiline
+        />
+        <PhotoField
+          control={control}
+          name="photos"
+          label={t('reports.generalPhotos')}
+          limit={photos.length + room}
+          optional
+        />
+        <DateField control={control} name="date" label={t('reports.dateField')} />
+      </BelowFold>
     </FormPage>
   );
 }
