@@ -57,6 +57,7 @@ test('what was never opened shows offline, also on a second start three days lat
   await phone.context.clock.setSystemTime(later);
   await phone.restart();
   await expect(phone.text(/Offline – last updated \D+\d+.* \d\d?:\d\d/)).toBeVisible();
+  await expect(phone.text('Ready for offline use', true)).toBeVisible();
   await expect(phone.button('消防点検')).toContainText(clockAt(start, 'Asia/Tokyo'));
   await phone.openTab('Work');
   await expect(phone.button('天井から水漏れ')).toBeVisible();

@@ -102,9 +102,9 @@ export const outbox = wording(
       question: '未送信のままログアウトしますか？',
       warning:
         '未送信が{{total}}件あります。データはこの端末に残り、次にこの端末でログインしたときに送信されます。',
-      anyway: 'このままログアウト',
+      anyway: 'ログアウト',
     },
-    drafts: '書きかけの下書き',
+    drafts: '下書き',
     draftOf: {
       RepairIntake: '修繕受付',
       ReportForm: '報告',

@@ -1,4 +1,4 @@
-import { sortedBy } from '@genba/contract';
+import { excerpt, sortedBy } from '@genba/contract';
 import { StackActions } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,6 +17,14 @@ type Form = keyof typeof outbox.en.draftOf;
 const formOf = ({ route: { name } }: Draft): Form =>
   name in outbox.en.draftOf ? (name as Form) : 'other';
 
+const TYPED_FIELDS = ['title', 'description', 'body', 'reason', 'note'];
+
+function firstWordsOf({ values }: Draft): string | undefined {
+  const typed = TYPED_FIELDS.map((field) => (values as Record<string, unknown>)[field]);
+  const text = typed.find((one) => typeof one === 'string' && one.trim() !== '');
+  return typeof text === 'string' ? excerpt(text, 30) : undefined;
+}
+
 function DraftRow({ draft }: { draft: Draft }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
@@ -27,7 +35,7 @@ function DraftRow({ draft }: { draft: Draft }): ReactNode {
       icon="create"
       tone="warning"
       title={[t(`outbox.draftOf.${formOf(draft)}`), property?.name].filter(Boolean).join(' · ')}
-      subtitle={`${t('common.draftSaved')} · ${useFormats().moment(draft.savedAt)}`}
+      subtitle={`${firstWordsOf(draft) ?? t('common.draftSaved')} · ${useFormats().moment(draft.savedAt)}`}
       onPress={() => navigation.dispatch(StackActions.push(draft.route.name, draft.route.params))}
     />
   );

@@ -112,6 +112,7 @@ export async function openWorkspace(
   });
 
   await Promise.all([cache.load(), ledger.load()]);
+  downloader.resume();
   await drafts.load(new Set(ledger.entries.map((entry) => entry.id)));
   sweepShelf(files, ledger, drafts).catch(() => {});
 

@@ -60,6 +60,10 @@ export class Downloader {
 
   constructor(private readonly options: DownloaderOptions) {
     this.problemPhotos = new ProblemPhotos(options.cache, options.keepPicture);
+  }
+
+  /** Takes up how far the last run got. Call it once the cache is loaded. */
+  resume(): void {
     if (this.wasComplete) this.readiness.setState({ phase: 'ready' });
   }
 
