@@ -36,8 +36,9 @@ export function isTimeZone(name: string): boolean {
 /** What a wall clock in the zone shows, as `YYYY-MM-DDTHH:mm:ss`. */
 export function wallTimeAt(instant: string | number | Date, timeZone: string): string {
   const shown = wallClockOf(timeZone).format(new Date(instant));
-  const [month, day, year = '', hour, minute, second] = shown.match(/\d+/g) ?? [];
-  return `${year.padStart(4, '0')}-${month}-${day}T${hour}:${minute}:${second}`;
+  const [month, day, year = '', hour = '', minute, second] = shown.match(/\d+/g) ?? [];
+  // iOS may give the hour one digit, whatever it was asked for.
+  return `${year.padStart(4, '0')}-${month}-${day}T${hour.padStart(2, '0')}:${minute}:${second}`;
 }
 
 export function dayAt(instant: string | number | Date, timeZone: string): string {

@@ -1,6 +1,6 @@
 import { useEffect, useId, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { createStore, useStore } from 'zustand';
@@ -10,11 +10,14 @@ import { Banner } from './Banner';
 import { Button } from './Button';
 import { Card } from './Card';
 import { Label } from './Label';
+import { ModalLayer } from './ModalLayer';
 import { Row } from './Stack';
 import { Touchable } from './Touchable';
 
 function ToastCard({ text, failed }: { text?: string; failed?: boolean }): ReactNode {
   const styles = useStyles();
+  // Only a browser reads out a banner because of its role.
+  useEffect(() => AccessibilityInfo.announceForAccessibility(text ?? ''), [text]);
   return (
     <View style={[styles.toast, styles.untouchable]}>
       <Banner
@@ -52,13 +55,7 @@ function QuestionDialog(): ReactNode {
   if (!question) return null;
   const { title, message, action, destructive, answer } = question;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={() => answer(false)}
-    >
+    <ModalLayer label={title} onClose={() => answer(false)}>
       <View style={styles.scrim}>
         <Card style={styles.dialog}>
           <Label role="heading" aria-level={2} variant="heading">
@@ -81,7 +78,7 @@ function QuestionDialog(): ReactNode {
           </Row>
         </Card>
       </View>
-    </Modal>
+    </ModalLayer>
   );
 }
 

@@ -7,6 +7,7 @@ import { useGoBack } from '@/hooks/navigation';
 import { PAGE_WIDTH, space, themedStyles, TOUCH_SIZE } from '@/theme';
 import { IconButton } from './Button';
 import { Card } from './Card';
+import { useFieldInView } from './field-in-view';
 import { Label } from './Label';
 import { OfflineBanner } from './OfflineBanner';
 import { useRefreshControl } from './Refreshable';
@@ -28,13 +29,21 @@ export interface PageProps {
   children: ReactNode;
 }
 
+/** What the home bar or Android's navigation bar covers of a page. A tab bar clears them itself. */
+export function useBottomClearance(): number {
+  const { bottom } = useSafeAreaInsets();
+  return use(BottomTabBarHeightContext) === undefined ? bottom : 0;
+}
+
 function Scrolling(props: ScrollViewProps): ReactNode {
   const styles = useStyles();
+  const paddingBottom = space.xxxl + space.lg + useBottomClearance();
   return (
     <ScrollView
       {...props}
+      {...useFieldInView()}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.cards}
+      contentContainerStyle={[styles.cards, { paddingBottom }]}
     />
   );
 }
@@ -137,7 +146,6 @@ const useStyles = themedStyles((palette) => ({
     gap: space.md,
     paddingHorizontal: space.lg,
     paddingTop: space.sm,
-    paddingBottom: space.xxxl + space.lg,
   },
   footer: {
     paddingHorizontal: space.lg,

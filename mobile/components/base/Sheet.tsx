@@ -1,13 +1,15 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PAGE_WIDTH, radius, space, themedStyles } from '@/theme';
 import { IconButton } from './Button';
 import { Feedback } from './Feedback';
+import { useFieldInView } from './field-in-view';
 import { Icon } from './Icon';
 import { IconRow } from './IconRow';
 import { Label } from './Label';
+import { ModalLayer } from './ModalLayer';
 import type { Option } from './Segmented';
 import { Row } from './Stack';
 
@@ -24,15 +26,9 @@ export function Sheet({ title, onClose, tall, children }: SheetProps): ReactNode
   const { t } = useTranslation();
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
+  const fieldInView = useFieldInView();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <ModalLayer animation="fade" label={title} onClose={onClose}>
       <KeyboardAvoidingView
         behavior="padding"
         style={[styles.scrim, { paddingTop: top + space.xxxl }]}
@@ -48,14 +44,18 @@ export function Sheet({ title, onClose, tall, children }: SheetProps): ReactNode
           {tall ? (
             <View style={[styles.content, styles.tall]}>{children}</View>
           ) : (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            <ScrollView
+              {...fieldInView}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.content}
+            >
               {children}
             </ScrollView>
           )}
         </View>
       </KeyboardAvoidingView>
       <Feedback />
-    </Modal>
+    </ModalLayer>
   );
 }
 

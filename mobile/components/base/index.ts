@@ -11,6 +11,7 @@ export * from './Feedback';
 export * from './Icon';
 export * from './IconRow';
 export * from './Label';
+export * from './ModalLayer';
 export * from './Page';
 export * from './Pager';
 export * from './ProgressBar';

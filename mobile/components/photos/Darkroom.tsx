@@ -1,10 +1,17 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Feedback, Label, Touchable, type IconName, type LabelProps } from '@/components/base';
+import {
+  Feedback,
+  Label,
+  ModalLayer,
+  Touchable,
+  type IconName,
+  type LabelProps,
+} from '@/components/base';
 import { darkroom, space } from '@/theme';
 
 interface DarkroomProps {
@@ -17,13 +24,7 @@ interface DarkroomProps {
 export function Darkroom({ label, onClose, children }: DarkroomProps): ReactNode {
   const { top } = useSafeAreaInsets();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={label}
-      onRequestClose={onClose}
-    >
+    <ModalLayer label={label} onClose={onClose}>
       <StatusBar style="light" />
       <GestureHandlerRootView style={styles.ground}>
         <KeyboardAvoidingView behavior="padding" style={[styles.ground, { paddingTop: top }]}>
@@ -31,7 +32,7 @@ export function Darkroom({ label, onClose, children }: DarkroomProps): ReactNode
         </KeyboardAvoidingView>
       </GestureHandlerRootView>
       <Feedback />
-    </Modal>
+    </ModalLayer>
   );
 }
 

@@ -1,10 +1,10 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useRef, type ComponentProps, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Feedback, IconButton, Label, Row, type Sheet } from '@/components/base';
+import { Feedback, IconButton, Label, ModalLayer, Row, type Sheet } from '@/components/base';
 import { PAGE_WIDTH, radius, space, themedStyles } from '@/theme';
 
 /** A sheet that slides up, and is dragged down to close. Its libraries are heavy: load it lazily. */
@@ -17,14 +17,7 @@ export default function EventSheetFrame(props: ComponentProps<typeof Sheet>): Re
   const sheet = useRef<BottomSheet>(null);
   const slideAway = (): void => sheet.current?.close();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <ModalLayer animation="fade" label={title} onClose={onClose}>
       <GestureHandlerRootView style={styles.scrim}>
         <Pressable aria-hidden tabIndex={-1} onPress={slideAway} style={StyleSheet.absoluteFill} />
         <BottomSheet
@@ -59,7 +52,7 @@ export default function EventSheetFrame(props: ComponentProps<typeof Sheet>): Re
         </BottomSheet>
       </GestureHandlerRootView>
       <Feedback />
-    </Modal>
+    </ModalLayer>
   );
 }
 

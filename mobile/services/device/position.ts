@@ -12,9 +12,14 @@ export async function readPosition({ ask }: { ask: boolean }): Promise<PositionR
       ? Location.requestForegroundPermissionsAsync()
       : Location.getForegroundPermissionsAsync());
     if (!granted) return 'denied';
+    // Android's dialog also comes up when only Google's accuracy service is off, and a no fails the fix.
+    const mayShowUserSettingsDialog = ask && !(await Location.hasServicesEnabledAsync());
     // Indoors a fix may never come, and the library does not give up by itself.
     const fix = await Promise.race([
-      Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High }),
+      Location.getCurrentPositionAsync({
+        accuracy: Location.Accuracy.High,
+        mayShowUserSettingsDialog,
+      }),
       new Promise<null>((resolve) => setTimeout(resolve, GIVE_UP_AFTER_MS, null)),
     ]);
     if (!fix) return 'unavailable';

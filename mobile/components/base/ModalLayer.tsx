@@ -1,0 +1,44 @@
+import { useLayoutEffect, useState, type ReactNode } from 'react';
+import { Modal, Platform } from 'react-native';
+
+interface ModalLayerProps {
+  label: string;
+  /** Android's back button, or Escape in a browser. */
+  onClose: () => void;
+  animation?: 'none' | 'fade';
+  children: ReactNode;
+}
+
+// iOS may refuse a modal while the last one is leaving, and React Native does not try again.
+const waitsItsTurn = Platform.OS === 'ios';
+const LEAVING_MS = { none: 100, fade: 500 };
+let lastGoneAt = 0;
+
+/** A see-through layer over the whole screen, bars included. Open while it is mounted. */
+export function ModalLayer(props: ModalLayerProps): ReactNode {
+  const { label, onClose, animation = 'none', children } = props;
+  const [visible, setVisible] = useState(!waitsItsTurn);
+
+  useLayoutEffect(() => {
+    if (!waitsItsTurn) return undefined;
+    const turn = setTimeout(() => setVisible(true), Math.max(0, lastGoneAt - performance.now()));
+    return () => {
+      clearTimeout(turn);
+      lastGoneAt = performance.now() + LEAVING_MS[animation];
+    };
+  }, [animation]);
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      visible={visible}
+      animationType={animation}
+      aria-label={label}
+      onRequestClose={onClose}
+    >
+      {children}
+    </Modal>
+  );
+}
