@@ -22,7 +22,7 @@ function checkBundles(): void {
   const output = mkdtempSync(join(tmpdir(), 'genba-native-'));
   try {
     const flags = platforms.flatMap((platform) => ['--platform', platform]);
-    runExpo(['export', ...flags, '--no-bytecode', '--output-dir', output]);
+    runExpo(['export', ...flags, '--no-bytecode', '--no-minify', '--output-dir', output]);
     for (const platform of platforms) {
       const folder = join(output, '_expo/static/js', platform);
       const bytes = readdirSync(folder).reduce(
@@ -30,7 +30,7 @@ function checkBundles(): void {
         0,
       );
       process.stdout.write(
-        `${platform} bundle: ${(bytes / 2 ** 20).toFixed(1)} MB of JavaScript\n`,
+        `${platform} bundle: ${(bytes / 2 ** 20).toFixed(1)} MB of JavaScript before minifying\n`,
       );
     }
   } finally {
@@ -51,14 +51,18 @@ function checkProjects(): void {
     'WRITE_EXTERNAL_STORAGE',
   ]);
   assert.deepEqual(matchesIn(manifest, /android:allowBackup="(\w+)"/g), ['false']);
+  assert.ok(matchesIn(manifest, /android:scheme="(.+?)"/g).includes('genba'));
   assert.deepEqual(matchesIn('android/gradle.properties', /AsyncStorage_db_size_in_MB=(\d+)/g), [
     '300',
   ]);
 
   // The development client asks for the local network, and takes that out of a release build itself.
   const usage = /(NS(?!LocalNetwork)\w+UsageDescription)/g;
-  const asked = matchesIn('ios/Genba/Info.plist', usage);
+  const plist = 'ios/Genba/Info.plist';
+  const asked = matchesIn(plist, usage);
   assert.deepEqual(asked, matchesIn('ios/Genba/Supporting/ja.lproj/InfoPlist.strings', usage));
+  assert.match(readFileSync(plist, 'utf8'), /RCTAsyncStorageExcludeFromBackup<\/key>\s*<true/);
+  assert.match(readFileSync(plist, 'utf8'), /CFBundleURLSchemes<\/key>\s*<array>\s*<string>genba</);
   assert.deepEqual(matchesIn('ios/Genba/Genba.entitlements', /<key>(.+?)<\/key>/g), []);
 }
 
