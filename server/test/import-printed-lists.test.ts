@@ -57,6 +57,28 @@ describe('lists that were laid out for people', () => {
     expect((await rows('units')).at(-1)).toMatchObject({ number: '201', ...none });
   });
 
+  it('joins an address that is split over columns', async () => {
+    const { load, rows } = await companyWithRooms(world);
+    const lines = [
+      '物件コード,物件名,都道府県,市区町村,住所1,住所2',
+      'Q1,竹,東京都,練馬区,青葉町,1-2-3',
+      'Q2,梅,東京都,練馬区,東京都練馬区青葉町1-2-3,',
+    ];
+    expect((await load('properties', lines.join('\n'))).ignoredColumns).toEqual([]);
+    const addresses = (await rows('properties')).slice(1).map(({ address }) => address);
+    expect(addresses).toEqual(Array(2).fill('東京都練馬区青葉町1-2-3'));
+  });
+
+  it.each([
+    ['repairs', '番号,物件コード,内容\n1,P1,水漏れ\n2,P1,電球\n', '番号=code'],
+    ['units', '物件コード,号室,更新日\nP1,102,2026/12/28 14:03:11\n', '更新日='],
+  ])('asks about a column of %s that may mean something else', async (kind, file, entry) => {
+    expect((await check(kind, file)).errors).toMatchObject([
+      { row: 1, message: expect.stringContaining('confirm it with --map') },
+    ]);
+    expect((await shared.put(kind, file, { dryRun: true, map: [entry] })).errors).toEqual([]);
+  });
+
   it('refuses a deposit in months', async () => {
     const { errors } = await check('units', '物件コード,号室,敷金\nP1,102,2\nP1,0101,0\n');
     expect(errors).toMatchObject([{ row: 2, message: expect.stringContaining('months') }]);

@@ -1,4 +1,4 @@
-import { isBlank, shownCell } from './cells/cell';
+import { isBlank, plainCell, shownCell } from './cells/cell';
 import { yen } from './cells/numbers';
 import { foldWord } from './cells/text';
 import type { Sheet, SheetRow } from './files/sheet';
@@ -25,6 +25,8 @@ export interface Column {
   timeIndex?: number;
   /** Where the column holds a time of day alone, and another field's column has the day. */
   dayIndex?: number;
+  /** Where further columns hold the beginning and the end of its text. */
+  parts?: number[][];
 }
 
 export interface Table {
@@ -156,12 +158,15 @@ export function settleColumns(
     }
   }
   const columns = [...chosen.values()].sort((a, b) => a.index - b.index);
+  const indexesOf = (headers?: string): number[] =>
+    (headers?.split('|') ?? [])
+      .map(foldWord)
+      .flatMap((header) => (mapping.headers.has(header) ? [] : present.indexOf(header)))
+      .filter((index) => index >= 0);
+  for (const column of columns) column.parts = column.field.partHeaders?.map(indexesOf);
   for (const [name, field] of Object.entries(kind.fields)) {
-    const wanted = field.timeHeaders?.split('|').map(foldWord) ?? [];
-    const index = present.findIndex(
-      (header) => wanted.includes(header) && !mapping.headers.has(header),
-    );
-    if (index < 0) continue;
+    const [index] = indexesOf(field.timeHeaders);
+    if (index === undefined) continue;
     const [column, dayIndex] = [chosen.get(name), chosen.get(field.sameDayAs ?? '')?.index];
     if (column) column.timeIndex = index;
     else if (dayIndex !== undefined) {
@@ -172,6 +177,31 @@ export function settleColumns(
   return { ...table, columns };
 }
 
+/** Reports a column that is read only for its vague header, and whose cells speak against that. */
+export function checkGuesses(
+  { columns, headerRow }: Table,
+  rows: SheetRow[],
+  findings: Findings,
+): void {
+  const describesRecords = columns.some(({ field }) => field.use === 'required');
+  for (const { index, header, name, field, rank } of columns) {
+    if (rank !== ranks.vague) continue;
+    const cells = rows.map((row) => row.cells[index]);
+    // Row numbers taken for keys would lay a new list over records that it has nothing to do with.
+    const countsRows =
+      describesRecords &&
+      foldWord(header) === '番号' &&
+      rows.length > 0 &&
+      cells.slice(0, 3).every((cell, position) => plainCell(cell ?? null) === String(position + 1));
+    const doubt = countsRows ? fileMessages.rowNumbers : field.doubt?.(cells);
+    if (doubt)
+      findings.error(
+        { row: headerRow.number, column: header },
+        fileMessages.unsure(doubt, header, name),
+      );
+  }
+}
+
 const columnLetters = (index: number): string =>
   (index >= 26 ? columnLetters(Math.floor(index / 26) - 1) : '') +
   String.fromCharCode(65 + (index % 26));
@@ -179,7 +209,13 @@ const columnLetters = (index: number): string =>
 /** The columns that nothing is read from. One with values but no header goes by its letter. */
 export function ignoredColumns(kind: Kind, table: Table, rows: SheetRow[]): string[] {
   if (headersFound(kind, table).length === 0) return [];
-  const read = new Set(table.columns.flatMap(({ index, timeIndex }) => [index, timeIndex]));
+  const read = new Set(
+    table.columns.flatMap(({ index, timeIndex, parts = [] }) => [
+      index,
+      timeIndex,
+      ...parts.flat(),
+    ]),
+  );
   return table.headerRow.cells.slice(0, MOST_HEADERS).flatMap((cell, index) => {
     if (read.has(index)) return [];
     if (!isBlank(cell)) return [shownCell(cell)];

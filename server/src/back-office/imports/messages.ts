@@ -82,6 +82,15 @@ export const fileMessages = {
       `"${first}" and "${second}" both mean ${field}. Remove one, or choose with --map '${first}=${field}'`,
       `「${first}」と「${second}」がどちらも ${field} に当たります。片方を消すか --map '${first}=${field}' で選んでください`,
     ),
+  rowNumbers: wording(
+    'counts 1, 2, 3, so it may only number the rows',
+    '1, 2, 3 の連番のため、行番号の可能性があります',
+  ),
+  unsure: (doubt: Wording, header: string, field: string) =>
+    wording(
+      `${doubt.en}. Ignore it with --map '${header}=', or confirm it with --map '${header}=${field}'`,
+      `${doubt.ja}。使わないなら --map '${header}='、使うなら --map '${header}=${field}' を付けてください`,
+    ),
   mappedHeaderMissing: (found: string[]) =>
     wording(
       `--map names a header that the file lacks. Headers found: ${list(found) || 'none'}`,

@@ -3,7 +3,7 @@ import type { Reader } from '../../scope/scope';
 import { shownCell } from './cells/cell';
 import { readSheets } from './files';
 import { PastLimit } from './files/sheet';
-import { findTable, ignoredColumns, settleColumns } from './headers';
+import { checkGuesses, findTable, ignoredColumns, settleColumns } from './headers';
 import { importKinds, kindNamed } from './kinds';
 import { readMapping, savedMappings } from './mapping';
 import { fileMessages } from './messages';
@@ -33,6 +33,7 @@ export async function readFile(
   const sheetRows = table.sheet.rows().filter(({ number }) => number > table.headerRow.number);
   const total = sheetRows.length;
   if (total > limits.importRows) throw new PastLimit(fileMessages.tooManyRows);
+  checkGuesses(table, sheetRows, findings);
 
   const rows = findings.failed
     ? []
@@ -50,14 +51,20 @@ export async function readFile(
     table: lean,
     rows,
     ignoredColumns: ignored,
-    spotOf: spotFinder(lean.columns),
+    spotOf: spotFinder(lean.columns, reader.company.timeZone),
   };
 }
 
-function spotFinder(columns: ReadFile['table']['columns']): (row: Row, field: string) => Spot {
+function spotFinder(
+  columns: ReadFile['table']['columns'],
+  timeZone: string,
+): (row: Row, field: string) => Spot {
   return ({ number, given }, name) => {
     const column = columns.find((candidate) => candidate.name === name);
-    const value = column?.field.secret ? null : shownCell(given[name]);
+    const stored = given[name];
+    const written =
+      stored == null ? stored : column?.field.type.write?.(stored, { timeZone, language: null });
+    const value = column?.field.secret ? null : shownCell(written ?? stored);
     return { row: number, column: column?.header ?? name, value };
   };
 }

@@ -2,7 +2,7 @@ import { asideFinder } from './asides';
 import { isBlank, plainCell, shownCell, type Cell, type Value } from './cells/cell';
 import { withTime } from './cells/dates';
 import { unguardFormula } from './cells/formulas';
-import { foldWord } from './cells/text';
+import { foldWord, SHEET_ERROR } from './cells/text';
 import type { SheetRow } from './files/sheet';
 import type { Column, Table } from './headers';
 import { fieldNames, isKey, type Cells, type Kind } from './kinds/kind';
@@ -51,8 +51,28 @@ function cellReader(
   };
 }
 
-function cellOf({ index, timeIndex, dayIndex }: Column, { cells }: SheetRow): Cell | undefined {
+/** Adds the parts that a text lacks. A formula's error stays alone, to be refused. */
+function joined(own: string, [before = [], after = []]: string[][]): string {
+  const fault = [...before, own, ...after].find((part) => SHEET_ERROR.test(part));
+  if (fault) return fault;
+  const start = before.findIndex((part) => part && own.includes(part));
+  const lacked = start < 0 ? before : before.slice(0, start);
+  return [...lacked, own, ...after.filter((part) => !own.endsWith(part))].reduce((text, part) =>
+    /\d$/.test(text) && /^\d/.test(part) ? `${text} ${part}` : text + part,
+  );
+}
+
+function cellOf(
+  { index, timeIndex, dayIndex, parts }: Column,
+  { cells }: SheetRow,
+): Cell | undefined {
   const own = cells[index];
+  if (parts && !isBlank(own)) {
+    return joined(
+      shownCell(own),
+      parts.map((side) => side.map((part) => shownCell(cells[part]))),
+    );
+  }
   if (timeIndex !== undefined) return withTime(own, cells[timeIndex]);
   return dayIndex === undefined || isBlank(own) ? own : withTime(cells[dayIndex], own);
 }

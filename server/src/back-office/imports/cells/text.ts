@@ -5,7 +5,7 @@ import { shownCell, type Cell, type CellType } from './cell';
 // Control characters, zero-width spaces and broken pairs: no sheet shows them, or can hold them all.
 const UNSEEN =
   /[^\P{Cc}\t\n]|[\u200b\ufeff\ufffe\uffff\ud800-\udfff]|\p{Noncharacter_Code_Point}/gu;
-const SHEET_ERROR = /^#(N\/A|REF!|VALUE!|DIV\/0!|NAME\?|NUM!|NULL!|SPILL!)$/;
+export const SHEET_ERROR = /^#(N\/A|REF!|VALUE!|DIV\/0!|NAME\?|NUM!|NULL!|SPILL!)$/;
 const LONGEST_CODE = 200;
 
 /** Text as it survives a trip through a spreadsheet. */
@@ -73,10 +73,14 @@ export function foldCode(typed: string): string {
 export const withoutLeadingZeros = (folded: string): string =>
   folded.replace(/(^|\0)0+(?=\d+(\0|$))/g, '$1');
 
+/** Marks that an input method offers side by side. */
+const markShapes = new Map(Object.entries({ '◯': '○', '✕': '×', '✖': '×', '☓': '×', '✔': '✓' }));
+
 /** The form in which headers and the words of a choice are matched. */
 export function foldWord(typed: string): string {
   const folded = foldForSearch(visibleText(typed.slice(0, LONGEST_CODE)));
-  return folded.replace(/[-_*※.:・/()[\]【】]/g, '') || folded;
+  const word = folded.replace(/[-_*※.:・/()[\]【】]/g, '') || folded;
+  return markShapes.get(word) ?? word;
 }
 
 /** Each value with its words, split by `|`. The first word is the one that Japanese exports use. */

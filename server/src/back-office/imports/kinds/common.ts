@@ -34,7 +34,7 @@ export const propertyName = field('exported', text, '物件名');
 export const assignee = (more: Partial<Field> = {}): Field =>
   field('kept', code, '担当者ID|担当者コード|担当者ログインID|assignee id|assignee login', {
     refers: 'user',
-    vagueHeaders: '担当者|担当|担当者名|assigned to|staff|manager',
+    vagueHeaders: '担当者|担当|担当者名|管理担当|管理担当者|物件担当|assigned to|staff|manager',
     note: 'A login ID, or a name that only one person has.',
     ...more,
   });

@@ -1,6 +1,6 @@
 import type { DayRange, NotificationTarget, Resource } from '@genba/contract';
 import type { Reader, Write } from '../../../scope/scope';
-import type { CellType, Value } from '../cells/cell';
+import type { Cell, CellType, Value } from '../cells/cell';
 import type { Wording } from '../messages';
 
 /**
@@ -20,6 +20,10 @@ export interface Field {
   headers: string;
   /** Headers that count only when no column has a clearer one. */
   vagueHeaders?: string;
+  /** Why these cells, under a vague header, may well hold something else. */
+  doubt?(cells: (Cell | undefined)[]): Wording | undefined;
+  /** Headers of columns that hold the text's beginning, and of those that hold its end. */
+  partHeaders?: [before: string, after: string];
   /** Headers of a second column that holds the time of day. */
   timeHeaders?: string;
   /** The field whose day it takes when a file gives only its time. */

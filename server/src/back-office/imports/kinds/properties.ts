@@ -72,7 +72,9 @@ export const properties = defineKind<PropertyEntry>({
       vagueHeaders: 'フリガナ|カナ|よみ|よみがな|読み|kana|reading',
     }),
     address: field('required', text, '住所|所在地|物件住所|物件所在地|street address', {
-      vagueHeaders: '住居表示|location',
+      vagueHeaders: '住居表示|住所1|所在地1|location',
+      partHeaders: ['都道府県|市区町村|町名|町域', '番地|住所2|所在地2'],
+      note: 'Parts under 都道府県, 市区町村, 町名, 町域, 番地, 住所2 or 所在地2 are joined to it.',
     }),
     lat: field('kept', degrees, '緯度|latitude'),
     lng: field('kept', degrees, '経度|longitude|lon|long'),

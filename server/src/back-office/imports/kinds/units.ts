@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import { storeRows } from '../../../db/store-rows';
 import { recountUnits } from '../../../features/properties/queries';
 import type { Reader } from '../../../scope/scope';
+import { shownCell } from '../cells/cell';
 import { day } from '../cells/dates';
 import { yen } from '../cells/numbers';
 import { choice, flag, roomNumber, text } from '../cells/text';
@@ -51,6 +52,10 @@ const endsBeforeStart = wording(
   '契約開始日より前の日付です',
 );
 
+const lastEdited = wording(
+  'has times of day, so it may be when each row was last edited',
+  '時刻が入っているため、データの最終更新日時の可能性があります',
+);
 const inMonths = wording(
   "looks like months of rent, but must be yen. Give the amount, or skip the column with --map 'HEADER='",
   "月数のようです。円の金額にするか、--map '見出し=' でこの列を除いてください",
@@ -89,14 +94,16 @@ export const units = defineKind<UnitEntry>({
   fields: {
     propertyCode: propertyCode('key'),
     number: field('key', roomNumber, UNIT_NUMBER_HEADERS, { vagueHeaders: '部屋|unit|room' }),
-    layout: field('optional', text, '間取り|間取|floor plan', { vagueHeaders: 'タイプ' }),
+    layout: field('optional', text, '間取り|間取|間取りタイプ|floor plan', {
+      vagueHeaders: 'タイプ',
+    }),
     rentYen: field('optional', yen, '賃料|家賃|月額賃料|月額家賃|rent|monthly rent'),
     commonFeeYen: field(
       'optional',
       yen,
       '共益費|管理費・共益費|共益費・管理費|管理費|common fee|service charge|maintenance fee',
     ),
-    depositYen: field('optional', yen, '敷金|敷金・保証金|deposit|security deposit', {
+    depositYen: field('optional', yen, '敷金|敷金額|敷金・保証金|deposit|security deposit', {
       vagueHeaders: '保証金',
     }),
     status: field('required', status, '入居状況|入居状態|現況|契約状況|空室状況|occupancy', {
@@ -106,22 +113,26 @@ export const units = defineKind<UnitEntry>({
       'optional',
       text,
       '契約者|契約者名|契約者氏名|賃借人|借主|tenant|tenant name',
-      { vagueHeaders: '入居者|入居者名|テナント|テナント名|氏名' },
+      { vagueHeaders: '入居者|入居者名|入居者氏名|テナント|テナント名|氏名' },
     ),
     contractStart: field(
       'optional',
       day,
-      '契約開始日|契約開始|契約始期|lease start|contract start date',
+      '契約開始日|契約開始|契約始期|契約期間(自)|lease start|contract start date',
       { vagueHeaders: '開始日|start date' },
     ),
     contractEnd: field(
       'optional',
       day,
-      '契約終了日|契約終了|契約満了日|契約終期|lease end|contract end date',
+      '契約終了日|契約終了|契約満了日|契約終期|契約期間(至)|lease end|contract end date',
       { vagueHeaders: '終了日|満了日|end date' },
     ),
     renewalDate: field('optional', day, '次回更新日|契約更新日|更新予定日|renewal', {
       vagueHeaders: '更新日',
+      doubt: (cells) =>
+        cells.some((cell) => /[ T](?!0?0:00)\d\d?:\d\d(:\d\d)?$/.test(shownCell(cell)))
+          ? lastEdited
+          : undefined,
     }),
     renewed: field(
       'optional',
