@@ -29,6 +29,7 @@ test('changes made here and at the office show live in one timeline, and a stale
   });
   await expect(phone.text('Status: Received → Arranged')).toBeVisible();
   await phone.tap('Cancelled');
+  await phone.tap('Call it off');
   await expect(phone.text('Someone else changed this meanwhile')).toBeVisible();
   expect(await company.sato.list('/notifications')).toMatchObject([{ targetId: id }]);
 

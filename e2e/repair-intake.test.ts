@@ -92,10 +92,14 @@ test('offline, the same fault is added to the open repair instead of logged twic
   await phone.goOffline();
   await fillIn(phone, 'まだ漏れている');
   await expect(phone.text('2 repairs are already open here: 台所の水漏れ')).toBeVisible();
+  await phone.tap('More details');
+  await phone.field('Phone').fill('090-1234-5678');
   await phone.tap('Review');
   await phone.button('Add to this one').first().click();
   await expect(phone.heading('Repair #1')).toBeVisible();
-  await expect(phone.role('group', 'Comments')).toContainText('まだ漏れている');
+  await expect(phone.role('group', 'Comments')).toContainText(
+    /まだ漏れている\s+Phone: 090-1234-5678/,
+  );
 
   await phone.goOnline();
   await expect
@@ -143,4 +147,26 @@ test('a pending repair can be withdrawn, and a refused one corrected with its ph
   await expect(phone.heading('Repair #1')).toBeVisible();
   const corrected = { propertyName: 'メゾン青葉', description: '水漏れ', photoCount: 1 };
   await expect.poll(() => company.sato.list('/repairs')).toMatchObject([corrected]);
+});
+
+test('a draft from another building says so, and stays when a new repair is started', async ({
+  newPhone,
+  company,
+}) => {
+  await company.addProperties([{ name: 'メゾン青葉', ...HERE }, { name: 'コーポ桜台' }]);
+  const phone = await newPhone(atTheBuilding);
+  await phone.signIn(company);
+  await phone.tap('New repair');
+  await expect(phone.button('メゾン青葉')).toContainText('You are here');
+  await phone.field('Description').fill('水漏れ');
+  await expect(phone.text('This is your draft')).toBeHidden();
+  await phone.tap('Back');
+  await phone.tap('New repair');
+  await expect(phone.text('This is your draft for メゾン青葉')).toBeVisible();
+  await phone.tap('Start another');
+  await phone.tap('コーポ桜台');
+  await expect(phone.field('Description')).toHaveValue('');
+  await phone.tap('Back');
+  await phone.tap(/メゾン青葉/);
+  await expect(phone.field('Description')).toHaveValue('水漏れ');
 });

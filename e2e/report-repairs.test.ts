@@ -79,3 +79,22 @@ test('an urgent repair arrives while its patrol is still a draft', async ({
   await phone.open(`reports/${(await company.sato.list('/reports'))[0].id}`);
   await expect(itemOf(phone, '共用灯')).toContainText(/Repair #1.*Received/);
 });
+
+test('"The rest are OK" does not pass an item whose repair is still open without asking', async ({
+  phone,
+  company,
+}) => {
+  const { id: propertyId } = await company.addProperty();
+  const lamp = { propertyId, category: 'electric', urgency: 'low', description: '照明切れ' };
+  await company.suzuki.create('/repairs', { ...lamp, place: 'Common lighting' });
+  await phone.signIn(company);
+  await phone.open(`new-report?propertyId=${propertyId}&kind=patrol`);
+  await expect(phone.role('group', 'Common lighting')).toContainText('#1');
+  await phone.tap('The rest are OK');
+  await expect(phone.heading('A repair is still open: Common lighting')).toBeVisible();
+  await phone.tap('Cancel');
+  await expect(phone.text('7/8')).toBeVisible();
+  await phone.tap('The rest are OK');
+  await phone.tap('It is OK now');
+  await expect(phone.text('8/8')).toBeVisible();
+});

@@ -4,9 +4,13 @@ import { limits } from './limits';
 // With the u flag the surrogate range matches only halves that have no partner.
 const NOT_TEXT = /[\0\ud800-\udfff]/u;
 
-const requiredUnlessGiven = {
-  error: (issue: { input?: unknown }) => (issue.input == null ? 'required' : undefined),
-};
+/** Says "required" of what is missing, and `otherwise`, or zod's own words, of what is wrong. */
+function wording(otherwise?: string): {
+  error: (issue: { input?: unknown }) => string | undefined;
+} {
+  return { error: (issue) => (issue.input == null ? 'required' : otherwise) };
+}
+const requiredUnlessGiven = wording();
 
 /** Text that both databases can store, exactly as it was sent. */
 export const rawText = z
@@ -28,12 +32,14 @@ export const idParams = z.object({ id: rawText.toLowerCase() });
 const inKnownYears = (value: string): boolean => value >= '1900' && value < '3000';
 const KNOWN_YEARS = 'must lie in the years 1900 to 2999';
 
-export const day = z.iso.date(requiredUnlessGiven).refine(inKnownYears, KNOWN_YEARS);
+export const day = z.iso
+  .date(wording('must be a real day as YYYY-MM-DD'))
+  .refine(inKnownYears, KNOWN_YEARS);
 export const month = z.string().regex(/^(19|2\d)\d\d-(0[1-9]|1[0-2])$/, 'must be YYYY-MM');
 
 /** Any ISO 8601 time with an offset, kept in UTC so that text order is time order. */
 export const instant = z.iso
-  .datetime({ offset: true, ...requiredUnlessGiven })
+  .datetime({ offset: true, ...wording('must be a time such as 2027-04-01T09:00:00+09:00') })
   .refine(inKnownYears, KNOWN_YEARS)
   .transform((value) => new Date(value).toISOString());
 

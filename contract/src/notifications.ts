@@ -51,7 +51,7 @@ const notices: Record<NoticeReason, { kind: NotificationKind } & Record<Language
   },
   assigned: {
     kind: 'assignment_update',
-    ja: (actor, subject) => `${actor}があなたを担当にしました: ${subject}`,
+    ja: (actor, subject) => `${actor}から担当を依頼されました: ${subject}`,
     en: (actor, subject) => `${actor} assigned you: ${subject}`,
   },
   assigned_many: {

@@ -9,6 +9,7 @@ export const fieldFaults = {
   too_many_photos: 'lists too many photos',
   repeated: 'lists the same entry twice',
   password_too_short: `must be at least ${limits.passwordLength} characters`,
+  future_day: 'must not be after today',
   end_before_start: 'must be after the start',
   last_day_before_first: 'must not be before the first day',
   amount_out_of_range: 'must be a whole number from 1 to 10,000,000 yen',

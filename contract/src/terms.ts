@@ -71,7 +71,7 @@ const ja: typeof en = {
     arranged: '手配済み',
     in_progress: '対応中',
     completed: '完了',
-    cancelled: '取消',
+    cancelled: '対応中止',
   },
   reportKind: { patrol: '巡回', cleaning: '清掃' },
   checkResult: { ok: '良好', problem: '問題あり', na: '対象外' },

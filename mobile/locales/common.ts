@@ -117,7 +117,7 @@ export const common = wording(
     offline: 'オフライン',
     notKept: 'まだ端末に保存されていません。電波のある場所で一度開いてください。',
     needsConnection: 'この操作には通信が必要です。電波のある場所でもう一度お試しください。',
-    draftSaved: '下書き保存済み',
+    draftSaved: '下書き保存',
     discardDraft: '下書きを破棄',
     discardDraftQuestion: 'この下書きを破棄しますか？',
     leaveQuestion: '保存せずに戻りますか？',

@@ -14,6 +14,7 @@ export const meters = wording(
     readAt: 'Read',
     usageOf: 'Usage {{usage}}',
     none: 'No readings yet',
+    implausible: 'This is far more than last time. Check the decimal point.',
     replacedQuestion: 'Meter replaced?',
     replacedMessage:
       '{{value}} is below the previous value, {{previous}}. Save it as a new meter’s first reading?',
@@ -32,6 +33,7 @@ export const meters = wording(
     readAt: '検針',
     usageOf: '使用量 {{usage}}',
     none: '検針の記録はまだありません',
+    implausible: '前回より大幅に多い値です。小数点の位置を確認してください。',
     replacedQuestion: 'メーターを交換しましたか？',
     replacedMessage:
       '{{value}} は前回の指針 {{previous}} より小さい値です。交換後の最初の検針として保存しますか？',

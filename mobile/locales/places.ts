@@ -7,6 +7,8 @@ export const places = wording(
     chooseUnit: 'Choose a unit',
     standingHere: 'You are here · {{distance}}',
     recent: 'Recent',
+    resumedDraft: 'This is your draft for {{name}}',
+    startAnother: 'Start another',
     anyProperty: 'All properties',
   },
   {
@@ -15,6 +17,8 @@ export const places = wording(
     chooseUnit: '部屋を選択',
     standingHere: '現在地の物件 · {{distance}}',
     recent: '最近',
+    resumedDraft: '{{name}}の下書きの続きです',
+    startAnother: '新しく入力',
     anyProperty: 'すべての物件',
   },
 );

@@ -43,6 +43,11 @@ export const reports = wording(
     repairNumber: 'Repair #{{number}}',
     startRepair: 'Start a repair from this',
     repairFollows: 'It opens after you submit.',
+    stillOpen: 'A repair is still open: {{items}}',
+    stillOpenHint: 'Mark it OK only if it has been put right.',
+    okNow: 'It is OK now',
+    alreadyLogged: 'A repair is already open for this, so it needs no new one.',
+    doneToday: 'One was already submitted today at {{time}}, by {{author}}',
     repairNow: 'Urgent? File it now',
 
     results: 'Checklist result',
@@ -128,9 +133,14 @@ export const reports = wording(
     saved: '報告を保存しました',
 
     repair: '修繕',
-    repairNumber: '修繕 No.{{number}}',
+    repairNumber: '修繕 #{{number}}',
     startRepair: 'この項目から修繕を受付',
     repairFollows: '提出後に受付画面が開きます。',
+    stillOpen: '未完了の修繕があります: {{items}}',
+    stillOpenHint: '直っている場合だけ良好にしてください。',
+    okNow: '直っている',
+    alreadyLogged: 'この項目の修繕は受付済みです。改めて受付する必要はありません。',
+    doneToday: '本日 {{time}} に提出済みです（{{author}}）',
     repairNow: '急ぎなら今すぐ受付',
 
     results: 'チェック結果',

@@ -6,7 +6,7 @@ import { parseInput } from './validation';
 
 const environment = z.object({
   GENBA_DATA_DIR: z.string().default('genba-data'),
-  PORT: z.coerce.number().int().min(0).max(65_535).default(8787),
+  PORT: z.coerce.number('must be a port number').int().min(0).max(65_535).default(8787),
   HOST: z.string().default('127.0.0.1'),
   DATABASE_URL: z
     .url({ protocol: /^postgres(ql)?$/, error: 'must be a postgres:// URL' })

@@ -33,7 +33,7 @@ describe('the command', () => {
   });
 
   it.each([
-    ['company add x --name X --timezone Tokyo', '', 'timeZone'],
+    ['company add x --name X --timezone JST', '', 'timeZone'],
     ['company add ../x --name X', '', 'code'],
     ['company add aoba --name X', '', 'already exists'],
     ['user add --company nowhere --login a', PASSWORD, 'No such company'],

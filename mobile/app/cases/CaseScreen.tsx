@@ -5,13 +5,18 @@ import { CaseSummary, TaskChecklist } from '@/components/cases/CaseCards';
 import { PhotoSection } from '@/components/photos/PhotoSection';
 import { useRecord } from '@/hooks/data/records';
 import type { ScreenProps } from '@/hooks/navigation';
+import { placeName } from '@/utils/formats';
 
 export function CaseScreen({ route }: ScreenProps<'Case'>): ReactNode {
   const { t } = useTranslation();
   const isMoveOut = route.params.type === 'moveout';
   const loaded = useRecord(isMoveOut ? 'move-outs' : 'applications', route.params.id);
   return (
-    <Page body="refresh" title={t(isMoveOut ? 'cases.titles.moveout' : 'cases.titles.application')}>
+    <Page
+      body="refresh"
+      subtitle={loaded.data && placeName(loaded.data)}
+      title={t(isMoveOut ? 'cases.titles.moveout' : 'cases.titles.application')}
+    >
       <Loaded from={loaded}>
         {(record) => (
           <>

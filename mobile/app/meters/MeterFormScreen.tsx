@@ -1,18 +1,24 @@
 import { meterTypes } from '@genba/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ChoiceField, FormPage, PlaceField, TextField } from '@/components/form';
+import { ChoiceField, FormPage, PlaceField, ResumedDraft, TextField } from '@/components/form';
 import { UsagePreview } from '@/components/meters/UsagePreview';
 import { PhotoField } from '@/components/photos/PhotoField';
 import { useReadingForm } from '@/hooks/meters/reading-form';
 import type { ScreenProps } from '@/hooks/navigation';
 
-export function MeterFormScreen({ route }: ScreenProps<'MeterForm'>): ReactNode {
+export function MeterFormScreen({ route, navigation }: ScreenProps<'MeterForm'>): ReactNode {
   const { t } = useTranslation();
   const reading = useReadingForm(route.params ?? {});
   const { control } = reading.form;
   return (
     <FormPage state={reading} title={t('meters.new')} submitLabel={t('common.save')}>
+      {!route.params?.propertyId && !route.params?.correct && (
+        <ResumedDraft
+          propertyId={reading.form.getValues('propertyId')}
+          onStartAnother={(propertyId) => navigation.replace('MeterForm', { propertyId })}
+        />
+      )}
       <PlaceField control={control} unit="required" preselect />
       <ChoiceField
         control={control}

@@ -2,18 +2,19 @@ import { limits } from '@genba/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Page, Spinner } from '@/components/base';
-import { FormPage, PlaceField } from '@/components/form';
+import { FormPage, PlaceField, ResumedDraft } from '@/components/form';
 import { PhotoField } from '@/components/photos/PhotoField';
 import { AlreadyOpen } from '@/components/repairs/AlreadyOpen';
 import { CommonPlaces, DescriptionField, OptionalDetails } from '@/components/repairs/IntakeFields';
 import { KindFields } from '@/components/repairs/RepairFields';
-import type { ScreenProps } from '@/hooks/navigation';
+import { useAppNavigation, type ScreenProps } from '@/hooks/navigation';
 import { useIntakeForm, type IntakeParams, type IntakePrefill } from '@/hooks/repairs/intake-form';
 import { useIntakePrefill } from '@/hooks/repairs/intake-prefill';
 
 function Intake({ params, prefill }: { params: IntakeParams; prefill: IntakePrefill }): ReactNode {
   const { t } = useTranslation();
   const intake = useIntakeForm(params, prefill);
+  const navigation = useAppNavigation();
   const { form } = intake;
   return (
     <FormPage
@@ -21,6 +22,12 @@ function Intake({ params, prefill }: { params: IntakeParams; prefill: IntakePref
       title={t(params.correct ? 'repairs.correcting' : 'repairs.new')}
       submitLabel={t('repairs.submit')}
     >
+      {!params.propertyId && !params.correct && (
+        <ResumedDraft
+          propertyId={form.getValues('propertyId')}
+          onStartAnother={(propertyId) => navigation.replace('RepairIntake', { propertyId })}
+        />
+      )}
       <PlaceField
         control={form.control}
         unit="optional"

@@ -5,5 +5,6 @@ export * from './FormPage';
 export * from './MemberField';
 export * from './PlaceField';
 export * from './PropertySheet';
+export * from './ResumedDraft';
 export * from './TextField';
 export * from './UnsentActions';

@@ -18,7 +18,9 @@ export const InboxRow = memo(function InboxRow({ item }: { item: InboxItem }): R
       <Row gap="md">
         <IconCircle name={icon} tone={tone} />
         <Column grow gap="xs">
-          <Label bold={!item.read}>{noticeText(item.notice, useLanguage())}</Label>
+          <Label variant="detail" color="text" bold={!item.read} numberOfLines={3}>
+            {noticeText(item.notice, useLanguage())}
+          </Label>
           <Label variant="caption">{format.moment(item.createdAt)}</Label>
         </Column>
         {!item.read && <View role="img" aria-label={t('inbox.unread')} style={styles.dot} />}

@@ -2,7 +2,7 @@ import { meterValue, usageOf } from '@genba/contract';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Facts, Label } from '@/components/base';
+import { Banner, Facts, Label } from '@/components/base';
 import { useFormats } from '@/hooks/formats';
 import type { ReadingForm } from '@/hooks/meters/reading-form';
 import { dotted } from '@/utils/formats';
@@ -15,15 +15,21 @@ export function UsagePreview({ reading: { form, previous } }: { reading: Reading
   const value = meterValue.safeParse(typed).data;
   const usage =
     value === undefined ? null : usageOf({ value, previousValue: previous.value, replaced: false });
+  // Most often a missed decimal point.
+  const isImplausible =
+    usage !== null && usage > (previous.usage || previous.value || Infinity) * 10;
   return (
-    <Facts
-      facts={[
-        [
-          t('meters.previous'),
-          dotted(format.number(previous.value), format.dayAndClock(previous.readAt)),
-        ],
-        [t('meters.usage'), usage === null ? '–' : format.number(usage)],
-      ]}
-    />
+    <>
+      <Facts
+        facts={[
+          [
+            t('meters.previous'),
+            dotted(format.number(previous.value), format.dayAndClock(previous.readAt)),
+          ],
+          [t('meters.usage'), usage === null ? '–' : format.number(usage)],
+        ]}
+      />
+      {isImplausible && <Banner text={t('meters.implausible')} />}
+    </>
   );
 }

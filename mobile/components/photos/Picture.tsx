@@ -1,5 +1,7 @@
 import { Image, type ImageProps } from 'expo-image';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '@/components/base';
 import { useImageUri } from '@/hooks/photos/image-source';
 import { radius, themedStyles } from '@/theme';
 
@@ -17,9 +19,23 @@ export function Picture({ url, ...image }: { url: string } & ImageProps): ReactN
 
 /** Stands where a row's icon would. */
 export function RowThumbnail({ url }: { url: string }): ReactNode {
-  return <Picture url={url} style={useStyles().thumbnail} />;
+  return (
+    <View style={useStyles().thumbnail}>
+      {/* Shows until the photo covers it, which without signal may be never. */}
+      <Icon name="image-outline" color="textFaint" />
+      <Picture url={url} style={StyleSheet.absoluteFill} />
+    </View>
+  );
 }
 
 const useStyles = themedStyles((palette) => ({
-  thumbnail: { width: 56, height: 56, borderRadius: radius.sm, backgroundColor: palette.well },
+  thumbnail: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    width: 56,
+    height: 56,
+    borderRadius: radius.sm,
+    backgroundColor: palette.well,
+  },
 }));

@@ -1,9 +1,10 @@
-import { repairStatuses, type Repair } from '@genba/contract';
+import { repairStatuses, type Repair, type RepairStatus } from '@genba/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, ChoiceSheet, IconRow } from '@/components/base';
 import { MemberSheet } from '@/components/form';
 import { useRepairChanges } from '@/hooks/repairs/changes';
+import { confirm } from '@/services/feedback';
 
 /** Status and assignee, each changed in two taps. */
 export function RepairProgress({ repair }: { repair: Repair }): ReactNode {
@@ -16,6 +17,15 @@ export function RepairProgress({ repair }: { repair: Repair }): ReactNode {
   } | null>(null);
   const close = (): void => setChoosing(null);
   const { status, assigneeId, assigneeName, version } = repair;
+  async function changeStatus(seen: number, next: RepairStatus): Promise<void> {
+    const question = {
+      title: t('repairs.cancelQuestion'),
+      action: t('repairs.cancelAnswer'),
+      destructive: true,
+    };
+    if (next !== 'cancelled' || (await confirm(question)))
+      await change({ version: seen, status: next });
+  }
   return (
     <Card snug>
       <IconRow
@@ -39,7 +49,7 @@ export function RepairProgress({ repair }: { repair: Repair }): ReactNode {
             label: t(`terms.repairStatus.${value}`),
           }))}
           value={status}
-          onChoose={(next) => void change({ version: choosing.version, status: next })}
+          onChoose={(next) => void changeStatus(choosing.version, next)}
           onClose={close}
         />
       )}

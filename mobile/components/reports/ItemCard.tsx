@@ -19,7 +19,7 @@ interface ItemProps {
 }
 
 /** A repair can name only a saved report, so it follows Submit. An urgent one goes ahead alone. */
-function RepairOffer({ state: { form }, index, propertyId }: ItemProps): ReactNode {
+function RepairOffer({ state: { form, knownFaults }, index, propertyId }: ItemProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { control, getValues } = form;
@@ -34,6 +34,9 @@ function RepairOffer({ state: { form }, index, propertyId }: ItemProps): ReactNo
   }
   return (
     <View>
+      {Boolean(knownFaults[index]?.length) && (
+        <Label variant="detail">{t('reports.alreadyLogged')}</Label>
+      )}
       <Row>
         <Chip
           icon={wanted.value ? 'checkmark' : 'construct'}
@@ -66,6 +69,10 @@ export function ItemCard({ earlier, room, ...props }: ItemCardProps): ReactNode 
   const { control, setValue } = state.form;
   const { id, title, result, note, detailed } = useWatch({ control, name: `checklist.${index}` });
   const photos = useController({ control, name: `checklist.${index}.photos` }).field;
+  // Those of the last visit are shown with it.
+  const olderFaults = (state.knownFaults[index] ?? []).filter(
+    ({ reportItemId }) => reportItemId !== earlier?.item.id,
+  );
   const [isOpen, setOpen] = useState(false);
   const hasDetail = detailed || result === 'problem' || note !== '' || photos.value.length > 0;
   // It never closes again: that would take away the keyboard, or a photo that is being prepared.
@@ -84,6 +91,7 @@ export function ItemCard({ earlier, room, ...props }: ItemCardProps): ReactNode 
       }
     >
       {earlier && <LastTime {...earlier} propertyId={propertyId} />}
+      <LinkedRepairs repairs={olderFaults} />
       <AnswerFields control={control} index={index} title={title} withNote={isOpen} />
       {state.pointsOutGaps && result === null && (
         <Label variant="detail" bold color="danger">

@@ -1,10 +1,11 @@
 import { reportKinds } from '@genba/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, ChoiceSheet, IconRow, Segmented } from '@/components/base';
+import { Banner, Card, ChoiceSheet, IconRow, Segmented } from '@/components/base';
 import { PropertySheet } from '@/components/form';
 import { usePropertyIndex } from '@/hooks/data/directory';
-import { useFormats } from '@/hooks/formats';
+import { usePack } from '@/hooks/data/packs';
+import { useFormats, useToday } from '@/hooks/formats';
 import type { ReportForm } from '@/hooks/reports/report-form';
 import { useVisitSwitch } from '@/hooks/reports/visit-switch';
 import { dotted } from '@/utils/formats';
@@ -12,12 +13,17 @@ import { dotted } from '@/utils/formats';
 /** A new report's building and kind. What was entered follows to another building only when asked to. */
 export function VisitCard({ state, date }: { state: ReportForm; date: string }): ReactNode {
   const { t } = useTranslation();
-  const { propertyId, kind } = state.form.getValues();
+  const { id: ownId, propertyId, kind } = state.form.getValues();
   const { open, canMoveTo, moveTo } = useVisitSwitch(state);
   const [format, byId] = [useFormats(), usePropertyIndex().data?.byId];
+  const today = useToday();
   const [choosing, setChoosing] = useState(false);
   const [otherId, setOtherId] = useState<string | null>(null);
   const [here, other] = [byId?.get(propertyId), byId?.get(otherId ?? '')];
+
+  const doneToday = usePack(propertyId).data?.latestReports.find(
+    (report) => report.kind === kind && report.date === today && report.id !== ownId,
+  );
 
   function choose(id: string | null): void {
     if (!id || id === propertyId) return;
@@ -38,6 +44,15 @@ export function VisitCard({ state, date }: { state: ReportForm; date: string }):
         value={kind}
         onChange={(next) => open({ kind: next })}
       />
+      {doneToday && (
+        <Banner
+          tone="primary"
+          text={t('reports.doneToday', {
+            time: format.clock(doneToday.createdAt),
+            author: doneToday.authorName ?? t('common.vendor'),
+          })}
+        />
+      )}
       {choosing && <PropertySheet onChoose={choose} onClose={() => setChoosing(false)} />}
       {other && (
         <ChoiceSheet<boolean | null>

@@ -15,7 +15,7 @@ export const EventRow = memo(function EventRow({ item }: { item: ScheduleEvent }
   return (
     <>
       <IconRow
-        icon={item.propertyId ? 'walk' : 'calendar'}
+        icon="calendar"
         tone={isOwn ? 'primary' : 'secondary'}
         title={item.title}
         subtitle={dotted(time, item.propertyName, !isOwn && item.assigneeName)}

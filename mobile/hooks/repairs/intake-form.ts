@@ -11,6 +11,7 @@ import type { Intent, OutboxEntry } from '@/services/outbox/entries';
 import { photoIntent, type KeptPhoto } from '@/services/outbox/kept-photos';
 import { photosSettled } from '@/services/photos/under-way';
 import type { StackParams } from '@/utils/routes';
+import { addedNoteOf } from './added-note';
 
 export type IntakeParams = NonNullable<StackParams['RepairIntake']>;
 
@@ -21,7 +22,9 @@ export interface IntakeValues extends Omit<RepairInput, 'propertyId' | 'category
 }
 
 /** What a report's problem item brings with it. */
-export type IntakePrefill = Partial<Pick<IntakeValues, 'place' | 'description' | 'photos'>>;
+export type IntakePrefill = Partial<
+  Pick<IntakeValues, 'place' | 'description' | 'photos' | 'urgency'>
+>;
 
 export interface IntakeForm extends DraftedForm<IntakeValues, RepairInput> {
   /** Gives the text and photos to a repair that is already open, instead of making a second one. */
@@ -92,8 +95,8 @@ export function useIntakeForm(params: IntakeParams, prefill: IntakePrefill): Int
 
   async function addTo(repair: Shown<'repairs'>): Promise<void> {
     await photosSettled();
-    const { id, description, photos } = intake.form.getValues();
-    const body = description.trim();
+    const { id, photos } = intake.form.getValues();
+    const body = addedNoteOf(intake.form.getValues(), t);
     const comment = {
       id,
       parentType: 'repair',

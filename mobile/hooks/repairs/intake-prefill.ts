@@ -15,6 +15,8 @@ export function useIntakePrefill(params: IntakeParams): IntakePrefill | undefine
   const [prefill, setPrefill] = useState<IntakePrefill | undefined>(() =>
     params.reportItemId && !workspace.drafts.get(intakeDraftName(params)) ? undefined : {},
   );
+  // Only what cannot wait is filed ahead of its report.
+  const urgency = params.reportId ? 'normal' : 'urgent';
   const started = useRef(false);
 
   useEffect(() => {
@@ -26,9 +28,9 @@ export function useIntakePrefill(params: IntakeParams): IntakePrefill | undefine
     void Promise.allSettled(copies).then((outcomes) => {
       const photos = outcomes.flatMap((copy) => (copy.status === 'fulfilled' ? [copy.value] : []));
       if (photos.length < item.photos.length) showFailure(t('repairs.photosLeftBehind'));
-      setPrefill({ place: item.title, description: item.note ?? item.title, photos });
+      setPrefill({ place: item.title, description: item.note ?? item.title, photos, urgency });
     });
-  }, [prefill, item, workspace, t]);
+  }, [prefill, item, urgency, workspace, t]);
 
   return prefill ?? (item === null ? {} : undefined);
 }

@@ -32,7 +32,10 @@ export function useAmendmentForm(report: Report): AmendmentForm {
   const latest = findingsOf(report);
   const state = useDraftedForm<AmendmentValues, ReportAmendmentInput>({
     draftName: `report-amendment/${report.id}`,
-    schema: reportAmendmentInput.refine(({ date = today }) => date <= today, { path: ['date'] }),
+    schema: reportAmendmentInput.refine(({ date = today }) => date <= today, {
+      path: ['date'],
+      error: 'future_day',
+    }),
     initial: () => ({ ...latest, id: newId(), base: latest }),
     save: (amendment) =>
       run(async ({ api, written }) => {

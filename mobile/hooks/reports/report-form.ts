@@ -8,9 +8,11 @@ import { useToday } from '@/hooks/formats';
 import { useDraftedForm, type DraftedForm } from '@/hooks/forms/drafted-form';
 import { useEntryPlace } from '@/hooks/forms/places';
 import { useAppNavigation, useGoBack } from '@/hooks/navigation';
-import { showFailure, showNotice } from '@/services/feedback';
+import type { Shown } from '@/services/cache/overlay';
+import { confirm, showFailure, showNotice } from '@/services/feedback';
 import type { OutboxEntry } from '@/services/outbox/entries';
 import { photoIntent } from '@/services/outbox/kept-photos';
+import { useKnownFaults } from './known-faults';
 import {
   answeredCountOf,
   inputOf,
@@ -24,6 +26,8 @@ export interface ReportForm extends DraftedForm<ReportValues, ReportInput> {
   photoCount: number;
   /** Submit was tapped too early, so the items without an answer are pointed out. */
   pointsOutGaps: boolean;
+  /** The repairs that are open from earlier visits, by item. */
+  knownFaults: Shown<'repairs'>[][];
   markRestOk: () => void;
 }
 
@@ -38,7 +42,7 @@ export function useReportForm(start: ReportValues, corrected?: OutboxEntry): Rep
     draftName: corrected ? null : reportDraftName(start),
     schema: z.preprocess(
       inputOf,
-      reportInput.refine(({ date }) => date <= today, { path: ['date'] }),
+      reportInput.refine(({ date }) => date <= today, { path: ['date'], error: 'future_day' }),
     ),
     initial: () => start,
     async save(report, values) {
@@ -66,16 +70,34 @@ export function useReportForm(start: ReportValues, corrected?: OutboxEntry): Rep
   });
 
   const { control, getValues, setValue } = state.form;
+  const knownFaults = useKnownFaults(getValues());
+
+  /** What is known to be broken is passed only on the user's word. */
+  async function markRestOk(): Promise<void> {
+    const gaps = getValues('checklist').flatMap(({ result, title }, index) =>
+      result === null ? [{ index, title, isBroken: Boolean(knownFaults[index]?.length) }] : [],
+    );
+    const pass = ({ index }: { index: number }): void =>
+      setValue(`checklist.${index}.result`, 'ok');
+    gaps.filter(({ isBroken }) => !isBroken).forEach(pass);
+    const broken = gaps.filter(({ isBroken }) => isBroken);
+    if (broken.length === 0) return;
+    const items = broken.map(({ title }) => title).join(' / ');
+    const question = {
+      title: t('reports.stillOpen', { items }),
+      message: t('reports.stillOpenHint'),
+    };
+    if (await confirm({ ...question, action: t('reports.okNow') })) broken.forEach(pass);
+    else setPointsOutGaps(true);
+  }
+
   return {
     ...state,
     pointsOutGaps,
     answered: useWatch({ control, compute: answeredCountOf }),
     photoCount: useWatch({ control, compute: (values: ReportValues) => photosOf(values).length }),
-    markRestOk() {
-      getValues('checklist').forEach(({ result }, index) => {
-        if (result === null) setValue(`checklist.${index}.result`, 'ok');
-      });
-    },
+    knownFaults,
+    markRestOk: () => void markRestOk(),
     submit() {
       const gaps = getValues('checklist').filter(({ result }) => result === null);
       if (!gaps[0]) return state.submit();

@@ -15,7 +15,7 @@ import type { ApiClient } from '@/services/api/client';
 import { hasCode } from '@/services/api/errors';
 import { newId } from '@/services/device/ids';
 import { showNotice } from '@/services/feedback';
-import { spanOf, USUAL_HOURS, wallTimes, wallTimesOf, type WallTimes } from './event-times';
+import { hoursFor, spanOf, wallTimes, wallTimesOf, type WallTimes } from './event-times';
 import { revealEvent } from './focus';
 
 export interface EventValues {
@@ -71,7 +71,7 @@ export function useEventForm(
       title: event?.title ?? '',
       times: event
         ? wallTimesOf(event, company.timeZone)
-        : { allDay: false, startDay, endDay: startDay, ...USUAL_HOURS },
+        : { allDay: false, startDay, endDay: startDay, ...hoursFor(startDay, company.timeZone) },
       propertyId: event?.propertyId ?? null,
       assigneeId: event ? event.assigneeId : user.id,
       description: event?.description ?? '',

@@ -4,6 +4,7 @@ import {
   day,
   dayAt,
   daysOfEvent,
+  HOUR_MS,
   instantAt,
   startOfDay,
   type ScheduleEvent,
@@ -24,7 +25,15 @@ export type WallTimes = z.infer<typeof wallTimes>;
 
 type Span = Pick<ScheduleEvent, 'start' | 'end'>;
 
-export const USUAL_HOURS = { startClock: '09:00', endClock: '10:00' };
+const USUAL_HOURS = { startClock: '09:00', endClock: '10:00' };
+
+/** The hour that a new event starts out with: for today, the next one. */
+export function hoursFor(startDay: string, timeZone: string): typeof USUAL_HOURS {
+  const [start, end] = [Date.now() + HOUR_MS, Date.now() + 2 * HOUR_MS];
+  if ([start, end].some((instant) => dayAt(instant, timeZone) !== startDay)) return USUAL_HOURS;
+  const hourOf = (instant: number): string => `${clockAt(instant, timeZone).slice(0, 2)}:00`;
+  return { startClock: hourOf(start), endClock: hourOf(end) };
+}
 
 export function spanOf(times: WallTimes, timeZone: string): Span {
   const { allDay, startDay, startClock, endDay, endClock } = times;

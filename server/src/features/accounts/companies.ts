@@ -32,7 +32,11 @@ const companyInput = z.object({
     ),
   name: requiredText,
   timeZone: requiredText
-    .refine(isTimeZone, 'must be an IANA time zone such as Asia/Tokyo')
+    // Node also knows abbreviations such as JST, which a phone may not.
+    .refine(
+      (zone) => /^(UTC|[A-Z]\w+\/[A-Z].*)$/.test(zone) && isTimeZone(zone),
+      'must be an IANA time zone such as Asia/Tokyo',
+    )
     .default(DEFAULT_TIME_ZONE),
   language: z.enum(languages).default('ja'),
 });

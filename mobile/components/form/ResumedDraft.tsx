@@ -1,0 +1,35 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '@/components/base';
+import { usePropertyIndex } from '@/hooks/data/directory';
+import { PropertySheet } from './PropertySheet';
+
+interface ResumedDraftProps {
+  /** The building of the draft that the form opened with. Later values are ignored. */
+  propertyId: string | null;
+  onStartAnother: (propertyId: string) => void;
+}
+
+/** A form that was opened for no building may bring back the draft of one that the user has left. */
+export function ResumedDraft({ propertyId, onStartAnother }: ResumedDraftProps): ReactNode {
+  const { t } = useTranslation();
+  const [draftedAt] = useState(propertyId);
+  const [choosing, setChoosing] = useState(false);
+  const property = usePropertyIndex().data?.byId.get(draftedAt ?? '');
+  if (!property) return null;
+  return (
+    <>
+      <Banner
+        icon="create"
+        text={t('places.resumedDraft', { name: property.name })}
+        action={{ label: t('places.startAnother'), onPress: () => setChoosing(true) }}
+      />
+      {choosing && (
+        <PropertySheet
+          onChoose={(id) => id && onStartAnother(id)}
+          onClose={() => setChoosing(false)}
+        />
+      )}
+    </>
+  );
+}

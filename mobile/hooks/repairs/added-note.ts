@@ -1,0 +1,20 @@
+import type { TFunction } from 'i18next';
+import type { IntakeValues } from './intake-form';
+
+/** All that was entered, as the comment that it becomes on a repair that is already open. */
+export function addedNoteOf(values: IntakeValues, t: TFunction): string {
+  const { urgency, reporterName, reporterPhone, mayEnter, contractor, visitDate } = values;
+  const details = {
+    urgency: urgency === 'urgent' ? t('terms.urgency.urgent') : null,
+    reporterName,
+    reporterPhone,
+    mayEnter:
+      mayEnter === null ? null : t(mayEnter ? 'repairs.entry.allowed' : 'repairs.entry.refused'),
+    contractor,
+    visitDate,
+  };
+  const lines = (Object.keys(details) as (keyof typeof details)[])
+    .filter((field) => details[field]?.trim())
+    .map((field) => `${t(`repairs.fields.${field}`)}: ${details[field]}`);
+  return [values.description, ...lines].join('\n').trim();
+}
