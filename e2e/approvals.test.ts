@@ -28,7 +28,7 @@ test('a request keeps what was typed without a connection, and its PDF opens in 
   await phone.field('Reason').fill('電球代');
   await phone.tap('Submit');
   await expect(phone.text('Enter 1 to 10,000,000 yen')).toBeVisible();
-  await phone.field('Amount (yen)').fill('１２，０００');
+  await phone.field('Amount (yen)').fill('１２，０００円');
   await phone.pickFiles('Attach a file', receipt, {
     ...receipt,
     name: 'big.pdf',

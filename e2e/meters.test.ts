@@ -57,6 +57,7 @@ test('a reading needs its photo and a value that is a number', async ({ phone, c
   await phone.tap(/^Save$/);
   await expect(phone.text('Enter a number of 0 or more')).toBeVisible();
   await expect(phone.text('Required')).toBeVisible();
+  await expect(phone.text('Enter a number of 0 or more')).toBeInViewport();
 });
 
 test('a reading that turns out lower only at sync is asked about then, and nothing is dropped', async ({

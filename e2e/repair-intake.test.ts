@@ -51,8 +51,10 @@ test('a draft outlives a kill, and an eleventh photo is refused with a message',
   const property = await company.addProperty();
   await phone.signIn(company);
   await phone.open(`new-repair?propertyId=${property.id}`);
+  await phone.button('More details').scrollIntoViewIfNeeded();
   await phone.tap('Save repair');
   await expect(phone.text('Required')).toHaveCount(2);
+  await expect(phone.text('Category')).toBeInViewport();
   await fillIn(phone, '天井から水漏れ');
   await phone.tap('More details');
   await phone.field('Phone').fill('０９０－１２３４－５６７８');

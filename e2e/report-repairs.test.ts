@@ -84,17 +84,33 @@ test('"The rest are OK" does not pass an item whose repair is still open without
   phone,
   company,
 }) => {
-  const { id: propertyId } = await company.addProperty();
+  const [{ id: propertyId }] = await company.sato.list('/properties');
   const lamp = { propertyId, category: 'electric', urgency: 'low', description: '照明切れ' };
-  await company.suzuki.create('/repairs', { ...lamp, place: 'Common lighting' });
+  await company.suzuki.create('/repairs', { ...lamp, place: '共用灯' });
   await phone.signIn(company);
   await phone.open(`new-report?propertyId=${propertyId}&kind=patrol`);
-  await expect(phone.role('group', 'Common lighting')).toContainText('#1');
+  await expect(itemOf(phone, '共用灯')).toContainText('#1');
   await phone.tap('The rest are OK');
-  await expect(phone.heading('A repair is still open: Common lighting')).toBeVisible();
+  await expect(phone.heading('A repair is still open: 共用灯')).toBeVisible();
   await phone.tap('Cancel');
-  await expect(phone.text('7/8')).toBeVisible();
+  await expect(phone.text('1/2')).toBeVisible();
   await phone.tap('The rest are OK');
   await phone.tap('It is OK now');
-  await expect(phone.text('8/8')).toBeVisible();
+  await expect(phone.text('2/2')).toBeVisible();
+});
+
+test('a repair that was asked for waits on Home when its intake is never finished', async ({
+  newPhone,
+  company,
+}) => {
+  const phone = await newPhone(standingAt(AOBA));
+  await phone.signIn(company);
+  await noteDarkCorridor(phone);
+  await phone.tap('The rest are OK');
+  await phone.tap('Submit');
+  await expect(phone.field('Description')).toHaveValue('2階が点かない');
+  await phone.restart();
+  await phone.tap('2階が点かない');
+  await saveRepair(phone);
+  await expect.poll(() => company.sato.list('/repairs')).toMatchObject([{ photoCount: 1 }]);
 });

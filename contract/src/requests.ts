@@ -54,7 +54,9 @@ const typedYen = z
   .nullish()
   .transform((typed) => {
     if (typeof typed !== 'string') return typed ?? null;
-    return typed.trim() === '' ? null : (parseTypedNumber(typed) ?? NaN);
+    return typed.trim() === ''
+      ? null
+      : (parseTypedNumber(typed.replace(/^\s*[¥￥]|円\s*$/g, '')) ?? NaN);
   });
 
 /** Leave takes dates and the other types an amount; what a type does not take is dropped. */

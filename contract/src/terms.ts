@@ -1,3 +1,5 @@
+import type { Language } from './accounts';
+
 const en = {
   role: { staff: 'Staff', approver: 'Approver' },
   unitStatus: {
@@ -94,6 +96,12 @@ const ja: typeof en = {
   },
   photoPhase: { before: '作業前', after: '作業後' },
 };
+
+/** "101号室", but a shop or a parking bay goes by its own name. */
+export function unitName(number: string, language: Language): string {
+  if (!/\d$|^[a-z]$/i.test(number.normalize('NFKC'))) return number;
+  return language === 'ja' ? `${number}号室` : `Unit ${number}`;
+}
 
 /** The names of the choices, the same on a screen and in a PDF. */
 export const terms = { en, ja };

@@ -25,7 +25,7 @@ export const board = wording(
   {
     post: '投稿',
     new: '新規投稿',
-    none: '投稿はまだありません。最初の投稿をしましょう',
+    none: '投稿はまだありません',
     open: '未完了',
     mentionsMe: '自分宛て',
     body: '本文',

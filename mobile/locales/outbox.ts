@@ -30,7 +30,7 @@ export const outbox = wording(
     savePhoto: 'Save photo',
     meterReplaced: 'Meter replaced?',
     confirmReplaced: 'Yes, replaced',
-    discardQuestion: 'Discard this? It will not be sent, and its photos are deleted.',
+    discardQuestion: 'Discard this without sending it?',
     discardPhotoQuestion: 'Discard this photo? It is deleted from this phone.',
     readiness: {
       downloading: 'Downloading for offline use',
@@ -89,7 +89,7 @@ export const outbox = wording(
     savePhoto: '端末に保存',
     meterReplaced: 'メーターを交換しましたか？',
     confirmReplaced: '交換した',
-    discardQuestion: '破棄しますか？ 送信されず、写真も削除されます。',
+    discardQuestion: '送信せずに破棄しますか？',
     discardPhotoQuestion: 'この写真を破棄しますか？ 端末から削除されます。',
     readiness: {
       downloading: 'オフライン用のデータを保存中',

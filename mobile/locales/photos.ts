@@ -20,6 +20,7 @@ export const photos = wording(
     cameraDenied:
       'Genba may not use the camera. Allow it in Settings to take photos. You can still choose photos from your library.',
     openSettings: 'Open Settings',
+    someLeftOut: 'Not saved yet: some photos could not be added. Check them, then save again.',
     interrupted: 'Genba was closed before the photo came back. Please add it again.',
     viewer: 'Photo viewer',
     notWhole: 'The full-size photo could not be loaded. {{reason}}',
@@ -60,6 +61,7 @@ export const photos = wording(
     cameraDenied:
       'カメラの使用が許可されていません。撮影するには設定で許可してください。端末内の写真はこのまま選べます。',
     openSettings: '設定を開く',
+    someLeftOut: '追加できなかった写真があります。確認してから、もう一度保存してください。',
     interrupted: '写真を受け取る前にアプリが終了しました。もう一度追加してください。',
     viewer: '写真ビューア',
     notWhole: '元のサイズの写真を読み込めませんでした。{{reason}}',

@@ -116,7 +116,7 @@ export const properties = wording(
     latestReports: '最近の報告',
     noReports: '報告はまだありません',
     posts: '掲示板の投稿',
-    noPosts: '投稿はまだありません。最初の投稿をしましょう',
+    noPosts: '投稿はまだありません',
     unit: {
       missing: 'この部屋は管理を終了しています',
       terms: '賃貸条件',

@@ -1,5 +1,5 @@
 import { isFieldFault } from '@genba/contract';
-import Toast from 'react-native-toast-message';
+import Toast, { type ToastShowParams } from 'react-native-toast-message';
 import { createStore } from 'zustand/vanilla';
 import { i18n } from '@/locales';
 import { failures } from '@/locales/failures';
@@ -24,8 +24,15 @@ export function describeFault(message: string | undefined): string | undefined {
   );
 }
 
+let failureShownAt: number | null = null;
+
+function showToast(toast: ToastShowParams): void {
+  failureShownAt = toast.type === 'error' ? Date.now() : null;
+  Toast.show({ visibilityTime: 6000, ...toast });
+}
+
 export function showNotice(text: string): void {
-  Toast.show({ type: 'success', text1: text, visibilityTime: 2000 });
+  showToast({ type: 'success', text1: text, visibilityTime: 2000 });
 }
 
 /** News from a teammate. A tap leads to it. */
@@ -34,12 +41,32 @@ export function showNews(text: string, open: () => void): void {
     Toast.hide();
     open();
   };
-  Toast.show({ type: 'info', text1: text, visibilityTime: 6000, onPress });
+  showToast({ type: 'info', text1: text, onPress });
 }
 
 export function showFailure(failure: unknown): void {
   const text1 = typeof failure === 'string' ? failure : describeFailure(failure);
-  Toast.show({ type: 'error', text1, visibilityTime: 6000 });
+  showToast({ type: 'error', text1 });
+}
+
+/** Hides a failure, unless it is so new that it explains the very change of screen. */
+export function hideFailure(): void {
+  if (failureShownAt !== null && Date.now() - failureShownAt > 1000) Toast.hide();
+}
+
+export const faultSearch = createStore(() => ({ askedAt: 0 }));
+
+/** Scrolls to the first wrong field, which may be out of sight. */
+export function pointAtFault(): void {
+  faultSearch.setState({ askedAt: Date.now() });
+}
+
+export const tapShield = createStore(() => ({ raised: false }));
+
+/** Keeps the second half of a double tap off the screen that a saved form uncovers. */
+export function shieldFromTaps(): void {
+  tapShield.setState({ raised: true });
+  setTimeout(() => tapShield.setState({ raised: false }), 350);
 }
 
 export interface Question {

@@ -1,4 +1,4 @@
-import { clockAt, dayAt, weekdayOf, type Language } from '@genba/contract';
+import { clockAt, dayAt, unitName, weekdayOf, type Language } from '@genba/contract';
 
 const WEEKDAYS = {
   ja: ['日', '月', '火', '水', '木', '金', '土'],
@@ -22,6 +22,7 @@ export interface Formats {
   dayAndClock(instant: string): string;
   number(value: number): string;
   yen(amount: number): string;
+  unit(number: string): string;
 }
 
 export function createFormats(language: Language, timeZone: string, today: string): Formats {
@@ -54,6 +55,7 @@ export function createFormats(language: Language, timeZone: string, today: strin
     moment: (instant) =>
       dayAt(instant, timeZone) === today ? clock(instant) : dayAndClock(instant),
     number: (value) => numbers.format(value),
+    unit: (number) => unitName(number, language),
     yen: (amount) => `¥${numbers.format(amount)}`,
   };
 }

@@ -7,9 +7,11 @@ import { RowsCard } from '@/components/properties/RowsCard';
 import { UnitFacts } from '@/components/properties/UnitFacts';
 import { RepairRow } from '@/components/repairs/RepairRow';
 import type { ScreenProps } from '@/hooks/navigation';
+import { useFormats } from '@/hooks/formats';
 import { useUnit } from '@/hooks/properties/unit';
 
 export function UnitScreen({ route, navigation }: ScreenProps<'Unit'>): ReactNode {
+  const format = useFormats();
   const { t } = useTranslation();
   const place = { propertyId: route.params.propertyId, unitId: route.params.id };
   const loaded = useUnit(place.propertyId, place.unitId);
@@ -40,7 +42,7 @@ export function UnitScreen({ route, navigation }: ScreenProps<'Unit'>): ReactNod
   return (
     <Page
       body="refresh"
-      title={unit ? t('common.unitNumber', { number: unit.number }) : t('common.unit')}
+      title={unit ? format.unit(unit.number) : t('common.unit')}
       subtitle={loaded.data?.property.name}
       footer={unit && actions}
     >

@@ -19,6 +19,7 @@ function Intake({ params, prefill }: { params: IntakeParams; prefill: IntakePref
   return (
     <FormPage
       state={intake}
+      subtitle={prefill.place ?? undefined}
       title={t(params.correct ? 'repairs.correcting' : 'repairs.new')}
       submitLabel={t('repairs.submit')}
     >

@@ -9,6 +9,8 @@ interface BannerProps {
   text: string;
   tone?: Tone;
   icon?: IconName;
+  /** In the tone's full colour, to stand out over a page. */
+  solid?: boolean;
   action?: { label: string; onPress: () => void };
 }
 
@@ -16,15 +18,18 @@ export function Banner({
   text,
   tone = 'warning',
   icon = 'information-circle',
+  solid,
   action,
 }: BannerProps): ReactNode {
+  const palette = usePalette();
+  const ink = solid ? 'onTone' : tone;
   return (
     <View
       role={tone === 'danger' ? 'alert' : 'status'}
-      style={[styles.banner, { backgroundColor: usePalette().tint[tone] }]}
+      style={[styles.banner, { backgroundColor: solid ? palette[tone] : palette.tint[tone] }]}
     >
-      <Icon name={icon} size={18} color={tone} />
-      <Label variant="detail" color={tone} style={styles.text}>
+      <Icon name={icon} size={18} color={ink} />
+      <Label variant="detail" bold={solid} color={ink} style={styles.text}>
         {text}
       </Label>
       {action && <Button variant="plain" tone={tone} {...action} />}

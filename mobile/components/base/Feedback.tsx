@@ -1,10 +1,10 @@
 import { useEffect, useId, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { createStore, useStore } from 'zustand';
-import { openQuestion } from '@/services/feedback';
+import { openQuestion, tapShield } from '@/services/feedback';
 import { CARD_SHADOW, radius, space, themedStyles } from '@/theme';
 import { Banner } from './Banner';
 import { Button } from './Button';
@@ -21,6 +21,7 @@ function ToastCard({ text, failed }: { text?: string; failed?: boolean }): React
   return (
     <View style={[styles.toast, styles.untouchable]}>
       <Banner
+        solid
         text={text ?? ''}
         tone={failed ? 'danger' : 'success'}
         icon={failed ? 'alert-circle' : 'checkmark-circle'}
@@ -32,7 +33,7 @@ function ToastCard({ text, failed }: { text?: string; failed?: boolean }): React
 function NewsCard({ text, onPress }: { text?: string; onPress: () => void }): ReactNode {
   return (
     <Touchable aria-label={text} onPress={onPress} style={useStyles().toast}>
-      <Banner text={text ?? ''} tone="primary" icon="notifications" />
+      <Banner solid text={text ?? ''} tone="primary" icon="notifications" />
     </Touchable>
   );
 }
@@ -91,6 +92,7 @@ const hosts = createStore<{ ids: string[] }>(() => ({ ids: [] }));
  */
 export function Feedback(): ReactNode {
   const id = useId();
+  const shielded = useStore(tapShield, (shield) => shield.raised);
   const isTopmost = useStore(hosts, ({ ids }) => ids.at(-1) === id);
   useEffect(() => {
     hosts.setState(({ ids }) => ({ ids: [...ids, id] }));
@@ -100,6 +102,7 @@ export function Feedback(): ReactNode {
     <>
       {isTopmost && <QuestionDialog />}
       <Toasts />
+      {shielded && <View style={StyleSheet.absoluteFill} collapsable={false} />}
     </>
   );
 }

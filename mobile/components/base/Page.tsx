@@ -1,13 +1,15 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useFocusEffect } from '@react-navigation/native';
 import { use, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, View, type ScrollViewProps } from 'react-native';
+import { KeyboardAvoidingView, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useGoBack } from '@/hooks/navigation';
+import { hideFailure } from '@/services/feedback';
 import { PAGE_WIDTH, space, themedStyles, TOUCH_SIZE } from '@/theme';
 import { IconButton } from './Button';
 import { Card } from './Card';
-import { useFieldInView } from './field-in-view';
+import { FieldScroller } from './FieldScroller';
 import { Label } from './Label';
 import { OfflineBanner } from './OfflineBanner';
 import { useRefreshControl } from './Refreshable';
@@ -38,14 +40,7 @@ export function useBottomClearance(): number {
 function Scrolling(props: ScrollViewProps): ReactNode {
   const styles = useStyles();
   const paddingBottom = space.xxxl + space.lg + useBottomClearance();
-  return (
-    <ScrollView
-      {...props}
-      {...useFieldInView()}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[styles.cards, { paddingBottom }]}
-    />
-  );
+  return <FieldScroller {...props} contentContainerStyle={[styles.cards, { paddingBottom }]} />;
 }
 
 function Refreshing({ children }: { children: ReactNode }): ReactNode {
@@ -66,6 +61,9 @@ export function PageFooter({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
+/** A failure is about the screen that it happened on. */
+const hideFailureOnLeaving = (): (() => void) => hideFailure;
+
 /** The shell of every screen. */
 export function Page({
   title,
@@ -81,6 +79,7 @@ export function Page({
   const styles = useStyles();
   const { top, left, right } = useSafeAreaInsets();
   const goBack = useGoBack();
+  useFocusEffect(hideFailureOnLeaving);
   const inTab = use(BottomTabBarHeightContext) !== undefined;
   const hasBack = back ?? !inTab;
   return (

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PAGE_WIDTH, radius, space, themedStyles } from '@/theme';
 import { IconButton } from './Button';
 import { Feedback } from './Feedback';
-import { useFieldInView } from './field-in-view';
+import { FieldScroller } from './FieldScroller';
 import { Icon } from './Icon';
 import { IconRow } from './IconRow';
 import { Label } from './Label';
@@ -26,7 +26,6 @@ export function Sheet({ title, onClose, tall, children }: SheetProps): ReactNode
   const { t } = useTranslation();
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
-  const fieldInView = useFieldInView();
   return (
     <ModalLayer animation="fade" label={title} onClose={onClose}>
       <KeyboardAvoidingView
@@ -44,13 +43,7 @@ export function Sheet({ title, onClose, tall, children }: SheetProps): ReactNode
           {tall ? (
             <View style={[styles.content, styles.tall]}>{children}</View>
           ) : (
-            <ScrollView
-              {...fieldInView}
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={styles.content}
-            >
-              {children}
-            </ScrollView>
+            <FieldScroller contentContainerStyle={styles.content}>{children}</FieldScroller>
           )}
         </View>
       </KeyboardAvoidingView>

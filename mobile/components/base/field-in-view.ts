@@ -8,24 +8,20 @@ import {
 } from 'react-native';
 import { space } from '@/theme';
 
-type FieldKeeper = Pick<ScrollViewProps, 'onLayout' | 'onScroll'> & {
-  ref?: RefObject<ScrollView | null>;
-  innerViewRef?: RefObject<View>;
-};
+type FieldKeeper = Pick<ScrollViewProps, 'onLayout' | 'onScroll'>;
 
 /**
  * Props for a scroll view, which then shows the field being typed in when the keyboard takes its
  * room. Android and browsers do that by themselves.
  */
-export function useFieldInView(): FieldKeeper {
-  const scroller = useRef<ScrollView>(null);
-  const content = useRef<View>(null) as RefObject<View>;
+export function useFieldInView(
+  scroller: RefObject<ScrollView | null>,
+  content: RefObject<View>,
+): FieldKeeper {
   const scrolled = useRef(0);
   if (Platform.OS !== 'ios') return {};
 
   return {
-    ref: scroller,
-    innerViewRef: content,
     onScroll: ({ nativeEvent }) => (scrolled.current = nativeEvent.contentOffset.y),
     onLayout({ nativeEvent: { layout } }) {
       // A field outside the content, such as one in the footer, gets no answer.

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, Chip, Page, RecordList, Row, Segmented, type PageProps } from '@/components/base';
 import { PropertyChip } from '@/components/form';
 import { usePack } from '@/hooks/data/packs';
+import { useFormats } from '@/hooks/formats';
 import { usePagedRecords } from '@/hooks/data/records';
 import { useAppNavigation } from '@/hooks/navigation';
 import type { StackParams } from '@/utils/routes';
@@ -18,6 +19,7 @@ export function PostFeed({
   place,
   accessories,
 }: { place?: StackParams['Posts'] } & Pick<PageProps, 'accessories'>): ReactNode {
+  const format = useFormats();
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const [{ propertyId, unitId }, setPlace] = useState({ ...place });
@@ -61,7 +63,7 @@ export function PostFeed({
               <Chip
                 selected
                 icon="close"
-                label={t('common.unitNumber', { number: unit.number })}
+                label={format.unit(unit.number)}
                 onPress={() => setPlace({ propertyId })}
               />
             )}

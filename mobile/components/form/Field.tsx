@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import type { Control, FieldPath, FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Card, Column, Label, Row } from '@/components/base';
+import { Card, Column, Fault, Label, Row } from '@/components/base';
 import { describeFault } from '@/services/feedback';
 
 export interface FieldProps {
@@ -21,9 +21,11 @@ export interface BoundFieldProps<Values extends FieldValues, Output> extends Fie
 export function FaultLine({ fault }: { fault: string | undefined }): ReactNode {
   if (fault === undefined) return null;
   return (
-    <Label role="alert" variant="detail" bold color="danger">
-      {describeFault(fault)}
-    </Label>
+    <Fault>
+      <Label role="alert" variant="detail" bold color="danger">
+        {describeFault(fault)}
+      </Label>
+    </Fault>
   );
 }
 

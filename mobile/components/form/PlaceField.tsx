@@ -4,6 +4,7 @@ import { useController, type Control, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Card, ChoiceSheet, IconRow } from '@/components/base';
 import { usePropertyIndex } from '@/hooks/data/directory';
+import { useFormats } from '@/hooks/formats';
 import { usePack } from '@/hooks/data/packs';
 import { useBuildingHere, usePosition } from '@/hooks/forms/places';
 import { dotted } from '@/utils/formats';
@@ -38,6 +39,7 @@ function UnitRow({
   propertyId: string;
   noneLabel?: string;
 }): ReactNode {
+  const format = useFormats();
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name: 'unitId' });
   const [choosing, setChoosing] = useState(false);
@@ -45,7 +47,7 @@ function UnitRow({
     ...(noneLabel ? [{ value: null, label: noneLabel }] : []),
     ...(usePack(propertyId).data?.units ?? []).map(({ id, number, status, tenantLabel }) => ({
       value: id,
-      label: t('common.unitNumber', { number }),
+      label: format.unit(number),
       detail: dotted(t(`terms.unitStatus.${status}`), tenantLabel),
     })),
   ];

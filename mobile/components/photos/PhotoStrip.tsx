@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
+import { useSavedPhotoEditing } from '@/hooks/photos/editing';
 import type { Shown } from '@/services/cache/overlay';
 import { PhotoGrid } from './PhotoGrid';
 
-/** A few photos to look at, such as a checklist item's. */
+/** A few saved photos, such as a checklist item's. */
 export function PhotoStrip({ photos }: { photos: Shown<'photos'>[] }): ReactNode {
-  return photos.length > 0 && <PhotoGrid photos={photos} />;
+  const editing = useSavedPhotoEditing();
+  return photos.length > 0 && <PhotoGrid photos={photos} editing={editing} />;
 }

@@ -18,6 +18,8 @@ export function PropertySummary({ property }: { property: Property }): ReactNode
     <>
       {property.archived && <Banner text={t('properties.archived')} />}
       <Card>
+        {/* The header may cut a long name, whose end is what tells sister buildings apart. */}
+        {property.name.length > 20 && <Label variant="strong">{property.name}</Label>}
         <Label selectable>{address}</Label>
         <Row wrap style={{ justifyContent: 'space-between', marginTop: -8, rowGap: 0 }}>
           <Button

@@ -58,9 +58,7 @@ export function RepairSummary({ repair }: { repair: Shown<'repairs'> }): ReactNo
         facts={[
           [
             t('repairs.fields.place'),
-            unitNumber
-              ? t('common.unitNumber', { number: unitNumber })
-              : dotted(t('common.commonArea'), place),
+            unitNumber ? format.unit(unitNumber) : dotted(t('common.commonArea'), place),
           ],
           [t('repairs.fields.category'), t(`terms.category.${repair.category}`)],
           [t('repairs.fields.urgency'), t(`terms.urgency.${repair.urgency}`)],

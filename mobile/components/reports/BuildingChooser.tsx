@@ -7,7 +7,7 @@ import {
 } from '@genba/contract';
 import { useCallback, useEffect, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, IconRow, Label, Loaded, Page, SectionCard } from '@/components/base';
+import { Button, EmptyState, IconRow, Label, Loaded, Page, SectionCard } from '@/components/base';
 import { PropertySheet } from '@/components/form';
 import { usePropertyIndex } from '@/hooks/data/directory';
 import { nearestFirst, usePosition } from '@/hooks/forms/places';
@@ -53,26 +53,34 @@ export function BuildingChooser({ kind }: { kind: ReportKind }): ReactNode {
     >
       <DraftRows onOpen={(visit) => navigation.setParams(visit)} />
       <Loaded from={properties}>
-        {() => (
-          <SectionCard title={t(position ? 'reports.nearby' : 'common.property')}>
-            {!position && (
-              <Label variant="detail">{t(fix ? 'reports.noPosition' : 'reports.locating')}</Label>
-            )}
-            {offered.map((property) => {
-              const metres = position && metresTo(property, position);
-              return (
-                <IconRow
-                  key={property.id}
-                  icon="business"
-                  title={property.name}
-                  subtitle={property.address}
-                  trailing={metres === null ? undefined : <Distance metres={metres} />}
-                  onPress={() => choose(property)}
-                />
-              );
-            })}
-          </SectionCard>
-        )}
+        {() =>
+          offered.length === 0 ? (
+            <EmptyState
+              icon="business"
+              text={t('properties.none')}
+              hint={t('properties.noneHint')}
+            />
+          ) : (
+            <SectionCard title={t(position ? 'reports.nearby' : 'common.property')}>
+              {!position && (
+                <Label variant="detail">{t(fix ? 'reports.noPosition' : 'reports.locating')}</Label>
+              )}
+              {offered.map((property) => {
+                const metres = position && metresTo(property, position);
+                return (
+                  <IconRow
+                    key={property.id}
+                    icon="business"
+                    title={property.name}
+                    subtitle={property.address}
+                    trailing={metres === null ? undefined : <Distance metres={metres} />}
+                    onPress={() => choose(property)}
+                  />
+                );
+              })}
+            </SectionCard>
+          )
+        }
       </Loaded>
       {searching && (
         <PropertySheet

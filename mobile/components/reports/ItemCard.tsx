@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button, Chip, IconButton, Label, Row, SectionCard } from '@/components/base';
+import { Button, Chip, Fault, IconButton, Label, Row, SectionCard } from '@/components/base';
 import { PhotoTray } from '@/components/photos/PhotoTray';
 import { useAppNavigation } from '@/hooks/navigation';
 import type { EarlierProblem } from '@/hooks/reports/checklists';
@@ -94,9 +94,11 @@ export function ItemCard({ earlier, room, ...props }: ItemCardProps): ReactNode 
       <LinkedRepairs repairs={olderFaults} />
       <AnswerFields control={control} index={index} title={title} withNote={isOpen} />
       {state.pointsOutGaps && result === null && (
-        <Label variant="detail" bold color="danger">
-          {t('reports.needsAnswer')}
-        </Label>
+        <Fault>
+          <Label variant="detail" bold color="danger">
+            {t('reports.needsAnswer')}
+          </Label>
+        </Fault>
       )}
       {isOpen && (
         <PhotoTray

@@ -1,9 +1,11 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Chip, ChipBar, PageFooter, RecordList } from '@/components/base';
+import { StyleSheet } from 'react-native';
+import { Button, Card, Label, PageFooter, RecordList, Segmented } from '@/components/base';
 import { usePagedRecords } from '@/hooks/data/records';
 import { useAppNavigation } from '@/hooks/navigation';
 import { useAccount } from '@/hooks/workspace';
+import { space } from '@/theme';
 import { RequestRow } from './RequestRow';
 
 const boxes = ['mine', 'to_approve'] as const;
@@ -21,16 +23,20 @@ export function RequestPanel(): ReactNode {
         Row={RequestRow}
         empty={{ icon: 'receipt', text: t(`requests.none.${box}`) }}
         header={
-          <ChipBar>
-            {boxes.slice(0, isApprover ? 2 : 1).map((name) => (
-              <Chip
-                key={name}
-                label={t(`requests.boxes.${name}`)}
-                selected={name === box}
-                onPress={() => setChosen(name)}
+          isApprover ? (
+            <Card style={styles.boxes}>
+              <Segmented
+                label={t('common.workLists.approvals')}
+                options={boxes.map((value) => ({ value, label: t(`requests.boxes.${value}`) }))}
+                value={box}
+                onChange={setChosen}
               />
-            ))}
-          </ChipBar>
+            </Card>
+          ) : (
+            <Label role="heading" aria-level={2} variant="detail" bold style={styles.boxes}>
+              {t('requests.boxes.mine')}
+            </Label>
+          )
         }
       />
       <PageFooter>
@@ -44,3 +50,5 @@ export function RequestPanel(): ReactNode {
     </>
   );
 }
+
+const styles = StyleSheet.create({ boxes: { marginTop: space.xs, padding: space.xs } });

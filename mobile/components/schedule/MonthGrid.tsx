@@ -1,13 +1,15 @@
-import { addDays, daysBetween, daysOfMonth, startOfWeek } from '@genba/contract';
+import { addDays, daysBetween, daysOfMonth, startOfWeek, weekdayOf } from '@genba/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card, Label, Touchable } from '@/components/base';
 import { useFormats, useToday } from '@/hooks/formats';
 import { daysOfWeek, useWeek } from '@/hooks/schedule/week';
-import { radius, space, themedStyles } from '@/theme';
+import { radius, space, themedStyles, type Tone } from '@/theme';
 
 const MOST_DOTS = 3;
+/** Red Sundays and blue Saturdays, as on any Japanese calendar. */
+const weekendInks: Record<number, Tone> = { 0: 'danger', 6: 'primary' };
 
 interface GridProps {
   /** The chosen day, whose month is shown. */
@@ -43,7 +45,13 @@ function WeekRow({ monday, chosen, onChoose }: GridProps & { monday: string }): 
           >
             <Label
               bold={isChosen || day === today}
-              color={isChosen ? 'onTone' : inMonth ? 'text' : 'textFaint'}
+              color={
+                isChosen
+                  ? 'onTone'
+                  : inMonth
+                    ? (weekendInks[weekdayOf(day)] ?? 'text')
+                    : 'textFaint'
+              }
               maxFontSizeMultiplier={1.4}
             >
               {Number(day.slice(8))}
@@ -74,6 +82,7 @@ export function MonthGrid(props: GridProps): ReactNode {
           <Label
             key={day}
             variant="caption"
+            color={weekendInks[weekdayOf(day)]}
             centered
             maxFontSizeMultiplier={1.4}
             style={styles.cell}

@@ -13,7 +13,13 @@ import { useStore } from 'zustand';
 import type { z } from 'zod';
 import { useWorkspace } from '@/hooks/workspace';
 import { savedFeedback } from '@/services/device/haptics';
-import { confirm, describeFault, showFailure } from '@/services/feedback';
+import {
+  confirm,
+  describeFault,
+  pointAtFault,
+  shieldFromTaps,
+  showFailure,
+} from '@/services/feedback';
 import { photosSettled } from '@/services/photos/under-way';
 import { useAskBeforeLeaving } from './leaving';
 
@@ -47,6 +53,11 @@ function apartFromPlace({ propertyId, unitId, ...typed }: FieldValues): string {
   return JSON.stringify(typed);
 }
 
+function explainRefusal(): void {
+  pointAtFault();
+  showFailure(describeFault(''));
+}
+
 /** A form whose values are stored as the user types, so a kill or the back button loses nothing. */
 export function useDraftedForm<Values extends FieldValues & { id: string }, Output>(
   options: DraftedFormOptions<Values, Output>,
@@ -60,6 +71,7 @@ export function useDraftedForm<Values extends FieldValues & { id: string }, Outp
     ...(draftName === null ? undefined : drafts.get(draftName)?.values),
   }));
   const form = useForm<Values, unknown, Output>({
+    shouldFocusError: false,
     defaultValues: defaultValues as DefaultValues<Values>,
     resolver: zodResolver(schema as z.ZodType<FieldValues, FieldValues>) as Resolver<
       Values,
@@ -123,6 +135,7 @@ export function useDraftedForm<Values extends FieldValues & { id: string }, Outp
     }
     await finish();
     savedFeedback();
+    shieldFromTaps();
     onSaved(output);
   }
 
@@ -133,15 +146,12 @@ export function useDraftedForm<Values extends FieldValues & { id: string }, Outp
     onDiscarded();
   }
 
-  // The wrong field may be scrolled out of sight.
-  const pointAtFault = (): void => showFailure(describeFault(''));
-
   async function submit(): Promise<void> {
     if (phase.current !== 'editing') return;
     setSaving(true);
     // A photo that is still being compressed belongs to this record.
-    await photosSettled();
-    await form.handleSubmit(saveOnce, pointAtFault)();
+    if (await photosSettled()) await form.handleSubmit(saveOnce, explainRefusal)();
+    else showFailure(t('photos.someLeftOut'));
     if (phase.current === 'editing') setSaving(false);
   }
 

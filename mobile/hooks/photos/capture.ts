@@ -16,7 +16,7 @@ import {
   type Arrival,
 } from '@/services/photos/interruption';
 import { keepImage } from '@/services/photos/keep';
-import { inPhotoTurn } from '@/services/photos/under-way';
+import { inPhotoTurn, notePhotoLeftOut } from '@/services/photos/under-way';
 import { AppError } from '@/utils/app-error';
 
 export interface CaptureOptions {
@@ -70,6 +70,7 @@ export function usePhotoCapture(options: CaptureOptions): PhotoCapture {
 
   async function admit({ image, phase }: Arrival, pickedAt: string): Promise<void> {
     if (latest.current.room <= 0) {
+      notePhotoLeftOut();
       return setTrouble((earlier) => ({ ...earlier, surplus: earlier.surplus + 1 }));
     }
     const photo = 'uri' in image ? await keepImage(files, image, { timeZone, pickedAt }) : image;
@@ -89,6 +90,7 @@ export function usePhotoCapture(options: CaptureOptions): PhotoCapture {
       const pickedAt = new Date(now - arrivals.length + index).toISOString();
       void inPhotoTurn(async () => {
         await admit(arrival, pickedAt).catch((reason: unknown) => {
+          notePhotoLeftOut();
           const file = { name: 'uri' in image ? image.name : null, reason };
           setTrouble((earlier) => ({ ...earlier, refused: [...earlier.refused, file] }));
           if (!latest.current.onScreen) showFailure(reason);

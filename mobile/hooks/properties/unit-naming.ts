@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useFormats } from '@/hooks/formats';
 import { placeName } from '@/utils/formats';
 
 /** After a longer name, a narrow phone would cut the unit's number off a row's title. */
@@ -9,8 +9,8 @@ export function useUnitNaming(
   propertyName: string,
   unitNumber: string,
 ): { title: string; overflow: string | null } {
-  const { t } = useTranslation();
+  const format = useFormats();
   return propertyName.length > LONGEST_NAME_BESIDE_NUMBER
-    ? { title: propertyName, overflow: t('common.unitNumber', { number: unitNumber }) }
+    ? { title: propertyName, overflow: format.unit(unitNumber) }
     : { title: placeName({ propertyName, unitNumber }), overflow: null };
 }

@@ -7,6 +7,7 @@ import { useAppNavigation, useGoBack } from '@/hooks/navigation';
 import type { Shown } from '@/services/cache/overlay';
 import { newId } from '@/services/device/ids';
 import { showFailure, showNotice } from '@/services/feedback';
+import type { Draft } from '@/services/outbox/drafts';
 import type { Intent, OutboxEntry } from '@/services/outbox/entries';
 import { photoIntent, type KeptPhoto } from '@/services/outbox/kept-photos';
 import { photosSettled } from '@/services/photos/under-way';
@@ -38,6 +39,15 @@ export function intakeDraftName({
   reportItemId,
 }: IntakeParams): string {
   return ['repair', propertyId, unitId, reportId, reportItemId].join('/');
+}
+
+/** A draft that only says that this repair was asked for. It has no `photos` until its form is opened. */
+export function intakeReminder(
+  params: IntakeParams,
+  description: string,
+): Omit<Draft, 'format' | 'savedAt'> {
+  const values = { id: newId(), propertyId: params.propertyId, description };
+  return { name: intakeDraftName(params), values, route: { name: 'RepairIntake', params } };
 }
 
 function blankValues(params: IntakeParams): IntakeValues {

@@ -8,8 +8,10 @@ import { useToday } from '@/hooks/formats';
 import { useDraftedForm, type DraftedForm } from '@/hooks/forms/drafted-form';
 import { useEntryPlace } from '@/hooks/forms/places';
 import { useAppNavigation, useGoBack } from '@/hooks/navigation';
+import { intakeReminder } from '@/hooks/repairs/intake-form';
+import { useWorkspace } from '@/hooks/workspace';
 import type { Shown } from '@/services/cache/overlay';
-import { confirm, showFailure, showNotice } from '@/services/feedback';
+import { confirm, pointAtFault, showFailure, showNotice } from '@/services/feedback';
 import type { OutboxEntry } from '@/services/outbox/entries';
 import { photoIntent } from '@/services/outbox/kept-photos';
 import { useKnownFaults } from './known-faults';
@@ -36,6 +38,7 @@ export function useReportForm(start: ReportValues, corrected?: OutboxEntry): Rep
   const { t } = useTranslation();
   const [enqueue, placeOf, today] = [useEnqueue(), useEntryPlace(), useToday()];
   const [navigation, goBack] = [useAppNavigation(), useGoBack()];
+  const { drafts } = useWorkspace();
   const [pointsOutGaps, setPointsOutGaps] = useState(false);
 
   const state: DraftedForm<ReportValues, ReportInput> = useDraftedForm<ReportValues, ReportInput>({
@@ -63,7 +66,9 @@ export function useReportForm(start: ReportValues, corrected?: OutboxEntry): Rep
       navigation.replace('Report', { id });
       // The first item's intake ends up on top, and saving one uncovers the next.
       for (const item of forRepair.reverse()) {
-        navigation.push('RepairIntake', { propertyId, reportId: id, reportItemId: item.id });
+        const params = { propertyId, reportId: id, reportItemId: item.id };
+        drafts.put(intakeReminder(params, item.note.trim() || item.title)).catch(showFailure);
+        navigation.push('RepairIntake', params);
       }
     },
     onDiscarded: goBack,
@@ -71,6 +76,11 @@ export function useReportForm(start: ReportValues, corrected?: OutboxEntry): Rep
 
   const { control, getValues, setValue } = state.form;
   const knownFaults = useKnownFaults(getValues());
+
+  function pointOutGaps(): void {
+    setPointsOutGaps(true);
+    pointAtFault();
+  }
 
   /** What is known to be broken is passed only on the user's word. */
   async function markRestOk(): Promise<void> {
@@ -88,7 +98,7 @@ export function useReportForm(start: ReportValues, corrected?: OutboxEntry): Rep
       message: t('reports.stillOpenHint'),
     };
     if (await confirm({ ...question, action: t('reports.okNow') })) broken.forEach(pass);
-    else setPointsOutGaps(true);
+    else pointOutGaps();
   }
 
   return {
@@ -101,7 +111,7 @@ export function useReportForm(start: ReportValues, corrected?: OutboxEntry): Rep
     submit() {
       const gaps = getValues('checklist').filter(({ result }) => result === null);
       if (!gaps[0]) return state.submit();
-      setPointsOutGaps(true);
+      pointOutGaps();
       showFailure(t('reports.unanswered', { total: gaps.length, first: gaps[0].title }));
     },
   };

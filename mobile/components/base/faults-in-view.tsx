@@ -1,0 +1,56 @@
+import {
+  createContext,
+  use,
+  useEffect,
+  useRef,
+  useState,
+  type ReactNode,
+  type RefObject,
+} from 'react';
+import { View, type ScrollView } from 'react-native';
+import { useStore } from 'zustand';
+import { faultSearch } from '@/services/feedback';
+
+/** A fault stands under its field, so this much above it is shown too. */
+const FIELD_ABOVE = 200;
+/** How long after a refused submit the faults are still being drawn. */
+const DRAWING_MS = 1000;
+
+export const RevealFault = createContext<((fault: View) => void) | null>(null);
+
+/** Scrolls to the topmost of the faults that ask for it together. */
+export function useRevealFault(
+  scroller: RefObject<ScrollView | null>,
+  content: RefObject<View>,
+): (fault: View) => void {
+  const [reveal] = useState(() => {
+    let topmost = Infinity;
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    function scroll(): void {
+      scroller.current?.scrollTo({ y: Math.max(0, topmost - FIELD_ABOVE) });
+      topmost = Infinity;
+    }
+    return (fault: View) =>
+      fault.measureLayout(content.current, (_left, top) => {
+        topmost = Math.min(topmost, top);
+        clearTimeout(timer);
+        timer = setTimeout(scroll, 50);
+      });
+  });
+  return reveal;
+}
+
+/** Wraps a fault's text, so that its page scrolls to it when a submit has just been refused. */
+export function Fault({ children }: { children: ReactNode }): ReactNode {
+  const own = useRef<View>(null);
+  const reveal = use(RevealFault);
+  const askedAt = useStore(faultSearch, (search) => search.askedAt);
+  useEffect(() => {
+    if (own.current && Date.now() - askedAt < DRAWING_MS) reveal?.(own.current);
+  }, [askedAt, reveal]);
+  return (
+    <View ref={own} collapsable={false}>
+      {children}
+    </View>
+  );
+}
