@@ -34,6 +34,7 @@ export function HomeScreen(): ReactNode {
       <Row>
         <StartButtons />
       </Row>
+      <OfflineReadiness only="trouble" />
       <DraftReminders />
       <Loaded from={useHomeAnswer()}>
         {(answer) => (
@@ -44,7 +45,7 @@ export function HomeScreen(): ReactNode {
           </>
         )}
       </Loaded>
-      <OfflineReadiness />
+      <OfflineReadiness only="progress" />
     </Page>
   );
 }

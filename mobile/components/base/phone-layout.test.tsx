@@ -27,9 +27,11 @@ it('opens a sheet on iOS only when the one before it has gone', async () => {
 it('scrolls on iOS to a field that the keyboard would cover, and to no other', async () => {
   const field = { measureLayout: (_content, tell) => tell(0, 600, 300, 88) };
   jest.spyOn(TextInput.State, 'currentlyFocusedInput').mockReturnValue(field);
-  const { ref, onLayout, onScroll } = (await renderHook(useFieldInView)).result.current;
   const scrollTo = jest.fn();
-  if (ref) ref.current = { scrollTo };
+  const { result } = await renderHook(() =>
+    useFieldInView({ current: { scrollTo } }, { current: {} }),
+  );
+  const { onLayout, onScroll } = result.current;
 
   onLayout?.({ nativeEvent: { layout: { height: 300 } } });
   onScroll?.({ nativeEvent: { contentOffset: { y: 500 } } });

@@ -5,13 +5,18 @@ import { useStore } from 'zustand';
 import { Banner, Card, Icon, Label, ProgressBar, Row } from '@/components/base';
 import { useOnline, useWorkspace } from '@/hooks/workspace';
 
-/** Whether the phone holds what a day without signal needs. */
-export function OfflineReadiness(): ReactNode {
+/**
+ * Whether the phone holds what a day without signal needs. Home asks twice: trouble goes at its
+ * top, where it is seen, and progress at its foot, where it moves nothing.
+ */
+export function OfflineReadiness({ only }: { only: 'trouble' | 'progress' }): ReactNode {
   const { t } = useTranslation();
   const { downloader, refresher } = useWorkspace();
   const { phase, done, total } = useStore(downloader.readiness);
   const online = useOnline();
 
+  const isTrouble = phase === 'full' || (phase === 'waiting' && !online);
+  if (isTrouble !== (only === 'trouble')) return null;
   if (phase === 'ready') {
     return (
       <Row role="status" gap="xs" style={styles.ready}>
@@ -27,7 +32,7 @@ export function OfflineReadiness(): ReactNode {
       <Banner tone="danger" icon="alert-circle" text={t('outbox.readiness.full')} action={action} />
     );
   }
-  if (phase === 'waiting' && !online) {
+  if (isTrouble) {
     return <Banner icon="cloud-download" text={t('outbox.readiness.waiting')} />;
   }
   const label = t('outbox.readiness.downloading');

@@ -121,7 +121,7 @@ const status = choice<RepairStatus>({
   arranged: '手配済|手配済み|手配|発注済|発注済み',
   in_progress: '対応中|作業中|工事中|進行中',
   completed: '完了|対応済|対応済み|完了済|済|done|complete',
-  cancelled: 'キャンセル|取消|取消し|取り消し|中止|canceled',
+  cancelled: 'キャンセル|取消|取消し|取り消し|中止|対応中止|canceled',
 });
 
 const shared = true;
