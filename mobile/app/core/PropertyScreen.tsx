@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Loaded, Page } from '@/components/base';
-import { BelowFold } from '@/components/base/BelowFold';
+import { BelowFold, Loaded, Page } from '@/components/base';
 import { PostRow } from '@/components/board/PostRow';
 import { CaseRow } from '@/components/cases/CaseRow';
 import { PropertySummary } from '@/components/properties/PropertySummary';

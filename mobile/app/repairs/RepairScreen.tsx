@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Loaded, Page } from '@/components/base';
-import { BelowFold } from '@/components/base/BelowFold';
+import { BelowFold, Loaded, Page } from '@/components/base';
 import { CommentComposer, CommentThread } from '@/components/comments/CommentThread';
 import { UnsentActions } from '@/components/form';
 import { PhotoSection } from '@/components/photos/PhotoSection';

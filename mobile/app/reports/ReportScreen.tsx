@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Badge,
+  BelowFold,
   Card,
   IconButton,
   IconRow,
@@ -12,7 +13,6 @@ import {
   Row,
   SectionCard,
 } from '@/components/base';
-import { BelowFold } from '@/components/base/BelowFold';
 import { CommentComposer, CommentThread } from '@/components/comments/CommentThread';
 import { UnsentActions } from '@/components/form';
 import { PhotoSection } from '@/components/photos/PhotoSection';

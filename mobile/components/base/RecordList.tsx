@@ -13,6 +13,7 @@ import type { PagedList } from '@/hooks/data/records';
 import { useOnline } from '@/hooks/workspace';
 import { space } from '@/theme';
 import { Card } from './Card';
+import { useBottomClearance } from './Page';
 import { useRefreshControl } from './Refreshable';
 import { Awaiting, EmptyState, RefreshFailure, Spinner, type EmptyStateProps } from './States';
 
@@ -41,6 +42,7 @@ export function RecordList<Item extends { id: string }>(props: RecordListProps<I
   const scroller = useRef<FlashListRef<Item>>(null);
   useEffect(() => scroller.current?.scrollToOffset({ offset: 0, animated: false }), [subject]);
   const online = useOnline();
+  const paddingBottom = useBottomClearance();
   const renderItem = useCallback(
     ({ item }: { item: Item }): ReactElement => (
       <View style={styles.row}>
@@ -54,6 +56,7 @@ export function RecordList<Item extends { id: string }>(props: RecordListProps<I
   return (
     <FlashList
       ref={scroller}
+      contentContainerStyle={{ paddingBottom }}
       data={list.data}
       renderItem={renderItem}
       keyExtractor={keyOf}

@@ -17,6 +17,12 @@ interface Local<Name extends Resource> {
   removed?: boolean;
 }
 
+/** A step keeps its record from one overlay to the next, so that its row is not drawn again. */
+const pendingRecords = new WeakMap<
+  Step,
+  Shown<(typeof resourceOfKind)[keyof typeof resourceOfKind]>
+>();
+
 /** The user's own writes, pending or just delivered, laid over what was fetched. */
 export class Overlay {
   private readonly locals = new Map<Resource, Map<string, Local<Resource>>>();
@@ -37,10 +43,11 @@ export class Overlay {
     const failed = step.state === 'refused';
     // A refused toggle did not happen; a refused record stays in view until the user decides.
     if (failed && step.kind === 'toggle') return;
-    const record = {
+    const record = pendingRecords.get(step) ?? {
       ...previewOf(step, entry, user),
       delivery: failed ? 'failed' : 'pending',
-    } as const;
+    };
+    pendingRecords.set(step, record);
     const locals = this.of(resourceOfKind[step.kind]);
     // The server's answer is noted a moment before the step leaves the outbox.
     if (step.kind === 'toggle' || !locals.has(record.id))

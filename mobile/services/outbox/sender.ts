@@ -10,8 +10,9 @@ import { sendStep, type RecordOfKind } from './kinds';
 import type { Ledger } from './ledger';
 import { dueSteps, type Due } from './sending-order';
 
-/** Enough to keep a slow link full between one photo's last byte and its answer. */
-const AT_ONCE = 3;
+/** Photos that share a link end together, so the next must start before their answers are back. */
+const SENDING_AT_ONCE = 3;
+const UNANSWERED_AT_ONCE = 5;
 
 export interface SenderOptions {
   api: ApiClient;
@@ -123,28 +124,40 @@ export class Sender {
     let signal = await this.hasSignal();
     let finished = signal;
     const underWay = new Set<Promise<void>>();
+    const sending = new Set<string>();
+    let lookAgain = (): void => {};
     for (;;) {
-      const due = signal && !this.stopped && underWay.size < AT_ONCE ? next() : undefined;
+      const hasRoom = sending.size < SENDING_AT_ONCE && underWay.size < UNANSWERED_AT_ONCE;
+      const due = signal && !this.stopped && hasRoom ? next() : undefined;
       if (due) {
-        tried.add(due.step.payload.id);
-        const attempt = this.attempt(due)
+        const { id } = due.step.payload;
+        tried.add(id);
+        sending.add(id);
+        const onSentOut = (): void => {
+          sending.delete(id);
+          lookAgain();
+        };
+        const attempt = this.attempt(due, onSentOut)
           .catch(async (error: unknown) => {
             finished = false;
             this.obstacle.setState({ error });
             // One step that keeps failing must not hold the others back.
             if (error instanceof ApiError && error.unreachable) signal = await this.hasSignal();
           })
-          .finally(() => underWay.delete(attempt));
+          .finally(() => {
+            underWay.delete(attempt);
+            onSentOut();
+          });
         underWay.add(attempt);
       } else if (underWay.size > 0) {
-        await Promise.race(underWay);
+        await new Promise<void>((resolve) => (lookAgain = resolve));
       } else {
         return finished;
       }
     }
   }
 
-  private async attempt({ entry, step: { payload } }: Due): Promise<void> {
+  private async attempt({ entry, step: { payload } }: Due, onSentOut: () => void): Promise<void> {
     const { api, files, onDelivered } = this.options;
     const step = await this.ledger.advance(entry.id, payload.id, { state: 'attempted' });
     if (step?.state !== 'attempted') return;
@@ -152,6 +165,7 @@ export class Sender {
     let active = true;
     const onProgress = (fraction: number): void => {
       if (active) this.progress.setState({ [payload.id]: fraction });
+      if (fraction === 1) onSentOut();
     };
     try {
       onProgress(0);

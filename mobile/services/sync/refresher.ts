@@ -5,6 +5,8 @@ import type { Topic } from '@/services/cache/freshness';
 
 /** Changes that come in a burst, such as a report's photos, are fetched together. */
 const SETTLE_MS = 150;
+/** Each photo that arrives is a change. Refreshing for every one would hold up the rest. */
+const SETTLE_WHILE_SENDING_MS = 10_000;
 
 /** Lists that change at midnight, though no record does. */
 const DAILY: Topic[] = ['renewals', 'last-visits'];
@@ -17,6 +19,7 @@ export class Refresher {
   private askedMeanwhile = false;
   private timer: ReturnType<typeof setTimeout> | undefined;
   private readonly listeners = new Set<() => void>();
+  private isSending = false;
   private stopped = false;
 
   constructor(
@@ -31,10 +34,21 @@ export class Refresher {
   }
 
   soon(): void {
+    const delayMs = this.isSending ? SETTLE_WHILE_SENDING_MS : SETTLE_MS;
     this.timer ??= setTimeout(() => {
       this.timer = undefined;
       void this.now();
-    }, SETTLE_MS);
+    }, delayMs);
+  }
+
+  /** While the outbox is sending, `soon` waits longer. */
+  noteSending(isSending: boolean): void {
+    if (isSending === this.isSending) return;
+    this.isSending = isSending;
+    if (isSending || this.timer === undefined) return;
+    clearTimeout(this.timer);
+    this.timer = undefined;
+    this.soon();
   }
 
   /** Calls back after each refresh that reached the server. Returns the function that stops it. */

@@ -41,6 +41,9 @@ export function keepInTouch({
     () => socket.disconnect(),
     // `ready` too: it follows a gap, in which anything may have changed.
     socket.onFrame(() => refresher.soon()),
+    sender.progress.subscribe((underWay) =>
+      refresher.noteSending(Object.keys(underWay).length > 0),
+    ),
     refresher.onRefreshed(() => {
       sender.signalReturned();
       downloader.soon();
