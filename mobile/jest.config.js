@@ -11,6 +11,15 @@ const projectFor = (platform) => ({
     // Jest has no XMLHttpRequest, so requests go through Node's HTTP.
     '^axios$': require.resolve('axios'),
   },
+  transform: {
+    '\\.[jt]sx?$': [
+      'babel-jest',
+      {
+        caller: { name: 'metro', bundler: 'metro', platform },
+        plugins: [require.resolve('./test/import-as-require')],
+      },
+    ],
+  },
   transformIgnorePatterns: [
     '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@shopify|@gorhom|@rnmapbox|@sentry))',
     '/node_modules/(react-native-reanimated/plugin|@react-native/babel-preset)/',

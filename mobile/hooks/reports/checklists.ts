@@ -73,7 +73,7 @@ export function useEarlierProblems({
   );
   if (!last) return { byItem: [], others: [] };
   const unmatched = last.checklist.map((item) => ({
-    key: sameItemKey(item.title, kind),
+    itemKey: sameItemKey(item.title, kind),
     reportId: last.id,
     date: last.date,
     item,
@@ -81,7 +81,7 @@ export function useEarlierProblems({
   const isProblem = (one?: EarlierProblem): boolean => one?.item.result === 'problem';
   const byItem = checklist.map(({ title }) => {
     const key = sameItemKey(title, kind);
-    const index = unmatched.findIndex((one) => one.key === key);
+    const index = unmatched.findIndex((one) => one.itemKey === key);
     return index < 0 ? undefined : unmatched.splice(index, 1).find(isProblem);
   });
   return { byItem, others: unmatched.filter(isProblem) };
