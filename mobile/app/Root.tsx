@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { EmptyState, Feedback } from '@/components/base';
+import { CrashGuard } from '@/components/base/CrashGuard';
 import { WorkspaceProvider } from '@/contexts/WorkspaceProvider';
 import { keepAppForOffline } from '@/services/device/hosting';
 import { followLanguage } from '@/services/session/language';
@@ -32,7 +33,9 @@ function Screens(): ReactNode {
   if (!workspace) return <SignedOutNavigator />;
   return (
     <WorkspaceProvider key={workspace.token} workspace={workspace}>
-      <SignedInNavigator />
+      <CrashGuard>
+        <SignedInNavigator />
+      </CrashGuard>
     </WorkspaceProvider>
   );
 }

@@ -1,0 +1,3 @@
+export function reportUncaught(error: unknown): void {
+  reportError(error);
+}
