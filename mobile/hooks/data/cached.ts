@@ -1,6 +1,6 @@
+import { NavigationContext } from '@react-navigation/native';
 import { hashKey, useQuery } from '@tanstack/react-query';
-import { useEffect } from 'react';
-import { useStore } from 'zustand';
+import { use, useCallback, useEffect, useSyncExternalStore } from 'react';
 import { useWorkspace } from '@/hooks/workspace';
 import type { Source } from '@/services/cache/cache';
 import type { Overlay } from '@/services/cache/overlay';
@@ -27,6 +27,19 @@ export function useCached<Value>(
   return { data: data?.value, tick: data?.tick ?? 0, error, retry: () => void refetch() };
 }
 
+/** A covered screen catches up when it is shown again, not at every step of every upload. */
 export function useOverlay(): Overlay {
-  return useStore(useWorkspace().overlay, (overlay) => overlay.current);
+  const { overlay } = useWorkspace();
+  const screen = use(NavigationContext);
+  const subscribe = useCallback(
+    (notify: () => void) => {
+      const stops = [
+        overlay.subscribe(() => (screen?.isFocused() ?? true) && notify()),
+        screen?.addListener('focus', notify),
+      ];
+      return () => stops.forEach((stop) => stop?.());
+    },
+    [overlay, screen],
+  );
+  return useSyncExternalStore(subscribe, () => overlay.getState().current);
 }

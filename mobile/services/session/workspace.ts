@@ -8,6 +8,7 @@ import type { FileShelf } from '@/services/device/file-shelf';
 import type { KeyValueStore } from '@/services/device/key-value-store';
 import type { Siblings } from '@/services/device/siblings';
 import { Drafts } from '@/services/outbox/drafts';
+import type { OutboxEntry } from '@/services/outbox/entries';
 import { sweepShelf } from '@/services/outbox/kept-photos';
 import { resourceOfKind } from '@/services/outbox/kinds';
 import { Ledger } from '@/services/outbox/ledger';
@@ -64,6 +65,11 @@ function withRoomFrom(downloader: Downloader, storage: KeyValueStore): KeyValueS
       hasGivenWay = false;
     },
   };
+}
+
+/** A step that is being attempted looks like one that waits, so trying it redraws no list. */
+function looksOf(entries: OutboxEntry[]): string {
+  return JSON.stringify(entries).replaceAll('"state":"attempted"', '"state":"waiting"');
 }
 
 export async function openWorkspace(
@@ -125,7 +131,9 @@ export async function openWorkspace(
   });
   const overlay = createStore(buildOverlay);
   const rebuild = (): void => overlay.setState(buildOverlay());
-  ledger.state.subscribe((state, before) => state.entries !== before.entries && rebuild());
+  ledger.state.subscribe(
+    (state, before) => looksOf(state.entries) !== looksOf(before.entries) && rebuild(),
+  );
   cache.freshness.state.subscribe((state, before) => state.written !== before.written && rebuild());
 
   return {
