@@ -140,16 +140,22 @@ test('two offline phones race for the last place, and the loser keeps its photo'
       const phone = await newPhone({ serviceWorkers: 'allow' });
       await phone.signIn(company, loginId);
       await phone.installed();
+      await phone.context.route('**/thumbnail', (route) => route.abort());
       await phone.open(repair.path);
       await expect(tile(phone, 29)).toBeVisible();
       await phone.goOffline();
-      await phone.pickFiles('Take photo', await testPhoto({ width: 333 }));
-      await expect(phone.role('img', 'Pending')).toBeVisible();
+      await phone.context.unrouteAll();
       return phone;
     }),
   );
+  for (const phone of [first, second]) {
+    await phone.pickFiles('Take photo', await testPhoto({ width: 333 }));
+    await expect(phone.role('img', 'Pending')).toBeVisible();
+  }
   await first.goOnline();
   await expect.poll(repair.photos).toHaveLength(30);
+  // The thumbnails that it could not fetch come with the signal.
+  await expect(tile(first, 29).locator('img')).toBeVisible();
   await second.goOnline();
   await expect(second.role('img', 'Not sent')).toBeVisible();
 

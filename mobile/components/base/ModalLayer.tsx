@@ -34,7 +34,8 @@ export function ModalLayer(props: ModalLayerProps): ReactNode {
       statusBarTranslucent
       navigationBarTranslucent
       visible={visible}
-      animationType={animation}
+      // A browser's modal takes the focus when its fade ends, even from a dialog opened meanwhile.
+      animationType={Platform.OS === 'web' ? 'none' : animation}
       aria-label={label}
       onRequestClose={onClose}
     >

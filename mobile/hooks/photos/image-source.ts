@@ -1,7 +1,8 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
 import type { Loadable } from '@/hooks/data/cached';
 import { useOnline, useWorkspace } from '@/hooks/workspace';
+import { ApiError } from '@/services/api/errors';
 import { localUriOf } from '@/services/photos/media';
 
 /**
@@ -18,9 +19,9 @@ export function useImageUri(url: string, { samePhoto = false } = {}): Loadable<s
     gcTime: 60_000,
     placeholderData: samePhoto ? keepPreviousData : undefined,
   });
-  const retryFailure = useEffectEvent(() => error && void refetch());
+  const signalIsBack = online && error instanceof ApiError && error.unreachable;
   useEffect(() => {
-    if (online) retryFailure();
-  }, [online]);
+    if (signalIsBack) void refetch();
+  }, [signalIsBack, refetch]);
   return { data, error, retry: () => void refetch() };
 }
