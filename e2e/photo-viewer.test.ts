@@ -150,6 +150,8 @@ test('mark-up made in a form, in the outbox and on a saved photo reaches a colle
   await expect(viewerOf(colleague)).toContainText('配管の継ぎ目 ①');
   await expect(viewerOf(colleague).getByLabel('Marks: 3').locator('path')).toHaveCount(3);
   await expect(viewerOf(colleague).getByLabel(/Mark up|Remove photo/)).toHaveCount(0);
+  await colleague.open('work');
+  await expect(colleague.page.getByLabel('Marks: 3')).toBeVisible();
 });
 
 test('a record says how many of its photos are on their way, and when they cannot be listed', async ({

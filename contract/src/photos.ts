@@ -79,12 +79,17 @@ export const photoInput = markupInput
   });
 export type PhotoInput = z.output<typeof photoInput>;
 
+const markedSchema = photoSchema.pick({ width: true, height: true, marks: true });
+export type Marked = z.infer<typeof markedSchema>;
+
 /** What a list row needs of a record's photos. */
 export const photoSummaryFields = {
   /** The photos that the record was saved with, some of which may still be on their way. */
   photoIds: z.array(z.string()),
   photoCount: z.number(),
   thumbnailUrl: z.string().nullable(),
+  /** The marks on that photo, when it has any. */
+  thumbnailMarks: markedSchema.optional(),
 };
 
 export interface PixelSize {

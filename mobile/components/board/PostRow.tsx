@@ -17,7 +17,9 @@ export const PostRow = memo(function PostRow({ item }: { item: Shown<'posts'> })
     <IconRow
       icon="chatbubble-ellipses"
       tone={done ? 'neutral' : 'secondary'}
-      leading={item.thumbnailUrl && <RowThumbnail url={item.thumbnailUrl} />}
+      leading={
+        item.thumbnailUrl && <RowThumbnail url={item.thumbnailUrl} marked={item.thumbnailMarks} />
+      }
       title={item.body}
       subtitle={dotted(item.authorName, format.moment(item.createdAt), placeName(item))}
       onPress={() => navigation.push('Post', { id: item.id })}

@@ -56,7 +56,7 @@ function RefusedPhoto({
   return (
     <Column role="group" aria-label={t('outbox.kinds.photo')}>
       <Row gap="md">
-        <RowThumbnail url={keptUrl(photo.payload.file)} />
+        <RowThumbnail url={keptUrl(photo.payload.file)} marked={photo.payload} />
         <Column grow>
           <Label variant="detail" color="danger">
             {t('outbox.refused', { reason: describeFailure(photo.refusal) })}

@@ -1,9 +1,13 @@
+import type { Marked } from '@genba/contract';
 import { Image, type ImageProps } from 'expo-image';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/base';
 import { useImageUri } from '@/hooks/photos/image-source';
+import { useOnDemand } from '@/hooks/photos/on-demand';
+import { cropAround } from '@/services/photos/strokes';
 import { radius, themedStyles } from '@/theme';
+import type { MarksProps } from './Marks';
 
 /** An image that is on the phone already, so it needs no second copy on disk. */
 export function LocalImage({ uri, ...image }: { uri: string | undefined } & ImageProps): ReactNode {
@@ -12,18 +16,54 @@ export function LocalImage({ uri, ...image }: { uri: string | undefined } & Imag
   );
 }
 
-/** Any photo, by its URL. */
-export function Picture({ url, ...image }: { url: string } & ImageProps): ReactNode {
-  return <LocalImage uri={useImageUri(url).data} recyclingKey={url} {...image} />;
+function LazyMarks(props: MarksProps): ReactNode {
+  const { data } = useOnDemand('heavy', () => import('@/components/heavy'));
+  return data && <data.Marks {...props} />;
 }
 
+const shareOf = (part: number, whole: number): `${number}%` =>
+  `${whole < 1 ? 50 : Math.round((100 * part) / whole)}%`;
+
+interface CroppedImageProps extends ImageProps {
+  uri: string | undefined;
+  marked: Marked;
+  /** The width over the height of the box that it fills. */
+  shape: number;
+}
+
+/** Fills its parent with a photo and its marks, cropped so that the marks stay in view. */
+export function CroppedImage({ uri, marked, shape, ...image }: CroppedImageProps): ReactNode {
+  const crop = cropAround(marked, shape);
+  const position = {
+    left: shareOf(crop.left, marked.width - crop.width),
+    top: shareOf(crop.top, marked.height - crop.height),
+  };
+  return (
+    <>
+      <LocalImage {...image} uri={uri} contentPosition={position} style={StyleSheet.absoluteFill} />
+      {uri && marked.marks.length > 0 && (
+        <LazyMarks marks={marked.marks} size={marked} crop={crop} />
+      )}
+    </>
+  );
+}
+
+const UNMARKED: Marked = { width: 1, height: 1, marks: [] };
+
 /** Stands where a row's icon would. */
-export function RowThumbnail({ url }: { url: string }): ReactNode {
+export function RowThumbnail({
+  url,
+  marked = UNMARKED,
+}: {
+  url: string;
+  marked?: Marked;
+}): ReactNode {
+  const { data: uri } = useImageUri(url);
   return (
     <View style={useStyles().thumbnail}>
       {/* Shows until the photo covers it, which without signal may be never. */}
       <Icon name="image-outline" color="textFaint" />
-      <Picture url={url} style={StyleSheet.absoluteFill} />
+      <CroppedImage uri={uri} marked={marked} shape={1} recyclingKey={url} />
     </View>
   );
 }

@@ -1,15 +1,12 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 import { Icon, Label, Touchable, type IconName } from '@/components/base';
 import { useImageUri } from '@/hooks/photos/image-source';
-import { useOnDemand } from '@/hooks/photos/on-demand';
 import type { Shown } from '@/services/cache/overlay';
-import { cropAround } from '@/services/photos/strokes';
 import { darkroom, radius, space, themedStyles, usePalette } from '@/theme';
 import { dotted } from '@/utils/formats';
-import type { MarksProps } from './Marks';
-import { LocalImage } from './Picture';
+import { CroppedImage } from './Picture';
 
 const TILE_SHAPE = 1.15;
 
@@ -17,14 +14,6 @@ const TILE_SHAPE = 1.15;
 export function TileGrid({ children }: { children: ReactNode }): ReactNode {
   return <View style={useStyles().grid}>{children}</View>;
 }
-
-function TileMarks(props: MarksProps): ReactNode {
-  const { data } = useOnDemand('heavy', () => import('@/components/heavy'));
-  return data && <data.Marks {...props} />;
-}
-
-const shareOf = (part: number, whole: number): `${number}%` =>
-  `${whole < 1 ? 50 : Math.round((100 * part) / whole)}%`;
 
 interface PhotoTileProps {
   photo: Shown<'photos'>;
@@ -41,24 +30,11 @@ export const PhotoTile = memo(function PhotoTile(props: PhotoTileProps): ReactNo
   const name = t('photos.one', { index: index + 1 });
   const failed = photo.delivery === 'failed';
   const delivery = photo.delivery && t(failed ? 'common.notSent' : 'common.pending');
-  const crop = cropAround(photo, TILE_SHAPE);
-  const position = {
-    left: shareOf(crop.left, photo.width - crop.width),
-    top: shareOf(crop.top, photo.height - crop.height),
-  };
   return (
     <View style={styles.cell}>
       <Touchable aria-label={name} onPress={() => onOpen(photo.id)} style={styles.tile}>
         {error && <Icon name="image-outline" size={28} color="textFaint" />}
-        <LocalImage
-          uri={uri}
-          accessibilityLabel={name}
-          contentPosition={position}
-          style={StyleSheet.absoluteFill}
-        />
-        {uri && photo.marks.length > 0 && (
-          <TileMarks marks={photo.marks} size={photo} crop={crop} />
-        )}
+        <CroppedImage uri={uri} marked={photo} shape={TILE_SHAPE} accessibilityLabel={name} />
         {(photo.phase ?? photo.caption) && (
           <Label variant="caption" bold numberOfLines={1} style={styles.ribbon}>
             {dotted(photo.phase && t(`terms.photoPhase.${photo.phase}`), photo.caption)}

@@ -66,7 +66,9 @@ export const RepairRow = memo(function RepairRow({ item, onOpen }: RepairRowProp
     <IconRow
       icon={categoryIcons[item.category]}
       tone={item.urgency === 'urgent' && isOpenRepair(item.status) ? 'danger' : 'primary'}
-      leading={item.thumbnailUrl && <RowThumbnail url={item.thumbnailUrl} />}
+      leading={
+        item.thumbnailUrl && <RowThumbnail url={item.thumbnailUrl} marked={item.thumbnailMarks} />
+      }
       title={item.description}
       subtitle={dotted(item.number > 0 && `#${item.number}`, placeName(item), item.assigneeName)}
       onPress={() => {

@@ -17,7 +17,9 @@ export const ReportRow = memo(function ReportRow({ item }: { item: Shown<'report
   return (
     <IconRow
       icon={reportIcons[item.kind]}
-      leading={item.thumbnailUrl && <RowThumbnail url={item.thumbnailUrl} />}
+      leading={
+        item.thumbnailUrl && <RowThumbnail url={item.thumbnailUrl} marked={item.thumbnailMarks} />
+      }
       title={item.propertyName}
       subtitle={dotted(t(`terms.reportKind.${item.kind}`), format.day(item.date), item.authorName)}
       onPress={() => navigation.push('Report', { id: item.id })}

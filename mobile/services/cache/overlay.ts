@@ -125,8 +125,12 @@ export class Overlay {
       (local) => isOwn(local.record) && !local.removed && local.record.delivery !== 'failed',
     );
     if (photos.length === 0) return record;
-    const thumbnailUrl = record.thumbnailUrl ?? photos[0]?.record.thumbnailUrl;
-    if (!('photoCount' in record)) return { ...record, thumbnailUrl };
-    return { ...record, thumbnailUrl, photoCount: Number(record.photoCount) + photos.length };
+    const first = record.thumbnailUrl ? undefined : photos[0]?.record;
+    const shown = {
+      ...record,
+      ...(first && { thumbnailUrl: first.thumbnailUrl, thumbnailMarks: first }),
+    };
+    if (!('photoCount' in record)) return shown;
+    return { ...shown, photoCount: Number(record.photoCount) + photos.length };
   }
 }

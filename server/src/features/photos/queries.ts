@@ -1,4 +1,13 @@
-import type { FilterOf, Page, PageQuery, Photo, PhotoParentType } from '@genba/contract';
+import type {
+  Mark,
+  photoSummaryFields,
+  Repair,
+  FilterOf,
+  Page,
+  PageQuery,
+  Photo,
+  PhotoParentType,
+} from '@genba/contract';
 import { expressionBuilder, sql, type AliasedSelectQueryBuilder, type Selectable } from 'kysely';
 import { fetchPage } from '../../db/paging';
 import type { CompanyTables } from '../../db/tables';
@@ -92,13 +101,20 @@ export async function readPhotoFile(
   return { bytes: found(bytes, 'photo'), mime: 'image/jpeg' };
 }
 
+type Cover = [id: string, width: number, height: number, marks: Mark[]];
+
+/** One value, so that one subquery fetches it. Both databases join text this way. */
+const coverJson = sql<
+  Json<Cover>
+>`'["' || "photos"."id" || '",' || "photos"."width" || ',' || "photos"."height" || ',' || "photos"."marks" || ']'`;
+
 /** Columns to select beside a record, for `photoSummaryOf`. `idColumn` is such as `repairs.id`. */
 export function photoSummaryColumns(
   parentType: PhotoParentType,
   idColumn: string,
 ): [
   AliasedSelectQueryBuilder<{ count: number }, 'photoCount'>,
-  AliasedSelectQueryBuilder<{ id: string }, 'coverId'>,
+  AliasedSelectQueryBuilder<{ cover: Json<Cover> }, 'cover'>,
 ] {
   const photos = expressionBuilder<CompanyTables>()
     .selectFrom('photos')
@@ -108,21 +124,23 @@ export function photoSummaryColumns(
   return [
     photos.select((eb) => eb.fn.countAll<number>().as('count')).as('photoCount'),
     photos
-      .select('photos.id')
+      .select(coverJson.as('cover'))
       .orderBy('photos.takenAt')
       .orderBy('photos.id')
       .limit(1)
-      .as('coverId'),
+      .as('cover'),
   ];
 }
 
 export function photoSummaryOf(
   reader: Reader,
-  row: { photoIds: Json<string[]>; photoCount: number | null; coverId: string | null },
-): { photoIds: string[]; photoCount: number; thumbnailUrl: string | null } {
+  row: { photoIds: Json<string[]>; photoCount: number | null; cover: Json<Cover> | null },
+): Pick<Repair, keyof typeof photoSummaryFields> {
+  const [id, width = 0, height = 0, marks = []] = row.cover ? fromJson(row.cover) : [];
   return {
     photoIds: fromJson(row.photoIds),
     photoCount: row.photoCount ?? 0,
-    thumbnailUrl: row.coverId && thumbnailUrlOf(reader, row.coverId),
+    thumbnailUrl: id ? thumbnailUrlOf(reader, id) : null,
+    ...(marks.length > 0 && { thumbnailMarks: { width, height, marks } }),
   };
 }

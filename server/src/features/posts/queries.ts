@@ -37,7 +37,7 @@ function selectPosts({ db }: Reader) {
 type PostRow = InferResult<ReturnType<typeof selectPosts>>[number];
 
 function toPost(reader: Reader, row: PostRow): Post {
-  const { companyId, coverId, ...post } = row;
+  const { companyId, cover, ...post } = row;
   return {
     ...post,
     ...photoSummaryOf(reader, row),

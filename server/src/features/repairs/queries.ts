@@ -35,7 +35,7 @@ export function selectRepairs({ db }: Reader) {
 type RepairRow = InferResult<ReturnType<typeof selectRepairs>>[number];
 
 export function toRepair(reader: Reader, row: RepairRow): Repair {
-  const { companyId, priority, searchText, coverId, ...repair } = row;
+  const { companyId, priority, searchText, cover, ...repair } = row;
   const mayEnter = row.mayEnter === null ? null : row.mayEnter === 1;
   return { ...repair, ...photoSummaryOf(reader, row), mayEnter };
 }

@@ -30,7 +30,7 @@ import { sourceReportOf } from './report-links';
 /** The stored form of a repair, with the columns that lists sort and search by. */
 export function repairRow(repair: Repair): Insertable<CompanyTables['repairs']> {
   const { propertyCode, propertyName, unitNumber, assigneeName, createdByName, ...rest } = repair;
-  const { photoCount, thumbnailUrl, ...own } = rest;
+  const { photoCount, thumbnailUrl, thumbnailMarks, ...own } = rest;
   return {
     ...own,
     mayEnter: repair.mayEnter === null ? null : bit(repair.mayEnter),

@@ -34,7 +34,7 @@ export function selectReports({ db }: Reader) {
 type ReportRow = InferResult<ReturnType<typeof selectReports>>[number];
 
 export function toReport(reader: Reader, row: ReportRow): Report {
-  const { companyId, problemCount, coverId, ...report } = row;
+  const { companyId, problemCount, cover, ...report } = row;
   return {
     ...report,
     ...photoSummaryOf(reader, row),

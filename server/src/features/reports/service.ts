@@ -33,7 +33,7 @@ type Edits = HistoryEntry['edits'];
 /** The stored form of a report, with the count that lists filter by. */
 export function reportRow(report: Report): Insertable<CompanyTables['reports']> {
   const { propertyCode, propertyName, authorType, authorName, ...rest } = report;
-  const { photoCount, thumbnailUrl, ...own } = rest;
+  const { photoCount, thumbnailUrl, thumbnailMarks, ...own } = rest;
   return {
     ...own,
     checklist: toJson(report.checklist),
