@@ -1,10 +1,11 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { Column, Page, Row, Segmented } from '@/components/base';
 import { OutboxCount } from '@/components/outbox/OutboxCount';
 import { PropertyResults, PropertySearch, SortChoice } from '@/components/properties/Browsing';
 import { useQueryStore } from '@/hooks/properties/browse';
+import { useTextRoom, useTextScale } from '@/hooks/text-scale';
 
 const views = ['list', 'map'] as const;
 const TOGGLE_WIDTH = 96;
@@ -15,10 +16,9 @@ export function PropertiesScreen(): ReactNode {
   const { t } = useTranslation();
   const store = useQueryStore();
   const [view, setView] = useState<(typeof views)[number]>('list');
-  const { width, fontScale } = useWindowDimensions();
-  const isRoomy = width / fontScale >= ROOMY_WIDTH;
+  const isRoomy = useTextRoom() >= ROOMY_WIDTH;
   const toggle = (
-    <View style={{ width: TOGGLE_WIDTH * fontScale }}>
+    <View style={{ width: TOGGLE_WIDTH * useTextScale() }}>
       <Segmented
         label={t('properties.view')}
         options={views.map((value) => ({ value, label: t(`properties.views.${value}`) }))}

@@ -1,6 +1,7 @@
 import type { ReactNode, Ref } from 'react';
 import { TextInput, View, type TextInputProps, type TextStyle } from 'react-native';
 import { useTranslation } from 'react-i18next';
+import { ownTextScale } from '@/services/device/text-scale';
 import {
   CARD_SHADOW,
   radius,
@@ -26,7 +27,7 @@ export function useEntryStyle(): TextStyle {
     borderRadius: radius.md,
     backgroundColor: well,
     color: text,
-    fontSize: textSize.md,
+    fontSize: textSize.md * ownTextScale,
   };
 }
 

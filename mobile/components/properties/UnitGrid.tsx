@@ -1,9 +1,10 @@
 import type { Unit, UnitStatus } from '@genba/contract';
 import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button, Label, SectionCard, Touchable } from '@/components/base';
 import { useAppNavigation } from '@/hooks/navigation';
+import { useTextRoom } from '@/hooks/text-scale';
 import { radius, space, usePalette, type Tone } from '@/theme';
 
 export const unitStatusTones: Record<UnitStatus, Tone> = {
@@ -38,8 +39,7 @@ const UnitTile = memo(function UnitTile({ unit }: { unit: Unit }): ReactNode {
 export function UnitGrid({ units }: { units: Unit[] }): ReactNode {
   const { t } = useTranslation();
   const [unfolded, setUnfolded] = useState(false);
-  const { width, fontScale } = useWindowDimensions();
-  const columns = width / fontScale < 380 ? 3 : 4;
+  const columns = useTextRoom() < 380 ? 3 : 4;
   const shown = unfolded ? units : units.slice(0, FOLDED_UNITS);
   return (
     <SectionCard title={t('properties.units')}>
