@@ -64,6 +64,10 @@ export interface OutboxEntry {
 
 export const isUnsent = (step: Step): boolean => step.state !== 'delivered';
 
+export function photosOf(steps: readonly Step[]): Payloads['photo'][] {
+  return steps.flatMap((step) => (step.kind === 'photo' ? [step.payload] : []));
+}
+
 /** Only what has surely not arrived may be edited or withdrawn. */
 export function isRevocable(step: Step | undefined): boolean {
   return step?.state === 'waiting' || step?.state === 'refused';

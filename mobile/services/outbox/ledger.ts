@@ -9,6 +9,7 @@ import {
   isRevocable,
   isUnsent,
   OUTBOX_FORMAT,
+  photosOf,
   type EntryPlace,
   type Intent,
   type OutboxEntry,
@@ -42,7 +43,7 @@ export interface LedgerState {
 }
 
 const filesOf = (entry: OutboxEntry | null): string[] =>
-  (entry?.steps ?? []).flatMap((step) => (step.kind === 'photo' ? [step.payload.file] : []));
+  photosOf(entry?.steps ?? []).map(({ file }) => file);
 
 const contentOf = (intents: Intent[]): string =>
   JSON.stringify(intents.map(({ payload }) => payload));
