@@ -61,6 +61,8 @@ export const repairSchema = z.object({
   code: z.string().nullable(),
   version: z.number(),
   ...propertyFields,
+  /** The building's reading, for searches. */
+  propertyNameKana: z.string().nullish(),
   ...optionalUnitFields,
   place: z.string().nullable(),
   category: z.enum(repairCategories),
@@ -135,10 +137,45 @@ export const repairChangeInput = z.object({
 });
 export type RepairChangeInput = z.output<typeof repairChangeInput>;
 
+const MOST_SEARCH_WORDS = 10;
+const SPACE_BEFORE_NUMBER = /(?:^|\s)(#|no\.?)\s+(?=\d)/g;
+const NUMBER_WORD = /^(?:#|no\.?)0*(\d+)$/;
+
+/** Folding turns `№` into `no`, so no other text can hold this. */
+const numberMark = (number: number | string): string => `№${number}\n`;
+
+const searchedFields = [
+  'code',
+  'propertyName',
+  'propertyNameKana',
+  'unitNumber',
+  'place',
+  'description',
+  'contractor',
+] as const;
+
 /** What a search of repairs looks through, on the server and on the phone. */
-export function repairSearchText(repair: Repair): string {
-  const { number, code, propertyName, unitNumber, place, description, contractor } = repair;
-  return [`#${number}`, code, propertyName, unitNumber, place, description, contractor]
-    .map((part) => foldForSearch(part ?? ''))
-    .join('\n');
+export function repairSearchText(
+  repair: Pick<Repair, 'number'> & Partial<Pick<Repair, (typeof searchedFields)[number]>>,
+): string {
+  const parts = searchedFields.map((field) => foldForSearch(repair[field] ?? ''));
+  return numberMark(repair.number) + parts.join('\n');
+}
+
+/**
+ * For each typed word, the texts of which a repair's search text must hold one. `No.10` and `#10`
+ * also mean the repair with just that number.
+ */
+export function repairSearchTerms(typed: string): string[][] {
+  const plain = typed.normalize('NFKC').toLowerCase().replace(SPACE_BEFORE_NUMBER, ' $1');
+  const words = plain.split(/\s+/).filter(Boolean).slice(0, MOST_SEARCH_WORDS);
+  return words.map(foldForSearch).map((word) => {
+    const number = NUMBER_WORD.exec(word)?.[1];
+    return number ? [numberMark(number), word] : [word];
+  });
+}
+
+export function repairMatchesSearch(repair: Repair, typed: string): boolean {
+  const searched = repairSearchText(repair);
+  return repairSearchTerms(typed).every((texts) => texts.some((one) => searched.includes(one)));
 }

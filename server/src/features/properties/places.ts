@@ -15,11 +15,11 @@ export async function requirePlace(
   { db }: Reader,
   propertyId: string,
   unitId: string | null = null,
-): Promise<{ place: Place; caretakerId: string | null }> {
+): Promise<{ place: Place; nameKana: string | null; caretakerId: string | null }> {
   const row = await db
     .selectFrom('properties')
     .leftJoin('units', (join) => join.on('units.id', '=', unitId ?? ''))
-    .select(['code', 'name', 'assigneeId', 'properties.archived', 'units.number'])
+    .select(['code', 'name', 'nameKana', 'assigneeId', 'properties.archived', 'units.number'])
     .select(['units.propertyId as unitPropertyId', 'units.archived as unitArchived'])
     .where('properties.id', '=', propertyId)
     .executeTakeFirst();
@@ -38,6 +38,7 @@ export async function requirePlace(
       unitId,
       unitNumber: property.number,
     },
+    nameKana: property.nameKana,
     caretakerId: property.assigneeId,
   };
 }

@@ -1,6 +1,6 @@
 import {
-  foldForSearch,
   repairPriorities,
+  repairSearchTerms,
   type Page,
   type PageQuery,
   type Repair,
@@ -25,6 +25,7 @@ export function selectRepairs({ db }: Reader) {
     .select([
       'properties.code as propertyCode',
       'properties.name as propertyName',
+      'properties.nameKana as propertyNameKana',
       'units.number as unitNumber',
       'assignee.displayName as assigneeName',
       'author.displayName as createdByName',
@@ -55,8 +56,8 @@ export function listRepairs(
   if (status === 'open') query = query.where('repairs.priority', '>', repairPriorities.closed);
   else if (status) query = query.where('repairs.status', '=', status);
   if (unassigned) query = query.where('repairs.assigneeId', 'is', null);
-  for (const word of (filter.search ?? '').split(/\s+/, 10).filter(Boolean)) {
-    query = query.where(contains('repairs.searchText', foldForSearch(word)));
+  for (const texts of repairSearchTerms(filter.search ?? '')) {
+    query = query.where((eb) => eb.or(texts.map((text) => contains('repairs.searchText', text))));
   }
   const by = ['priority', 'number'] as const;
   const ordering = { table: 'repairs', by, numeric: by, direction: 'desc' } as const;

@@ -30,7 +30,7 @@ import { sourceReportOf } from './report-links';
 /** The stored form of a repair, with the columns that lists sort and search by. */
 export function repairRow(repair: Repair): Insertable<CompanyTables['repairs']> {
   const { propertyCode, propertyName, unitNumber, assigneeName, createdByName, ...rest } = repair;
-  const { photoCount, thumbnailUrl, thumbnailMarks, ...own } = rest;
+  const { propertyNameKana, photoCount, thumbnailUrl, thumbnailMarks, ...own } = rest;
   return {
     ...own,
     mayEnter: repair.mayEnter === null ? null : bit(repair.mayEnter),
@@ -64,7 +64,7 @@ export function becameUrgent(before: Repair | undefined, after: Repair): boolean
   return repairPriority(after) === repairPriorities.urgent && before?.urgency !== 'urgent';
 }
 
-/** Call after these properties are renamed: a search for a repair looks through their names. */
+/** Call after these properties are renamed: a search for a repair looks through names and readings. */
 export async function refreshRepairSearch(write: Write, propertyIds: string[]): Promise<void> {
   for (const ids of inBatches(propertyIds)) {
     const rows = await selectRepairs(write).where('repairs.propertyId', 'in', ids).execute();
@@ -77,11 +77,12 @@ export function logRepair(write: Write, input: RepairInput): Promise<Created<Rep
     load: () => getRepair(write, input.id),
     lookUp: () =>
       Promise.all([requirePlace(write, input.propertyId, input.unitId), nextRepairNumber(write)]),
-    async create([{ place, caretakerId }, number]) {
+    async create([{ place, nameKana, caretakerId }, number]) {
       const now = write.now();
       const repair: Repair = {
         ...input,
         ...place,
+        propertyNameKana: nameKana,
         reportId: await sourceReportOf(write, input),
         number,
         code: null,
