@@ -71,7 +71,6 @@ export async function startSeaweedFs() {
   });
   const child = spawn(weed, [`-logdir=${folder}`, 'server', ...flags], {
     cwd: folder,
-    // Growing a bucket by several volumes holds up writes for the cluster's first 15 seconds.
     env: { ...process.env, WEED_MASTER_VOLUME_GROWTH_COPY_1: '1' },
     stdio: 'ignore',
   });
@@ -95,9 +94,11 @@ export async function startSeaweedFs() {
     async addBucket() {
       const bucket = `test-${randomUUID()}`;
       await onceReady(new CreateBucketCommand({ Bucket: bucket }));
-      await onceReady(
-        new PutObjectCommand({ Bucket: bucket, Key: 'ready', Body: 'x'.repeat(4096) }),
-      );
+      // A new cluster takes one write, then holds the next until it is 15 seconds old. That is
+      // longer than the server waits for a store, so both are made here.
+      for (const Body of ['first', 'second']) {
+        await onceReady(new PutObjectCommand({ Bucket: bucket, Key: 'ready', Body }));
+      }
       return {
         env: { ...AWS_ENV, S3_BUCKET: bucket, S3_ENDPOINT: endpoint },
         media: { kind: 's3', bucket, endpoint },
