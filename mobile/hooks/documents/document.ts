@@ -14,17 +14,11 @@ export interface OpenDocument extends NamedBytes {
   uri: string;
 }
 
-/** At three bytes a character, a longer name would not fit a phone's file system. */
-const MOST_NAME_CHARACTERS = 60;
-
-/** The name that the server gives it, else its title, made safe for a file. */
+/** The name that the server gives it, else its title, ending in what it really is. */
 function fileNameOf(disposition: string | undefined, title: string, mime: string): string {
   const [, given] = /filename\*=UTF-8''([^;]+)/.exec(disposition ?? '') ?? [];
-  const stem = (given ? decodeURIComponent(given) : title)
-    .replace(/\.(pdf|jpe?g|png|webp|heic)$/i, '')
-    .replace(/^\.|[\\/:*?"<>|%#\s]/g, '_');
-  const extension = mime.replace(/^.*\//, '').replace('jpeg', 'jpg');
-  return `${[...stem].slice(0, MOST_NAME_CHARACTERS).join('')}.${extension}`;
+  const stem = (given ? decodeURIComponent(given) : title).replace(/\.(pdf|jpe?g|png|webp)$/i, '');
+  return `${stem}.${mime.replace(/^.*\//, '').replace('jpeg', 'jpg')}`;
 }
 
 async function fetchDocument(api: ApiClient, path: string, title: string): Promise<OpenDocument> {

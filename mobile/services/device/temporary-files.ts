@@ -7,6 +7,16 @@ export interface NamedBytes {
   bytes: Uint8Array<ArrayBuffer>;
 }
 
+/** At three bytes a character, a longer name would not fit a phone's file system. */
+const MOST_NAME_CHARACTERS = 60;
+/** Beside what no file name takes: Android parses the file's URL, where brackets stay unescaped. */
+const UNSAFE = /^\.|[\\/:*?"<>|%#[\]^\s]/g;
+
+function safeName(name: string): string {
+  const [, stem = '', extension = ''] = /^(.*?)(\.\w+)?$/.exec(name.replace(UNSAFE, '_')) ?? [];
+  return [...stem].slice(0, MOST_NAME_CHARACTERS).join('') + extension;
+}
+
 const folder = (): Directory => new Directory(Paths.cache, 'documents');
 
 export function readLocalFile(uri: string): Promise<Uint8Array<ArrayBuffer>> {
@@ -23,7 +33,7 @@ export function writeTemporaryFile({ name, bytes }: NamedBytes): string {
   for (const earlier of folder().list()) {
     if (Date.now() - Number(earlier.name) > DAY_MS) earlier.delete();
   }
-  const file = new File(own, name);
+  const file = new File(own, safeName(name));
   file.write(bytes);
   return file.uri;
 }
