@@ -1,6 +1,7 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useState, type ReactNode } from 'react';
-import { Platform, Pressable, Text, View, type TextStyle } from 'react-native';
+import { Keyboard, Platform, Pressable, Text, View, type TextStyle } from 'react-native';
+import { TOUCH_SIZE } from '@/theme';
 
 export interface DateTimeInputProps {
   mode: 'date' | 'time';
@@ -32,6 +33,8 @@ export function DateTimeInput(props: DateTimeInputProps): ReactNode {
   };
 
   function open(): void {
+    // It would cover the iOS picker, which unfolds in the page.
+    Keyboard.dismiss();
     if (Platform.OS === 'android') return DateTimePickerAndroid.open({ ...picker, is24Hour: true });
     // The iOS picker reports only a change, so the value that it opens on counts as picked.
     if (value === null) onChange(suggested);
@@ -41,7 +44,11 @@ export function DateTimeInput(props: DateTimeInputProps): ReactNode {
   return (
     <View>
       <Pressable role="button" aria-label={`${label}: ${shown}`} onPress={open}>
-        <Text style={style}>{shown}</Text>
+        {({ pressed }) => (
+          <Text style={[style, { minHeight: TOUCH_SIZE, opacity: pressed ? 0.55 : 1 }]}>
+            {shown}
+          </Text>
+        )}
       </Pressable>
       {expanded && value !== null && (
         <DateTimePicker {...picker} display="spinner" locale={language} />

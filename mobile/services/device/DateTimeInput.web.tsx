@@ -1,27 +1,50 @@
-import type { ReactNode } from 'react';
-import { useColorScheme } from 'react-native';
+import { useRef, useState, type MouseEvent, type ReactNode } from 'react';
+import { Text, useColorScheme, View } from 'react-native';
+import { TOUCH_SIZE } from '@/theme';
 import type { DateTimeInputProps } from './DateTimeInput';
 
-export function DateTimeInput({
-  mode,
-  value,
-  onChange,
-  label,
-  style,
-}: DateTimeInputProps): ReactNode {
-  const { color, backgroundColor, borderRadius, fontSize, padding } = style as Record<
-    string,
-    string
-  >;
+function openPicker({ currentTarget }: MouseEvent<HTMLInputElement>): void {
+  // A phone opens it on any tap, but a desktop browser only on a click on its icon.
+  if (matchMedia('(pointer: fine)').matches) currentTarget.showPicker();
+}
+
+/**
+ * The browser's input lies unseen over the value, which then reads as everywhere in the app and not
+ * in the browser's own language and clock. It shows for someone who reaches it by keyboard.
+ */
+export function DateTimeInput(props: DateTimeInputProps): ReactNode {
+  const { mode, value, onChange, label, shown, style } = props;
+  const { color, backgroundColor, borderRadius } = style as Record<string, string>;
   const colorScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
-  const look = { color, backgroundColor, borderRadius, fontSize, padding, colorScheme };
+  const pointedAt = useRef(false);
+  const [typing, setTyping] = useState(false);
+  const look = { color, backgroundColor, borderRadius, colorScheme, opacity: typing ? 1 : 0 };
   return (
-    <input
-      type={mode}
-      aria-label={label}
-      value={value ?? ''}
-      onChange={({ target }) => target.value && onChange(target.value)}
-      style={{ ...look, border: 0, minWidth: 0, fontFamily: 'system-ui, sans-serif' }}
-    />
+    <View>
+      <Text aria-hidden style={[style, { minHeight: TOUCH_SIZE }]}>
+        {shown}
+      </Text>
+      <input
+        type={mode}
+        aria-label={label}
+        value={value ?? ''}
+        onChange={({ target }) => target.value && onChange(target.value)}
+        onPointerDown={() => (pointedAt.current = true)}
+        onFocus={() => setTyping(!pointedAt.current)}
+        onBlur={() => setTyping((pointedAt.current = false))}
+        onClick={openPicker}
+        style={{ ...look, ...covering }}
+      />
+    </View>
   );
 }
+
+const covering = {
+  position: 'absolute',
+  width: '100%',
+  height: '100%',
+  boxSizing: 'border-box',
+  border: 0,
+  // Safari zooms in on an input with smaller text.
+  font: '1rem system-ui, sans-serif',
+} as const;
