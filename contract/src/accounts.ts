@@ -13,6 +13,8 @@ export const userSchema = z.object({
   companyId: z.string(),
   loginId: z.string(),
   displayName: z.string(),
+  /** The name's reading, for searches. */
+  nameKana: z.string().nullable().default(null),
   role: z.enum(roles),
   isActive: z.boolean(),
 });

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { choice, id, instant, propertyFields, unitFields } from './fields';
+import { markedSchema } from './photos';
 import { parseTypedNumber } from './text';
 
 export const meterTypes = ['water', 'electric', 'gas'] as const;
@@ -43,6 +44,7 @@ export const meterReadingSchema = z.object({
   /** The photo and the reader are null for an earlier reading that the back office imported. */
   photoId: z.string().nullable(),
   thumbnailUrl: z.string().nullable(),
+  thumbnailMarks: markedSchema.optional(),
   readBy: z.string().nullable(),
   readByName: z.string().nullable(),
 });

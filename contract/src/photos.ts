@@ -79,7 +79,7 @@ export const photoInput = markupInput
   });
 export type PhotoInput = z.output<typeof photoInput>;
 
-const markedSchema = photoSchema.pick({ width: true, height: true, marks: true });
+export const markedSchema = photoSchema.pick({ width: true, height: true, marks: true });
 export type Marked = z.infer<typeof markedSchema>;
 
 /** What a list row needs of a record's photos. */

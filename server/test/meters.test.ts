@@ -81,6 +81,22 @@ describe('a new reading', () => {
     expect(photos.map(({ id }) => id)).toEqual([reading.photoId]);
   });
 
+  it("carries its photo's marks", async () => {
+    const { photoId, thumbnailMarks } = await read(100, 1);
+    expect(thumbnailMarks).toBeUndefined();
+    const marks = [
+      {
+        tool: 'arrow',
+        points: [
+          [0, 0],
+          [1, 1],
+        ],
+      },
+    ];
+    await sato.put(`/photos/${photoId}/markup`, { caption: null, marks });
+    expect((await stored())[0].thumbnailMarks).toEqual({ width: 20, height: 20, marks });
+  });
+
   it('needs a photo of its own that has arrived', async () => {
     const { photoId } = await read(1, 1);
     const othersPhoto = (await suzuki.uploadPhoto(image)).body.id;

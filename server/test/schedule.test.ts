@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { addDays } from '@genba/contract';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { setEnabled } from '../src/features/accounts/users';
 import { addOfficeEvent } from './support/records';
@@ -88,5 +89,32 @@ describe('the schedule', () => {
     expect(await titles('')).toEqual(['across', 'early', 'late']);
     const members = `&assigneeIds=${sato.id}&assigneeIds=${tanaka.id}`;
     expect(await titles(members)).toEqual(['early', 'late']);
+  });
+
+  it('holds an event on each of its days, wherever in the month it starts', async () => {
+    const day = (number) => addDays('2027-03-25', number);
+    const spans = [
+      [0, 40],
+      [1, 3],
+      [4, 8],
+      [7, 7],
+      [8, 14],
+      [15, 16],
+      [16, 24],
+      [26, 27],
+    ];
+    for (const [first, last] of spans) {
+      const times = { start: `${day(first)}T12:00:00+09:00`, end: `${day(last)}T13:00:00+09:00` };
+      await sato.create('/events', { ...times, title: `${first}`, assigneeId: sato.id });
+    }
+    const longest = (await sato.list('/events'))[0];
+    for (const kept of [spans, spans.slice(1)]) {
+      for (let from = 0; from < 30; from++) {
+        const listed = await sato.list(`/events?from=${day(from)}`);
+        const expected = kept.filter(([, last]) => last >= from).map(([first]) => `${first}`);
+        expect(listed.map(({ title }) => title)).toEqual(expected);
+      }
+      await sato.delete(`/events/${longest.id}`);
+    }
   });
 });

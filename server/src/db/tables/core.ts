@@ -55,6 +55,7 @@ export interface CoreTables {
     loginId: string;
     loginKey: string;
     displayName: string;
+    displayNameKana: string | null;
     role: Role;
     isActive: Bit;
     /** An import may not reactivate such an account. */
@@ -253,6 +254,8 @@ export interface CoreTables {
     doneBy: string | null;
     createdAt: string;
   };
+  /** Finds the posts that mention someone. `id` and `createdAt` are the post's. */
+  mentions: CompanyRow & { userId: string; createdAt: string };
   reactions: CompanyRow & { postId: string; userId: string; emoji: ReactionEmoji };
   events: CompanyRow & {
     code: string | null;

@@ -77,7 +77,14 @@ function selectSessions({ database }: Runtime) {
         .onRef('users.id', '=', 'sessions.userId'),
     )
     .select([...companyColumns, 'sessions.id as sessionId', 'userId', 'lastUsedAt', 'ended'])
-    .select(['tokenHash', 'loginId', 'displayName', 'role', 'isActive']);
+    .select([
+      'tokenHash',
+      'loginId',
+      'displayName',
+      'displayNameKana as nameKana',
+      'role',
+      'isActive',
+    ]);
 }
 
 type SessionRow = InferResult<ReturnType<typeof selectSessions>>[number];
@@ -119,10 +126,10 @@ export async function authenticateSession(runtime: Runtime, token: string): Prom
       )
       .catch(() => {});
   }
-  const { userId, loginId, displayName, role } = row;
+  const { userId, loginId, displayName, nameKana, role } = row;
   return {
     company: { id, code, name, timeZone, language, epoch, lastChange },
-    user: { id: userId, companyId: id, loginId, displayName, role, isActive: true },
+    user: { id: userId, companyId: id, loginId, displayName, nameKana, role, isActive: true },
     sessionId,
   };
 }

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import {
   foldIdentifier,
   newPassword,
+  optionalText,
   requiredText,
   roles,
   type Page,
@@ -21,6 +22,7 @@ export const userColumns = [
   'companyId',
   'loginId',
   'displayName',
+  'displayNameKana as nameKana',
   'role',
   'isActive',
 ] as const;
@@ -82,12 +84,13 @@ function publishMember(write: Write, type: 'member.created' | 'member.updated', 
 const userInput = z.object({
   loginId: requiredText,
   displayName: requiredText,
+  nameKana: optionalText,
   role: z.enum(roles).default('staff'),
   password: newPassword,
 });
 
 export async function addUser(scope: Scope, input: z.input<typeof userInput>): Promise<User> {
-  const { password, ...given } = parseInput(userInput, input);
+  const { password, nameKana, ...given } = parseInput(userInput, input);
   const passwordHash = await hashPassword(password);
   return scope.write(async (write) => {
     const row = await write.db
@@ -95,6 +98,7 @@ export async function addUser(scope: Scope, input: z.input<typeof userInput>): P
       .values({
         ...given,
         id: randomUUID(),
+        displayNameKana: nameKana,
         loginKey: foldIdentifier(given.loginId),
         isActive: 1,
         passwordHash,

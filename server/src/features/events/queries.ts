@@ -30,13 +30,20 @@ export function toEvent({ companyId, ...row }: EventRow): ScheduleEvent {
   return { ...row, allDay: row.allDay === 1 };
 }
 
-/** Where the list of events that end after `since` begins, so that it need not walk the past. */
+/**
+ * Where the list of events that end after `since` begins, so that it walks neither the past nor the
+ * future. Instants that share nine characters lie within one stretch of ten days. An event either
+ * starts in the stretch of `since`, or is one of the few that span several, which have an index.
+ */
 function selectFirstStart({ db }: Reader, since: string) {
+  const stretch = since.slice(0, 9);
   // For a bare `min("start")`, the databases would walk the past here instead.
   return db
-    .selectFrom('events as ahead')
-    .select(sql<string>`min(${sql.ref('ahead.start')} || '')`.as('start'))
-    .where('ahead.end', '>', since);
+    .selectFrom('events as earlier')
+    .select(sql<string>`coalesce(min("earlier"."start" || ''), ${stretch})`.as('start'))
+    .where(sql<boolean>`substr("earlier"."start", 1, 9) != substr("earlier"."end", 1, 9)`)
+    .where('earlier.end', '>', since)
+    .where('earlier.start', '<', stretch);
 }
 
 /** Every event that touches the company's days `from` to `to`, the earliest first. */

@@ -12,7 +12,7 @@ import type { InferResult } from 'kysely';
 import { fetchPage } from '../../db/paging';
 import { found } from '../../refusal';
 import type { Reader } from '../../scope/scope';
-import { thumbnailUrlOf } from '../photos/queries';
+import { coverJson, thumbnailMarksOf, thumbnailUrlOf } from '../photos/queries';
 import { selectPropertyOf } from '../unit-property';
 
 /** The previous value is looked up, not stored, so a late reading corrects the one after it. */
@@ -37,20 +37,31 @@ export function selectReadings({ db }: Reader) {
         .orderBy('earlier.readAt', 'desc')
         .limit(1)
         .as('previousScaled'),
+      eb
+        .selectFrom('photos')
+        .select(coverJson.as('cover'))
+        .whereRef('photos.id', '=', 'meterReadings.photoId')
+        .as('cover'),
     ]);
 }
 
 type ReadingRow = InferResult<ReturnType<typeof selectReadings>>[number];
 
 export function toReading(reader: Reader, row: ReadingRow): MeterReading {
-  const { companyId, scaledValue, previousScaled, ...reading } = row;
+  const { companyId, scaledValue, previousScaled, cover, ...reading } = row;
   const values = {
     value: fromScaledValue(scaledValue),
     previousValue: previousScaled === null ? null : fromScaledValue(previousScaled),
     replaced: row.replaced === 1,
   };
   const thumbnailUrl = row.photoId && thumbnailUrlOf(reader, row.photoId);
-  return { ...reading, ...values, usage: usageOf(values), thumbnailUrl };
+  return {
+    ...reading,
+    ...values,
+    usage: usageOf(values),
+    thumbnailUrl,
+    ...thumbnailMarksOf(cover),
+  };
 }
 
 /** The latest first. */

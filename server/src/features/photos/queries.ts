@@ -1,5 +1,6 @@
 import type {
   Mark,
+  Marked,
   photoSummaryFields,
   Repair,
   FilterOf,
@@ -104,7 +105,7 @@ export async function readPhotoFile(
 type Cover = [id: string, width: number, height: number, marks: Mark[]];
 
 /** One value, so that one subquery fetches it. Both databases join text this way. */
-const coverJson = sql<
+export const coverJson = sql<
   Json<Cover>
 >`'["' || "photos"."id" || '",' || "photos"."width" || ',' || "photos"."height" || ',' || "photos"."marks" || ']'`;
 
@@ -132,15 +133,20 @@ export function photoSummaryColumns(
   ];
 }
 
+/** The marks of a photo that was selected as `coverJson`, if it has any. */
+export function thumbnailMarksOf(cover: Json<Cover> | null): { thumbnailMarks?: Marked } {
+  const [, width = 0, height = 0, marks = []] = cover ? fromJson(cover) : [];
+  return marks.length > 0 ? { thumbnailMarks: { width, height, marks } } : {};
+}
+
 export function photoSummaryOf(
   reader: Reader,
   row: { photoIds: Json<string[]>; photoCount: number | null; cover: Json<Cover> | null },
 ): Pick<Repair, keyof typeof photoSummaryFields> {
-  const [id, width = 0, height = 0, marks = []] = row.cover ? fromJson(row.cover) : [];
   return {
     photoIds: fromJson(row.photoIds),
     photoCount: row.photoCount ?? 0,
-    thumbnailUrl: id ? thumbnailUrlOf(reader, id) : null,
-    ...(marks.length > 0 && { thumbnailMarks: { width, height, marks } }),
+    thumbnailUrl: row.cover && thumbnailUrlOf(reader, fromJson(row.cover)[0]),
+    ...thumbnailMarksOf(row.cover),
   };
 }

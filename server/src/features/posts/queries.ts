@@ -1,6 +1,5 @@
 import type { FilterOf, Page, PageQuery, Post, User } from '@genba/contract';
 import type { InferResult } from 'kysely';
-import { contains } from '../../db/contains';
 import { fetchPage } from '../../db/paging';
 import { fromJson } from '../../db/tables/columns';
 import { found } from '../../refusal';
@@ -73,9 +72,14 @@ export async function listPosts(
       .where('posts.propertyId', '=', selectPropertyOf(reader, unitId));
   }
   if (done !== undefined) query = query.where('posts.doneAt', done ? 'is not' : 'is', null);
-  if (mentionsMe) query = query.where(contains('posts.mentions', reader.user.id));
-  const ordering = { table: 'posts', by: ['createdAt', 'id'], direction: 'desc' } as const;
-  const { items, nextCursor } = await fetchPage(query, ordering, page, (row) => row);
+  const table = mentionsMe ? 'mentions' : 'posts';
+  const ordering = { table, by: ['createdAt', 'id'], direction: 'desc' } as const;
+  const listed = query.$if(mentionsMe === true, (posts) =>
+    posts
+      .innerJoin('mentions', 'mentions.id', 'posts.id')
+      .where('mentions.userId', '=', reader.user.id),
+  );
+  const { items, nextCursor } = await fetchPage(listed, ordering, page, (row) => row);
   return { items: await withReactions(reader, items), nextCursor };
 }
 

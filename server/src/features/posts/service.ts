@@ -37,16 +37,18 @@ export function writePost(write: Write<User>, input: PostInput): Promise<Created
       if (propertyId) await requirePlace(write, propertyId, unitId);
       const mentions = [...new Set(input.mentions)];
       await requireMembers(write, mentions);
+      const createdAt = write.now();
       await write.db
         .insertInto('posts')
         .values({
-          ...{ id, body, propertyId, unitId },
+          ...{ id, body, propertyId, unitId, createdAt },
           authorId: write.user.id,
           mentions: toJson(mentions),
           photoIds: toJson(photoIds),
-          createdAt: write.now(),
         })
         .execute();
+      const mentioned = mentions.map((userId) => ({ id, userId, createdAt }));
+      if (mentioned.length > 0) await write.db.insertInto('mentions').values(mentioned).execute();
 
       const post = await publishPost(write, 'post.created', id);
       await notify(write, mentions, {

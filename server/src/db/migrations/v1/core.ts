@@ -16,7 +16,7 @@ export const coreSchema: string[] = [
   companyTable(
     'users',
     `"loginId" text not null, "loginKey" text not null, "displayName" text not null,
-    "role" text not null, "isActive" integer not null,
+    "displayNameKana" text, "role" text not null, "isActive" integer not null,
     "disabledByCommand" integer not null default 0, "passwordHash" text,
     "mutedPushKinds" text not null default '[]', unique ("companyId", "loginKey")`,
   ),
@@ -115,7 +115,8 @@ export const coreSchema: string[] = [
   `create index "reportsByDate" on "reports" ("companyId", "date", "createdAt", "id")`,
   `create index "reportsByProperty" on "reports" ("companyId", "propertyId", "kind", "date", "createdAt")`,
   `create index "reportsByPropertyDate" on "reports" ("companyId", "propertyId", "date", "createdAt", "id")`,
-  `create index "reportsByAuthor" on "reports" ("companyId", "authorUserId", "date", "createdAt", "id")`,
+  `create index "reportsByAuthor" on "reports" ("companyId", "authorUserId", "date", "createdAt", "id") where "authorUserId" is not null`,
+  `create index "vendorReports" on "reports" ("companyId", "date", "createdAt", "id") where "authorUserId" is null`,
   `create index "reportsWithProblems" on "reports" ("companyId", "date", "createdAt", "id") where "problemCount" > 0`,
 
   companyTable(
@@ -134,6 +135,7 @@ export const coreSchema: string[] = [
   `create index "repairsByStatus" on "repairs" ("companyId", "status", "priority", "number")`,
   `create index "repairsByUrgency" on "repairs" ("companyId", "urgency", "priority", "number")`,
   `create index "repairsByAssignee" on "repairs" ("companyId", "assigneeId", "priority", "number") where "assigneeId" is not null`,
+  `create index "unassignedRepairs" on "repairs" ("companyId", "priority", "number") where "assigneeId" is null`,
   `create index "repairsByProperty" on "repairs" ("companyId", "propertyId", "priority", "number")`,
   `create unique index "repairsByCode" on "repairs" ("companyId", "code") where "code" is not null`,
   `create index "repairsByReport" on "repairs" ("companyId", "reportId") where "reportId" is not null`,
@@ -200,9 +202,17 @@ export const coreSchema: string[] = [
     "createdAt" text not null, ${property}, ${unit},
     ${references('authorId', 'users')}, ${references('doneBy', 'users')}`,
   ),
-  `create index "postsByTime" on "posts" ("companyId", "createdAt", "id"${searchedInSqlite('mentions')})`,
+  `create index "postsByTime" on "posts" ("companyId", "createdAt", "id")`,
+  `create index "donePosts" on "posts" ("companyId", "createdAt", "id") where "doneAt" is not null`,
   `create index "openPosts" on "posts" ("companyId", "createdAt", "id") where "doneAt" is null`,
   `create index "postsByProperty" on "posts" ("companyId", "propertyId", "createdAt", "id")`,
+
+  companyTable(
+    'mentions',
+    `"userId" text not null, "createdAt" text not null,
+    ${references('id', 'posts')}, ${references('userId', 'users')}`,
+    ['userId', 'createdAt', 'id'],
+  ),
 
   companyTable(
     'reactions',
@@ -218,9 +228,9 @@ export const coreSchema: string[] = [
     "description" text not null, "createdBy" text,
     unique ("companyId", "code"), ${property}, ${assignee}, ${references('createdBy', 'users')}`,
   ),
-  `create index "eventsByStart" on "events" ("companyId", "start", "id")`,
+  `create index "eventsByStart" on "events" ("companyId", "start", "id", "end")`,
   `create index "eventsByProperty" on "events" ("companyId", "propertyId", "start", "id")`,
-  `create index "eventsByEnd" on "events" ("companyId", "end", "start")`,
+  `create index "spanningEvents" on "events" ("companyId", "end", "start") where substr("start", 1, 9) != substr("end", 1, 9)`,
   `create index "eventsByAssignee" on "events" ("companyId", "assigneeId", "end")`,
 
   companyTable(
