@@ -80,6 +80,7 @@ export const moveOutSchema = z.object({
   ...caseFields,
   status: z.enum(moveOutStatuses),
   moveOutDate: z.string(),
+  photoCount: z.number(),
 });
 export type MoveOut = z.infer<typeof moveOutSchema>;
 

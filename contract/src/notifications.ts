@@ -1,6 +1,8 @@
 import { z } from 'zod';
 import type { Language } from './accounts';
 import { id, queryFlag } from './fields';
+import { approvalRequestSchema } from './requests';
+import { terms } from './terms';
 
 export const notificationKinds = ['mention', 'assignment_update', 'approval'] as const;
 export type NotificationKind = (typeof notificationKinds)[number];
@@ -38,6 +40,10 @@ export const noticeSchema = z.object({
   actorName: z.string().nullable(),
   /** What it concerns; for `assigned_many`, how many. */
   subject: z.string(),
+  /** What a request asks for. */
+  request: approvalRequestSchema
+    .pick({ type: true, amountYen: true, leaveFrom: true, leaveTo: true })
+    .optional(),
 });
 export type Notice = z.infer<typeof noticeSchema>;
 
@@ -95,10 +101,25 @@ export function noticeKind(reason: NoticeReason): NotificationKind {
   return notices[reason].kind;
 }
 
-export function noticeText({ reason, actorName, subject }: Notice, language: Language): string {
+const monthAndDay = (day: string): string => day.slice(5).split('-').map(Number).join('/');
+
+/** Such as "Expense ¥1,980" or "有給休暇 1/20〜1/21". */
+function requestLabel(request: NonNullable<Notice['request']>, language: Language): string {
+  const { type, amountYen, leaveFrom, leaveTo } = request;
+  const days = [...new Set([leaveFrom, leaveTo])].flatMap((day) => (day ? monthAndDay(day) : []));
+  const detail =
+    amountYen === null
+      ? days.join(language === 'ja' ? '〜' : '–')
+      : `¥${amountYen.toLocaleString('en-US')}`;
+  return `${terms[language].requestType[type]} ${detail}`;
+}
+
+export function noticeText(notice: Notice, language: Language): string {
+  const { reason, actorName, subject, request } = notice;
   const actor =
     language === 'ja' ? (actorName ? `${actorName}さん` : '事務所') : (actorName ?? 'The office');
-  return notices[reason][language](actor, subject);
+  const about = request ? `${requestLabel(request, language)} · ${subject}` : subject;
+  return notices[reason][language](actor, about);
 }
 
 export const inboxItemSchema = z.object({

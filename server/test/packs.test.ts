@@ -86,7 +86,7 @@ describe('a property pack', () => {
       units: [{ number: '1', renewalDate: '2027-04-01' }],
     });
     const [unit] = property.units;
-    const { tasks } = await addMoveOut(company, unit);
+    const { id: moveOutId, tasks } = await addMoveOut(company, unit);
     const image = await testPhoto({ width: 20, height: 20 });
     const photoId = (await sato.uploadPhoto(image)).body.id;
     const at = world.runtime.now();
@@ -102,6 +102,7 @@ describe('a property pack', () => {
       () => sato.put(`/posts/${id}/reactions`, { emoji: '👍', on: true }),
       () => sato.create('/comments', { ...onPost, body: '了解' }),
       () => sato.uploadPhoto(image, onPost),
+      () => sato.uploadPhoto(image, { parentType: 'moveout', parentId: moveOutId }),
     ];
     for (const act of actions) {
       const before = await packOf(property);

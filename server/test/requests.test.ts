@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { limits } from '@genba/contract';
+import { limits, noticeText } from '@genba/contract';
 import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
 import { testPhoto } from './support/images';
@@ -30,6 +30,31 @@ const officeFeedOf = async (id) =>
     .map((change) => change.type);
 const attach = (requestId, bytes, name = '領収書.pdf', id = randomUUID()) =>
   sato.upload(`/requests/${requestId}/attachments`, { id }, bytes, name);
+
+describe("an approver's notice", () => {
+  const unread = async (id) =>
+    (await ito.list('/notifications?unread=true')).filter((item) => item.targetId === id);
+
+  it.each([
+    [expense, 'Expense ¥1,200 · 電球の購入'],
+    [leave, 'Paid leave 4/1 · 私用'],
+    [{ ...leave, leaveTo: '2027-04-12' }, 'Paid leave 4/1–4/12 · 私用'],
+  ])('says what is asked for', async (fields, about) => {
+    const { id } = await sato.create('/requests', fields);
+    await step(sato, id, 'submit');
+    expect(noticeText((await unread(id))[0].notice, 'en')).toBe(
+      `佐藤 花 asks for approval: ${about}`,
+    );
+  });
+
+  it('counts as read once the request is withdrawn, or decided by another', async () => {
+    const [withdrawn, approved, waiting] = [await pending(), await pending(), await pending()];
+    await step(sato, withdrawn, 'withdraw');
+    await step(tanaka, approved, 'approve');
+    expect([...(await unread(withdrawn)), ...(await unread(approved))]).toEqual([]);
+    expect(await unread(waiting)).toHaveLength(1);
+  });
+});
 
 describe('a draft', () => {
   it('takes an amount as typed, or dates for leave', async () => {

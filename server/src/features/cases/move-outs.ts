@@ -4,6 +4,7 @@ import { countRows } from '../../db/count';
 import { fetchPage } from '../../db/paging';
 import { found } from '../../refusal';
 import type { Reader } from '../../scope/scope';
+import { photoCountColumn } from '../photos/queries';
 import { caseLabels, caseListDirection } from './listing';
 import { withTasks } from './tasks';
 
@@ -22,7 +23,8 @@ function selectMoveOuts(reader: Reader, filter: MoveOutFilter = {}) {
     .innerJoin('units', 'units.id', 'moveOuts.unitId')
     .leftJoin('users', 'users.id', 'moveOuts.assigneeId')
     .select(['moveOuts.id', 'moveOuts.code', 'moveOuts.status', ...caseLabels])
-    .select(['moveOuts.propertyId', 'unitId', 'moveOuts.assigneeId', 'moveOutDate']);
+    .select(['moveOuts.propertyId', 'unitId', 'moveOuts.assigneeId', 'moveOutDate'])
+    .select(photoCountColumn('moveout', 'moveOuts.id'));
 }
 
 export function countMoveOuts(reader: Reader, filter: MoveOutFilter): Promise<number> {

@@ -36,6 +36,17 @@ export async function getInboxItem(
   return toInboxItem(found(row, 'notification'), company.language);
 }
 
+function publishRead(write: Write, userId: string): void {
+  write.publish({
+    type: 'notification.read',
+    id: userId,
+    data: null,
+    stale: ['notifications'],
+    audience: { userId },
+    forOffice: false,
+  });
+}
+
 export async function markRead(write: Write<User>, ids?: string[]): Promise<void> {
   if (ids?.length === 0) return;
   const userId = write.user.id;
@@ -46,15 +57,25 @@ export async function markRead(write: Write<User>, ids?: string[]): Promise<void
     .where('read', '=', 0);
   if (ids) update = update.where('id', 'in', ids);
   const { numUpdatedRows } = await update.executeTakeFirst();
-  if (!numUpdatedRows) return;
-  write.publish({
-    type: 'notification.read',
-    id: userId,
-    data: null,
-    stale: ['notifications'],
-    audience: { userId },
-    forOffice: false,
-  });
+  if (numUpdatedRows) publishRead(write, userId);
+}
+
+/** For notices that no longer call for anything, such as those of a request that was withdrawn. */
+export async function markSettled(
+  write: Write,
+  userIds: string[],
+  targetId: string,
+): Promise<void> {
+  if (userIds.length === 0) return;
+  const settled = await write.db
+    .updateTable('notifications')
+    .set({ read: 1 })
+    .where('userId', 'in', userIds)
+    .where('targetId', '=', targetId)
+    .where('read', '=', 0)
+    .returning('userId')
+    .execute();
+  for (const { userId } of settled) publishRead(write, userId);
 }
 
 export async function getPushPreferences({ db, user }: Reader<User>): Promise<PushPreferences> {

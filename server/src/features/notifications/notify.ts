@@ -4,7 +4,7 @@ import {
   noticeText,
   type InboxItem,
   type Language,
-  type NoticeReason,
+  type Notice,
   type NotificationTarget,
 } from '@genba/contract';
 import type { Selectable } from 'kysely';
@@ -21,9 +21,7 @@ export function toInboxItem(row: InboxRow, language: Language): InboxItem {
   return { id, userId, kind, targetType, targetId, text, notice, read: row.read === 1, createdAt };
 }
 
-export interface Occasion {
-  reason: NoticeReason;
-  subject: string;
+export interface Occasion extends Omit<Notice, 'actorName'> {
   targetType: NotificationTarget;
   targetId: string;
 }
@@ -32,9 +30,9 @@ export interface Occasion {
 export async function notify(
   write: Write,
   userIds: readonly (string | null)[],
-  { reason, subject, ...target }: Occasion,
+  { reason, subject, request, ...target }: Occasion,
 ): Promise<void> {
-  const notice = toJson({ reason, subject, actorName: write.user?.displayName ?? null });
+  const notice = toJson({ reason, subject, request, actorName: write.user?.displayName ?? null });
   const rows = [...new Set(userIds)]
     .filter((userId): userId is string => userId !== null && userId !== write.user?.id)
     .map((userId) => ({

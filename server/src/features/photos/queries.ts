@@ -9,7 +9,7 @@ import type {
   Photo,
   PhotoParentType,
 } from '@genba/contract';
-import { expressionBuilder, sql, type AliasedSelectQueryBuilder, type Selectable } from 'kysely';
+import { expressionBuilder, sql, type AliasedExpression, type Selectable } from 'kysely';
 import { fetchPage } from '../../db/paging';
 import type { CompanyTables } from '../../db/tables';
 import { fromJson, type Json } from '../../db/tables/columns';
@@ -109,26 +109,38 @@ export const coverJson = sql<
   Json<Cover>
 >`'["' || "photos"."id" || '",' || "photos"."width" || ',' || "photos"."height" || ',' || "photos"."marks" || ']'`;
 
-/** Columns to select beside a record, for `photoSummaryOf`. `idColumn` is such as `repairs.id`. */
-export function photoSummaryColumns(
-  parentType: PhotoParentType,
-  idColumn: string,
-): [
-  AliasedSelectQueryBuilder<{ count: number }, 'photoCount'>,
-  AliasedSelectQueryBuilder<{ cover: Json<Cover> }, 'cover'>,
-] {
-  const photos = expressionBuilder<CompanyTables>()
+/** `idColumn` is such as `repairs.id`. */
+function photosBeside(parentType: PhotoParentType, idColumn: string) {
+  return expressionBuilder<CompanyTables>()
     .selectFrom('photos')
     .where('photos.parentId', '=', sql.ref<string>(idColumn))
     .where('photos.parentType', '=', parentType)
     .where('photos.removedAt', 'is', null);
+}
+
+export function photoCountColumn(
+  parentType: PhotoParentType,
+  idColumn: string,
+): AliasedExpression<number, 'photoCount'> {
+  return photosBeside(parentType, idColumn)
+    .select((eb) => eb.fn.countAll<number>().as('count'))
+    .$asScalar()
+    .as('photoCount');
+}
+
+/** Columns to select beside a record, for `photoSummaryOf`. */
+export function photoSummaryColumns(
+  parentType: PhotoParentType,
+  idColumn: string,
+): [AliasedExpression<number, 'photoCount'>, AliasedExpression<Json<Cover> | null, 'cover'>] {
   return [
-    photos.select((eb) => eb.fn.countAll<number>().as('count')).as('photoCount'),
-    photos
+    photoCountColumn(parentType, idColumn),
+    photosBeside(parentType, idColumn)
       .select(coverJson.as('cover'))
       .orderBy('photos.takenAt')
       .orderBy('photos.id')
       .limit(1)
+      .$asScalar()
       .as('cover'),
   ];
 }
@@ -141,11 +153,11 @@ export function thumbnailMarksOf(cover: Json<Cover> | null): { thumbnailMarks?: 
 
 export function photoSummaryOf(
   reader: Reader,
-  row: { photoIds: Json<string[]>; photoCount: number | null; cover: Json<Cover> | null },
+  row: { photoIds: Json<string[]>; photoCount: number; cover: Json<Cover> | null },
 ): Pick<Repair, keyof typeof photoSummaryFields> {
   return {
     photoIds: fromJson(row.photoIds),
-    photoCount: row.photoCount ?? 0,
+    photoCount: row.photoCount,
     thumbnailUrl: row.cover && thumbnailUrlOf(reader, fromJson(row.cover)[0]),
     ...thumbnailMarksOf(row.cover),
   };

@@ -4,6 +4,7 @@ import type { CompanyTables } from '../../db/tables';
 import { Refusal } from '../../refusal';
 import type { Write } from '../../scope/scope';
 import { approverIds } from '../accounts/users';
+import { markSettled } from '../notifications/inbox';
 import { notify } from '../notifications/notify';
 import { publishRequest } from './drafts';
 import { getRequest } from './queries';
@@ -17,6 +18,7 @@ async function moveOn(
   fields: Updateable<CompanyTables['requests']>,
 ): Promise<ApprovalRequest> {
   await write.db.updateTable('requests').set(fields).where('id', '=', id).execute();
+  if (step !== 'submitted') await markSettled(write, await approverIds(write), id);
   return publishRequest(write, `request.${step}`, id);
 }
 
@@ -26,8 +28,14 @@ function tell(
   reason: NoticeReason,
   request: ApprovalRequest,
 ): Promise<void> {
-  const subject = excerpt(request.reason, 60);
-  return notify(write, userIds, { reason, subject, targetType: 'request', targetId: request.id });
+  const { id: targetId, type, amountYen, leaveFrom, leaveTo } = request;
+  return notify(write, userIds, {
+    reason,
+    subject: excerpt(request.reason, 60),
+    request: { type, amountYen, leaveFrom, leaveTo },
+    targetType: 'request',
+    targetId,
+  });
 }
 
 function wrongState({ status, approverName }: ApprovalRequest): Refusal {
