@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { repairMatchesSearch } from '@genba/contract';
+import { repairInput, repairMatchesSearch } from '@genba/contract';
 import { beforeEach, describe, expect, it } from 'vitest';
+import { repairIntake } from '../src/features/repairs/intake';
+import { createTogether } from '../src/scope/create-together';
 import { worldForFile } from './support/suite';
 
 const world = await worldForFile();
@@ -25,6 +27,58 @@ async function search(typed) {
   expect(all.filter((repair) => repairMatchesSearch(repair, typed))).toEqual(found);
   return found.map(({ number }) => number);
 }
+
+describe('repairs that wait for the same commit', () => {
+  function logAtOnce(filings) {
+    const log = createTogether(repairIntake);
+    return Promise.allSettled(
+      filings.map(([member, fields]) =>
+        log({ ...company.scope, user: member }, repairInput.parse({ ...leak, ...fields })),
+      ),
+    );
+  }
+  const newId = (fields = {}) => ({ id: randomUUID(), ...fields });
+
+  it('each get their own number, author, history and notices', async () => {
+    const { sato, suzuki, tanaka } = company;
+    const authors = Array.from({ length: 60 }, (_, index) => (index % 2 ? suzuki : sato));
+    const urgency = (index) => (index < 2 ? 'urgent' : 'low');
+    const outcomes = await logAtOnce(
+      authors.map((member, index) => [member, newId({ urgency: urgency(index) })]),
+    );
+    const records = outcomes.map(({ value }) => value.record);
+    expect(records.map(({ number, createdBy }) => [number, createdBy])).toEqual(
+      authors.map(({ id }, index) => [index + 1, id]),
+    );
+    expect(await sato.list(`/repairs/${records[1].id}/history`)).toMatchObject([
+      { action: 'created', actorId: suzuki.id },
+    ]);
+    expect(await reasonsOf(tanaka)).toHaveLength(2);
+    expect(await reasonsOf(suzuki)).toHaveLength(1);
+    const resent = await suzuki.post('/repairs', { ...leak, id: records[3].id, urgency: 'low' });
+    expect(resent).toMatchObject({ status: 200, body: { number: 4 } });
+  });
+
+  it.each([
+    ['is refused', () => newId({ propertyId: randomUUID() }), { reason: { code: 'not_found' } }],
+    [
+      'takes a photo in use',
+      ({ photoIds }) => newId({ photoIds }),
+      { reason: { code: 'photo_in_use' } },
+    ],
+    ['is a repeat', (first) => first, { value: { isNew: false, record: { number: 1 } } }],
+  ])('are stored although one of them %s', async (_what, oddOf, outcome) => {
+    const first = newId({ photoIds: [randomUUID()] });
+    const fields = [first, oddOf(first), newId()];
+    expect(await logAtOnce(fields.map((one) => [company.sato, one]))).toMatchObject([
+      { value: { isNew: true, record: { number: 1 } } },
+      outcome,
+      { value: { isNew: true, record: { number: 2 } } },
+    ]);
+    const feed = (await company.changes()).filter(({ type }) => type === 'repair.created');
+    expect(feed).toHaveLength(2);
+  });
+});
 
 describe('logging a repair', () => {
   it('makes a received case with a short number', async () => {

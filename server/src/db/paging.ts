@@ -38,8 +38,7 @@ export async function fetchPage<Schema, From extends keyof Schema, Row, Item>(
     const last = sql.join(readCursor(cursor, ordering));
     paged = paged.where(sql<boolean>`(${sql.join(columns)}) ${beyond} (${last})`);
   }
-  // As a bound value, the limit would make PostgreSQL plan the statement anew each time.
-  const rows = (await paged.limit(sql.lit(limit + 1)).execute()) as Row[];
+  const rows = (await paged.limit(limit + 1).execute()) as Row[];
   const lastRow = rows.length > limit ? rows[limit - 1] : undefined;
   const position = lastRow && ordering.by.map((column) => lastRow[column]);
   return {

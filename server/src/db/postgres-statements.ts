@@ -4,7 +4,11 @@ import {
   PostgresDialect,
   PostgresQueryCompiler,
   PrimitiveValueListNode,
+  ValueNode,
   type BinaryOperationNode,
+  type LimitNode,
+  type OffsetNode,
+  type OperationNode,
   type PostgresPoolClient,
   type QueryCompiler,
 } from 'kysely';
@@ -30,8 +34,12 @@ async function isBehindPooler(client: pg.PoolClient): Promise<boolean> {
   }
 }
 
+function inlined(count: OperationNode): OperationNode {
+  return ValueNode.is(count) ? ValueNode.createImmediate(count.value) : count;
+}
+
 /** Sends a list as one array, so that a statement's text does not depend on the list's length. */
-class ArrayCompiler extends PostgresQueryCompiler {
+class Compiler extends PostgresQueryCompiler {
   protected override visitBinaryOperation(node: BinaryOperationNode): void {
     const { leftOperand, operator, rightOperand } = node;
     const isIn = OperatorNode.is(operator) && operator.operator === 'in';
@@ -41,11 +49,20 @@ class ArrayCompiler extends PostgresQueryCompiler {
     this.appendValue(rightOperand.values);
     this.append(')');
   }
+
+  /** With its limit or offset as a bound value, a statement would be planned anew each time. */
+  protected override visitLimit(node: LimitNode): void {
+    super.visitLimit({ ...node, limit: inlined(node.limit) });
+  }
+
+  protected override visitOffset(node: OffsetNode): void {
+    super.visitOffset({ ...node, offset: inlined(node.offset) });
+  }
 }
 
 class Dialect extends PostgresDialect {
   override createQueryCompiler(): QueryCompiler {
-    return new ArrayCompiler();
+    return new Compiler();
   }
 }
 

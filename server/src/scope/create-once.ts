@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import { Refusal } from '../refusal';
-import type { Write } from './scope';
+import type { Actor, Write } from './scope';
 
 export interface Created<Record> {
   record: Record;
@@ -8,41 +8,46 @@ export interface Created<Record> {
   isNew: boolean;
 }
 
-interface Steps<Record, Facts> {
-  /** Reads for `create`, sent together with the receipt. A repeat ignores them, and their refusals. */
-  lookUp?: () => Promise<Facts>;
-  create: (facts: Facts) => Promise<Record>;
-  load: () => Promise<Record>;
+/** What someone asks to create. */
+export interface Filing<Input> {
+  user: Actor;
+  input: Input;
 }
 
 /** Leaves out what is empty, so that a field added later does not make a resend look different. */
-function fingerprintOf(content: unknown): string {
-  const json = JSON.stringify(content, (_key, value: unknown) =>
+function fingerprintOf({ user, input }: Filing<unknown>): string {
+  const json = JSON.stringify([user?.id, input], (_key, value: unknown) =>
     value === null || (Array.isArray(value) && value.length === 0) ? undefined : value,
   );
   return createHash('sha256').update(json).digest('base64url');
+}
+
+/** Keeps a receipt for each id, and says whether all of them were new. */
+export async function claimIds(
+  { db }: Write,
+  kind: string,
+  filings: Filing<{ id: string }>[],
+): Promise<boolean> {
+  const { numInsertedOrUpdatedRows } = await db
+    .insertInto('receipts')
+    .values(filings.map((one) => ({ id: one.input.id, kind, fingerprint: fingerprintOf(one) })))
+    .onConflict((conflict) => conflict.doNothing())
+    .executeTakeFirst();
+  return Number(numInsertedOrUpdatedRows) === filings.length;
 }
 
 /**
  * Makes a create safe to repeat. The first arrival runs `create`; a repeat has no effect and gets
  * the stored record; the same id with other content, or from someone else, is refused.
  */
-export async function createOnce<Record, Facts = undefined>(
+export async function createOnce<Record>(
   write: Write,
   kind: string,
   input: { id: string },
-  steps: Steps<Record, Facts>,
+  steps: { create: () => Promise<Record>; load: () => Promise<Record> },
 ): Promise<Created<Record>> {
-  const fingerprint = fingerprintOf([write.user?.id, input]);
-  const claiming = write.db
-    .insertInto('receipts')
-    .values({ id: input.id, kind, fingerprint })
-    .onConflict((conflict) => conflict.doNothing())
-    .returning('id')
-    .executeTakeFirst();
-  const facts = steps.lookUp?.();
-  await Promise.allSettled([claiming, facts]);
-  if (await claiming) return { record: await steps.create((await facts) as Facts), isNew: true };
+  const filing = { user: write.user, input };
+  if (await claimIds(write, kind, [filing])) return { record: await steps.create(), isNew: true };
 
   const first = await write.db
     .selectFrom('receipts')
@@ -50,7 +55,7 @@ export async function createOnce<Record, Facts = undefined>(
     .where('kind', '=', kind)
     .where('id', '=', input.id)
     .executeTakeFirstOrThrow();
-  if (first.fingerprint !== fingerprint) {
+  if (first.fingerprint !== fingerprintOf(filing)) {
     throw new Refusal('id_reused', `This id was already used for another ${kind}`);
   }
   return { record: await steps.load(), isNew: false };

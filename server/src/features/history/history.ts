@@ -12,41 +12,44 @@ import { fromJson, toJson } from '../../db/tables/columns';
 import type { Api } from '../../http/api';
 import type { Reader, Write } from '../../scope/scope';
 
-/** Keeps who did what to a record. Steps are numbered, since two can share a millisecond. */
-export async function recordHistory(
-  write: Write,
-  record: { type: string; id: string },
-  entry: Pick<HistoryEntry, 'action'> & Partial<Pick<HistoryEntry, 'edits' | 'at'>>,
+type Step = Pick<HistoryEntry, 'action' | 'edits'> & Partial<Pick<HistoryEntry, 'at'>>;
+
+/** The first step of each of these new records. */
+export async function recordCreations(
+  { db }: Write,
+  recordType: string,
+  records: { id: string; createdBy: string | null; createdAt: string }[],
 ): Promise<void> {
-  await write.db
-    .insertInto('history')
-    .values((eb) => ({
-      id: randomUUID(),
-      recordType: record.type,
-      recordId: record.id,
-      step:
-        entry.action === 'created'
-          ? 1
-          : eb
-              .selectFrom('history')
-              .select((earlier) => earlier(earlier.fn.countAll<number>(), '+', 1).as('step'))
-              .where('recordType', '=', record.type)
-              .where('recordId', '=', record.id),
-      action: entry.action,
-      actorId: write.user?.id ?? null,
-      at: entry.at ?? write.now(),
-      edits: toJson(entry.edits ?? []),
-    }))
-    .execute();
+  const rows = records.map(({ id: recordId, createdBy: actorId, createdAt: at }) => ({
+    id: randomUUID(),
+    recordType,
+    recordId,
+    step: 1,
+    action: 'created' as const,
+    actorId,
+    at,
+    edits: toJson([]),
+  }));
+  await db.insertInto('history').values(rows).execute();
 }
 
-/** `recordHistory` for many records of one type, a step each. */
+/** Keeps who did what to a record. */
+export function recordHistory(
+  write: Write,
+  { type, id }: { type: string; id: string },
+  step: Step,
+): Promise<void> {
+  return recordHistories(write, type, [{ ...step, id }]);
+}
+
+/** A step for each of many records. Steps are numbered, since two can share a millisecond. */
 export async function recordHistories(
   write: Write,
   recordType: string,
-  entries: Pick<HistoryEntry, 'id' | 'action' | 'edits'>[],
+  entries: (Step & { id: string })[],
 ): Promise<void> {
-  const shared = { recordType, actorId: write.user?.id ?? null, at: write.now() };
+  const shared = { recordType, actorId: write.user?.id ?? null };
+  const now = write.now();
   for (const batch of inBatches(entries)) {
     const counts = await write.db
       .selectFrom('history')
@@ -60,8 +63,8 @@ export async function recordHistories(
       .groupBy('recordId')
       .execute();
     const taken = new Map(counts.map(({ recordId, count }) => [recordId, count]));
-    const rows = batch.map(({ id: recordId, action, edits }) => ({
-      ...{ id: randomUUID(), recordId, action, ...shared },
+    const rows = batch.map(({ id: recordId, action, edits, at = now }) => ({
+      ...{ id: randomUUID(), recordId, action, at, ...shared },
       step: (taken.get(recordId) ?? 0) + 1,
       edits: toJson(edits),
     }));

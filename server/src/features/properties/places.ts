@@ -10,37 +10,79 @@ export interface Place {
   unitNumber: string | null;
 }
 
-/** Checks that new work can be filed there, and says who looks after the building. */
-export async function requirePlace(
+interface Wanted {
+  propertyId: string;
+  unitId: string | null;
+}
+
+interface CheckedPlace {
+  place: Place;
+  nameKana: string | null;
+  /** Who looks after the building. */
+  caretakerId: string | null;
+}
+
+/** Reads these places, and gives the check that new work can be filed at one of them. */
+export async function lookUpPlaces(
   { db }: Reader,
+  wanted: Wanted[],
+): Promise<(one: Wanted) => CheckedPlace> {
+  const propertyIds = wanted.map(({ propertyId }) => propertyId);
+  const unitIds = wanted.flatMap(({ unitId }) => unitId ?? []);
+  const [properties, units] = await Promise.all([
+    db
+      .selectFrom('properties')
+      .select(['id', 'code', 'name', 'nameKana', 'assigneeId', 'archived'])
+      .where('id', 'in', propertyIds)
+      .execute(),
+    unitIds.length === 0
+      ? []
+      : db
+          .selectFrom('units')
+          .select(['id', 'propertyId', 'number', 'archived'])
+          .where('id', 'in', unitIds)
+          .execute(),
+  ]);
+
+  return ({ propertyId, unitId }) => {
+    const property = found(
+      properties.find(({ id }) => id === propertyId),
+      'property',
+    );
+    const unit = unitId
+      ? found(
+          units.find(({ id }) => id === unitId),
+          'unit',
+        )
+      : null;
+    if (unit && unit.propertyId !== propertyId) {
+      const errors = [{ field: 'unitId', message: 'belongs to another property' }];
+      throw new Refusal('unit_not_in_property', 'unitId: belongs to another property', errors);
+    }
+    if (property.archived) throw new Refusal('property_archived', 'This property is archived');
+    if (unit?.archived) throw new Refusal('unit_archived', 'This unit is archived');
+    return {
+      place: {
+        propertyId,
+        propertyCode: property.code,
+        propertyName: property.name,
+        unitId,
+        unitNumber: unit?.number ?? null,
+      },
+      nameKana: property.nameKana,
+      caretakerId: property.assigneeId,
+    };
+  };
+}
+
+/** Checks that new work can be filed there. */
+export async function requirePlace(
+  reader: Reader,
   propertyId: string,
   unitId: string | null = null,
-): Promise<{ place: Place; nameKana: string | null; caretakerId: string | null }> {
-  const row = await db
-    .selectFrom('properties')
-    .leftJoin('units', (join) => join.on('units.id', '=', unitId ?? ''))
-    .select(['code', 'name', 'nameKana', 'assigneeId', 'properties.archived', 'units.number'])
-    .select(['units.propertyId as unitPropertyId', 'units.archived as unitArchived'])
-    .where('properties.id', '=', propertyId)
-    .executeTakeFirst();
-  const property = found(row, 'property');
-  if (unitId && found(property.unitPropertyId, 'unit') !== propertyId) {
-    const errors = [{ field: 'unitId', message: 'belongs to another property' }];
-    throw new Refusal('unit_not_in_property', 'unitId: belongs to another property', errors);
-  }
-  if (property.archived) throw new Refusal('property_archived', 'This property is archived');
-  if (property.unitArchived) throw new Refusal('unit_archived', 'This unit is archived');
-  return {
-    place: {
-      propertyId,
-      propertyCode: property.code,
-      propertyName: property.name,
-      unitId,
-      unitNumber: property.number,
-    },
-    nameKana: property.nameKana,
-    caretakerId: property.assigneeId,
-  };
+): Promise<Place> {
+  const wanted = { propertyId, unitId };
+  return (await lookUpPlaces(reader, [wanted]))(wanted).place;
 }
 
 export function placeLabel(place: Pick<Place, 'propertyName' | 'unitNumber'>): string {

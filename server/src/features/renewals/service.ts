@@ -62,7 +62,7 @@ export async function recordRenewal(
     throw new Refusal('stale_version', detail);
   }
   if (unit.renewed) return unit;
-  const { place } = await requirePlace(write, unit.propertyId, unitId);
+  const place = await requirePlace(write, unit.propertyId, unitId);
 
   const { db, user } = write;
   await db.updateTable('units').set({ renewedFor: dueDate }).where('id', '=', unitId).execute();

@@ -2,12 +2,13 @@ import { idParams, repairChangeInput, repairInput, repairSchema } from '@genba/c
 import type { Routes } from '../../http/api';
 import { createRoute, readRoutes } from '../../http/resource-routes';
 import { historyRoute } from '../history/history';
+import { repairIntake } from './intake';
 import { getRepair, listRepairs } from './queries';
-import { changeRepair, logRepair } from './service';
+import { changeRepair } from './service';
 
 export const repairRoutes: Routes = (api) => {
   readRoutes(api, 'repairs', { list: listRepairs, get: getRepair, popular: { status: 'open' } });
-  createRoute(api, 'repairs', repairInput, logRepair);
+  createRoute(api, 'repairs', repairInput, repairIntake);
   historyRoute(api, 'repairs', 'repair', getRepair);
 
   const response = { 200: repairSchema };

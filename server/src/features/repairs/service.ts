@@ -1,6 +1,5 @@
 import {
   excerpt,
-  notAfter,
   repairPriorities,
   repairPriority,
   repairSearchText,
@@ -8,7 +7,6 @@ import {
   type NoticeReason,
   type Repair,
   type RepairChangeInput,
-  type RepairInput,
 } from '@genba/contract';
 import type { Insertable } from 'kysely';
 import { inBatches } from '../../db/batches';
@@ -16,16 +14,13 @@ import { storeRows } from '../../db/store-rows';
 import type { CompanyTables } from '../../db/tables';
 import { bit, toJson } from '../../db/tables/columns';
 import { Refusal } from '../../refusal';
-import { createOnce, type Created } from '../../scope/create-once';
 import type { Write } from '../../scope/scope';
 import { approverIds, getAssignable } from '../accounts/users';
 import { recordHistory } from '../history/history';
 import { notify } from '../notifications/notify';
-import { claimPhotos } from '../photos/service';
 import { placeLabel, requirePlace } from '../properties/places';
 import { getProperty } from '../properties/queries';
-import { getRepair, nextRepairNumber, selectRepairs, toRepair } from './queries';
-import { sourceReportOf } from './report-links';
+import { getRepair, selectRepairs, toRepair } from './queries';
 
 /** The stored form of a repair, with the columns that lists sort and search by. */
 export function repairRow(repair: Repair): Insertable<CompanyTables['repairs']> {
@@ -50,7 +45,7 @@ export function repairSubject(repair: Repair): string {
   return `#${repair.number} ${placeLabel(repair)} ${excerpt(repair.description, 40)}`;
 }
 
-function tell(
+export function tellOfRepair(
   write: Write,
   userIds: (string | null)[],
   reason: NoticeReason,
@@ -70,46 +65,6 @@ export async function refreshRepairSearch(write: Write, propertyIds: string[]): 
     const rows = await selectRepairs(write).where('repairs.propertyId', 'in', ids).execute();
     await storeRows(write, 'repairs', rows, (row) => repairRow(toRepair(write, row)));
   }
-}
-
-export function logRepair(write: Write, input: RepairInput): Promise<Created<Repair>> {
-  return createOnce(write, 'repair', input, {
-    load: () => getRepair(write, input.id),
-    lookUp: () =>
-      Promise.all([requirePlace(write, input.propertyId, input.unitId), nextRepairNumber(write)]),
-    async create([{ place, nameKana, caretakerId }, number]) {
-      const now = write.now();
-      const repair: Repair = {
-        ...input,
-        ...place,
-        propertyNameKana: nameKana,
-        reportId: await sourceReportOf(write, input),
-        number,
-        code: null,
-        version: 1,
-        status: 'received',
-        assigneeId: null,
-        assigneeName: null,
-        photoCount: 0,
-        thumbnailUrl: null,
-        createdBy: write.user?.id ?? null,
-        createdByName: write.user?.displayName ?? null,
-        createdAt: notAfter(input.createdAt, now),
-        updatedAt: now,
-      };
-      const created = { action: 'created', at: repair.createdAt } as const;
-      await Promise.all([
-        write.db.insertInto('repairs').values(repairRow(repair)).execute(),
-        recordHistory(write, { type: 'repair', id: repair.id }, created),
-      ]);
-      publishRepair(write, 'repair.created', repair);
-      if (becameUrgent(undefined, repair)) {
-        await tell(write, [caretakerId, ...(await approverIds(write))], 'urgent_repair', repair);
-      }
-      const claimed = await claimPhotos(write, 'repair', repair.id, input.photoIds);
-      return claimed ? getRepair(write, repair.id) : repair;
-    },
-  });
 }
 
 /** Each changeable field, and the field that shows it in the history. */
@@ -159,13 +114,13 @@ export async function notifyOfRepairChange(
   if (becameUrgent(before, after)) {
     const { assigneeId } = await getProperty(write, after.propertyId);
     alerted = [assigneeId, after.assigneeId, ...(await approverIds(write))];
-    await tell(write, alerted, 'urgent_repair', after);
+    await tellOfRepair(write, alerted, 'urgent_repair', after);
   }
   if (alerted.includes(after.assigneeId)) return;
   if (after.assigneeId !== before.assigneeId) {
-    await tell(write, [after.assigneeId], 'assigned', after);
+    await tellOfRepair(write, [after.assigneeId], 'assigned', after);
   } else if (after.status !== before.status) {
-    await tell(write, [after.assigneeId], 'status_changed', after);
+    await tellOfRepair(write, [after.assigneeId], 'status_changed', after);
   }
 }
 
@@ -186,7 +141,7 @@ export async function changeRepair(
       wanted.assigneeId && (await getAssignable(write, wanted.assigneeId)).displayName;
   }
   if (wanted.unitId !== before.unitId) {
-    Object.assign(wanted, (await requirePlace(write, before.propertyId, wanted.unitId)).place);
+    Object.assign(wanted, await requirePlace(write, before.propertyId, wanted.unitId));
   }
 
   const after = await storeRepairChange(write, before, wanted);

@@ -20,7 +20,7 @@ import { toJson } from '../../db/tables/columns';
 import { invalidField, Refusal } from '../../refusal';
 import { createOnce, type Created } from '../../scope/create-once';
 import type { Write } from '../../scope/scope';
-import { recordHistory } from '../history/history';
+import { recordCreations, recordHistory } from '../history/history';
 import { claimPhotos } from '../photos/service';
 import { requirePlace } from '../properties/places';
 import { getRepair } from '../repairs/queries';
@@ -60,7 +60,7 @@ export function fileReport(
   return createOnce(write, 'report', input, {
     load: () => getReport(write, input.id),
     async create() {
-      const { propertyCode, propertyName } = (await requirePlace(write, input.propertyId)).place;
+      const { propertyCode, propertyName } = await requirePlace(write, input.propertyId);
       const report: Report = {
         ...input,
         propertyCode,
@@ -77,8 +77,7 @@ export function fileReport(
         createdAt: notAfter(input.createdAt, write.now()),
       };
       await write.db.insertInto('reports').values(reportRow(report)).execute();
-      const created = { action: 'created', at: report.createdAt } as const;
-      await recordHistory(write, { type: 'report', id: report.id }, created);
+      await recordCreations(write, 'report', [{ ...report, createdBy: report.authorUserId }]);
       publishReport(write, 'report.created', report);
       for (const repairId of await linkEarlierRepairs(write, report)) {
         publishRepair(write, 'repair.updated', await getRepair(write, repairId));

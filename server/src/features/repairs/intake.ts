@@ -1,0 +1,69 @@
+import { notAfter, type Repair, type RepairInput } from '@genba/contract';
+import type { Created, Filing } from '../../scope/create-once';
+import { createAlone, type Creation } from '../../scope/create-together';
+import type { Write } from '../../scope/scope';
+import { approverIds } from '../accounts/users';
+import { recordCreations } from '../history/history';
+import { claimPhotos } from '../photos/service';
+import { lookUpPlaces } from '../properties/places';
+import { getRepair, nextRepairNumber } from './queries';
+import { sourceReportOf } from './report-links';
+import { becameUrgent, publishRepair, repairRow, tellOfRepair } from './service';
+
+async function openRepairs(write: Write, filings: Filing<RepairInput>[]): Promise<Repair[]> {
+  const inputs = filings.map(({ input }) => input);
+  const [check, firstNumber] = await Promise.all([
+    lookUpPlaces(write, inputs),
+    nextRepairNumber(write),
+  ]);
+  const now = write.now();
+  const opened: { author: Write; repair: Repair; caretakerId: string | null }[] = [];
+  for (const { user, input } of filings) {
+    const { place, nameKana, caretakerId } = check(input);
+    const repair: Repair = {
+      ...input,
+      ...place,
+      propertyNameKana: nameKana,
+      reportId: await sourceReportOf(write, input),
+      number: firstNumber + opened.length,
+      code: null,
+      version: 1,
+      status: 'received',
+      assigneeId: null,
+      assigneeName: null,
+      photoCount: 0,
+      thumbnailUrl: null,
+      createdBy: user?.id ?? null,
+      createdByName: user?.displayName ?? null,
+      createdAt: notAfter(input.createdAt, now),
+      updatedAt: now,
+    };
+    opened.push({ author: { ...write, user }, repair, caretakerId });
+  }
+
+  const repairs = opened.map(({ repair }) => repair);
+  await Promise.all([
+    write.db.insertInto('repairs').values(repairs.map(repairRow)).execute(),
+    recordCreations(write, 'repair', repairs),
+  ]);
+  for (const [index, { author, repair, caretakerId }] of opened.entries()) {
+    publishRepair(author, 'repair.created', repair);
+    if (becameUrgent(undefined, repair)) {
+      const alerted = [caretakerId, ...(await approverIds(write))];
+      await tellOfRepair(author, alerted, 'urgent_repair', repair);
+    }
+    const claimed = await claimPhotos(author, 'repair', repair.id, repair.photoIds);
+    if (claimed) repairs[index] = await getRepair(write, repair.id);
+  }
+  return repairs;
+}
+
+export const repairIntake: Creation<RepairInput, Repair> = {
+  kind: 'repair',
+  createAll: openRepairs,
+  load: getRepair,
+};
+
+export function logRepair(write: Write, input: RepairInput): Promise<Created<Repair>> {
+  return createAlone(write, repairIntake, input);
+}
