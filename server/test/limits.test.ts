@@ -10,7 +10,7 @@ import { apiClient } from './support/client';
 import { serveGenba } from './support/command';
 import { testPhoto } from './support/images';
 import { installCompany } from './support/installation';
-import { watchMemory } from './support/memory';
+import { capMemory, watchMemory } from './support/memory';
 import { freshStorage } from './support/storage';
 
 const MEGABYTE = 1024 * 1024;
@@ -21,13 +21,18 @@ const FILE_HEAD = '--b\r\ncontent-disposition: form-data; name="file"; filename=
 const plain = (width, height) =>
   sharp({ create: { width, height, channels: 3, background: '#396' } });
 
-function workbookOfGigabyte() {
+function workbookOf(pieces) {
   const zip = new yazl.ZipFile();
-  const sheet = Readable.from(Array(1024).fill(Buffer.alloc(MEGABYTE, ' ')));
   zip.addBuffer(Buffer.from('<workbook/>'), 'xl/workbook.xml');
-  zip.addReadStream(sheet, 'xl/worksheets/sheet1.xml', { compressionLevel: 1 });
+  zip.addReadStream(Readable.from(pieces), 'xl/worksheets/sheet1.xml', { compressionLevel: 1 });
   zip.end();
   return buffer(zip.outputStream);
+}
+const workbookOfGigabyte = () => workbookOf(Array(1024).fill(Buffer.alloc(MEGABYTE, ' ')));
+
+function workbookOfTooManyRows() {
+  const rowAt = (_, index) => `<row><c r="A${index + 1}"><v>1</v></c></row>`;
+  return workbookOf([Buffer.from(Array.from({ length: 600_000 }, rowAt).join(''))]);
 }
 
 // No limit depends on the database.
@@ -38,6 +43,7 @@ describe.skipIf(inject('postgresUrl'))('a server under strain', { timeout: 300_0
     remove = fresh.remove;
     company = await installCompany(fresh.storage);
     server = await serveGenba(fresh.env);
+    capMemory(server.pid, 512 * MEGABYTE);
     peakMemory = watchMemory(server.pid);
     [sato, office] = [company.token, company.key].map((token) => apiClient(server.url, token));
   });
@@ -94,6 +100,12 @@ describe.skipIf(inject('postgresUrl'))('a server under strain', { timeout: 300_0
     ['attachment', 413, /10 MB/, () => attach(Buffer.alloc(limits.attachmentBytes + 1))],
     ['import', 413, /50 MB/, () => importFile(Buffer.alloc(limits.importBytes + 1), 'a.csv')],
     ['row count', 413, /500,?000/, () => importFile(tooManyRows(), 'a.csv')],
+    [
+      'count of workbook rows',
+      413,
+      /500,?000/,
+      async () => importFile(await workbookOfTooManyRows(), 'a.xlsx'),
+    ],
     [
       'unpacked workbook',
       413,

@@ -1,3 +1,4 @@
+import { execFileSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 
 function kilobytesOf(pid) {
@@ -16,6 +17,11 @@ function kilobytesOf(pid) {
 const commandOf = (pid) => readFileSync(`/proc/${pid}/cmdline`, 'utf8');
 const privateKilobytesOf = (pid) =>
   Number(/RssAnon:\s*(\d+)/.exec(readFileSync(`/proc/${pid}/status`, 'utf8'))?.[1] ?? 0);
+
+/** Makes Linux refuse a process, and each that it starts, any memory beyond this. */
+export function capMemory(pid, bytes) {
+  if (process.platform === 'linux') execFileSync('prlimit', [`--pid=${pid}`, `--data=${bytes}`]);
+}
 
 /** Watches a Linux process with its children. The function it returns stops, and gives the peak in MB. */
 export function watchMemory(pid) {

@@ -1,9 +1,8 @@
-import { limits } from '@genba/contract';
 import Encoding from 'encoding-japanese';
 import Papa from 'papaparse';
 import { isBlank } from '../cells/cell';
 import { fileMessages, refuse, rowMessages } from '../messages';
-import { PastLimit, type Sheet, type SheetRow } from './sheet';
+import { MOST_ROWS, PastLimit, type Sheet, type SheetRow } from './sheet';
 
 const SEPARATORS = [',', '\t', ';', '|'];
 const HEAD_CHARACTERS = 200_000;
@@ -36,7 +35,7 @@ function split(text: string, delimiter: string): SheetRow[] {
     fastMode: false,
     step({ data: cells, errors }) {
       number += 1;
-      if (number > MOST_LINES || rows.length > limits.importRows + 100) {
+      if (number > MOST_LINES || rows.length > MOST_ROWS) {
         throw new PastLimit(fileMessages.tooManyRows);
       }
       if (errors.length > 0) rows.push({ number, cells, fault: rowMessages.openQuote });

@@ -1,5 +1,5 @@
-import { Readable } from 'node:stream';
-import { buffer, text } from 'node:stream/consumers';
+import type { Readable } from 'node:stream';
+import { text } from 'node:stream/consumers';
 import readXlsxFile from 'read-excel-file/node';
 import yauzl from 'yauzl';
 import yazl from 'yazl';
@@ -14,7 +14,7 @@ import {
   withZeros,
   type Merge,
 } from './appearance';
-import { PastLimit, type Sheet } from './sheet';
+import { MOST_ROWS, PastLimit, type Sheet } from './sheet';
 
 const MOST_UNPACKED_MB = 300;
 const MOST_PARTS = 5000;
@@ -23,6 +23,7 @@ const FILLED_CELL = /\br=["']([A-Z]+)(\d+)["'][^<>]{0,200}(?<!\/)>/g;
 
 /** How far a sheet's values reach. The reader fills every cell up to there. */
 class Extent {
+  filledRows = 0;
   private rows = 0;
   private widest = '';
 
@@ -30,7 +31,10 @@ class Extent {
     // Excel's last row is 1,048,576.
     if (/<(\w+:)?row\b[^<>]*?\br=["'](?!10[0-4]\d{4}\D)\d{7}/.test(xml)) this.rows = MOST_CELLS + 1;
     for (const [, column = '', row] of xml.matchAll(FILLED_CELL)) {
-      this.rows = Math.max(this.rows, Number(row));
+      if (Number(row) > this.rows) {
+        this.rows = Number(row);
+        this.filledRows += 1;
+      }
       const isWider = (column.length - this.widest.length || (column > this.widest ? 1 : 0)) > 0;
       if (isWider) this.widest = column;
     }
@@ -62,7 +66,7 @@ function mended(xml: string): string {
 }
 
 /** Packs the XML parts anew, so that the reader sees only what was measured here. */
-async function checkedCopy(bytes: Buffer): Promise<{ copy: Buffer; mergesBySheet: Merge[][] }> {
+async function checkedCopy(bytes: Buffer): Promise<{ copy: Readable; mergesBySheet: Merge[][] }> {
   const zip = await yauzl.fromBufferPromise(bytes, { validateEntrySizes: true });
   if (zip.entryCount > MOST_PARTS) refuse(fileMessages.brokenWorkbook);
   const parts: yauzl.Entry[] = [];
@@ -90,17 +94,18 @@ async function checkedCopy(bytes: Buffer): Promise<{ copy: Buffer; mergesBySheet
     const [extent, pieces, merged] = [new Extent(), [] as Buffer[], [] as Merge[][]];
     for await (const xml of piecesOf(await zip.openReadStreamPromise(part))) {
       extent.add(xml);
+      if (extent.filledRows > MOST_ROWS) throw new PastLimit(fileMessages.tooManyRows);
       merged.push(mergesIn(xml));
       pieces.push(Buffer.from(withZeros(mended(xml), padded), 'latin1'));
     }
     merges.set(part.fileName, merged.flat());
     cells += extent.cells;
     if (cells > MOST_CELLS) throw new PastLimit(fileMessages.tooManyCells(MOST_CELLS));
-    copy.addReadStream(Readable.from(pieces), part.fileName, { compressionLevel: 1 });
+    copy.addBuffer(Buffer.concat(pieces), part.fileName, { compress: false });
   }
   copy.end();
   return {
-    copy: await buffer(copy.outputStream),
+    copy: copy.outputStream as Readable,
     mergesBySheet: files.map((file) => merges.get(file) ?? []),
   };
 }
