@@ -3,24 +3,34 @@ import type { Write } from '../scope/scope';
 import { inBatches } from './batches';
 import type { CompanyTables } from './tables';
 
+interface Conflict {
+  key?: string[];
+  /** Fewer than all the given columns. SQLite rewrites the indexes of any that is set. */
+  overwritten?: readonly string[];
+}
+
 /** Inserts rows, or overwrites the given columns of those that exist. Every row gives the same ones. */
 export async function storeRows<Table extends keyof CompanyTables, Source>(
   write: Write,
   table: Table,
   sources: readonly Source[],
   rowOf: (source: Source) => Insertable<CompanyTables[Table]>,
-  key = ['id'],
+  { key = ['id'], overwritten }: Conflict = {},
 ): Promise<void> {
   // Kysely cannot type a statement over a table that is not known yet.
   const db = write.db as unknown as Kysely<Record<string, Record<string, unknown>>>;
   for (const batch of inBatches(sources)) {
     const rows = batch.map(rowOf) as Record<string, unknown>[];
-    const columns = Object.keys(rows[0] ?? {}).filter((column) => !key.includes(column));
+    const columns =
+      overwritten ?? Object.keys(rows[0] ?? {}).filter((column) => !key.includes(column));
     const given = Object.fromEntries(columns.map((name) => [name, sql.ref(`excluded.${name}`)]));
     await db
       .insertInto(table as string)
       .values(rows)
-      .onConflict((conflict) => conflict.columns(['companyId', ...key]).doUpdateSet(given))
+      .onConflict((conflict) => {
+        const sameKey = conflict.columns(['companyId', ...key]);
+        return columns.length > 0 ? sameKey.doUpdateSet(given) : sameKey.doNothing();
+      })
       .execute();
   }
 }

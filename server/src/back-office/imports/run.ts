@@ -75,7 +75,7 @@ async function apply(
     'importedCells',
     remembered,
     ({ id, cells }) => ({ id, kind: kindName, cells: toJson(cells) }),
-    ['kind', 'id'],
+    { key: ['kind', 'id'] },
   );
   if (request.saveMap) await saveMapping(write, kindName, request.map ?? []);
 

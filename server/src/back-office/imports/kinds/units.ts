@@ -17,7 +17,7 @@ import {
   UNIT_NUMBER_HEADERS,
   type Loaded,
 } from './common';
-import { defineKind, type Draft, type Selection } from './kind';
+import { defineKind, type Draft, type Selection, type Step } from './kind';
 
 const columns = [
   'propertyId',
@@ -157,12 +157,18 @@ export const units = defineKind<UnitEntry>({
     }
   },
   async save(write, steps) {
-    await storeRows(write, 'units', steps, ({ after }) =>
+    const overwritten = storedColumns.filter((name) =>
+      steps.some(({ before, after }) => before && before[name] !== after[name]),
+    );
+    const rowOf = ({ after }: Step<UnitEntry>) =>
       Object.assign(pick(after, storedColumns), {
         sortKey: naturalSortKey(after.number),
         renewedFor: after.renewedFor ?? null,
-      }),
+      });
+    await storeRows(write, 'units', steps, rowOf, { overwritten });
+    const counted = steps.filter(
+      ({ before, after }) => before?.status !== after.status || before.archived !== after.archived,
     );
-    await recountUnits(write, [...new Set(steps.map(({ after }) => after.propertyId))]);
+    await recountUnits(write, [...new Set(counted.map(({ after }) => after.propertyId))]);
   },
 });
