@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { wallTimeAt } from './calendar';
 import { choice, day, id, instant, optionalText, requiredText } from './fields';
 import { limits } from './limits';
 
@@ -78,6 +79,14 @@ export const photoInput = markupInput
     error: 'required',
   });
 export type PhotoInput = z.output<typeof photoInput>;
+
+/** A vendor's file that does not say when it was taken is put at the midnight of its report's day. */
+export function hasCaptureTime(
+  { uploaderType, takenAt }: Pick<Photo, 'uploaderType' | 'takenAt'>,
+  timeZone: string,
+): boolean {
+  return uploaderType === 'staff' || !wallTimeAt(takenAt, timeZone).endsWith('T00:00:00');
+}
 
 export const markedSchema = photoSchema.pick({ width: true, height: true, marks: true });
 export type Marked = z.infer<typeof markedSchema>;

@@ -10,6 +10,7 @@ import yauzl from 'yauzl';
 import { fileReport } from '../src/features/reports/service';
 import { succeeded } from './support/client';
 import { runGenba } from './support/command';
+import { rowsOf } from './support/files';
 import { testPhoto } from './support/images';
 import { readPdf } from './support/pdf';
 import { worldForFile } from './support/suite';
@@ -119,7 +120,7 @@ describe("the owner's report", () => {
     await company.scope.media.remove(fileKey);
     expect((await fetchPdf(`/reports/${report.id}/pdf`)).text).toContain('読み込めませんでした');
     const zip = await unzip((await company.office.get('/back-office/photos.zip')).body);
-    expect(Object.keys(zip)).toEqual(['missing-photos.txt']);
+    expect(Object.keys(zip)).toEqual(['photos.csv', 'missing-photos.txt']);
   });
 
   it("covers one property's month in order, without voided reports", async () => {
@@ -172,7 +173,10 @@ describe('the zip of photos', () => {
   it("holds a property's photos of the company's days, under names that stay in their folder", async () => {
     const odd = await company.addProperty({ code: '../x', name: 'C:\\荘/"A"\n.' });
     const report = await company.sato.create('/reports', { ...patrol, propertyId: odd.id });
-    const repair = await company.sato.create('/repairs', leak);
+    const repair = await company.sato.create('/repairs', {
+      ...leak,
+      createdAt: '2026-03-30T15:00:00Z',
+    });
     const upload = async (parent, takenAt) =>
       succeeded(await company.sato.uploadPhoto(photo, { ...parent, takenAt }));
     const first = await upload(on('repair', repair), '2026-03-31T15:00:00Z');
@@ -184,14 +188,16 @@ describe('the zip of photos', () => {
 
     const zipOf = async (query) =>
       unzip(succeeded(await company.office.get(`/back-office/photos.zip?${query}`)));
-    const day = await zipOf('from=2026-04-01&to=2026-04-01');
+    const { 'photos.csv': list, ...day } = await zipOf('from=2026-04-01&to=2026-04-01');
     expect(Object.keys(day).map((path) => path.replace(/_\w{8}\.jpg$/, ''))).toEqual([
-      '-x_C-荘-A-/2026-04-01_巡回/235959',
-      'A-01_メゾン青葉/2026-04-01_修繕_1/000000',
-      'A-01_メゾン青葉/2026-04-01_修繕_1/000000',
+      '-x_C-荘-A-/2026-04-10_巡回/20260401-235959',
+      'A-01_メゾン青葉/2026-03-31_修繕_1/20260401-000000',
+      'A-01_メゾン青葉/2026-03-31_修繕_1/20260401-000000',
     ]);
     expect(Object.values(day)[1]).toEqual((await company.sato.get(first.url)).body);
-    expect(Object.keys(await zipOf('property=A-01'))).toHaveLength(3);
+    expect(rowsOf(list).map((row) => row.ファイル.replace(/^'/, ''))).toEqual(Object.keys(day));
+    expect(rowsOf(list)[0]).toMatchObject({ 記録ID: report.id, 撮影日時: '2026-04-01 23:59:59' });
+    expect(Object.keys(await zipOf('property=A-01'))).toHaveLength(4);
     const backwards = '/back-office/photos.zip?from=2026-04-02&to=2026-04-01';
     expect((await company.office.get(backwards)).status).toBe(422);
   });
@@ -207,7 +213,10 @@ it("gives no company another's documents", async () => {
     expect((await other.sato.get(path)).status).toBe(404);
     expect((await other.office.get(`/back-office${path}`)).status).toBe(404);
   }
-  expect(await unzip((await other.office.get('/back-office/photos.zip')).body)).toEqual({});
+  const { 'photos.csv': list, ...files } = await unzip(
+    (await other.office.get('/back-office/photos.zip')).body,
+  );
+  expect([rowsOf(list), files]).toEqual([[], {}]);
 });
 
 it('makes the same documents by command', async () => {
@@ -234,6 +243,6 @@ it('makes the same documents by command', async () => {
   expect((await readPdf(one)).text).toContain('Patrolreport');
   expect((await readPdf(month)).text).toContain('2階が点滅');
   expect((await readPdf(request)).text.match(/4821|090/g)).toEqual(['4821']);
-  expect(Object.keys(await unzip(zip))).toHaveLength(1);
+  expect(Object.keys(await unzip(zip))).toHaveLength(2);
   expect(unknown).toBe('error: No such repair\n');
 });

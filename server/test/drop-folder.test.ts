@@ -2,6 +2,7 @@ import { appendFileSync, existsSync, readdirSync, readFileSync, writeFileSync } 
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { readSheet } from 'read-excel-file/node';
+import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
 import { Inbox } from '../src/back-office/drop-folder/inbox';
 import { refreshOut } from '../src/back-office/drop-folder/out';
@@ -42,7 +43,7 @@ describe('the drop folder', () => {
         (rows) => rows[1],
         () => [],
       ),
-    ).toEqual(expect.arrayContaining(['水漏れ', '0101', '受付']));
+    ).toEqual(expect.arrayContaining(['水漏れ', '0101', '受付済み']));
     await runGenba(world.env, ['folder', 'remove', '--company', code]);
   }, 180_000);
 
@@ -66,6 +67,7 @@ describe('the drop folder', () => {
   it('keeps photos and PDFs by property, and takes back those of a voided report', async () => {
     const { scope, sato, property } = await companyWithRooms(world);
     const folder = folderOf({ 'own.xlsx': 'kept' });
+    const workbooks = ['own', 'コメント', '修繕', '写真', '報告'].map((name) => `${name}.xlsx`);
     const files = () =>
       readdirSync(folder, { recursive: true })
         .filter((path) => /\.(jpg|pdf|xlsx)$/.test(path))
@@ -79,12 +81,41 @@ describe('the drop folder', () => {
     await sato.uploadPhoto(await testPhoto(), { parentType: 'report', parentId: report.id });
     while (!(await refreshOut(scope, { folder })).finished);
     expect(files()).toEqual([
-      expect.stringMatching(/^P1_メゾン青葉\/.*_巡回\/.*\.jpg$/),
+      expect.stringMatching(/^P1_メゾン青葉\/2026-04-01_巡回\/.*\.jpg$/),
       expect.stringMatching(/^P1_メゾン青葉\/.*2026-04-01.*\.pdf$/),
-      ...['own.xlsx', '修繕.xlsx', '報告.xlsx'],
+      ...workbooks,
     ]);
     await sato.post(`/reports/${report.id}/void`, { version: 1 });
     expect(await refreshOut(scope, { folder })).toMatchObject({ finished: true, failures: [] });
-    expect(files()).toEqual(['own.xlsx', '修繕.xlsx', '報告.xlsx']);
+    expect(files()).toEqual(workbooks);
+    expect(await readSheet(join(folder, '写真.xlsx'))).toHaveLength(1);
+  });
+
+  it("hands over an inspection's photo with its caption and its marks", async () => {
+    const { scope, sato, load } = await companyWithRooms(world);
+    await load('move-outs', 'code,propertyCode,unitNumber,moveOutDate\nK1,P1,102,2026-04-30\n');
+    const [{ id: parentId }] = await sato.list('/move-outs');
+    const { id } = (await sato.uploadPhoto(await testPhoto(), { parentType: 'moveout', parentId }))
+      .body;
+    const points = [
+      [0, 0.5],
+      [1, 0.5],
+    ];
+    const caption = 'クロス汚れ 借主負担';
+    await sato.put(`/photos/${id}/markup`, { caption, marks: [{ tool: 'pen', points }] });
+    const folder = folderOf();
+    while (!(await refreshOut(scope, { folder })).finished);
+
+    const [, row] = await readSheet(join(folder, '写真.xlsx'));
+    expect(row).toEqual(expect.arrayContaining(['2026-04-30 退去 102', caption, '佐藤 花', id]));
+    async function centreOf(path) {
+      const image = sharp(join(folder, path));
+      const { width, height } = await image.metadata();
+      const centre = { left: width >> 1, top: height >> 1, width: 1, height: 1 };
+      const [red, green] = await image.extract(centre).raw().toBuffer();
+      return red > green + 100 ? 'red' : 'plain';
+    }
+    expect(await centreOf(row[0])).toBe('plain');
+    expect(await centreOf(row[0].replace('.jpg', '_marked.jpg'))).toBe('red');
   });
 });

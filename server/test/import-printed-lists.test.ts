@@ -70,6 +70,38 @@ describe('lists that were laid out for people', () => {
   });
 
   it.each([
+    '都道府県,市区町村,町名,番地\nQ1,竹,東京都,練馬区,青葉町,1-2-3',
+    '都道府県,市区町村,町名番地\nQ1,竹,東京都,練馬区,青葉町1-2-3',
+  ])('makes an address of its parts alone', async (parts) => {
+    const { load, rows } = await companyWithRooms(world);
+    expect((await load('properties', `物件コード,物件名,${parts}`)).ignoredColumns).toEqual([]);
+    expect((await rows('properties'))[1].address).toBe('東京都練馬区青葉町1-2-3');
+  });
+
+  it.each(['都道府県\nP1,東京都', '番地\nP1,4-5'])(
+    'leaves an address alone when a file has only one end of it',
+    async (part) =>
+      expect(await check('properties', `物件コード,${part}`)).toMatchObject({ unchanged: 1 }),
+  );
+
+  it('names a missing column in the same round as a wrong cell', async () => {
+    const { errors } = await check('properties', 'code,name,assignee\nQ1,竹,nobody');
+    expect(errors.map(({ column }) => column)).toEqual(['address', 'assignee']);
+  });
+
+  it('reads a fee that is part of the rent as 0, and 共用部 as no unit', async () => {
+    const { load, rows } = await companyWithRooms(world);
+    await load('units', '物件コード,号室,管理費\nP1,102,込\nP1,0101,賃料込み');
+    expect(await rows('units')).toMatchObject([{ commonFeeYen: '0' }, { commonFeeYen: '0' }]);
+    const repair = 'code,物件コード,号室,内容\nR1,P1,共用部,廊下の電球';
+    await load('repairs', repair);
+    expect(await rows('repairs')).toMatchObject([{ unitNumber: '' }]);
+    expect(await load('repairs', repair)).toMatchObject({ unchanged: 1 });
+    const reading = '物件コード,号室,種別,検針日,指針\nP1,共用部,水道,2026/4/1,5';
+    expect((await check('meter-readings', reading)).errors).toMatchObject([{ column: '号室' }]);
+  });
+
+  it.each([
     ['repairs', '番号,物件コード,内容\n1,P1,水漏れ\n2,P1,電球\n', '番号=code'],
     ['units', '物件コード,号室,更新日\nP1,102,2026/12/28 14:03:11\n', '更新日='],
   ])('asks about a column of %s that may mean something else', async (kind, file, entry) => {

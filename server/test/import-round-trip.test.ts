@@ -199,6 +199,48 @@ describe('an export', () => {
   }, 180_000);
 });
 
+describe('an export for people', () => {
+  it('has times that Excel reads, unless Excel would lose a part of a key', async () => {
+    const { load, rows } = await companyWithRooms(world);
+    const reading = (readAt) => ({
+      propertyCode: 'P1',
+      unitNumber: '102',
+      meterType: 'gas',
+      value: 1,
+      readAt,
+    });
+    await load('meter-readings', ['2026/4/1 9:30', '2026/4/2 9:30:15'].map(reading));
+    const timesIn = async (language) =>
+      (await rows('meter-readings', { language })).map(({ readAt }) => readAt);
+    expect(await timesIn('en')).toEqual(['2026-04-01 09:30', '2026-04-02T09:30:15+09:00']);
+    expect((await timesIn(undefined))[0]).toBe('2026-04-01T09:30:00+09:00');
+  });
+
+  it("uses the app's words, and gives comments with their record", async () => {
+    const { load, rows, sato } = await companyWithRooms(world);
+    await load(
+      'reports',
+      'code,propertyCode,kind,date,item,result\nV1,P1,cleaning,2026/4/1,廊下,NG',
+    );
+    const [{ id: parentId }] = await sato.list('/reports');
+    const createdAt = '2026-04-01T15:00:00.123Z';
+    await sato.create('/comments', { parentType: 'report', parentId, body: '連絡済み', createdAt });
+    const language = 'ja';
+    expect(await rows('reports', { language })).toMatchObject([
+      { 報告者: '協力会社', 結果: '問題あり' },
+    ]);
+    expect(await rows('comments', { language, from: '2026-04-02' })).toMatchObject([
+      {
+        記録: '2026-04-01 清掃',
+        コメント: '連絡済み',
+        記入者: '佐藤 花',
+        記入日時: '2026-04-02 00:00:00',
+      },
+    ]);
+    expect(await rows('comments', { to: '2026-04-01' })).toEqual([]);
+  });
+});
+
 describe('a blank file', () => {
   it('has only headers that an import reads', async () => {
     const { put } = await companyWithRooms(world);

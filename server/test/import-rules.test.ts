@@ -149,6 +149,27 @@ describe('importing the portfolio', () => {
     expect(await company.sato.list('/properties')).toMatchObject([{ unitCount: 1 }]);
   });
 
+  it("finds repairs by their property's reading, whichever of them was imported last", async () => {
+    const company = await companyWithRooms(world);
+    await logRepair(company);
+    await company.load('properties', 'code,nameKana\nP1,ワカバ\n');
+    await company.load('repairs', 'code,propertyCode,description\nR1,P1,電球\n');
+    expect(await company.sato.list('/repairs?search=わかば')).toHaveLength(2);
+  });
+
+  it('changes only the cells that differ, beside new units, and counts what is occupied', async () => {
+    const { load, rows, sato } = await companyWithRooms(world);
+    const head = 'propertyCode,number,rentYen,status\n';
+    await load('units', `${head}P1,0101,1000,vacant\nP1,102,2000,vacant\n`);
+    await load('units', `${head}P1,0101,1500,vacant\nP1,102,2000,occupied\nP1,103,3000,vacant\n`);
+    expect((await rows('units')).map(({ rentYen, status }) => [rentYen, status])).toEqual([
+      ['1500', 'vacant'],
+      ['2000', 'occupied'],
+      ['3000', 'vacant'],
+    ]);
+    expect(await sato.list('/properties')).toMatchObject([{ unitCount: 3, occupiedCount: 1 }]);
+  });
+
   it('keeps a renewal that staff recorded, until the next one is due', async () => {
     const { load, scope, unit, rows } = await companyWithRooms(world);
     const roll = (renewalDate, renewed) =>

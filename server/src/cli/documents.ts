@@ -3,9 +3,9 @@ import { writeFile } from 'node:fs/promises';
 import { pipeline } from 'node:stream/promises';
 import { languages, monthPdfOptions, pdfOptions, photoZipOptions } from '@genba/contract';
 import type { Command } from 'commander';
+import { photoZip } from '../back-office/exports/photo-zip';
 import { findId } from '../features/documents/look-ups';
 import { monthPdf, reportPdf } from '../features/documents/owner-report';
-import { photoZip } from '../features/documents/photo-files';
 import type { Pdf } from '../features/documents/sheet';
 import { workRequestPdf } from '../features/documents/work-request';
 import type { Reader } from '../scope/scope';
@@ -69,9 +69,7 @@ export function addDocumentCommands(program: Command): void {
     .requiredOption('--out <file>', 'the zip to write')
     .action((options: CompanyOption & { out: string }) =>
       withOffice(options, async (office) => {
-        const { property, ...days } = parseInput(photoZipOptions, options);
-        const propertyId = property && (await findId(office, 'property', property));
-        const zip = await photoZip(office, { propertyId, ...days });
+        const zip = await photoZip(office, parseInput(photoZipOptions, options));
         await pipeline(zip, createWriteStream(options.out));
       }),
     );

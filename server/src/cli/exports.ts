@@ -25,9 +25,10 @@ function withFileOptions(command: Command): Command {
       new Option('--format <format>', 'default: by the name of --out, else csv').choices(formats),
     )
     .addOption(
-      new Option('--language <language>', 'ja writes Japanese headers and words').choices(
-        languages,
-      ),
+      new Option(
+        '--language <language>',
+        'for people: times as Excel reads them; ja words too',
+      ).choices(languages),
     )
     .option('--out <file>', 'default: standard output');
 }

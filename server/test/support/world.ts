@@ -73,14 +73,14 @@ export async function startWorld({ postgresUrl, ...appOptions } = {}) {
       const { token, user } = succeeded(await anonymous.post('/auth/sign-in', credentials));
       return { ...apiClient(server.url, token), user, id: user.id };
     }
-    async function addMember(loginId, displayName, role = 'staff') {
-      await addUser(scope, { loginId, displayName, role, password: PASSWORD });
+    async function addMember(loginId, displayName, role = 'staff', nameKana?) {
+      await addUser(scope, { loginId, displayName, nameKana, role, password: PASSWORD });
       return signIn(loginId);
     }
     const [sato, suzuki, tanaka] = await Promise.all([
-      addMember('sato', '佐藤 花'),
-      addMember('suzuki', '鈴木 健'),
-      addMember('tanaka', '田中 誠', 'approver'),
+      addMember('sato', '佐藤 花', 'staff', 'サトウ ハナ'),
+      addMember('suzuki', '鈴木 健', 'staff', 'スズキ ケン'),
+      addMember('tanaka', '田中 誠', 'approver', 'タナカ マコト'),
     ]);
     return {
       ...{ id: company.id, code, scope, sato, suzuki, tanaka, signIn, addMember },

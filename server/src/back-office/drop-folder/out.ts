@@ -1,15 +1,14 @@
 import { existsSync } from 'node:fs';
 import { readFile, rm, rmdir } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
-import { addDays, startOfDay } from '@genba/contract';
+import { addDays, sortedBy, startOfDay } from '@genba/contract';
 import { sql } from 'kysely';
 import { z } from 'zod';
-import { inBatches } from '../../db/batches';
-import { propertyFolder, reportFileName } from '../../features/documents/file-names';
-import { listPhotoFiles } from '../../features/documents/photo-files';
+import { propertyFolder, reportFileName, tagOf } from '../../features/documents/file-names';
 import { selectReports, toReport } from '../../features/reports/queries';
 import { todayOf, type Reader } from '../../scope/scope';
-import { exportFile } from '../exports/export';
+import { exportFile, fileOfEntries } from '../exports/export';
+import { filesOfPhoto, listOfficePhotos } from '../exports/photo-files';
 import { exportKinds, kindNamed } from '../imports/kinds';
 import { firstOf } from '../imports/kinds/kind';
 import { replaceFile } from './folders';
@@ -58,9 +57,13 @@ function readIndex(folder: string): Promise<z.infer<typeof indexSchema>['files']
     .catch(() => ({}));
 }
 
+const workbookName = ({ company }: Reader, kind: string): string =>
+  `${company.language === 'ja' ? firstOf(kindNamed(exportKinds, kind).titles) : kind}.xlsx`;
+
 async function workbooks(reader: Reader): Promise<OutFile[]> {
   const { language, epoch } = reader.company;
-  const starts = { repairs: undefined, reports: addDays(todayOf(reader), -WORKBOOK_DAYS) };
+  const lastYear = addDays(todayOf(reader), -WORKBOOK_DAYS);
+  const starts = { repairs: undefined, reports: lastYear, comments: lastYear };
   const files: OutFile[] = [];
   for (const [kind, from] of Object.entries(starts)) {
     const last = await reader.db
@@ -71,7 +74,7 @@ async function workbooks(reader: Reader): Promise<OutFile[]> {
       .limit(1)
       .executeTakeFirst();
     files.push({
-      path: `${language === 'ja' ? firstOf(kindNamed(exportKinds, kind).titles) : kind}.xlsx`,
+      path: workbookName(reader, kind),
       stamp: `${epoch} ${last?.position}`,
       since: '',
       content: () => exportFile(reader, kind, { format: 'xlsx', from, language }),
@@ -80,29 +83,23 @@ async function workbooks(reader: Reader): Promise<OutFile[]> {
   return files;
 }
 
+/** Their list, then the files, newest first. */
 async function photos(reader: Reader, since: string): Promise<OutFile[]> {
-  const recent = await reader.db
-    .selectFrom('photos')
-    .select(['id', 'createdAt'])
-    .where('parentType', 'in', ['repair', 'report'])
-    .where('createdAt', '>=', since)
-    .orderBy('createdAt', 'desc')
-    .execute();
-  const files: OutFile[] = [];
-  for (const batch of inBatches(recent)) {
-    const arrivals = new Map(batch.map(({ id, createdAt }) => [id, createdAt]));
-    for (const { id, path, fileKey } of await listPhotoFiles(reader, {
-      ids: [...arrivals.keys()],
-    })) {
-      files.push({
-        path,
-        stamp: id,
-        since: arrivals.get(id) ?? since,
-        content: () => reader.media.get(fileKey),
-      });
-    }
-  }
-  return files;
+  const types = ['report', 'repair', 'moveout', 'meter'] as const;
+  const recent = await listOfficePhotos(reader, { types, arrivedSince: since });
+  const { language } = reader.company;
+  const list = {
+    path: workbookName(reader, 'photos'),
+    stamp: tagOf(recent.map(({ file, itemTitle, caption }) => [file, itemTitle, caption]).join()),
+    since: '',
+    content: () => fileOfEntries(reader, 'photos', recent, { format: 'xlsx', language }),
+  };
+  const files = sortedBy(recent, ({ createdAt }) => createdAt)
+    .reverse()
+    .flatMap((photo) =>
+      filesOfPhoto(reader, photo).map((file) => ({ ...file, since: photo.createdAt })),
+    );
+  return [list, ...files];
 }
 
 async function reportPdfs(reader: Reader, since: string): Promise<OutFile[]> {

@@ -7,7 +7,13 @@ import type { Locale } from '../imports/cells/cell';
 import { guardFormula } from '../imports/cells/formulas';
 import { visibleText } from '../imports/cells/text';
 import { exportKinds, importKinds, kindNamed } from '../imports/kinds';
-import { firstOf, type AnyEntry, type Field, type Listing } from '../imports/kinds/kind';
+import {
+  firstOf,
+  type AnyEntry,
+  type Entry,
+  type Field,
+  type Listing,
+} from '../imports/kinds/kind';
 
 export const formats = ['csv', 'xlsx'] as const;
 export type Format = (typeof formats)[number];
@@ -22,7 +28,7 @@ export const exportOptions = z
     format: z.enum(formats).default('csv'),
     from: day.optional(),
     to: day.optional(),
-    /** `ja` writes Japanese headers and words. Otherwise they are the API's names. */
+    /** Makes it a file for people: times as Excel reads them and, with `ja`, Japanese words. */
     language: z.enum(languages).optional(),
   })
   .refine(({ from, to }) => !from || !to || from <= to, {
@@ -40,15 +46,15 @@ export interface Grid {
 
 function written({ type }: Field, stored: unknown, locale: Locale): string | number | null {
   const value = typeof stored === 'boolean' ? Number(stored) : stored;
-  if (typeof value !== 'string' && typeof value !== 'number') return null;
+  if (typeof value !== 'string' && typeof value !== 'number') return type.absent?.(locale) ?? null;
   return type.write?.(value, locale) ?? (typeof value === 'string' ? visibleText(value) : value);
 }
 
 function gridOf(
   name: string,
-  kind: Listing,
+  kind: Listing<Entry>,
   shown: (field: Field) => boolean,
-  entries: AnyEntry[],
+  entries: Entry[],
   locale: Locale,
 ): Grid {
   const columns = Object.entries(kind.fields).filter(([, field]) => shown(field));
@@ -59,7 +65,9 @@ function gridOf(
     fields: columns.map(([, field]) => field),
     rows: entries.flatMap((entry) =>
       (entry.items?.length ? entry.items : [{}]).map((item) =>
-        columns.map(([own, field]) => written(field, (field.perItem ? item : entry)[own], locale)),
+        columns.map(([own, field]) =>
+          written(field, (field.perItem ? item : (entry as AnyEntry))[own], locale),
+        ),
       ),
     ),
   };
@@ -74,21 +82,30 @@ async function toFile(grid: Grid, format: Format): Promise<Buffer> {
   return Buffer.from(`\ufeff${Papa.unparse([grid.headers, ...rows])}\r\n`);
 }
 
+export function fileOfEntries(
+  { company: { timeZone } }: Reader,
+  name: string,
+  entries: Entry[],
+  { format, language }: ExportOptions,
+): Promise<Buffer> {
+  const locale = { language: language ?? null, timeZone };
+  const kind = kindNamed(exportKinds, name);
+  return toFile(
+    gridOf(name, kind, ({ secret }) => !secret, entries, locale),
+    format,
+  );
+}
+
 export async function exportFile(
   reader: Reader,
   name: string,
   options: ExportOptions,
 ): Promise<Buffer> {
-  const { format, from, to, language = null } = options;
+  const { from, to } = options;
   const kind = kindNamed(exportKinds, name);
   if ((from ?? to) && !kind.datedBy)
     throw invalidField(from ? 'from' : 'to', `${name} have no date to select by`);
-  const entries = await kind.load(reader, { from, to });
-  const locale = { language, timeZone: reader.company.timeZone };
-  return toFile(
-    gridOf(name, kind, ({ secret }) => !secret, entries, locale),
-    format,
-  );
+  return fileOfEntries(reader, name, await kind.load(reader, { from, to }), options);
 }
 
 /** A file of just the headers that an import reads. */

@@ -1,9 +1,11 @@
+import { photoZipOptions } from '@genba/contract';
 import type { Routes } from '../../http/api';
 import { sendFile } from '../../http/send-file';
 import { exportKinds, kindNamed } from '../imports/kinds';
 import { kindParams } from '../imports/routes';
 import { runJob } from '../jobs';
 import { exportOptions, mimeTypes } from './export';
+import { photoZip } from './photo-zip';
 
 export const exportRoutes: Routes = (api, runtime) => {
   const schema = {
@@ -22,4 +24,17 @@ export const exportRoutes: Routes = (api, runtime) => {
       fileName: `${kind}.${query.format}`,
     });
   });
+
+  api.get(
+    '/photos.zip',
+    { schema: { tags: schema.tags, summary: 'Photos as a zip', querystring: photoZipOptions } },
+    async ({ office, query }, reply) => {
+      const zip = await photoZip(office, query);
+      return reply
+        .header('content-disposition', 'attachment; filename="photos.zip"')
+        .header('cache-control', 'no-store')
+        .type('application/zip')
+        .send(zip);
+    },
+  );
 };

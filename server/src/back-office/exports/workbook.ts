@@ -15,7 +15,10 @@ function cellOf({ type: { inWorkbook } }: Field, value: string | number | null):
   if (inWorkbook === 'day' && value >= FIRST_SAFE_DAY)
     return { value: new Date(value), format: 'yyyy/mm/dd' };
   if (inWorkbook === 'time')
-    return { value: new Date(`${value.slice(0, 19)}Z`), format: 'yyyy/mm/dd hh:mm' };
+    return {
+      value: new Date(`${value.slice(0, 10)}T${value.slice(11, 19)}Z`),
+      format: 'yyyy/mm/dd hh:mm',
+    };
   // A text cell never runs as a formula. Only what an import would take for a guard needs one.
   const text = /^('|=")/.test(value) ? guardFormula(value) : value;
   return { type: String, value: text.replace(/_(?=x[\da-f]{4}_)/gi, '_x005F_'), format: TEXT };

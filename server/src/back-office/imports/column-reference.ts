@@ -1,5 +1,5 @@
 import { exportKinds } from './kinds';
-import type { Field, Listing, Use } from './kinds/kind';
+import type { Entry, Field, Listing, Use } from './kinds/kind';
 
 const uses: Record<Use, string> = {
   key: 'identifies the row',
@@ -28,7 +28,7 @@ function valuesOf({ type, initial, note, fixed }: Field): string {
     .join(' ');
 }
 
-function sectionOf(name: string, { titles, about, fields, datedBy }: Listing): string {
+function sectionOf(name: string, { titles, about, fields, datedBy }: Listing<Entry>): string {
   const rows = Object.entries(fields).map(([own, field]) => {
     const vague = field.vagueHeaders ? ` (${field.vagueHeaders})` : '';
     const time = field.timeHeaders ? `. Its time may stand under ${field.timeHeaders}` : '';

@@ -6,6 +6,7 @@ import { rowMessages, type Wording } from './messages';
 import type { Row } from './rows';
 
 const FEW_PROPERTIES = 500;
+const COMMON_AREA = /^(共[用有](部分?)?|common( areas?)?|[-ー―])$/i;
 
 /** Records by code, and for a code that is not there, the reason to give. */
 class CodeIndex<Record> {
@@ -43,8 +44,11 @@ export async function openDirectory({ db }: Reader, kind: Kind, rows: Row[]): Pr
   const refersTo = (target: string): boolean =>
     fieldNames(kind, ({ refers }) => refers === target).length > 0;
   const [hasProperty, hasUnit, hasUser] = ['property', 'unit', 'user'].map(refersTo);
+  const mayLackUnit = kind.fields.unitNumber?.use === 'optional';
   const properties = new CodeIndex(
-    hasProperty ? await db.selectFrom('properties').select(['id', 'code', 'name']).execute() : [],
+    hasProperty
+      ? await db.selectFrom('properties').select(['id', 'code', 'name', 'nameKana']).execute()
+      : [],
     ({ code }) => foldCode(code),
   );
   const codes = [...new Set(rows.map(({ given }) => given.propertyCode))];
@@ -86,6 +90,7 @@ export async function openDirectory({ db }: Reader, kind: Kind, rows: Row[]): Pr
     after.propertyId = property?.id ?? null;
     after.propertyCode = property?.code ?? after.propertyCode;
     if ('propertyName' in after) after.propertyName = property?.name;
+    if (kind.isSearched) after.propertyNameKana = property?.nameKana ?? null;
   }
 
   function resolveUnit({ before, after, error }: Draft<AnyEntry>): void {
@@ -96,6 +101,7 @@ export async function openDirectory({ db }: Reader, kind: Kind, rows: Row[]): Pr
     const lookalike = units.get(key) ? undefined : units.lookalike(key);
     const unit = lookalike && lookalike.id === before?.unitId ? lookalike : units.get(key);
     if (unit) Object.assign(after, { unitId: unit.id, unitNumber: unit.number });
+    else if (mayLackUnit && COMMON_AREA.test(after.unitNumber)) after.unitNumber = null;
     else error('unitNumber', notFound(lookalike?.number, rowMessages.unknownUnit));
   }
 

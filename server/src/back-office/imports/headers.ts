@@ -163,16 +163,23 @@ export function settleColumns(
       .map(foldWord)
       .flatMap((header) => (mapping.headers.has(header) ? [] : present.indexOf(header)))
       .filter((index) => index >= 0);
+  const addColumn = (index: number, name: string, field: Field, more: Partial<Column>): void => {
+    const header = shownCell(table.headerRow.cells[index]);
+    columns.push({ index, header, name, field, rank: ranks.usual, ...more });
+  };
   for (const column of columns) column.parts = column.field.partHeaders?.map(indexesOf);
+  for (const [name, field] of Object.entries(kind.fields)) {
+    // A beginning or an end alone would replace a whole text by a piece of it.
+    const [before = [], [middle, ...after] = []] = field.partHeaders?.map(indexesOf) ?? [];
+    if (!chosen.has(name) && before.length > 0 && middle !== undefined)
+      addColumn(middle, name, field, { parts: [before, after] });
+  }
   for (const [name, field] of Object.entries(kind.fields)) {
     const [index] = indexesOf(field.timeHeaders);
     if (index === undefined) continue;
     const [column, dayIndex] = [chosen.get(name), chosen.get(field.sameDayAs ?? '')?.index];
     if (column) column.timeIndex = index;
-    else if (dayIndex !== undefined) {
-      const header = shownCell(table.headerRow.cells[index]);
-      columns.push({ index, header, name, field, rank: ranks.usual, dayIndex });
-    }
+    else if (dayIndex !== undefined) addColumn(index, name, field, { dayIndex });
   }
   return { ...table, columns };
 }

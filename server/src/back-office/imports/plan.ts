@@ -4,6 +4,7 @@ import { openDirectory } from './directory';
 import { reportMissingColumn, type Table } from './headers';
 import {
   fieldNames,
+  isKey,
   type AnyEntry,
   type Cells,
   type Draft,
@@ -58,6 +59,7 @@ export async function planImport(
   const lastCells =
     sharedNames.length > 0 ? await lastImportedCells(reader, file.kindName) : undefined;
   const requiredNames = fieldNames(kind, ({ use, perItem }) => use === 'required' && !perItem);
+  const keyNames = fieldNames(kind, isKey);
   const missingColumns = new Set<string>();
   const { merge, changedFields } = merger(kind);
   const plan: Plan = { steps: [], unchanged: 0, remembered: [] };
@@ -87,14 +89,17 @@ export async function planImport(
 
     const after = merge(match, previous);
     const errors: Parameters<Findings['error']>[] = [];
+    let isKeyWrong = false;
     let conflict: Parameters<Findings['conflict']> | undefined;
     const draft: Draft<AnyEntry> = {
       before,
       after,
       given,
       previous,
-      error: (field, cause, item) =>
-        errors.push([spotOf(match.itemRows?.[item ?? 0] ?? match, field), cause]),
+      error(field, cause, item) {
+        errors.push([spotOf(match.itemRows?.[item ?? 0] ?? match, field), cause]);
+        isKeyWrong ||= keyNames.includes(field);
+      },
       warn: (field, cause) => findings.warn(spotOf(match, field), cause),
       conflict: (field, cause) => (conflict ??= [spotOf(match, field), cause]),
     };
@@ -119,7 +124,7 @@ export async function planImport(
           draft.error(name, rowMessages.fixed);
       }
       // A row that names no record may be a slip in its key, which its own error then says best.
-      for (const name of errors.length > 0 ? [] : missing) {
+      for (const name of isKeyWrong ? [] : missing) {
         if (columnNames.includes(name) || table.sheet.format === 'json')
           draft.error(name, rowMessages.required);
         else missingColumns.add(name);

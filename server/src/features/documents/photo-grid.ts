@@ -1,4 +1,4 @@
-import { markPath, markStroke, wallTimeAt } from '@genba/contract';
+import { hasCaptureTime, markPath, markStroke, wallTimeAt } from '@genba/contract';
 import { inBatches } from '../../db/batches';
 import type { StoredPhoto } from '../photos/queries';
 import type { PrintImages } from './print-images';
@@ -65,7 +65,9 @@ function drawPhoto(
 }
 
 function creditOf({ reader, words }: Sheet, photo: StoredPhoto): string {
-  const taken = wallTimeAt(photo.takenAt, reader.company.timeZone).slice(0, 16).replace('T', ' ');
+  const { timeZone } = reader.company;
+  const wall = wallTimeAt(photo.takenAt, timeZone).replace('T', ' ');
+  const taken = wall.slice(0, hasCaptureTime(photo, timeZone) ? 16 : 10);
   return `${taken}　${photo.uploaderName ?? words.vendor}`;
 }
 

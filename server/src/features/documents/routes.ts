@@ -1,10 +1,4 @@
-import {
-  monthPdfOptions,
-  pdfOptions,
-  photoZipOptions,
-  rawText,
-  workRequestOptions,
-} from '@genba/contract';
+import { monthPdfOptions, pdfOptions, rawText, workRequestOptions } from '@genba/contract';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import type { Api, Routes } from '../../http/api';
@@ -12,7 +6,6 @@ import { sendFile } from '../../http/send-file';
 import type { Reader } from '../../scope/scope';
 import { findId } from './look-ups';
 import { monthPdf, reportPdf } from './owner-report';
-import { photoZip } from './photo-files';
 import type { Pdf } from './sheet';
 import { workRequestPdf } from './work-request';
 
@@ -61,18 +54,4 @@ export const documentRoutes: Routes = (api) => pdfRoutes(api, (request) => reque
 
 export const officeDocumentRoutes: Routes = (api) => {
   pdfRoutes(api, (request) => request.office);
-
-  api.get(
-    '/photos.zip',
-    { schema: { tags, summary: 'Photos as a zip', querystring: photoZipOptions } },
-    async ({ office, query: { property, ...days } }, reply) => {
-      const propertyId = property && (await findId(office, 'property', property));
-      const zip = await photoZip(office, { propertyId, ...days });
-      return reply
-        .header('content-disposition', 'attachment; filename="photos.zip"')
-        .header('cache-control', 'no-store')
-        .type('application/zip')
-        .send(zip);
-    },
-  );
 };

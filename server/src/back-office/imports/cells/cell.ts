@@ -19,6 +19,8 @@ export interface CellType {
   /** Throws `Unreadable`. Never sees a blank cell; null means that the cell says "none". */
   read(cell: NonNullable<Cell>, timeZone: string): Value;
   write?(value: string | number, locale: Locale): string | number;
+  /** What an export shows where there is no value. */
+  absent?(locale: Locale): string;
   /** What a workbook makes of the written value. Without it, the value is text. */
   inWorkbook?: 'number' | 'day' | 'time';
   /** The stored values of a choice. */

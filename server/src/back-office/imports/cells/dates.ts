@@ -117,10 +117,16 @@ function readMoment(cell: Cell, timeZone: string): string | null {
 
 export const isDay = (moment: string): boolean => moment.length === 10;
 
-/** The company's wall time with its offset. Excel leaves this alone, and it reads back exactly. */
-function writeMoment(value: string | number, { timeZone }: Locale): string {
+/** The company's wall time, which Excel takes for a time. It saves that again without its seconds. */
+const plainTime = (moment: string, timeZone: string): string =>
+  wallTimeAt(moment, timeZone).replace('T', ' ');
+
+/** Unless nothing would be lost, a time has its offset: Excel leaves that alone, so it reads back exactly. */
+function writeMoment(value: string | number, { timeZone, language }: Locale): string {
   const moment = String(value);
   if (isDay(moment)) return moment;
+  const toTheMinute = language && plainTime(moment, timeZone).slice(0, 16);
+  if (toTheMinute && readMoment(toTheMinute, timeZone) === moment) return toTheMinute;
   const wall = wallTimeAt(moment, timeZone) + moment.slice(19, 23).replace('.000', '');
   const offsetMs = Date.parse(`${wall}Z`) - Date.parse(moment);
   if (offsetMs % 60_000 !== 0) return moment;
@@ -152,5 +158,11 @@ export const instant: CellType = {
   },
 };
 
-/** An instant that is only exported, so a workbook may hold it as a date. */
-export const timestamp: CellType = { ...instant, description: 'a time', inWorkbook: 'time' };
+/** An instant that is only exported, so it need not read back exactly. */
+export const timestamp: CellType = {
+  ...instant,
+  description: 'a time',
+  inWorkbook: 'time',
+  write: (value, locale) =>
+    locale.language ? plainTime(String(value), locale.timeZone) : writeMoment(value, locale),
+};

@@ -33,7 +33,8 @@ function numberType(
 }
 
 function yenIn(plain: string): number {
-  if (/^(なし|無し?|none)$/i.test(plain)) return 0;
+  // 込 says that it is part of the rent.
+  if (/^(なし|無し?|none|((賃料|家賃)に?)?込み?|included)$/i.test(plain)) return 0;
   // CP932 stores ¥ as a backslash, and a price may end in a dash.
   const amount = plain.replace(/^(JP¥|[¥\\]|JPY) ?/i, '').replace(/ ?(円|yen|JPY|¥|\.?-)$/i, '');
   const [, tenThousands, thousands, ones] =

@@ -1,4 +1,5 @@
 import { foldForSearch, foldIdentifier, limits } from '@genba/contract';
+import { wordings } from '../../../features/documents/wording';
 import { refuse, wording } from '../messages';
 import { shownCell, type Cell, type CellType } from './cell';
 
@@ -27,6 +28,12 @@ function readText(cell: Cell, longest: number): string {
 export const text: CellType = {
   description: 'text',
   read: (cell) => readText(cell, limits.textLength) || null,
+};
+
+/** Only staff have names. */
+export const nameOrVendor: CellType = {
+  ...text,
+  absent: ({ language }) => wordings[language ?? 'en'].vendor,
 };
 
 export const password: CellType = {

@@ -31,6 +31,14 @@ export const unitNumber = (use: Use, more: Partial<Field> = {}): Field =>
 
 export const propertyName = field('exported', text, '物件名');
 
+/** The record that a photo or a comment belongs to. */
+export const parentFields = {
+  propertyCode: propertyCode('exported'),
+  propertyName,
+  record: field('exported', text, '記録'),
+  recordId: field('exported', code, '記録ID'),
+};
+
 export const assignee = (more: Partial<Field> = {}): Field =>
   field('kept', code, '担当者ID|担当者コード|担当者ログインID|assignee id|assignee login', {
     refers: 'user',

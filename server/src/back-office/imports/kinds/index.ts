@@ -1,8 +1,10 @@
 import { Refusal } from '../../../refusal';
 import { applications, moveOuts } from './cases';
+import { comments } from './comments';
 import { events } from './events';
-import type { Kind, Listing } from './kind';
+import type { Entry, Kind, Listing } from './kind';
 import { meterReadings } from './meter-readings';
+import { photos } from './photos';
 import { properties } from './properties';
 import { repairs } from './repairs';
 import { reports } from './reports';
@@ -27,7 +29,12 @@ export const importKinds: Record<string, Kind> = {
   'meter-readings': meterReadings,
 };
 
-export const exportKinds: Record<string, Listing> = { ...importKinds, requests };
+export const exportKinds: Record<string, Listing<Entry>> = {
+  ...importKinds,
+  requests,
+  photos,
+  comments,
+};
 
 export function kindNamed<Found>(kinds: Record<string, Found>, name: string): Found {
   const kind = Object.hasOwn(kinds, name) ? kinds[name] : undefined;

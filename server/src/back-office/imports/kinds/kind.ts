@@ -106,6 +106,8 @@ export interface Kind<Record extends Entry = AnyEntry, Prepared = unknown> exten
   stale: Resource[];
   /** Any one key field identifies a row, rather than all of them together. */
   eitherKey?: boolean;
+  /** Staff search its records, also by the reading of their property's name. */
+  isSearched?: boolean;
   /** Staff can delete a record, and the same row must not bring it back. */
   deletable?: boolean;
   /** A record that staff made and that no import may alter. */

@@ -73,8 +73,8 @@ export const properties = defineKind<PropertyEntry>({
     }),
     address: field('required', text, '住所|所在地|物件住所|物件所在地|street address', {
       vagueHeaders: '住居表示|住所1|所在地1|location',
-      partHeaders: ['都道府県|市区町村|町名|町域', '番地|住所2|所在地2'],
-      note: 'Parts under 都道府県, 市区町村, 町名, 町域, 番地, 住所2 or 所在地2 are joined to it.',
+      partHeaders: ['都道府県|市区町村|町名|町域', '町名番地|町域番地|番地|番地以下|住所2|所在地2'],
+      note: 'Parts under 都道府県, 市区町村, 町名 or 町域, and under 町名番地, 町域番地, 番地, 番地以下, 住所2 or 所在地2, are joined to it. Parts of both sorts also do without it.',
     }),
     lat: field('kept', degrees, '緯度|latitude'),
     lng: field('kept', degrees, '経度|longitude|lon|long'),
@@ -111,7 +111,10 @@ export const properties = defineKind<PropertyEntry>({
       ...pick(after, ['id', ...columns]),
       sortKey: naturalSortKey(after.code),
     }));
-    const renamed = steps.filter(({ before, after }) => before && before.name !== after.name);
+    const renamed = steps.filter(
+      ({ before, after }) =>
+        before && (before.name !== after.name || before.nameKana !== after.nameKana),
+    );
     await refreshRepairSearch(
       write,
       renamed.map(({ after }) => after.id),

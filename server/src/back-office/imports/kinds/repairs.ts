@@ -117,11 +117,11 @@ const urgency = choice<Urgency>({
   urgent: '緊急|至急|高|high',
 });
 const status = choice<RepairStatus>({
-  received: '受付|受付済|受付済み|未対応|新規|new',
-  arranged: '手配済|手配済み|手配|発注済|発注済み',
+  received: '受付済み|受付|受付済|未対応|新規|new',
+  arranged: '手配済み|手配済|手配|発注済|発注済み',
   in_progress: '対応中|作業中|工事中|進行中',
   completed: '完了|対応済|対応済み|完了済|済|done|complete',
-  cancelled: 'キャンセル|取消|取消し|取り消し|中止|対応中止|canceled',
+  cancelled: '対応中止|キャンセル|取消|取消し|取り消し|中止|canceled',
 });
 
 const shared = true;
@@ -131,6 +131,7 @@ export const repairs = defineKind<RepairEntry>({
   about:
     'A row per repair. Give the `number` of one that exists, or a `code` of your own to open one.',
   eitherKey: true,
+  isSearched: true,
   datedBy: 'createdAt',
   fields: {
     number: field(

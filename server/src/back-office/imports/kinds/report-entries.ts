@@ -17,7 +17,7 @@ type Item = Partial<{
 }>;
 
 export interface ReportEntry extends Report {
-  author: string;
+  author: string | null;
   amendedByStaff: boolean;
   /** The report's rows: one per checklist item, and one for photos of no item. */
   items: Item[];
@@ -62,7 +62,7 @@ export async function loadReports(reader: Reader, selection: Selection): Promise
       row.id,
       {
         ...toReport(reader, row),
-        ...{ code: row.code ?? row.id, author: row.authorName ?? 'Vendor' },
+        ...{ code: row.code ?? row.id, author: row.authorName },
         amendedByStaff: amendment !== null,
         ...{ items: [], shownPhotoIds: [], removedPhotoIds: [], newPhotos: [] },
       },

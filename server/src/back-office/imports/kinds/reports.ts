@@ -10,7 +10,7 @@ import { toJson } from '../../../db/tables/columns';
 import { reportEdits, reportRow } from '../../../features/reports/service';
 import type { Write } from '../../../scope/scope';
 import { day, timestamp } from '../cells/dates';
-import { choice, code, text } from '../cells/text';
+import { choice, code, nameOrVendor, text } from '../cells/text';
 import { field, propertyCode, propertyName, recordSteps } from './common';
 import { defineKind, type Step } from './kind';
 import { loadReports, reportRules, type ReportEntry } from './report-entries';
@@ -64,15 +64,15 @@ async function attachPhotos(
 }
 
 const result = choice<CheckResult>({
-  ok: '異常なし|問題なし|良好|良|正常|済|実施|完了|○|〇|good',
-  problem: '異常あり|問題あり|異常|要対応|不良|×|NG',
-  na: '該当なし|対象外|-|not applicable',
+  ok: '良好|異常なし|問題なし|良|正常|済|実施|完了|○|〇|good',
+  problem: '問題あり|異常あり|異常|要対応|不良|×|NG',
+  na: '対象外|該当なし|-|not applicable',
 });
 
 const perItem = true;
 
 export const reports = defineKind<ReportEntry, StagedFiles>({
-  titles: '報告|巡回清掃報告',
+  titles: '報告|巡回清掃報告|巡回報告|清掃報告',
   about:
     "A row per checklist item of a vendor's report; rows with one `code` are one report. A report that staff made is exported under its id. It cannot be changed here, nor can one that staff amended or voided.",
   datedBy: 'date',
@@ -89,7 +89,7 @@ export const reports = defineKind<ReportEntry, StagedFiles>({
     date: field('required', day, '実施日|作業日|点検日|巡回日|清掃日', {
       vagueHeaders: '日付|報告日',
     }),
-    author: field('exported', text, '報告者'),
+    author: field('exported', nameOrVendor, '報告者'),
     note: field('optional', text, '所見|報告内容|特記事項|notes', {
       vagueHeaders: '備考|メモ|コメント|remarks',
       initial: '',

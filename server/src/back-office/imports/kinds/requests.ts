@@ -14,9 +14,9 @@ const type = choice<RequestType>({
 });
 const status = choice<Exclude<RequestStatus, 'draft'>>({
   pending: '承認待ち',
-  approved: '承認',
+  approved: '承認済み',
   rejected: '却下',
-  withdrawn: '取り下げ',
+  withdrawn: '取下げ',
 });
 
 export const requests: Listing = {

@@ -8,7 +8,7 @@ import { wording } from '../messages';
 import { field, pick, type Loaded } from './common';
 import { defineKind, type Draft } from './kind';
 
-const columns = ['id', 'loginId', 'displayName', 'role', 'isActive'] as const;
+const columns = ['id', 'loginId', 'displayName', 'displayNameKana', 'role', 'isActive'] as const;
 
 function selectEntries({ db }: Reader) {
   return db
@@ -60,6 +60,9 @@ export const users = defineKind<UserEntry, Map<string, string>>({
     ),
     displayName: field('required', text, '氏名|表示名|社員名|担当者名|full name', {
       vagueHeaders: '名前|ユーザー名|name',
+    }),
+    displayNameKana: field('optional', text, '氏名カナ|氏名フリガナ|フリガナ|ふりがな|カナ|kana', {
+      note: 'Lets a mention be typed in kana.',
     }),
     role: field('kept', role, '権限|役割|ロール', { initial: 'staff' }),
     isActive: field(
