@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { User } from './accounts';
 import { choice, id, instant, propertyFields, unitFields } from './fields';
 import { markedSchema } from './photos';
 import { parseTypedNumber } from './text';
@@ -66,3 +67,18 @@ export const meterReadingInput = z.object({
   replaced: z.boolean().default(false),
 });
 export type MeterReadingInput = z.output<typeof meterReadingInput>;
+
+/** Corrects a mistyped value. Without `replaced`, that stays as it is. */
+export const meterCorrectionInput = z.object({
+  value: meterValue,
+  replaced: z.boolean().optional(),
+});
+export type MeterCorrectionInput = z.output<typeof meterCorrectionInput>;
+
+/** The back office corrects the readings that it imported, by importing them again. */
+export function mayCorrectReading(
+  { readBy }: Pick<MeterReading, 'readBy'>,
+  user: Pick<User, 'id' | 'role'>,
+): boolean {
+  return readBy !== null && (readBy === user.id || user.role === 'approver');
+}

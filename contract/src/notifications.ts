@@ -40,6 +40,8 @@ export const noticeSchema = z.object({
   actorName: z.string().nullable(),
   /** What it concerns; for `assigned_many`, how many. */
   subject: z.string(),
+  /** What sort of record, where `subject` does not show it. */
+  about: z.enum(notificationTargets).optional(),
   /** What a request asks for. */
   request: approvalRequestSchema
     .pick({ type: true, amountYen: true, leaveFrom: true, leaveTo: true })
@@ -47,7 +49,15 @@ export const noticeSchema = z.object({
 });
 export type Notice = z.infer<typeof noticeSchema>;
 
-type Wording = (actor: string, subject: string) => string;
+type Wording = (actor: string, subject: string, sort?: string) => string;
+
+const sorts: Partial<Record<NotificationTarget, Record<Language, string>>> = {
+  property: { ja: '物件', en: 'property' },
+  repair: { ja: '修繕', en: 'repair' },
+  event: { ja: '予定', en: 'schedule' },
+  application: { ja: '入居', en: 'move-in' },
+  moveout: { ja: '退去', en: 'move-out' },
+};
 
 const notices: Record<NoticeReason, { kind: NotificationKind } & Record<Language, Wording>> = {
   mentioned: {
@@ -57,13 +67,16 @@ const notices: Record<NoticeReason, { kind: NotificationKind } & Record<Language
   },
   assigned: {
     kind: 'assignment_update',
-    ja: (actor, subject) => `${actor}から担当を依頼されました: ${subject}`,
-    en: (actor, subject) => `${actor} assigned you: ${subject}`,
+    ja: (actor, subject, sort) =>
+      `${actor}から${sort ? `${sort}の` : ''}担当を依頼されました: ${subject}`,
+    en: (actor, subject, sort) => `${actor} assigned you${sort ? ` (${sort})` : ''}: ${subject}`,
   },
   assigned_many: {
     kind: 'assignment_update',
-    ja: (actor, count) => `${actor}があなたの担当を${count}件更新しました`,
-    en: (actor, count) => `${actor} updated ${count} of your assignments`,
+    ja: (actor, count, sort = '') =>
+      `${actor}があなたの担当${sort && `の${sort}`}を${count}件更新しました`,
+    en: (actor, count, sort = '') =>
+      `${actor} updated ${count} of your ${sort && `${sort} `}assignments`,
   },
   status_changed: {
     kind: 'assignment_update',
@@ -115,11 +128,11 @@ function requestLabel(request: NonNullable<Notice['request']>, language: Languag
 }
 
 export function noticeText(notice: Notice, language: Language): string {
-  const { reason, actorName, subject, request } = notice;
+  const { reason, actorName, subject, about, request } = notice;
   const actor =
     language === 'ja' ? (actorName ? `${actorName}さん` : '事務所') : (actorName ?? 'The office');
-  const about = request ? `${requestLabel(request, language)} · ${subject}` : subject;
-  return notices[reason][language](actor, about);
+  const shown = request ? `${requestLabel(request, language)} · ${subject}` : subject;
+  return notices[reason][language](actor, shown, about && sorts[about]?.[language]);
 }
 
 export const inboxItemSchema = z.object({

@@ -116,3 +116,40 @@ describe('a new reading', () => {
     expect(Date.parse(readAt)).toBeLessThanOrEqual(Date.now());
   });
 });
+
+describe('a correction', () => {
+  const correct = (member, { id }, fields) => member.patch(`/meter-readings/${id}`, fields);
+
+  it('changes the usage on both sides, and the office is told of both', async () => {
+    await read(300, 1);
+    const mistyped = await read(358.25, 2);
+    const next = await read(400, 3);
+    for (const _resend of [1, 2]) await correct(sato, mistyped, { value: '３８５．２５' });
+    expect(await usages()).toEqual([null, 85.25, 14.75]);
+    const feed = (await company.changes()).slice(-2);
+    expect(feed).toMatchObject(
+      [mistyped, next].map(({ id }) => ({ type: 'meter_reading.updated', recordId: id })),
+    );
+    expect(await sato.list(`/meter-readings/${mistyped.id}/history`)).toMatchObject([
+      { actorId: sato.id, edits: [{ field: 'value', from: '358.25', to: '385.25' }] },
+    ]);
+  });
+
+  it('below the previous reading needs the meter to have been replaced', async () => {
+    await read(300, 1);
+    const reading = await read(350, 2);
+    expect((await correct(sato, reading, { value: 5 })).body.code).toBe('meter_lower');
+    expect(await usages()).toEqual([null, 50]);
+    await correct(sato, reading, { value: 5, replaced: true });
+    expect(await usages()).toEqual([null, null]);
+  });
+
+  it('is for the reader or an approver, and not of an imported reading', async () => {
+    await addEarlierReading(company, unit, { value: 1 });
+    const [imported] = await stored();
+    const reading = await read(350, 2);
+    expect((await correct(suzuki, reading, { value: 2 })).body.code).toBe('not_allowed');
+    expect((await correct(company.tanaka, imported, { value: 2 })).body.code).toBe('not_allowed');
+    expect((await correct(company.tanaka, reading, { value: 2 })).body.value).toBe(2);
+  });
+});

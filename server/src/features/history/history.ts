@@ -75,7 +75,7 @@ export async function recordHistories(
 /** `GET /<resource>/:id/history`, oldest first. `getRecord` refuses a record that is not there. */
 export function historyRoute(
   api: Api,
-  resource: 'repairs' | 'reports',
+  resource: 'repairs' | 'reports' | 'meter-readings',
   recordType: string,
   getRecord: (reader: Reader, id: string) => Promise<unknown>,
 ): void {

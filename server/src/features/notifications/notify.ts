@@ -30,16 +30,17 @@ export interface Occasion extends Omit<Notice, 'actorName'> {
 export async function notify(
   write: Write,
   userIds: readonly (string | null)[],
-  { reason, subject, request, ...target }: Occasion,
+  { targetType, targetId, ...told }: Occasion,
 ): Promise<void> {
-  const notice = toJson({ reason, subject, request, actorName: write.user?.displayName ?? null });
+  const notice = toJson({ ...told, actorName: write.user?.displayName ?? null });
   const rows = [...new Set(userIds)]
     .filter((userId): userId is string => userId !== null && userId !== write.user?.id)
     .map((userId) => ({
-      ...target,
+      targetType,
+      targetId,
       id: randomUUID(),
       userId,
-      kind: noticeKind(reason),
+      kind: noticeKind(told.reason),
       notice,
       read: 0,
       createdAt: write.now(),

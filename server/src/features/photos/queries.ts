@@ -110,7 +110,7 @@ export const coverJson = sql<
 >`'["' || "photos"."id" || '",' || "photos"."width" || ',' || "photos"."height" || ',' || "photos"."marks" || ']'`;
 
 /** `idColumn` is such as `repairs.id`. */
-function photosBeside(parentType: PhotoParentType, idColumn: string) {
+function selectPhotosBeside(parentType: PhotoParentType, idColumn: string) {
   return expressionBuilder<CompanyTables>()
     .selectFrom('photos')
     .where('photos.parentId', '=', sql.ref<string>(idColumn))
@@ -122,7 +122,7 @@ export function photoCountColumn(
   parentType: PhotoParentType,
   idColumn: string,
 ): AliasedExpression<number, 'photoCount'> {
-  return photosBeside(parentType, idColumn)
+  return selectPhotosBeside(parentType, idColumn)
     .select((eb) => eb.fn.countAll<number>().as('count'))
     .$asScalar()
     .as('photoCount');
@@ -135,7 +135,7 @@ export function photoSummaryColumns(
 ): [AliasedExpression<number, 'photoCount'>, AliasedExpression<Json<Cover> | null, 'cover'>] {
   return [
     photoCountColumn(parentType, idColumn),
-    photosBeside(parentType, idColumn)
+    selectPhotosBeside(parentType, idColumn)
       .select(coverJson.as('cover'))
       .orderBy('photos.takenAt')
       .orderBy('photos.id')
