@@ -78,7 +78,7 @@ test('rejecting needs a comment', async ({ phone, company }) => {
   await phone.open('work?list=approvals');
   await phone.tap('電球代');
   await phone.tap('Reject');
-  await expect(phone.text('Required')).toBeVisible();
+  await expect(phone.text('Fill this in first')).toBeVisible();
   await phone.field('Comment').fill('領収書がありません');
   await phone.tap('Reject');
   await expect(phone.text('Rejected')).toBeVisible();

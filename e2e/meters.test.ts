@@ -56,7 +56,7 @@ test('a reading needs its photo and a value that is a number', async ({ phone, c
   await phone.field('Value').fill('-1');
   await phone.tap(/^Save$/);
   await expect(phone.text('Enter a number of 0 or more')).toBeVisible();
-  await expect(phone.text('Required')).toBeVisible();
+  await expect(phone.text('Take or choose a photo')).toBeVisible();
   await expect(phone.text('Enter a number of 0 or more')).toBeInViewport();
 });
 

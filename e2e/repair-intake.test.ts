@@ -53,8 +53,8 @@ test('a draft outlives a kill, and an eleventh photo is refused with a message',
   await phone.open(`new-repair?propertyId=${property.id}`);
   await phone.button('More details').scrollIntoViewIfNeeded();
   await phone.tap('Save repair');
-  await expect(phone.text('Required')).toHaveCount(2);
-  await expect(phone.text('Category')).toBeInViewport();
+  await expect(phone.text('Enter the description')).toBeVisible();
+  await expect(phone.text('Choose the category')).toBeInViewport();
   await fillIn(phone, '天井から水漏れ');
   await phone.tap('More details');
   await phone.field('Phone').fill('０９０－１２３４－５６７８');

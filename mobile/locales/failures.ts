@@ -100,7 +100,7 @@ export const failures = wording<Record<ProblemCode | PhoneFailure, string>>(
 
 export const faults = wording<Record<FieldFault | 'invalid' | 'not_an_address', string>>(
   {
-    required: 'Required',
+    required: 'Fill this in first',
     invalid: 'Check this entry',
     too_long: 'At most 10,000 characters',
     unreadable_text: 'Holds a character that cannot be saved',
@@ -116,7 +116,7 @@ export const faults = wording<Record<FieldFault | 'invalid' | 'not_an_address', 
     not_an_address: 'Enter an address such as https://genba.example.com',
   },
   {
-    required: '必須項目です',
+    required: '入力してください',
     invalid: '入力内容を確認してください',
     too_long: '10,000文字以内で入力してください',
     unreadable_text: '保存できない文字が含まれています',

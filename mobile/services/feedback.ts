@@ -74,6 +74,8 @@ export interface Question {
   message?: string;
   /** The label of the button that goes ahead. */
   action: string;
+  /** The label of the button that does not, where "Cancel" would be unclear. */
+  decline?: string;
   destructive?: boolean;
 }
 

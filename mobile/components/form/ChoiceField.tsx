@@ -9,7 +9,7 @@ export function ChoiceField<Values extends FieldValues, Output, Value extends st
   const { control, name, options, columns, ...frame } = props;
   const { field, fieldState } = useController({ control, name });
   return (
-    <Field {...frame} fault={fieldState.error?.message}>
+    <Field {...frame} chosen fault={fieldState.error?.message}>
       <Segmented<Value>
         label={frame.label}
         options={options}

@@ -32,7 +32,7 @@ export function DateField<Values extends FieldValues, Output>(
   const { control, name, mode = 'date', ...frame } = props;
   const { field, fieldState } = useController({ control, name });
   return (
-    <Field {...frame} fault={fieldState.error?.message}>
+    <Field {...frame} chosen fault={fieldState.error?.message}>
       <Row>
         <Column grow>
           <DateEntry

@@ -17,38 +17,52 @@ export interface BoundFieldProps<Values extends FieldValues, Output> extends Fie
   name: FieldPath<Values>;
 }
 
-/** `fault` is the schema's message. */
-export function FaultLine({ fault }: { fault: string | undefined }): ReactNode {
+interface FaultProps {
+  /** The schema's message. */
+  fault?: string;
+  /** What to do when the value is missing. */
+  missing?: string;
+}
+
+export function FaultLine({ fault, missing }: FaultProps): ReactNode {
   if (fault === undefined) return null;
   return (
     <Fault>
       <Label role="alert" variant="detail" bold color="danger">
-        {describeFault(fault)}
+        {fault === 'required' && missing ? missing : describeFault(fault)}
       </Label>
     </Fault>
   );
 }
 
+interface FramedProps extends FieldProps, FaultProps {
+  /** Its value is chosen, not typed. */
+  chosen?: boolean;
+  children: ReactNode;
+}
+
 /** A label, an input and its error, on a card of their own. */
-export function Field({
-  label,
-  optional,
-  bare,
-  fault,
-  children,
-}: FieldProps & { fault?: string; children: ReactNode }): ReactNode {
+export function Field(props: FramedProps): ReactNode {
+  const { label, optional, bare, fault, missing, chosen, children } = props;
   const { t } = useTranslation();
+  // "Login ID" keeps its capitals in a sentence, all but the first.
+  const name = label.replace(/^[A-Z](?=[a-z])/, (first) => first.toLowerCase());
   const Frame = bare ? Column : Card;
   return (
     <Frame>
-      <Row>
+      <Row wrap>
         <Label variant={bare ? 'detail' : 'strong'} bold>
           {label}
         </Label>
         {optional && <Label variant="caption">{t('common.optional')}</Label>}
       </Row>
       {children}
-      <FaultLine fault={fault} />
+      {fault && (
+        <FaultLine
+          fault={fault}
+          missing={missing ?? t(chosen ? 'common.pleaseChoose' : 'common.pleaseEnter', { name })}
+        />
+      )}
     </Frame>
   );
 }

@@ -32,7 +32,7 @@ export function MemberField<Values extends FieldValues, Output>(
   const [choosing, setChoosing] = useState(false);
   const member = useActiveMembers().find(({ id }) => id === field.value);
   return (
-    <Field {...frame} fault={fieldState.error?.message}>
+    <Field {...frame} chosen fault={fieldState.error?.message}>
       <IconRow
         icon="person"
         title={member?.displayName ?? t('common.select')}

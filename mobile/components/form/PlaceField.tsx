@@ -56,7 +56,7 @@ function UnitRow({
   return (
     <>
       <IconRow icon="key" tone="secondary" title={title} onPress={() => setChoosing(true)} />
-      <FaultLine fault={fieldState.error?.message} />
+      <FaultLine fault={fieldState.error?.message} missing={t('places.unitMissing')} />
       {choosing && (
         <ChoiceSheet<string | null>
           title={t('places.chooseUnit')}
@@ -114,7 +114,7 @@ export function PlaceField<Values extends FieldValues & PlaceValues, Output>(
         subtitle={subtitle ?? (optional ? t('common.optional') : null)}
         onPress={() => setChoosing(true)}
       />
-      <FaultLine fault={fieldState.error?.message} />
+      <FaultLine fault={fieldState.error?.message} missing={t('places.propertyMissing')} />
       {preselect && !propertyId && <LikelyProperties onChoose={choose} />}
       {unit && propertyId && (
         <UnitRow

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import { Field, type BoundFieldProps } from '@/components/form';
 import type { KeptPhoto } from '@/services/outbox/kept-photos';
 import { PhotoTray } from './PhotoTray';
@@ -8,6 +9,7 @@ import { PhotoTray } from './PhotoTray';
 export function PhotoField<Values extends FieldValues, Output>(
   props: BoundFieldProps<Values, Output> & { limit: number },
 ): ReactNode {
+  const { t } = useTranslation();
   const { control, name, limit, label, ...frame } = props;
   const { field, fieldState } = useController({ control, name });
   const photos = field.value as KeptPhoto[];
@@ -16,6 +18,7 @@ export function PhotoField<Values extends FieldValues, Output>(
       {...frame}
       label={limit > 1 ? `${label} ${photos.length}/${limit}` : label}
       fault={fieldState.error?.message}
+      missing={t('photos.missing')}
     >
       <PhotoTray photos={photos} onChange={field.onChange} limit={limit} slot={name} />
     </Field>
