@@ -94,3 +94,12 @@ export function confirm(question: Question): Promise<boolean> {
     openQuestion.setState({ current: { ...question, answer } });
   });
 }
+
+/** Asks whether what was entered may be lost. */
+export function confirmLeaving(): Promise<boolean> {
+  return confirm({
+    title: i18n.t('common.leaveQuestion'),
+    action: i18n.t('common.leave'),
+    destructive: true,
+  });
+}

@@ -1,7 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, IconButton, Page, type PageProps } from '@/components/base';
+import { useTextRoom } from '@/hooks/text-scale';
 import { dotted } from '@/utils/formats';
+
+/** What a subtitle and "Draft saved" need to share a line. */
+const ROOM_FOR_BOTH = 380;
 
 interface FormPageProps extends Pick<PageProps, 'title' | 'subtitle' | 'accessories' | 'children'> {
   state: { submit: () => void; saving: boolean; hasDraft: boolean; discard: () => void };
@@ -20,10 +24,12 @@ export function FormPage({
   ...page
 }: FormPageProps): ReactNode {
   const { t } = useTranslation();
+  // A second line in the header would move every field from under the thumb.
+  const hasRoom = useTextRoom() >= ROOM_FOR_BOTH || !subtitle;
   return (
     <Page
       {...page}
-      subtitle={dotted(subtitle, state.hasDraft && t('common.draftSaved'))}
+      subtitle={dotted(subtitle, state.hasDraft && hasRoom && t('common.draftSaved'))}
       accessories={
         <>
           {accessories}

@@ -1,5 +1,5 @@
 import { formatDistance, metresTo } from '@genba/contract';
-import { useCallback, useState, type ReactNode } from 'react';
+import { useCallback, useState, type ComponentProps, type ReactNode } from 'react';
 import { useController, type Control, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Card, ChoiceSheet, IconRow } from '@/components/base';
@@ -24,35 +24,39 @@ interface PlaceFieldProps<Values extends FieldValues, Output> {
   unit?: 'optional' | 'required';
   /** What having no unit is called. */
   noUnitLabel?: string;
+  /** Leads a unit's second line in the list of units. */
+  noteOnUnit?: (unitId: string) => string | false;
   /** While none is chosen, fills in the building that the user stands at, or offers likely ones. */
   preselect?: boolean;
   /** More about the place, at the foot of the card. */
   children?: ReactNode;
 }
 
-function UnitRow({
-  control,
-  propertyId,
-  noneLabel,
-}: {
+interface UnitRowProps extends Pick<PlaceFieldProps<PlaceValues, unknown>, 'noteOnUnit'> {
   control: Control<PlaceValues>;
   propertyId: string;
   noneLabel?: string;
-}): ReactNode {
+}
+
+function UnitRow({ control, propertyId, noneLabel, noteOnUnit }: UnitRowProps): ReactNode {
   const format = useFormats();
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name: 'unitId' });
   const [choosing, setChoosing] = useState(false);
-  const options = [
+  const units = usePack(propertyId).data?.units ?? [];
+  const value = field.value ?? null;
+  const chosen = units.find(({ id }) => id === value);
+  const title = chosen
+    ? format.unit(chosen.number)
+    : (value === null && noneLabel) || t('places.chooseUnit');
+  const options = (): ComponentProps<typeof ChoiceSheet<string | null>>['options'] => [
     ...(noneLabel ? [{ value: null, label: noneLabel }] : []),
-    ...(usePack(propertyId).data?.units ?? []).map(({ id, number, status, tenantLabel }) => ({
+    ...units.map(({ id, number, status, tenantLabel }) => ({
       value: id,
       label: format.unit(number),
-      detail: dotted(t(`terms.unitStatus.${status}`), tenantLabel),
+      detail: dotted(noteOnUnit?.(id), t(`terms.unitStatus.${status}`), tenantLabel),
     })),
   ];
-  const value = field.value ?? null;
-  const title = options.find((option) => option.value === value)?.label ?? t('places.chooseUnit');
   return (
     <>
       <IconRow icon="key" tone="secondary" title={title} onPress={() => setChoosing(true)} />
@@ -60,7 +64,7 @@ function UnitRow({
       {choosing && (
         <ChoiceSheet<string | null>
           title={t('places.chooseUnit')}
-          options={options}
+          options={options()}
           value={value}
           onChoose={field.onChange}
           onClose={() => setChoosing(false)}
@@ -120,6 +124,7 @@ export function PlaceField<Values extends FieldValues & PlaceValues, Output>(
         <UnitRow
           control={control}
           propertyId={propertyId}
+          noteOnUnit={props.noteOnUnit}
           noneLabel={unit === 'optional' ? noUnitLabel : undefined}
         />
       )}

@@ -1,11 +1,12 @@
-import { formatDistance, metresTo, type Position, type Property } from '@genba/contract';
+import { metresTo, type Position, type Property } from '@genba/contract';
 import { FlashList } from '@shopify/flash-list';
 import { useDeferredValue, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Chip, EmptyState, IconRow, Label, Loaded, SearchBox, Sheet } from '@/components/base';
+import { Chip, EmptyState, IconRow, Loaded, SearchBox, Sheet } from '@/components/base';
 import { usePropertyIndex } from '@/hooks/data/directory';
 import { useOfferedProperties } from '@/hooks/forms/offered-properties';
 import { dotted } from '@/utils/formats';
+import { Distance } from './Distance';
 
 interface OfferProps {
   property: Property;
@@ -23,13 +24,7 @@ function Offer({ property, position, isRecent, onChoose }: OfferProps): ReactNod
       tone="neutral"
       title={property.name}
       subtitle={dotted(isRecent && t('places.recent'), property.code, property.address)}
-      trailing={
-        metres === null ? undefined : (
-          <Label bold color="primary">
-            {formatDistance(metres)}
-          </Label>
-        )
-      }
+      trailing={metres === null ? undefined : <Distance metres={metres} />}
       onPress={() => onChoose(property.id)}
     />
   );

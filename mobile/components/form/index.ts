@@ -1,5 +1,6 @@
 export * from './ChoiceField';
 export * from './DateField';
+export * from './Distance';
 export * from './Field';
 export * from './FormPage';
 export * from './MemberField';

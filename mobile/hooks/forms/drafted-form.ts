@@ -39,6 +39,8 @@ export interface DraftedFormOptions<Values, Output> {
 
 export interface DraftedForm<Values extends FieldValues, Output> {
   form: UseFormReturn<Values, unknown, Output>;
+  /** The values that it opened with: the draft's, or the initial ones. */
+  opened: Values;
   /** A second tap, however quick, saves nothing more. */
   submit: () => void;
   saving: boolean;
@@ -66,13 +68,13 @@ export function useDraftedForm<Values extends FieldValues & { id: string }, Outp
   const { drafts } = useWorkspace();
   const { t } = useTranslation();
   const { name: routeName, params } = useRoute();
-  const [defaultValues] = useState(() => ({
+  const [opened] = useState<Values>(() => ({
     ...initial(),
     ...(draftName === null ? undefined : drafts.get(draftName)?.values),
   }));
   const form = useForm<Values, unknown, Output>({
     shouldFocusError: false,
-    defaultValues: defaultValues as DefaultValues<Values>,
+    defaultValues: opened as DefaultValues<Values>,
     resolver: zodResolver(schema as z.ZodType<FieldValues, FieldValues>) as Resolver<
       Values,
       unknown,
@@ -157,6 +159,7 @@ export function useDraftedForm<Values extends FieldValues & { id: string }, Outp
 
   return {
     form,
+    opened,
     saving,
     hasDraft: hasDraft && !unkept,
     finish,

@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWorkspace } from '@/hooks/workspace';
 import type { Shown } from '@/services/cache/overlay';
-import { confirm, describeFault, showFailure } from '@/services/feedback';
+import { confirmLeaving, describeFault, showFailure } from '@/services/feedback';
 import { MOST_MARKS } from '@/services/photos/strokes';
 import { entryOfPhoto, type PhotoEditing } from './editing';
 
@@ -44,8 +44,7 @@ export function useMarkupSession(editing: PhotoEditing | undefined): MarkupSessi
 
   async function cancel(): Promise<void> {
     const untouched = marks === original?.marks && caption === (original.caption ?? '');
-    const question = { title: t('common.leaveQuestion'), action: t('common.leave') };
-    if (untouched || (await confirm({ ...question, destructive: true }))) setOriginal(null);
+    if (untouched || (await confirmLeaving())) setOriginal(null);
   }
 
   return {
