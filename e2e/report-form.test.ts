@@ -105,6 +105,11 @@ test('between buildings the nearest is offered first, and a draft moves only whe
   await expect(resultOf(phone, 'Drains', 'Problem')).toBeChecked();
   await phone.tap('The rest are OK');
   await phone.tap('Submit');
+  await expect(phone.heading('No note or photo for: Drains')).toBeVisible();
+  await phone.page.keyboard.press('Escape');
+  await expect(itemOf(phone, 'Drains').getByText('Add a note or a photo')).toBeVisible();
+  await phone.tap('Submit');
+  await phone.tap('Submit as it is');
   await expect
     .poll(() => company.sato.list('/reports?hasProblems=true'))
     .toMatchObject([{ propertyId: sakura.id, kind: 'cleaning' }]);
@@ -146,6 +151,10 @@ test('an item shows last time’s problem and photo offline, and a refused repor
   );
   await expect(itemOf(phone, 'Entrance')).not.toContainText('Problem last time');
   await expect(itemOf(phone, '浄化槽')).toContainText('Problem last time');
+  await resultOf(phone, 'Common lighting', 'Problem').click();
+  await expect(phone.field('Note on Common lighting')).toHaveValue('球切れ');
+  await resultOf(phone, 'Common lighting', 'OK').click();
+  await expect(phone.field('Note on Common lighting')).toHaveValue('');
   await phone.goOnline();
 
   await itemOf(phone, 'Entrance').getByRole('button', { name: 'Add a note or photo' }).click();

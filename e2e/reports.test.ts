@@ -132,7 +132,7 @@ test('offline, the due view orders buildings, and a saved patrol clears its buil
   await Promise.all([readyOffline(phone), phone.installed()]);
   await phone.goOffline();
   await phone.restart('work?list=reports');
-  await phone.choose('Patrols due');
+  await phone.choose('Due');
   const rows = phone.button(/Last: /);
   // Rows are recycled, so their order in the page is not their order on the screen.
   const shown = () =>

@@ -12,7 +12,7 @@ import { useAmendmentForm } from '@/hooks/reports/amendment-form';
 function Amendment({ report }: { report: Report }): ReactNode {
   const { t } = useTranslation();
   const state = useAmendmentForm(report);
-  const { control, getValues } = state.form;
+  const { control } = state.form;
   return (
     <FormPage
       state={state}
@@ -28,7 +28,7 @@ function Amendment({ report }: { report: Report }): ReactNode {
         />
       )}
       <DateField control={control} name="date" label={t('reports.dateField')} />
-      {getValues('checklist').map(({ id, title }, index) => (
+      {state.opened.checklist.map(({ id, title }, index) => (
         <SectionCard key={id} title={title}>
           <AnswerFields control={control} index={index} title={title} withNote />
         </SectionCard>

@@ -22,6 +22,8 @@ interface AnswerFieldsProps<Values extends FieldValues, Output> {
   index: number;
   title: string;
   withNote: boolean;
+  /** What is known to be wrong with it. It starts the note when the problem is still there. */
+  knownProblem?: string;
 }
 
 /** One checklist item's result and note. */
@@ -29,10 +31,16 @@ export function AnswerFields<Values extends FieldValues & Answers, Output>(
   props: AnswerFieldsProps<Values, Output>,
 ): ReactNode {
   const { t } = useTranslation();
-  const { index, title, withNote } = props;
+  const { index, title, withNote, knownProblem } = props;
   const control = props.control as unknown as Control<Answers>;
   const result = useController({ control, name: `checklist.${index}.result` }).field;
   const { field: note, fieldState } = useController({ control, name: `checklist.${index}.note` });
+  function answer(next: CheckResult): void {
+    result.onChange(next);
+    if (!knownProblem) return;
+    if (next === 'problem' && note.value === '') note.onChange(knownProblem);
+    else if (next !== 'problem' && note.value === knownProblem) note.onChange('');
+  }
   return (
     <>
       <Segmented
@@ -43,7 +51,7 @@ export function AnswerFields<Values extends FieldValues & Answers, Output>(
           tone: resultTones[value],
         }))}
         value={result.value}
-        onChange={result.onChange}
+        onChange={answer}
       />
       {withNote && (
         <Entry

@@ -1,14 +1,8 @@
-import {
-  buildingAt,
-  formatDistance,
-  metresTo,
-  type Property,
-  type ReportKind,
-} from '@genba/contract';
+import { buildingAt, metresTo, type Property, type ReportKind } from '@genba/contract';
 import { useCallback, useEffect, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, EmptyState, IconRow, Label, Loaded, Page, SectionCard } from '@/components/base';
-import { PropertySheet } from '@/components/form';
+import { Distance, PropertySheet } from '@/components/form';
 import { usePropertyIndex } from '@/hooks/data/directory';
 import { nearestFirst, usePosition } from '@/hooks/forms/places';
 import { useAppNavigation } from '@/hooks/navigation';
@@ -89,13 +83,5 @@ export function BuildingChooser({ kind }: { kind: ReportKind }): ReactNode {
         />
       )}
     </Page>
-  );
-}
-
-export function Distance({ metres }: { metres: number }): ReactNode {
-  return (
-    <Label bold color="primary">
-      {formatDistance(metres)}
-    </Label>
   );
 }

@@ -1,17 +1,18 @@
-import type { ReportKind } from '@genba/contract';
+import { reportKinds, type ReportKind } from '@genba/contract';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner, Chip, ChipBar, Label, RecordList } from '@/components/base';
+import { Banner, Chip, ChipBar, RecordList, Segmented } from '@/components/base';
 import { usePosition } from '@/hooks/forms/places';
 import { isDueNow, useDueVisits } from '@/hooks/reports/due-visits';
 import { useAccount } from '@/hooks/workspace';
 import { DueRow } from './DueRow';
+import type { MonthListProps } from './MonthList';
 
-/** Where to go next. `header` scrolls with it. */
-export function DueList({ kind, header }: { kind: ReportKind; header: ReactNode }): ReactNode {
+/** Where to go next. */
+export function DueList({ headerWith }: Pick<MonthListProps, 'headerWith'>): ReactNode {
   const { t } = useTranslation();
   const userId = useAccount().user.id;
-
+  const [kind, setKind] = useState<ReportKind>('patrol');
   const [{ nearest, dueNow, mine }, setSwitches] = useState({
     nearest: false,
     dueNow: false,
@@ -32,6 +33,7 @@ export function DueList({ kind, header }: { kind: ReportKind; header: ReactNode 
     <RecordList
       list={{ ...visits, data }}
       Row={DueRow}
+      subject={kind}
       empty={
         dueNow
           ? { icon: 'checkmark-done', tone: 'success', text: t('reports.nothingDue') }
@@ -40,18 +42,27 @@ export function DueList({ kind, header }: { kind: ReportKind; header: ReactNode 
       onRefresh={nearest ? locate : undefined}
       header={
         <>
-          {header}
+          {headerWith(
+            <Segmented
+              label={t('reports.kind')}
+              options={reportKinds.map((value) => ({
+                value,
+                label: t(`terms.reportKind.${value}`),
+              }))}
+              value={kind}
+              onChange={setKind}
+            />,
+          )}
           <ChipBar>
+            <Chip
+              label={t('reports.dueCount', { total: data?.filter(isDueNow).length ?? 0 })}
+              selected={dueNow}
+              onPress={flip('dueNow')}
+            />
             <Chip label={t('reports.byDistance')} selected={nearest} onPress={flip('nearest')} />
-            <Chip label={t('reports.overdueOnly')} selected={dueNow} onPress={flip('dueNow')} />
             <Chip label={t('common.mine')} selected={mine} onPress={flip('mine')} />
           </ChipBar>
           {nearest && failure && <Banner text={t('reports.distanceUnknown')} />}
-          {data && (
-            <Label variant="detail">
-              {t('reports.dueCount', { total: data.filter(isDueNow).length })}
-            </Label>
-          )}
         </>
       }
     />

@@ -2,12 +2,11 @@ import type { VisitStanding } from '@genba/contract';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge, IconRow, Label, Row } from '@/components/base';
+import { Distance } from '@/components/form';
 import { useFormats } from '@/hooks/formats';
 import { useAppNavigation } from '@/hooks/navigation';
 import type { DueVisit } from '@/hooks/reports/due-visits';
 import type { Tone } from '@/theme';
-
-import { Distance } from './BuildingChooser';
 import { reportIcons } from './ReportRow';
 
 const tones: Record<VisitStanding['state'], Tone> = {

@@ -1,32 +1,31 @@
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Button, Chip, Fault, IconButton, Label, Row, SectionCard } from '@/components/base';
 import { PhotoTray } from '@/components/photos/PhotoTray';
 import { useAppNavigation } from '@/hooks/navigation';
-import type { EarlierProblem } from '@/hooks/reports/checklists';
+import type { ItemPast } from '@/hooks/reports/earlier-visits';
 import { useItemRepairs } from '@/hooks/reports/item-repairs';
 import type { ReportForm } from '@/hooks/reports/report-form';
+import { isUndescribed } from '@/hooks/reports/report-values';
 import { AnswerFields } from './AnswerFields';
 import { LastTime } from './LastTime';
 import { LinkedRepairs } from './LinkedRepairs';
 
-interface ItemProps {
-  propertyId: string;
-  state: ReportForm;
+interface ItemProps extends Pick<ReportForm, 'form' | 'propertyId'> {
   index: number;
+  past: ItemPast;
 }
 
 /** A repair can name only a saved report, so it follows Submit. An urgent one goes ahead alone. */
-function RepairOffer({ state: { form, knownFaults }, index, propertyId }: ItemProps): ReactNode {
+function RepairOffer({ form: { control }, index, propertyId, past }: ItemProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { control, getValues } = form;
   const wanted = useController({ control, name: `checklist.${index}.repairWanted` }).field;
-  const reportItemId = getValues(`checklist.${index}.id`);
-  const repairs = useItemRepairs({ id: getValues('id'), propertyId }, { openOnly: true });
-  if (repairs(reportItemId).length > 0) return <LinkedRepairs repairs={repairs(reportItemId)} />;
+  const [id, reportItemId] = useWatch({ control, name: ['id', `checklist.${index}.id`] });
+  const repairs = useItemRepairs({ id, propertyId }, { openOnly: true })(reportItemId);
+  if (repairs.length > 0) return <LinkedRepairs repairs={repairs} />;
 
   function fileNow(): void {
     wanted.onChange(false);
@@ -34,9 +33,7 @@ function RepairOffer({ state: { form, knownFaults }, index, propertyId }: ItemPr
   }
   return (
     <View>
-      {Boolean(knownFaults[index]?.length) && (
-        <Label variant="detail">{t('reports.alreadyLogged')}</Label>
-      )}
+      {past.faults.length > 0 && <Label variant="detail">{t('reports.alreadyLogged')}</Label>}
       <Row>
         <Chip
           icon={wanted.value ? 'checkmark' : 'construct'}
@@ -46,10 +43,8 @@ function RepairOffer({ state: { form, knownFaults }, index, propertyId }: ItemPr
         />
       </Row>
       {wanted.value && (
-        <Row>
-          <Label variant="detail" style={styles.hint}>
-            {t('reports.repairFollows')}
-          </Label>
+        <Row wrap>
+          <Label variant="detail">{t('reports.repairFollows')}</Label>
           <Button variant="plain" tone="danger" label={t('reports.repairNow')} onPress={fileNow} />
         </Row>
       )}
@@ -57,26 +52,27 @@ function RepairOffer({ state: { form, knownFaults }, index, propertyId }: ItemPr
   );
 }
 
-interface ItemCardProps extends ItemProps {
-  earlier: EarlierProblem | undefined;
+interface ItemCardProps extends ItemProps, Pick<ReportForm, 'pointedOut'> {
   /** How many more photos the report can take. */
   room: number;
 }
 
-export function ItemCard({ earlier, room, ...props }: ItemCardProps): ReactNode {
+export const ItemCard = memo(function ItemCard(card: ItemCardProps): ReactNode {
   const { t } = useTranslation();
-  const { state, index, propertyId } = props;
-  const { control, setValue } = state.form;
-  const { id, title, result, note, detailed } = useWatch({ control, name: `checklist.${index}` });
-  const photos = useController({ control, name: `checklist.${index}.photos` }).field;
+  const { room, pointedOut, ...props } = card;
+  const { form, index, propertyId, past } = props;
+  const { control, setValue } = form;
+  const item = useWatch({ control, name: `checklist.${index}` });
+  const { id, title, result, note, photos, detailed } = item;
   // Those of the last visit are shown with it.
-  const olderFaults = (state.knownFaults[index] ?? []).filter(
-    ({ reportItemId }) => reportItemId !== earlier?.item.id,
-  );
+  const olderFaults = past.faults.filter((fault) => fault.reportItemId !== past.problem?.item.id);
   const [isOpen, setOpen] = useState(false);
-  const hasDetail = detailed || result === 'problem' || note !== '' || photos.value.length > 0;
+  const hasDetail = detailed || result === 'problem' || note !== '' || photos.length > 0;
   // It never closes again: that would take away the keyboard, or a photo that is being prepared.
   if (hasDetail && !isOpen) setOpen(true);
+  const lack =
+    (pointedOut !== null && result === null && t('reports.needsAnswer')) ||
+    (pointedOut === 'details' && isUndescribed(item) && t('reports.needsDetail'));
   return (
     <SectionCard
       title={title}
@@ -90,29 +86,31 @@ export function ItemCard({ earlier, room, ...props }: ItemCardProps): ReactNode 
         )
       }
     >
-      {earlier && <LastTime {...earlier} propertyId={propertyId} />}
-      <LinkedRepairs repairs={olderFaults} />
-      <AnswerFields control={control} index={index} title={title} withNote={isOpen} />
-      {state.pointsOutGaps && result === null && (
+      {past.problem && <LastTime {...past.problem} propertyId={propertyId} />}
+      {olderFaults.length > 0 && <LinkedRepairs repairs={olderFaults} />}
+      <AnswerFields
+        control={control}
+        index={index}
+        title={title}
+        withNote={isOpen}
+        knownProblem={past.problem?.item.note ?? past.faults[0]?.description}
+      />
+      {lack && (
         <Fault>
           <Label variant="detail" bold color="danger">
-            {t('reports.needsAnswer')}
+            {lack}
           </Label>
         </Fault>
       )}
       {isOpen && (
         <PhotoTray
           slot={id}
-          photos={photos.value}
-          onChange={photos.onChange}
-          limit={photos.value.length + room}
+          photos={photos}
+          onChange={(next) => setValue(`checklist.${index}.photos`, next)}
+          limit={photos.length + room}
         />
       )}
       {result === 'problem' && <RepairOffer {...props} />}
     </SectionCard>
   );
-}
-
-const styles = StyleSheet.create({
-  hint: { flex: 1 },
 });

@@ -7,11 +7,11 @@ import { useFormats, useToday } from '@/hooks/formats';
 import { useReportList, type ReportNarrowing } from '@/hooks/reports/report-list';
 import { OwnerPdfSheet } from './OwnerPdfSheet';
 import { ReportFilters } from './ReportFilters';
-import { ReportRow } from './ReportRow';
+import { ReportRow, VisitRow } from './ReportRow';
 
-interface MonthListProps {
-  /** Scrolls with the list. */
-  header: ReactNode;
+export interface MonthListProps {
+  /** What scrolls above the list, with the list's own control in it. */
+  headerWith: (control: ReactNode) => ReactNode;
   narrowing: ReportNarrowing;
   onNarrow: (narrowing: ReportNarrowing) => void;
   /** The list belongs to one property, which is then no filter. */
@@ -19,7 +19,7 @@ interface MonthListProps {
 }
 
 export function MonthList({
-  header,
+  headerWith,
   narrowing,
   onNarrow,
   fixedProperty,
@@ -37,12 +37,13 @@ export function MonthList({
     <>
       <RecordList
         list={reports}
-        Row={ReportRow}
+        Row={property ? VisitRow : ReportRow}
         empty={{ icon: 'walk', text: t(isFiltered ? 'common.noMatches' : 'reports.noneThisMonth') }}
         header={
           <>
-            {header}
-            <Pager title={format.month(month)} onStep={(by) => setMonthsAway(monthsAway + by)} />
+            {headerWith(
+              <Pager title={format.month(month)} onStep={(by) => setMonthsAway(monthsAway + by)} />,
+            )}
             <ReportFilters value={narrowing} onChange={onNarrow} withProperty={!fixedProperty} />
             {reports.partial && <Banner text={t('reports.onlyKept')} />}
             {property && Boolean(reports.data?.length) && (

@@ -7,16 +7,48 @@ import { DateField, FormPage, PlaceField, TextField } from '@/components/form';
 import { PhotoField } from '@/components/photos/PhotoField';
 import { usePropertyIndex } from '@/hooks/data/directory';
 import { useFormats, useToday } from '@/hooks/formats';
-import { useChecklists, useEarlierProblems } from '@/hooks/reports/checklists';
-import { useReportForm } from '@/hooks/reports/report-form';
-import type { ReportValues } from '@/hooks/reports/report-values';
+import { useChecklists } from '@/hooks/reports/checklists';
+import { useReportForm, type ReportForm } from '@/hooks/reports/report-form';
+import { answeredCountOf, allPhotosOf, type ReportValues } from '@/hooks/reports/report-values';
 import type { OutboxEntry } from '@/services/outbox/entries';
-
 import { ItemCard } from './ItemCard';
 import { LastTime } from './LastTime';
 import { VisitCard } from './VisitCard';
 
 const ITEMS_IN_VIEW = 4;
+
+// These two watch the answers themselves, so that an answer does not draw the whole form again.
+
+function Progress({ state: { form, opened } }: { state: ReportForm }): ReactNode {
+  const { t } = useTranslation();
+  const answered = useWatch({ control: form.control, compute: answeredCountOf });
+  const total = opened.checklist.length;
+  return (
+    <Label
+      variant="strong"
+      maxFontSizeMultiplier={1.4}
+      aria-label={t('reports.progress', { answered, total })}
+    >
+      {answered}/{total}
+    </Label>
+  );
+}
+
+function RestOkButton({ state: { form, markRestOk } }: { state: ReportForm }): ReactNode {
+  const { t } = useTranslation();
+  const isComplete = useWatch({
+    control: form.control,
+    compute: (values: ReportValues) => answeredCountOf(values) === values.checklist.length,
+  });
+  return (
+    <Button
+      variant="outline"
+      label={t('reports.restOk')}
+      disabled={isComplete}
+      onPress={markRestOk}
+    />
+  );
+}
 
 interface ReportEditorProps {
   start: ReportValues;
@@ -27,41 +59,26 @@ export function ReportEditor({ start, corrected }: ReportEditorProps): ReactNode
   const { t } = useTranslation();
   const [format, today] = [useFormats(), useToday()];
   const state = useReportForm(start, corrected);
-  const { control, getValues, setValue } = state.form;
-  const [propertyId, date, photos] = useWatch({ control, name: ['propertyId', 'date', 'photos'] });
-  const { kind, checklist } = getValues();
-  const earlier = useEarlierProblems(getValues());
+  const { form, opened, propertyId, date, earlier, pointedOut } = state;
+  const { control, setValue } = form;
+  const generalPhotos = useWatch({ control, name: 'photos' });
+  const room = useWatch({
+    control,
+    compute: (values: ReportValues) => limits.photosPerParent - allPhotosOf(values).length,
+  });
   const property = usePropertyIndex().data?.byId.get(propertyId);
   const { missing } = useChecklists();
-  const room = limits.photosPerParent - state.photoCount;
-  const progress = { answered: state.answered, total: checklist.length };
-  const cards = checklist.map((item, index) => (
-    <ItemCard
-      key={item.id}
-      {...{ state, index, propertyId, room }}
-      earlier={earlier.byItem[index]}
-    />
+  const cards = earlier.byItem.map((past, index) => (
+    <ItemCard key={index} {...{ form, index, propertyId, past, room, pointedOut }} />
   ));
   return (
     <FormPage
       state={state}
-      title={t(`reports.title.${kind}`)}
+      title={t(`reports.title.${opened.kind}`)}
       subtitle={property?.name}
-      accessories={
-        <Label variant="strong" aria-label={t('reports.progress', progress)}>
-          {progress.answered}/{progress.total}
-        </Label>
-      }
+      accessories={<Progress state={state} />}
       submitLabel={t('reports.submit')}
-      secondary={
-        <Button
-          grow
-          variant="outline"
-          label={t('reports.restOk')}
-          disabled={progress.answered === progress.total}
-          onPress={state.markRestOk}
-        />
-      }
+      secondary={<RestOkButton state={state} />}
     >
       {date !== today && (
         <Banner
@@ -74,15 +91,15 @@ export function ReportEditor({ start, corrected }: ReportEditorProps): ReactNode
         />
       )}
       {missing && <Banner text={t('reports.builtInList')} />}
-      {corrected ? <PlaceField control={control} /> : <VisitCard state={state} date={date} />}
+      {corrected ? <PlaceField control={control} /> : <VisitCard state={state} />}
       {cards.slice(0, ITEMS_IN_VIEW)}
-      {earlier.others.map((problem) => (
-        <SectionCard key={problem.item.id} title={problem.item.title}>
-          <LastTime {...problem} propertyId={propertyId} />
-        </SectionCard>
-      ))}
       <BelowFold>
         {cards.slice(ITEMS_IN_VIEW)}
+        {earlier.others.map((problem) => (
+          <SectionCard key={problem.item.id} title={problem.item.title}>
+            <LastTime {...problem} propertyId={propertyId} />
+          </SectionCard>
+        ))}
         <TextField
           control={control}
           name="note"
@@ -94,7 +111,7 @@ export function ReportEditor({ start, corrected }: ReportEditorProps): ReactNode
           control={control}
           name="photos"
           label={t('reports.generalPhotos')}
-          limit={photos.length + room}
+          limit={generalPhotos.length + room}
           optional
         />
         <DateField control={control} name="date" label={t('reports.dateField')} />

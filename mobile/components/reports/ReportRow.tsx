@@ -10,25 +10,32 @@ import { dotted } from '@/utils/formats';
 
 export const reportIcons: Record<ReportKind, IconName> = { patrol: 'walk', cleaning: 'sparkles' };
 
-export const ReportRow = memo(function ReportRow({ item }: { item: Shown<'reports'> }): ReactNode {
+interface ReportRowProps {
+  item: Shown<'reports'>;
+  /** The list is one building's, so the visit takes the place of the building's name. */
+  atBuilding?: boolean;
+}
+
+export const ReportRow = memo(function ReportRow({ item, atBuilding }: ReportRowProps): ReactNode {
   const { t } = useTranslation();
   const [navigation, format] = [useAppNavigation(), useFormats()];
   const problems = problemCountOf(item);
+  const visit = dotted(t(`terms.reportKind.${item.kind}`), format.day(item.date));
   return (
     <IconRow
       icon={reportIcons[item.kind]}
       leading={
         item.thumbnailUrl && <RowThumbnail url={item.thumbnailUrl} marked={item.thumbnailMarks} />
       }
-      title={item.propertyName}
-      subtitle={dotted(t(`terms.reportKind.${item.kind}`), format.day(item.date), item.authorName)}
+      title={atBuilding ? visit : item.propertyName}
+      subtitle={dotted(!atBuilding && visit, item.authorName)}
       onPress={() => navigation.push('Report', { id: item.id })}
     >
       <Row wrap gap="xs">
         <DeliveryBadge delivery={item.delivery} />
         {item.authorType === 'vendor' && <Badge tone="secondary" label={t('common.vendor')} />}
         {problems > 0 ? (
-          <Badge tone="danger" label={`${t('terms.checkResult.problem')} ${problems}`} />
+          <Badge tone="danger" label={t('reports.problemCount', { total: problems })} />
         ) : (
           item.checklist.length > 0 && <Badge tone="success" label={t('reports.noProblems')} />
         )}
@@ -39,3 +46,7 @@ export const ReportRow = memo(function ReportRow({ item }: { item: Shown<'report
     </IconRow>
   );
 });
+
+export function VisitRow({ item }: ReportRowProps): ReactNode {
+  return <ReportRow item={item} atBuilding />;
+}

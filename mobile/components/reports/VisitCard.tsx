@@ -11,9 +11,13 @@ import { useVisitSwitch } from '@/hooks/reports/visit-switch';
 import { dotted } from '@/utils/formats';
 
 /** A new report's building and kind. What was entered follows to another building only when asked to. */
-export function VisitCard({ state, date }: { state: ReportForm; date: string }): ReactNode {
+export function VisitCard({ state }: { state: ReportForm }): ReactNode {
   const { t } = useTranslation();
-  const { id: ownId, propertyId, kind } = state.form.getValues();
+  const {
+    opened: { id: ownId, kind },
+    propertyId,
+    date,
+  } = state;
   const { open, canMoveTo, moveTo } = useVisitSwitch(state);
   const [format, byId] = [useFormats(), usePropertyIndex().data?.byId];
   const today = useToday();

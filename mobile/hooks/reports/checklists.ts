@@ -1,6 +1,5 @@
-import { languages, titlesFor, type ChecklistItem, type ReportKind } from '@genba/contract';
+import { titlesFor, type ReportKind } from '@genba/contract';
 import { useState } from 'react';
-import { usePack } from '@/hooks/data/packs';
 import { useAllRecords } from '@/hooks/data/records';
 import { useLanguage, useToday } from '@/hooks/formats';
 import { useWorkspace } from '@/hooks/workspace';
@@ -37,52 +36,4 @@ export function useBlankReport(
     setMade({ from, blank: begun ?? blankReport({ ...visit, date }, titles) });
   }
   return made?.blank;
-}
-
-export interface EarlierProblem {
-  reportId: string;
-  date: string;
-  item: ChecklistItem;
-}
-
-/** The built-in items are the same ones in whichever language a phone showed them. */
-function sameItemKey(title: string, kind: ReportKind): string | number {
-  const places = languages.map((language) =>
-    titlesFor([], { kind, propertyId: '', language }).indexOf(title),
-  );
-  return places.find((place) => place >= 0) ?? title;
-}
-
-export interface EarlierProblems {
-  /** In the checklist's order. */
-  byItem: (EarlierProblem | undefined)[];
-  /** Of items that this checklist no longer has. */
-  others: EarlierProblem[];
-}
-
-/** What the building's last visit of this kind found wrong. */
-export function useEarlierProblems({
-  id,
-  propertyId,
-  kind,
-  date,
-  checklist,
-}: ReportValues): EarlierProblems {
-  const last = usePack(propertyId).data?.latestReports.find(
-    (report) => report.kind === kind && report.id !== id && report.date <= date,
-  );
-  if (!last) return { byItem: [], others: [] };
-  const unmatched = last.checklist.map((item) => ({
-    itemKey: sameItemKey(item.title, kind),
-    reportId: last.id,
-    date: last.date,
-    item,
-  }));
-  const isProblem = (one?: EarlierProblem): boolean => one?.item.result === 'problem';
-  const byItem = checklist.map(({ title }) => {
-    const key = sameItemKey(title, kind);
-    const index = unmatched.findIndex((one) => one.itemKey === key);
-    return index < 0 ? undefined : unmatched.splice(index, 1).find(isProblem);
-  });
-  return { byItem, others: unmatched.filter(isProblem) };
 }

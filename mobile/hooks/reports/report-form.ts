@@ -10,28 +10,28 @@ import { useEntryPlace } from '@/hooks/forms/places';
 import { useAppNavigation, useGoBack } from '@/hooks/navigation';
 import { intakeReminder } from '@/hooks/repairs/intake-form';
 import { useWorkspace } from '@/hooks/workspace';
-import type { Shown } from '@/services/cache/overlay';
 import { confirm, pointAtFault, showFailure, showNotice } from '@/services/feedback';
 import type { OutboxEntry } from '@/services/outbox/entries';
 import { photoIntent } from '@/services/outbox/kept-photos';
-import { useKnownFaults } from './known-faults';
+import { useEarlierVisits, type EarlierVisits } from './earlier-visits';
 import {
-  answeredCountOf,
+  allPhotosOf,
   inputOf,
-  photosOf,
+  isUndescribed,
   reportDraftName,
   type ReportValues,
 } from './report-values';
 
 export interface ReportForm extends DraftedForm<ReportValues, ReportInput> {
-  answered: number;
-  photoCount: number;
-  /** Submit was tapped too early, so the items without an answer are pointed out. */
-  pointsOutGaps: boolean;
-  /** The repairs that are open from earlier visits, by item. */
-  knownFaults: Shown<'repairs'>[][];
+  propertyId: string;
+  date: string;
+  earlier: EarlierVisits;
+  /** What the items were found to lack when Submit was tapped. */
+  pointedOut: 'answers' | 'details' | null;
   markRestOk: () => void;
 }
+
+const listed = (items: { title: string }[]): string => items.map(({ title }) => title).join(' / ');
 
 /** `start` is what it holds when there is no draft. `corrected` is the queued report that it replaces. */
 export function useReportForm(start: ReportValues, corrected?: OutboxEntry): ReportForm {
@@ -39,7 +39,7 @@ export function useReportForm(start: ReportValues, corrected?: OutboxEntry): Rep
   const [enqueue, placeOf, today] = [useEnqueue(), useEntryPlace(), useToday()];
   const [navigation, goBack] = [useAppNavigation(), useGoBack()];
   const { drafts } = useWorkspace();
-  const [pointsOutGaps, setPointsOutGaps] = useState(false);
+  const [pointedOut, setPointedOut] = useState<ReportForm['pointedOut']>(null);
 
   const state: DraftedForm<ReportValues, ReportInput> = useDraftedForm<ReportValues, ReportInput>({
     draftName: corrected ? null : reportDraftName(start),
@@ -49,13 +49,18 @@ export function useReportForm(start: ReportValues, corrected?: OutboxEntry): Rep
     ),
     initial: () => start,
     async save(report, values) {
+      if (!(await mayStayUndescribed(values))) return false;
       const payload = { ...report, createdAt: corrected?.savedAt ?? new Date().toISOString() };
       const parent = { parentType: 'report', parentId: report.id } as const;
       await enqueue(
-        [{ kind: 'report', payload }, ...photosOf(values).map((one) => photoIntent(one, parent))],
+        [
+          { kind: 'report', payload },
+          ...allPhotosOf(values).map((one) => photoIntent(one, parent)),
+        ],
         await placeOf(report.propertyId),
         { correcting: corrected !== undefined },
       );
+      return true;
     },
     onSaved({ id, propertyId }) {
       showNotice(t('reports.saved'));
@@ -75,43 +80,57 @@ export function useReportForm(start: ReportValues, corrected?: OutboxEntry): Rep
   });
 
   const { control, getValues, setValue } = state.form;
-  const knownFaults = useKnownFaults(getValues());
+  const [propertyId, date] = useWatch({ control, name: ['propertyId', 'date'] });
+  const earlier = useEarlierVisits({ ...state.opened, propertyId, date });
 
-  function pointOutGaps(): void {
-    setPointsOutGaps(true);
+  function pointOut(lack: 'answers' | 'details'): void {
+    setPointedOut(lack);
     pointAtFault();
+  }
+
+  async function mayStayUndescribed({ checklist }: ReportValues): Promise<boolean> {
+    const bare = checklist.filter(isUndescribed);
+    if (bare.length === 0) return true;
+    const goesOn = await confirm({
+      title: t('reports.undescribed', { items: listed(bare) }),
+      message: t('reports.undescribedHint'),
+      action: t('reports.submitAnyway'),
+      decline: t('reports.describe'),
+    });
+    if (!goesOn) pointOut('details');
+    return goesOn;
   }
 
   /** What is known to be broken is passed only on the user's word. */
   async function markRestOk(): Promise<void> {
     const gaps = getValues('checklist').flatMap(({ result, title }, index) =>
-      result === null ? [{ index, title, isBroken: Boolean(knownFaults[index]?.length) }] : [],
+      result === null
+        ? [{ index, title, isBroken: Boolean(earlier.byItem[index]?.faults.length) }]
+        : [],
     );
     const pass = ({ index }: { index: number }): void =>
       setValue(`checklist.${index}.result`, 'ok');
     gaps.filter(({ isBroken }) => !isBroken).forEach(pass);
     const broken = gaps.filter(({ isBroken }) => isBroken);
     if (broken.length === 0) return;
-    const items = broken.map(({ title }) => title).join(' / ');
     const question = {
-      title: t('reports.stillOpen', { items }),
+      title: t('reports.stillOpen', { items: listed(broken) }),
       message: t('reports.stillOpenHint'),
+      action: t('reports.okNow'),
+      decline: t('reports.notYet'),
     };
-    if (await confirm({ ...question, action: t('reports.okNow') })) broken.forEach(pass);
-    else pointOutGaps();
+    if (await confirm(question)) broken.forEach(pass);
+    else pointOut('answers');
   }
 
   return {
     ...state,
-    pointsOutGaps,
-    answered: useWatch({ control, compute: answeredCountOf }),
-    photoCount: useWatch({ control, compute: (values: ReportValues) => photosOf(values).length }),
-    knownFaults,
+    ...{ propertyId, date, earlier, pointedOut },
     markRestOk: () => void markRestOk(),
     submit() {
       const gaps = getValues('checklist').filter(({ result }) => result === null);
       if (!gaps[0]) return state.submit();
-      pointOutGaps();
+      pointOut('answers');
       showFailure(t('reports.unanswered', { total: gaps.length, first: gaps[0].title }));
     },
   };

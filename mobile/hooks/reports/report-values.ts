@@ -1,7 +1,7 @@
 import type { CheckResult, ReportKind } from '@genba/contract';
 import { newId } from '@/services/device/ids';
 import type { Draft } from '@/services/outbox/drafts';
-import type { OutboxEntry } from '@/services/outbox/entries';
+import { photosOf, type OutboxEntry } from '@/services/outbox/entries';
 import type { KeptPhoto } from '@/services/outbox/kept-photos';
 
 export interface ItemValues {
@@ -58,12 +58,17 @@ export function blankReport(
   return { ...visit, id: newId(), checklist: titles.map(blankItem), note: '', photos: [] };
 }
 
-export function photosOf({ checklist, photos }: ReportValues): KeptPhoto[] {
+export function allPhotosOf({ checklist, photos }: ReportValues): KeptPhoto[] {
   return [...checklist.flatMap((item) => item.photos), ...photos];
 }
 
 export function answeredCountOf({ checklist }: Pick<ReportValues, 'checklist'>): number {
   return checklist.filter((item) => item.result !== null).length;
+}
+
+/** A problem that tells its reader nothing. */
+export function isUndescribed({ result, note, photos }: ItemValues): boolean {
+  return result === 'problem' && !note.trim() && photos.length === 0;
 }
 
 /** Another building's checklist with what was entered so far. An entry that it has no item for stays. */
@@ -82,7 +87,7 @@ export function inputOf(values: ReportValues): object {
   return {
     ...values,
     checklist: values.checklist.map((item) => ({ ...item, photoIds: idsOf(item.photos) })),
-    photoIds: idsOf(photosOf(values)),
+    photoIds: idsOf(allPhotosOf(values)),
   };
 }
 
@@ -91,7 +96,7 @@ export function valuesOfEntry({ steps }: OutboxEntry): ReportValues | null {
   const [first] = steps;
   if (first?.kind !== 'report') return null;
   const { checklist, photoIds, createdAt, ...report } = first.payload;
-  const photos = steps.flatMap((step) => (step.kind === 'photo' ? [step.payload] : []));
+  const photos = photosOf(steps);
   const onItems = new Set(checklist.flatMap((item) => item.photoIds));
   return {
     ...report,

@@ -16,13 +16,12 @@ export interface VisitSwitch {
   moveTo: (propertyId: string) => void;
 }
 
-export function useVisitSwitch({ form, hasDraft }: ReportForm): VisitSwitch {
+export function useVisitSwitch({ form, hasDraft, opened: { kind } }: ReportForm): VisitSwitch {
   const [navigation, { drafts }, { titlesAt }] = [
     useAppNavigation(),
     useWorkspace(),
     useChecklists(),
   ];
-  const kind = form.getValues('kind');
 
   async function moveTo(propertyId: string): Promise<void> {
     await photosSettled();

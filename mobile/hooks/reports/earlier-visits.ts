@@ -1,0 +1,59 @@
+import { languages, titlesFor, type ChecklistItem, type ReportKind } from '@genba/contract';
+import { useMemo } from 'react';
+import { usePack } from '@/hooks/data/packs';
+import type { Shown } from '@/services/cache/overlay';
+import type { ReportValues } from './report-values';
+
+export interface EarlierProblem {
+  reportId: string;
+  date: string;
+  item: ChecklistItem;
+}
+
+/** What is already known of one checklist item at a building. */
+export interface ItemPast {
+  /** What the last visit of this kind found wrong with it. */
+  problem?: EarlierProblem;
+  /** The repairs that are still open from any earlier visit. */
+  faults: Shown<'repairs'>[];
+}
+
+export interface EarlierVisits {
+  /** In the checklist's order. */
+  byItem: ItemPast[];
+  /** The last visit's problems with items that this checklist no longer has. */
+  others: EarlierProblem[];
+}
+
+/** The built-in items are the same ones in whichever language a phone showed them. */
+function itemKeysOf(kind: ReportKind): (title: string) => string | number {
+  const builtIn = languages.map((language) => titlesFor([], { kind, propertyId: '', language }));
+  return (title) => builtIn.map((titles) => titles.indexOf(title)).find((at) => at >= 0) ?? title;
+}
+
+export function useEarlierVisits(
+  visit: Pick<ReportValues, 'id' | 'propertyId' | 'kind' | 'date' | 'checklist'>,
+): EarlierVisits {
+  const { id, propertyId, kind, date, checklist } = visit;
+  const pack = usePack(propertyId).data;
+  return useMemo(() => {
+    const keyOf = itemKeysOf(kind);
+    const last = pack?.latestReports.find(
+      (report) => report.kind === kind && report.id !== id && report.date <= date,
+    );
+    const unmatched = last?.checklist.map((item) => ({ reportId: last.id, date: last.date, item }));
+    const isProblem = ({ item }: EarlierProblem): boolean => item.result === 'problem';
+
+    const byItem = checklist.map(({ id: itemId, title }): ItemPast => {
+      const at = unmatched?.findIndex(({ item }) => keyOf(item.title) === keyOf(title)) ?? -1;
+      const problem = at < 0 ? undefined : unmatched?.splice(at, 1).find(isProblem);
+      // A repair that came of an item has the item's title as its place, however long ago that was.
+      const faults = (pack?.openRepairs ?? []).filter(
+        ({ reportItemId, place }) =>
+          reportItemId !== itemId && (reportItemId === problem?.item.id || place === title),
+      );
+      return { problem, faults };
+    });
+    return { byItem, others: unmatched?.filter(isProblem) ?? [] };
+  }, [pack, id, kind, date, checklist]);
+}
