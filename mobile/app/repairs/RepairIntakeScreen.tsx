@@ -1,7 +1,7 @@
 import { limits } from '@genba/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Page, Spinner } from '@/components/base';
+import { BelowFold, Page, Spinner } from '@/components/base';
 import { FormPage, PlaceField, ResumedDraft } from '@/components/form';
 import { PhotoField } from '@/components/photos/PhotoField';
 import { AlreadyOpen } from '@/components/repairs/AlreadyOpen';
@@ -25,7 +25,7 @@ function Intake({ params, prefill }: { params: IntakeParams; prefill: IntakePref
     >
       {!params.propertyId && !params.correct && (
         <ResumedDraft
-          propertyId={form.getValues('propertyId')}
+          propertyId={intake.opened.propertyId}
           onStartAnother={(propertyId) => navigation.replace('RepairIntake', { propertyId })}
         />
       )}
@@ -40,13 +40,15 @@ function Intake({ params, prefill }: { params: IntakeParams; prefill: IntakePref
       {!params.correct && <AlreadyOpen intake={intake} />}
       <KindFields control={form.control} />
       <DescriptionField form={form} />
-      <PhotoField
-        control={form.control}
-        name="photos"
-        label={t('photos.title')}
-        limit={limits.photosAtIntake}
-      />
-      <OptionalDetails form={form} />
+      <BelowFold>
+        <PhotoField
+          control={form.control}
+          name="photos"
+          label={t('photos.title')}
+          limit={limits.photosAtIntake}
+        />
+        <OptionalDetails form={form} />
+      </BelowFold>
     </FormPage>
   );
 }

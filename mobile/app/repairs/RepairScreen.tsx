@@ -4,6 +4,7 @@ import { BelowFold, Loaded, Page } from '@/components/base';
 import { CommentComposer, CommentThread } from '@/components/comments/CommentThread';
 import { UnsentActions } from '@/components/form';
 import { PhotoSection } from '@/components/photos/PhotoSection';
+import { RepairDetails } from '@/components/repairs/RepairDetails';
 import { SourceReport, UnitRepairs } from '@/components/repairs/RepairLinks';
 import { RepairProgress } from '@/components/repairs/RepairProgress';
 import { RepairSummary } from '@/components/repairs/RepairSummary';
@@ -38,6 +39,7 @@ export function RepairScreen({ route, navigation }: ScreenProps<'Repair'>): Reac
             {arrived && <RepairProgress repair={arrived} />}
             <BelowFold>
               <PhotoSection phased parentType="repair" parent={repair} place={repair} />
+              <RepairDetails repair={repair} />
               <CommentThread {...parent} />
               {repair.reportId && (
                 <SourceReport reportId={repair.reportId} propertyId={repair.propertyId} />

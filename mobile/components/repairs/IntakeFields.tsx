@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Card, Chip, ChipBar, Icon, IconRow, Row, Segmented } from '@/components/base';
 import { Field, TextField } from '@/components/form';
 import type { IntakeForm } from '@/hooks/repairs/intake-form';
+import { useTextRoom } from '@/hooks/text-scale';
 import { VisitFields } from './RepairFields';
 
 type FormProps = Pick<IntakeForm, 'form'>;
@@ -31,6 +32,18 @@ export function CommonPlaces({ form: { control, setValue } }: FormProps): ReactN
   );
 }
 
+/** With less room than this, each phrase would take a line of its own. */
+const ROOM_FOR_TWO = 360;
+
+function Phrases({ children }: { children: ReactNode }): ReactNode {
+  if (useTextRoom() < ROOM_FOR_TWO) return <ChipBar>{children}</ChipBar>;
+  return (
+    <Row wrap gap="xs">
+      {children}
+    </Row>
+  );
+}
+
 export function DescriptionField({ form: { control, getValues, setValue } }: FormProps): ReactNode {
   const { t } = useTranslation();
   const category = useWatch({ control, name: 'category' });
@@ -42,11 +55,12 @@ export function DescriptionField({ form: { control, getValues, setValue } }: For
     <TextField
       control={control}
       name="description"
+      placeholder={t('repairs.describe')}
       label={t('repairs.fields.description')}
       multiline
     >
       {category && (
-        <Row wrap gap="xs">
+        <Phrases>
           {t(`repairs.phrases.${category}`, { returnObjects: true }).map((phrase) => (
             <Chip
               key={phrase}
@@ -55,7 +69,7 @@ export function DescriptionField({ form: { control, getValues, setValue } }: For
               onPress={() => append(phrase)}
             />
           ))}
-        </Row>
+        </Phrases>
       )}
     </TextField>
   );
@@ -72,7 +86,10 @@ export function OptionalDetails({ form: { control, getValues, setValue } }: Form
       (value) => value !== null,
     ),
   );
-  const { errors } = useFormState({ control });
+  const { errors } = useFormState({
+    control,
+    name: ['reporterName', 'reporterPhone', 'contractor'],
+  });
   const mayEnter = useWatch({ control, name: 'mayEnter' });
   const open =
     unfolded || Boolean(errors.reporterPhone ?? errors.reporterName ?? errors.contractor);

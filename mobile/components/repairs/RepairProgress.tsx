@@ -21,6 +21,7 @@ export function RepairProgress({ repair }: { repair: Repair }): ReactNode {
     const question = {
       title: t('repairs.cancelQuestion'),
       action: t('repairs.cancelAnswer'),
+      decline: t('repairs.keepOpen'),
       destructive: true,
     };
     if (next !== 'cancelled' || (await confirm(question)))

@@ -9,6 +9,7 @@ import { useState } from 'react';
 import { useForm, type Control } from 'react-hook-form';
 import type { z } from 'zod';
 import { useOnlineAction } from '@/hooks/data/online-action';
+import { confirmLeaving } from '@/services/feedback';
 
 export interface RepairChanges {
   /** Resolves to whether it was applied. A change against an older version is refused, with a message. */
@@ -32,10 +33,12 @@ type DetailValues = z.input<typeof repairChangeInput>;
 export interface RepairDetailsForm {
   control: Control<DetailValues, unknown, RepairChangeInput>;
   submit: () => void;
+  /** Asks first if anything was changed. */
+  leave: () => void;
   busy: boolean;
 }
 
-export function useRepairDetailsForm(repair: Repair, onSaved: () => void): RepairDetailsForm {
+export function useRepairDetailsForm(repair: Repair, onDone: () => void): RepairDetailsForm {
   const { change, busy } = useRepairChanges(repair.id);
   const [opened] = useState((): DetailValues => {
     const { version, category, urgency, description, contractor, visitDate } = repair;
@@ -43,7 +46,11 @@ export function useRepairDetailsForm(repair: Repair, onSaved: () => void): Repai
   });
   const [seenVersion, setSeenVersion] = useState(repair.version);
   const [refused, setRefused] = useState(false);
-  const { control, handleSubmit } = useForm({
+  const {
+    control,
+    handleSubmit,
+    formState: { isDirty },
+  } = useForm({
     resolver: zodResolver(repairChangeInput),
     defaultValues: opened,
   });
@@ -56,8 +63,11 @@ export function useRepairDetailsForm(repair: Repair, onSaved: () => void): Repai
     const edited = Object.entries(values).filter(
       ([field, value]) => value !== opened[field as keyof typeof opened],
     );
-    if (await change({ ...Object.fromEntries(edited), version: seenVersion })) onSaved();
+    if (await change({ ...Object.fromEntries(edited), version: seenVersion })) onDone();
     else setRefused(true);
   });
-  return { control, busy, submit: () => void submit() };
+  async function leave(): Promise<void> {
+    if (!isDirty || (await confirmLeaving())) onDone();
+  }
+  return { control, busy, submit: () => void submit(), leave: () => void leave() };
 }

@@ -8,7 +8,7 @@ import type { Shown } from '@/services/cache/overlay';
 import { newId } from '@/services/device/ids';
 import { showFailure, showNotice } from '@/services/feedback';
 import type { Draft } from '@/services/outbox/drafts';
-import type { Intent, OutboxEntry } from '@/services/outbox/entries';
+import { photosOf, type Intent, type OutboxEntry } from '@/services/outbox/entries';
 import { photoIntent, type KeptPhoto } from '@/services/outbox/kept-photos';
 import { photosSettled } from '@/services/photos/under-way';
 import type { StackParams } from '@/utils/routes';
@@ -66,8 +66,7 @@ function blankValues(params: IntakeParams): IntakeValues {
 }
 
 function valuesOf({ steps }: OutboxEntry): Partial<IntakeValues> {
-  const photos = steps.flatMap((step) => (step.kind === 'photo' ? [step.payload] : []));
-  return steps[0]?.kind === 'repair' ? { ...steps[0].payload, photos } : {};
+  return steps[0]?.kind === 'repair' ? { ...steps[0].payload, photos: photosOf(steps) } : {};
 }
 
 const photoIntents = (photos: KeptPhoto[], parentId: string): Intent[] =>
