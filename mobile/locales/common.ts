@@ -64,6 +64,7 @@ export const common = wording(
     commonArea: 'Common area',
     comments: 'Comments',
     noComments: 'No comments yet',
+    commentsNotLoaded: 'Earlier comments show when there is signal. You can still write one.',
     writeComment: 'Write a comment',
     tabs: {
       Home: 'Home',
@@ -140,6 +141,7 @@ export const common = wording(
     commonArea: '共用部',
     comments: 'コメント',
     noComments: 'コメントはまだありません',
+    commentsNotLoaded: 'これまでのコメントは、電波が戻ると表示します。入力はできます。',
     writeComment: 'コメントを入力',
     tabs: { Home: 'ホーム', Properties: '物件', Work: '業務', Board: '掲示板', Schedule: '予定' },
     workLists: {

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import {
@@ -8,41 +8,51 @@ import {
   IconButton,
   IconCircle,
   Label,
-  Loaded,
+  RefreshFailure,
   Row,
   SectionCard,
 } from '@/components/base';
 import { useCommentForm, useComments, type CommentParent } from '@/hooks/data/comments';
 import { useFormats } from '@/hooks/formats';
+import { useTextScale } from '@/hooks/text-scale';
+import type { Shown } from '@/services/cache/overlay';
 import type { EntryPlace } from '@/services/outbox/entries';
-import { TOUCH_SIZE } from '@/theme';
+import { space, TOUCH_SIZE } from '@/theme';
+
+const LINE = 22;
+
+const Comment = memo(function Comment({ comment }: { comment: Shown<'comments'> }): ReactNode {
+  const { authorName, body, createdAt, delivery } = comment;
+  const format = useFormats();
+  return (
+    <Row gap="md" style={styles.comment}>
+      <IconCircle name="person" />
+      <Column grow gap="xs">
+        <Row wrap gap="xs">
+          <Label variant="strong" style={styles.author}>
+            {authorName}
+          </Label>
+          <Label variant="caption">{format.moment(createdAt)}</Label>
+          <DeliveryBadge delivery={delivery} />
+        </Row>
+        <Label selectable>{body}</Label>
+      </Column>
+    </Row>
+  );
+});
 
 export function CommentThread(parent: CommentParent): ReactNode {
   const { t } = useTranslation();
-  const format = useFormats();
+  const thread = useComments(parent);
+  const { data: comments, error } = thread;
+  const nothing = comments ? 'noComments' : error ? 'commentsNotLoaded' : 'loading';
   return (
     <SectionCard title={t('common.comments')}>
-      <Loaded from={useComments(parent)}>
-        {(comments) =>
-          comments.length === 0 ? (
-            <Label variant="detail">{t('common.noComments')}</Label>
-          ) : (
-            comments.map(({ id, authorName, body, createdAt, delivery }) => (
-              <Row key={id} gap="md" style={styles.comment}>
-                <IconCircle name="person" />
-                <Column grow gap="xs">
-                  <Row wrap>
-                    <Label variant="strong">{authorName}</Label>
-                    <Label variant="caption">{format.moment(createdAt)}</Label>
-                    <DeliveryBadge delivery={delivery} />
-                  </Row>
-                  <Label selectable>{body}</Label>
-                </Column>
-              </Row>
-            ))
-          )
-        }
-      </Loaded>
+      <RefreshFailure {...thread} />
+      {!comments?.length && <Label variant="detail">{t(`common.${nothing}`)}</Label>}
+      {comments?.map((comment) => (
+        <Comment key={comment.id} comment={comment} />
+      ))}
     </SectionCard>
   );
 }
@@ -54,6 +64,8 @@ export function CommentComposer({
 }: CommentParent & { place: EntryPlace | null }): ReactNode {
   const { t } = useTranslation();
   const { body, setBody, send } = useCommentForm(parent, place);
+  // A browser would make an empty one two lines high.
+  const oneLine = { height: 2 * space.md + LINE * useTextScale() };
   const prompt = t('common.writeComment');
   return (
     <>
@@ -63,7 +75,7 @@ export function CommentComposer({
         placeholder={prompt}
         value={body}
         onChangeText={setBody}
-        style={[styles.input, body === '' && styles.oneLine]}
+        style={[styles.input, body === '' && oneLine]}
       />
       <IconButton
         icon="send"
@@ -77,6 +89,6 @@ export function CommentComposer({
 
 const styles = StyleSheet.create({
   comment: { alignItems: 'flex-start' },
-  input: { flex: 1, minHeight: TOUCH_SIZE, maxHeight: 120 },
-  oneLine: { height: TOUCH_SIZE + 2 },
+  author: { flexShrink: 1, marginRight: space.xs },
+  input: { flex: 1, minWidth: 0, minHeight: TOUCH_SIZE, maxHeight: 120 },
 });
