@@ -5,6 +5,7 @@ export const outbox = wording(
     unsent: 'Unsent {{total}}',
     title: 'Outbox',
     byItself: 'Sent by itself when there is signal',
+    needsYou: 'Some of this waits for you to decide',
     empty: 'Everything has been sent',
     sendNow: 'Send now',
     kinds: {
@@ -28,8 +29,7 @@ export const outbox = wording(
     noRoom: 'The phone’s storage is full, so sending has paused. Nothing is lost. Free some space.',
     resend: 'Retry',
     savePhoto: 'Save photo',
-    meterReplaced: 'Meter replaced?',
-    confirmReplaced: 'Yes, replaced',
+    previousValue: 'Previous value: {{value}}',
     discardQuestion: 'Discard this without sending it?',
     discardPhotoQuestion: 'Discard this photo? It is deleted from this phone.',
     readiness: {
@@ -63,6 +63,7 @@ export const outbox = wording(
     unsent: '未送信 {{total}}',
     title: '未送信',
     byItself: '電波が戻ると自動で送信します',
+    needsYou: '確認が必要なものがあります',
     empty: 'すべて送信済みです',
     sendNow: '今すぐ送信',
     kinds: {
@@ -87,8 +88,7 @@ export const outbox = wording(
       '端末の空き容量が足りず、送信を中断しています。データは残っています。空きを作ってください。',
     resend: '再送信',
     savePhoto: '端末に保存',
-    meterReplaced: 'メーターを交換しましたか？',
-    confirmReplaced: '交換した',
+    previousValue: '前回の指針は {{value}} です',
     discardQuestion: '送信せずに破棄しますか？',
     discardPhotoQuestion: 'この写真を破棄しますか？ 端末から削除されます。',
     readiness: {

@@ -5,18 +5,20 @@ import { EntryRow } from '@/components/outbox/EntryRow';
 import { NewerFormatNotice } from '@/components/outbox/NewerFormatNotice';
 import { SendingObstacle } from '@/components/outbox/SendingObstacle';
 import { useUnsent } from '@/hooks/outbox/unsent';
+import { isRefused } from '@/hooks/outbox/entry-status';
 
 export function OutboxScreen(): ReactNode {
   const { t } = useTranslation();
   const unsent = useUnsent();
   const hasAny = unsent.data.length > 0;
+  const hasRefused = unsent.data.some(({ steps }) => steps.some(isRefused));
   const sendNow = (
     <Button grow label={t('outbox.sendNow')} busy={unsent.sending} onPress={unsent.retry} />
   );
   return (
     <Page
       title={t('outbox.title')}
-      subtitle={t('outbox.byItself')}
+      subtitle={hasAny ? t(hasRefused ? 'outbox.needsYou' : 'outbox.byItself') : undefined}
       body="list"
       footer={hasAny ? sendNow : undefined}
     >

@@ -10,6 +10,7 @@ import { useAppNavigation } from '@/hooks/navigation';
 import { useWorkspace } from '@/hooks/workspace';
 import { outbox } from '@/locales/outbox';
 import type { Draft } from '@/services/outbox/drafts';
+import { dotted } from '@/utils/formats';
 import { NewerFormatNotice } from './NewerFormatNotice';
 
 type Form = keyof typeof outbox.en.draftOf;
@@ -27,15 +28,15 @@ function firstWordsOf({ values }: Draft): string | undefined {
 
 function DraftRow({ draft }: { draft: Draft }): ReactNode {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
+  const [navigation, format] = [useAppNavigation(), useFormats()];
   const { propertyId } = draft.values as { propertyId?: string | null };
   const property = usePropertyIndex().data?.byId.get(propertyId ?? '');
   return (
     <IconRow
       icon="create"
       tone="warning"
-      title={[t(`outbox.draftOf.${formOf(draft)}`), property?.name].filter(Boolean).join(' · ')}
-      subtitle={`${firstWordsOf(draft) ?? t('common.draftSaved')} · ${useFormats().moment(draft.savedAt)}`}
+      title={dotted(t(`outbox.draftOf.${formOf(draft)}`), property?.name)}
+      subtitle={dotted(format.moment(draft.savedAt), firstWordsOf(draft))}
       onPress={() => navigation.dispatch(StackActions.push(draft.route.name, draft.route.params))}
     />
   );

@@ -11,13 +11,15 @@ import {
   type ButtonProps,
 } from '@/components/base';
 import { RowThumbnail } from '@/components/photos/Picture';
-import { useFormats } from '@/hooks/formats';
 import { useEntryActions, type EntryActions } from '@/hooks/outbox/entry-actions';
-import { useEntryStatus } from '@/hooks/outbox/entry-status';
+import { useEntryNames } from '@/hooks/outbox/entry-names';
+import { isRefused, useEntryStatus } from '@/hooks/outbox/entry-status';
+import { usePhotoSharing } from '@/hooks/photos/sharing';
 import { describeFailure } from '@/services/feedback';
 import type { OutboxEntry, Step } from '@/services/outbox/entries';
 import { keptUrl } from '@/services/outbox/previews';
 import { space } from '@/theme';
+import { LowerReading } from './LowerReading';
 
 const looks = {
   waiting: { icon: 'time', tone: 'warning' },
@@ -52,11 +54,13 @@ function RefusedPhoto({
   actions: EntryActions;
 }): ReactNode {
   const { t } = useTranslation();
-  const { savePhoto, retry, discardPhoto } = actions;
+  const { retry, discardPhoto } = actions;
+  const url = keptUrl(photo.payload.file);
+  const { share, busy, easel } = usePhotoSharing({ ...photo.payload, url });
   return (
     <Column role="group" aria-label={t('outbox.kinds.photo')}>
       <Row gap="md">
-        <RowThumbnail url={keptUrl(photo.payload.file)} marked={photo.payload} />
+        <RowThumbnail url={url} marked={photo.payload} />
         <Column grow>
           <Label variant="detail" color="danger">
             {t('outbox.refused', { reason: describeFailure(photo.refusal) })}
@@ -65,7 +69,7 @@ function RefusedPhoto({
       </Row>
       <Choices
         of={[
-          { label: t('outbox.savePhoto'), onPress: () => savePhoto(photo) },
+          { label: t('outbox.savePhoto'), busy, onPress: share },
           { label: t('outbox.resend'), onPress: () => retry(photo) },
           {
             label: t('common.discard'),
@@ -74,34 +78,9 @@ function RefusedPhoto({
           },
         ]}
       />
+      {easel}
     </Column>
   );
-}
-
-/** What the entry is, where it was made, and enough of its content to know it by. */
-function useEntryNames({ steps: [first], place }: OutboxEntry): {
-  title: string;
-  subtitle?: string;
-} {
-  const { t } = useTranslation();
-  const format = useFormats();
-  const kind = first?.kind === 'report' ? first.payload.kind : (first?.kind ?? 'photo');
-  const where = [place?.propertyName, place?.unitNumber].filter(Boolean).join(' ');
-  const title = [t(`outbox.kinds.${kind}`), where].filter(Boolean).join(' · ');
-  switch (first?.kind) {
-    case 'repair':
-      return { title, subtitle: first.payload.description };
-    case 'comment':
-      return { title, subtitle: first.payload.body };
-    case 'toggle':
-      return { title, subtitle: first.payload.task.title };
-    case 'reading': {
-      const { meterType, value } = first.payload;
-      return { title, subtitle: `${t(`terms.meterType.${meterType}`)} ${format.number(value)}` };
-    }
-    default:
-      return { title };
-  }
 }
 
 export const EntryRow = memo(function EntryRow({ item }: { item: OutboxEntry }): ReactNode {
@@ -111,26 +90,26 @@ export const EntryRow = memo(function EntryRow({ item }: { item: OutboxEntry }):
     useEntryStatus(item),
     useEntryActions(item),
   ];
-  const refused = item.steps.filter((step) => step.state === 'refused');
+  const refused = item.steps.filter(isRefused);
   const record = refused.find((step) => step.kind !== 'photo');
   const photos = refused.filter((step) => step.kind === 'photo');
-  const isLower = record?.refusal?.code === 'meter_lower';
+  const isLower = record?.kind === 'reading' && record.refusal?.code === 'meter_lower';
   // Refused photos have buttons of their own, unless a record is waiting for them.
   const isOnlyPhotos = photos.length > 0 && !record && !actions.correct;
   const choices: Choice[] = [
     isLower
-      ? { label: t('outbox.confirmReplaced'), variant: 'filled', onPress: actions.confirmReplaced }
+      ? { label: t('meters.replacedAnswer'), variant: 'filled', onPress: actions.confirmReplaced }
       : { label: t('outbox.resend'), onPress: record && (() => actions.retry(record)) },
     { label: t('common.correct'), onPress: actions.correct },
     { label: t('common.discard'), tone: 'danger', onPress: actions.discard },
   ];
   return (
     <Column role="group" aria-label={names.title} gap="xs">
-      <IconRow {...looks[status.state]} {...names}>
+      <IconRow {...looks[status.state]} {...names} onPress={actions.open}>
         <Label variant="detail" color={status.state === 'refused' ? 'danger' : undefined}>
           {status.text}
         </Label>
-        {isLower && <Label bold>{t('outbox.meterReplaced')}</Label>}
+        {isLower && <LowerReading reading={record.payload} propertyId={item.place?.propertyId} />}
       </IconRow>
       {status.fraction !== undefined && (
         <ProgressBar fraction={status.fraction} label={status.text} />

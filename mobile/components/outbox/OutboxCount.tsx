@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { Badge, Touchable } from '@/components/base';
 import { useAppNavigation } from '@/hooks/navigation';
+import { isRefused } from '@/hooks/outbox/entry-status';
 import { useWorkspace } from '@/hooks/workspace';
 
 /** How much is unsent, in a tab's header. It opens the outbox. */
@@ -11,7 +12,7 @@ export function OutboxCount(): ReactNode {
   const navigation = useAppNavigation();
   const entries = useStore(useWorkspace().ledger.state, (state) => state.entries);
   if (entries.length === 0) return null;
-  const failed = entries.some(({ steps }) => steps.some((step) => step.state === 'refused'));
+  const failed = entries.some(({ steps }) => steps.some(isRefused));
   return (
     <Touchable onPress={() => navigation.navigate('Outbox')}>
       <Badge

@@ -6,9 +6,9 @@ import { Badge, Banner, Column, DeliveryBadge, Row } from '@/components/base';
 import { useFormats } from '@/hooks/formats';
 import { usePhotoRefusal, type PhotoEditing } from '@/hooks/photos/editing';
 import { useImageUri } from '@/hooks/photos/image-source';
+import { usePhotoSharing } from '@/hooks/photos/sharing';
 import type { Shown } from '@/services/cache/overlay';
-import { confirm, describeFailure, showFailure } from '@/services/feedback';
-import { sharePhotoAt } from '@/services/photos/share';
+import { confirm, describeFailure } from '@/services/feedback';
 import { space } from '@/theme';
 import { LightButton, LightLabel } from './Darkroom';
 
@@ -25,6 +25,7 @@ export function PhotoDetails({ photo, editing, onMarkUp }: PhotoDetailsProps): R
   const { bottom } = useSafeAreaInsets();
   const refusal = usePhotoRefusal(photo.id);
   const { data: uri, error, retry } = useImageUri(photo.url);
+  const { share, busy, easel } = usePhotoSharing(photo);
 
   async function remove(): Promise<void> {
     const question = {
@@ -68,8 +69,8 @@ export function PhotoDetails({ photo, editing, onMarkUp }: PhotoDetailsProps): R
           labelled
           icon="share-outline"
           label={t('common.share')}
-          disabled={!uri}
-          onPress={() => uri && void sharePhotoAt(uri, `${photo.id}.jpg`).catch(showFailure)}
+          disabled={!uri || busy}
+          onPress={share}
         />
         {editing?.mayRemove(photo) && (
           <LightButton
@@ -80,6 +81,7 @@ export function PhotoDetails({ photo, editing, onMarkUp }: PhotoDetailsProps): R
           />
         )}
       </Row>
+      {easel}
     </Column>
   );
 }

@@ -18,8 +18,9 @@ import { i18n } from '@/locales';
 import { ApiError } from '@/services/api/errors';
 import { openShelf } from '@/services/device/files';
 import { clearMediaCache } from '@/services/device/media-cache';
+import { keptUrl } from '@/services/outbox/previews';
 import { reusePhoto } from '@/services/photos/reuse';
-import { shareKeptPhoto } from '@/services/photos/share';
+import { sharePhoto } from '@/services/photos/share';
 import { photosSettled } from '@/services/photos/under-way';
 import { PhotoTray } from './PhotoTray';
 
@@ -236,7 +237,7 @@ test('a delivered photo can be reused without signal, until the user signs out',
 test('a shared photo outlives its removal from the outbox', async () => {
   const photo = await takeOne();
   const content = await contentOf(photo);
-  await shareKeptPhoto(workspace.files, photo.file);
+  await sharePhoto(workspace, { id: photo.id, url: keptUrl(photo.file) });
   await workspace.files.remove(photo.file);
   expect(new File(shareAsync.mock.lastCall[0]).textSync()).toBe(content);
 });

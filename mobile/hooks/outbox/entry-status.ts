@@ -13,7 +13,7 @@ export interface EntryStatus {
   fraction?: number;
 }
 
-const isRefused = (step: Step): boolean => step.state === 'refused';
+export const isRefused = (step: Step): boolean => step.state === 'refused';
 
 export function useEntryStatus({ steps, savedAt }: OutboxEntry): EntryStatus {
   const { t } = useTranslation();

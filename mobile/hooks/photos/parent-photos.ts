@@ -16,7 +16,7 @@ export interface ParentPhotos extends Loadable<Shown<'photos'>[]> {
   count: number;
   /** Photos that it was saved with, and that another phone has yet to send. */
   onTheirWay: number;
-  /** It has photos, or may have, that this phone has not been able to list. */
+  /** It has photos that this phone has not been able to list. */
   incomplete: boolean;
 }
 
@@ -33,7 +33,7 @@ export function useParentPhotos(parentType: PhotoParentType, parent: PhotoParent
   return {
     ...list,
     count,
-    incomplete: count > shown || (!list.data && parent.photoCount === undefined),
+    incomplete: count > shown,
     onTheirWay: isCurrent ? (parent.photoIds ?? []).filter((id) => !known.has(id)).length : 0,
   };
 }

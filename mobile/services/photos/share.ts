@@ -1,16 +1,26 @@
-import type { FileShelf } from '@/services/device/file-shelf';
 import { shareFile } from '@/services/device/share-file';
-import { readLocalFile } from '@/services/device/temporary-files';
-import { AppError } from '@/utils/app-error';
+import {
+  readLocalFile,
+  removeTemporaryFile,
+  writeTemporaryFile,
+} from '@/services/device/temporary-files';
+import { localUriOf, type Reach } from './media';
 
-/** Hands a photo on this phone to the share sheet. In a browser it is a download. */
-export async function sharePhotoAt(uri: string, name: string): Promise<void> {
-  await shareFile({ name, mime: 'image/jpeg', bytes: await readLocalFile(uri) });
-}
-
-/** Shares a photo that is still on the shelf. The other app gets a copy, so it may be discarded next. */
-export async function shareKeptPhoto(files: Pick<FileShelf, 'uriOf'>, file: string): Promise<void> {
-  const uri = await files.uriOf(file);
-  if (!uri) throw new AppError('file_missing');
-  await sharePhotoAt(uri, file);
+/**
+ * Hands a copy of a photo to the share sheet, so the photo may be discarded next. In a browser it
+ * is a download. `redraw` turns one temporary JPEG into another.
+ */
+export async function sharePhoto(
+  reach: Reach,
+  { id, url }: { id: string; url: string },
+  redraw?: (uri: string) => Promise<string>,
+): Promise<void> {
+  const bytes = await readLocalFile(await localUriOf(reach, url));
+  const file = { name: `${id}.jpg`, mime: 'image/jpeg', bytes };
+  if (redraw) {
+    const plain = writeTemporaryFile(file);
+    const redrawn = await redraw(plain).finally(() => removeTemporaryFile(plain));
+    file.bytes = await readLocalFile(redrawn).finally(() => removeTemporaryFile(redrawn));
+  }
+  await shareFile(file);
 }
