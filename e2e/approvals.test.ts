@@ -12,7 +12,7 @@ async function pendingExpense(company) {
   return id;
 }
 
-test('a request keeps what was typed without a connection, and its PDF opens in the app', async ({
+test('a request keeps its text and files through a restart, and its PDF opens in the app', async ({
   phone,
   company,
 }) => {
@@ -40,6 +40,9 @@ test('a request keeps what was typed without a connection, and its PDF opens in 
   await phone.tap('Submit');
   await expect(phone.text('This needs a connection')).toBeVisible();
   await phone.goOnline();
+  await phone.restart('work?list=approvals');
+  await phone.tap('New request');
+  await expect(phone.text('領収書.pdf')).toBeVisible();
   await phone.tap('Submit');
   await expect(phone.button('¥12,000')).toContainText('Pending');
   await phone.tap('¥12,000');
@@ -54,6 +57,7 @@ test('a leave draft is edited, submitted and withdrawn', async ({ phone, company
   await phone.tap('New request');
   await phone.choose('Paid leave');
   await phone.field('First day').fill('2030-05-02');
+  await expect(phone.field('Last day')).toHaveValue('2030-05-02');
   await phone.field('Last day').fill('2030-05-01');
   await phone.field('Reason').fill('帰省');
   await phone.tap('Save draft');
@@ -66,7 +70,7 @@ test('a leave draft is edited, submitted and withdrawn', async ({ phone, company
   await phone.tap('Submit');
   await phone.tap('Withdraw');
   await phone.role('dialog').getByRole('button', { name: 'Withdraw' }).click();
-  await expect(phone.text('Withdrawn')).toBeVisible();
+  await expect(phone.text('Withdrawn', true)).toBeVisible();
   expect(await company.sato.list('/requests')).toMatchObject([
     { status: 'withdrawn', reason: '通院', leaveTo: '2030-05-03' },
   ]);
@@ -78,10 +82,10 @@ test('rejecting needs a comment', async ({ phone, company }) => {
   await phone.open('work?list=approvals');
   await phone.tap('電球代');
   await phone.tap('Reject');
-  await expect(phone.text('Fill this in first')).toBeVisible();
+  await expect(phone.text('Tell the applicant why')).toBeVisible();
   await phone.field('Comment').fill('領収書がありません');
   await phone.tap('Reject');
-  await expect(phone.text('Rejected')).toBeVisible();
+  await expect(phone.text('Rejected', true)).toBeVisible();
   expect((await company.sato.get(`/requests/${id}`)).body.decisionComment).toBe(
     '領収書がありません',
   );

@@ -14,7 +14,7 @@ function RequestFields({ existing }: { existing?: ApprovalRequest }): ReactNode 
   const { t } = useTranslation();
   const request = useRequestForm(existing);
   const { control } = request.form;
-  const [type, photos] = useWatch({ control, name: ['type', 'photos'] });
+  const [type, files, photos] = useWatch({ control, name: ['type', 'files', 'photos'] });
   return (
     <FormPage
       state={request}
@@ -55,7 +55,7 @@ function RequestFields({ existing }: { existing?: ApprovalRequest }): ReactNode 
         {existing?.attachments.map(({ id, fileName, sizeBytes }) => (
           <AttachmentRow key={id} name={fileName} sizeBytes={sizeBytes} />
         ))}
-        {request.files.map(({ id, name, sizeBytes }) => (
+        {files.map(({ id, name, sizeBytes }) => (
           <AttachmentRow
             key={id}
             name={name}

@@ -28,7 +28,7 @@ function RequestPage({ request }: { request: ApprovalRequest }): ReactNode {
   return (
     <Page
       body="refresh"
-      title={t(`terms.requestType.${request.type}`)}
+      title={t(`requests.titles.${request.type}`)}
       accessories={
         isDraft && (
           <IconButton
@@ -50,9 +50,9 @@ function RequestPage({ request }: { request: ApprovalRequest }): ReactNode {
           <RequestBadge status={request.status} />
         </Row>
         <Label variant="title">{askedFor(request, format)}</Label>
+        <Label selectable>{request.reason}</Label>
         <Facts
           facts={[
-            [t('requests.reason'), request.reason],
             [t('requests.applicant'), request.applicantName],
             submittedAt !== null && [t('requests.submittedAt'), format.dayAndClock(submittedAt)],
             decidedAt !== null && [
@@ -65,7 +65,7 @@ function RequestPage({ request }: { request: ApprovalRequest }): ReactNode {
       </Card>
       {attachments.length > 0 && (
         <SectionCard title={t('requests.attachments')}>
-          {attachments.map(({ id: fileId, fileName, sizeBytes, mime }) => (
+          {attachments.map(({ id: fileId, fileName, sizeBytes }) => (
             <AttachmentRow
               key={fileId}
               name={fileName}
@@ -74,7 +74,6 @@ function RequestPage({ request }: { request: ApprovalRequest }): ReactNode {
                 navigation.navigate('Document', {
                   path: `/attachments/${fileId}`,
                   title: fileName,
-                  mime,
                 })
               }
               onRemove={isDraft ? () => steps.removeAttachment(fileId) : undefined}

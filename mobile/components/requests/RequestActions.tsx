@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Column, Entry, Row } from '@/components/base';
-import { FaultLine } from '@/components/form';
+import { Button, Column, Entry, Label, Row } from '@/components/base';
 import type { RequestSteps } from '@/hooks/requests/steps';
 
 /** The footer of a request: the steps that are open to this user. */
@@ -39,16 +38,19 @@ export function RequestActions({
       </>
     );
   }
-  const label = t('requests.comment');
   return (
     <Column grow>
       <Entry
-        label={label}
-        placeholder={`${label} (${t('requests.commentHint')})`}
+        label={t('requests.comment')}
+        placeholder={t('requests.commentHint')}
         value={steps.comment}
         onChangeText={steps.setComment}
       />
-      <FaultLine fault={steps.commentFault} />
+      {steps.commentFault && (
+        <Label role="alert" variant="detail" bold color="danger">
+          {steps.commentFault}
+        </Label>
+      )}
       <Row>
         <Button
           grow

@@ -21,7 +21,11 @@ export function RequestPanel(): ReactNode {
       <RecordList
         list={usePagedRecords('requests', { box })}
         Row={RequestRow}
-        empty={{ icon: 'receipt', text: t(`requests.none.${box}`) }}
+        empty={{
+          icon: 'receipt',
+          text: t(`requests.none.${box}`),
+          hint: t(`requests.noneHint.${box}`),
+        }}
         header={
           isApprover ? (
             <Card style={styles.boxes}>

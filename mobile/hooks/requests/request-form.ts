@@ -1,25 +1,24 @@
 import {
   approvalRequestSchema,
-  attachmentSchema,
   limits,
   requestInput,
   type ApprovalRequest,
   type RequestInput,
   type RequestType,
 } from '@genba/contract';
-import { useRef, useState } from 'react';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOnlineAction } from '@/hooks/data/online-action';
 import { useDraftedForm, type DraftedForm } from '@/hooks/forms/drafted-form';
 import { useGoBack } from '@/hooks/navigation';
 import { useWorkspace } from '@/hooks/workspace';
-import type { ApiClient } from '@/services/api/client';
-import { hasCode } from '@/services/api/errors';
+import { noContent } from '@/services/api/client';
 import { newId } from '@/services/device/ids';
 import { pickFiles, type PickedFile } from '@/services/device/pick-files';
+import { removeTemporaryFile } from '@/services/device/temporary-files';
 import { showFailure, showNotice } from '@/services/feedback';
-import type { KeptPhoto } from '@/services/outbox/kept-photos';
-import { AppError } from '@/utils/app-error';
+import { keptFileName, type KeptPhoto } from '@/services/outbox/kept-photos';
+import { attach, storeDraft, type ShelvedAttachment } from './sending';
 
 export interface RequestValues {
   id: string;
@@ -28,66 +27,40 @@ export interface RequestValues {
   leaveFrom: string | null;
   leaveTo: string | null;
   reason: string;
+  files: (ShelvedAttachment & { sizeBytes: number })[];
   photos: KeptPhoto[];
 }
 
-type NewFile = PickedFile & { id: string };
-
 export interface RequestForm extends DraftedForm<RequestValues, RequestInput> {
   saveAsDraft: () => void;
-  files: NewFile[];
   addFiles: () => void;
   removeFile: (id: string) => void;
 }
 
-/** An earlier try may have stored the draft although its answer was lost, so a create can turn into an edit. */
-async function storeDraft(api: ApiClient, input: RequestInput): Promise<ApprovalRequest> {
-  const path = `/requests/${input.id}`;
-  const stored = await api
-    .send('post', '/requests', approvalRequestSchema, input)
-    .catch((error: unknown) => {
-      if (!hasCode(error, 'id_reused')) throw error;
-      return api.get(path, approvalRequestSchema);
-    });
-  const fields = Object.keys(input) as (keyof RequestInput)[];
-  const isSame = fields.every((field) => stored[field] === input[field]);
-  return isSame ? stored : api.send('put', path, approvalRequestSchema, input);
-}
-
-async function attach(
-  api: ApiClient,
-  request: ApprovalRequest,
-  file: Pick<NewFile, 'id' | 'name' | 'part'>,
-): Promise<void> {
-  if (request.attachments.some(({ id }) => id === file.id)) return;
-  const form = new FormData();
-  form.append('id', file.id);
-  // React Native percent-encodes a part's own file name.
-  form.append('fileName', file.name);
-  form.append('file', file.part);
-  await api.upload(`/requests/${request.id}/attachments`, attachmentSchema, form);
-}
-
 export function useRequestForm(existing: ApprovalRequest | undefined): RequestForm {
   const { t } = useTranslation();
-  const [goBack, { run }, { files: shelf }] = [useGoBack(), useOnlineAction(), useWorkspace()];
-  const [files, setFiles] = useState<NewFile[]>([]);
+  const [goBack, { run }, workspace] = [useGoBack(), useOnlineAction(), useWorkspace()];
   const submitting = useRef(true);
 
-  const save = (input: RequestInput, { photos }: RequestValues): Promise<boolean> =>
+  const save = (input: RequestInput, { files, photos }: RequestValues): Promise<boolean> =>
     run(async ({ api, written }) => {
+      const shelved = [
+        ...files,
+        ...photos.map((photo, at) => ({ ...photo, name: t('requests.receipt', { n: at + 1 }) })),
+      ];
       const draft = written('requests', await storeDraft(api, input));
-      for (const file of files) await attach(api, draft, file);
-      for (const [index, { id, file }] of photos.entries()) {
-        const part = await shelf.formPart(file);
-        if (!part) throw new AppError('file_missing');
-        await attach(api, draft, { id, part, name: `receipt-${index + 1}.jpg` });
+      // A try that failed halfway may have sent a file that the user has since taken out.
+      for (const { id } of existing ? [] : draft.attachments) {
+        if (!shelved.some((file) => file.id === id))
+          await api.send('delete', `/attachments/${id}`, noContent);
       }
+      for (const file of shelved) await attach(workspace, draft, file);
       const path = `/requests/${input.id}`;
       const saved = submitting.current
         ? api.send('post', `${path}/submit`, approvalRequestSchema)
         : api.get(path, approvalRequestSchema);
       written('requests', await saved);
+      await Promise.allSettled(shelved.map(({ file }) => workspace.files.remove(file)));
     });
 
   const state = useDraftedForm<RequestValues, RequestInput>({
@@ -100,21 +73,46 @@ export function useRequestForm(existing: ApprovalRequest | undefined): RequestFo
       leaveFrom: existing?.leaveFrom ?? null,
       leaveTo: existing?.leaveTo ?? null,
       reason: existing?.reason ?? '',
+      files: [],
       photos: [],
     }),
     save,
     onSaved() {
-      showNotice(t(submitting.current ? 'requests.submitted' : 'requests.draftSaved'));
+      showNotice(t(submitting.current ? 'requests.taken.submit' : 'requests.draftSaved'));
       goBack();
     },
     onDiscarded: goBack,
   });
+  const { getValues, setValue, subscribe } = state.form;
+
+  // Most leave is a single day, so the last day follows the first until it is later.
+  useEffect(
+    () =>
+      subscribe({
+        name: 'leaveFrom',
+        formState: { values: true },
+        callback({ name, values: { leaveFrom, leaveTo } }) {
+          if (name !== 'leaveFrom' || !leaveFrom || (leaveTo && leaveTo >= leaveFrom)) return;
+          setValue('leaveTo', leaveFrom, { shouldValidate: true });
+        },
+      }),
+    [subscribe, setValue],
+  );
+
+  async function keepFile({ uri, name, sizeBytes }: PickedFile): Promise<void> {
+    if (sizeBytes > limits.attachmentBytes) return showFailure(t('requests.tooLarge', { name }));
+    const id = newId();
+    const file = keptFileName(id);
+    await workspace.files.keep(file, uri).then(
+      () => setValue('files', [...getValues('files'), { id, file, name, sizeBytes }]),
+      () => showFailure({ code: 'storage_full' }),
+    );
+  }
 
   async function addFiles(): Promise<void> {
-    for (const file of await pickFiles()) {
-      if (file.sizeBytes > limits.attachmentBytes)
-        showFailure(t('requests.tooLarge', { name: file.name }));
-      else setFiles((earlier) => [...earlier, { ...file, id: newId() }]);
+    for (const picked of await pickFiles()) {
+      await keepFile(picked);
+      removeTemporaryFile(picked.uri);
     }
   }
 
@@ -125,10 +123,13 @@ export function useRequestForm(existing: ApprovalRequest | undefined): RequestFo
 
   return {
     ...state,
-    files,
     submit: () => saveAnd(true),
     saveAsDraft: () => saveAnd(false),
     addFiles: () => void addFiles().catch(showFailure),
-    removeFile: (id) => setFiles(files.filter((file) => file.id !== id)),
+    removeFile: (id) =>
+      setValue(
+        'files',
+        getValues('files').filter((file) => file.id !== id),
+      ),
   };
 }

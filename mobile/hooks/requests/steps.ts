@@ -11,13 +11,14 @@ import { useOnlineAction } from '@/hooks/data/online-action';
 import { useGoBack } from '@/hooks/navigation';
 import { useAccount } from '@/hooks/workspace';
 import { noContent } from '@/services/api/client';
-import { confirm } from '@/services/feedback';
+import { confirm, describeFault, showNotice } from '@/services/feedback';
 
 export interface RequestSteps {
   /** What this user can do with it now. */
   role: 'drafter' | 'applicant' | 'decider' | null;
   comment: string;
   setComment: (comment: string) => void;
+  /** In words. */
   commentFault: string | undefined;
   take: (step: RequestStep) => void;
   remove: () => void;
@@ -33,31 +34,25 @@ export function useRequestSteps(request: ApprovalRequest): RequestSteps {
   const path = `/requests/${request.id}`;
 
   async function take(step: RequestStep): Promise<void> {
-    const { data, error } = (step === 'reject' ? rejectionInput : requestStepInput).safeParse({
-      comment,
-    });
-    setCommentFault(error?.issues[0]?.message);
+    const input = step === 'reject' ? rejectionInput : requestStepInput;
+    const { data, error } = input.safeParse({ comment });
+    const fault = error?.issues[0]?.message;
+    setCommentFault(fault === 'required' ? t('requests.whyRejected') : describeFault(fault));
     if (!data) return;
     const question = {
       title: t('requests.withdrawQuestion'),
       action: t('requests.steps.withdraw'),
-      destructive: true,
     };
-    if (step === 'withdraw' && !(await confirm(question))) return;
-    await run(async ({ api, written }) =>
-      written('requests', await api.send('post', `${path}/${step}`, approvalRequestSchema, data)),
-    );
+    if (step === 'withdraw' && !(await confirm({ ...question, destructive: true }))) return;
+    await run(async ({ api, written }) => {
+      written('requests', await api.send('post', `${path}/${step}`, approvalRequestSchema, data));
+      showNotice(t(`requests.taken.${step}`));
+    });
   }
 
   async function remove(): Promise<void> {
-    if (
-      !(await confirm({
-        title: t('requests.deleteQuestion'),
-        action: t('common.delete'),
-        destructive: true,
-      }))
-    )
-      return;
+    const question = { title: t('requests.deleteQuestion'), action: t('common.delete') };
+    if (!(await confirm({ ...question, destructive: true }))) return;
     await run(async ({ api, written }) => {
       await api.send('delete', path, noContent);
       written('requests', request, { removed: true });
@@ -79,7 +74,11 @@ export function useRequestSteps(request: ApprovalRequest): RequestSteps {
   return {
     role:
       request.status === 'draft' ? 'drafter' : request.status === 'pending' ? whilePending : null,
-    ...{ comment, setComment, commentFault, busy },
+    ...{ comment, commentFault, busy },
+    setComment(typed) {
+      setComment(typed);
+      setCommentFault(undefined);
+    },
     take: (step) => void take(step),
     remove: () => void remove(),
     removeAttachment: (id) => void removeAttachment(id),

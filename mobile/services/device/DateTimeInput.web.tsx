@@ -21,7 +21,10 @@ export function DateTimeInput(props: DateTimeInputProps): ReactNode {
   const look = { color, backgroundColor, borderRadius, colorScheme, opacity: typing ? 1 : 0 };
   return (
     <View>
-      <Text aria-hidden style={[style, { minHeight: TOUCH_SIZE }]}>
+      <Text
+        aria-hidden
+        style={[style, { minHeight: TOUCH_SIZE, lineHeight: Number(style.fontSize) * 1.4 }]}
+      >
         {shown}
       </Text>
       <input

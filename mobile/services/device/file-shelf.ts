@@ -1,5 +1,5 @@
 /**
- * One user's unsent photos. They are known by name only, because the app's folder moves on iOS.
+ * One user's unsent photos and attachments. They are known by name only, because the app's folder moves on iOS.
  */
 export interface FileShelf {
   /** Copies a file in from a temporary URI. */

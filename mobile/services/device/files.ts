@@ -25,10 +25,10 @@ export function openShelf(owner: string): FileShelf {
     uriOf: (name) => Promise.resolve(existing(name)?.uri ?? null),
     formPart(name) {
       const file = existing(name);
-      // React Native's FormData streams a file that is described this way.
-      return Promise.resolve(
-        file && ({ uri: file.uri, name, type: 'image/jpeg' } as unknown as Blob),
-      );
+      // React Native's FormData streams a file that is described this way. Android insists on a
+      // type, though the server goes by the content.
+      const part = file && { uri: file.uri, name, type: 'image/jpeg' };
+      return Promise.resolve(part as Blob | null);
     },
   };
 }
