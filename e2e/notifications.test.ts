@@ -53,10 +53,11 @@ test('a mention reaches the teammate as a push and an inbox item, and both open 
   await expect.poll(pushes).toEqual([text]);
   await theirs.tap(/^Notifications/);
   await expect(unreadDots(theirs)).toHaveCount(1);
-  await theirs.tap(text);
+  const row = text.replace(':', '');
+  await theirs.tap(row);
   await expect(theirs.role('group', 'Mentioned')).toHaveText('@鈴木 健');
   await theirs.tap('Back');
-  await expect(theirs.button(text)).toBeVisible();
+  await expect(theirs.button(row)).toBeVisible();
   await expect(unreadDots(theirs)).toHaveCount(0);
   expect(await pushes()).toEqual([text]);
   await theirs.page.evaluate(() => window.tray[0].onclick());
@@ -139,11 +140,14 @@ test('without permission a push is a toast, and the inbox still fills and opens 
   await phone.openTab('Home');
   await phone.tap(/^Notifications/);
   for (const [targetType, [path, { id }]] of Object.entries(targets)) {
-    await phone.tap(`assigned you: a ${targetType}`);
+    await phone.tap(`assigned you a ${targetType}`);
     await expect(phone.page).toHaveURL(`${phone.serverUrl}/app/${path}/${id}`);
     await phone.tap('Back');
   }
-  await phone.tap('assigned you: a import');
+  await phone.goOffline();
+  await phone.tap('assigned you a import');
   await expect(phone.heading('Home')).toBeVisible();
+  await expect(phone.role('button', 'Notifications', true)).toBeVisible();
+  await phone.goOnline();
   await expect.poll(() => sato.list('/notifications?unread=true')).toEqual([]);
 });

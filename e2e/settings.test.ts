@@ -13,7 +13,7 @@ test('the chosen language outlives a restart, and words the inbox too', async ({
   await phone.tap('日本語');
   await expect(phone.heading('設定')).toBeVisible();
   await phone.restart('notifications');
-  await expect(phone.button('鈴木 健さんがあなたをメンションしました: 鍵の件')).toBeVisible();
+  await expect(phone.button('鈴木 健さんがあなたをメンションしました 鍵の件')).toBeVisible();
   await phone.open('settings');
   await phone.tap('言語');
   await phone.tap('端末の設定に合わせる');

@@ -2,12 +2,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Page, RecordList } from '@/components/base';
 import { InboxRow } from '@/components/inbox/InboxRow';
-import { usePagedRecords } from '@/hooks/data/records';
-import { useMarkAllRead } from '@/hooks/inbox/mark-read';
+import { useInbox, useMarkAllRead } from '@/hooks/inbox/inbox';
 
 export function InboxScreen(): ReactNode {
   const { t } = useTranslation();
-  const inbox = usePagedRecords('notifications', {});
+  const inbox = useInbox();
   const { markAllRead, busy } = useMarkAllRead();
   return (
     <Page

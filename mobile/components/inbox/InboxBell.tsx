@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon, Label, Touchable } from '@/components/base';
-import { usePagedRecords } from '@/hooks/data/records';
+import { useInbox } from '@/hooks/inbox/inbox';
 import { useAppNavigation } from '@/hooks/navigation';
 import { radius, space, themedStyles } from '@/theme';
 
@@ -12,11 +12,11 @@ const MOST_SHOWN = 9;
 export function InboxBell(): ReactNode {
   const { t } = useTranslation();
   const [navigation, styles] = [useAppNavigation(), useStyles()];
-  const unread = usePagedRecords('notifications', {}).data?.filter(({ read }) => !read).length ?? 0;
+  const unread = useInbox().data?.filter(({ read }) => !read).length ?? 0;
   const total = unread > MOST_SHOWN ? `${MOST_SHOWN}+` : unread;
   return (
     <Touchable
-      aria-label={unread > 0 ? t('home.inboxUnread', { total }) : t('home.inbox')}
+      aria-label={unread > 0 ? t('inbox.withUnread', { total }) : t('inbox.title')}
       onPress={() => navigation.navigate('Inbox')}
       style={styles.bell}
     >

@@ -7,23 +7,32 @@ import { useFormats, useLanguage } from '@/hooks/formats';
 import { openNotification } from '@/hooks/inbox/open-notification';
 import { useWorkspace } from '@/hooks/workspace';
 import { radius, space, themedStyles } from '@/theme';
-import { kindLooks } from './kind-looks';
+import { kindLooks, urgentLook } from './kind-looks';
 
 export const InboxRow = memo(function InboxRow({ item }: { item: InboxItem }): ReactNode {
   const { t } = useTranslation();
   const [workspace, format, styles] = [useWorkspace(), useFormats(), useStyles()];
-  const { icon, tone } = kindLooks[item.kind];
+  const { notice, read } = item;
+  const { icon, tone } = notice.reason === 'urgent_repair' ? urgentLook : kindLooks[item.kind];
+  const text = noticeText(notice, useLanguage());
+  // Who did what is one line, and what it concerns another.
+  const [, deed = text, subject] = /^(.+?): (.+)$/s.exec(text) ?? [];
   return (
     <Touchable onPress={() => openNotification(workspace, item)} style={styles.row}>
       <Row gap="md">
         <IconCircle name={icon} tone={tone} />
-        <Column grow gap="xs">
-          <Label variant="detail" color="text" bold={!item.read} numberOfLines={3}>
-            {noticeText(item.notice, useLanguage())}
+        <Column grow style={styles.lines}>
+          <Label variant="detail" color="text" bold={!read}>
+            {deed}
           </Label>
+          {subject && (
+            <Label variant="detail" numberOfLines={2}>
+              {subject}
+            </Label>
+          )}
           <Label variant="caption">{format.moment(item.createdAt)}</Label>
         </Column>
-        {!item.read && <View role="img" aria-label={t('inbox.unread')} style={styles.dot} />}
+        {!read && <View role="img" aria-label={t('inbox.unread')} style={styles.dot} />}
       </Row>
     </Touchable>
   );
@@ -31,5 +40,6 @@ export const InboxRow = memo(function InboxRow({ item }: { item: InboxItem }): R
 
 const useStyles = themedStyles((palette) => ({
   row: { paddingVertical: space.xs },
+  lines: { gap: 2 },
   dot: { width: 10, height: 10, borderRadius: radius.round, backgroundColor: palette.primary },
 }));

@@ -1,7 +1,7 @@
 import type { InboxItem, NotificationTarget } from '@genba/contract';
 import { navigationRef } from '@/hooks/navigation';
 import { focusOf } from '@/hooks/schedule/focus';
-import { noContent } from '@/services/api/client';
+import { markRead } from '@/services/push/read-marks';
 import type { Workspace } from '@/services/session/workspace';
 
 const openers: Record<NotificationTarget, (id: string, workspace: Workspace) => void> = {
@@ -29,14 +29,11 @@ function whenNavigable(go: () => void): void {
   });
 }
 
-/** Opens what a notification is about. Without signal it stays unread. */
+/** Opens what a notification is about. */
 export function openNotification(
   workspace: Workspace,
   { id, targetType, targetId }: Pick<InboxItem, 'id' | 'targetType' | 'targetId'>,
 ): void {
   whenNavigable(() => openers[targetType](targetId, workspace));
-  workspace.api
-    .send('post', '/notifications/read', noContent, { ids: [id] })
-    .then(() => workspace.refresher.now())
-    .catch(() => {});
+  void markRead(workspace, id);
 }

@@ -4,10 +4,12 @@ import { render, screen, waitFor } from '@testing-library/react-native';
 import { Text } from 'react-native';
 import { navigationRef } from '@/hooks/navigation';
 import { WorkspaceContext } from '@/hooks/workspace';
+import { markRead } from '@/services/push/read-marks';
 import { createScriptedGateway } from '@/services/push/scripted-gateway';
 import { usePushNotices } from './push';
 
 jest.mock('@/services/push/device-gateway', () => ({}));
+jest.mock('@/services/push/read-marks', () => ({ markRead: jest.fn() }));
 
 const Stack = createNativeStackNavigator();
 const Home = () => null;
@@ -16,7 +18,7 @@ const Post = ({ route }) => <Text>{route.params.id}</Text>;
 test('a tap from before the screens exist opens its target and marks it read', async () => {
   const push = { id: 'n1', userId: 'sato', targetType: 'post', targetId: 'the post', text: '' };
   const createGateway = () => createScriptedGateway([[push, 'tapped']]);
-  const workspace = { api: { send: jest.fn(async () => '') }, refresher: { now: jest.fn() } };
+  const workspace = {};
   function Screens({ ready }) {
     usePushNotices(createGateway);
     return (
@@ -37,7 +39,7 @@ test('a tap from before the screens exist opens its target and marks it read', a
   );
 
   await render(app(false));
-  await waitFor(() => expect(workspace.api.send.mock.calls[0][3]).toEqual({ ids: ['n1'] }));
+  await waitFor(() => expect(markRead).toHaveBeenCalledWith(workspace, 'n1'));
   await screen.rerender(app(true));
   expect(await screen.findByText('the post')).toBeOnTheScreen();
 });

@@ -2,6 +2,7 @@ import { tray } from '@/services/device/tray';
 import type { Workspace } from '@/services/session/workspace';
 import type { PushGateway, PushHandler } from './gateway';
 import { announceNews } from './news';
+import { sendReadMarks } from './read-marks';
 
 /** Push without a vendor: the socket sets off a refresh, and what is new is displayed locally. */
 export function createDeviceGateway(workspace: Workspace): PushGateway {
@@ -10,12 +11,15 @@ export function createDeviceGateway(workspace: Workspace): PushGateway {
     announceNews(workspace, (...arrival) => handlers.forEach((handler) => handler(...arrival)));
   return {
     requestPermission: () => tray.requestPermission(),
-    registerDevice: announce,
+    async registerDevice() {
+      await Promise.all([announce(), sendReadMarks(workspace)]);
+    },
     onReceive(handler) {
       handlers.add(handler);
       const stops = [
         () => handlers.delete(handler),
         workspace.refresher.onRefreshed(() => void announce()),
+        workspace.refresher.onRefreshed(() => void sendReadMarks(workspace)),
         tray.onTap((push) => {
           if (push.userId === workspace.account.getState().user.id) handler(push, 'tapped');
         }),
