@@ -24,7 +24,9 @@ test('a mention is picked during Japanese composition without disturbing it', as
   await keyboard.send('Input.insertText', { text: '至急＠' });
   await expect(offered).toHaveCount(2);
   // Were the value rewritten on the way, each step would be added to the one before.
-  for (const step of ['ｓ', 'す', 'すｚ', 'すず', 'すずき', '鈴木']) await compose(step);
+  for (const step of ['ｓ', 'す', 'すｚ']) await compose(step);
+  await expect(offered).toHaveText([/鈴木 健/]);
+  for (const step of ['すず', 'すずき', '鈴木']) await compose(step);
   await expect(message).toHaveValue('至急＠鈴木');
   await expect(offered).toHaveText([/鈴木 健/]);
   await offered.tap();
@@ -106,7 +108,7 @@ test('a post takes reactions and comments, is done and reopened, and filters fin
     .toMatchObject({ done: true, commentCount: 1, reactions: { length: 2 } });
 
   await phone.tap('Back');
-  const rows = phone.button(/鈴木 健 ·/);
+  const rows = phone.button(/^鈴木 健/);
   await expect(rows).toHaveCount(3);
   await phone.choose('Open');
   await expect(rows).toHaveCount(2);

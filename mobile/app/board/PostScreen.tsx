@@ -7,7 +7,6 @@ import { PhotoSection } from '@/components/photos/PhotoSection';
 import { placeOfPost } from '@/hooks/board/post';
 import { useRecord } from '@/hooks/data/records';
 import type { ScreenProps } from '@/hooks/navigation';
-import { placeName } from '@/utils/formats';
 
 export function PostScreen({ route }: ScreenProps<'Post'>): ReactNode {
   const { t } = useTranslation();
@@ -17,7 +16,6 @@ export function PostScreen({ route }: ScreenProps<'Post'>): ReactNode {
     <Page
       body="refresh"
       title={t('board.post')}
-      subtitle={loaded.data && placeName(loaded.data)}
       footer={loaded.data && <CommentComposer {...parent} place={placeOfPost(loaded.data)} />}
     >
       <Loaded from={loaded}>

@@ -5,13 +5,14 @@ import { Badge, Banner, Button, Card, IconRow, Label, Row } from '@/components/b
 import { useMemberNames } from '@/hooks/board/members';
 import { usePostActions } from '@/hooks/board/post';
 import { useFormats } from '@/hooks/formats';
+import { useAppNavigation } from '@/hooks/navigation';
 import { Reactions } from './Reactions';
 
 export function PostCard({ post }: { post: Post }): ReactNode {
   const { t } = useTranslation();
-  const [format, nameOf] = [useFormats(), useMemberNames()];
+  const [format, nameOf, navigation] = [useFormats(), useMemberNames(), useAppNavigation()];
   const { setDone, busy } = usePostActions(post.id);
-  const { done, doneAt, doneByName, mentions } = post;
+  const { done, doneAt, doneByName, mentions, propertyId, unitId } = post;
   return (
     <Card>
       <IconRow
@@ -26,6 +27,19 @@ export function PostCard({ post }: { post: Post }): ReactNode {
             <Badge key={id} tone="secondary" label={`@${nameOf(id)}`} />
           ))}
         </Row>
+      )}
+      {propertyId && (
+        <IconRow
+          icon={unitId ? 'key' : 'business'}
+          tone="neutral"
+          title={post.propertyName ?? ''}
+          subtitle={post.unitNumber && format.unit(post.unitNumber)}
+          onPress={() =>
+            unitId
+              ? navigation.push('Unit', { propertyId, id: unitId })
+              : navigation.push('Property', { id: propertyId })
+          }
+        />
       )}
       <Reactions post={post} />
       {doneAt && (

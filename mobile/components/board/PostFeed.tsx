@@ -52,10 +52,11 @@ export function PostFeed({
       <RecordList
         list={usePagedRecords('posts', filter)}
         Row={PostRow}
-        empty={{
-          icon: 'chatbubbles',
-          text: t(mentionsMe || state !== 'all' ? 'common.noMatches' : 'board.none'),
-        }}
+        empty={
+          mentionsMe || state !== 'all'
+            ? { icon: 'search', text: t('common.noMatches') }
+            : { icon: 'chatbubbles', text: t('board.none'), hint: t('board.noneHint') }
+        }
         header={
           <Row wrap>
             <PropertyChip value={propertyId} onChange={(id) => setPlace({ propertyId: id })} />

@@ -1,36 +1,52 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge, IconRow, Row } from '@/components/base';
+import { StyleSheet } from 'react-native';
+import { Badge, Column, IconCircle, Label, Row, Touchable } from '@/components/base';
 import { RowThumbnail } from '@/components/photos/Picture';
 import { useFormats } from '@/hooks/formats';
 import { useAppNavigation } from '@/hooks/navigation';
 import { useAccount } from '@/hooks/workspace';
 import type { Shown } from '@/services/cache/overlay';
-import { dotted, placeName } from '@/utils/formats';
+import { space } from '@/theme';
+import { placeName } from '@/utils/formats';
 
 export const PostRow = memo(function PostRow({ item }: { item: Shown<'posts'> }): ReactNode {
   const { t } = useTranslation();
   const [navigation, format, { user }] = [useAppNavigation(), useFormats(), useAccount()];
-  const { done, commentCount } = item;
+  const { done, commentCount, thumbnailUrl } = item;
   const mentionsMe = item.mentions.includes(user.id);
+  const place = placeName(item);
   return (
-    <IconRow
-      icon="chatbubble-ellipses"
-      tone={done ? 'neutral' : 'secondary'}
-      leading={
-        item.thumbnailUrl && <RowThumbnail url={item.thumbnailUrl} marked={item.thumbnailMarks} />
-      }
-      title={item.body}
-      subtitle={dotted(item.authorName, format.moment(item.createdAt), placeName(item))}
-      onPress={() => navigation.push('Post', { id: item.id })}
-    >
-      {(done || mentionsMe || commentCount > 0) && (
+    <Touchable onPress={() => navigation.push('Post', { id: item.id })} style={styles.post}>
+      <Row gap="md">
+        <IconCircle name="chatbubble-ellipses" tone={done ? 'neutral' : 'secondary'} />
+        <Column grow style={styles.byline}>
+          <Label variant="strong" numberOfLines={1}>
+            {item.authorName}
+          </Label>
+          <Label variant="caption">{format.moment(item.createdAt)}</Label>
+        </Column>
+      </Row>
+      <Row gap="md">
+        <Label numberOfLines={3} color={done ? 'textSoft' : 'text'} style={styles.body}>
+          {item.body}
+        </Label>
+        {thumbnailUrl && <RowThumbnail url={thumbnailUrl} marked={item.thumbnailMarks} />}
+      </Row>
+      {(done || mentionsMe || place !== '' || commentCount > 0) && (
         <Row wrap gap="xs">
           {done && <Badge icon="checkmark" tone="success" label={t('common.done')} />}
-          {mentionsMe && <Badge icon="at" tone="secondary" label={t('home.mentionsYou')} />}
-          {commentCount > 0 && <Badge label={t('home.postComments', { total: commentCount })} />}
+          {mentionsMe && <Badge icon="at" tone="secondary" label={t('board.mentionsYou')} />}
+          {place !== '' && <Badge icon="business" label={place} />}
+          {commentCount > 0 && <Badge label={t('board.comments', { total: commentCount })} />}
         </Row>
       )}
-    </IconRow>
+    </Touchable>
   );
+});
+
+const styles = StyleSheet.create({
+  post: { gap: space.sm, paddingVertical: space.xs },
+  byline: { gap: 0 },
+  body: { flex: 1 },
 });

@@ -1,7 +1,12 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, CheckRow, Sheet } from '@/components/base';
+import { ScrollView } from 'react-native';
+import { Button, CheckRow, EmptyState, SearchBox, Sheet } from '@/components/base';
 import { useTeammates } from '@/hooks/board/members';
+import { membersMatching } from '@/hooks/board/mentions';
+
+/** Up to this many fit on a small phone, and need no search. */
+const FEW = 7;
 
 interface TeammateSheetProps {
   title: string;
@@ -14,16 +19,21 @@ interface TeammateSheetProps {
 export function TeammateSheet({ value, onChange, ...sheet }: TeammateSheetProps): ReactNode {
   const { t } = useTranslation();
   const teammates = useTeammates();
+  const [typed, setTyped] = useState('');
+  const many = teammates.length > FEW;
+  const rows = membersMatching(teammates, typed).map(({ id, displayName }) => (
+    <CheckRow
+      key={id}
+      label={displayName}
+      checked={value.includes(id)}
+      onChange={(on) => onChange(on ? [...value, id] : value.filter((other) => other !== id))}
+    />
+  ));
+  const list = rows.length > 0 ? rows : <EmptyState icon="people" text={t('common.noMatches')} />;
   return (
-    <Sheet {...sheet}>
-      {teammates.map(({ id, displayName }) => (
-        <CheckRow
-          key={id}
-          label={displayName}
-          checked={value.includes(id)}
-          onChange={(on) => onChange(on ? [...value, id] : value.filter((other) => other !== id))}
-        />
-      ))}
+    <Sheet {...sheet} tall={many}>
+      {many && <SearchBox placeholder={t('common.search')} value={typed} onChange={setTyped} />}
+      {many ? <ScrollView keyboardShouldPersistTaps="handled">{list}</ScrollView> : list}
       <Button label={t('common.done')} onPress={sheet.onClose} />
     </Sheet>
   );

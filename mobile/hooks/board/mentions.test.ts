@@ -1,13 +1,16 @@
 import { mentionCandidates, typedMention, withMention } from './mentions';
 
-const suzuki = { displayName: '鈴木 健', loginId: 'suzuki' };
-const tanaka = { displayName: '田中 誠', loginId: 'tanaka' };
+const suzuki = { displayName: '鈴木 健', nameKana: 'スズキ ケン', loginId: 'suzuki' };
+const tanaka = { displayName: '田中 誠', nameKana: null, loginId: 'tanaka' };
 
 test.each([
   ['@', [suzuki, tanaka]],
   ['確認＠鈴', [suzuki]],
   ['＠ＴＡＮ', [tanaka]],
-  ['＠すずｋ', [suzuki, tanaka]],
+  ['＠すずｋ', [suzuki]],
+  ['＠ｽｽﾞｷ', [suzuki]],
+  ['＠けん', [suzuki]],
+  ['＠たな', [tanaka]],
   ['＠鈴木さんお願いします', []],
   ['info@example.com', []],
   ['@鈴木 健 ', []],

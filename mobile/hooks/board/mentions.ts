@@ -3,6 +3,8 @@ import { foldForSearch, type User } from '@genba/contract';
 const TYPED_MENTION = /[@＠]([^\s@＠]{0,20})$/;
 /** Kana that are not converted yet, perhaps with the start of the next one in romaji. */
 const READING = /^[ぁ-ゖ-]{1,8}[a-z]{0,2}$/;
+const UNFINISHED_KANA = /([ぁ-ゖ])[a-z]{1,2}$/;
+const MOST_OFFERED = 20;
 
 /** The `@…` that is being typed, and its place in the text. */
 export interface TypedMention {
@@ -23,13 +25,20 @@ export function typedMention(before: string, after: string): TypedMention | null
   return match && { start: match.index, end, name: match[1] ?? '' };
 }
 
-/** Members have no stored reading, so a reading that matches nobody offers everyone. */
-export function mentionCandidates(members: User[], { name }: TypedMention): User[] {
-  const wanted = foldForSearch(name);
-  const matches = members.filter(({ displayName, loginId }) =>
-    [displayName, loginId].some((known) => foldForSearch(known).includes(wanted)),
+/** Those whose name, reading or login ID holds what was typed, however far it is converted. */
+export function membersMatching(members: User[], typed: string): User[] {
+  const wanted = foldForSearch(typed).replace(UNFINISHED_KANA, '$1');
+  return members.filter(({ displayName, nameKana, loginId }) =>
+    [displayName, nameKana ?? '', loginId].some((known) => foldForSearch(known).includes(wanted)),
   );
-  return matches.length === 0 && READING.test(wanted) ? members : matches;
+}
+
+/** Kana that match nobody may be the name of a member whose reading the office has not given. */
+export function mentionCandidates(members: User[], { name }: TypedMention): User[] {
+  const matches = membersMatching(members, name);
+  const mayBeUnread = matches.length === 0 && READING.test(foldForSearch(name));
+  const offered = mayBeUnread ? members.filter(({ nameKana }) => !nameKana) : matches;
+  return offered.slice(0, MOST_OFFERED);
 }
 
 export function withMention(text: string, { start, end }: TypedMention, member: User): string {
