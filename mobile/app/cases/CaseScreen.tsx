@@ -4,17 +4,21 @@ import { Loaded, Page } from '@/components/base';
 import { CaseSummary, TaskChecklist } from '@/components/cases/CaseCards';
 import { PhotoSection } from '@/components/photos/PhotoSection';
 import { useRecord } from '@/hooks/data/records';
+import { useFormats } from '@/hooks/formats';
 import type { ScreenProps } from '@/hooks/navigation';
-import { placeName } from '@/utils/formats';
+import { dotted } from '@/utils/formats';
 
 export function CaseScreen({ route }: ScreenProps<'Case'>): ReactNode {
   const { t } = useTranslation();
+  const format = useFormats();
   const isMoveOut = route.params.type === 'moveout';
   const loaded = useRecord(isMoveOut ? 'move-outs' : 'applications', route.params.id);
   return (
     <Page
       body="refresh"
-      subtitle={loaded.data && placeName(loaded.data)}
+      subtitle={
+        loaded.data && dotted(format.unit(loaded.data.unitNumber), loaded.data.propertyName)
+      }
       title={t(isMoveOut ? 'cases.titles.moveout' : 'cases.titles.application')}
     >
       <Loaded from={loaded}>

@@ -11,12 +11,15 @@ import {
   ProgressBar,
   Row,
   SectionCard,
+  type Fact,
 } from '@/components/base';
 import { useTaskToggle } from '@/hooks/cases/task-toggle';
+import { usePack } from '@/hooks/data/packs';
 import { useFormats } from '@/hooks/formats';
 import { useAppNavigation } from '@/hooks/navigation';
+import { useUnitNaming } from '@/hooks/properties/unit-naming';
 import type { Shown } from '@/services/cache/overlay';
-import { dotted, placeName } from '@/utils/formats';
+import { dotted } from '@/utils/formats';
 
 interface CaseProps {
   record: Application | MoveOut;
@@ -25,7 +28,15 @@ interface CaseProps {
 export function CaseSummary({ record }: CaseProps): ReactNode {
   const { t } = useTranslation();
   const [format, navigation] = [useFormats(), useAppNavigation()];
-  const facts: [string, string][] =
+  const { title, overflow } = useUnitNaming(record.propertyName, record.unitNumber);
+  const unit = usePack(record.propertyId).data?.units.find(({ id }) => id === record.unitId);
+  // Once the unit is let again, its tenant is someone else.
+  const leaver =
+    record.status === 'scheduled' ||
+    (record.status === 'inspected' && unit?.status === 'moving_out')
+      ? unit?.tenantLabel
+      : null;
+  const facts: Fact[] =
     'moveInDate' in record
       ? [
           [t('cases.dates.application'), format.day(record.moveInDate)],
@@ -34,14 +45,15 @@ export function CaseSummary({ record }: CaseProps): ReactNode {
         ]
       : [
           [t('cases.dates.moveout'), format.day(record.moveOutDate)],
+          leaver ? [t('cases.tenant'), leaver] : null,
           [t('cases.status'), t(`terms.moveOutStatus.${record.status}`)],
         ];
   return (
     <Card>
       <IconRow
         icon="key"
-        title={placeName(record)}
-        subtitle={record.code}
+        title={title}
+        subtitle={dotted(overflow, record.code)}
         onPress={() =>
           navigation.push('Unit', { propertyId: record.propertyId, id: record.unitId })
         }

@@ -19,7 +19,7 @@ function TaskTally({ tasks }: { tasks: Task[] }): ReactNode {
   return (
     <Row gap="xs">
       {done === total && <Icon name="checkmark-circle" size={18} color="success" />}
-      <Label variant="strong" aria-label={t('home.tasksDone', { done, total })}>
+      <Label variant="strong" aria-label={t('cases.tasksDone', { done, total })}>
         {done}/{total}
       </Label>
     </Row>
