@@ -8,7 +8,8 @@ export const signIn = wording(
     companyCode: 'Company code',
     loginId: 'Login ID',
     password: 'Password',
-    help: 'Your management company issues your account.',
+    showPassword: 'Show password',
+    help: 'Your company issues your account. If you forget your password, ask the office.',
     otherLanguage: '日本語',
   },
   {
@@ -18,7 +19,8 @@ export const signIn = wording(
     companyCode: '会社コード',
     loginId: 'ログインID',
     password: 'パスワード',
-    help: 'アカウントは管理会社が発行します。',
+    showPassword: 'パスワードを表示',
+    help: 'アカウントは会社が発行します。パスワードを忘れたときは事務所にご連絡ください。',
     otherLanguage: 'English',
   },
 );

@@ -21,7 +21,12 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
           title={user.displayName}
           subtitle={dotted(t(`terms.role.${user.role}`), user.loginId)}
         />
-        <IconRow icon="business" tone="neutral" title={company.name} subtitle={company.code} />
+        <IconRow
+          icon="business"
+          tone="neutral"
+          title={company.name}
+          subtitle={t('settings.companyCode', { code: company.code })}
+        />
       </Card>
       <PushSection />
       <Card snug>
@@ -35,6 +40,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
           icon="cloud-upload"
           tone="warning"
           title={t('settings.outbox')}
+          subtitle={t('settings.outboxHint')}
           onPress={() => navigation.navigate('Outbox')}
         />
       </Card>

@@ -1,7 +1,9 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner, Button, Card, Label, Page } from '@/components/base';
+import { Banner, Button, Card, Column, Label, Page } from '@/components/base';
 import { TextField } from '@/components/form';
+import { BrandMark } from '@/components/sign-in/BrandMark';
+import { SwitchRow } from '@/components/settings/SwitchRow';
 import { useSignInForm } from '@/hooks/accounts/sign-in-form';
 import { useLanguage } from '@/hooks/formats';
 import { describeFailure, showFailure } from '@/services/feedback';
@@ -9,14 +11,20 @@ import { savePreferences } from '@/services/session/preferences';
 
 export function SignInScreen(): ReactNode {
   const { t } = useTranslation();
-  const { control, asksForServer, submit, busy, failure } = useSignInForm();
+  const { control, asksForServer, focus, submit, busy, failure } = useSignInForm();
   const other = useLanguage() === 'ja' ? 'en' : 'ja';
   const field = { control, bare: true, autoCapitalize: 'none', autoCorrect: false } as const;
+  const leading = {
+    ...field,
+    enterKeyHint: 'next',
+    submitBehavior: 'submit',
+    blurOnSubmit: false,
+  } as const;
+  const [visible, setVisible] = useState(false);
   return (
     <Page
       back={false}
-      title="Genba"
-      subtitle={t('signIn.tagline')}
+      title={t('signIn.title')}
       accessories={
         <Button
           variant="plain"
@@ -25,37 +33,59 @@ export function SignInScreen(): ReactNode {
           onPress={() => void savePreferences({ language: other }).catch(showFailure)}
         />
       }
-      footer={<Button grow label={t('signIn.title')} busy={busy} onPress={submit} />}
+      footer={
+        // Beside the button, a failure is in view however far the keyboard has scrolled the page.
+        <Column grow>
+          {' '}
+          {failure && (
+            <Banner
+              tone="danger"
+              icon="alert-circle"
+              text={describeFailure(failure)}
+              action={
+                failure.unreachable ? { label: t('common.retry'), onPress: submit } : undefined
+              }
+            />
+          )}
+          <Button label={t('signIn.title')} busy={busy} onPress={submit} />
+        </Column>
+      }
     >
-      {failure && (
-        <Banner
-          tone="danger"
-          icon="alert-circle"
-          text={describeFailure(failure)}
-          action={failure.unreachable ? { label: t('common.retry'), onPress: submit } : undefined}
-        />
-      )}
+      <BrandMark />
       <Card>
         {asksForServer && (
           <TextField
-            {...field}
+            {...leading}
             name="serverUrl"
             label={t('signIn.serverUrl')}
             inputMode="url"
             placeholder="https://"
+            onSubmitEditing={() => focus('companyCode')}
           />
         )}
-        <TextField {...field} name="companyCode" label={t('signIn.companyCode')} />
-        <TextField {...field} name="loginId" label={t('signIn.loginId')} autoComplete="username" />
+        <TextField
+          {...leading}
+          name="companyCode"
+          label={t('signIn.companyCode')}
+          onSubmitEditing={() => focus('loginId')}
+        />
+        <TextField
+          {...leading}
+          name="loginId"
+          label={t('signIn.loginId')}
+          autoComplete="username"
+          onSubmitEditing={() => focus('password')}
+        />
         <TextField
           {...field}
           name="password"
           label={t('signIn.password')}
-          secureTextEntry
+          secureTextEntry={!visible}
           autoComplete="current-password"
           enterKeyHint="go"
           onSubmitEditing={submit}
         />
+        <SwitchRow title={t('signIn.showPassword')} value={visible} onChange={setVisible} />
       </Card>
       <Label variant="detail" centered>
         {t('signIn.help')}

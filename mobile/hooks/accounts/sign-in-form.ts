@@ -25,6 +25,8 @@ type Values = z.input<typeof schema>;
 export interface SignInForm {
   control: Control<Values>;
   asksForServer: boolean;
+  /** For the keyboard's "next" key. */
+  focus: (field: keyof Values) => void;
   submit: () => void;
   busy: boolean;
   /** Why the last try failed, or the last session ended. */
@@ -34,8 +36,8 @@ export interface SignInForm {
 export function useSignInForm(): SignInForm {
   const endedBy = useStore(session, (state) => state.endedBy);
   const [failure, setFailure] = useState<SignInForm['failure']>(endedBy ? { code: endedBy } : null);
-  const { companyCode, serverUrl } = preferences.getState();
-  const { control, handleSubmit, formState } = useForm({
+  const { companyCode, serverUrl } = useStore(preferences);
+  const { control, handleSubmit, formState, setFocus } = useForm({
     resolver: zodResolver(schema),
     defaultValues: {
       serverUrl: builtInServerUrl ?? serverUrl,
@@ -51,6 +53,7 @@ export function useSignInForm(): SignInForm {
   return {
     control,
     failure,
+    focus: setFocus,
     asksForServer: builtInServerUrl === null,
     busy: formState.isSubmitting,
     submit: () => void submit(),
