@@ -1,5 +1,6 @@
-import type { Readable } from 'node:stream';
-import { text } from 'node:stream/consumers';
+import { Readable } from 'node:stream';
+import { buffer, text } from 'node:stream/consumers';
+import { finished } from 'node:stream/promises';
 import readXlsxFile from 'read-excel-file/node';
 import yauzl from 'yauzl';
 import yazl from 'yazl';
@@ -66,7 +67,7 @@ function mended(xml: string): string {
 }
 
 /** Packs the XML parts anew, so that the reader sees only what was measured here. */
-async function checkedCopy(bytes: Buffer): Promise<{ copy: Readable; mergesBySheet: Merge[][] }> {
+async function checkedCopy(bytes: Buffer): Promise<{ copy: Buffer; mergesBySheet: Merge[][] }> {
   const zip = await yauzl.fromBufferPromise(bytes, { validateEntrySizes: true });
   if (zip.entryCount > MOST_PARTS) refuse(fileMessages.brokenWorkbook);
   const parts: yauzl.Entry[] = [];
@@ -88,24 +89,30 @@ async function checkedCopy(bytes: Buffer): Promise<{ copy: Readable; mergesByShe
   );
 
   const merges = new Map<string, Merge[]>();
-  const copy = new yazl.ZipFile();
   let cells = 0;
-  for (const part of parts) {
-    const [extent, pieces, merged] = [new Extent(), [] as Buffer[], [] as Merge[][]];
+  async function* measured(part: yauzl.Entry): AsyncGenerator<Buffer> {
+    const [extent, merged] = [new Extent(), [] as Merge[][]];
     for await (const xml of piecesOf(await zip.openReadStreamPromise(part))) {
       extent.add(xml);
       if (extent.filledRows > MOST_ROWS) throw new PastLimit(fileMessages.tooManyRows);
       merged.push(mergesIn(xml));
-      pieces.push(Buffer.from(withZeros(mended(xml), padded), 'latin1'));
+      yield Buffer.from(withZeros(mended(xml), padded), 'latin1');
     }
     merges.set(part.fileName, merged.flat());
     cells += extent.cells;
     if (cells > MOST_CELLS) throw new PastLimit(fileMessages.tooManyCells(MOST_CELLS));
-    copy.addBuffer(Buffer.concat(pieces), part.fileName, { compress: false });
+  }
+
+  const copy = new yazl.ZipFile();
+  const packed = buffer(copy.outputStream);
+  for (const part of parts) {
+    const pieces = Readable.from(measured(part));
+    copy.addReadStream(pieces, part.fileName, { compressionLevel: 1 });
+    await finished(pieces);
   }
   copy.end();
   return {
-    copy: copy.outputStream as Readable,
+    copy: await packed,
     mergesBySheet: files.map((file) => merges.get(file) ?? []),
   };
 }
