@@ -36,7 +36,7 @@ for (const [view, options] of Object.entries(views)) {
     test.setTimeout(300_000);
     const demo = await startDemo({ webRoot: findWebRoot() });
     const { companyCode, loginId, password } = demo.credentials;
-    expect(Object.keys(stackPaths).filter((name) => !(name in demo.paths))).toEqual(['SignIn']);
+    expect(Object.keys(stackPaths).filter((name) => !(name in demo.paths))).toEqual([]);
     const phone = await newPhone(options, demo.url);
 
     async function inspect(name) {

@@ -8,3 +8,8 @@ declare namespace NodeJS {
     GENBA_WEB_BUILD?: string;
   }
 }
+
+declare module '*.ttf' {
+  const asset: number;
+  export default asset;
+}

@@ -1,22 +1,23 @@
 import {
   DefaultTheme,
   NavigationContainer,
-  type LinkingOptions,
   type Route,
+  type Theme,
 } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { Fragment, type ComponentType, type ReactElement, type ReactNode } from 'react';
+import { Fragment, useEffect, type ComponentType, type ReactElement, type ReactNode } from 'react';
 import { usePushNotices } from '@/hooks/inbox/push';
 import { useResumeAfterCamera } from '@/hooks/photos/resume';
 import { navigationRef } from '@/hooks/navigation';
+import { createNativeStackNavigator } from '@/services/device/navigators';
 import { usePalette } from '@/theme';
-import { stackPaths, tabPaths, type StackParams } from '@/utils/routes';
+import type { StackParams } from '@/utils/routes';
 import { accountScreens } from './accounts';
 import { SignInScreen } from './accounts/SignInScreen';
 import { boardScreens } from './board';
 import { caseScreens } from './cases';
 import { coreScreens } from './core';
 import { documentScreens } from './documents';
+import { keepLinkThroughSignIn, linking, noteMove, noteOpening } from './links';
 import { meterScreens } from './meters';
 import { outboxScreens } from './outbox';
 import { repairScreens } from './repairs';
@@ -44,22 +45,6 @@ const screens = Object.entries({
   ...scheduleScreens,
 }) as [keyof StackParams, ComponentType][];
 
-const { SignIn: signInPath, ...signedInPaths } = stackPaths;
-const prefixes = ['genba://'];
-
-const signedOutLinks: LinkingOptions<StackParams> = {
-  prefixes,
-  config: { path: 'app', screens: { SignIn: signInPath } },
-};
-const signedInLinks: LinkingOptions<StackParams> = {
-  prefixes,
-  config: {
-    path: 'app',
-    initialRouteName: 'Tabs',
-    screens: { ...signedInPaths, Tabs: { screens: tabPaths } },
-  },
-};
-
 /** A link to another record must not inherit the state of the screen that it lands on. */
 function keyedByParams({
   route,
@@ -75,36 +60,25 @@ function keyedByParams({
   );
 }
 
-interface NavigatorProps {
-  linking: LinkingOptions<StackParams>;
-  children: ReactNode;
-}
-
-function Navigator({ linking, children }: NavigatorProps): ReactNode {
+function useNavigationTheme(): Theme {
   const { ground: background, card, line: border, primary, text } = usePalette();
-  const theme = {
+  return {
     ...DefaultTheme,
     colors: { ...DefaultTheme.colors, background, card, border, primary, text },
   };
-  return (
-    <NavigationContainer
-      ref={navigationRef}
-      linking={linking}
-      theme={theme}
-      documentTitle={{ enabled: false }}
-    >
-      <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={keyedByParams}>
-        {children}
-      </Stack.Navigator>
-    </NavigationContainer>
-  );
 }
 
+const shared = { ref: navigationRef, documentTitle: { enabled: false } };
+const screenOptions = { headerShown: false };
+
 export function SignedOutNavigator(): ReactNode {
+  useEffect(keepLinkThroughSignIn, []);
   return (
-    <Navigator linking={signedOutLinks}>
-      <Stack.Screen name="SignIn" component={SignInScreen} />
-    </Navigator>
+    <NavigationContainer {...shared} theme={useNavigationTheme()}>
+      <Stack.Navigator screenOptions={screenOptions}>
+        <Stack.Screen name="SignIn" component={SignInScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
   );
 }
 
@@ -112,10 +86,18 @@ export function SignedInNavigator(): ReactNode {
   usePushNotices();
   useResumeAfterCamera();
   return (
-    <Navigator linking={signedInLinks}>
-      {screens.map(([name, component]) => (
-        <Stack.Screen key={name} name={name} component={component} />
-      ))}
-    </Navigator>
+    <NavigationContainer
+      {...shared}
+      theme={useNavigationTheme()}
+      linking={linking}
+      onReady={noteOpening}
+      onStateChange={noteMove}
+    >
+      <Stack.Navigator screenOptions={screenOptions} screenLayout={keyedByParams}>
+        {screens.map(([name, component]) => (
+          <Stack.Screen key={name} name={name} component={component} />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
   );
 }

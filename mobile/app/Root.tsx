@@ -1,13 +1,15 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
+import iconFont from '@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/Ionicons.ttf';
 import { loadAsync } from 'expo-font';
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { EmptyState, Feedback } from '@/components/base';
 import { CrashGuard } from '@/components/base/CrashGuard';
+import { DisplayProvider } from '@/contexts/DisplayProvider';
 import { WorkspaceProvider } from '@/contexts/WorkspaceProvider';
 import { keepAppForOffline } from '@/services/device/hosting';
 import { followLanguage } from '@/services/session/language';
@@ -16,7 +18,7 @@ import { startBackgroundRuns } from '@/services/sync/background';
 import { SignedInNavigator, SignedOutNavigator } from './Navigators';
 
 void preventAutoHideAsync();
-void loadAsync(Ionicons.font).catch(() => {});
+const iconsLoaded = loadAsync({ ionicons: iconFont }).catch(() => {});
 followLanguage();
 // A build without a DSN holds none of Sentry's code.
 if (process.env.EXPO_PUBLIC_SENTRY_DSN) {
@@ -44,33 +46,38 @@ export function Root(): ReactNode {
   const { t } = useTranslation();
   const ready = useStore(session, (state) => state.ready);
   const [failedStarts, setFailedStarts] = useState(0);
+  // A browser draws icons again when their font arrives. A phone does not.
+  const [hasIcons, setHasIcons] = useState(Platform.OS === 'web');
 
   function start(): void {
-    resumeSession()
+    Promise.all([resumeSession(), iconsLoaded])
       .catch(() => setFailedStarts((count) => count + 1))
       .finally(hide);
   }
   useEffect(() => {
     start();
+    void iconsLoaded.then(() => setHasIcons(true));
     keepAppForOffline();
     return followOtherTabs();
   }, []);
 
   return (
     <SafeAreaProvider>
-      <StatusBar style="auto" />
-      {ready && <Screens />}
-      {!ready && failedStarts > 0 && (
-        <SafeAreaView>
-          <EmptyState
-            icon="alert-circle"
-            tone="danger"
-            text={t('common.startFailed')}
-            action={{ label: t('common.retry'), onPress: start }}
-          />
-        </SafeAreaView>
-      )}
-      <Feedback />
+      <DisplayProvider>
+        <StatusBar style="auto" />
+        {ready && hasIcons && <Screens />}
+        {!ready && failedStarts > 0 && (
+          <SafeAreaView>
+            <EmptyState
+              icon="alert-circle"
+              tone="danger"
+              text={t('common.startFailed')}
+              action={{ label: t('common.retry'), onPress: start }}
+            />
+          </SafeAreaView>
+        )}
+        <Feedback />
+      </DisplayProvider>
     </SafeAreaProvider>
   );
 }

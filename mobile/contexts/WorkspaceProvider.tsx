@@ -13,7 +13,7 @@ export function WorkspaceProvider({
   children: ReactNode;
 }): ReactNode {
   useEffect(() => keepInTouch(workspace), [workspace]);
-  useEffect(watchDayChange, []);
+  useEffect(() => watchDayChange(workspace.account), [workspace]);
   return (
     <WorkspaceContext value={workspace}>
       <QueryClientProvider client={workspace.cache.queries}>{children}</QueryClientProvider>

@@ -1,9 +1,13 @@
-import { createNavigationContainerRef, useNavigation } from '@react-navigation/native';
+import {
+  createNavigationContainerRef,
+  NavigationContext,
+  useNavigation,
+} from '@react-navigation/native';
 import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
-import { useCallback } from 'react';
+import { use, useCallback, useSyncExternalStore } from 'react';
 import type { StackParams } from '@/utils/routes';
 
 export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;
@@ -22,4 +26,17 @@ export function useGoBack(): () => void {
     () => (navigation.canGoBack() ? navigation.goBack() : navigation.replace('Tabs')),
     [navigation],
   );
+}
+
+/** Whether this component's screen is the one that shows. Outside any screen, it is. */
+export function useIsInFront(): boolean {
+  const screen = use(NavigationContext);
+  const subscribe = useCallback(
+    (notify: () => void) => {
+      const stops = [screen?.addListener('focus', notify), screen?.addListener('blur', notify)];
+      return () => stops.forEach((stop) => stop?.());
+    },
+    [screen],
+  );
+  return useSyncExternalStore(subscribe, () => screen?.isFocused() ?? true);
 }

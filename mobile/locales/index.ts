@@ -1,6 +1,6 @@
 import { terms, type Language } from '@genba/contract';
-import { createInstance } from 'i18next';
-import { initReactI18next } from 'react-i18next';
+import { createInstance, type TFunction } from 'i18next';
+import { setI18n } from 'react-i18next';
 import { board } from './board';
 import { cases } from './cases';
 import { common } from './common';
@@ -57,7 +57,7 @@ function textsIn(language: Language): { translation: object } {
 }
 
 export const i18n = createInstance();
-void i18n.use(initReactI18next).init({
+void i18n.init({
   resources: { ja: textsIn('ja'), en: textsIn('en') },
   lng: 'ja',
   initAsync: false,
@@ -65,3 +65,27 @@ void i18n.use(initReactI18next).init({
   // React escapes what it shows.
   interpolation: { escapeValue: false },
 });
+
+const translators = new Map<string, TFunction>();
+
+/** Looking a text up takes longer than drawing it, so those without values are remembered. */
+function translatorFor(language: string): TFunction {
+  const translate = i18n.getFixedT(language) as (key: string, values?: object) => string;
+  const known = new Map<string, string>();
+  return ((key: string, values?: object) => {
+    if (values) return translate(key, values);
+    if (!known.has(key)) known.set(key, translate(key));
+    return known.get(key);
+  }) as TFunction;
+}
+
+// `useTranslation` copies its instance's own properties for every component, so it gets an heir
+// that has hardly any.
+setI18n(
+  Object.assign(Object.create(i18n) as typeof i18n, {
+    getFixedT(language: string) {
+      if (!translators.has(language)) translators.set(language, translatorFor(language));
+      return translators.get(language);
+    },
+  }),
+);

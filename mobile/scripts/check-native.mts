@@ -56,8 +56,7 @@ function checkProjects(): void {
     '300',
   ]);
 
-  // The development client asks for the local network, and takes that out of a release build itself.
-  const usage = /(NS(?!LocalNetwork)\w+UsageDescription)/g;
+  const usage = /(NS\w+UsageDescription)/g;
   const plist = 'ios/Genba/Info.plist';
   const asked = matchesIn(plist, usage);
   assert.deepEqual(asked, matchesIn('ios/Genba/Supporting/ja.lproj/InfoPlist.strings', usage));

@@ -76,7 +76,7 @@ it('signs in, opens every screen by its link, and files a repair with a photo', 
     PATIENTLY,
   );
 
-  const opened = new Set(['SignIn']);
+  const opened = new Set();
   for (const path of Object.values(demo.paths)) {
     await follow(path);
     opened.add(navigationRef.getCurrentRoute().name);

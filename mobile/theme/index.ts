@@ -1,7 +1,6 @@
-import { useSyncExternalStore } from 'react';
-import { Appearance, StyleSheet } from 'react-native';
-import { createStore } from 'zustand/vanilla';
-import { darkPalette, lightPalette, type Palette } from './palettes';
+import { createContext, use } from 'react';
+import { StyleSheet, type TextStyle } from 'react-native';
+import { lightPalette, type Palette } from './palettes';
 
 export { darkroom, type Palette, type Tone } from './palettes';
 
@@ -15,15 +14,26 @@ export const TOUCH_SIZE = 44;
 export const PAGE_WIDTH = 720;
 export const CARD_SHADOW = '0 1px 4px rgba(16, 16, 24, 0.12)';
 
-// One listener for the app: `useColorScheme` would add one to the system for every label.
-const systemPalette = (): Palette =>
-  Appearance.getColorScheme() === 'dark' ? darkPalette : lightPalette;
-const current = createStore(systemPalette);
-Appearance.addChangeListener(() => current.setState(systemPalette(), true));
+export const PaletteContext = createContext(lightPalette);
 
 export function usePalette(): Palette {
-  return useSyncExternalStore(current.subscribe, current.getState);
+  return use(PaletteContext);
 }
+
+/** Makes a function that gives a style for its arguments, and builds each only once. */
+export function styleMaker<Choices extends (string | number | boolean)[]>(
+  build: (...choices: Choices) => TextStyle,
+): (...choices: Choices) => TextStyle {
+  const built = new Map<string, TextStyle>();
+  return (...choices) => {
+    const key = choices.join();
+    if (!built.has(key)) built.set(key, StyleSheet.create({ style: build(...choices) }).style);
+    return built.get(key) as TextStyle;
+  };
+}
+
+/** A background colour as a style. */
+export const filledWith = styleMaker((backgroundColor: string) => ({ backgroundColor }));
 
 /** Makes a hook that gives these styles in the current colour scheme. */
 export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(

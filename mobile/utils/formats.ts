@@ -14,6 +14,8 @@ export interface Formats {
   date(day: string): string;
   /** 2027年1月, from `YYYY-MM`. */
   month(month: string): string;
+  /** 1月4日 – 10日, without the year or a repeated month. */
+  days(from: string, to: string): string;
   weekday(day: string): string;
   clock(instant: string): string;
   /** The time, with the day when that is not today. */
@@ -48,6 +50,10 @@ export function createFormats(language: Language, timeZone: string, today: strin
     day: (day) =>
       isJapanese ? `${shortDate(day)}(${weekday(day)})` : `${weekday(day)}, ${shortDate(day)}`,
     date: (day) => monthDay(day, true),
+    days(from, to) {
+      const date = `${partsOf(to)[2]}${isJapanese ? '日' : ''}`;
+      return `${monthDay(from, false)} – ${from.slice(0, 7) === to.slice(0, 7) ? date : monthDay(to, false)}`;
+    },
     month(yearAndMonth) {
       const [year, month = 1] = partsOf(yearAndMonth);
       return isJapanese ? `${year}年${month}月` : `${MONTHS[month - 1]} ${year}`;
@@ -65,9 +71,26 @@ export function dotted(...parts: (string | null | undefined | false)[]): string 
   return parts.filter(Boolean).join(' · ');
 }
 
+/** About two lines of a row, in Latin letters. A Japanese character is as wide as two. */
+export const SHORT_TEXT = 56;
+
+export function widthOf(text: string): number {
+  return text.length + text.replace(/[ -\u024f]/g, '').length;
+}
+
+/** Its middle goes, since the end is what tells sister buildings apart. */
+function shortened(name: string, width: number): string {
+  if (widthOf(name) <= width) return name;
+  const letters = [...name];
+  const kept = Math.floor(((width - 2) * letters.length) / widthOf(name) / 2);
+  return `${letters.slice(0, kept).join('')}…${letters.slice(-kept).join('')}`;
+}
+
+/** Always a short text, which rows and headers show whole: the unit's number is never cut off. */
 export function placeName(place: {
   propertyName: string | null;
   unitNumber?: string | null;
 }): string {
-  return [place.propertyName, place.unitNumber].filter(Boolean).join(' ');
+  const name = shortened(place.propertyName ?? '', SHORT_TEXT - 12);
+  return [name, place.unitNumber].filter(Boolean).join(' ');
 }

@@ -1,4 +1,4 @@
-import type { CaseType, ReportKind } from '@genba/contract';
+import type { CaseType, MeterType, ReportKind } from '@genba/contract';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 
 export const workLists = [
@@ -54,7 +54,7 @@ export type StackParams = {
   /** `path` is a PDF or an image of the API. */
   Document: { path: string; title: string; mime?: string };
   Case: { type: CaseType; id: string };
-  MeterForm: (PlaceParams & Correcting) | undefined;
+  MeterForm: (PlaceParams & Correcting & { meterType?: MeterType }) | undefined;
   Request: { id: string };
   RequestForm: { id?: string } | undefined;
   Posts: PlaceParams;
@@ -74,8 +74,7 @@ export const tabPaths: Record<keyof TabParams, string> = {
   Schedule: 'schedule',
 };
 
-export const stackPaths: Record<Exclude<keyof StackParams, 'Tabs'>, string> = {
-  SignIn: 'sign-in',
+export const stackPaths: Record<Exclude<keyof StackParams, 'SignIn' | 'Tabs'>, string> = {
   WorkList: 'work/:list',
   Property: 'properties/:id',
   Unit: 'properties/:propertyId/units/:id',

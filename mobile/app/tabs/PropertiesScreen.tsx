@@ -1,7 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Column, Page, Row, Segmented } from '@/components/base';
+import { Box, IconButton, Page, Segmented } from '@/components/base';
 import { OutboxCount } from '@/components/outbox/OutboxCount';
 import { PropertyResults, PropertySearch, SortChoice } from '@/components/properties/Browsing';
 import { useQueryStore } from '@/hooks/properties/browse';
@@ -9,7 +8,7 @@ import { useTextRoom, useTextScale } from '@/hooks/text-scale';
 
 const views = ['list', 'map'] as const;
 const TOGGLE_WIDTH = 96;
-/** Below it, the title's line has no room for both the toggle and the outbox's count. */
+/** Below it, the title's line has no room for both segments and the outbox's count. */
 const ROOMY_WIDTH = 390;
 
 export function PropertiesScreen(): ReactNode {
@@ -17,15 +16,23 @@ export function PropertiesScreen(): ReactNode {
   const store = useQueryStore();
   const [view, setView] = useState<(typeof views)[number]>('list');
   const isRoomy = useTextRoom() >= ROOMY_WIDTH;
-  const toggle = (
-    <View style={{ width: TOGGLE_WIDTH * useTextScale() }}>
+  const width = TOGGLE_WIDTH * useTextScale();
+  const other = view === 'list' ? 'map' : 'list';
+  const toggle = isRoomy ? (
+    <Box style={{ width }}>
       <Segmented
         label={t('properties.view')}
         options={views.map((value) => ({ value, label: t(`properties.views.${value}`) }))}
         value={view}
         onChange={setView}
       />
-    </View>
+    </Box>
+  ) : (
+    <IconButton
+      icon={other === 'map' ? 'map-outline' : 'list'}
+      label={t(`properties.views.${other}`)}
+      onPress={() => setView(other)}
+    />
   );
   return (
     <Page
@@ -34,17 +41,12 @@ export function PropertiesScreen(): ReactNode {
       accessories={
         <>
           <OutboxCount />
-          {isRoomy && toggle}
+          {toggle}
         </>
       }
       controls={
         <>
-          <Row>
-            <Column grow>
-              <PropertySearch store={store} />
-            </Column>
-            {!isRoomy && toggle}
-          </Row>
+          <PropertySearch store={store} />
           {view === 'list' && <SortChoice store={store} />}
         </>
       }

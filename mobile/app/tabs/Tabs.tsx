@@ -1,12 +1,8 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import type { ComponentType, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import type { IconName } from '@/components/base';
-import { tapFeedback } from '@/services/device/haptics';
-import { textSize, usePalette } from '@/theme';
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
+import { InTab, TabBar } from '@/components/base/TabBar';
+import { useTabsDrawnAhead } from '@/hooks/tabs-ahead';
+import { createBottomTabNavigator } from '@/services/device/navigators';
 import type { TabParams } from '@/utils/routes';
 import { BoardScreen } from './BoardScreen';
 import { HomeScreen } from './HomeScreen';
@@ -15,52 +11,22 @@ import { ScheduleScreen } from './ScheduleScreen';
 import { WorkScreen } from './WorkScreen';
 
 const Tab = createBottomTabNavigator<TabParams>();
-const BAR_HEIGHT = 58;
 
-const tabs: [keyof TabParams, ComponentType, chosen: IconName, other: IconName][] = [
-  ['Home', HomeScreen, 'home', 'home-outline'],
-  ['Properties', PropertiesScreen, 'business', 'business-outline'],
-  ['Work', WorkScreen, 'clipboard', 'clipboard-outline'],
-  ['Board', BoardScreen, 'chatbubbles', 'chatbubbles-outline'],
-  ['Schedule', ScheduleScreen, 'calendar', 'calendar-outline'],
-];
+function Bar(props: BottomTabBarProps): ReactNode {
+  useTabsDrawnAhead(props.navigation);
+  return <TabBar {...props} />;
+}
 
 export function Tabs(): ReactNode {
-  const { t } = useTranslation();
-  const { bottom } = useSafeAreaInsets();
-  const { textSoft } = usePalette();
-  // A label may reach into its tab's padding, which a narrow phone needs for English.
-  const tabWidth = useWindowDimensions().width / tabs.length;
   return (
-    <Tab.Navigator
-      screenListeners={{ tabPress: tapFeedback }}
-      screenOptions={{
-        headerShown: false,
-        tabBarInactiveTintColor: textSoft,
-        tabBarHideOnKeyboard: true,
-        tabBarLabelPosition: 'below-icon',
-        tabBarLabelStyle: {
-          fontSize: textSize.xs,
-          lineHeight: 16,
-          width: tabWidth,
-          maxWidth: tabWidth,
-        },
-        tabBarStyle: { height: BAR_HEIGHT + bottom },
-      }}
-    >
-      {tabs.map(([name, component, chosen, other]) => (
-        <Tab.Screen
-          key={name}
-          name={name}
-          component={component}
-          options={{
-            title: t(`common.tabs.${name}`),
-            tabBarIcon: ({ focused, color }) => (
-              <Ionicons name={focused ? chosen : other} size={24} color={color} aria-hidden />
-            ),
-          }}
-        />
-      ))}
-    </Tab.Navigator>
+    <InTab value>
+      <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <Bar {...props} />}>
+        <Tab.Screen name="Home" getComponent={() => HomeScreen} />
+        <Tab.Screen name="Properties" getComponent={() => PropertiesScreen} />
+        <Tab.Screen name="Work" getComponent={() => WorkScreen} />
+        <Tab.Screen name="Board" getComponent={() => BoardScreen} />
+        <Tab.Screen name="Schedule" getComponent={() => ScheduleScreen} />
+      </Tab.Navigator>
+    </InTab>
   );
 }

@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { radius, space, TOUCH_SIZE, usePalette, type Tone } from '@/theme';
+import { StyleSheet } from 'react-native';
+import { useIsCramped } from '@/hooks/text-scale';
+import { filledWith, radius, space, TOUCH_SIZE, usePalette, type Tone } from '@/theme';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Label } from './Label';
+import { Box } from './Stack';
 
 interface BannerProps {
   text: string;
@@ -22,18 +24,24 @@ export function Banner({
   action,
 }: BannerProps): ReactNode {
   const palette = usePalette();
+  const isCramped = useIsCramped();
   const ink = solid ? 'onTone' : tone;
   return (
-    <View
+    <Box
       role={tone === 'danger' ? 'alert' : 'status'}
-      style={[styles.banner, { backgroundColor: solid ? palette[tone] : palette.tint[tone] }]}
+      style={[styles.banner, filledWith(solid ? palette[tone] : palette.tint[tone])]}
     >
       <Icon name={icon} size={18} color={ink} />
-      <Label variant="detail" bold={solid} color={ink} style={styles.text}>
+      <Label
+        variant="detail"
+        bold={solid}
+        color={ink}
+        style={[styles.text, isCramped && styles.wide]}
+      >
         {text}
       </Label>
       {action && <Button variant="plain" tone={tone} {...action} />}
-    </View>
+    </Box>
   );
 }
 
@@ -41,10 +49,14 @@ const styles = StyleSheet.create({
   banner: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.sm,
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    columnGap: space.sm,
     minHeight: TOUCH_SIZE - space.sm,
     paddingHorizontal: space.md,
     borderRadius: radius.md,
   },
   text: { flex: 1, paddingVertical: space.sm },
+  // The action goes under the text.
+  wide: { minWidth: '80%' },
 });

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { radius, space, usePalette, type Tone } from '@/theme';
+import { useIsCramped } from '@/hooks/text-scale';
+import { radius, space, styleMaker, usePalette, type Tone } from '@/theme';
 import { Icon, type IconName } from './Icon';
 import { Label, type LabelProps } from './Label';
 import { Touchable } from './Touchable';
@@ -29,14 +30,11 @@ export function Button(props: ButtonProps): ReactNode {
     grow,
   } = props;
   const palette = usePalette();
+  const showsIcon = !(useIsCramped() && grow);
   const ink = variant === 'filled' ? 'onTone' : tone;
-  const surface = variant !== 'plain' && [
-    styles.framed,
-    {
-      borderColor: palette[tone],
-      backgroundColor: variant === 'filled' ? palette[tone] : palette.card,
-    },
-  ];
+  const surface =
+    variant !== 'plain' &&
+    frameOf(palette[tone], variant === 'filled' ? palette[tone] : palette.card);
   return (
     <Touchable
       onPress={onPress}
@@ -47,13 +45,14 @@ export function Button(props: ButtonProps): ReactNode {
       {busy ? (
         <ActivityIndicator color={palette[ink]} aria-hidden />
       ) : (
-        icon && <Icon name={icon} color={ink} />
+        icon && showsIcon && <Icon name={icon} color={ink} />
       )}
       <Label
         variant={variant === 'plain' ? 'detail' : 'strong'}
         bold
         centered
         color={ink}
+        maxFontSizeMultiplier={grow ? 1.5 : undefined}
         style={styles.label}
       >
         {label}
@@ -78,15 +77,18 @@ export function IconButton({ icon, label, onPress, color, disabled }: IconButton
   );
 }
 
+const frameOf = styleMaker((borderColor: string, backgroundColor: string) => ({
+  minHeight: 50,
+  paddingHorizontal: space.md,
+  paddingVertical: space.xs,
+  borderRadius: radius.md,
+  borderWidth: 1.5,
+  borderColor,
+  backgroundColor,
+}));
+
 const styles = StyleSheet.create({
   button: { flexDirection: 'row', alignItems: 'center', gap: space.xs + 2 },
-  framed: {
-    minHeight: 50,
-    paddingHorizontal: space.md,
-    paddingVertical: space.xs,
-    borderRadius: radius.md,
-    borderWidth: 1.5,
-  },
   grow: { flex: 1 },
   label: { flexShrink: 1 },
 });

@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type ViewProps } from 'react-native';
+import { type ViewProps } from 'react-native';
 import { CARD_SHADOW, radius, space, themedStyles } from '@/theme';
 import { Button } from './Button';
 import { Label } from './Label';
-import { Row } from './Stack';
+import { Box, Row } from './Stack';
 
 /** `snug` is for a card that holds one row, which brings its own height. */
 export function Card({ snug, style, ...view }: ViewProps & { snug?: boolean }): ReactNode {
   const styles = useStyles();
-  return <View {...view} style={[styles.card, snug && styles.snug, style]} />;
+  return <Box {...view} style={[styles.card, snug && styles.snug, style]} />;
 }
 
 interface SectionCardProps {
@@ -30,7 +30,7 @@ export function SectionCard({
   const styles = useStyles();
   return (
     <Card role="group" aria-label={title}>
-      <Row style={styles.heading}>
+      <Row wrap style={styles.heading}>
         <Label role="heading" aria-level={2} variant="strong" style={styles.title}>
           {title}
         </Label>
@@ -55,6 +55,6 @@ const useStyles = themedStyles((palette) => ({
   },
   snug: { paddingVertical: space.sm },
   // A link's touch area reaches into the card's padding instead of pushing the content down.
-  heading: { minHeight: 44, marginVertical: -space.md + 2 },
-  title: { flex: 1 },
+  heading: { minHeight: 44, rowGap: 0, marginVertical: -space.md + 2 },
+  title: { flexGrow: 1, flexShrink: 1, paddingVertical: space.md - 2 },
 }));

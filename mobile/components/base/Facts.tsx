@@ -1,28 +1,30 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useIsCramped } from '@/hooks/text-scale';
 import { space, themedStyles } from '@/theme';
 import { Label } from './Label';
+import { Box } from './Stack';
 
 /** A label and its value. A false entry is left out. */
 export type Fact = [label: string, value: ReactNode] | false | null | undefined;
 
 export function Facts({ facts }: { facts: Fact[] }): ReactNode {
   const styles = useStyles();
+  const stacked = useIsCramped();
   return (
-    <View>
+    <Box>
       {facts
         .filter((fact) => !!fact)
         .map(([label, value], index) => (
-          <View
+          <Box
             key={label}
             role="group"
             aria-label={label}
-            style={[styles.fact, index > 0 && styles.divided]}
+            style={[styles.fact, !stacked && styles.across, index > 0 && styles.divided]}
           >
-            <Label variant="detail" style={styles.label}>
+            <Label variant="detail" style={!stacked && styles.label}>
               {label}
             </Label>
-            <View style={styles.value}>
+            <Box style={[styles.value, !stacked && styles.rest]}>
               {typeof value === 'string' ? (
                 <Label selectable style={styles.text}>
                   {value}
@@ -30,23 +32,19 @@ export function Facts({ facts }: { facts: Fact[] }): ReactNode {
               ) : (
                 value
               )}
-            </View>
-          </View>
+            </Box>
+          </Box>
         ))}
-    </View>
+    </Box>
   );
 }
 
 const useStyles = themedStyles((palette) => ({
-  fact: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
-    minHeight: 40,
-    paddingVertical: space.xs,
-  },
+  fact: { minHeight: 40, paddingVertical: space.xs },
+  across: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   divided: { borderTopWidth: 1, borderTopColor: palette.well },
   label: { width: '34%' },
-  value: { flex: 1, alignItems: 'flex-start' },
+  value: { alignItems: 'flex-start' },
+  rest: { flex: 1 },
   text: { maxWidth: '100%' },
 }));

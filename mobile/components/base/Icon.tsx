@@ -1,11 +1,12 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ComponentProps, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { radius, usePalette, type Tone } from '@/theme';
+import glyphs from '@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/Ionicons.json';
+import type { ReactNode } from 'react';
+import { Words } from '@/services/device/elements';
+import { radius, styleMaker, usePalette, type Tone } from '@/theme';
 import type { LabelProps } from './Label';
+import { Box } from './Stack';
 
 /** Write a name whole: the web build keeps only the icons that it finds in the source. */
-export type IconName = ComponentProps<typeof Ionicons>['name'];
+export type IconName = keyof typeof glyphs;
 
 interface IconProps {
   name: IconName;
@@ -13,25 +14,33 @@ interface IconProps {
   color?: LabelProps['color'];
 }
 
-/** Decoration: what it means is always in a label too. */
-export function Icon({ name, size = 20, color = 'primary' }: IconProps): ReactNode {
-  return <Ionicons name={name} size={size} color={usePalette()[color]} aria-hidden />;
-}
+const glyphStyle = styleMaker((fontSize: number, color: string) => ({
+  ...{ fontSize, color, fontFamily: 'ionicons' },
+  userSelect: 'none',
+}));
 
-export function IconCircle({ name, tone = 'primary' }: { name: IconName; tone?: Tone }): ReactNode {
+/** Decoration: what it means is always in a label too. `Root` loads the font. */
+export function Icon({ name, size = 20, color = 'primary' }: IconProps): ReactNode {
   return (
-    <View style={[styles.circle, { backgroundColor: usePalette().tint[tone] }]}>
-      <Icon name={name} color={tone} />
-    </View>
+    <Words aria-hidden allowFontScaling={false} style={glyphStyle(size, usePalette()[color])}>
+      {String.fromCodePoint(glyphs[name])}
+    </Words>
   );
 }
 
-const styles = StyleSheet.create({
-  circle: {
-    width: 40,
-    height: 40,
-    borderRadius: radius.round,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-});
+const circleStyle = styleMaker((backgroundColor: string) => ({
+  width: 40,
+  height: 40,
+  borderRadius: radius.round,
+  alignItems: 'center',
+  justifyContent: 'center',
+  backgroundColor,
+}));
+
+export function IconCircle({ name, tone = 'primary' }: { name: IconName; tone?: Tone }): ReactNode {
+  return (
+    <Box style={circleStyle(usePalette().tint[tone])}>
+      <Icon name={name} color={tone} />
+    </Box>
+  );
+}

@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { useIsCramped } from '@/hooks/text-scale';
 import { space, type Tone } from '@/theme';
 import { Icon, IconCircle, type IconName } from './Icon';
-import { Label } from './Label';
+import { Label, linesFor } from './Label';
 import { Touchable } from './Touchable';
+import { Box } from './Stack';
 
 export interface IconRowProps {
   icon?: IconName;
@@ -29,20 +31,21 @@ export function IconRow({
   children,
   onPress,
 }: IconRowProps): ReactNode {
+  const isCramped = useIsCramped();
   const content = (
     <>
-      {leading ?? (icon && <IconCircle name={icon} tone={tone} />)}
-      <View style={styles.text}>
-        <Label variant="strong" numberOfLines={2}>
+      {leading ?? (icon && !isCramped && <IconCircle name={icon} tone={tone} />)}
+      <Box style={styles.text}>
+        <Label variant="strong" numberOfLines={linesFor(title)}>
           {title}
         </Label>
         {subtitle ? (
-          <Label variant="detail" numberOfLines={2}>
+          <Label variant="detail" numberOfLines={linesFor(subtitle, 2)}>
             {subtitle}
           </Label>
         ) : null}
         {children}
-      </View>
+      </Box>
       {trailing ?? (onPress && <Icon name="chevron-forward" color="textFaint" />)}
     </>
   );
@@ -51,7 +54,7 @@ export function IconRow({
       {content}
     </Touchable>
   ) : (
-    <View style={styles.row}>{content}</View>
+    <Box style={styles.row}>{content}</Box>
   );
 }
 

@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
+import type { TextProps } from 'react-native';
+import { Words } from '@/services/device/elements';
 import { ownTextScale } from '@/services/device/text-scale';
-import { textSize, usePalette, type Tone } from '@/theme';
+import { styleMaker, textSize, usePalette, type Tone } from '@/theme';
+import { SHORT_TEXT, widthOf } from '@/utils/formats';
 
 const variants = {
   figure: { size: textSize.xxxl, line: 36, bold: true },
@@ -21,32 +23,15 @@ export interface LabelProps extends TextProps {
   centered?: boolean;
 }
 
-const looks = new Map<string, TextStyle>();
-
-/** Each look is made once, as one style. */
-function lookOf(
-  variant: Variant,
-  color: string,
-  bold: boolean,
-  centered: boolean,
-  scale: number,
-): TextStyle {
-  const key = `${variant}${color}${+bold}${+centered}${scale}`;
-  const known = looks.get(key);
-  if (known) return known;
-  const { size, line, bold: alwaysBold } = variants[variant];
-  const { look } = StyleSheet.create({
-    look: {
-      color,
-      fontSize: size * scale,
-      lineHeight: line * scale,
-      ...((bold || alwaysBold) && { fontWeight: '700' }),
-      ...(centered && { textAlign: 'center' }),
-    },
-  });
-  looks.set(key, look);
-  return look;
-}
+const lookOf = styleMaker(
+  (variant: Variant, color: string, bold: boolean, centered: boolean, scale: number) => ({
+    color,
+    fontSize: variants[variant].size * scale,
+    lineHeight: variants[variant].line * scale,
+    ...((bold || variants[variant].bold) && { fontWeight: '700' }),
+    ...(centered && { textAlign: 'center' }),
+  }),
+);
 
 /** All text. Small variants are soft grey unless given a colour. */
 export function Label({
@@ -61,5 +46,10 @@ export function Label({
   const ink = usePalette()[color ?? (isSmall ? 'textSoft' : 'text')];
   const most = text.allowFontScaling === false ? 1 : text.maxFontSizeMultiplier;
   const look = lookOf(variant, ink, bold, centered, Math.min(ownTextScale, most || Infinity));
-  return <Text {...text} style={style ? [look, style] : look} />;
+  return <Words {...text} style={style ? [look, style] : look} />;
+}
+
+/** For `numberOfLines`. A short text wraps whole, at any size: only a longer one is cut. */
+export function linesFor(text: string, shortTexts = 1): number | undefined {
+  return widthOf(text) > SHORT_TEXT * shortTexts ? 2 : undefined;
 }

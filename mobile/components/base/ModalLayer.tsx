@@ -1,5 +1,6 @@
 import { useLayoutEffect, useState, type ReactNode } from 'react';
 import { Modal, Platform } from 'react-native';
+import { useIsInFront } from '@/hooks/navigation';
 
 interface ModalLayerProps {
   label: string;
@@ -14,8 +15,15 @@ const waitsItsTurn = Platform.OS === 'ios';
 const LEAVING_MS = { none: 100, fade: 500 };
 let lastGoneAt = 0;
 
-/** A see-through layer over the whole screen, bars included. Open while it is mounted. */
+/**
+ * A see-through layer over the whole screen, bars included. Open while it is mounted, except that
+ * it steps aside while a notification or a link has put another screen in front of its own.
+ */
 export function ModalLayer(props: ModalLayerProps): ReactNode {
+  return useIsInFront() && <Layer {...props} />;
+}
+
+function Layer(props: ModalLayerProps): ReactNode {
   const { label, onClose, animation = 'none', children } = props;
   const [visible, setVisible] = useState(!waitsItsTurn);
 

@@ -1,8 +1,7 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useFocusEffect } from '@react-navigation/native';
 import { use, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, View, type ScrollViewProps } from 'react-native';
+import { KeyboardAvoidingView, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useGoBack } from '@/hooks/navigation';
 import { hideFailure } from '@/services/feedback';
@@ -10,10 +9,11 @@ import { PAGE_WIDTH, space, themedStyles, TOUCH_SIZE } from '@/theme';
 import { IconButton } from './Button';
 import { Card } from './Card';
 import { FieldScroller } from './FieldScroller';
-import { Label } from './Label';
+import { Label, linesFor } from './Label';
 import { OfflineBanner } from './OfflineBanner';
 import { useRefreshControl } from './Refreshable';
-import { Row } from './Stack';
+import { Box, Row } from './Stack';
+import { InTab } from './TabBar';
 
 export interface PageProps {
   title: string;
@@ -34,7 +34,7 @@ export interface PageProps {
 /** What the home bar or Android's navigation bar covers of a page. A tab bar clears them itself. */
 export function useBottomClearance(): number {
   const { bottom } = useSafeAreaInsets();
-  return use(BottomTabBarHeightContext) === undefined ? bottom : 0;
+  return use(InTab) ? 0 : bottom;
 }
 
 function Scrolling(props: ScrollViewProps): ReactNode {
@@ -51,13 +51,11 @@ function Refreshing({ children }: { children: ReactNode }): ReactNode {
 export function PageFooter({ children }: { children: ReactNode }): ReactNode {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
-  const inTab = use(BottomTabBarHeightContext) !== undefined;
+  const inTab = use(InTab);
   return (
-    <View
-      style={[styles.footer, inTab ? styles.footerInTab : { paddingBottom: space.md + bottom }]}
-    >
+    <Box style={[styles.footer, inTab ? styles.footerInTab : { paddingBottom: space.md + bottom }]}>
       <Row>{children}</Row>
-    </View>
+    </Box>
   );
 }
 
@@ -80,21 +78,21 @@ export function Page({
   const { top, left, right } = useSafeAreaInsets();
   const goBack = useGoBack();
   useFocusEffect(hideFailureOnLeaving);
-  const inTab = use(BottomTabBarHeightContext) !== undefined;
+  const inTab = use(InTab);
   const hasBack = back ?? !inTab;
   return (
     <KeyboardAvoidingView
       behavior="padding"
       style={[styles.ground, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
     >
-      <View style={styles.column}>
-        <View style={styles.top}>
+      <Box style={styles.column}>
+        <Box style={styles.top}>
           <Card style={styles.header}>
             <Row gap="xs" style={[styles.titleLine, hasBack && styles.withBack]}>
               {hasBack && (
                 <IconButton icon="chevron-back" label={t('common.back')} onPress={goBack} />
               )}
-              <View style={styles.titles}>
+              <Box style={styles.titles}>
                 <Label
                   role="heading"
                   aria-level={1}
@@ -105,22 +103,26 @@ export function Page({
                   {title}
                 </Label>
                 {subtitle ? (
-                  <Label variant="detail" numberOfLines={2} maxFontSizeMultiplier={1.4}>
+                  <Label
+                    variant="detail"
+                    numberOfLines={linesFor(subtitle)}
+                    maxFontSizeMultiplier={1.4}
+                  >
                     {subtitle}
                   </Label>
                 ) : null}
-              </View>
+              </Box>
               {accessories}
             </Row>
-            {controls && <View style={styles.controls}>{controls}</View>}
+            {controls && <Box style={styles.controls}>{controls}</Box>}
           </Card>
           <OfflineBanner />
-        </View>
+        </Box>
         {body === 'scroll' && <Scrolling>{children}</Scrolling>}
         {body === 'refresh' && <Refreshing>{children}</Refreshing>}
-        {body === 'list' && <View style={styles.fill}>{children}</View>}
+        {body === 'list' && <Box style={styles.fill}>{children}</Box>}
         {footer ? <PageFooter>{footer}</PageFooter> : null}
-      </View>
+      </Box>
     </KeyboardAvoidingView>
   );
 }

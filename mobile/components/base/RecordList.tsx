@@ -1,13 +1,14 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import {
   useCallback,
+  useDeferredValue,
   useEffect,
   useRef,
   type ComponentType,
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { Loadable } from '@/hooks/data/cached';
 import type { PagedList } from '@/hooks/data/records';
 import { useOnline } from '@/hooks/workspace';
@@ -16,6 +17,7 @@ import { Card } from './Card';
 import { useBottomClearance } from './Page';
 import { useRefreshControl } from './Refreshable';
 import { Awaiting, EmptyState, RefreshFailure, Spinner, type EmptyStateProps } from './States';
+import { Box } from './Stack';
 
 interface RecordListProps<Item> {
   list: Loadable<Item[]> & Partial<Pick<PagedList<Item>, 'hasMore' | 'loadMore'>>;
@@ -35,6 +37,8 @@ const keyOf = (item: { id: string }): string => item.id;
 const ANCHORING = { disabled: true };
 /** As on a phone. The web's default is twice this, which every search and opening would pay for. */
 const DRAW_AHEAD = 250;
+/** The list measures after each batch of its first rows, which by default is two. */
+const FIRST_ROWS = { initialDrawBatchSize: 8 };
 
 /** A list of cards with its loading, empty, error and refresh states. It goes in a `Page list`. */
 export function RecordList<Item extends { id: string }>(props: RecordListProps<Item>): ReactNode {
@@ -45,11 +49,9 @@ export function RecordList<Item extends { id: string }>(props: RecordListProps<I
   const paddingBottom = useBottomClearance();
   const renderItem = useCallback(
     ({ item }: { item: Item }): ReactElement => (
-      <View style={styles.row}>
-        <Card snug>
-          <Row item={item} />
-        </Card>
-      </View>
+      <Card snug style={styles.row}>
+        <Row item={item} />
+      </Card>
     ),
     [Row],
   );
@@ -62,25 +64,26 @@ export function RecordList<Item extends { id: string }>(props: RecordListProps<I
       keyExtractor={keyOf}
       onEndReached={list.loadMore}
       onEndReachedThreshold={1}
-      drawDistance={DRAW_AHEAD}
+      drawDistance={useDeferredValue(DRAW_AHEAD, 0)}
+      overrideProps={FIRST_ROWS}
       refreshControl={useRefreshControl(onRefresh)}
       maintainVisibleContentPosition={ANCHORING}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       ListHeaderComponent={
-        <View style={styles.header}>
+        <Box style={styles.header}>
           {header}
           {list.data && <RefreshFailure {...list} />}
-        </View>
+        </Box>
       }
       ListEmptyComponent={list.data ? <EmptyState {...empty} /> : <Awaiting {...list} />}
-      ListFooterComponent={list.hasMore && online ? <Spinner /> : <View style={styles.end} />}
+      ListFooterComponent={list.hasMore && online ? <Spinner /> : <Box style={styles.end} />}
     />
   );
 }
 
 const styles = StyleSheet.create({
   header: { gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.xs },
-  row: { paddingHorizontal: space.lg, paddingVertical: space.xs },
+  row: { marginHorizontal: space.lg, marginVertical: space.xs },
   end: { height: space.md },
 });

@@ -1,9 +1,17 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { tapFeedback } from '@/services/device/haptics';
-import { radius, space, themedStyles, usePalette, type Tone } from '@/theme';
+import {
+  filledWith,
+  radius,
+  space,
+  styleMaker,
+  themedStyles,
+  usePalette,
+  type Tone,
+} from '@/theme';
 import { Label } from './Label';
 import { Touchable } from './Touchable';
+import { Box } from './Stack';
 
 export interface Option<Value> {
   value: Value;
@@ -22,12 +30,16 @@ export interface SegmentedProps<Value> {
   columns?: number;
 }
 
+const shareOfRow = styleMaker((columns: number) => ({
+  flexBasis: `${Math.floor(100 / columns)}%`,
+}));
+
 export function Segmented<Value extends string | boolean>(props: SegmentedProps<Value>): ReactNode {
   const { label, options, value, onChange, columns = options.length } = props;
   const styles = useStyles();
   const palette = usePalette();
   return (
-    <View role="radiogroup" aria-label={label} style={styles.track}>
+    <Box role="radiogroup" aria-label={label} style={styles.track}>
       {options.map((option) => {
         const chosen = option.value === value;
         return (
@@ -41,17 +53,23 @@ export function Segmented<Value extends string | boolean>(props: SegmentedProps<
             }}
             style={[
               styles.segment,
-              { flexBasis: `${Math.floor(100 / columns)}%` },
-              chosen && { backgroundColor: palette[option.tone ?? 'primary'] },
+              shareOfRow(columns),
+              chosen && filledWith(palette[option.tone ?? 'primary']),
             ]}
           >
-            <Label variant="detail" centered bold={chosen} color={chosen ? 'onTone' : 'text'}>
+            <Label
+              variant="detail"
+              centered
+              bold={chosen}
+              color={chosen ? 'onTone' : 'text'}
+              maxFontSizeMultiplier={1.4}
+            >
               {option.label}
             </Label>
           </Touchable>
         );
       })}
-    </View>
+    </Box>
   );
 }
 
@@ -62,5 +80,5 @@ const useStyles = themedStyles((palette) => ({
     borderRadius: radius.md,
     backgroundColor: palette.well,
   },
-  segment: { flexGrow: 1, paddingHorizontal: space.xs, borderRadius: radius.md },
+  segment: { flexGrow: 1, padding: space.xs, borderRadius: radius.md },
 }));

@@ -1,6 +1,10 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
-import { space } from '@/theme';
+import type { ViewProps } from 'react-native';
+import { Box } from '@/services/device/elements';
+import { space, styleMaker } from '@/theme';
+
+/** A `View` that costs less in a browser. */
+export { Box };
 
 interface StackProps extends ViewProps {
   gap?: keyof typeof space;
@@ -8,16 +12,20 @@ interface StackProps extends ViewProps {
   grow?: boolean;
 }
 
-export function Column({ gap = 'sm', grow, style, ...view }: StackProps): ReactNode {
-  return <View {...view} style={[{ gap: space[gap] }, grow && styles.grow, style]} />;
+const stackStyle = styleMaker(
+  (gap: keyof typeof space, grow: boolean, across: boolean, wrap: boolean) => ({
+    gap: space[gap],
+    ...(grow && { flex: 1, minWidth: 0 }),
+    ...(across && { flexDirection: 'row', alignItems: 'center' }),
+    ...(wrap && { flexWrap: 'wrap' }),
+  }),
+);
+
+export function Column({ gap = 'sm', grow = false, style, ...view }: StackProps): ReactNode {
+  return <Box {...view} style={[stackStyle(gap, grow, false, false), style]} />;
 }
 
-export function Row({ wrap, style, ...stack }: StackProps & { wrap?: boolean }): ReactNode {
-  return <Column {...stack} style={[styles.row, wrap && styles.wrap, style]} />;
+export function Row(props: StackProps & { wrap?: boolean }): ReactNode {
+  const { gap = 'sm', grow = false, wrap = false, style, ...view } = props;
+  return <Box {...view} style={[stackStyle(gap, grow, true, wrap), style]} />;
 }
-
-const styles = StyleSheet.create({
-  grow: { flex: 1, minWidth: 0 },
-  row: { flexDirection: 'row', alignItems: 'center' },
-  wrap: { flexWrap: 'wrap' },
-});

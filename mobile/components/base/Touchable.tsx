@@ -1,33 +1,13 @@
 import type { ReactNode } from 'react';
-import {
-  Pressable,
-  StyleSheet,
-  type PressableProps,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Press, type PressProps } from '@/services/device/elements';
 import { TOUCH_SIZE } from '@/theme';
 
-export interface TouchableProps extends Omit<PressableProps, 'style'> {
-  style?: StyleProp<ViewStyle>;
-}
-
 /** Anything tappable: big enough for a thumb, and it shows the press. */
-export function Touchable({ style, role = 'button', ...pressable }: TouchableProps): ReactNode {
-  return (
-    <Pressable
-      {...pressable}
-      role={role}
-      style={({ pressed }) => [
-        styles.target,
-        style,
-        (pressed || pressable.disabled) && styles.dimmed,
-      ]}
-    />
-  );
+export function Touchable({ style, role = 'button', ...press }: PressProps): ReactNode {
+  return <Press {...press} role={role} style={[styles.target, style]} />;
 }
 
 const styles = StyleSheet.create({
   target: { minHeight: TOUCH_SIZE, minWidth: TOUCH_SIZE, justifyContent: 'center' },
-  dimmed: { opacity: 0.55 },
 });

@@ -1,24 +1,24 @@
-import type { MeterType } from '@genba/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DeliveryBadge, IconRow, Label, Row, type IconName } from '@/components/base';
+import { DeliveryBadge, IconRow, Label, Row } from '@/components/base';
+import { meterIcons } from '@/components/meters/meter-icons';
 import { useFormats } from '@/hooks/formats';
+import { readingTime, useMeterFormat } from '@/hooks/meters/format';
 import type { Shown } from '@/services/cache/overlay';
 import { dotted } from '@/utils/formats';
 
-const icons: Record<MeterType, IconName> = { water: 'water', electric: 'flash', gas: 'flame' };
-
 export function LastReadingRow({ item }: { item: Shown<'meter-readings'> }): ReactNode {
   const { t } = useTranslation();
-  const format = useFormats();
+  const [format, amount] = [useFormats(), useMeterFormat()];
   const usage =
-    item.usage !== null && t('properties.unit.usage', { usage: format.number(item.usage) });
+    item.usage !== null &&
+    t('properties.unit.usage', { usage: amount(item.usage, item.meterType) });
   return (
     <IconRow
-      icon={icons[item.meterType]}
+      icon={meterIcons[item.meterType]}
       title={t(`terms.meterType.${item.meterType}`)}
-      subtitle={dotted(format.dayAndClock(item.readAt), usage)}
-      trailing={<Label variant="heading">{format.number(item.value)}</Label>}
+      subtitle={dotted(readingTime(item, format), usage)}
+      trailing={<Label variant="heading">{amount(item.value, item.meterType)}</Label>}
     >
       {item.delivery && (
         <Row>

@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Badge, IconRow, Row } from '@/components/base';
 import { useFormats, useToday } from '@/hooks/formats';
 import { useAppNavigation } from '@/hooks/navigation';
-import { useUnitNaming } from '@/hooks/properties/unit-naming';
-import { dotted } from '@/utils/formats';
+import { dotted, placeName } from '@/utils/formats';
 
 /** Nothing for a renewal that needs no action yet. */
 export function RenewalBadge({ unit }: { unit: Unit }): ReactNode {
@@ -29,17 +28,12 @@ export function RenewalBadge({ unit }: { unit: Unit }): ReactNode {
 
 export const RenewalRow = memo(function RenewalRow({ item }: { item: Renewal }): ReactNode {
   const [navigation, format] = [useAppNavigation(), useFormats()];
-  const { title, overflow } = useUnitNaming(item.propertyName, item.number);
   return (
     <IconRow
       icon="document-text"
       tone="secondary"
-      title={title}
-      subtitle={dotted(
-        overflow,
-        item.renewalDate && format.day(item.renewalDate),
-        item.tenantLabel,
-      )}
+      title={placeName({ propertyName: item.propertyName, unitNumber: item.number })}
+      subtitle={dotted(item.renewalDate && format.day(item.renewalDate), item.tenantLabel)}
       onPress={() => navigation.push('Unit', { propertyId: item.propertyId, id: item.id })}
     >
       <Row>

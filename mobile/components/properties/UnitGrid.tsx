@@ -1,11 +1,11 @@
 import type { Unit, UnitStatus } from '@genba/contract';
 import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Button, Label, SectionCard, Touchable } from '@/components/base';
+import { StyleSheet } from 'react-native';
+import { Box, Button, Label, SectionCard, Touchable } from '@/components/base';
 import { useAppNavigation } from '@/hooks/navigation';
 import { useTextRoom } from '@/hooks/text-scale';
-import { radius, space, usePalette, type Tone } from '@/theme';
+import { filledWith, radius, space, styleMaker, usePalette, type Tone } from '@/theme';
 
 export const unitStatusTones: Record<UnitStatus, Tone> = {
   occupied: 'neutral',
@@ -16,6 +16,7 @@ export const unitStatusTones: Record<UnitStatus, Tone> = {
 
 /** A tower's units would push everything else off the page. */
 const FOLDED_UNITS = 48;
+const TILE_ROOM = 95;
 
 const UnitTile = memo(function UnitTile({ unit }: { unit: Unit }): ReactNode {
   const { t } = useTranslation();
@@ -24,7 +25,7 @@ const UnitTile = memo(function UnitTile({ unit }: { unit: Unit }): ReactNode {
   return (
     <Touchable
       onPress={() => navigation.push('Unit', { propertyId: unit.propertyId, id: unit.id })}
-      style={[styles.tile, { backgroundColor: usePalette().tint[tone] }]}
+      style={[styles.tile, filledWith(usePalette().tint[tone])]}
     >
       <Label variant="strong" centered numberOfLines={2}>
         {unit.number}
@@ -39,18 +40,18 @@ const UnitTile = memo(function UnitTile({ unit }: { unit: Unit }): ReactNode {
 export function UnitGrid({ units }: { units: Unit[] }): ReactNode {
   const { t } = useTranslation();
   const [unfolded, setUnfolded] = useState(false);
-  const columns = useTextRoom() < 380 ? 3 : 4;
+  const columns = Math.max(2, Math.floor(useTextRoom() / TILE_ROOM));
   const shown = unfolded ? units : units.slice(0, FOLDED_UNITS);
   return (
     <SectionCard title={t('properties.units')}>
       {units.length === 0 && <Label variant="detail">{t('properties.noUnits')}</Label>}
-      <View style={styles.grid}>
+      <Box style={styles.grid}>
         {shown.map((unit) => (
-          <View key={unit.id} style={[styles.cell, { width: `${100 / columns}%` }]}>
+          <Box key={unit.id} style={cellOf(columns)}>
             <UnitTile unit={unit} />
-          </View>
+          </Box>
         ))}
-      </View>
+      </Box>
       {shown.length < units.length && (
         <Button
           variant="plain"
@@ -62,8 +63,9 @@ export function UnitGrid({ units }: { units: Unit[] }): ReactNode {
   );
 }
 
+const cellOf = styleMaker((columns: number) => ({ width: `${100 / columns}%`, padding: 3 }));
+
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -3 },
-  cell: { padding: 3 },
   tile: { flexGrow: 1, paddingVertical: space.sm, paddingHorizontal: 2, borderRadius: radius.sm },
 });

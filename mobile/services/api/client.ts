@@ -115,12 +115,7 @@ export function createApiClient({ serverUrl, token, onOutcome }: ApiOptions): Ap
     get: (url, answer, params) => call({ url, params }, answer),
     send: (method, url, answer, data = {}) => call({ method, url, data }, answer),
     upload: (url, answer, data, onProgress) =>
-      // Android sends nothing unless the type is named.
-      call(
-        { method: 'post', url, data, headers: { 'Content-Type': 'multipart/form-data' } },
-        answer,
-        onProgress,
-      ),
+      call({ method: 'post', url, data }, answer, onProgress),
     download: (url) =>
       call(
         { url: pathOf(url), responseType: 'arraybuffer', transformResponse: readFileAnswer },

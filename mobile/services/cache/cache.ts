@@ -1,5 +1,10 @@
 import type { Account, RecordOf, Resource } from '@genba/contract';
-import { QueryClient, type Query, type UseQueryOptions } from '@tanstack/react-query';
+import {
+  notifyManager,
+  QueryClient,
+  type Query,
+  type UseQueryOptions,
+} from '@tanstack/react-query';
 import type { ApiClient } from '@/services/api/client';
 import type { KeyValueStore } from '@/services/device/key-value-store';
 import { AppError } from '@/utils/app-error';
@@ -8,6 +13,9 @@ import { Freshness, type Topic } from './freshness';
 
 /** Raise it when a cached record's shape changes: the old rows are then simply not read. */
 const CACHE_FORMAT = 1;
+
+// By default an answer waits for a timer, which costs its screen a frame.
+notifyManager.setScheduler(queueMicrotask);
 
 /** One answer that the phone keeps. */
 export interface Source<Value> {
@@ -96,6 +104,12 @@ export class Cache {
   /** The kept answer, however old, without asking the network. */
   async peek<Value>(source: Source<Value>): Promise<Cached<Value> | undefined> {
     return this.inMemory(source) ?? this.entries.read<Value>(source.key);
+  }
+
+  /** Brings a stored answer into memory, so that its screen has it for the first frame. */
+  async readAhead(source: Source<unknown>): Promise<void> {
+    const stored = this.inMemory(source) ? undefined : await this.entries.read(source.key);
+    if (stored && !this.inMemory(source)) this.queries.setQueryData(source.key, stored);
   }
 
   /** Whether storage holds a current answer. */

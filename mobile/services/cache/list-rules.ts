@@ -2,10 +2,9 @@ import {
   applicationNeedsAction,
   compareKeys,
   daysOfEvent,
-  foldForSearch,
   isOpenRepair,
+  repairMatchesSearch,
   repairPriority,
-  repairSearchText,
   type Account,
   type FilterOf,
   type RecordOf,
@@ -37,8 +36,7 @@ const rules: { [Name in Resource]?: ListRules<Name> } = {
       status: ({ status }, wanted) =>
         wanted === 'open' ? isOpenRepair(status) : status === wanted,
       unassigned: ({ assigneeId }, wanted) => !wanted || assigneeId === null,
-      search: (repair, typed) =>
-        typed.split(/\s+/).every((word) => repairSearchText(repair).includes(foldForSearch(word))),
+      search: repairMatchesSearch,
     },
     compare: (a, b) =>
       repairPriority(b) - repairPriority(a) ||

@@ -67,9 +67,23 @@ function withRoomFrom(downloader: Downloader, storage: KeyValueStore): KeyValueS
   };
 }
 
+const looks = new WeakMap<OutboxEntry, string>();
+
 /** A step that is being attempted looks like one that waits, so trying it redraws no list. */
-function looksOf(entries: OutboxEntry[]): string {
-  return JSON.stringify(entries).replaceAll('"state":"attempted"', '"state":"waiting"');
+function lookOf(entry: OutboxEntry): string {
+  const look =
+    looks.get(entry) ??
+    JSON.stringify(entry).replaceAll('"state":"attempted"', '"state":"waiting"');
+  looks.set(entry, look);
+  return look;
+}
+
+function lookAlike(entries: OutboxEntry[], others: OutboxEntry[]): boolean {
+  const isAlike = (entry: OutboxEntry, other: OutboxEntry | undefined): boolean =>
+    other !== undefined && (entry === other || lookOf(entry) === lookOf(other));
+  return (
+    entries.length === others.length && entries.every((entry, at) => isAlike(entry, others[at]))
+  );
 }
 
 export async function openWorkspace(
@@ -131,9 +145,7 @@ export async function openWorkspace(
   });
   const overlay = createStore(buildOverlay);
   const rebuild = (): void => overlay.setState(buildOverlay());
-  ledger.state.subscribe(
-    (state, before) => looksOf(state.entries) !== looksOf(before.entries) && rebuild(),
-  );
+  ledger.state.subscribe((state, before) => !lookAlike(state.entries, before.entries) && rebuild());
   cache.freshness.state.subscribe((state, before) => state.written !== before.written && rebuild());
 
   return {

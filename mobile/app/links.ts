@@ -1,0 +1,48 @@
+import { getPathFromState, type LinkingOptions } from '@react-navigation/native';
+import { navigationRef } from '@/hooks/navigation';
+import { resetAddress } from '@/services/device/address';
+import { holdLinks, takeOpeningLink } from '@/services/device/links';
+import { openQuestion } from '@/services/feedback';
+import { session } from '@/services/session/session';
+import { stackPaths, tabPaths, type StackParams } from '@/utils/routes';
+
+let openingLink: string | null = null;
+let frontKey: string | undefined;
+let isAtOpening = true;
+
+export const linking: LinkingOptions<StackParams> = {
+  prefixes: ['genba://'],
+  config: {
+    path: 'app',
+    initialRouteName: 'Tabs',
+    screens: { ...stackPaths, Tabs: { screens: tabPaths } },
+  },
+  getInitialURL: async () => (openingLink = (await takeOpeningLink()) ?? openingLink),
+  // Without its slash, Home's address is outside what the service worker keeps.
+  getPathFromState: (...args) => getPathFromState(...args).replace(/^\/app(?=$|\?)/, '/app/'),
+};
+
+export function noteOpening(): void {
+  frontKey = navigationRef.getCurrentRoute()?.key;
+  isAtOpening = true;
+}
+
+export function noteMove(): void {
+  const key = navigationRef.getCurrentRoute()?.key;
+  if (key === frontKey) return;
+  [frontKey, isAtOpening] = [key, false];
+  // A question is about the screen that asked it, which a notification or a link has replaced.
+  openQuestion.getState().current?.answer(false);
+}
+
+/**
+ * While Sign-in shows, keeps a link for afterwards: one that arrives, or the one that found the
+ * session dead. Otherwise the next user starts at Home. Returns the function that stops it.
+ */
+export function keepLinkThroughSignIn(): () => void {
+  if (frontKey && !(isAtOpening && session.getState().endedBy)) {
+    openingLink = null;
+    resetAddress();
+  }
+  return holdLinks();
+}

@@ -1,0 +1,95 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { createContext, memo, useEffect, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, Platform } from 'react-native';
+import { tapFeedback } from '@/services/device/haptics';
+import { PAGE_WIDTH, themedStyles } from '@/theme';
+import type { TabParams } from '@/utils/routes';
+import { Icon, type IconName } from './Icon';
+import { Label } from './Label';
+import { Box } from './Stack';
+import { Touchable } from './Touchable';
+
+/** Whether the tab bar is under this screen. */
+export const InTab = createContext(false);
+
+const icons: Record<keyof TabParams, [chosen: IconName, other: IconName]> = {
+  Home: ['home', 'home-outline'],
+  Properties: ['business', 'business-outline'],
+  Work: ['clipboard', 'clipboard-outline'],
+  Board: ['chatbubbles', 'chatbubbles-outline'],
+  Schedule: ['calendar', 'calendar-outline'],
+};
+
+const onIos = Platform.OS === 'ios';
+
+function useKeyboardIsOpen(): boolean {
+  const [isOpen, setOpen] = useState(false);
+  useEffect(() => {
+    const listeners = [
+      Keyboard.addListener(onIos ? 'keyboardWillShow' : 'keyboardDidShow', () => setOpen(true)),
+      Keyboard.addListener(onIos ? 'keyboardWillHide' : 'keyboardDidHide', () => setOpen(false)),
+    ];
+    return () => listeners.forEach((listener) => listener.remove());
+  }, []);
+  return isOpen;
+}
+
+interface TabProps extends Pick<BottomTabBarProps, 'navigation'> {
+  name: keyof TabParams;
+  chosen: boolean;
+}
+
+const Tab = memo(function Tab({ name, chosen, navigation }: TabProps): ReactNode {
+  const { t } = useTranslation();
+  const color = chosen ? 'primary' : 'textSoft';
+  function open(): void {
+    tapFeedback();
+    navigation.navigate(name, undefined, { merge: true });
+  }
+  return (
+    // VoiceOver does not announce the role of a tab.
+    <Touchable
+      role={onIos ? 'button' : 'tab'}
+      aria-selected={chosen}
+      onPress={open}
+      style={useStyles().tab}
+    >
+      <Icon name={icons[name][chosen ? 0 : 1]} size={24} color={color} />
+      {/* Five labels share the width, so as in the systems' own bars they keep their size. */}
+      <Label variant="caption" color={color} allowFontScaling={false} numberOfLines={1}>
+        {t(`common.tabs.${name}`)}
+      </Label>
+    </Touchable>
+  );
+});
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+  const styles = useStyles();
+  if (useKeyboardIsOpen()) return null;
+  return (
+    <Box style={[styles.bar, insets.bottom > 0 && { paddingBottom: insets.bottom }]}>
+      <Box role="tablist" style={styles.tabs}>
+        {state.routes.map(({ key, name }, index) => (
+          <Tab
+            key={key}
+            name={name as keyof TabParams}
+            chosen={index === state.index}
+            navigation={navigation}
+          />
+        ))}
+      </Box>
+    </Box>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  bar: {
+    alignItems: 'center',
+    borderTopWidth: 1,
+    borderTopColor: palette.line,
+    backgroundColor: palette.card,
+  },
+  tabs: { flexDirection: 'row', width: '100%', maxWidth: PAGE_WIDTH },
+  tab: { flex: 1, alignItems: 'center', gap: 2, minHeight: 57 },
+}));
