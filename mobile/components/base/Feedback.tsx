@@ -54,7 +54,7 @@ function QuestionDialog(): ReactNode {
   const styles = useStyles();
   const question = useStore(openQuestion, (state) => state.current);
   if (!question) return null;
-  const { title, message, action, destructive, answer } = question;
+  const { title, message, action, decline, destructive, answer } = question;
   return (
     <ModalLayer label={title} onClose={() => answer(false)}>
       <View style={styles.scrim}>
@@ -67,7 +67,7 @@ function QuestionDialog(): ReactNode {
             <Button
               grow
               variant="outline"
-              label={t('common.cancel')}
+              label={decline ?? t('common.cancel')}
               onPress={() => answer(false)}
             />
             <Button

@@ -1,10 +1,11 @@
 import { useLayoutEffect, useState, type ReactNode } from 'react';
 import { Modal, Platform } from 'react-native';
 import { useIsInFront } from '@/hooks/navigation';
+import { useBackCloses } from '@/hooks/back-button';
 
 interface ModalLayerProps {
   label: string;
-  /** Android's back button, or Escape in a browser. */
+  /** Android's back button, or a browser's Back or Escape. */
   onClose: () => void;
   animation?: 'none' | 'fade';
   children: ReactNode;
@@ -25,6 +26,7 @@ export function ModalLayer(props: ModalLayerProps): ReactNode {
 
 function Layer(props: ModalLayerProps): ReactNode {
   const { label, onClose, animation = 'none', children } = props;
+  useBackCloses(onClose);
   const [visible, setVisible] = useState(!waitsItsTurn);
 
   useLayoutEffect(() => {
