@@ -83,6 +83,22 @@ test('all-day and overnight events fall on the company’s days, whatever the ph
   await expect(phone.field('End date')).toHaveValue('2030-04-11');
 });
 
+test('a busy week opens at today, and another at its first day', async ({ phone, company }) => {
+  for (const date of ['08', '09', '10', '15', '16', '17']) {
+    const hours = { start: `2030-04-${date}T01:00:00Z`, end: `2030-04-${date}T02:00:00Z` };
+    const event = { ...hours, title: '巡回', assigneeId: company.sato.id };
+    await Promise.all([1, 2, 3, 4, 5, 6].map(() => company.sato.create('/events', event)));
+  }
+  await openSchedule(phone, company);
+  await expect(phone.heading('Today · Wed, Apr 10')).toBeInViewport();
+  await expect(phone.heading('Mon, Apr 8')).not.toBeInViewport();
+  await phone.tap('Next');
+  await expect(phone.text('Apr 15 – 21')).toBeVisible();
+  await expect(phone.heading('Mon, Apr 15')).toBeInViewport();
+  await phone.tap('Today');
+  await expect(phone.heading('Today · Wed, Apr 10')).toBeInViewport();
+});
+
 test('teammates’ events show when chosen, and only the creator or assignee changes one', async ({
   phone,
   company,
@@ -107,6 +123,8 @@ test('teammates’ events show when chosen, and only the creator or assignee cha
   await phone.tap('Only me');
   await phone.role('checkbox', '鈴木 健').click();
   await phone.tap('Done');
+  await expect(phone.button('内見')).toBeVisible();
+  await phone.restart('schedule');
   await phone.tap('内見');
   await expect(fact(phone, 'Assignee')).toContainText('鈴木 健');
   await expect(phone.button(/Edit|Delete/)).toHaveCount(0);

@@ -22,14 +22,6 @@ export const home = wording(
     tasksDone: '{{done}} of {{total}} tasks done',
     postComments: 'Comments {{total}}',
     mentionsYou: 'Mentions you',
-    event: {
-      date: 'Date',
-      time: 'Time',
-      description: 'Description',
-      allDay: 'All day',
-      deleteQuestion: 'Delete this event?',
-      deleted: 'Event deleted',
-    },
   },
   {
     startPatrol: '巡回を開始',
@@ -52,13 +44,5 @@ export const home = wording(
     tasksDone: 'タスク{{total}}件中{{done}}件完了',
     postComments: 'コメント {{total}}',
     mentionsYou: '自分宛て',
-    event: {
-      date: '日付',
-      time: '時間',
-      description: '内容',
-      allDay: '終日',
-      deleteQuestion: 'この予定を削除しますか？',
-      deleted: '予定を削除しました',
-    },
   },
 );

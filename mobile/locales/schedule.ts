@@ -22,7 +22,11 @@ export const schedule = wording(
     endDay: 'End date',
     endClock: 'End time',
     description: 'Description',
+    date: 'Date',
+    time: 'Time',
     saved: 'Event saved',
+    deleteQuestion: 'Delete this event?',
+    deleted: 'Event deleted',
     notYours: 'Only its creator or assignee can change this event',
   },
   {
@@ -46,7 +50,11 @@ export const schedule = wording(
     endDay: '終了日',
     endClock: '終了時刻',
     description: '内容',
+    date: '日付',
+    time: '時間',
     saved: '予定を保存しました',
+    deleteQuestion: 'この予定を削除しますか？',
+    deleted: '予定を削除しました',
     notYours: 'この予定を変更できるのは作成者と担当者だけです',
   },
 );

@@ -1,50 +1,81 @@
-import { memo, type ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Column, Label, RecordList } from '@/components/base';
+import { ScrollView, StyleSheet, type LayoutChangeEvent } from 'react-native';
+import { Card, EmptyState, Label, Loaded } from '@/components/base';
+import { useRefreshControl } from '@/components/base/Refreshable';
 import { useFormats, useToday } from '@/hooks/formats';
 import { useWeek, type ScheduleDay } from '@/hooks/schedule/week';
 import { space } from '@/theme';
 import { dotted } from '@/utils/formats';
 import { EventRow } from './EventRow';
 
-const DayEvents = memo(function DayEvents({ item }: { item: ScheduleDay }): ReactNode {
+interface DayCardProps extends ScheduleDay {
+  onLayout?: (event: LayoutChangeEvent) => void;
+}
+
+function DayCard({ day, events, onLayout }: DayCardProps): ReactNode {
   const { t } = useTranslation();
-  const [name, isToday] = [useFormats().day(item.id), item.id === useToday()];
+  const [name, isToday] = [useFormats().day(day), day === useToday()];
   return (
-    <Column role="group" aria-label={name} gap="xs" style={{ paddingTop: space.xs }}>
+    <Card role="group" aria-label={name} onLayout={onLayout} style={styles.day}>
       <Label role="heading" aria-level={2} variant="strong" color={isToday ? 'primary' : 'text'}>
         {dotted(isToday && t('common.today'), name)}
       </Label>
-      {item.events.map((event) => (
+      {events.map((event) => (
         <EventRow key={event.id} item={event} />
       ))}
-    </Column>
+    </Card>
   );
-});
+}
 
 interface AgendaProps {
   day: string;
   /** All of the day's week, instead of that day alone. */
   wholeWeek: boolean;
-  header: ReactNode;
+  /** Above the days. */
+  children?: ReactNode;
 }
 
-/** A card for each day that has events. */
-export function Agenda({ day, wholeWeek, header }: AgendaProps): ReactNode {
+/** A card for each day that has events. A week opens scrolled to `day`, or to the next that has any. */
+export function Agenda({ day, wholeWeek, children }: AgendaProps): ReactNode {
   const { t } = useTranslation();
   const week = useWeek(day);
-  const data = week.data?.filter(
-    ({ id, events }) => events.length > 0 && (wholeWeek || id === day),
-  );
+  const scroller = useRef<ScrollView>(null);
+  const hasOpened = useRef(false);
+
+  function openAt({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    // A browser measures a covered screen as empty.
+    if (hasOpened.current || layout.height === 0) return;
+    hasOpened.current = true;
+    // The edge of the day before shows that there is more above.
+    scroller.current?.scrollTo({ y: Math.max(0, layout.y - space.lg), animated: false });
+  }
+
+  function cardsOf(days: ScheduleDay[]): ReactNode {
+    const shown = days.filter((one) => one.events.length > 0 && (wholeWeek || one.day === day));
+    const opening = wholeWeek ? (shown.find((one) => one.day >= day) ?? shown.at(-1)) : undefined;
+    if (shown.length === 0) {
+      const text = t(wholeWeek ? 'schedule.noneThisWeek' : 'schedule.noneThisDay');
+      return <EmptyState icon="calendar" text={text} />;
+    }
+    return shown.map((one) => (
+      <DayCard key={one.day} {...one} onLayout={one === opening ? openAt : undefined} />
+    ));
+  }
+
   return (
-    <RecordList
-      list={{ ...week, data }}
-      Row={DayEvents}
-      header={header}
-      empty={{
-        icon: 'calendar',
-        text: t(wholeWeek ? 'schedule.noneThisWeek' : 'schedule.noneThisDay'),
-      }}
-    />
+    <ScrollView
+      ref={scroller}
+      refreshControl={useRefreshControl()}
+      contentContainerStyle={styles.cards}
+    >
+      {children}
+      <Loaded from={week}>{cardsOf}</Loaded>
+    </ScrollView>
   );
 }
+
+const styles = StyleSheet.create({
+  cards: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.sm },
+  day: { gap: space.xs, paddingTop: space.md, paddingBottom: space.sm },
+});

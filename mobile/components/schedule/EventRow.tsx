@@ -1,7 +1,7 @@
 import type { ScheduleEvent } from '@genba/contract';
 import { memo, useState, type ReactNode } from 'react';
 import { IconRow } from '@/components/base';
-import { useEventWhen } from '@/hooks/home/events';
+import { useEventWhen } from '@/hooks/schedule/event';
 import { useAccount } from '@/hooks/workspace';
 import { dotted } from '@/utils/formats';
 import { EventSheet } from './EventSheet';
@@ -18,7 +18,7 @@ export const EventRow = memo(function EventRow({ item }: { item: ScheduleEvent }
         icon="calendar"
         tone={isOwn ? 'primary' : 'secondary'}
         title={item.title}
-        subtitle={dotted(time, item.propertyName, !isOwn && item.assigneeName)}
+        subtitle={dotted(time, !isOwn && item.assigneeName, item.propertyName)}
         onPress={() => setOpenId(item.id)}
       />
       {openId === item.id && <EventSheet event={item} onClose={() => setOpenId(null)} />}

@@ -2,8 +2,8 @@ import { mayEditEvent, type ScheduleEvent } from '@genba/contract';
 import { lazy, Suspense, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Facts, Icon, Label, Row, Sheet, Touchable } from '@/components/base';
-import { useEventRemoval, useEventWhen } from '@/hooks/home/events';
 import { useAppNavigation } from '@/hooks/navigation';
+import { useEventRemoval, useEventWhen } from '@/hooks/schedule/event';
 import { useAccount } from '@/hooks/workspace';
 
 // A browser that lost signal before it fetched the sliding frame still shows the event.
@@ -47,11 +47,11 @@ export function EventSheet({ event, onClose }: EventSheetProps): ReactNode {
       <Frame title={event.title} onClose={onClose}>
         <Facts
           facts={[
-            [t('home.event.date'), date],
-            [t('home.event.time'), time],
+            [t('schedule.date'), date],
+            [t('schedule.time'), time],
             [t('common.property'), propertyLink || t('common.none')],
             [t('common.assignee'), event.assigneeName ?? t('common.unassigned')],
-            [t('home.event.description'), event.description || t('common.none')],
+            [t('schedule.description'), event.description || t('common.none')],
           ]}
         />
         {mayEditEvent(event, user.id) && (

@@ -2,11 +2,12 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip } from '@/components/base';
 import { TeammateSheet } from '@/components/board/TeammateSheet';
-import { useScheduleFocus } from '@/hooks/schedule/focus';
+import { chooseTeammates, useScheduleFocus } from '@/hooks/schedule/focus';
+import { useWorkspace } from '@/hooks/workspace';
 
 export function MemberFilter(): ReactNode {
   const { t } = useTranslation();
-  const { teammateIds, set } = useScheduleFocus();
+  const [workspace, { teammateIds }] = [useWorkspace(), useScheduleFocus()];
   const [choosing, setChoosing] = useState(false);
   const total = teammateIds.length;
   return (
@@ -20,7 +21,7 @@ export function MemberFilter(): ReactNode {
         <TeammateSheet
           title={t('schedule.teammates')}
           value={teammateIds}
-          onChange={(ids) => set({ teammateIds: ids })}
+          onChange={(ids) => chooseTeammates(workspace, ids)}
           onClose={() => setChoosing(false)}
         />
       )}

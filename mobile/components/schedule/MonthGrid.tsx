@@ -1,8 +1,7 @@
 import { addDays, daysBetween, daysOfMonth, startOfWeek, weekdayOf } from '@genba/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Card, Label, Touchable } from '@/components/base';
+import { Box, Card, Label, Touchable } from '@/components/base';
 import { useFormats, useToday } from '@/hooks/formats';
 import { daysOfWeek, useWeek } from '@/hooks/schedule/week';
 import { radius, space, themedStyles, type Tone } from '@/theme';
@@ -23,7 +22,7 @@ function WeekRow({ monday, chosen, onChoose }: GridProps & { monday: string }): 
   const [styles, format, today] = [useStyles(), useFormats(), useToday()];
   const week = useWeek(monday).data;
   return (
-    <View style={styles.week}>
+    <Box style={styles.week}>
       {daysOfWeek(monday).map((day, index) => {
         const total = week?.[index]?.events.length ?? 0;
         const isChosen = day === chosen;
@@ -56,15 +55,15 @@ function WeekRow({ monday, chosen, onChoose }: GridProps & { monday: string }): 
             >
               {Number(day.slice(8))}
             </Label>
-            <View style={styles.dots}>
+            <Box style={styles.dots}>
               {Array.from({ length: Math.min(total, MOST_DOTS) }, (_, dot) => (
-                <View key={dot} style={[styles.dot, isChosen && styles.dotOnChosen]} />
+                <Box key={dot} style={[styles.dot, isChosen && styles.dotOnChosen]} />
               ))}
-            </View>
+            </Box>
           </Touchable>
         );
       })}
-    </View>
+    </Box>
   );
 }
 
@@ -77,7 +76,7 @@ export function MonthGrid(props: GridProps): ReactNode {
   const mondays = Array.from({ length }, (_, week) => addDays(first, week * 7));
   return (
     <Card role="radiogroup" aria-label={format.month(month)} style={styles.grid}>
-      <View aria-hidden style={styles.week}>
+      <Box aria-hidden style={styles.week}>
         {daysOfWeek(first).map((day) => (
           <Label
             key={day}
@@ -90,7 +89,7 @@ export function MonthGrid(props: GridProps): ReactNode {
             {format.weekday(day)}
           </Label>
         ))}
-      </View>
+      </Box>
       {mondays.map((monday) => (
         <WeekRow key={monday} monday={monday} {...props} />
       ))}

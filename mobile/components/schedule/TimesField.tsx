@@ -65,6 +65,6 @@ export function TimesField({
 const styles = StyleSheet.create({
   moment: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   // On iOS the picker unfolds under its entry, and needs the card's whole width.
-  Day: { flexGrow: 1, flexBasis: Platform.OS === 'ios' ? '100%' : 160 },
-  Clock: { flexGrow: 1, flexBasis: 130 },
+  Day: { flexGrow: 1, flexBasis: Platform.OS === 'ios' ? '100%' : 140 },
+  Clock: { flexGrow: 1, flexBasis: 80 },
 });

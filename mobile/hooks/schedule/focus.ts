@@ -13,26 +13,36 @@ interface Focus {
   openEventId: string | null;
 }
 
+const TEAMMATES_KEY = 'schedule-teammates';
 const focuses = new WeakMap<Workspace, StoreApi<Focus>>();
 
 export function focusOf(workspace: Workspace): StoreApi<Focus> {
-  const focus =
-    focuses.get(workspace) ??
-    createStore<Focus>(() => ({ day: null, teammateIds: [], openEventId: null }));
+  const known = focuses.get(workspace);
+  if (known) return known;
+  const focus = createStore<Focus>(() => ({ day: null, teammateIds: [], openEventId: null }));
   focuses.set(workspace, focus);
+  void workspace.cache.entries.read<string[]>(TEAMMATES_KEY).then((kept) => {
+    if (kept?.value.length) showTeammates(focus, kept.value);
+  });
   return focus;
+}
+
+function showTeammates(focus: StoreApi<Focus>, ids: string[]): void {
+  focus.setState(({ teammateIds }) => ({ teammateIds: [...new Set([...teammateIds, ...ids])] }));
+}
+
+/** The user's own choice, which is kept until sign-out. */
+export function chooseTeammates(workspace: Workspace, teammateIds: string[]): void {
+  focusOf(workspace).setState({ teammateIds });
+  void workspace.cache.entries.writeUnindexed(TEAMMATES_KEY, { value: teammateIds, tick: 0 });
 }
 
 /** Turns to the event's day and shows its assignee, so that it is in view. */
 export function revealEvent(workspace: Workspace, { start, assigneeId }: ScheduleEvent): void {
   const { user, company } = workspace.account.getState();
-  focusOf(workspace).setState(({ teammateIds }) => ({
-    day: dayAt(start, company.timeZone),
-    teammateIds:
-      assigneeId && assigneeId !== user.id
-        ? [...new Set([...teammateIds, assigneeId])]
-        : teammateIds,
-  }));
+  const focus = focusOf(workspace);
+  focus.setState({ day: dayAt(start, company.timeZone) });
+  if (assigneeId && assigneeId !== user.id) showTeammates(focus, [assigneeId]);
 }
 
 export function useScheduleFocus(): Focus & { day: string; set: (change: Partial<Focus>) => void } {

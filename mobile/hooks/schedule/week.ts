@@ -8,8 +8,7 @@ import { weekOf } from '@/services/sync/opening-lists';
 import { focusOf } from './focus';
 
 export interface ScheduleDay {
-  /** The day, `YYYY-MM-DD`. */
-  id: string;
+  day: string;
   events: ScheduleEvent[];
 }
 
@@ -25,17 +24,19 @@ export function daysOfWeek(day: string): string[] {
 export function useWeek(day: string): Loadable<ScheduleDay[]> {
   const { user, company } = useAccount();
   const teammateIds = useStore(focusOf(useWorkspace()), (focus) => focus.teammateIds);
-  const { data: events, ...list } = useAllRecords('events', weekOf(day));
+  const week = weekOf(day);
+  const monday = week.from;
+  const { data: events, ...list } = useAllRecords('events', week);
   const data = useMemo(() => {
     if (!events) return undefined;
     const shown = new Set([null, user.id, ...teammateIds]);
     const spans = events
       .filter(({ assigneeId }) => shown.has(assigneeId))
       .map((event) => ({ event, ...daysOfEvent(event, company.timeZone) }));
-    return daysOfWeek(day).map((id) => ({
-      id,
-      events: spans.filter(({ from, to }) => from <= id && id <= to).map(({ event }) => event),
+    return daysOfWeek(monday).map((one) => ({
+      day: one,
+      events: spans.filter(({ from, to }) => from <= one && one <= to).map(({ event }) => event),
     }));
-  }, [events, day, user.id, teammateIds, company.timeZone]);
+  }, [events, monday, user.id, teammateIds, company.timeZone]);
   return { ...list, data };
 }

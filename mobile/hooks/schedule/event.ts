@@ -18,7 +18,7 @@ export function useEventWhen(event: ScheduleEvent): { date: string; time: string
           `${format.day(from)} – ${format.day(to)}`,
           `${format.dayAndClock(event.start)} – ${format.dayAndClock(event.end)}`,
         ];
-  return { date, time: event.allDay ? t('home.event.allDay') : span };
+  return { date, time: event.allDay ? t('schedule.allDay') : span };
 }
 
 /** Asks first. */
@@ -29,14 +29,14 @@ export function useEventRemoval(
   const { t } = useTranslation();
   const { run, busy } = useOnlineAction();
   async function remove(): Promise<void> {
-    const question = { title: t('home.event.deleteQuestion'), message: event.title };
+    const question = { title: t('schedule.deleteQuestion'), message: event.title };
     if (!(await confirm({ ...question, action: t('common.delete'), destructive: true }))) return;
     await run(async ({ api, written }) => {
       await api.send('delete', `/events/${event.id}`, noContent);
       onRemoved();
       written('events', event, { removed: true });
       // The sheet's own toast host goes with it, so this waits for the page's.
-      setTimeout(() => showNotice(t('home.event.deleted')));
+      setTimeout(() => showNotice(t('schedule.deleted')));
     });
   }
   return { remove, busy };
