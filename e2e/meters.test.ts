@@ -4,7 +4,8 @@ import { expect, test } from './support/fixtures';
 import { readyOffline } from './support/offline';
 
 async function atMeter(phone, company, value) {
-  const [unit] = (await company.addProperty({ units: [{ number: '101' }] })).units;
+  const [unit] = (await company.addProperty({ units: [{ number: '101' }, { number: '102' }] }))
+    .units;
   await addEarlierReading(company, unit, { value });
   await phone.signIn(company);
   await phone.open(`work/meters?propertyId=${unit.propertyId}&unitId=${unit.id}`);
@@ -14,7 +15,7 @@ async function atMeter(phone, company, value) {
 
 async function enter(phone, value) {
   await phone.tap('Meter reading');
-  await phone.field('Value').fill(value);
+  await phone.field('Value (m³)').fill(value);
   await phone.pickFiles('Take photo', await testPhoto());
 }
 
@@ -32,12 +33,12 @@ test('a lower value asks "Meter replaced?" and is saved only after a yes', async
   await phone.tap(/^Save$/);
   await expect(phone.heading('Meter replaced?')).toBeVisible();
   await phone.tap('Cancel');
-  await expect(phone.field('Value')).toHaveValue('1100');
+  await expect(phone.field('Value (m³)')).toHaveValue('1100');
   await phone.tap(/^Save$/);
   await phone.tap('Yes, replaced');
 
   await enter(phone, '１，１００．２');
-  await expect(phone.role('group', 'Usage')).toContainText('0.2');
+  await expect(phone.role('group', 'Usage')).toContainText('0.2 m³');
   await phone.tap(/^Save$/);
   await expect(phone.button('1,100.2')).toContainText('Pending');
   await phone.goOnline();
@@ -50,14 +51,34 @@ test('a lower value asks "Meter replaced?" and is saved only after a yes', async
     ]);
 });
 
-test('a reading needs its photo and a value that is a number', async ({ phone, company }) => {
+test('a reading needs its photo and a number, leads on to the next unit, and can be corrected', async ({
+  phone,
+  company,
+}) => {
   await atMeter(phone, company, 10);
   await phone.tap('Meter reading');
-  await phone.field('Value').fill('-1');
+  await phone.field('Value (m³)').fill('-1');
   await phone.tap(/^Save$/);
   await expect(phone.text('Enter a number of 0 or more')).toBeVisible();
   await expect(phone.text('Take or choose a photo')).toBeVisible();
   await expect(phone.text('Enter a number of 0 or more')).toBeInViewport();
+
+  await phone.choose('Electric');
+  await phone.field('Value (kWh)').fill('12');
+  await phone.pickFiles('Take photo', await testPhoto());
+  await phone.tap('Save, next unit');
+  await expect(phone.button('Unit 102')).toBeVisible();
+  await expect(phone.field('Value (kWh)')).toHaveValue('');
+  await expect(phone.button('Save, next unit')).toBeHidden();
+  await phone.tap('Back');
+
+  await expect(phone.button('12 kWh')).not.toContainText('Pending');
+  await phone.tap('12 kWh');
+  await phone.tap('Correct the value');
+  await phone.field('Value (kWh)').fill('21');
+  await phone.tap(/^Save$/);
+  await expect(phone.role('group', 'Value', true)).toContainText('21 kWh');
+  expect(await stored(company)).toContainEqual([21, null]);
 });
 
 test('a reading that turns out lower only at sync is asked about then, and nothing is dropped', async ({

@@ -4,21 +4,17 @@ import { Loaded, Page } from '@/components/base';
 import { CaseSummary, TaskChecklist } from '@/components/cases/CaseCards';
 import { PhotoSection } from '@/components/photos/PhotoSection';
 import { useRecord } from '@/hooks/data/records';
-import { useFormats } from '@/hooks/formats';
 import type { ScreenProps } from '@/hooks/navigation';
-import { dotted } from '@/utils/formats';
+import { placeName } from '@/utils/formats';
 
 export function CaseScreen({ route }: ScreenProps<'Case'>): ReactNode {
   const { t } = useTranslation();
-  const format = useFormats();
   const isMoveOut = route.params.type === 'moveout';
   const loaded = useRecord(isMoveOut ? 'move-outs' : 'applications', route.params.id);
   return (
     <Page
       body="refresh"
-      subtitle={
-        loaded.data && dotted(format.unit(loaded.data.unitNumber), loaded.data.propertyName)
-      }
+      subtitle={loaded.data && placeName(loaded.data)}
       title={t(isMoveOut ? 'cases.titles.moveout' : 'cases.titles.application')}
     >
       <Loaded from={loaded}>

@@ -17,9 +17,8 @@ import { useTaskToggle } from '@/hooks/cases/task-toggle';
 import { usePack } from '@/hooks/data/packs';
 import { useFormats } from '@/hooks/formats';
 import { useAppNavigation } from '@/hooks/navigation';
-import { useUnitNaming } from '@/hooks/properties/unit-naming';
 import type { Shown } from '@/services/cache/overlay';
-import { dotted } from '@/utils/formats';
+import { dotted, placeName } from '@/utils/formats';
 
 interface CaseProps {
   record: Application | MoveOut;
@@ -28,7 +27,6 @@ interface CaseProps {
 export function CaseSummary({ record }: CaseProps): ReactNode {
   const { t } = useTranslation();
   const [format, navigation] = [useFormats(), useAppNavigation()];
-  const { title, overflow } = useUnitNaming(record.propertyName, record.unitNumber);
   const unit = usePack(record.propertyId).data?.units.find(({ id }) => id === record.unitId);
   // Once the unit is let again, its tenant is someone else.
   const leaver =
@@ -52,8 +50,8 @@ export function CaseSummary({ record }: CaseProps): ReactNode {
     <Card>
       <IconRow
         icon="key"
-        title={title}
-        subtitle={dotted(overflow, record.code)}
+        title={placeName(record)}
+        subtitle={record.code}
         onPress={() =>
           navigation.push('Unit', { propertyId: record.propertyId, id: record.unitId })
         }

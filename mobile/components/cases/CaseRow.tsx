@@ -9,9 +9,8 @@ import { useTranslation } from 'react-i18next';
 import { Badge, DeliveryBadge, Icon, IconRow, Label, Row } from '@/components/base';
 import { useFormats } from '@/hooks/formats';
 import { useAppNavigation } from '@/hooks/navigation';
-import { useUnitNaming } from '@/hooks/properties/unit-naming';
 import type { Shown } from '@/services/cache/overlay';
-import { dotted } from '@/utils/formats';
+import { dotted, placeName } from '@/utils/formats';
 
 function TaskTally({ tasks }: { tasks: Task[] }): ReactNode {
   const { t } = useTranslation();
@@ -30,7 +29,6 @@ function TaskTally({ tasks }: { tasks: Task[] }): ReactNode {
 export const CaseRow = memo(function CaseRow({ item }: { item: Application | MoveOut }): ReactNode {
   const { t } = useTranslation();
   const [navigation, format] = [useAppNavigation(), useFormats()];
-  const { title, overflow } = useUnitNaming(item.propertyName, item.unitNumber);
   const isMoveIn = 'moveInDate' in item;
   const delivery = item.tasks.map((task: Shown<'tasks'>) => task.delivery).find(Boolean);
   const ending = isMoveIn
@@ -40,15 +38,11 @@ export const CaseRow = memo(function CaseRow({ item }: { item: Application | Mov
     <IconRow
       icon={isMoveIn ? 'enter' : 'exit'}
       tone={ending ? 'neutral' : isMoveIn ? 'success' : 'warning'}
-      title={title}
+      title={placeName(item)}
       subtitle={
         isMoveIn
-          ? dotted(
-              overflow,
-              t('home.moveIn', { day: format.day(item.moveInDate) }),
-              item.applicantLabel,
-            )
-          : dotted(overflow, t('home.moveOut', { day: format.day(item.moveOutDate) }))
+          ? dotted(t('home.moveIn', { day: format.day(item.moveInDate) }), item.applicantLabel)
+          : t('home.moveOut', { day: format.day(item.moveOutDate) })
       }
       trailing={item.tasks.length > 0 ? <TaskTally tasks={item.tasks} /> : undefined}
       onPress={() =>

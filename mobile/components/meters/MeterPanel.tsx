@@ -17,7 +17,7 @@ export function MeterPanel(scope: WorkListScope): ReactNode {
       <RecordList
         list={usePagedRecords('meter-readings', place)}
         Row={ReadingRow}
-        empty={{ icon: 'speedometer', text: t('meters.none') }}
+        empty={{ icon: 'speedometer', text: t('meters.none'), hint: t('meters.noneHint') }}
         header={
           !scope.propertyId && (
             <ChipBar>

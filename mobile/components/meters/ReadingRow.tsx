@@ -1,54 +1,13 @@
-import type { MeterType } from '@genba/contract';
 import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Badge,
-  DeliveryBadge,
-  Facts,
-  IconRow,
-  Label,
-  Row,
-  Sheet,
-  type IconName,
-} from '@/components/base';
-import { PhotoStrip } from '@/components/photos/PhotoStrip';
+import { Badge, DeliveryBadge, IconRow, Label, Row } from '@/components/base';
 import { RowThumbnail } from '@/components/photos/Picture';
-import { useRecord } from '@/hooks/data/records';
 import { useFormats } from '@/hooks/formats';
+import { readingTime, useMeterFormat } from '@/hooks/meters/format';
 import type { Shown } from '@/services/cache/overlay';
 import { dotted, placeName } from '@/utils/formats';
-
-const icons: Record<MeterType, IconName> = { water: 'water', electric: 'flash', gas: 'flame' };
-
-function ReadingSheet({
-  reading,
-  onClose,
-}: {
-  reading: Shown<'meter-readings'>;
-  onClose: () => void;
-}): ReactNode {
-  const { t } = useTranslation();
-  const format = useFormats();
-  const photo = useRecord('photos', reading.photoId ?? undefined).data;
-  const shown = (value: number | null): string => (value === null ? '–' : format.number(value));
-  return (
-    <Sheet title={placeName(reading)} onClose={onClose}>
-      <Facts
-        facts={[
-          [t('meters.type'), t(`terms.meterType.${reading.meterType}`)],
-          [t('meters.value'), shown(reading.value)],
-          [t('meters.previous'), shown(reading.previousValue)],
-          [t('meters.usage'), shown(reading.usage)],
-          [
-            t('meters.readAt'),
-            dotted(format.dayAndClock(reading.readAt), reading.readByName ?? t('common.office')),
-          ],
-        ]}
-      />
-      {photo && <PhotoStrip photos={[photo]} />}
-    </Sheet>
-  );
-}
+import { meterIcons } from './meter-icons';
+import { ReadingSheet } from './ReadingSheet';
 
 export const ReadingRow = memo(function ReadingRow({
   item,
@@ -56,25 +15,23 @@ export const ReadingRow = memo(function ReadingRow({
   item: Shown<'meter-readings'>;
 }): ReactNode {
   const { t } = useTranslation();
-  const format = useFormats();
+  const [format, amount] = [useFormats(), useMeterFormat()];
   // A list recycles its rows, so the sheet is tied to a reading and not to the row.
   const [openId, setOpenId] = useState<string | null>(null);
+  const { meterType: type, thumbnailUrl, usage } = item;
   return (
     <>
       <IconRow
-        icon={icons[item.meterType]}
-        leading={item.thumbnailUrl && <RowThumbnail url={item.thumbnailUrl} />}
+        icon={meterIcons[type]}
+        leading={thumbnailUrl && <RowThumbnail url={thumbnailUrl} marked={item.thumbnailMarks} />}
         title={placeName(item)}
-        subtitle={dotted(t(`terms.meterType.${item.meterType}`), format.dayAndClock(item.readAt))}
-        trailing={<Label bold>{format.number(item.value)}</Label>}
+        subtitle={dotted(t(`terms.meterType.${type}`), readingTime(item, format))}
         onPress={() => setOpenId(item.id)}
       >
         <Row wrap gap="xs">
-          {item.usage !== null && (
-            <Badge
-              tone="primary"
-              label={t('meters.usageOf', { usage: format.number(item.usage) })}
-            />
+          <Label bold>{amount(item.value, type)}</Label>
+          {usage !== null && (
+            <Badge tone="primary" label={t('meters.usageOf', { usage: amount(usage, type) })} />
           )}
           {item.replaced && <Badge tone="secondary" label={t('meters.replaced')} />}
           <DeliveryBadge delivery={item.delivery} />

@@ -1,4 +1,5 @@
-import { id, meterReadingInput, type MeterReading, type MeterType } from '@genba/contract';
+import { dayAt, id, meterReadingInput, type MeterReading, type MeterType } from '@genba/contract';
+import { useRef } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -6,13 +7,15 @@ import { useEnqueue, useHeldEntry } from '@/hooks/data/outbox';
 import { usePack } from '@/hooks/data/packs';
 import { useDraftedForm, type DraftedForm } from '@/hooks/forms/drafted-form';
 import { useEntryPlace } from '@/hooks/forms/places';
-import { useFormats } from '@/hooks/formats';
-import { useGoBack } from '@/hooks/navigation';
+import { useToday } from '@/hooks/formats';
+import { useAppNavigation, useGoBack } from '@/hooks/navigation';
+import { useAccount } from '@/hooks/workspace';
 import { newId } from '@/services/device/ids';
-import { confirm, showNotice } from '@/services/feedback';
-import type { OutboxEntry } from '@/services/outbox/entries';
+import { showNotice } from '@/services/feedback';
+import { photosOf, type OutboxEntry } from '@/services/outbox/entries';
 import { photoIntent, type KeptPhoto } from '@/services/outbox/kept-photos';
 import type { StackParams } from '@/utils/routes';
+import { useAskReplaced } from './replaced';
 
 const schema = meterReadingInput
   .pick({ id: true, unitId: true, meterType: true, value: true })
@@ -33,60 +36,42 @@ export interface ReadingValues {
 
 export interface ReadingForm extends DraftedForm<ReadingValues, Checked> {
   previous: MeterReading | undefined;
+  meterType: MeterType;
+  /** The units whose meter of that type has been read today. */
+  readToday: string[];
+  /** Saves, and opens the same kind of meter in the building's next unread unit, while there is one. */
+  saveAndGoOn: (() => void) | undefined;
 }
 
 function valuesOf({ steps, place }: OutboxEntry): Partial<ReadingValues> {
   const [reading] = steps;
   if (reading?.kind !== 'reading') return {};
   const { id: readingId, unitId, meterType, value } = reading.payload;
-  const photos = steps.flatMap((step) => (step.kind === 'photo' ? [step.payload] : []));
   return {
     id: readingId,
     propertyId: place?.propertyId ?? null,
     unitId,
     meterType,
     value: String(value),
-    photos,
+    photos: photosOf(steps),
   };
 }
 
-export function useReadingForm({
-  propertyId,
-  unitId,
-  correct,
-}: NonNullable<StackParams['MeterForm']>): ReadingForm {
+export function useReadingForm(params: NonNullable<StackParams['MeterForm']>): ReadingForm {
+  const { propertyId = null, unitId = null, meterType = 'water', correct } = params;
   const { t } = useTranslation();
-  const [enqueue, placeOf, goBack, format] = [
-    useEnqueue(),
-    useEntryPlace(),
-    useGoBack(),
-    useFormats(),
-  ];
+  const [enqueue, placeOf, askReplaced] = [useEnqueue(), useEntryPlace(), useAskReplaced()];
+  const [navigation, goBack] = [useAppNavigation(), useGoBack()];
+  const [today, { timeZone }] = [useToday(), useAccount().company];
   const entry = useHeldEntry(correct);
+  const goingOn = useRef(false);
 
-  async function save({
-    propertyId: building,
-    photos: [photo],
-    ...reading
-  }: Checked): Promise<boolean> {
+  async function save(checked: Checked): Promise<boolean> {
+    const { propertyId: building, photos, ...reading } = checked;
+    const [photo] = photos;
     const previousValue = previous?.value ?? null;
     const replaced = previousValue !== null && reading.value < previousValue;
-    if (replaced) {
-      const values = {
-        value: format.number(reading.value),
-        previous: format.number(previousValue),
-      };
-      const message = t('meters.replacedMessage', values);
-      if (
-        !(await confirm({
-          title: t('meters.replacedQuestion'),
-          message,
-          action: t('meters.replacedAnswer'),
-        }))
-      )
-        return false;
-    }
-    if (!photo) return false;
+    if (!photo || (replaced && !(await askReplaced(reading, previousValue)))) return false;
     const readAt = entry?.savedAt ?? new Date().toISOString();
     const payload = { ...reading, readAt, photoId: photo.id, replaced, previousValue };
     const place = await placeOf(building, reading.unitId);
@@ -100,35 +85,49 @@ export function useReadingForm({
     draftName: correct ? null : ['reading', propertyId, unitId].join('/'),
     schema,
     initial: () => ({
-      ...{
-        id: newId(),
-        propertyId: propertyId ?? null,
-        unitId: unitId ?? null,
-        meterType: 'water',
-        value: '',
-        photos: [],
-      },
+      ...{ id: newId(), propertyId, unitId, meterType, value: '', photos: [] },
       ...(entry && valuesOf(entry)),
     }),
     save,
-    onSaved() {
+    onSaved(saved) {
       showNotice(t('meters.saved'));
-      goBack();
+      if (!goingOn.current || !nextUnit) return goBack();
+      const next = { propertyId: saved.propertyId, unitId: nextUnit.id };
+      navigation.replace('MeterForm', { ...next, meterType: saved.meterType });
     },
     onDiscarded: goBack,
   });
 
-  const [ownId, building, unit, meterType] = useWatch({
+  const [ownId, building, unit, type] = useWatch({
     control: state.form.control,
     name: ['id', 'propertyId', 'unitId', 'meterType'],
   });
-  const previous = usePack(building).data?.latestReadings.find(
+  const { units = [], latestReadings = [] } = usePack(building).data ?? {};
+  const previous = latestReadings.find(
     (reading) =>
       reading.unitId === unit &&
-      reading.meterType === meterType &&
+      reading.meterType === type &&
       reading.id !== ownId &&
       reading.delivery !== 'failed' &&
       (!entry || reading.readAt < entry.savedAt),
   );
-  return { ...state, previous };
+  const readToday = latestReadings
+    .filter((reading) => reading.meterType === type && dayAt(reading.readAt, timeZone) === today)
+    .map((reading) => reading.unitId);
+  const here = correct ? -1 : units.findIndex((one) => one.id === unit);
+  const nextUnit = units.find((one, at) => here >= 0 && at > here && !readToday.includes(one.id));
+
+  function saveAnd(goOn: boolean): void {
+    goingOn.current = goOn;
+    state.submit();
+  }
+
+  return {
+    ...state,
+    previous,
+    meterType: type,
+    readToday,
+    submit: () => saveAnd(false),
+    saveAndGoOn: nextUnit && (() => saveAnd(true)),
+  };
 }

@@ -1,0 +1,54 @@
+import { mayCorrectReading } from '@genba/contract';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, Facts, Sheet } from '@/components/base';
+import { PhotoStrip } from '@/components/photos/PhotoStrip';
+import { useRecord } from '@/hooks/data/records';
+import { useFormats } from '@/hooks/formats';
+import { readingTime, useMeterFormat } from '@/hooks/meters/format';
+import { useAccount } from '@/hooks/workspace';
+import type { Shown } from '@/services/cache/overlay';
+import { placeName } from '@/utils/formats';
+import { ValueCorrection } from './ValueCorrection';
+
+interface ReadingSheetProps {
+  reading: Shown<'meter-readings'>;
+  onClose: () => void;
+}
+
+export function ReadingSheet({ reading, onClose }: ReadingSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const [format, amount] = [useFormats(), useMeterFormat()];
+  const photo = useRecord('photos', reading.photoId ?? undefined).data;
+  const [correcting, setCorrecting] = useState(false);
+  // One that is still unsent is corrected in the outbox.
+  const correctable = mayCorrectReading(reading, useAccount().user) && !reading.delivery;
+  const type = reading.meterType;
+  return (
+    <Sheet title={placeName(reading)} onClose={onClose}>
+      <Facts
+        facts={[
+          [t('meters.type'), t(`terms.meterType.${type}`)],
+          [t('meters.value'), amount(reading.value, type)],
+          [t('meters.previous'), amount(reading.previousValue, type)],
+          [
+            t('meters.usage'),
+            reading.replaced ? t('meters.replaced') : amount(reading.usage, type),
+          ],
+          [t('meters.readAt'), readingTime(reading, format)],
+          [t('meters.readBy'), reading.readByName ?? t('common.office')],
+        ]}
+      />
+      {photo && <PhotoStrip photos={[photo]} />}
+      {correcting && <ValueCorrection reading={reading} onEnd={() => setCorrecting(false)} />}
+      {correctable && !correcting && (
+        <Button
+          variant="outline"
+          icon="create-outline"
+          label={t('meters.correct')}
+          onPress={() => setCorrecting(true)}
+        />
+      )}
+    </Sheet>
+  );
+}
