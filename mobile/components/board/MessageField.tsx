@@ -34,7 +34,7 @@ export function MessageField({
         placeholder={t('board.bodyHint')}
         value={body}
       />
-      <FaultLine fault={fault} />
+      <FaultLine fault={fault} missing={t('board.bodyMissing')} />
       {candidates.length > 0 && (
         <View role="group" aria-label={t('board.teammates')}>
           <ChipBar>

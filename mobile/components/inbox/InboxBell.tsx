@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Icon, Label, Touchable } from '@/components/base';
+import { Box, Icon, Label, Touchable } from '@/components/base';
 import { useInbox } from '@/hooks/inbox/inbox';
 import { useAppNavigation } from '@/hooks/navigation';
 import { radius, space, themedStyles } from '@/theme';
@@ -22,11 +21,11 @@ export function InboxBell(): ReactNode {
     >
       <Icon name="notifications-outline" size={24} />
       {unread > 0 && (
-        <View style={styles.count}>
+        <Box style={styles.count}>
           <Label variant="caption" bold centered color="onTone" maxFontSizeMultiplier={1.2}>
             {total}
           </Label>
-        </View>
+        </Box>
       )}
     </Touchable>
   );

@@ -1,8 +1,7 @@
 import { noticeText, type InboxItem } from '@genba/contract';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Column, IconCircle, Label, Row, Touchable } from '@/components/base';
+import { Box, Column, IconCircle, Label, Row, Touchable } from '@/components/base';
 import { useFormats, useLanguage } from '@/hooks/formats';
 import { openNotification } from '@/hooks/inbox/open-notification';
 import { useWorkspace } from '@/hooks/workspace';
@@ -18,7 +17,10 @@ export const InboxRow = memo(function InboxRow({ item }: { item: InboxItem }): R
   // Who did what is one line, and what it concerns another.
   const [, deed = text, subject] = /^(.+?): (.+)$/s.exec(text) ?? [];
   return (
-    <Touchable onPress={() => openNotification(workspace, item)} style={styles.row}>
+    <Touchable
+      onPress={() => openNotification(workspace, { ...item, about: notice.about })}
+      style={styles.row}
+    >
       <Row gap="md">
         <IconCircle name={icon} tone={tone} />
         <Column grow style={styles.lines}>
@@ -32,7 +34,7 @@ export const InboxRow = memo(function InboxRow({ item }: { item: InboxItem }): R
           )}
           <Label variant="caption">{format.moment(item.createdAt)}</Label>
         </Column>
-        {!read && <View role="img" aria-label={t('inbox.unread')} style={styles.dot} />}
+        {!read && <Box role="img" aria-label={t('inbox.unread')} style={styles.dot} />}
       </Row>
     </Touchable>
   );

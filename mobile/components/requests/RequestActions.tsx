@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Column, Entry, Label, Row } from '@/components/base';
+import { Button, Column, Entry, Row } from '@/components/base';
+import { FaultLine } from '@/components/form';
 import type { RequestSteps } from '@/hooks/requests/steps';
 
 /** The footer of a request: the steps that are open to this user. */
@@ -46,11 +47,7 @@ export function RequestActions({
         value={steps.comment}
         onChangeText={steps.setComment}
       />
-      {steps.commentFault && (
-        <Label role="alert" variant="detail" bold color="danger">
-          {steps.commentFault}
-        </Label>
-      )}
+      <FaultLine fault={steps.commentFault} missing={t('requests.whyRejected')} />
       <Row>
         <Button
           grow

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { IconRow, Touchable, type IconRowProps } from '@/components/base';
+import { Box, IconRow, Touchable, type IconRowProps } from '@/components/base';
 import { radius, themedStyles } from '@/theme';
 
 interface SwitchRowProps extends Pick<IconRowProps, 'icon' | 'tone' | 'title'> {
@@ -22,9 +21,9 @@ export function SwitchRow({ value, onChange, disabled, ...row }: SwitchRowProps)
       <IconRow
         {...row}
         trailing={
-          <View style={[styles.track, value && styles.on]}>
-            <View style={styles.thumb} />
-          </View>
+          <Box style={[styles.track, value && styles.on]}>
+            <Box style={styles.thumb} />
+          </Box>
         }
       />
     </Touchable>

@@ -1,10 +1,16 @@
-import type { InboxItem, NotificationTarget } from '@genba/contract';
+import type { NotificationTarget } from '@genba/contract';
+import type { NavigatorScreenParams } from '@react-navigation/native';
 import { navigationRef } from '@/hooks/navigation';
 import { focusOf } from '@/hooks/schedule/focus';
+import type { Push } from '@/services/push/gateway';
 import { markRead } from '@/services/push/read-marks';
 import type { Workspace } from '@/services/session/workspace';
+import type { TabParams } from '@/utils/routes';
 
-const openers: Record<NotificationTarget, (id: string, workspace: Workspace) => void> = {
+const openers: Record<
+  Exclude<NotificationTarget, 'import'>,
+  (id: string, workspace: Workspace) => void
+> = {
   repair: (id) => navigationRef.navigate('Repair', { id }),
   report: (id) => navigationRef.navigate('Report', { id }),
   post: (id) => navigationRef.navigate('Post', { id }),
@@ -16,8 +22,15 @@ const openers: Record<NotificationTarget, (id: string, workspace: Workspace) => 
     navigationRef.navigate('Tabs', { screen: 'Schedule' }, { pop: true });
     focusOf(workspace).setState({ openEventId: id });
   },
-  // It stands for many records, and Home leads to them all.
-  import: () => navigationRef.navigate('Tabs', { screen: 'Home' }, { pop: true }),
+};
+
+/** An import's notice stands for many records of one sort, so it opens their list. */
+const listsOf: Partial<Record<NotificationTarget, NavigatorScreenParams<TabParams>>> = {
+  property: { screen: 'Properties' },
+  event: { screen: 'Schedule' },
+  repair: { screen: 'Work', params: { list: 'repairs' } },
+  application: { screen: 'Work', params: { list: 'move-in' } },
+  moveout: { screen: 'Work', params: { list: 'move-out' } },
 };
 
 /** On a cold start the tap is known before the screens are. */
@@ -32,8 +45,12 @@ function whenNavigable(go: () => void): void {
 /** Opens what a notification is about. */
 export function openNotification(
   workspace: Workspace,
-  { id, targetType, targetId }: Pick<InboxItem, 'id' | 'targetType' | 'targetId'>,
+  { id, targetType, targetId, about }: Push,
 ): void {
-  whenNavigable(() => openers[targetType](targetId, workspace));
+  whenNavigable(() => {
+    if (targetType !== 'import') return openers[targetType](targetId, workspace);
+    const list = (about && listsOf[about]) ?? { screen: 'Home' };
+    navigationRef.navigate('Tabs', list, { pop: true });
+  });
   void markRead(workspace, id);
 }

@@ -11,14 +11,13 @@ import { useOnlineAction } from '@/hooks/data/online-action';
 import { useGoBack } from '@/hooks/navigation';
 import { useAccount } from '@/hooks/workspace';
 import { noContent } from '@/services/api/client';
-import { confirm, describeFault, showNotice } from '@/services/feedback';
+import { confirm, showNotice } from '@/services/feedback';
 
 export interface RequestSteps {
   /** What this user can do with it now. */
   role: 'drafter' | 'applicant' | 'decider' | null;
   comment: string;
   setComment: (comment: string) => void;
-  /** In words. */
   commentFault: string | undefined;
   take: (step: RequestStep) => void;
   remove: () => void;
@@ -36,8 +35,7 @@ export function useRequestSteps(request: ApprovalRequest): RequestSteps {
   async function take(step: RequestStep): Promise<void> {
     const input = step === 'reject' ? rejectionInput : requestStepInput;
     const { data, error } = input.safeParse({ comment });
-    const fault = error?.issues[0]?.message;
-    setCommentFault(fault === 'required' ? t('requests.whyRejected') : describeFault(fault));
+    setCommentFault(error?.issues[0]?.message);
     if (!data) return;
     const question = {
       title: t('requests.withdrawQuestion'),

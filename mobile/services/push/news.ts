@@ -43,7 +43,8 @@ export async function announceNews(workspace: Workspace, handler?: PushHandler):
   const language = i18n.language === 'ja' ? 'ja' : 'en';
   for (const item of news) {
     if (session.getState().workspace !== workspace) return;
-    const push = pushSchema.parse({ ...item, text: noticeText(item.notice, language) });
+    const text = noticeText(item.notice, language);
+    const push = pushSchema.parse({ ...item, about: item.notice.about, text });
     const shown = await tray.show(push).catch(() => false);
     handler?.(push, shown ? 'shown' : 'unshown');
   }
