@@ -124,7 +124,7 @@ describe('a correction', () => {
     await read(300, 1);
     const mistyped = await read(358.25, 2);
     const next = await read(400, 3);
-    for (const _resend of [1, 2]) await correct(sato, mistyped, { value: '３８５．２５' });
+    for (let sent = 0; sent < 2; sent++) await correct(sato, mistyped, { value: '３８５．２５' });
     expect(await usages()).toEqual([null, 85.25, 14.75]);
     const feed = (await company.changes()).slice(-2);
     expect(feed).toMatchObject(

@@ -2,3 +2,22 @@
 export function* inBatches<Item>(items: readonly Item[], size = 500): Generator<Item[]> {
   for (let start = 0; start < items.length; start += size) yield items.slice(start, start + size);
 }
+
+interface Query<Row> {
+  execute(): Promise<Row[]>;
+}
+
+/**
+ * Fetches the rows whose ids a first query gives, in any of its columns. As one query, both
+ * databases would plan such a look-up badly. The rows come in no order.
+ */
+export async function rowsNamedBy<Row>(
+  naming: Query<Record<string, string | null>>,
+  selectRows: (ids: string[]) => Query<Row>,
+): Promise<Row[]> {
+  const ids = (await naming.execute())
+    .flatMap(Object.values<string | null>)
+    .filter((id) => id !== null);
+  const batches = [...inBatches(ids, 1000)].map((batch) => selectRows(batch).execute());
+  return (await Promise.all(batches)).flat();
+}

@@ -77,18 +77,25 @@ export function queriesThrough(
  * Takes a connection on which everyday statements are parsed and planned only once, and on which
  * those made in the same turn leave in one packet.
  */
-export async function borrow(pool: pg.Pool): Promise<PostgresPoolClient> {
+export async function borrow(
+  pool: pg.Pool,
+  use: 'reading' | 'writing',
+): Promise<PostgresPoolClient> {
   const client = await pool.connect();
   if (!preparedOn.has(client))
     preparedOn.set(client, (await isBehindPooler(client)) ? null : new Map());
   const names = preparedOn.get(client);
   let statements = 0;
 
-  function nameOf(text: string, values: unknown[]): string | undefined {
-    if (!names) return undefined;
+  function isBulk(values: unknown[]): boolean {
     let count = 0;
     for (const value of values) count += Array.isArray(value) ? value.length : 1;
-    if (++statements > BULK.statements || count === 0 || count > BULK.values) return undefined;
+    return ++statements > BULK.statements || count > BULK.values;
+  }
+
+  function nameOf(text: string, values: unknown[]): string | undefined {
+    if (!names || values.length === 0) return undefined;
+    if (use === 'writing' && isBulk(values)) return undefined;
     if (!names.has(text) && names.size < MOST_PREPARED) names.set(text, `s${names.size}`);
     return names.get(text);
   }

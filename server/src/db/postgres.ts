@@ -27,9 +27,9 @@ function openPool(config: pg.PoolConfig): pg.Pool {
   return pool;
 }
 
-function queriesOn(pool: pg.Pool): Kysely<Tables> {
+function queriesOn(pool: pg.Pool, use: 'reading' | 'writing'): Kysely<Tables> {
   return queriesThrough(
-    () => borrow(pool),
+    () => borrow(pool, use),
     () => pool.end(),
   );
 }
@@ -39,7 +39,7 @@ async function pipelined<Result>(
   pool: pg.Pool,
   work: (db: Kysely<Tables>) => Promise<Result>,
 ): Promise<Result> {
-  const connection = await borrow(pool);
+  const connection = await borrow(pool, 'writing');
   let isBroken = false;
   const held = { ...connection, release: (broken = false) => void (isBroken ||= broken) };
   const db = queriesThrough(
@@ -88,8 +88,8 @@ export function connectPostgres(url: string): Database {
   const writing = openPool({ connectionString: url, max: 5, pipeline: true });
   return {
     dialect: 'postgres',
-    reader: queriesOn(reading),
-    writer: queriesOn(writing),
+    reader: queriesOn(reading, 'reading'),
+    writer: queriesOn(writing, 'writing'),
     pipelined: (work) => pipelined(writing, work),
     listen: (heard) => listen(url, heard),
     async close() {

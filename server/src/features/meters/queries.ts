@@ -1,15 +1,17 @@
 import {
   fromScaledValue,
   meterTypes,
+  sortedBy,
   usageOf,
   type FilterOf,
   type MeterReading,
-  type MeterType,
   type Page,
   type PageQuery,
 } from '@genba/contract';
-import type { InferResult } from 'kysely';
+import { expressionBuilder, type InferResult } from 'kysely';
+import { rowsNamedBy } from '../../db/batches';
 import { fetchPage } from '../../db/paging';
+import type { CompanyTables } from '../../db/tables';
 import { found } from '../../refusal';
 import type { Reader } from '../../scope/scope';
 import { coverJson, thumbnailMarksOf, thumbnailUrlOf } from '../photos/queries';
@@ -48,19 +50,27 @@ export function selectReadings({ db }: Reader) {
 type ReadingRow = InferResult<ReturnType<typeof selectReadings>>[number];
 
 export function toReading(reader: Reader, row: ReadingRow): MeterReading {
-  const { companyId, scaledValue, previousScaled, cover, ...reading } = row;
-  const values = {
-    value: fromScaledValue(scaledValue),
-    previousValue: previousScaled === null ? null : fromScaledValue(previousScaled),
-    replaced: row.replaced === 1,
-  };
-  const thumbnailUrl = row.photoId && thumbnailUrlOf(reader, row.photoId);
+  const value = fromScaledValue(row.scaledValue);
+  const previousValue = row.previousScaled === null ? null : fromScaledValue(row.previousScaled);
+  const replaced = row.replaced === 1;
   return {
-    ...reading,
-    ...values,
-    usage: usageOf(values),
-    thumbnailUrl,
-    ...thumbnailMarksOf(cover),
+    id: row.id,
+    propertyId: row.propertyId,
+    propertyCode: row.propertyCode,
+    propertyName: row.propertyName,
+    unitId: row.unitId,
+    unitNumber: row.unitNumber,
+    meterType: row.meterType,
+    value,
+    previousValue,
+    usage: usageOf({ value, previousValue, replaced }),
+    replaced,
+    readAt: row.readAt,
+    readBy: row.readBy,
+    readByName: row.readByName,
+    photoId: row.photoId,
+    thumbnailUrl: row.photoId && thumbnailUrlOf(reader, row.photoId),
+    ...thumbnailMarksOf(row.cover),
   };
 }
 
@@ -85,46 +95,38 @@ export async function getReading(reader: Reader, id: string): Promise<MeterReadi
   return toReading(reader, found(row, 'meter reading'));
 }
 
+const latestIds = meterTypes.map((meterType) =>
+  expressionBuilder<CompanyTables, 'units'>()
+    .selectFrom('meterReadings as latest')
+    .select('latest.id')
+    .whereRef('latest.unitId', '=', 'units.id')
+    .where('latest.meterType', '=', meterType)
+    .orderBy('latest.readAt', 'desc')
+    .limit(1)
+    .as(meterType),
+);
+
 /** One index probe per meter, however many years of readings it has. */
 export async function latestReadingsOf(
   reader: Reader,
   propertyIds: readonly string[],
 ): Promise<MeterReading[]> {
-  const metered = await reader.db
+  const metered = reader.db
     .selectFrom('properties')
-    .select('id')
-    .where('id', 'in', propertyIds)
+    .innerJoin('units', 'units.propertyId', 'properties.id')
+    .where('properties.id', 'in', propertyIds)
+    .where('units.archived', '=', 0)
     .where((eb) =>
       eb.exists(
         eb
           .selectFrom('meterReadings')
-          .select('propertyId')
-          .whereRef('propertyId', '=', 'properties.id'),
+          .select('meterReadings.propertyId')
+          .whereRef('meterReadings.propertyId', '=', 'properties.id'),
       ),
-    )
-    .execute();
-  if (metered.length === 0) return [];
-  const meteredIds = metered.map(({ id }) => id);
-
-  const latestIds = (meterType: MeterType) =>
-    reader.db
-      .selectFrom('units as metered')
-      .where('metered.propertyId', 'in', meteredIds)
-      .where('metered.archived', '=', 0)
-      .select((eb) =>
-        eb
-          .selectFrom('meterReadings as latest')
-          .select('latest.id')
-          .whereRef('latest.unitId', '=', 'metered.id')
-          .where('latest.meterType', '=', meterType)
-          .orderBy('latest.readAt', 'desc')
-          .limit(1)
-          .as('id'),
-      );
-  const rowsByType = await Promise.all(
-    meterTypes.map((meterType) =>
-      selectReadings(reader).where('meterReadings.id', 'in', latestIds(meterType)).execute(),
-    ),
+    );
+  const rows = await rowsNamedBy(metered.select(latestIds), (ids) =>
+    selectReadings(reader).where('meterReadings.id', 'in', ids),
   );
-  return rowsByType.flat().map((row) => toReading(reader, row));
+  const readings = rows.map((row) => toReading(reader, row));
+  return sortedBy(readings, ({ meterType, unitId }) => meterTypes.indexOf(meterType) + unitId);
 }

@@ -1,6 +1,15 @@
-import type { FilterOf, Page, PageQuery, Post, User } from '@genba/contract';
-import type { InferResult } from 'kysely';
+import {
+  sortedBy,
+  type FilterOf,
+  type Page,
+  type PageQuery,
+  type Post,
+  type User,
+} from '@genba/contract';
+import { expressionBuilder, type InferResult } from 'kysely';
+import { rowsNamedBy } from '../../db/batches';
 import { fetchPage } from '../../db/paging';
+import type { CompanyTables } from '../../db/tables';
 import { fromJson } from '../../db/tables/columns';
 import { found } from '../../refusal';
 import type { Reader } from '../../scope/scope';
@@ -36,14 +45,25 @@ function selectPosts({ db }: Reader) {
 type PostRow = InferResult<ReturnType<typeof selectPosts>>[number];
 
 function toPost(reader: Reader, row: PostRow): Post {
-  const { companyId, cover, ...post } = row;
   return {
-    ...post,
-    ...photoSummaryOf(reader, row),
+    id: row.id,
+    propertyId: row.propertyId,
+    propertyCode: row.propertyCode,
+    propertyName: row.propertyName,
+    unitId: row.unitId,
+    unitNumber: row.unitNumber,
+    authorId: row.authorId,
+    authorName: row.authorName,
+    body: row.body,
     mentions: fromJson(row.mentions),
     done: row.doneAt !== null,
+    doneAt: row.doneAt,
+    doneBy: row.doneBy,
+    doneByName: row.doneByName,
+    createdAt: row.createdAt,
     commentCount: row.commentCount ?? 0,
     reactions: [],
+    ...photoSummaryOf(reader, row),
   };
 }
 
@@ -88,26 +108,26 @@ export async function getPost(reader: Reader, id: string): Promise<Post> {
   return found((await withReactions(reader, rows))[0], 'post');
 }
 
+const latestIds = Array.from({ length: POSTS_KEPT_OFFLINE }, (_, age) =>
+  expressionBuilder<CompanyTables, 'properties'>()
+    .selectFrom('posts')
+    .select('posts.id')
+    .whereRef('posts.propertyId', '=', 'properties.id')
+    .orderBy('posts.createdAt', 'desc')
+    .orderBy('posts.id', 'desc')
+    .limit(1)
+    .offset(age)
+    .as(`latest${age}`),
+);
+
+/** Within a property, the newest comes first. */
 export async function latestPostsOf(
   reader: Reader,
   propertyIds: readonly string[],
 ): Promise<Post[]> {
-  const ranked = reader.db
-    .selectFrom('posts')
-    .select((eb) => [
-      'id',
-      eb.fn
-        .agg<number>('row_number')
-        .over((all) =>
-          all.partitionBy('propertyId').orderBy('createdAt', 'desc').orderBy('id', 'desc'),
-        )
-        .as('rank'),
-    ])
-    .where('propertyId', 'in', propertyIds);
-  const rows = await selectPosts(reader)
-    .innerJoin(ranked.as('ranked'), 'ranked.id', 'posts.id')
-    .where('ranked.rank', '<=', POSTS_KEPT_OFFLINE)
-    .orderBy('ranked.rank')
-    .execute();
-  return withReactions(reader, rows);
+  const rows = await rowsNamedBy(
+    reader.db.selectFrom('properties').select(latestIds).where('properties.id', 'in', propertyIds),
+    (ids) => selectPosts(reader).where('posts.id', 'in', ids),
+  );
+  return withReactions(reader, sortedBy(rows, ({ createdAt, id }) => createdAt + id).reverse());
 }

@@ -9,7 +9,7 @@ import {
   type ReportKind,
 } from '@genba/contract';
 import { expressionBuilder, sql, type InferResult } from 'kysely';
-import { inBatches } from '../../db/batches';
+import { rowsNamedBy } from '../../db/batches';
 import { fetchPage } from '../../db/paging';
 import type { CompanyTables } from '../../db/tables';
 import { fromJson } from '../../db/tables/columns';
@@ -34,12 +34,23 @@ export function selectReports({ db }: Reader) {
 type ReportRow = InferResult<ReturnType<typeof selectReports>>[number];
 
 export function toReport(reader: Reader, row: ReportRow): Report {
-  const { companyId, problemCount, cover, ...report } = row;
   return {
-    ...report,
-    ...photoSummaryOf(reader, row),
+    id: row.id,
+    code: row.code,
+    version: row.version,
+    propertyId: row.propertyId,
+    propertyCode: row.propertyCode,
+    propertyName: row.propertyName,
+    kind: row.kind,
+    date: row.date,
     authorType: row.authorUserId ? 'staff' : 'vendor',
+    authorUserId: row.authorUserId,
+    authorName: row.authorName,
     checklist: fromJson(row.checklist),
+    note: row.note,
+    voidedAt: row.voidedAt,
+    createdAt: row.createdAt,
+    ...photoSummaryOf(reader, row),
   };
 }
 
@@ -97,18 +108,11 @@ export async function latestReportsOf(
   const newestIds = reportKinds.flatMap((kind) =>
     [0, 1].map((age) => selectNewest(kind).select('reports.id').offset(age).as(`${kind}${age}`)),
   );
-  const reports: Report[] = [];
-  for (const batch of inBatches(propertyIds, 125)) {
-    const perProperty = await reader.db
-      .selectFrom('properties')
-      .select(newestIds)
-      .where('properties.id', 'in', batch)
-      .execute();
-    const ids = perProperty.flatMap((row) => Object.values(row)).filter((id) => id !== null);
-    if (ids.length === 0) continue;
-    const rows = await selectReports(reader).where('reports.id', 'in', ids).execute();
-    reports.push(...rows.map((row) => toReport(reader, row)));
-  }
+  const rows = await rowsNamedBy(
+    reader.db.selectFrom('properties').select(newestIds).where('properties.id', 'in', propertyIds),
+    (ids) => selectReports(reader).where('reports.id', 'in', ids),
+  );
+  const reports = rows.map((row) => toReport(reader, row));
   // Sorted here: given an order, SQLite would rather walk all reports by date than look up the ids.
   return sortedBy(reports, ({ date, createdAt, id }) => date + createdAt + id).reverse();
 }
