@@ -22,6 +22,8 @@ export async function startServer(
   runtime: Runtime,
   options: AppOptions & { host: string; port: number },
 ): Promise<RunningServer> {
+  // Loaded by the first photo or import, its native library would hold up every request meanwhile.
+  await import('sharp');
   const app = await buildApp(runtime, options);
   const { host, port } = options;
   const url = await app.listen({ host, port }).catch(async (error: NodeJS.ErrnoException) => {

@@ -52,3 +52,18 @@ describe('units', () => {
     ]);
   });
 });
+
+it('compresses each answer as it is, after another of the same length', async () => {
+  const own = await world.addCompany();
+  const accessNotes = 'x'.repeat(2000);
+  const [first, second] = await own.addProperties([
+    { code: 'A', accessNotes },
+    { code: 'B', accessNotes },
+  ]);
+  const headers = { authorization: `Bearer ${own.sato.token}` };
+  for (const { id } of [first, first, second, first]) {
+    const answer = await fetch(`${world.url}/properties/${id}`, { headers });
+    expect(answer.headers.get('content-encoding')).toBe('gzip');
+    expect((await answer.json()).id).toBe(id);
+  }
+});

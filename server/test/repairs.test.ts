@@ -271,4 +271,13 @@ describe('sync', () => {
     expect((await since(suzuki, start.cursor)).stale).toEqual(['repairs', 'notifications']);
     expect((await since(sato, 'other-epoch.1')).reset).toBe(true);
   });
+
+  it('resets rather than name thousands of properties', async () => {
+    const { cursor } = (await company.sato.get('/sync')).body;
+    const propertyIds = Array.from({ length: 2001 }, () => randomUUID());
+    const change = { type: 'import.completed', id: 'i', data: null, stale: [], propertyIds };
+    await company.scope.write(async (write) => write.publish(change));
+    const { body } = await company.sato.get(`/sync?cursor=${cursor}`);
+    expect(body).toMatchObject({ reset: true, propertyIds: [] });
+  });
 });

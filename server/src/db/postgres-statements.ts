@@ -13,6 +13,7 @@ import {
   type QueryCompiler,
 } from 'kysely';
 import type pg from 'pg';
+import { gatherWrites } from '../gather-writes';
 import type { Tables } from './tables';
 
 /** Each takes memory in PostgreSQL for as long as its connection lives. */
@@ -101,9 +102,7 @@ export async function borrow(
   }
 
   function query(text: string, values: unknown[]): Promise<pg.QueryResult> {
-    const { stream } = client.connection;
-    stream.cork();
-    process.nextTick(() => stream.uncork());
+    gatherWrites(client.connection.stream);
     return client.query({ text, values, name: nameOf(text, values) });
   }
   // The other form of `query` takes a cursor, and Kysely is given none.

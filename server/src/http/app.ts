@@ -1,5 +1,4 @@
 import { deepStrictEqual } from 'node:assert';
-import compress from '@fastify/compress';
 import { limits } from '@genba/contract';
 import Fastify, { LogController, type FastifyBaseLogger } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
@@ -12,6 +11,7 @@ import { Refusal } from '../refusal';
 import type { Runtime } from '../runtime';
 import { parseInput } from '../validation';
 import type { Api, Routes } from './api';
+import { compressAnswers } from './compression';
 import { boundConnections } from './connections';
 import { requireKey, requireSession } from './guards';
 import { healthRoutes } from './health';
@@ -19,9 +19,6 @@ import { sendProblem } from './problems';
 import { serveReference } from './reference';
 import { acceptUploads } from './uploads';
 import { serveWebApp } from './web-app';
-
-/** Up to the size of a page, compressing on the spot costs less than setting up a stream. */
-const PAGE_BYTES = 64 * 1024;
 
 export interface AppOptions {
   log: FastifyBaseLogger;
@@ -89,11 +86,7 @@ export async function buildApp(runtime: Runtime, options: AppOptions): Promise<A
     done();
   });
 
-  await app.register(compress, {
-    encodings: ['gzip'],
-    globalDecompression: false,
-    syncThreshold: PAGE_BYTES,
-  });
+  await compressAnswers(app);
   await acceptUploads(app);
   boundConnections(app);
   await serveReference(app);

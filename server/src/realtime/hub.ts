@@ -1,3 +1,4 @@
+import type { Socket } from 'node:net';
 import type { User } from '@genba/contract';
 import type { WebSocket } from '@fastify/websocket';
 import type { FastifyBaseLogger } from 'fastify';
@@ -6,6 +7,7 @@ import type { CompanyTables } from '../db/tables';
 import { fromJson } from '../db/tables/columns';
 import { authenticateSession } from '../features/accounts/sessions';
 import { mayKnow } from '../features/sync/service';
+import { gatherWrites } from '../gather-writes';
 import type { Runtime } from '../runtime';
 import { scopeToCompany } from '../scope/company-filter';
 import { closeFor, sendFrame } from './connection';
@@ -17,6 +19,8 @@ type ChangeRow = Omit<Selectable<CompanyTables['changes']>, 'companyId'>;
 
 interface Subscriber {
   socket: WebSocket;
+  /** What `socket` writes to. */
+  wire: Socket;
   token: string;
   user: User;
   /** The last change considered for it. It starts where its session was checked, so no revocation falls between. */
@@ -49,11 +53,11 @@ export class SocketHub {
   ) {}
 
   /** Rejects with a refusal unless the token is a live session's. */
-  async admit(socket: WebSocket, token: string): Promise<void> {
+  async admit(socket: WebSocket, wire: Socket, token: string): Promise<void> {
     const { company, user } = await authenticateSession(this.runtime, token);
     if (socket.readyState !== socket.OPEN) return;
     const room = this.rooms.get(company.id) ?? this.openRoom(company.id);
-    const subscriber = { socket, token, user, position: company.lastChange };
+    const subscriber = { socket, wire, token, user, position: company.lastChange };
     room.subscribers.add(subscriber);
     socket.once('close', () => room.subscribers.delete(subscriber));
     sendFrame(socket, '{"type":"ready"}');
@@ -105,7 +109,8 @@ export class SocketHub {
     if (change.type === 'session.ended') return;
 
     const frame = frameOf(change);
-    for (const { socket } of audience) {
+    for (const { socket, wire } of audience) {
+      gatherWrites(wire);
       if (socket.readyState === socket.OPEN) sendFrame(socket, frame);
     }
   }

@@ -43,7 +43,7 @@ export async function serveSockets(api: Api, runtime: Runtime, times = usualTime
     },
   });
 
-  api.get('/ws', { websocket: true }, (socket) => {
+  api.get('/ws', { websocket: true }, (socket, request) => {
     keepAlive(socket, times.heartbeatMs);
     const waiting = setTimeout(
       () => socket.close(closeCodes.noAuthFrame, 'no_auth_frame'),
@@ -52,7 +52,9 @@ export async function serveSockets(api: Api, runtime: Runtime, times = usualTime
     socket.once('close', () => clearTimeout(waiting));
     socket.once('message', (frame: Buffer) => {
       clearTimeout(waiting);
-      hub.admit(socket, tokenOf(frame)).catch((error: unknown) => closeFor(socket, error));
+      hub
+        .admit(socket, request.socket, tokenOf(frame))
+        .catch((error: unknown) => closeFor(socket, error));
     });
   });
 }

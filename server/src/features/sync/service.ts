@@ -5,6 +5,8 @@ import { cursorAt, positionOf } from './cursor';
 
 /** A phone further behind than this starts afresh, which is then the smaller job. */
 const MOST_CHANGES_TO_REPLAY = 20_000;
+/** Twice as many as a phone keeps packs of. */
+const MOST_PROPERTIES_TO_NAME = 2000;
 
 export function mayKnow(
   user: Pick<User, 'id' | 'role'>,
@@ -20,9 +22,8 @@ export async function changesSince(
 ): Promise<Sync> {
   const cursor = cursorAt(company, company.lastChange);
   const position = since ? positionOf(company, since) : null;
-  if (position === null || company.lastChange - position > MOST_CHANGES_TO_REPLAY) {
-    return { cursor, reset: true, stale: resourceNames, propertyIds: [] };
-  }
+  const reset = { cursor, reset: true, stale: resourceNames, propertyIds: [] };
+  if (position === null || company.lastChange - position > MOST_CHANGES_TO_REPLAY) return reset;
   if (position === company.lastChange) return { cursor, reset: false, stale: [], propertyIds: [] };
 
   const changes = await db
@@ -32,10 +33,8 @@ export async function changesSince(
     .where('position', '<=', company.lastChange)
     .execute();
   const visible = changes.filter((change) => mayKnow(user, change));
-  return {
-    cursor,
-    reset: false,
-    stale: [...new Set(visible.flatMap((change) => fromJson(change.stale)))],
-    propertyIds: [...new Set(visible.flatMap((change) => fromJson(change.propertyIds)))],
-  };
+  const propertyIds = new Set(visible.flatMap((change) => fromJson(change.propertyIds)));
+  if (propertyIds.size > MOST_PROPERTIES_TO_NAME) return reset;
+  const stale = new Set(visible.flatMap((change) => fromJson(change.stale)));
+  return { cursor, reset: false, stale: [...stale], propertyIds: [...propertyIds] };
 }
