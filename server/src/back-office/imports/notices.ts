@@ -28,18 +28,15 @@ export async function notifyOfImport(
   }
 
   for (const [userId, { count, reason, entry }] of news) {
+    const about = notice.targetType;
     await notify(
       write,
       [userId],
       count === 1
-        ? {
-            reason,
-            subject: notice.subject(entry),
-            targetType: notice.targetType,
-            targetId: entry.id,
-          }
+        ? { reason, about, subject: notice.subject(entry), targetType: about, targetId: entry.id }
         : {
             reason: 'assigned_many',
+            about,
             subject: String(count),
             targetType: 'import',
             targetId: importId,
