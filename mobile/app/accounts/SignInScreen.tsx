@@ -36,7 +36,6 @@ export function SignInScreen(): ReactNode {
       footer={
         // Beside the button, a failure is in view however far the keyboard has scrolled the page.
         <Column grow>
-          {' '}
           {failure && (
             <Banner
               tone="danger"
