@@ -26,7 +26,7 @@ export const requests = wording(
     submittedAt: 'Submitted',
     decision: 'Decision',
     comment: 'Comment',
-    commentHint: 'Comment (needed to reject)',
+    commentHint: 'Add a comment',
     whyRejected: 'Tell the applicant why, then tap Reject',
     attachments: 'Attachments',
     attach: 'Attach a file',

@@ -6,8 +6,8 @@ import {
 } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Button, Page, Pager, Row, Segmented } from '@/components/base';
+import { StyleSheet } from 'react-native';
+import { Box, Button, Page, Pager, Row, Segmented } from '@/components/base';
 import { OutboxCount } from '@/components/outbox/OutboxCount';
 import { Agenda } from '@/components/schedule/Agenda';
 import { MemberFilter } from '@/components/schedule/MemberFilter';
@@ -16,6 +16,7 @@ import { NotifiedEvent } from '@/components/schedule/NotifiedEvent';
 import { useAppNavigation } from '@/hooks/navigation';
 import { useScheduleFocus } from '@/hooks/schedule/focus';
 import { usePeriod } from '@/hooks/schedule/period';
+import { useIsCramped } from '@/hooks/text-scale';
 import type { TabParams } from '@/utils/routes';
 
 const views = ['month', 'week'] as const;
@@ -27,6 +28,7 @@ export function ScheduleScreen(): ReactNode {
   const isWeek = useRoute<RouteProp<TabParams, 'Schedule'>>().params?.view !== 'month';
   const { day, openEventId, set } = useScheduleFocus();
   const { title, otherYear, isAway, step } = usePeriod(isWeek);
+  const isCramped = useIsCramped();
   return (
     <Page
       body="list"
@@ -46,20 +48,20 @@ export function ScheduleScreen(): ReactNode {
         </>
       }
       controls={
-        <View>
+        <Box>
           <Row wrap>
-            <View style={styles.views}>
+            <Box style={isCramped ? styles.wideViews : styles.views}>
               <Segmented
                 label={t('schedule.view')}
                 options={views.map((value) => ({ value, label: t(`schedule.${value}`) }))}
                 value={isWeek ? 'week' : 'month'}
                 onChange={(view) => tab.setParams({ view })}
               />
-            </View>
+            </Box>
             <MemberFilter />
           </Row>
           <Pager title={title} onStep={step} />
-        </View>
+        </Box>
       }
       footer={
         <Button
@@ -78,4 +80,7 @@ export function ScheduleScreen(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ views: { flexGrow: 1, flexBasis: 130 } });
+const styles = StyleSheet.create({
+  views: { flexGrow: 1, flexBasis: 130 },
+  wideViews: { flexGrow: 1, flexBasis: 160 },
+});

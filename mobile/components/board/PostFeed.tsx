@@ -1,7 +1,15 @@
 import type { FilterOf } from '@genba/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Chip, Page, RecordList, Row, Segmented, type PageProps } from '@/components/base';
+import {
+  Button,
+  Chip,
+  ChipBar,
+  Page,
+  RecordList,
+  Segmented,
+  type PageProps,
+} from '@/components/base';
 import { PropertyChip } from '@/components/form';
 import { usePack } from '@/hooks/data/packs';
 import { useFormats } from '@/hooks/formats';
@@ -58,7 +66,7 @@ export function PostFeed({
             : { icon: 'chatbubbles', text: t('board.none'), hint: t('board.noneHint') }
         }
         header={
-          <Row wrap>
+          <ChipBar>
             <PropertyChip value={propertyId} onChange={(id) => setPlace({ propertyId: id })} />
             {unit && (
               <Chip
@@ -74,7 +82,7 @@ export function PostFeed({
               selected={mentionsMe ?? false}
               onPress={() => setMentionsMe(mentionsMe ? undefined : true)}
             />
-          </Row>
+          </ChipBar>
         }
       />
     </Page>

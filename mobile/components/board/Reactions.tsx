@@ -20,7 +20,12 @@ function ReactionButton({ post, emoji }: { post: Post; emoji: ReactionEmoji }): 
       onPress={() => react({ emoji, on: !isOwn })}
       style={[styles.reaction, isOwn && styles.own]}
     >
-      <Label centered bold={isOwn} color={isOwn ? 'primary' : 'textSoft'}>
+      <Label
+        maxFontSizeMultiplier={1.2}
+        centered
+        bold={isOwn}
+        color={isOwn ? 'primary' : 'textSoft'}
+      >
         {given.length > 0 ? `${emoji} ${given.length}` : emoji}
       </Label>
     </Touchable>

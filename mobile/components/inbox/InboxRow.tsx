@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Box, Column, IconCircle, Label, Row, Touchable } from '@/components/base';
 import { useFormats, useLanguage } from '@/hooks/formats';
 import { openNotification } from '@/hooks/inbox/open-notification';
+import { useIsCramped } from '@/hooks/text-scale';
 import { useWorkspace } from '@/hooks/workspace';
 import { radius, space, themedStyles } from '@/theme';
 import { kindLooks, urgentLook } from './kind-looks';
@@ -11,6 +12,7 @@ import { kindLooks, urgentLook } from './kind-looks';
 export const InboxRow = memo(function InboxRow({ item }: { item: InboxItem }): ReactNode {
   const { t } = useTranslation();
   const [workspace, format, styles] = [useWorkspace(), useFormats(), useStyles()];
+  const isCramped = useIsCramped();
   const { notice, read } = item;
   const { icon, tone } = notice.reason === 'urgent_repair' ? urgentLook : kindLooks[item.kind];
   const text = noticeText(notice, useLanguage());
@@ -22,7 +24,7 @@ export const InboxRow = memo(function InboxRow({ item }: { item: InboxItem }): R
       style={styles.row}
     >
       <Row gap="md">
-        <IconCircle name={icon} tone={tone} />
+        {!isCramped && <IconCircle name={icon} tone={tone} />}
         <Column grow style={styles.lines}>
           <Label variant="detail" color="text" bold={!read}>
             {deed}

@@ -26,19 +26,22 @@ export function ReadingSheet({ reading, onClose }: ReadingSheetProps): ReactNode
   const type = reading.meterType;
   return (
     <Sheet title={placeName(reading)} onClose={onClose}>
-      <Facts
-        facts={[
-          [t('meters.type'), t(`terms.meterType.${type}`)],
-          [t('meters.value'), amount(reading.value, type)],
-          [t('meters.previous'), amount(reading.previousValue, type)],
-          [
-            t('meters.usage'),
-            reading.replaced ? t('meters.replaced') : amount(reading.usage, type),
-          ],
-          [t('meters.readAt'), readingTime(reading, format)],
-          [t('meters.readBy'), reading.readByName ?? t('common.office')],
-        ]}
-      />
+      {/* The photo is what a correction is read from, and the keyboard leaves room for little else. */}
+      {!correcting && (
+        <Facts
+          facts={[
+            [t('meters.type'), t(`terms.meterType.${type}`)],
+            [t('meters.value'), amount(reading.value, type)],
+            [t('meters.previous'), amount(reading.previousValue, type)],
+            [
+              t('meters.usage'),
+              reading.replaced ? t('meters.replaced') : amount(reading.usage, type),
+            ],
+            [t('meters.readAt'), readingTime(reading, format)],
+            [t('meters.readBy'), reading.readByName ?? t('common.office')],
+          ]}
+        />
+      )}
       {photo && <PhotoStrip photos={[photo]} />}
       {correcting && <ValueCorrection reading={reading} onEnd={() => setCorrecting(false)} />}
       {correctable && !correcting && (
