@@ -138,7 +138,7 @@ export const repairChangeInput = z.object({
 export type RepairChangeInput = z.output<typeof repairChangeInput>;
 
 const MOST_SEARCH_WORDS = 10;
-const SPACE_BEFORE_NUMBER = /(?:^|\s)(#|no\.?)\s+(?=\d)/g;
+const SPACE_BEFORE_NUMBER = /(?:^|\s)([#＃№]|[nｎ][oｏ][.．]?)\s+(?=[\d０-９])/gi;
 const NUMBER_WORD = /^(?:#|no\.?)0*(\d+)$/;
 
 /** Folding turns `№` into `no`, so no other text can hold this. */
@@ -167,7 +167,7 @@ export function repairSearchText(
  * also mean the repair with just that number.
  */
 export function repairSearchTerms(typed: string): string[][] {
-  const plain = typed.normalize('NFKC').toLowerCase().replace(SPACE_BEFORE_NUMBER, ' $1');
+  const plain = typed.replace(SPACE_BEFORE_NUMBER, ' $1');
   const words = plain.split(/\s+/).filter(Boolean).slice(0, MOST_SEARCH_WORDS);
   return words.map(foldForSearch).map((word) => {
     const number = NUMBER_WORD.exec(word)?.[1];

@@ -45,6 +45,10 @@ describe('text as users type it', () => {
     ['めぞん', 'ﾒｿﾞﾝ'],
     ['こーぽ　桜', 'コ−ポ桜'],
     ['a-1', 'Ａ－１'],
+    ['豊玉2', '豊玉Ⅱ'],
+    ['豊玉 II', '豊玉Ⅱ'],
+    ['豊玉5', '豊玉Ⅴ'],
+    ['ivy', 'ＩＶＹ'],
   ])('finds %s in %s', (typed, stored) => {
     expect(rules.foldForSearch(stored)).toBe(rules.foldForSearch(typed));
   });

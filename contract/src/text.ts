@@ -7,11 +7,23 @@ const KATAKANA = /[ァ-ヶ]/g;
 const KATAKANA_TO_HIRAGANA = 0x60;
 const DASHES = /[‐‑‒–—―−ー─━]/g;
 
-/** Folds what Japanese users type differently: width, case, spaces, kana script and dash shapes. */
+const ROMAN = ['i', 'ii', 'iii', 'iv', 'v', 'vi', 'vii', 'viii', 'ix', 'x', 'xi', 'xii'];
+/** The numerals' own characters, and those spellings in letters that are hardly anything else. */
+const ROMAN_CHARACTERS = /[Ⅰ-Ⅻⅰ-ⅻ]/g;
+const ROMAN_WORDS = /\b(?:iii?|iv|viii?|ix|xii)\b/g;
+const fromRoman = (numeral: string): string =>
+  String(ROMAN.indexOf(numeral.normalize('NFKC').toLowerCase()) + 1);
+
+/**
+ * Folds what Japanese users type differently: width, case, spaces, kana script, dash shapes and the
+ * Roman numerals of buildings' names.
+ */
 export function foldForSearch(text: string): string {
   return text
+    .replace(ROMAN_CHARACTERS, fromRoman)
     .normalize('NFKC')
     .toLowerCase()
+    .replace(ROMAN_WORDS, fromRoman)
     .replace(KATAKANA, (kana) => String.fromCharCode(kana.charCodeAt(0) - KATAKANA_TO_HIRAGANA))
     .replace(DASHES, '-')
     .replace(/\s+/g, '');
