@@ -13,10 +13,8 @@ const FOR_EVER = 'public, max-age=31536000, immutable';
 /** Hosts the web build under `/app/`. Every path without an extension is a screen of the app. */
 export async function serveWebApp(api: Api, root: string): Promise<void> {
   const sentry = process.env.EXPO_PUBLIC_SENTRY_DSN;
-  const outside = [
-    ...(process.env.EXPO_PUBLIC_MAPBOX_TOKEN ? [MAPBOX] : []),
-    ...(sentry ? [new URL(sentry).origin] : []),
-  ];
+  const mapbox = process.env.EXPO_PUBLIC_MAPBOX_TOKEN ? [MAPBOX] : [];
+  const outside = [...mapbox, ...(sentry ? [new URL(sentry).origin] : [])];
   api.get('/', { schema: { hide: true } }, (_request, reply) => reply.redirect('/app/'));
   await api.register(
     async (web) => {
@@ -28,7 +26,7 @@ export async function serveWebApp(api: Api, root: string): Promise<void> {
             defaultSrc: ["'self'"],
             scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
             // React Native for Web writes its styles into the page at run time.
-            styleSrc: ["'self'", "'unsafe-inline'"],
+            styleSrc: ["'self'", "'unsafe-inline'", ...mapbox],
             imgSrc: ["'self'", 'blob:', 'data:'],
             fontSrc: ["'self'", 'blob:', 'data:'],
             connectSrc: ["'self'", 'blob:', 'data:', ...outside],
