@@ -56,7 +56,9 @@ export function listEvents(
   const since = from && startOfDay(from, timeZone);
   if (since) query = query.where('events.end', '>', since);
   if (since && !assigneeIds && !propertyId) {
-    query = query.where('events.start', '>=', selectFirstStart(reader, since));
+    // As a plain range, PostgreSQL would expect a few events, and join and sort all of them.
+    const first = selectFirstStart(reader, since);
+    query = query.where(sql<boolean>`("events"."start", "events"."id") >= (${first}, '')`);
   }
   if (to) query = query.where('events.start', '<', startOfDay(addDays(to, 1), timeZone));
   if (assigneeIds) query = query.where('events.assigneeId', 'in', assigneeIds);

@@ -6,7 +6,7 @@ import {
   type Repair,
   type RepairFilter,
 } from '@genba/contract';
-import type { InferResult } from 'kysely';
+import { sql, type InferResult } from 'kysely';
 import { contains } from '../../db/contains';
 import { fetchPage } from '../../db/paging';
 import { found } from '../../refusal';
@@ -53,7 +53,11 @@ export function listRepairs(
     if (wanted) query = query.where(`repairs.${column}`, '=', wanted);
   }
   if (unitId) query = query.where('repairs.propertyId', '=', selectPropertyOf(reader, unitId));
-  if (status === 'open') query = query.where('repairs.priority', '>', repairPriorities.closed);
+  // Few repairs are open and few unassigned, so PostgreSQL would expect next to none to be both, and
+  // join and sort them all. It makes no such guess about a subquery.
+  const { closed } = repairPriorities;
+  const bound = unassigned ? sql<number>`(select ${sql.lit(closed)})` : closed;
+  if (status === 'open') query = query.where('repairs.priority', '>', bound);
   else if (status) query = query.where('repairs.status', '=', status);
   if (unassigned) query = query.where('repairs.assigneeId', 'is', null);
   for (const texts of repairSearchTerms(filter.search ?? '')) {
