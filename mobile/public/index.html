@@ -77,6 +77,16 @@
         display: -webkit-box;
         -webkit-box-orient: vertical;
       }
+      /* What services/device/LongList.web.tsx draws. */
+      .list {
+        display: block;
+        flex: 1;
+        overflow: hidden auto;
+        will-change: scroll-position;
+      }
+      .spacer {
+        overflow-anchor: none;
+      }
       /* What services/device/navigators.web.tsx draws. */
       .scenes {
         flex: 1;

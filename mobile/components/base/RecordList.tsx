@@ -1,17 +1,9 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import {
-  useCallback,
-  useDeferredValue,
-  useEffect,
-  useRef,
-  type ComponentType,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import { memo, type ComponentType, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Loadable } from '@/hooks/data/cached';
 import type { PagedList } from '@/hooks/data/records';
 import { useOnline } from '@/hooks/workspace';
+import { LongList } from '@/services/device/LongList';
 import { space } from '@/theme';
 import { Card } from './Card';
 import { useBottomClearance } from './Page';
@@ -21,7 +13,7 @@ import { Box } from './Stack';
 
 interface RecordListProps<Item> {
   list: Loadable<Item[]> & Partial<Pick<PagedList<Item>, 'hasMore' | 'loadMore'>>;
-  /** One row, which the list puts on a card. Wrap it in `memo`, so that only a changed row is drawn again. */
+  /** One row, which the list puts on a card. It is drawn again only when its item changes. */
   Row: ComponentType<{ item: Item }>;
   empty: EmptyStateProps;
   /** Scrolls with the rows. */
@@ -32,52 +24,40 @@ interface RecordListProps<Item> {
   onRefresh?: () => Promise<unknown>;
 }
 
-const keyOf = (item: { id: string }): string => item.id;
-// New rows belong at the top, in view.
-const ANCHORING = { disabled: true };
-/** As on a phone. The web's default is twice this, which every search and opening would pay for. */
-const DRAW_AHEAD = 250;
-/** The list measures after each batch of its first rows, which by default is two. */
-const FIRST_ROWS = { initialDrawBatchSize: 8 };
+const cards = new WeakMap<object, unknown>();
+
+function onCard<Item>(Row: ComponentType<{ item: Item }>): ComponentType<{ item: Item }> {
+  function RowCard({ item }: { item: Item }): ReactNode {
+    return (
+      <Card snug style={styles.row}>
+        <Row item={item} />
+      </Card>
+    );
+  }
+  if (!cards.has(Row)) cards.set(Row, memo(RowCard));
+  return cards.get(Row) as typeof Row;
+}
 
 /** A list of cards with its loading, empty, error and refresh states. It goes in a `Page list`. */
 export function RecordList<Item extends { id: string }>(props: RecordListProps<Item>): ReactNode {
   const { list, Row, empty, header, subject, onRefresh } = props;
-  const scroller = useRef<FlashListRef<Item>>(null);
-  useEffect(() => scroller.current?.scrollToOffset({ offset: 0, animated: false }), [subject]);
   const online = useOnline();
-  const paddingBottom = useBottomClearance();
-  const renderItem = useCallback(
-    ({ item }: { item: Item }): ReactElement => (
-      <Card snug style={styles.row}>
-        <Row item={item} />
-      </Card>
-    ),
-    [Row],
-  );
+  const paddingBottom = space.md + useBottomClearance();
   return (
-    <FlashList
-      ref={scroller}
-      contentContainerStyle={{ paddingBottom }}
-      data={list.data}
-      renderItem={renderItem}
-      keyExtractor={keyOf}
+    <LongList
+      items={list.data}
+      Row={onCard(Row)}
+      subject={subject}
       onEndReached={list.loadMore}
-      onEndReachedThreshold={1}
-      drawDistance={useDeferredValue(DRAW_AHEAD, 0)}
-      overrideProps={FIRST_ROWS}
       refreshControl={useRefreshControl(onRefresh)}
-      maintainVisibleContentPosition={ANCHORING}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      ListHeaderComponent={
+      header={
         <Box style={styles.header}>
           {header}
           {list.data && <RefreshFailure {...list} />}
         </Box>
       }
-      ListEmptyComponent={list.data ? <EmptyState {...empty} /> : <Awaiting {...list} />}
-      ListFooterComponent={list.hasMore && online ? <Spinner /> : <Box style={styles.end} />}
+      empty={list.data ? <EmptyState {...empty} /> : <Awaiting {...list} />}
+      footer={<Box style={{ paddingBottom }}>{list.hasMore && online && <Spinner />}</Box>}
     />
   );
 }
@@ -85,5 +65,4 @@ export function RecordList<Item extends { id: string }>(props: RecordListProps<I
 const styles = StyleSheet.create({
   header: { gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.xs },
   row: { marginHorizontal: space.lg, marginVertical: space.xs },
-  end: { height: space.md },
 });

@@ -12,8 +12,6 @@ export function MovesCard({ answer }: { answer: Cached<Home> }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { soonest, totals } = useUpcomingMoves(answer);
-  // The 14 days' lists of an earlier day are not today's, but the lists of all open cases are kept.
-  const preset = totals ? 'upcoming' : undefined;
   return (
     <SectionCard title={t('home.moves')}>
       <Row wrap style={{ rowGap: 0 }}>
@@ -22,14 +20,14 @@ export function MovesCard({ answer }: { answer: Cached<Home> }): ReactNode {
           label={
             totals ? t('home.moveIns', { total: totals.moveIns }) : t('common.workLists.move-in')
           }
-          onPress={() => navigation.navigate('WorkList', { list: 'move-in', preset })}
+          onPress={() => navigation.navigate('WorkList', { list: 'move-in', preset: 'upcoming' })}
         />
         <Chip
           icon="exit-outline"
           label={
             totals ? t('home.moveOuts', { total: totals.moveOuts }) : t('common.workLists.move-out')
           }
-          onPress={() => navigation.navigate('WorkList', { list: 'move-out', preset })}
+          onPress={() => navigation.navigate('WorkList', { list: 'move-out', preset: 'upcoming' })}
         />
       </Row>
       {soonest.map((move) => (

@@ -1,4 +1,4 @@
-import { useDeferredValue, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore, type StoreApi } from 'zustand';
 import { SearchBox, Segmented } from '@/components/base';
@@ -33,8 +33,7 @@ export function SortChoice({ store }: Browsing): ReactNode {
   );
 }
 
-/** Lags behind the controls, so that they answer before the results are drawn. */
 export function PropertyResults({ store, view }: Browsing & { view: 'list' | 'map' }): ReactNode {
   const Results = view === 'list' ? PropertyList : PropertyMap;
-  return <Results query={useDeferredValue(useStore(store))} change={store.setState} />;
+  return <Results query={useStore(store)} change={store.setState} />;
 }

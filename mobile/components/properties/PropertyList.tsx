@@ -36,9 +36,7 @@ export const PropertyList = memo(function PropertyList({
   return (
     <DistanceOrigin value={browsed.origin}>
       <RecordList
-        // Recycled rows would keep their old order for a screen reader.
-        key={`${query.sort}/${browsed.origin !== null}`}
-        subject={`${query.mineOnly}/${query.typed}`}
+        subject={[query.sort, browsed.origin !== null, query.mineOnly, query.typed].join()}
         list={browsed}
         Row={PropertyRow}
         empty={useEmptyProperties(browsed, change)}

@@ -1,19 +1,10 @@
-import {
-  dayAt,
-  sortedBy,
-  upcomingMoveWindow,
-  type Application,
-  type Home,
-  type MoveOut,
-  type ScheduleEvent,
-} from '@genba/contract';
+import { dayAt, sortedBy, type Home, type ScheduleEvent } from '@genba/contract';
 import { useCached, useOverlay, type Loadable } from '@/hooks/data/cached';
 import { useToday } from '@/hooks/formats';
 import { useAccount } from '@/hooks/workspace';
 import type { Cached } from '@/services/cache/entry-store';
 import { belongsInList } from '@/services/cache/list-rules';
-import { homeSource, pagedSource } from '@/services/cache/sources';
-import { distinct } from './counts';
+import { dayOfMove, homeSource, upcomingSource, type Move } from '@/services/cache/sources';
 
 export function useHomeAnswer(): Loadable<Cached<Home>> {
   const { data, tick, error, retry } = useCached(homeSource(useToday()));
@@ -28,10 +19,7 @@ export function useOwnEvents({ value: home, tick }: Cached<Home>, day: string): 
   return useOverlay().list('events', filter, answered, tick);
 }
 
-type Move = Application | MoveOut;
-
 const MOVES_SHOWN = 5;
-const dayOf = (move: Move): string => ('moveInDate' in move ? move.moveInDate : move.moveOutDate);
 
 export interface UpcomingMoves {
   soonest: Move[];
@@ -42,20 +30,17 @@ export interface UpcomingMoves {
 export function useUpcomingMoves({ value: home, tick }: Cached<Home>): UpcomingMoves {
   const [overlay, today] = [useOverlay(), useToday()];
   const isOutdated = dayAt(tick, useAccount().company.timeZone) < today;
-  const openIn = useCached(pagedSource('applications', { open: true }), isOutdated);
-  const openOut = useCached(pagedSource('move-outs', { open: true }), isOutdated);
-  const answered = [
-    ...overlay.list('applications', {}, home.moveIns, tick),
-    ...overlay.list('move-outs', {}, home.moveOuts, tick),
+  const ins = useCached(upcomingSource('applications', today), isOutdated);
+  const outs = useCached(upcomingSource('move-outs', today), isOutdated);
+  const [moveIns, moveOuts] = isOutdated
+    ? [ins.data?.items ?? [], outs.data?.items ?? []]
+    : [home.moveIns, home.moveOuts];
+  const moves = [
+    ...overlay.list('applications', {}, moveIns, isOutdated ? ins.tick : tick),
+    ...overlay.list('move-outs', {}, moveOuts, isOutdated ? outs.tick : tick),
   ];
-  if (!isOutdated) {
-    return { soonest: sortedBy(answered, dayOf).slice(0, MOVES_SHOWN), totals: home.moveCounts };
-  }
-  const { from, to } = upcomingMoveWindow(today);
-  const moves = distinct<Move>([
-    ...answered,
-    ...overlay.list('applications', {}, openIn.data?.items ?? [], openIn.tick),
-    ...overlay.list('move-outs', {}, openOut.data?.items ?? [], openOut.tick),
-  ]).filter((move) => dayOf(move) >= from && dayOf(move) <= to);
-  return { soonest: sortedBy(moves, dayOf).slice(0, MOVES_SHOWN), totals: null };
+  return {
+    soonest: sortedBy(moves, dayOfMove).slice(0, MOVES_SHOWN),
+    totals: isOutdated ? null : home.moveCounts,
+  };
 }

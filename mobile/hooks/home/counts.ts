@@ -10,6 +10,7 @@ import { useCached, useOverlay } from '@/hooks/data/cached';
 import { useWorkspace } from '@/hooks/workspace';
 import type { Cached } from '@/services/cache/entry-store';
 import { pagedSource, recordSource } from '@/services/cache/sources';
+import { distinct } from '@/utils/distinct';
 
 export interface HomeCounts {
   openRepairs: number;
@@ -38,10 +39,6 @@ function useTally<Name extends Resource>(
   const shown = overlay.list(resource, filter, known, isWhole ? pageTick : tick);
   return (counted, test = () => true) =>
     shown.filter(test).length + (isWhole ? 0 : Math.max(0, counted - known.filter(test).length));
-}
-
-export function distinct<Item extends { id: string }>(items: Item[]): Item[] {
-  return [...new Map(items.map((item) => [item.id, item])).values()];
 }
 
 /** Counted applications whose tasks the user has toggled since. They may lie past the first page. */

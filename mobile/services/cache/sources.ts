@@ -7,6 +7,7 @@ import {
   recordSchemaOf,
   sortedBy,
   startOfWeek,
+  upcomingMoveWindow,
   type DayRange,
   type FilterOf,
   type Home,
@@ -19,6 +20,7 @@ import {
 import { z } from 'zod';
 import type { ApiClient } from '@/services/api/client';
 import { ApiError } from '@/services/api/errors';
+import { distinct } from '@/utils/distinct';
 import type { Cache, Source } from './cache';
 import type { Cached } from './entry-store';
 import { belongsInList } from './list-rules';
@@ -27,7 +29,7 @@ import { withChangedProperties } from './property-list';
 const PAGE_SIZE = 50;
 const MOST_IDS = 100;
 /** As long as a session lasts without being used. */
-const HOME_HOLDS_DAYS = 30;
+const HOLDS_DAYS = 30;
 
 export function fetchPage<Name extends Resource>(
   api: ApiClient,
@@ -35,6 +37,58 @@ export function fetchPage<Name extends Resource>(
   query: FilterOf<Name> & { limit?: number; cursor?: string },
 ): Promise<Page<RecordOf<Name>>> {
   return api.get(`/${resource}`, pageOf(recordSchemaOf(resource)), query);
+}
+
+type CaseList = 'applications' | 'move-outs';
+export type Move = RecordOf<CaseList>;
+
+const isCaseList = (resource: Resource): resource is CaseList =>
+  resource === 'applications' || resource === 'move-outs';
+
+/** One property's moves are in its pack. */
+const isUpcoming = (filter: object): boolean =>
+  'from' in filter && !('propertyId' in filter && filter.propertyId);
+
+export function dayOfMove(move: Move): string {
+  return 'moveInDate' in move ? move.moveInDate : move.moveOutDate;
+}
+
+/** The open cases of the 14 days from this one. */
+export function upcomingSource<Name extends CaseList>(
+  resource: Name,
+  day: string,
+): Source<Page<RecordOf<Name>>> {
+  return pagedSource(resource, { open: true, ...upcomingMoveWindow(day) } as FilterOf<Name>);
+}
+
+/** The answer of the latest day before this one that has any. */
+function lastKept<Value>(
+  cache: Cache,
+  day: string,
+  sourceOn: (day: string) => Source<Value>,
+): Promise<Cached<Value> | undefined> {
+  const days = Array.from({ length: HOLDS_DAYS }, (_, index) => addDays(day, -1 - index));
+  const last = days.map(sourceOn).find(({ key }) => cache.entries.tickOf(key) !== undefined);
+  return last ? cache.peek(last) : Promise.resolve(undefined);
+}
+
+/** The moves of these days, from an earlier day's upcoming ones and the list of all open cases. */
+async function keptMoves(
+  cache: Cache,
+  resource: CaseList,
+  { from, to }: DayRange,
+): Promise<Cached<Page<Move>> | undefined> {
+  const kept = await Promise.all([
+    lastKept(cache, from, (day) => upcomingSource(resource, day)),
+    cache.peek(pagedSource(resource, { open: true })),
+  ]);
+  const answers = kept.filter((answer) => answer !== undefined);
+  if (answers.length === 0) return undefined;
+  const moves = distinct(answers.flatMap(({ value }) => value.items)).filter(
+    (move) => dayOfMove(move) >= from && dayOfMove(move) <= to,
+  );
+  const tick = Math.min(...answers.map((answer) => answer.tick));
+  return { value: { items: sortedBy(moves, dayOfMove), nextCursor: null }, tick };
 }
 
 /** A list as far as the user has scrolled it. */
@@ -49,6 +103,11 @@ export function pagedSource<Name extends Resource>(
       const limit = Math.min(limits.pageSize, Math.max(PAGE_SIZE, previous?.items.length ?? 0));
       return fetchPage(api, resource, { ...filter, limit });
     },
+    ...(isCaseList(resource) &&
+      isUpcoming(filter) && {
+        substitute: (cache) =>
+          keptMoves(cache, resource, filter as DayRange) as Promise<Cached<Page<RecordOf<Name>>>>,
+      }),
   };
 }
 
@@ -153,17 +212,13 @@ export function keptWeeks(today: string): Source<Page<RecordOf<'events'>>>[] {
 
 /** The last Home that was fetched, with the events of the days that have come since. */
 async function earlierHome(cache: Cache, today: string): Promise<Cached<Home> | undefined> {
-  const days = Array.from({ length: HOME_HOLDS_DAYS }, (_, index) => addDays(today, -1 - index));
-  const last = days.map(homeSource).find(({ key }) => cache.entries.tickOf(key) !== undefined);
-  const earlier = last && (await cache.peek(last));
+  const earlier = await lastKept(cache, today, homeSource);
   if (!earlier) return undefined;
   const account = cache.account();
   const wanted = { from: today, to: addDays(today, 1), assigneeIds: [account.user.id] };
   const weeks = await Promise.all(keptWeeks(today).map((week) => cache.peek(week)));
   const known = [...earlier.value.events, ...weeks.flatMap((week) => week?.value.items ?? [])];
-  const events = [...new Map(known.map((event) => [event.id, event])).values()].filter((event) =>
-    belongsInList('events', event, wanted, account),
-  );
+  const events = distinct(known).filter((event) => belongsInList('events', event, wanted, account));
   const value = { ...earlier.value, today, events: sortedBy(events, (event) => event.start) };
   return { value, tick: earlier.tick };
 }

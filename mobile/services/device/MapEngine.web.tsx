@@ -16,7 +16,10 @@ import {
 const VENDOR = '/app/vendor/maplibre-gl/maplibre-gl';
 const CREDIT =
   '<a href="https://www.mapbox.com/about/maps/" target="_blank">© Mapbox</a> ' +
-  '<a href="https://www.openstreetmap.org/copyright" target="_blank">© OpenStreetMap</a>';
+  '<a href="https://www.openstreetmap.org/copyright" target="_blank">© OpenStreetMap</a> ' +
+  '<a href="https://apps.mapbox.com/feedback/" target="_blank">Improve this map</a>';
+/** Mapbox's terms want its logo on its tiles. Its own stylesheet holds the drawing. */
+const LOGO_STYLES = 'https://api.mapbox.com/mapbox-gl-js/v1.13.3/mapbox-gl.css';
 /** With nothing to draw, the page's own ground shows through and nothing is fetched. */
 const NO_STREETS: MapLibre.StyleSpecification = { version: 8, sources: {}, layers: [] };
 
@@ -45,6 +48,21 @@ function streetsIn(style: string): MapLibre.StyleSpecification {
     sources: { streets: { type: 'raster', tiles, tileSize: 512, attribution: CREDIT } },
     layers: [{ id: 'streets', type: 'raster', source: 'streets' }],
   };
+}
+
+function MapboxLogo(): ReactNode {
+  return (
+    <div style={{ position: 'absolute', left: 10, bottom: 30 }}>
+      <link rel="stylesheet" href={LOGO_STYLES} />
+      <a
+        className="mapboxgl-ctrl-logo"
+        href="https://www.mapbox.com/"
+        target="_blank"
+        rel="noreferrer"
+        aria-label="Mapbox"
+      />
+    </div>
+  );
 }
 
 function Marker(props: Running & Omit<MapMarker, 'key'>): ReactNode {
@@ -123,6 +141,7 @@ export function MapEngine(props: EngineProps): ReactNode {
   return (
     <>
       <div ref={container} style={{ position: 'absolute', inset: 0, zIndex: 0 }} />
+      {streets && <MapboxLogo />}
       {running &&
         markers.map(({ key, ...marker }) => <Marker key={key} {...running} {...marker} />)}
     </>

@@ -6,7 +6,8 @@ import { fetchPacks, keptWeeks, packSource, wholeSource } from '@/services/cache
 import { AppError } from '@/utils/app-error';
 import { lastOpenedFirst, packBatches, propertiesToKeep } from './kept-properties';
 import { openingLists } from './opening-lists';
-import { ProblemPhotos } from './problem-photos';
+import { PackExtras } from './pack-extras';
+import { fetchSideBySide } from './side-by-side';
 
 /** In a busy company changes never stop. They are gathered for this long between two passes. */
 const REST_MS = 2000;
@@ -31,35 +32,17 @@ export interface DownloaderOptions {
   keepPicture: (url: string) => Promise<unknown>;
 }
 
-/** Three at a time leaves the link free enough for the screen that the user is on. */
-async function fetchSideBySide<Item>(
-  queue: Item[],
-  fetchOne: (item: Item) => Promise<void>,
-): Promise<void> {
-  async function lane(): Promise<void> {
-    try {
-      for (let item; (item = queue.shift());) await fetchOne(item);
-    } finally {
-      // After a failure the other lanes take up nothing more.
-      queue.length = 0;
-    }
-  }
-  const lanes = [lane(), lane(), lane()];
-  await Promise.allSettled(lanes);
-  await Promise.all(lanes);
-}
-
 /** Keeps on the phone, unasked, what a day without signal needs. It fetches only what changed. */
 export class Downloader {
   readonly readiness = createStore<Readiness>(() => ({ phase: 'waiting', done: 0, total: 0 }));
-  private readonly problemPhotos: ProblemPhotos;
+  private readonly extras: PackExtras;
   private running: Promise<void> | null = null;
   private resting: ReturnType<typeof setTimeout> | undefined;
   private wanted = false;
   private stopped = false;
 
   constructor(private readonly options: DownloaderOptions) {
-    this.problemPhotos = new ProblemPhotos(options.cache, options.keepPicture);
+    this.extras = new PackExtras(options.cache, options.userId, options.keepPicture);
   }
 
   /** Takes up how far the last run got. Call it once the cache is loaded. */
@@ -125,7 +108,7 @@ export class Downloader {
 
     await fetchSideBySide(openingLists(today()), (list) => cache.fetchAhead(list));
     await this.fetchChangedPacks(await this.chooseProperties());
-    await this.problemPhotos.fetch();
+    await this.extras.fetch();
 
     // The index is what tells the next start that all of this is here.
     const stored = await cache.entries.writeIndex();
@@ -162,7 +145,7 @@ export class Downloader {
       const tick = cache.freshness.tick();
       const packs = await fetchPacks(api, ids);
       await cache.keep(packs.map((value) => [packSource(value.property.id), { value, tick }]));
-      for (const pack of packs) this.problemPhotos.lookIn(pack);
+      for (const pack of packs) this.extras.lookIn(pack);
       fetchedIds.push(...packs.map((pack) => pack.property.id));
       this.readiness.setState({ done: (done += ids.length) });
     });

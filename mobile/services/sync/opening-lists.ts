@@ -1,6 +1,12 @@
-import { daysOfMonth, upcomingMoveWindow } from '@genba/contract';
+import { daysOfMonth } from '@genba/contract';
 import type { Source } from '@/services/cache/cache';
-import { homeSource, keptWeeks, pagedSource, wholeSource } from '@/services/cache/sources';
+import {
+  homeSource,
+  keptWeeks,
+  pagedSource,
+  upcomingSource,
+  wholeSource,
+} from '@/services/cache/sources';
 
 export { weekOf } from '@/services/cache/sources';
 
@@ -9,7 +15,6 @@ export { weekOf } from '@/services/cache/sources';
  * only if it asks with the very same filter.
  */
 export function openingLists(today: string): Source<unknown>[] {
-  const upcoming = { open: true, ...upcomingMoveWindow(today) };
   return [
     homeSource(today),
     wholeSource('properties', {}),
@@ -22,9 +27,9 @@ export function openingLists(today: string): Source<unknown>[] {
     pagedSource('renewals', {}),
     pagedSource('applications', { open: true }),
     pagedSource('applications', { needsAction: true }),
-    pagedSource('applications', upcoming),
+    upcomingSource('applications', today),
     pagedSource('move-outs', { open: true }),
-    pagedSource('move-outs', upcoming),
+    upcomingSource('move-outs', today),
     pagedSource('meter-readings', {}),
     pagedSource('posts', {}),
     pagedSource('notifications', {}),

@@ -1,0 +1,56 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import {
+  useCallback,
+  useEffect,
+  useRef,
+  type ComponentType,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import type { RefreshControlProps } from 'react-native';
+
+export interface LongListProps<Item> {
+  items: Item[] | undefined;
+  /** The same component at every render. */
+  Row: ComponentType<{ item: Item }>;
+  header: ReactElement;
+  /** In place of the rows, while there are none. */
+  empty: ReactElement;
+  footer: ReactElement;
+  /** The list goes back to its top when this changes. */
+  subject: string | undefined;
+  onEndReached: (() => void) | undefined;
+  refreshControl: ReactElement<RefreshControlProps>;
+}
+
+const keyOf = (item: { id: string }): string => item.id;
+// New rows belong at the top, in view.
+const ANCHORING = { disabled: true };
+/** The list measures after each batch of its first rows, which by default is two. */
+const FIRST_ROWS = { initialDrawBatchSize: 8 };
+
+/** Draws only the rows in and around the view. */
+export function LongList<Item extends { id: string }>(props: LongListProps<Item>): ReactNode {
+  const { items, Row, header, empty, footer, subject, onEndReached, refreshControl } = props;
+  const scroller = useRef<FlashListRef<Item>>(null);
+  useEffect(() => scroller.current?.scrollToOffset({ offset: 0, animated: false }), [subject]);
+  const renderItem = useCallback(({ item }: { item: Item }) => <Row item={item} />, [Row]);
+  return (
+    <FlashList
+      ref={scroller}
+      data={items}
+      renderItem={renderItem}
+      keyExtractor={keyOf}
+      onEndReached={onEndReached}
+      onEndReachedThreshold={1}
+      overrideProps={FIRST_ROWS}
+      refreshControl={refreshControl}
+      maintainVisibleContentPosition={ANCHORING}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      ListHeaderComponent={header}
+      ListEmptyComponent={empty}
+      ListFooterComponent={footer}
+    />
+  );
+}
