@@ -70,9 +70,24 @@ test('a reading needs its photo and a number, leads on to the next unit, and can
   await expect(phone.button('Unit 102')).toBeVisible();
   await expect(phone.field('Value (kWh)')).toHaveValue('');
   await expect(phone.button('Save, next unit')).toBeHidden();
+  await phone.tap('Unit 102');
+  await expect(phone.button('Unit 101')).toContainText('Read today');
+  await phone.tap('Close');
   await phone.tap('Back');
 
   await expect(phone.button('12 kWh')).not.toContainText('Pending');
+  const [{ photoId }] = await company.sato.list('/meter-readings');
+  const marks = [
+    {
+      tool: 'arrow',
+      points: [
+        [0, 0],
+        [1, 1],
+      ],
+    },
+  ];
+  await company.sato.put(`/photos/${photoId}/markup`, { caption: null, marks });
+  await expect(phone.button('12 kWh').locator('svg')).toBeVisible();
   await phone.tap('12 kWh');
   await phone.tap('Correct the value');
   await phone.field('Value (kWh)').fill('21');

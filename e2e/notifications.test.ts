@@ -118,17 +118,18 @@ test('without permission a push is a toast, and the inbox still fills and opens 
     application: ['cases/application', await addApplication(company, unit)],
     moveout: ['cases/moveout', await addMoveOut(company, unit)],
   };
-  const tell = (targetType, targetId) =>
+  const tell = (targetType, targetId, about?) =>
     company.scope.write((write) =>
       notify(write, [sato.id], {
         reason: 'assigned',
         subject: `a ${targetType}`,
         targetType,
         targetId,
+        about,
       }),
     );
   for (const [targetType, [, { id }]] of Object.entries(targets)) await tell(targetType, id);
-  await tell('import', propertyId);
+  await tell('import', propertyId, 'moveout');
   await signInListening(phone, company, 'sato');
 
   await suzuki.create('/events', { ...hours, title: '内見', assigneeId: sato.id });
@@ -145,8 +146,9 @@ test('without permission a push is a toast, and the inbox still fills and opens 
     await phone.tap('Back');
   }
   await phone.goOffline();
-  await phone.tap('assigned you a import');
-  await expect(phone.heading('Home')).toBeVisible();
+  await phone.tap('a import');
+  await expect(phone.role('radio', 'Move-out')).toBeChecked();
+  await phone.openTab('Home');
   await expect(phone.role('button', 'Notifications', true)).toBeVisible();
   await phone.goOnline();
   await expect.poll(() => sato.list('/notifications?unread=true')).toEqual([]);
