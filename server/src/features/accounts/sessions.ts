@@ -18,7 +18,7 @@ import { hashSecret, newSecret, passwordMatches } from './secrets';
 import { countAttempt, forgetAttempts } from './throttle';
 import { publishSessionEnd, setPassword, toUser, userColumns } from './users';
 
-export const SESSION_LIFE_MS = 30 * DAY_MS;
+const SESSION_LIFE_MS = 30 * DAY_MS;
 const NOTE_USE_EVERY_MS = 10 * 60_000;
 
 const accountDisabled = (): Refusal => new Refusal('account_disabled', 'Account disabled');

@@ -11,7 +11,7 @@ import { fetchPage } from '../../db/paging';
 import { found } from '../../refusal';
 import type { Reader } from '../../scope/scope';
 
-export function selectEvents({ db }: Reader) {
+function selectEvents({ db }: Reader) {
   return db
     .selectFrom('events')
     .leftJoin('properties', 'properties.id', 'events.propertyId')
@@ -26,7 +26,7 @@ export function selectEvents({ db }: Reader) {
 
 type EventRow = InferResult<ReturnType<typeof selectEvents>>[number];
 
-export function toEvent({ companyId, ...row }: EventRow): ScheduleEvent {
+function toEvent({ companyId, ...row }: EventRow): ScheduleEvent {
   return { ...row, allDay: row.allDay === 1 };
 }
 

@@ -18,6 +18,8 @@ import { selectPropertyOf } from '../unit-property';
 
 const POSTS_KEPT_OFFLINE = 3;
 
+const photoSummary = photoSummaryColumns('post', 'posts.id');
+
 function selectPosts({ db }: Reader) {
   return db
     .selectFrom('posts')
@@ -32,7 +34,7 @@ function selectPosts({ db }: Reader) {
       'units.number as unitNumber',
       eb.ref('author.displayName').$notNull().as('authorName'),
       'finisher.displayName as doneByName',
-      ...photoSummaryColumns('post', 'posts.id'),
+      ...photoSummary,
       eb
         .selectFrom('comments')
         .select(eb.fn.countAll<number>().as('count'))

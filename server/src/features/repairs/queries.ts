@@ -14,6 +14,8 @@ import type { Reader } from '../../scope/scope';
 import { photoSummaryColumns, photoSummaryOf } from '../photos/queries';
 import { selectPropertyOf } from '../unit-property';
 
+const photoSummary = photoSummaryColumns('repair', 'repairs.id');
+
 export function selectRepairs({ db }: Reader) {
   return db
     .selectFrom('repairs')
@@ -29,7 +31,7 @@ export function selectRepairs({ db }: Reader) {
       'units.number as unitNumber',
       'assignee.displayName as assigneeName',
       'author.displayName as createdByName',
-      ...photoSummaryColumns('repair', 'repairs.id'),
+      ...photoSummary,
     ]);
 }
 

@@ -90,11 +90,7 @@ export function repairEdits(before: Repair, after: Repair): HistoryEntry['edits'
 }
 
 /** Stores the next version of a repair with its history. It tells nobody: the caller does. */
-export async function storeRepairChange(
-  write: Write,
-  before: Repair,
-  wanted: Repair,
-): Promise<Repair> {
+async function storeRepairChange(write: Write, before: Repair, wanted: Repair): Promise<Repair> {
   const edits = repairEdits(before, wanted);
   if (edits.length === 0) return before;
   const after = { ...wanted, version: before.version + 1, updatedAt: write.now() };
@@ -105,11 +101,7 @@ export async function storeRepairChange(
 }
 
 /** One notice per person for one change, however much of it concerns them. */
-export async function notifyOfRepairChange(
-  write: Write,
-  before: Repair,
-  after: Repair,
-): Promise<void> {
+async function notifyOfRepairChange(write: Write, before: Repair, after: Repair): Promise<void> {
   let alerted: (string | null)[] = [];
   if (becameUrgent(before, after)) {
     const { assigneeId } = await getProperty(write, after.propertyId);

@@ -17,6 +17,8 @@ import { found } from '../../refusal';
 import { todayOf, type Reader } from '../../scope/scope';
 import { photoSummaryColumns, photoSummaryOf } from '../photos/queries';
 
+const photoSummary = photoSummaryColumns('report', 'reports.id');
+
 export function selectReports({ db }: Reader) {
   return db
     .selectFrom('reports')
@@ -27,7 +29,7 @@ export function selectReports({ db }: Reader) {
       'properties.code as propertyCode',
       'properties.name as propertyName',
       'author.displayName as authorName',
-      ...photoSummaryColumns('report', 'reports.id'),
+      ...photoSummary,
     ]);
 }
 
