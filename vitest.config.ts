@@ -5,7 +5,9 @@ import { findPostgres } from './server/test/support/postgres.ts';
 const hasPostgres = Boolean(findPostgres());
 if (!hasPostgres && process.env.CI) throw new Error('CI must have PostgreSQL installed');
 
-const server = { include: ['server/test/**/*.test.ts'], testTimeout: 60_000, hookTimeout: 60_000 };
+const patience = { testTimeout: 60_000, hookTimeout: 60_000 };
+// Each file has its own server and database. Loading the code anew for each took a third of the run.
+const server = { ...patience, include: ['server/test/**/*.test.ts'], isolate: false };
 
 export default defineConfig({
   test: {
@@ -15,7 +17,7 @@ export default defineConfig({
       { test: { name: 'sqlite', ...server } },
       {
         resolve: { alias: { '@': fileURLToPath(new URL('mobile', import.meta.url)) } },
-        test: { name: 'phone', ...server, include: ['mobile/test/simulation/*.test.ts'] },
+        test: { name: 'phone', ...patience, include: ['mobile/test/simulation/*.test.ts'] },
       },
       ...(hasPostgres
         ? [
