@@ -85,6 +85,13 @@ test('a grid fetches each thumbnail once, and the viewer swipes, zooms and remov
   await phone.role('dialog', 'Remove this photo?').getByText('Remove photo').click();
   await expect(viewer.getByRole('heading')).toHaveText('2 / 2');
   expect(await repair.photos()).toEqual([photos[0], photos[2]]);
+
+  // The browser's Back. `goBack` would wait for a new page.
+  const browser = await phone.context.newCDPSession(phone.page);
+  const { entries, currentIndex } = await browser.send('Page.getNavigationHistory');
+  await browser.send('Page.navigateToHistoryEntry', { entryId: entries[currentIndex - 1].id });
+  await expect(viewer).toBeHidden();
+  await expect(phone.heading('Repair #1')).toBeVisible();
 });
 
 test('mark-up made in a form, in the outbox and on a saved photo reaches a colleague', async ({

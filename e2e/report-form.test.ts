@@ -106,10 +106,10 @@ test('between buildings the nearest is offered first, and a draft moves only whe
   await phone.tap('The rest are OK');
   await phone.tap('Submit');
   await expect(phone.heading('No note or photo for: Drains')).toBeVisible();
-  await phone.page.keyboard.press('Escape');
-  await expect(itemOf(phone, 'Drains').getByText('Add a note or a photo')).toBeVisible();
+  await phone.tap('Add them');
+  await expect(itemOf(phone, 'Drains').getByText('Add a note or a photo')).toBeInViewport();
   await phone.tap('Submit');
-  await phone.tap('Submit as it is');
+  await phone.tap('Submit as is');
   await expect
     .poll(() => company.sato.list('/reports?hasProblems=true'))
     .toMatchObject([{ propertyId: sakura.id, kind: 'cleaning' }]);

@@ -92,7 +92,7 @@ test('"The rest are OK" does not pass an item whose repair is still open without
   await expect(itemOf(phone, '共用灯')).toContainText('#1');
   await phone.tap('The rest are OK');
   await expect(phone.heading('A repair is still open: 共用灯')).toBeVisible();
-  await phone.tap(/^(Not yet|Cancel)$/);
+  await phone.tap('Not yet');
   await expect(phone.text('1/2')).toBeVisible();
   await phone.tap('The rest are OK');
   await phone.tap('It is OK now');

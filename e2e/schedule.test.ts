@@ -27,7 +27,7 @@ test('an end before the start blocks saving, and a saved event shows its five fi
   await phone.field('End time').fill('13:00');
   await phone.tap('Save');
   await expect(phone.text('The end must be after the start')).toBeVisible();
-  await expect(phone.text('Check this entry')).toBeVisible();
+  await expect(phone.text('Check the marked fields')).toBeVisible();
   expect(await company.sato.list('/events')).toEqual([]);
 
   await phone.field('End time').fill('15:30');

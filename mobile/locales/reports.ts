@@ -10,7 +10,7 @@ export const reports = wording(
     author: 'Author',
     note: 'Note',
     noProblems: 'No problems',
-    problemCount: 'Problems {{total}}',
+    problemCount: 'Problem {{total}}',
     photoCount: 'Photos {{total}}',
 
     nearby: 'Nearest properties',
@@ -35,7 +35,7 @@ export const reports = wording(
     needsDetail: 'Add a note or a photo',
     undescribed: 'No note or photo for: {{items}}',
     undescribedHint: 'Whoever reads the report will not know what the problem is.',
-    submitAnyway: 'Submit as it is',
+    submitAnyway: 'Submit as is',
     describe: 'Add them',
     unanswered: 'Still to answer: {{total}}, starting with “{{first}}”',
     generalNote: 'General note',

@@ -1,12 +1,9 @@
-import { limits } from '@genba/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BelowFold, Page, Spinner } from '@/components/base';
-import { FormPage, PlaceField, ResumedDraft } from '@/components/form';
-import { PhotoField } from '@/components/photos/PhotoField';
+import { Page, Spinner } from '@/components/base';
+import { FormPage, ResumedDraft } from '@/components/form';
 import { AlreadyOpen } from '@/components/repairs/AlreadyOpen';
-import { CommonPlaces, DescriptionField, OptionalDetails } from '@/components/repairs/IntakeFields';
-import { KindFields } from '@/components/repairs/RepairFields';
+import { IntakeFields, IntakePlace } from '@/components/repairs/IntakeFields';
 import { useAppNavigation, type ScreenProps } from '@/hooks/navigation';
 import { useIntakeForm, type IntakeParams, type IntakePrefill } from '@/hooks/repairs/intake-form';
 import { useIntakePrefill } from '@/hooks/repairs/intake-prefill';
@@ -15,7 +12,6 @@ function Intake({ params, prefill }: { params: IntakeParams; prefill: IntakePref
   const { t } = useTranslation();
   const intake = useIntakeForm(params, prefill);
   const navigation = useAppNavigation();
-  const { form } = intake;
   return (
     <FormPage
       state={intake}
@@ -29,26 +25,9 @@ function Intake({ params, prefill }: { params: IntakeParams; prefill: IntakePref
           onStartAnother={(propertyId) => navigation.replace('RepairIntake', { propertyId })}
         />
       )}
-      <PlaceField
-        control={form.control}
-        unit="optional"
-        noUnitLabel={t('common.commonArea')}
-        preselect
-      >
-        <CommonPlaces form={form} />
-      </PlaceField>
+      <IntakePlace form={intake.form} />
       {!params.correct && <AlreadyOpen intake={intake} />}
-      <KindFields control={form.control} />
-      <DescriptionField form={form} />
-      <BelowFold>
-        <PhotoField
-          control={form.control}
-          name="photos"
-          label={t('photos.title')}
-          limit={limits.photosAtIntake}
-        />
-        <OptionalDetails form={form} />
-      </BelowFold>
+      <IntakeFields form={intake.form} />
     </FormPage>
   );
 }

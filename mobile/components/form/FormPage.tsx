@@ -1,14 +1,21 @@
 import type { ReactNode } from 'react';
+import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 import { Button, IconButton, Page, type PageProps } from '@/components/base';
+import type { DraftedForm } from '@/hooks/forms/drafted-form';
 import { useTextRoom } from '@/hooks/text-scale';
+import { useWorkspace } from '@/hooks/workspace';
 import { dotted } from '@/utils/formats';
 
 /** What a subtitle and "Draft saved" need to share a line. */
 const ROOM_FOR_BOTH = 380;
 
 interface FormPageProps extends Pick<PageProps, 'title' | 'subtitle' | 'accessories' | 'children'> {
-  state: { submit: () => void; saving: boolean; hasDraft: boolean; discard: () => void };
+  state: Pick<
+    DraftedForm<FieldValues, unknown>,
+    'submit' | 'discard' | 'draftName' | 'saving' | 'unkept'
+  >;
   submitLabel: string;
   /** Left of the main button. */
   secondary?: ReactNode;
@@ -24,16 +31,22 @@ export function FormPage({
   ...page
 }: FormPageProps): ReactNode {
   const { t } = useTranslation();
+  const { draftName, saving, unkept } = state;
+  const isDrafted = useStore(
+    useWorkspace().drafts.state,
+    ({ drafts }) => draftName !== null && draftName in drafts,
+  );
+  const hasDraft = isDrafted && !unkept;
   // A second line in the header would move every field from under the thumb.
   const hasRoom = useTextRoom() >= ROOM_FOR_BOTH || !subtitle;
   return (
     <Page
       {...page}
-      subtitle={dotted(subtitle, state.hasDraft && hasRoom && t('common.draftSaved'))}
+      subtitle={dotted(subtitle, hasDraft && hasRoom && t('common.draftSaved'))}
       accessories={
         <>
           {accessories}
-          {state.hasDraft && (
+          {hasDraft && (
             <IconButton
               icon="trash-outline"
               color="textSoft"
@@ -46,7 +59,7 @@ export function FormPage({
       footer={
         <>
           {secondary}
-          <Button grow label={submitLabel} busy={state.saving} onPress={state.submit} />
+          <Button grow label={submitLabel} busy={saving} onPress={state.submit} />
         </>
       }
     />

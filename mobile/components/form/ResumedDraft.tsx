@@ -1,3 +1,4 @@
+import { excerpt } from '@genba/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/base';
@@ -21,7 +22,7 @@ export function ResumedDraft({ propertyId, onStartAnother }: ResumedDraftProps):
     <>
       <Banner
         icon="create"
-        text={t('places.resumedDraft', { name: property.name })}
+        text={t('places.resumedDraft', { name: excerpt(property.name, 16) })}
         action={{ label: t('places.startAnother'), onPress: () => setChoosing(true) }}
       />
       {choosing && (

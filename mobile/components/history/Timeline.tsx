@@ -1,8 +1,7 @@
 import type { HistoryEntry } from '@genba/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Label, SectionCard } from '@/components/base';
+import { Box, Label, SectionCard } from '@/components/base';
 import { useFormats } from '@/hooks/formats';
 import { useHistory } from '@/hooks/history';
 import { radius, space, themedStyles } from '@/theme';
@@ -29,13 +28,13 @@ export function Timeline({ resource, id, describeEdit }: TimelineProps): ReactNo
 
   return (
     <SectionCard title={t('common.history.title')}>
-      <View>
+      <Box>
         {entries.map((entry, index) => (
-          <View
+          <Box
             key={entry.id}
             style={[styles.entry, index < entries.length - 1 && styles.continued]}
           >
-            <View style={styles.dot} />
+            <Box style={styles.dot} />
             <Label variant="caption">
               {dotted(format.dayAndClock(entry.at), entry.actorName ?? t('common.office'))}
             </Label>
@@ -44,9 +43,9 @@ export function Timeline({ resource, id, describeEdit }: TimelineProps): ReactNo
                 {line}
               </Label>
             ))}
-          </View>
+          </Box>
         ))}
-      </View>
+      </Box>
     </SectionCard>
   );
 }

@@ -1,7 +1,8 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import {
+  Box,
   Button,
   Column,
   IconRow,
@@ -37,9 +38,9 @@ function Choices({ of, quiet }: { of: Choice[]; quiet?: boolean }): ReactNode {
       {of.map(
         ({ onPress, ...button }) =>
           onPress && (
-            <View key={button.label} style={!quiet && styles.choice}>
+            <Box key={button.label} style={!quiet && styles.choice}>
               <Button variant={quiet ? 'plain' : 'outline'} {...button} onPress={onPress} />
-            </View>
+            </Box>
           ),
       )}
     </Row>

@@ -1,3 +1,4 @@
+import { dayAt, hasCaptureTime } from '@genba/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
@@ -7,6 +8,7 @@ import { useFormats } from '@/hooks/formats';
 import { usePhotoRefusal, type PhotoEditing } from '@/hooks/photos/editing';
 import { useImageUri } from '@/hooks/photos/image-source';
 import { usePhotoSharing } from '@/hooks/photos/sharing';
+import { useAccount } from '@/hooks/workspace';
 import type { Shown } from '@/services/cache/overlay';
 import { confirm, describeFailure } from '@/services/feedback';
 import { space } from '@/theme';
@@ -22,6 +24,7 @@ interface PhotoDetailsProps {
 export function PhotoDetails({ photo, editing, onMarkUp }: PhotoDetailsProps): ReactNode {
   const { t } = useTranslation();
   const formats = useFormats();
+  const { timeZone } = useAccount().company;
   const { bottom } = useSafeAreaInsets();
   const refusal = usePhotoRefusal(photo.id);
   const { data: uri, error, retry } = useImageUri(photo.url);
@@ -50,9 +53,15 @@ export function PhotoDetails({ photo, editing, onMarkUp }: PhotoDetailsProps): R
           <LightLabel selectable>{photo.caption}</LightLabel>
         </ScrollView>
       )}
-      <Row wrap>
-        <LightLabel variant="strong">{photo.uploaderName ?? t('common.vendor')}</LightLabel>
-        <LightLabel variant="detail">{formats.dayAndClock(photo.takenAt)}</LightLabel>
+      <Row wrap style={styles.credit}>
+        <LightLabel variant="strong" style={styles.name}>
+          {photo.uploaderName ?? t('common.vendor')}
+        </LightLabel>
+        <LightLabel variant="detail">
+          {hasCaptureTime(photo, timeZone)
+            ? formats.dayAndClock(photo.takenAt)
+            : formats.day(dayAt(photo.takenAt, timeZone))}
+        </LightLabel>
         {photo.phase && <Badge label={t(`terms.photoPhase.${photo.phase}`)} />}
         <DeliveryBadge delivery={photo.delivery} />
       </Row>
@@ -88,5 +97,7 @@ export function PhotoDetails({ photo, editing, onMarkUp }: PhotoDetailsProps): R
 
 const styles = StyleSheet.create({
   foot: { paddingHorizontal: space.lg, paddingTop: space.md },
+  credit: { rowGap: 0 },
+  name: { flexShrink: 1 },
   caption: { maxHeight: 88, flexGrow: 0 },
 });

@@ -1,8 +1,8 @@
 import type { Marked } from '@genba/contract';
 import { Image, type ImageProps } from 'expo-image';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Icon } from '@/components/base';
+import { StyleSheet } from 'react-native';
+import { Box, Icon } from '@/components/base';
 import { useImageUri } from '@/hooks/photos/image-source';
 import { useOnDemand } from '@/hooks/photos/on-demand';
 import { cropAround } from '@/services/photos/strokes';
@@ -60,11 +60,11 @@ export function RowThumbnail({
 }): ReactNode {
   const { data: uri } = useImageUri(url);
   return (
-    <View style={useStyles().thumbnail}>
+    <Box style={useStyles().thumbnail}>
       {/* Shows until the photo covers it, which without signal may be never. */}
       <Icon name="image-outline" color="textFaint" />
       <CroppedImage uri={uri} marked={marked} shape={1} recyclingKey={url} />
-    </View>
+    </Box>
   );
 }
 

@@ -1,7 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
-import { Icon, Label, Touchable, type IconName } from '@/components/base';
+import { Box, Icon, Label, Touchable, type IconName } from '@/components/base';
 import { useImageUri } from '@/hooks/photos/image-source';
 import type { Shown } from '@/services/cache/overlay';
 import { darkroom, radius, space, themedStyles, usePalette } from '@/theme';
@@ -12,7 +12,7 @@ const TILE_SHAPE = 1.15;
 
 /** Lays tiles out three to a row. */
 export function TileGrid({ children }: { children: ReactNode }): ReactNode {
-  return <View style={useStyles().grid}>{children}</View>;
+  return <Box style={useStyles().grid}>{children}</Box>;
 }
 
 interface PhotoTileProps {
@@ -31,7 +31,7 @@ export const PhotoTile = memo(function PhotoTile(props: PhotoTileProps): ReactNo
   const failed = photo.delivery === 'failed';
   const delivery = photo.delivery && t(failed ? 'common.notSent' : 'common.pending');
   return (
-    <View style={styles.cell}>
+    <Box style={styles.cell}>
       <Touchable aria-label={name} onPress={() => onOpen(photo.id)} style={styles.tile}>
         {error && <Icon name="image-outline" size={28} color="textFaint" />}
         <CroppedImage uri={uri} marked={photo} shape={TILE_SHAPE} accessibilityLabel={name} />
@@ -55,7 +55,7 @@ export const PhotoTile = memo(function PhotoTile(props: PhotoTileProps): ReactNo
           {failed ? delivery : (photo.uploaderName ?? t('common.vendor'))}
         </Label>
       )}
-    </View>
+    </Box>
   );
 });
 
@@ -64,8 +64,8 @@ export function WaitingTile({ label, icon }: { label: string; icon?: IconName })
   const styles = useStyles();
   const { textFaint } = usePalette();
   return (
-    <View style={styles.cell}>
-      <View role="status" style={styles.tile}>
+    <Box style={styles.cell}>
+      <Box role="status" style={styles.tile}>
         {icon ? (
           <Icon name={icon} size={22} color="textFaint" />
         ) : (
@@ -74,8 +74,8 @@ export function WaitingTile({ label, icon }: { label: string; icon?: IconName })
         <Label variant="caption" centered maxFontSizeMultiplier={1.3}>
           {label}
         </Label>
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 
@@ -88,14 +88,14 @@ interface AddTileProps {
 export function AddTile({ icon, label, onPress }: AddTileProps): ReactNode {
   const styles = useStyles();
   return (
-    <View style={styles.cell}>
+    <Box style={styles.cell}>
       <Touchable aria-label={label} onPress={onPress} style={[styles.tile, styles.dashed]}>
         <Icon name={icon} size={24} />
         <Label variant="caption" bold centered color="primary" maxFontSizeMultiplier={1.3}>
           {label}
         </Label>
       </Touchable>
-    </View>
+    </Box>
   );
 }
 

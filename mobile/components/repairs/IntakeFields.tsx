@@ -1,16 +1,18 @@
-import { useState, type ReactNode } from 'react';
+import { limits } from '@genba/contract';
+import { memo, useState, type ReactNode } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Card, Chip, ChipBar, Icon, IconRow, Row, Segmented } from '@/components/base';
-import { Field, TextField } from '@/components/form';
+import { BelowFold, Card, Chip, ChipBar, Icon, IconRow, Row, Segmented } from '@/components/base';
+import { Field, PlaceField, TextField } from '@/components/form';
+import { PhotoField } from '@/components/photos/PhotoField';
 import type { IntakeForm } from '@/hooks/repairs/intake-form';
 import { useTextRoom } from '@/hooks/text-scale';
-import { VisitFields } from './RepairFields';
+import { KindFields, VisitFields } from './RepairFields';
 
 type FormProps = Pick<IntakeForm, 'form'>;
 
 /** One-tap places, while no unit is chosen. */
-export function CommonPlaces({ form: { control, setValue } }: FormProps): ReactNode {
+function CommonPlaces({ form: { control, setValue } }: FormProps): ReactNode {
   const { t } = useTranslation();
   const [propertyId, unitId, place] = useWatch({
     control,
@@ -44,7 +46,7 @@ function Phrases({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
-export function DescriptionField({ form: { control, getValues, setValue } }: FormProps): ReactNode {
+function DescriptionField({ form: { control, getValues, setValue } }: FormProps): ReactNode {
   const { t } = useTranslation();
   const category = useWatch({ control, name: 'category' });
   function append(phrase: string): void {
@@ -79,7 +81,7 @@ const entryAnswers = { allowed: true, refused: false, unknown: null } as const;
 type EntryAnswer = keyof typeof entryAnswers;
 
 /** Folded away, unless one of them is filled in or wrong. */
-export function OptionalDetails({ form: { control, getValues, setValue } }: FormProps): ReactNode {
+function OptionalDetails({ form: { control, getValues, setValue } }: FormProps): ReactNode {
   const { t } = useTranslation();
   const [unfolded, setUnfolded] = useState(() =>
     getValues(['reporterName', 'reporterPhone', 'mayEnter', 'contractor', 'visitDate']).some(
@@ -125,3 +127,38 @@ export function OptionalDetails({ form: { control, getValues, setValue } }: Form
     </Card>
   );
 }
+
+// The fields follow the form by themselves, so they need not be drawn again with their page.
+
+export const IntakePlace = memo(function IntakePlace({ form }: FormProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <PlaceField
+      control={form.control}
+      unit="optional"
+      noUnitLabel={t('common.commonArea')}
+      preselect
+    >
+      <CommonPlaces form={form} />
+    </PlaceField>
+  );
+});
+
+export const IntakeFields = memo(function IntakeFields({ form }: FormProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
+      <KindFields control={form.control} />
+      <DescriptionField form={form} />
+      <BelowFold>
+        <PhotoField
+          control={form.control}
+          name="photos"
+          label={t('photos.title')}
+          limit={limits.photosAtIntake}
+        />
+        <OptionalDetails form={form} />
+      </BelowFold>
+    </>
+  );
+});

@@ -48,6 +48,7 @@ export function DueList({ headerWith }: Pick<MonthListProps, 'headerWith'>): Rea
               options={reportKinds.map((value) => ({
                 value,
                 label: t(`terms.reportKind.${value}`),
+                tone: 'secondary',
               }))}
               value={kind}
               onChange={setKind}

@@ -1,15 +1,16 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Card, Segmented } from '@/components/base';
+import { StyleSheet } from 'react-native';
+import { Box, Card, Segmented } from '@/components/base';
 import { useTextRoom } from '@/hooks/text-scale';
-import { space } from '@/theme';
+import { space, TOUCH_SIZE } from '@/theme';
 
 const views = ['filed', 'due'] as const;
 export type ReportView = (typeof views)[number];
 
 /** With less room than this, the two halves stand one above the other. */
 const ONE_LINE_ROOM = 310;
+const PAGER_WIDTH = 192;
 
 interface ViewBarProps {
   view: ReportView;
@@ -24,22 +25,22 @@ export function ViewBar({ view, onChange, children }: ViewBarProps): ReactNode {
   const inLine = useTextRoom() >= ONE_LINE_ROOM;
   return (
     <Card style={[styles.bar, inLine && styles.line]}>
-      <View style={inLine && styles.views}>
+      <Box style={inLine && styles.views}>
         <Segmented
           label={t('reports.view')}
           options={views.map((value) => ({ value, label: t(`reports.views.${value}`) }))}
           value={view}
           onChange={onChange}
         />
-      </View>
-      <View style={inLine && styles.control}>{children}</View>
+      </Box>
+      <Box style={inLine && styles.control}>{children}</Box>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   bar: { gap: space.xs, marginTop: space.xs, padding: space.xs },
-  line: { flexDirection: 'row', alignItems: 'center' },
-  views: { flex: 2, minWidth: 0 },
-  control: { flex: 3, minWidth: 0 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: 0 },
+  views: { flexGrow: 1, flexBasis: 2 * TOUCH_SIZE },
+  control: { flexGrow: 1, flexBasis: PAGER_WIDTH },
 });

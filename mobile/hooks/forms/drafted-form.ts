@@ -9,17 +9,11 @@ import {
   type Resolver,
   type UseFormReturn,
 } from 'react-hook-form';
-import { useStore } from 'zustand';
 import type { z } from 'zod';
 import { useWorkspace } from '@/hooks/workspace';
+import { i18n } from '@/locales';
 import { savedFeedback } from '@/services/device/haptics';
-import {
-  confirm,
-  describeFault,
-  pointAtFault,
-  shieldFromTaps,
-  showFailure,
-} from '@/services/feedback';
+import { confirm, pointAtFault, shieldFromTaps, showFailure } from '@/services/feedback';
 import { photosSettled } from '@/services/photos/under-way';
 import { useAskBeforeLeaving } from './leaving';
 
@@ -43,11 +37,13 @@ export interface DraftedForm<Values extends FieldValues, Output> {
   opened: Values;
   /** A second tap, however quick, saves nothing more. */
   submit: () => void;
+  draftName: string | null;
   saving: boolean;
-  hasDraft: boolean;
+  /** There are edits that no draft holds: those of a correction, or any on a full disk. */
+  unkept: boolean;
   discard: () => void;
   /** Drops the draft, for a form whose content has gone elsewhere. */
-  finish: () => Promise<void>;
+  finish: () => void;
 }
 
 /** A building alone is no draft: kept, it would be wrong at the next one. */
@@ -57,7 +53,7 @@ function apartFromPlace({ propertyId, unitId, ...typed }: FieldValues): string {
 
 function explainRefusal(): void {
   pointAtFault();
-  showFailure(describeFault(''));
+  showFailure(i18n.t('common.checkFields'));
 }
 
 /** A form whose values are stored as the user types, so a kill or the back button loses nothing. */
@@ -83,13 +79,8 @@ export function useDraftedForm<Values extends FieldValues & { id: string }, Outp
   });
   const phase = useRef<'editing' | 'saving' | 'finished'>('editing');
   const [saving, setSaving] = useState(false);
-  // Edits that no draft holds: those of a correction, or any on a full disk.
   const [unkept, setUnkept] = useState(false);
   useAskBeforeLeaving(unkept, () => phase.current === 'finished');
-  const hasDraft = useStore(
-    drafts.state,
-    (state) => draftName !== null && draftName in state.drafts,
-  );
 
   useEffect(() => {
     let stored = JSON.stringify(form.getValues());
@@ -118,10 +109,10 @@ export function useDraftedForm<Values extends FieldValues & { id: string }, Outp
     });
   }, [form, drafts, draftName, routeName, params]);
 
-  async function finish(): Promise<void> {
+  function finish(): void {
     phase.current = 'finished';
     // A draft that stays behind is dropped at the next start.
-    if (draftName !== null) await drafts.remove(draftName).catch(() => {});
+    if (draftName !== null) drafts.remove(draftName).catch(() => {});
   }
 
   async function saveOnce(output: Output): Promise<void> {
@@ -135,7 +126,7 @@ export function useDraftedForm<Values extends FieldValues & { id: string }, Outp
       phase.current = 'editing';
       return;
     }
-    await finish();
+    finish();
     savedFeedback();
     shieldFromTaps();
     onSaved(output);
@@ -144,24 +135,33 @@ export function useDraftedForm<Values extends FieldValues & { id: string }, Outp
   async function discard(): Promise<void> {
     const question = { title: t('common.discardDraftQuestion'), action: t('common.discard') };
     if (!(await confirm({ ...question, destructive: true }))) return;
-    await finish();
+    finish();
     onDiscarded();
+  }
+
+  async function checkAndSave(): Promise<void> {
+    // A photo that is still being compressed belongs to this record.
+    if (!(await photosSettled())) return showFailure(t('photos.someLeftOut'));
+    // `handleSubmit` draws every field again, which only a refusal needs.
+    const checked = schema.safeParse(form.getValues());
+    await (checked.success
+      ? saveOnce(checked.data)
+      : form.handleSubmit(saveOnce, explainRefusal)());
   }
 
   async function submit(): Promise<void> {
     if (phase.current !== 'editing') return;
     setSaving(true);
-    // A photo that is still being compressed belongs to this record.
-    if (await photosSettled()) await form.handleSubmit(saveOnce, explainRefusal)();
-    else showFailure(t('photos.someLeftOut'));
+    await checkAndSave();
     if (phase.current === 'editing') setSaving(false);
   }
 
   return {
     form,
     opened,
+    draftName,
     saving,
-    hasDraft: hasDraft && !unkept,
+    unkept,
     finish,
     submit: () => void submit(),
     discard: () => void discard(),

@@ -121,7 +121,7 @@ export function useIntakeForm(params: IntakeParams, prefill: IntakePrefill): Int
       await enqueue([first, ...rest], repair);
       showNotice(t('repairs.added'));
     }
-    await intake.finish();
+    intake.finish();
     navigation.replace('Repair', { id: repair.id });
   }
 

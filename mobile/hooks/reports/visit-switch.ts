@@ -16,7 +16,7 @@ export interface VisitSwitch {
   moveTo: (propertyId: string) => void;
 }
 
-export function useVisitSwitch({ form, hasDraft, opened: { kind } }: ReportForm): VisitSwitch {
+export function useVisitSwitch({ form, opened: { kind } }: ReportForm): VisitSwitch {
   const [navigation, { drafts }, { titlesAt }] = [
     useAppNavigation(),
     useWorkspace(),
@@ -36,7 +36,9 @@ export function useVisitSwitch({ form, hasDraft, opened: { kind } }: ReportForm)
 
   return {
     open: (visit) => navigation.setParams(visit),
-    canMoveTo: (propertyId) => hasDraft && !drafts.get(reportDraftName({ propertyId, kind })),
+    canMoveTo: (propertyId) =>
+      drafts.get(reportDraftName(form.getValues())) !== undefined &&
+      !drafts.get(reportDraftName({ propertyId, kind })),
     moveTo: (propertyId) => void moveTo(propertyId).catch(showFailure),
   };
 }
