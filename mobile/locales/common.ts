@@ -2,7 +2,6 @@ import { wording } from './wording';
 
 export const common = wording(
   {
-    add: 'Add',
     all: 'All',
     back: 'Back',
     cancel: 'Cancel',
@@ -29,7 +28,6 @@ export const common = wording(
     pleaseEnter: 'Enter the {{name}}',
     pleaseChoose: 'Choose the {{name}}',
     today: 'Today',
-    tomorrow: 'Tomorrow',
     previous: 'Previous',
     next: 'Next',
     noMatches: 'Nothing matches',
@@ -85,7 +83,6 @@ export const common = wording(
     },
   },
   {
-    add: '追加',
     all: 'すべて',
     back: '戻る',
     cancel: 'キャンセル',
@@ -112,7 +109,6 @@ export const common = wording(
     pleaseEnter: '{{name}}を入力してください',
     pleaseChoose: '{{name}}を選んでください',
     today: '今日',
-    tomorrow: '明日',
     previous: '前へ',
     next: '次へ',
     noMatches: '該当するものがありません',

@@ -32,9 +32,7 @@ function Intake({ params, prefill }: { params: IntakeParams; prefill: IntakePref
   );
 }
 
-export function RepairIntakeScreen({
-  route: { params = {} },
-}: ScreenProps<'RepairIntake'>): ReactNode {
+function IntakeFromItem({ params }: { params: IntakeParams }): ReactNode {
   const { t } = useTranslation();
   const prefill = useIntakePrefill(params);
   if (prefill) return <Intake params={params} prefill={prefill} />;
@@ -42,5 +40,15 @@ export function RepairIntakeScreen({
     <Page title={t('repairs.new')}>
       <Spinner />
     </Page>
+  );
+}
+
+export function RepairIntakeScreen({
+  route: { params = {} },
+}: ScreenProps<'RepairIntake'>): ReactNode {
+  return params.reportItemId ? (
+    <IntakeFromItem params={params} />
+  ) : (
+    <Intake params={params} prefill={{}} />
   );
 }

@@ -2,12 +2,11 @@ import { excerpt, sortedBy } from '@genba/contract';
 import { StackActions } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 import { IconRow, SectionCard } from '@/components/base';
 import { usePropertyIndex } from '@/hooks/data/directory';
 import { useFormats } from '@/hooks/formats';
+import { useDrafts } from '@/hooks/forms/drafts';
 import { useAppNavigation } from '@/hooks/navigation';
-import { useWorkspace } from '@/hooks/workspace';
 import { outbox } from '@/locales/outbox';
 import type { Draft } from '@/services/outbox/drafts';
 import { dotted } from '@/utils/formats';
@@ -45,7 +44,7 @@ function DraftRow({ draft }: { draft: Draft }): ReactNode {
 /** The forms that were left unfinished, latest first. A tap takes one up again. */
 export function DraftReminders(): ReactNode {
   const { t } = useTranslation();
-  const drafts = Object.values(useStore(useWorkspace().drafts.state, (state) => state.drafts));
+  const drafts = Object.values(useDrafts());
   return (
     <>
       <NewerFormatNotice />

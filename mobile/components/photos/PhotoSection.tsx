@@ -1,6 +1,7 @@
 import { limits, photoPhases, type PhotoParentType, type PhotoPhase } from '@genba/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import {
   Banner,
   Column,
@@ -78,9 +79,9 @@ export function PhotoSection(props: PhotoSectionProps): ReactNode {
         <CaptureTiles {...adding} />
       </PhotoGrid>
       {phased && adding.count < limit && (
-        <Row>
+        <Row wrap>
           <Label variant="detail">{t('photos.addAs')}</Label>
-          <Column grow>
+          <Column grow style={styles.phases}>
             <Segmented
               label={t('photos.addAs')}
               options={photoPhases.map((value) => ({
@@ -97,3 +98,5 @@ export function PhotoSection(props: PhotoSectionProps): ReactNode {
     </SectionCard>
   );
 }
+
+const styles = StyleSheet.create({ phases: { minWidth: 150 } });

@@ -36,7 +36,13 @@ export const PhotoTile = memo(function PhotoTile(props: PhotoTileProps): ReactNo
         {error && <Icon name="image-outline" size={28} color="textFaint" />}
         <CroppedImage uri={uri} marked={photo} shape={TILE_SHAPE} accessibilityLabel={name} />
         {(photo.phase ?? photo.caption) && (
-          <Label variant="caption" bold numberOfLines={1} style={styles.ribbon}>
+          <Label
+            variant="caption"
+            bold
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.2}
+            style={styles.ribbon}
+          >
             {dotted(photo.phase && t(`terms.photoPhase.${photo.phase}`), photo.caption)}
           </Label>
         )}

@@ -49,7 +49,7 @@ function Filters({ filter, onChange, scoped }: FiltersProps): ReactNode {
           onChange={(status) => onChange({ status })}
         />
         <Chip
-          label={t('repairs.onlyMine')}
+          label={t('common.mine')}
           selected={filter.assigneeId !== undefined}
           onPress={() =>
             onChange({ assigneeId: filter.assigneeId ? undefined : userId, unassigned: undefined })

@@ -1,10 +1,15 @@
+import { sortedBy } from '@genba/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconRow, SectionCard } from '@/components/base';
 import { usePropertyIndex } from '@/hooks/data/directory';
 import { useFormats } from '@/hooks/formats';
-import { useReportDrafts } from '@/hooks/reports/report-drafts';
-import { answeredCountOf, type ReportValues } from '@/hooks/reports/report-values';
+import { useDrafts } from '@/hooks/forms/drafts';
+import {
+  answeredCountOf,
+  reportDraftsAmong,
+  type ReportValues,
+} from '@/hooks/reports/report-values';
 import { dotted } from '@/utils/formats';
 
 interface DraftRowsProps {
@@ -17,11 +22,13 @@ interface DraftRowsProps {
 export function DraftRows({ propertyId, onOpen }: DraftRowsProps): ReactNode {
   const { t } = useTranslation();
   const [format, byId] = [useFormats(), usePropertyIndex().data?.byId];
-  const drafts = useReportDrafts().filter((one) => !propertyId || one.propertyId === propertyId);
+  const drafts = reportDraftsAmong(useDrafts()).filter(
+    (one) => !propertyId || one.propertyId === propertyId,
+  );
   if (drafts.length === 0) return null;
   return (
     <SectionCard title={t('reports.drafts')}>
-      {drafts.map((draft) => (
+      {sortedBy(drafts, ({ date }) => date).map((draft) => (
         <IconRow
           key={draft.id}
           icon="create"

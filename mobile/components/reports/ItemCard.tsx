@@ -1,8 +1,17 @@
 import { memo, useState, type ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Button, Chip, Fault, IconButton, Label, Row, SectionCard } from '@/components/base';
+import { StyleSheet } from 'react-native';
+import {
+  Box,
+  Button,
+  CheckRow,
+  Fault,
+  IconButton,
+  Label,
+  Row,
+  SectionCard,
+} from '@/components/base';
 import { PhotoTray } from '@/components/photos/PhotoTray';
 import { useAppNavigation } from '@/hooks/navigation';
 import type { ItemPast } from '@/hooks/reports/earlier-visits';
@@ -32,23 +41,20 @@ function RepairOffer({ form: { control }, index, propertyId, past }: ItemProps):
     navigation.push('RepairIntake', { propertyId, reportItemId });
   }
   return (
-    <View>
+    <Box>
       {past.faults.length > 0 && <Label variant="detail">{t('reports.alreadyLogged')}</Label>}
-      <Row>
-        <Chip
-          icon={wanted.value ? 'checkmark' : 'construct'}
-          label={t('reports.startRepair')}
-          selected={wanted.value}
-          onPress={() => wanted.onChange(!wanted.value)}
-        />
-      </Row>
+      <CheckRow
+        label={t('reports.startRepair')}
+        checked={wanted.value}
+        onChange={wanted.onChange}
+      />
       {wanted.value && (
-        <Row wrap>
+        <Row wrap style={styles.follows}>
           <Label variant="detail">{t('reports.repairFollows')}</Label>
           <Button variant="plain" tone="danger" label={t('reports.repairNow')} onPress={fileNow} />
         </Row>
       )}
-    </View>
+    </Box>
   );
 }
 
@@ -114,3 +120,5 @@ export const ItemCard = memo(function ItemCard(card: ItemCardProps): ReactNode {
     </SectionCard>
   );
 });
+
+const styles = StyleSheet.create({ follows: { justifyContent: 'space-between', rowGap: 0 } });

@@ -13,9 +13,7 @@ export function LinkedRepairs({ repairs }: { repairs: Shown<'repairs'>[] }): Rea
       <Row wrap gap="xs">
         <Icon name="construct" size={18} />
         <Label variant="detail" bold color="primary">
-          {repair.number
-            ? t('reports.repairNumber', { number: repair.number })
-            : t('reports.repair')}
+          {repair.number ? t('repairs.numbered', { number: repair.number }) : t('repairs.title')}
         </Label>
         <RepairBadges repair={repair} />
       </Row>

@@ -10,6 +10,7 @@ import { useFormats, useToday } from '@/hooks/formats';
 import { useChecklists } from '@/hooks/reports/checklists';
 import { useReportForm, type ReportForm } from '@/hooks/reports/report-form';
 import { answeredCountOf, allPhotosOf, type ReportValues } from '@/hooks/reports/report-values';
+import { useIsCramped } from '@/hooks/text-scale';
 import type { OutboxEntry } from '@/services/outbox/entries';
 import { ItemCard } from './ItemCard';
 import { LastTime } from './LastTime';
@@ -42,6 +43,7 @@ function RestOkButton({ state: { form, markRestOk } }: { state: ReportForm }): R
   });
   return (
     <Button
+      grow={useIsCramped()}
       variant="outline"
       label={t('reports.restOk')}
       disabled={isComplete}

@@ -13,10 +13,7 @@ export function useIntakePrefill(params: IntakeParams): IntakePrefill | undefine
   const workspace = useWorkspace();
   const item = useReportItem(params.reportId, params.reportItemId);
   const [prefill, setPrefill] = useState<IntakePrefill | undefined>(() =>
-    params.reportItemId &&
-    !('photos' in (workspace.drafts.get(intakeDraftName(params))?.values ?? {}))
-      ? undefined
-      : {},
+    'photos' in (workspace.drafts.get(intakeDraftName(params))?.values ?? {}) ? {} : undefined,
   );
   // Only what cannot wait is filed ahead of its report.
   const urgency = params.reportId ? 'normal' : 'urgent';

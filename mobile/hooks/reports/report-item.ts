@@ -1,9 +1,10 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useOverlay, type Loadable } from '@/hooks/data/cached';
 import { useAllRecords, useRecord } from '@/hooks/data/records';
+import { useWorkspace } from '@/hooks/workspace';
 import type { Shown } from '@/services/cache/overlay';
 import type { KeptPhoto } from '@/services/outbox/kept-photos';
-import { useReportDrafts } from './report-drafts';
+import { reportDraftsAmong } from './report-values';
 
 /** All photos of a saved or pending report. */
 export function useReportPhotos(reportId: string | undefined): Loadable<Shown<'photos'>[]> {
@@ -26,9 +27,12 @@ export function useReportItem(
   reportId: string | undefined,
   itemId: string | undefined,
 ): ReportItem | null | undefined {
-  const drafted = useReportDrafts()
-    .flatMap(({ checklist }) => checklist)
-    .find(({ id }) => id === itemId);
+  const { drafts } = useWorkspace();
+  const [drafted] = useState(() =>
+    reportDraftsAmong(drafts.state.getState().drafts)
+      .flatMap(({ checklist }) => checklist)
+      .find(({ id }) => id === itemId),
+  );
   const savedId = drafted || itemId === undefined ? undefined : reportId;
   const { data: report, error } = useRecord('reports', savedId);
   const saved = report?.checklist.find(({ id }) => id === itemId);
