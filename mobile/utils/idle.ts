@@ -1,8 +1,10 @@
+const LONGEST_WAIT_MS = 500;
+
 /** Safari has no idle callbacks. */
 function idleMoment(): Promise<unknown> {
   return new Promise((resolve) =>
     typeof requestIdleCallback === 'function'
-      ? requestIdleCallback(resolve)
+      ? requestIdleCallback(resolve, { timeout: LONGEST_WAIT_MS })
       : setTimeout(resolve, 100),
   );
 }

@@ -4,6 +4,7 @@ import { createApiClient, type ApiClient } from '@/services/api/client';
 import type { ApiError } from '@/services/api/errors';
 import { Cache } from '@/services/cache/cache';
 import { Overlay } from '@/services/cache/overlay';
+import { homeSource } from '@/services/cache/sources';
 import type { FileShelf } from '@/services/device/file-shelf';
 import type { KeyValueStore } from '@/services/device/key-value-store';
 import type { Siblings } from '@/services/device/siblings';
@@ -131,7 +132,7 @@ export async function openWorkspace(
     },
   });
 
-  await Promise.all([cache.load(), ledger.load()]);
+  await Promise.all([cache.load(), cache.readAhead(homeSource(today())), ledger.load()]);
   downloader.resume();
   await drafts.load(new Set(ledger.entries.map((entry) => entry.id)));
   sweepShelf(files, ledger, drafts).catch(() => {});

@@ -2,6 +2,7 @@ import { AppState } from 'react-native';
 import { onConnectivityHint } from '@/services/device/connectivity';
 import { siblings } from '@/services/device/siblings';
 import type { Workspace } from '@/services/session/workspace';
+import { whenIdle } from '@/utils/idle';
 
 const ONLINE_POLL_MS = 60_000;
 const OFFLINE_POLL_MS = 10_000;
@@ -51,8 +52,9 @@ export function keepInTouch({
     // A discard leaves a withdrawal to send, or lets go what waited for the discarded record.
     ledger.onDiscarded(() => void sender.wake()),
     siblings.listen(ledger.topic, () => void ledger.load().catch(() => {})),
+    // The first screen is drawn from the cache first.
+    whenIdle([tryNow]),
   ];
-  tryNow();
   schedulePoll();
   return () => stops.forEach((stop) => stop());
 }
