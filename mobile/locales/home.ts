@@ -4,8 +4,6 @@ export const home = wording(
   {
     startPatrol: 'Start patrol',
     settings: 'Settings',
-    inbox: 'Notifications',
-    inboxUnread: 'Notifications, {{total}} unread',
     openRepairs: 'Open repairs',
     urgent: 'Urgent {{total}}',
     applications: 'Applications',
@@ -19,15 +17,10 @@ export const home = wording(
     noMoves: 'Nobody moves in or out',
     moveIn: 'Move-in {{day}}',
     moveOut: 'Move-out {{day}}',
-    tasksDone: '{{done}} of {{total}} tasks done',
-    postComments: 'Comments {{total}}',
-    mentionsYou: 'Mentions you',
   },
   {
     startPatrol: '巡回を開始',
     settings: '設定',
-    inbox: 'お知らせ',
-    inboxUnread: 'お知らせ（未読{{total}}件）',
     openRepairs: '未完了の修繕',
     urgent: '緊急 {{total}}',
     applications: '入居申込',
@@ -41,8 +34,5 @@ export const home = wording(
     noMoves: '入退去の予定はありません',
     moveIn: '入居 {{day}}',
     moveOut: '退去 {{day}}',
-    tasksDone: 'タスク{{total}}件中{{done}}件完了',
-    postComments: 'コメント {{total}}',
-    mentionsYou: '自分宛て',
   },
 );

@@ -87,10 +87,7 @@
       .spacer {
         overflow-anchor: none;
       }
-      /* What services/device/navigators.web.tsx draws. */
-      .scenes {
-        flex: 1;
-      }
+      /* A `Scene`. */
       .scene {
         position: absolute;
         inset: 0;

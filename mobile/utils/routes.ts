@@ -52,7 +52,7 @@ export type StackParams = {
   ReportForm: ({ propertyId?: string; kind?: ReportKind } & Correcting) | undefined;
   ReportAmendment: { id: string };
   /** `path` is a PDF or an image of the API. */
-  Document: { path: string; title: string; mime?: string };
+  Document: { path: string; title: string };
   Case: { type: CaseType; id: string };
   MeterForm: (PlaceParams & Correcting & { meterType?: MeterType }) | undefined;
   Request: { id: string };

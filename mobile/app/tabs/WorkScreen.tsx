@@ -1,8 +1,16 @@
 import { useNavigation, useRoute, type RouteProp } from '@react-navigation/native';
 import type { BottomTabNavigationProp } from '@react-navigation/bottom-tabs';
-import type { ComponentType, ReactNode } from 'react';
+import {
+  memo,
+  startTransition,
+  useEffect,
+  useState,
+  type ComponentType,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
-import { Page, Segmented } from '@/components/base';
+import { Keyboard, useWindowDimensions } from 'react-native';
+import { Chip, ChoiceSheet, Page, Segmented, type SegmentedProps } from '@/components/base';
 import { MoveInPanel, MoveOutPanel } from '@/components/cases/CasePanels';
 import { MeterPanel } from '@/components/meters/MeterPanel';
 import { OutboxCount } from '@/components/outbox/OutboxCount';
@@ -10,7 +18,10 @@ import { RepairPanel } from '@/components/repairs/RepairPanel';
 import { ReportPanel } from '@/components/reports/ReportPanel';
 import { RequestPanel } from '@/components/requests/RequestPanel';
 import { usePropertyIndex } from '@/hooks/data/directory';
-import type { ScreenProps } from '@/hooks/navigation';
+import { useIsInFront, type ScreenProps } from '@/hooks/navigation';
+import { useTextScale } from '@/hooks/text-scale';
+import { Scene } from '@/services/device/elements';
+import { whenIdle } from '@/utils/idle';
 import { workLists, type TabParams, type WorkListName, type WorkListScope } from '@/utils/routes';
 
 const panels: Record<WorkListName, ComponentType<WorkListScope>> = {
@@ -26,29 +37,77 @@ const panels: Record<WorkListName, ComponentType<WorkListScope>> = {
 const known = (list: string | undefined): WorkListName =>
   workLists.find((name) => name === list) ?? 'repairs';
 
+const WholeList = memo(function WholeList({ list }: { list: WorkListName }): ReactNode {
+  const Panel = panels[list];
+  return <Panel />;
+});
+
+/** A list stays drawn, with its filters and its place. The others join it while the user is idle. */
+function Lists({ shown }: { shown: WorkListName }): ReactNode {
+  const [drawn, setDrawn] = useState([shown]);
+  if (!drawn.includes(shown)) setDrawn([...drawn, shown]);
+  const isInFront = useIsInFront();
+  useEffect(() => {
+    const draw = (list: WorkListName) => () =>
+      startTransition(() => setDrawn((old) => (old.includes(list) ? old : [...old, list])));
+    return isInFront ? whenIdle(workLists.map(draw)) : undefined;
+  }, [isInFront]);
+  return drawn.map((list) => (
+    <Scene key={list} shown={list === shown}>
+      <WholeList list={list} />
+    </Scene>
+  ));
+}
+
+function ListChip({ label, options, value, onChange }: SegmentedProps<WorkListName>): ReactNode {
+  const [choosing, setChoosing] = useState(false);
+  const chosen = options.find((option) => option.value === value);
+  return (
+    <>
+      <Chip icon="chevron-down" label={chosen?.label ?? label} onPress={() => setChoosing(true)} />
+      {choosing && (
+        <ChoiceSheet
+          title={label}
+          options={options}
+          value={chosen?.value ?? 'repairs'}
+          onChoose={onChange}
+          onClose={() => setChoosing(false)}
+        />
+      )}
+    </>
+  );
+}
+
+/** Below it, two rows of segments would leave the list half the screen. */
+const ROOMY_HEIGHT = 600;
+
 export function WorkScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation<BottomTabNavigationProp<TabParams, 'Work'>>();
   const list = known(useRoute<RouteProp<TabParams, 'Work'>>().params?.list);
-  const Panel = panels[list];
-  const title = t('common.tabs.Work');
-  const options = workLists.map((value) => ({ value, label: t(`common.workLists.${value}`) }));
+  const isRoomy = useWindowDimensions().height / useTextScale() >= ROOMY_HEIGHT;
+  const choice: SegmentedProps<WorkListName> = {
+    label: t('common.tabs.Work'),
+    options: workLists.map((value) => ({ value, label: t(`common.workLists.${value}`) })),
+    value: list,
+    onChange(next) {
+      Keyboard.dismiss();
+      navigation.setParams({ list: next });
+    },
+  };
   return (
     <Page
       body="list"
-      title={title}
-      accessories={<OutboxCount />}
-      controls={
-        <Segmented
-          label={title}
-          columns={3}
-          options={options}
-          value={list}
-          onChange={(next) => navigation.setParams({ list: next })}
-        />
+      title={choice.label}
+      accessories={
+        <>
+          <OutboxCount />
+          {!isRoomy && <ListChip {...choice} />}
+        </>
       }
+      controls={isRoomy && <Segmented {...choice} columns={3} />}
     >
-      <Panel />
+      <Lists shown={list} />
     </Page>
   );
 }

@@ -1,7 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { use, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, type ScrollViewProps } from 'react-native';
+import { KeyboardAvoidingView, useWindowDimensions, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useGoBack } from '@/hooks/navigation';
 import { hideFailure } from '@/services/feedback';
@@ -52,8 +52,12 @@ export function PageFooter({ children }: { children: ReactNode }): ReactNode {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const inTab = use(InTab);
+  // A bar would end with the page's column, short of a tablet's edges.
+  const isBar = useWindowDimensions().width <= PAGE_WIDTH && !inTab;
   return (
-    <Box style={[styles.footer, inTab ? styles.footerInTab : { paddingBottom: space.md + bottom }]}>
+    <Box
+      style={[styles.footer, isBar && styles.bar, !inTab && { paddingBottom: space.md + bottom }]}
+    >
       <Row>{children}</Row>
     </Box>
   );
@@ -148,17 +152,11 @@ const useStyles = themedStyles((palette) => ({
     paddingHorizontal: space.lg,
     paddingTop: space.sm,
   },
-  footer: {
-    paddingHorizontal: space.lg,
+  footer: { paddingHorizontal: space.lg, paddingVertical: space.sm },
+  bar: {
     paddingTop: space.md,
     borderTopWidth: 1,
     borderTopColor: palette.line,
     backgroundColor: palette.card,
-  },
-  footerInTab: {
-    paddingTop: space.sm,
-    paddingBottom: space.sm,
-    borderTopWidth: 0,
-    backgroundColor: palette.ground,
   },
 }));

@@ -1,6 +1,7 @@
+import type { Resource } from '@genba/contract';
 import { NavigationContext } from '@react-navigation/native';
 import { hashKey, useQuery } from '@tanstack/react-query';
-import { use, useCallback, useEffect, useSyncExternalStore } from 'react';
+import { use, useCallback, useEffect, useRef, useSyncExternalStore } from 'react';
 import { useWorkspace } from '@/hooks/workspace';
 import type { Source } from '@/services/cache/cache';
 import type { Overlay } from '@/services/cache/overlay';
@@ -27,8 +28,11 @@ export function useCached<Value>(
   return { data: data?.value, tick: data?.tick ?? 0, error, retry: () => void refetch() };
 }
 
-/** A covered screen catches up when it is shown again, not at every step of every upload. */
-export function useOverlay(): Overlay {
+/**
+ * Given `resources`, it changes only with those, and must be asked about no others. A covered screen
+ * catches up when it is shown again, not at every step of every upload.
+ */
+export function useOverlay(resources?: readonly Resource[]): Overlay {
   const { overlay } = useWorkspace();
   const screen = use(NavigationContext);
   const subscribe = useCallback(
@@ -41,5 +45,13 @@ export function useOverlay(): Overlay {
     },
     [overlay, screen],
   );
-  return useSyncExternalStore(subscribe, () => overlay.getState().current);
+  const last = useRef<{ shown: Overlay; checked: Overlay; topic: string | undefined }>(null);
+  return useSyncExternalStore(subscribe, () => {
+    const [{ current }, topic] = [overlay.getState(), resources?.join()];
+    const known = last.current?.topic === topic ? last.current : null;
+    if (known?.checked === current) return known.shown;
+    const shown = resources && known?.shown.agreesWith(current, resources) ? known.shown : current;
+    last.current = { shown, checked: current, topic };
+    return shown;
+  });
 }

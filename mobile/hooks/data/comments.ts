@@ -18,7 +18,7 @@ export function useComments({
   parentType,
   parentId,
 }: CommentParent): Loadable<Shown<'comments'>[]> {
-  const parentIsUnsent = useOverlay().isUnsent(`${parentType}s`, parentId);
+  const parentIsUnsent = useOverlay([`${parentType}s`]).isUnsent(`${parentType}s`, parentId);
   return useAllRecords('comments', { parentType, parentId }, !parentIsUnsent);
 }
 

@@ -1,4 +1,4 @@
-import type { Property } from '@genba/contract';
+import type { Property, Resource } from '@genba/contract';
 import { useMemo } from 'react';
 import type { Shown } from '@/services/cache/overlay';
 import { packSource } from '@/services/cache/sources';
@@ -16,9 +16,19 @@ export interface ShownPack {
   latestPosts: Shown<'posts'>[];
 }
 
+const PACKED: Resource[] = [
+  'units',
+  'repairs',
+  'applications',
+  'move-outs',
+  'reports',
+  'meter-readings',
+  'posts',
+];
+
 /** What the phone keeps about one building, with the user's pending work in it. */
 export function usePack(propertyId: string | null | undefined): Loadable<ShownPack> {
-  const overlay = useOverlay();
+  const overlay = useOverlay(PACKED);
   const {
     data: pack,
     tick,

@@ -13,7 +13,7 @@ function useListSource<Name extends Resource>(
   filter: FilterOf<Name>,
   enabled: boolean,
 ): Loadable<Shown<Name>[]> & { nextCursor: string | null } {
-  const overlay = useOverlay();
+  const overlay = useOverlay([resource]);
   const { data, tick, error, retry } = useCached(source, enabled);
   const filterKey = hashKey([filter]);
   const items = useMemo(() => {
@@ -75,7 +75,7 @@ export function useRecord<Name extends Resource>(
   resource: Name,
   id: string | undefined,
 ): Loadable<Shown<Name>> {
-  const overlay = useOverlay();
+  const overlay = useOverlay([resource]);
   const enabled = id !== undefined && !overlay.isUnsent(resource, id);
   const { data, tick, error, retry } = useCached(recordSource(resource, id ?? ''), enabled);
   const record = useMemo(

@@ -17,6 +17,8 @@ interface Local<Name extends Resource> {
   removed?: boolean;
 }
 
+const PARTS = ['tasks', 'photos'] as const;
+
 /** A step keeps its record from one overlay to the next, so that its row is not drawn again. */
 const pendingRecords = new WeakMap<
   Step,
@@ -57,6 +59,16 @@ export class Overlay {
   private of<Name extends Resource>(resource: Name): Map<string, Local<Name>> {
     if (!this.locals.has(resource)) this.locals.set(resource, new Map());
     return this.locals.get(resource) as Map<string, Local<Name>>;
+  }
+
+  /** Whether both show these resources the same, with their tasks and photos. */
+  agreesWith(other: Overlay, resources: readonly Resource[]): boolean {
+    return [...resources, ...PARTS].every((resource) => {
+      const [own, others] = [this.of(resource), other.of(resource)];
+      const isSame = ({ record, tick }: Local<Resource>): boolean =>
+        others.get(record.id)?.record === record && others.get(record.id)?.tick === tick;
+      return own.size === others.size && [...own.values()].every(isSame);
+    });
   }
 
   /** The writes that an answer fetched at `tick` lacks. */

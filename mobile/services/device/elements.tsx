@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, type PressableProps, type ViewProps } from 'react-native';
+import { Pressable, StyleSheet, View, type PressableProps, type ViewProps } from 'react-native';
 
 export { Text as Words, View as Box } from 'react-native';
 
@@ -20,4 +20,25 @@ export function Press({ style, ...pressable }: PressProps): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ dimmed: { opacity: 0.55 } });
+export interface SceneProps {
+  shown: boolean;
+  children: ReactNode;
+}
+
+/** Fills its parent. Hidden, it keeps its size, so that a list in it keeps its place. */
+export function Scene({ shown, children }: SceneProps): ReactNode {
+  return (
+    <View
+      aria-hidden={!shown}
+      collapsable={false}
+      style={[StyleSheet.absoluteFill, !shown && styles.hidden]}
+    >
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  dimmed: { opacity: 0.55 },
+  hidden: { opacity: 0, pointerEvents: 'none' },
+});

@@ -2,7 +2,7 @@
 // of them use. These draw the plain ones as bare elements, whose base styles are in index.html.
 import type { CSSProperties, MouseEvent, ReactNode } from 'react';
 import { StyleSheet, Text, View, type TextProps, type ViewProps } from 'react-native';
-import type { PressProps } from './elements';
+import type { PressProps, SceneProps } from './elements';
 
 type Css = [className: string, inline: CSSProperties | null];
 /** In a browser `StyleSheet` is also the function that turns styles into CSS. */
@@ -62,4 +62,12 @@ export function Press({ style, onPress, ...others }: PressProps): ReactNode {
     onPress?.();
   }
   return <button type="button" onClick={press} {...attributesOf('box press', style, others)} />;
+}
+
+export function Scene({ shown, children }: SceneProps): ReactNode {
+  return (
+    <div className="box scene" aria-hidden={!shown}>
+      {children}
+    </div>
+  );
 }

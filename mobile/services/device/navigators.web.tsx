@@ -9,6 +9,7 @@ import {
 } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Scene } from './elements';
 
 interface ScenesProps {
   routes: { key: string }[];
@@ -18,11 +19,11 @@ interface ScenesProps {
 
 function Scenes({ routes, shownKey, descriptors }: ScenesProps): ReactNode {
   return (
-    <div className="box scenes">
+    <div className="box" style={{ flex: 1 }}>
       {routes.map(({ key }) => (
-        <div key={key} className="box scene" aria-hidden={key !== shownKey}>
+        <Scene key={key} shown={key === shownKey}>
           {descriptors[key]?.render()}
-        </div>
+        </Scene>
       ))}
     </div>
   );

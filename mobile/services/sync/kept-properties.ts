@@ -6,7 +6,7 @@ const MOST_PROPERTIES = 1000;
 const MOST_RECENT = 200;
 const BATCH_PROPERTIES = 100;
 /** An answer is parsed on the thread that draws, so it is kept small. */
-const BATCH_UNITS = 1000;
+const BATCH_UNITS = 2000;
 
 export interface Interests {
   userId: string;
