@@ -1,7 +1,8 @@
 import type { Property } from '@genba/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Label, ProgressBar, Row } from '@/components/base';
+import { StyleSheet } from 'react-native';
+import { Box, Label, ProgressBar } from '@/components/base';
 
 /** The bar, and the counts that it stands for. */
 export function Occupancy({ property }: { property: Property }): ReactNode {
@@ -13,13 +14,15 @@ export function Occupancy({ property }: { property: Property }): ReactNode {
   return (
     <>
       <ProgressBar label={t('properties.occupancy')} fraction={occupiedCount / unitCount} />
-      <Row wrap style={{ gap: 0 }}>
+      <Box style={styles.counts}>
         <Label variant="detail">{`${units} · `}</Label>
         <Label variant="detail">{`${t('properties.occupiedCount', { total: occupiedCount })} · `}</Label>
         <Label variant="detail" color={vacantCount > 0 ? 'warning' : undefined}>
           {t('properties.vacantCount', { total: vacantCount })}
         </Label>
-      </Row>
+      </Box>
     </>
   );
 }
+
+const styles = StyleSheet.create({ counts: { flexDirection: 'row', flexWrap: 'wrap' } });

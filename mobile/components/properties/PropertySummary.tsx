@@ -1,5 +1,5 @@
 import type { Property } from '@genba/contract';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, Button, Card, Column, Icon, Label, Row, SectionCard } from '@/components/base';
 import { useActiveMembers } from '@/hooks/data/directory';
@@ -8,7 +8,11 @@ import { showFailure } from '@/services/feedback';
 import { Occupancy } from './Occupancy';
 
 /** Where the building is, how full it is and how to get in. */
-export function PropertySummary({ property }: { property: Property }): ReactNode {
+export const PropertySummary = memo(function PropertySummary({
+  property,
+}: {
+  property: Property;
+}): ReactNode {
   const { t } = useTranslation();
   const { address, unitCount, occupiedCount, accessNotes } = property;
   const assignee = useActiveMembers().find(({ id }) => id === property.assigneeId);
@@ -55,4 +59,4 @@ export function PropertySummary({ property }: { property: Property }): ReactNode
       )}
     </>
   );
-}
+});

@@ -1,10 +1,14 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/base';
 import { useAppNavigation } from '@/hooks/navigation';
 
 /** The two jobs that staff start most, side by side in a row. */
-export function StartButtons({ propertyId }: { propertyId?: string }): ReactNode {
+export const StartButtons = memo(function StartButtons({
+  propertyId,
+}: {
+  propertyId?: string;
+}): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   return (
@@ -24,4 +28,4 @@ export function StartButtons({ propertyId }: { propertyId?: string }): ReactNode
       />
     </>
   );
-}
+});

@@ -37,7 +37,7 @@ const UnitTile = memo(function UnitTile({ unit }: { unit: Unit }): ReactNode {
   );
 });
 
-export function UnitGrid({ units }: { units: Unit[] }): ReactNode {
+export const UnitGrid = memo(function UnitGrid({ units }: { units: Unit[] }): ReactNode {
   const { t } = useTranslation();
   const [unfolded, setUnfolded] = useState(false);
   const columns = Math.max(2, Math.floor(useTextRoom() / TILE_ROOM));
@@ -61,7 +61,7 @@ export function UnitGrid({ units }: { units: Unit[] }): ReactNode {
       )}
     </SectionCard>
   );
-}
+});
 
 const cellOf = styleMaker((columns: number) => ({ width: `${100 / columns}%`, padding: 3 }));
 

@@ -119,6 +119,10 @@ export class Overlay {
     };
     for (const id of addedIds) show(id);
     for (const record of fetched) show(record.id, record);
+    // The same array when nothing applies, so that an unchanged card is not drawn again.
+    const isUnchanged =
+      shown.length === fetched.length && shown.every((one, at) => one === fetched[at]);
+    if (isUnchanged) return fetched as Shown<Name>[];
     const compare = listOrderOf(resource);
     return newer.length && compare ? shown.sort(compare) : shown;
   }

@@ -13,14 +13,14 @@ export interface LongListProps<Item> {
   items: Item[] | undefined;
   /** The same component at every render. */
   Row: ComponentType<{ item: Item }>;
-  header: ReactElement;
+  header?: ReactElement;
   /** In place of the rows, while there are none. */
-  empty: ReactElement;
-  footer: ReactElement;
+  empty?: ReactElement;
+  footer?: ReactElement;
   /** The list goes back to its top when this changes. */
-  subject: string | undefined;
-  onEndReached: (() => void) | undefined;
-  refreshControl: ReactElement<RefreshControlProps>;
+  subject?: string;
+  onEndReached?: () => void;
+  refreshControl?: ReactElement<RefreshControlProps>;
 }
 
 const keyOf = (item: { id: string }): string => item.id;

@@ -87,9 +87,7 @@ export function LongList<Item extends { id: string }>(props: LongListProps<Item>
     if (isNearEnd) reachEnd();
   }, [isNearEnd, items.length]);
 
-  return cloneElement(
-    refreshControl,
-    {},
+  const list = (
     <div
       ref={scroller}
       className="box list"
@@ -108,6 +106,7 @@ export function LongList<Item extends { id: string }>(props: LongListProps<Item>
       </div>
       {items.length === 0 && empty}
       {footer}
-    </div>,
+    </div>
   );
+  return refreshControl ? cloneElement(refreshControl, {}, list) : list;
 }
