@@ -1,7 +1,9 @@
 import { clockAt, DAY_MS } from '@genba/contract';
+import { testPhoto } from '../server/test/support/images';
 import { addEarlierReading, addOfficeEvent } from '../server/test/support/records';
 import { expect, test } from './support/fixtures';
 import { preparedPhone, readyOffline, storedRows } from './support/offline';
+import { addRepair, tile } from './support/photos';
 
 test('after the first download, only what changed is fetched', async ({ phone, company }) => {
   await company.addProperties([{ code: 'P1' }, { code: 'P3' }]);
@@ -42,6 +44,11 @@ test('what was never opened shows offline, also on a second start three days lat
   const [unit] = property.units;
   await addEarlierReading(company, unit, { value: 1234.5 });
   await company.suzuki.create('/repairs', leakAt(property));
+  const { path } = await addRepair(company, [await testPhoto()]);
+  const { id, version } = (await company.sato.get(`/${path}`)).body;
+  await company.sato.patch(`/${path}`, { version, assigneeId: company.sato.id });
+  const thread = { parentType: 'repair', parentId: id };
+  await company.suzuki.create('/comments', { ...thread, body: '鍵は管理人室' });
   const later = Date.now() + 3 * DAY_MS;
   const [start, end] = [later, later + 60_000].map((ms) => new Date(ms).toISOString());
   await addOfficeEvent(company, { title: '消防点検', assigneeId: company.sato.id, start, end });
@@ -60,7 +67,14 @@ test('what was never opened shows offline, also on a second start three days lat
   await expect(phone.text('Ready for offline use', true)).toBeVisible();
   await expect(phone.button('消防点検')).toContainText(clockAt(start, 'Asia/Tokyo'));
   await phone.openTab('Work');
-  await expect(phone.button('天井から水漏れ')).toBeVisible();
+  await expect(phone.button('天井から水漏れ').first()).toBeVisible();
+  await phone.openTab('Home');
+  await phone.page.reload();
+  await expect(phone.heading('Home')).toBeVisible();
+
+  await phone.open(path);
+  await expect(phone.text('鍵は管理人室')).toBeVisible();
+  await expect(tile(phone, 1).locator('img')).toBeVisible();
 });
 
 test('kept data shows while the server is slow, and a call gives up after 15 s', async ({

@@ -53,8 +53,7 @@ test('the distance sort runs nearest first, with labels, and a pull measures aga
   await phone.context.setGeolocation({ ...HERE, latitude: north(3100).lat });
   await dragFinger(phone, { x: 200, y: 300 }, { x: 200, y: 500 });
   await expect(phone.button('青葉荘')).toContainText('100 m');
-  const topOf = async (name) => (await phone.button(name).boundingBox()).y;
-  await expect.poll(async () => (await topOf('青葉荘')) < (await topOf('若葉館'))).toBe(true);
+  await expect(rows(phone)).toHaveText([/青葉荘/, /若葉館/, /桜/, /中央/]);
 });
 
 test('with location denied, the distance sort shows a banner and name order', async ({

@@ -27,7 +27,7 @@ const clamp = (value: number, least: number, most: number): number =>
 const worldWidth = (zoom: number): number => 512 * 2 ** zoom;
 
 /** Web Mercator, in points from the world's top left corner. */
-export function project({ lat, lng }: Coordinates, zoom: number): Point {
+function project({ lat, lng }: Coordinates, zoom: number): Point {
   const northing = Math.atanh(Math.sin(clamp(lat, -MERCATOR_LIMIT, MERCATOR_LIMIT) * RADIANS));
   const width = worldWidth(zoom);
   return { x: (lng / 360 + 0.5) * width, y: (0.5 - northing / (2 * Math.PI)) * width };

@@ -19,7 +19,7 @@ import { ReportPanel } from '@/components/reports/ReportPanel';
 import { RequestPanel } from '@/components/requests/RequestPanel';
 import { usePropertyIndex } from '@/hooks/data/directory';
 import { useIsInFront, type ScreenProps } from '@/hooks/navigation';
-import { useTextScale } from '@/hooks/text-scale';
+import { useIsCramped, useTextScale } from '@/hooks/text-scale';
 import { Scene } from '@/services/device/elements';
 import { whenIdle } from '@/utils/idle';
 import { workLists, type TabParams, type WorkListName, type WorkListScope } from '@/utils/routes';
@@ -85,7 +85,8 @@ export function WorkScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation<BottomTabNavigationProp<TabParams, 'Work'>>();
   const list = known(useRoute<RouteProp<TabParams, 'Work'>>().params?.list);
-  const isRoomy = useWindowDimensions().height / useTextScale() >= ROOMY_HEIGHT;
+  const isShort = useWindowDimensions().height / useTextScale() < ROOMY_HEIGHT;
+  const isRoomy = !useIsCramped() && !isShort;
   const choice: SegmentedProps<WorkListName> = {
     label: t('common.tabs.Work'),
     options: workLists.map((value) => ({ value, label: t(`common.workLists.${value}`) })),

@@ -30,7 +30,7 @@ export function Button(props: ButtonProps): ReactNode {
     grow,
   } = props;
   const palette = usePalette();
-  const showsIcon = !(useIsCramped() && grow);
+  const isTight = useIsCramped() && grow;
   const ink = variant === 'filled' ? 'onTone' : tone;
   const surface =
     variant !== 'plain' &&
@@ -40,12 +40,12 @@ export function Button(props: ButtonProps): ReactNode {
       onPress={onPress}
       disabled={disabled || busy}
       aria-busy={busy}
-      style={[styles.button, surface, grow && styles.grow]}
+      style={[styles.button, surface, grow && styles.grow, isTight && styles.tight]}
     >
       {busy ? (
         <ActivityIndicator color={palette[ink]} aria-hidden />
       ) : (
-        icon && showsIcon && <Icon name={icon} color={ink} />
+        icon && !isTight && <Icon name={icon} color={ink} />
       )}
       <Label
         variant={variant === 'plain' ? 'detail' : 'strong'}
@@ -90,5 +90,6 @@ const frameOf = styleMaker((borderColor: string, backgroundColor: string) => ({
 const styles = StyleSheet.create({
   button: { flexDirection: 'row', alignItems: 'center', gap: space.xs + 2 },
   grow: { flex: 1 },
+  tight: { paddingHorizontal: space.xs },
   label: { flexShrink: 1 },
 });

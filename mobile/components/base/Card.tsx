@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type ViewProps } from 'react-native';
+import { useIsCramped } from '@/hooks/text-scale';
 import { CARD_SHADOW, radius, space, themedStyles } from '@/theme';
-import { Button } from './Button';
+import { Button, IconButton } from './Button';
 import { Label } from './Label';
 import { Box, Row } from './Stack';
 
@@ -28,17 +29,22 @@ export function SectionCard({
 }: SectionCardProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isCramped = useIsCramped();
+  const link = onViewAll && { label: t('common.viewAll'), onPress: onViewAll };
+  const viewAll =
+    link &&
+    (isCramped ? (
+      <IconButton icon="arrow-forward" {...link} />
+    ) : (
+      <Button variant="plain" {...link} />
+    ));
   return (
     <Card role="group" aria-label={title}>
-      <Row wrap style={styles.heading}>
+      <Row wrap={isCramped && !link} style={styles.heading}>
         <Label role="heading" aria-level={2} variant="strong" style={styles.title}>
           {title}
         </Label>
-        {onViewAll ? (
-          <Button variant="plain" label={t('common.viewAll')} onPress={onViewAll} />
-        ) : (
-          accessory
-        )}
+        {viewAll ?? accessory}
       </Row>
       {children}
     </Card>

@@ -4,8 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, useWindowDimensions, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useGoBack } from '@/hooks/navigation';
+import { useIsCramped } from '@/hooks/text-scale';
 import { hideFailure } from '@/services/feedback';
 import { PAGE_WIDTH, space, themedStyles, TOUCH_SIZE } from '@/theme';
+import { widthOf } from '@/utils/formats';
 import { IconButton } from './Button';
 import { Card } from './Card';
 import { FieldScroller } from './FieldScroller';
@@ -83,6 +85,7 @@ export function Page({
   const goBack = useGoBack();
   useFocusEffect(hideFailureOnLeaving);
   const inTab = use(InTab);
+  const isLong = widthOf(title) > (useIsCramped() ? 12 : 20);
   const hasBack = back ?? !inTab;
   return (
     <KeyboardAvoidingView
@@ -100,7 +103,7 @@ export function Page({
                 <Label
                   role="heading"
                   aria-level={1}
-                  variant={title.length > 12 ? 'heading' : 'title'}
+                  variant={isLong ? 'heading' : 'title'}
                   numberOfLines={2}
                   maxFontSizeMultiplier={1.4}
                 >

@@ -6,6 +6,7 @@ import { Badge, Card, Label, Touchable } from '@/components/base';
 import { useFormats } from '@/hooks/formats';
 import { useHomeCounts } from '@/hooks/home/counts';
 import { useAppNavigation } from '@/hooks/navigation';
+import { useIsCramped } from '@/hooks/text-scale';
 import type { Cached } from '@/services/cache/entry-store';
 import { space } from '@/theme';
 
@@ -17,9 +18,9 @@ interface CountProps {
 }
 
 function Count({ label, total, onPress, children }: CountProps): ReactNode {
-  const format = useFormats();
+  const [format, isCramped] = [useFormats(), useIsCramped()];
   return (
-    <Touchable onPress={onPress} style={styles.count}>
+    <Touchable onPress={onPress} style={isCramped ? styles.line : styles.count}>
       <Label
         variant="figure"
         color={total > 0 ? 'primary' : 'textFaint'}
@@ -27,7 +28,7 @@ function Count({ label, total, onPress, children }: CountProps): ReactNode {
       >
         {format.number(total)}
       </Label>
-      <Label variant="detail" centered maxFontSizeMultiplier={1.4}>
+      <Label variant="detail" centered>
         {label}
       </Label>
       {children}
@@ -38,9 +39,10 @@ function Count({ label, total, onPress, children }: CountProps): ReactNode {
 export function CountsCard({ answer }: { answer: Cached<Home> }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const isCramped = useIsCramped();
   const counts = useHomeCounts(answer);
   return (
-    <Card style={styles.card}>
+    <Card snug={isCramped} style={!isCramped && styles.card}>
       <Count
         label={t('home.openRepairs')}
         total={counts.openRepairs}
@@ -67,4 +69,11 @@ export function CountsCard({ answer }: { answer: Cached<Home> }): ReactNode {
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', gap: 0, paddingHorizontal: space.xs, paddingVertical: space.md },
   count: { flex: 1, alignItems: 'center', justifyContent: 'flex-start', gap: 2 },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-start',
+    columnGap: space.sm,
+  },
 });

@@ -96,7 +96,8 @@ const useStyles = themedStyles((palette) => ({
     padding: space.sm,
     pointerEvents: 'box-none',
   },
-  aboveCredit: { paddingBottom: space.xxxl + space.sm },
+  // Clear of the credit and the logo.
+  aboveCredit: { paddingBottom: 2 * space.xxxl - space.sm },
   legend: {
     alignSelf: 'flex-start',
     gap: 2,

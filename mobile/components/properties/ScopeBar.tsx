@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Chip, Column, Label, Row, type EmptyStateProps } from '@/components/base';
+import { StyleSheet } from 'react-native';
+import { Chip, Label, Row, type EmptyStateProps } from '@/components/base';
 import { useFormats } from '@/hooks/formats';
 import type { BrowsedProperties, PropertyControls } from '@/hooks/properties/browse';
 
@@ -14,7 +15,7 @@ export function ScopeBar({ total, mineOnly, change }: ScopeBarProps): ReactNode 
   const { t } = useTranslation();
   const format = useFormats();
   return (
-    <Row>
+    <Row wrap style={styles.bar}>
       <Chip
         label={t('common.all')}
         selected={!mineOnly}
@@ -25,13 +26,11 @@ export function ScopeBar({ total, mineOnly, change }: ScopeBarProps): ReactNode 
         selected={mineOnly}
         onPress={() => change({ mineOnly: true })}
       />
-      <Column grow style={{ alignItems: 'flex-end' }}>
-        {total !== undefined && (
-          <Label variant="detail" aria-live="polite">
-            {t('properties.total', { total: format.number(total) })}
-          </Label>
-        )}
-      </Column>
+      {total !== undefined && (
+        <Label variant="detail" aria-live="polite" style={styles.total}>
+          {t('properties.total', { total: format.number(total) })}
+        </Label>
+      )}
     </Row>
   );
 }
@@ -52,3 +51,5 @@ export function useEmptyProperties(
     ? { icon: 'search', text: t('common.noMatches'), action }
     : { icon: 'business', text: t('properties.noneAssigned'), action };
 }
+
+const styles = StyleSheet.create({ bar: { rowGap: 0 }, total: { marginLeft: 'auto' } });

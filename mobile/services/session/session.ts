@@ -136,7 +136,7 @@ export async function signIn(serverUrl: string, input: SignInInput): Promise<voi
 }
 
 /** Clears the token and all that was fetched. The outbox and drafts stay, for their author. */
-export function endSession(token: string, endedBy: string | null): Promise<void> {
+function endSession(token: string, endedBy: string | null): Promise<void> {
   return inTurn(async () => {
     const { workspace } = session.getState();
     if (workspace?.token !== token) return;
