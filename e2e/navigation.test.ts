@@ -28,7 +28,7 @@ test('a long list draws only what is near the view, and keeps its place while co
   );
   await phone.signIn(company);
   await phone.openTab('Properties');
-  await phone.button('棟0 ').hover();
+  await phone.button('棟0 P').hover();
   await phone.page.mouse.wheel(0, 100_000);
   await phone.tap('棟119 ');
   await expect(phone.heading('棟119')).toBeVisible();
@@ -37,7 +37,7 @@ test('a long list draws only what is near the view, and keeps its place while co
   expect(await phone.button(/vacant/).count()).toBeLessThan(20);
 
   await phone.role('searchbox').fill('棟1');
-  await expect(phone.button('棟1 ')).toBeInViewport();
+  await expect(phone.button('棟1 P')).toBeInViewport();
 });
 
 test('a sheet steps aside for the screen that a notification opens', async ({ phone, company }) => {

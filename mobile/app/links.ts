@@ -1,4 +1,9 @@
-import { getPathFromState, type LinkingOptions } from '@react-navigation/native';
+import {
+  findFocusedRoute,
+  getPathFromState,
+  getStateFromPath,
+  type LinkingOptions,
+} from '@react-navigation/native';
 import { navigationRef } from '@/hooks/navigation';
 import { resetAddress } from '@/services/device/address';
 import { holdLinks, takeOpeningLink } from '@/services/device/links';
@@ -18,6 +23,12 @@ export const linking: LinkingOptions<StackParams> = {
     screens: { ...stackPaths, Tabs: { screens: tabPaths } },
   },
   getInitialURL: async () => (openingLink = (await takeOpeningLink()) ?? openingLink),
+  getStateFromPath(...args) {
+    const state = getStateFromPath(...args);
+    // A route that remembers its path is given that again, in place of the one below.
+    if (state) Reflect.deleteProperty(findFocusedRoute(state) ?? {}, 'path');
+    return state;
+  },
   // Without its slash, Home's address is outside what the service worker keeps.
   getPathFromState: (...args) => getPathFromState(...args).replace(/^\/app(?=$|\?)/, '/app/'),
 };
