@@ -1,7 +1,7 @@
 import { reportKinds, type Photo, type PropertyPack, type Repair } from '@genba/contract';
 import { ApiError } from '@/services/api/errors';
 import type { Cache } from '@/services/cache/cache';
-import { wholeSource } from '@/services/cache/sources';
+import { recordSource, wholeSource } from '@/services/cache/sources';
 import { fetchSideBySide } from './side-by-side';
 
 /** Packs come in order of need, so these are of the user's scheduled and own properties. */
@@ -50,6 +50,7 @@ export class PackExtras {
 
   private async fetchRepair({ id: parentId, thumbnailUrl }: Repair): Promise<void> {
     const parent = { parentType: 'repair', parentId } as const;
+    await this.cache.fetchAhead(recordSource('repairs', parentId));
     await this.cache.fetchAhead(wholeSource('comments', parent));
     if (!thumbnailUrl) return;
     const photos = wholeSource('photos', parent);
