@@ -72,7 +72,12 @@ export function PropertySheet({ onChoose, onClose, noneLabel }: PropertySheetPro
             keyExtractor={({ id }) => id}
             keyboardShouldPersistTaps="handled"
             maintainVisibleContentPosition={{ disabled: true }}
-            ListEmptyComponent={<EmptyState icon="search" text={t('common.noMatches')} />}
+            ListEmptyComponent={
+              <EmptyState
+                icon="search"
+                text={t(all.length > 0 ? 'common.noMatches' : 'properties.none')}
+              />
+            }
             renderItem={({ item }) => (
               <Offer
                 property={item}

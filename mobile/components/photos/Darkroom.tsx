@@ -53,7 +53,11 @@ export function LightButton({ icon, label, labelled, ...touch }: LightButtonProp
   return (
     <Touchable {...touch} aria-label={label} style={[styles.button, labelled && styles.labelled]}>
       <Ionicons name={icon} size={24} color={darkroom.text} aria-hidden />
-      {labelled && <LightLabel variant="caption">{label}</LightLabel>}
+      {labelled && (
+        <LightLabel variant="caption" centered maxFontSizeMultiplier={1.3}>
+          {label}
+        </LightLabel>
+      )}
     </Touchable>
   );
 }

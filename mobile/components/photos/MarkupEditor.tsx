@@ -84,7 +84,7 @@ export function MarkupEditor({
     <>
       <Row gap="xs" style={styles.bar}>
         <LightButton icon="close" label={t('common.cancel')} onPress={session.cancel} />
-        <LightLabel variant="detail" style={styles.hint}>
+        <LightLabel variant="detail" maxFontSizeMultiplier={1.3} style={styles.hint}>
           {t(`photos.hints.${tool}`)}
         </LightLabel>
       </Row>

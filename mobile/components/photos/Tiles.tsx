@@ -10,7 +10,7 @@ import { CroppedImage } from './Picture';
 
 const TILE_SHAPE = 1.15;
 
-/** Lays tiles out three to a row. */
+/** Lays tiles out three to a row, and four on a tablet. */
 export function TileGrid({ children }: { children: ReactNode }): ReactNode {
   return <Box style={useStyles().grid}>{children}</Box>;
 }
@@ -109,7 +109,7 @@ const GUTTER = space.xs - 1;
 
 const useStyles = themedStyles((palette) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -GUTTER },
-  cell: { width: '33.33%', maxWidth: 176, padding: GUTTER, gap: 2 },
+  cell: { width: '33.33%', maxWidth: 164, padding: GUTTER, gap: 2 },
   tile: {
     aspectRatio: TILE_SHAPE,
     alignItems: 'center',

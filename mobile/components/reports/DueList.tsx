@@ -1,10 +1,12 @@
 import { reportKinds, type ReportKind } from '@genba/contract';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner, Chip, ChipBar, RecordList, Segmented } from '@/components/base';
+import { StyleSheet } from 'react-native';
+import { Banner, Box, Chip, ChipBar, RecordList, Segmented } from '@/components/base';
 import { usePosition } from '@/hooks/forms/places';
 import { isDueNow, useDueVisits } from '@/hooks/reports/due-visits';
 import { useAccount } from '@/hooks/workspace';
+import { space } from '@/theme';
 import { DueRow } from './DueRow';
 import type { MonthListProps } from './MonthList';
 
@@ -37,22 +39,24 @@ export function DueList({ headerWith }: Pick<MonthListProps, 'headerWith'>): Rea
       empty={
         dueNow
           ? { icon: 'checkmark-done', tone: 'success', text: t('reports.nothingDue') }
-          : { icon: 'business', text: t('reports.noProperties') }
+          : { icon: 'business', text: t(mine ? 'reports.noProperties' : 'properties.none') }
       }
       onRefresh={nearest ? locate : undefined}
       header={
         <>
           {headerWith(
-            <Segmented
-              label={t('reports.kind')}
-              options={reportKinds.map((value) => ({
-                value,
-                label: t(`terms.reportKind.${value}`),
-                tone: 'secondary',
-              }))}
-              value={kind}
-              onChange={setKind}
-            />,
+            <Box style={styles.kinds}>
+              <Segmented
+                label={t('reports.kind')}
+                options={reportKinds.map((value) => ({
+                  value,
+                  label: t(`terms.reportKind.${value}`),
+                  tone: 'secondary',
+                }))}
+                value={kind}
+                onChange={setKind}
+              />
+            </Box>,
           )}
           <ChipBar>
             <Chip
@@ -69,3 +73,6 @@ export function DueList({ headerWith }: Pick<MonthListProps, 'headerWith'>): Rea
     />
   );
 }
+
+// Apart from the view's own segments, which may stand beside these.
+const styles = StyleSheet.create({ kinds: { marginLeft: space.md } });

@@ -1,4 +1,4 @@
-import { reportInput, type ReportInput } from '@genba/contract';
+import { excerpt, reportInput, type ReportInput } from '@genba/contract';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -31,7 +31,8 @@ export interface ReportForm extends DraftedForm<ReportValues, ReportInput> {
   markRestOk: () => void;
 }
 
-const listed = (items: { title: string }[]): string => items.map(({ title }) => title).join(' / ');
+const listed = (items: { title: string }[]): string =>
+  excerpt(items.map(({ title }) => title).join(' / '), 40);
 
 /** `start` is what it holds when there is no draft. `corrected` is the queued report that it replaces. */
 export function useReportForm(start: ReportValues, corrected?: OutboxEntry): ReportForm {
