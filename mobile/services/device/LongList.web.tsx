@@ -23,6 +23,20 @@ const [SHORT_HEADER, SHORT_ROW] = [80, 80];
 /** The mean height of each kind of row, for those that have not been drawn yet. */
 const usualHeights = new WeakMap<object, number>();
 
+function noteHeights(
+  resized: ResizeObserverEntry[],
+  heights: Map<string, number>,
+  kind: object,
+): void {
+  for (const { target, contentRect } of resized) {
+    const { row } = (target as HTMLElement).dataset;
+    if (row && contentRect.height) heights.set(row, contentRect.height);
+  }
+  if (heights.size > 0 && !usualHeights.has(kind)) {
+    usualHeights.set(kind, [...heights.values()].reduce((a, b) => a + b) / heights.size);
+  }
+}
+
 export function LongList<Item extends { id: string }>(props: LongListProps<Item>): ReactNode {
   const { items = [], Row, header, empty, footer, subject, onEndReached, refreshControl } = props;
   const scroller = useRef<HTMLDivElement>(null);
@@ -47,25 +61,17 @@ export function LongList<Item extends { id: string }>(props: LongListProps<Item>
     );
   }, []);
 
-  const [observer] = useState(
-    () =>
-      new ResizeObserver((resized) => {
-        for (const { target, contentRect } of resized) {
-          const { row } = (target as HTMLElement).dataset;
-          if (row && contentRect.height) heights.set(row, contentRect.height);
-        }
-        if (heights.size > 0 && !usualHeights.has(Row)) {
-          usualHeights.set(Row, [...heights.values()].reduce((a, b) => a + b) / heights.size);
-        }
-        follow(true);
-      }),
-  );
+  const observer = useRef<ResizeObserver>(null);
   const measure = useCallback(
     (element: HTMLDivElement) => {
-      observer.observe(element);
-      return () => observer.unobserve(element);
+      observer.current ??= new ResizeObserver((resized) => {
+        noteHeights(resized, heights, Row);
+        follow(true);
+      });
+      observer.current.observe(element);
+      return () => observer.current?.unobserve(element);
     },
-    [observer],
+    [heights, Row, follow],
   );
   useLayoutEffect(() => {
     // Scrolling forces a layout, even to where the list already is.
