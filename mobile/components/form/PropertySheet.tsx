@@ -1,22 +1,23 @@
-import { metresTo, type Position, type Property } from '@genba/contract';
-import { FlashList } from '@shopify/flash-list';
-import { useDeferredValue, useState, type ReactNode } from 'react';
+import { metresTo, type Property } from '@genba/contract';
+import { createContext, use, useDeferredValue, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip, EmptyState, IconRow, Loaded, SearchBox, Sheet } from '@/components/base';
 import { usePropertyIndex } from '@/hooks/data/directory';
-import { useOfferedProperties } from '@/hooks/forms/offered-properties';
+import { useOfferedProperties, type OfferedProperties } from '@/hooks/forms/offered-properties';
+import { LongList } from '@/services/device/LongList';
 import { dotted } from '@/utils/formats';
 import { Distance } from './Distance';
 
-interface OfferProps {
-  property: Property;
-  position: Position | null;
-  isRecent: boolean;
+interface Offering extends Pick<OfferedProperties, 'position' | 'recentIds'> {
   onChoose: (propertyId: string) => void;
 }
 
-function Offer({ property, position, isRecent, onChoose }: OfferProps): ReactNode {
+const OfferingContext = createContext<Offering>({ position: null, recentIds: [], onChoose() {} });
+
+function Offer({ item: property }: { item: Property }): ReactNode {
   const { t } = useTranslation();
+  const { position, recentIds, onChoose } = use(OfferingContext);
+  const isRecent = recentIds.includes(property.id);
   const metres = position && metresTo(property, position);
   return (
     <IconRow
@@ -31,15 +32,15 @@ function Offer({ property, position, isRecent, onChoose }: OfferProps): ReactNod
 }
 
 /** The nearest and the recent buildings, one tap away. */
-export function LikelyProperties({ onChoose }: Pick<OfferProps, 'onChoose'>): ReactNode {
+export function LikelyProperties({ onChoose }: Pick<Offering, 'onChoose'>): ReactNode {
   const { likely, recentIds, position } = useOfferedProperties();
-  return likely.map((property) => (
-    <Offer
-      key={property.id}
-      {...{ property, position, onChoose }}
-      isRecent={recentIds.includes(property.id)}
-    />
-  ));
+  return (
+    <OfferingContext value={{ position, recentIds, onChoose }}>
+      {likely.map((property) => (
+        <Offer key={property.id} item={property} />
+      ))}
+    </OfferingContext>
+  );
 }
 
 interface PropertySheetProps {
@@ -67,26 +68,19 @@ export function PropertySheet({ onChoose, onClose, noneLabel }: PropertySheetPro
       )}
       <Loaded from={properties}>
         {({ search }) => (
-          <FlashList
-            data={search(all, searched)}
-            keyExtractor={({ id }) => id}
-            keyboardShouldPersistTaps="handled"
-            maintainVisibleContentPosition={{ disabled: true }}
-            ListEmptyComponent={
-              <EmptyState
-                icon="search"
-                text={t(all.length > 0 ? 'common.noMatches' : 'properties.none')}
-              />
-            }
-            renderItem={({ item }) => (
-              <Offer
-                property={item}
-                position={position}
-                isRecent={recentIds.includes(item.id)}
-                onChoose={choose}
-              />
-            )}
-          />
+          <OfferingContext value={{ position, recentIds, onChoose: choose }}>
+            <LongList
+              items={search(all, searched)}
+              Row={Offer}
+              subject={searched}
+              empty={
+                <EmptyState
+                  icon="search"
+                  text={t(all.length > 0 ? 'common.noMatches' : 'properties.none')}
+                />
+              }
+            />
+          </OfferingContext>
         )}
       </Loaded>
     </Sheet>
