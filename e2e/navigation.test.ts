@@ -39,3 +39,17 @@ test('a long list draws only what is near the view, and keeps its place while co
   await phone.role('searchbox').fill('棟1');
   await expect(phone.button('棟1 P')).toBeInViewport();
 });
+
+test('a sheet steps aside for the screen that a notification opens', async ({ phone, company }) => {
+  await phone.signIn(company);
+  await phone.openTab('Work');
+  await phone.role('checkbox', 'Urgency').click();
+  await expect(phone.role('dialog', 'Urgency')).toBeVisible();
+
+  await company.suzuki.create('/posts', { body: '鍵の件', mentions: [company.sato.id] });
+  await phone.tap(/mentioned you/);
+  await expect(phone.role('group', 'Mentioned')).toBeVisible();
+  await expect(phone.role('dialog')).toHaveCount(0);
+  await phone.tap('Back');
+  await expect(phone.role('dialog', 'Urgency')).toBeVisible();
+});

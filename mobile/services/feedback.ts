@@ -25,10 +25,20 @@ export function describeFault(message: string | undefined): string | undefined {
 }
 
 let failureShownAt: number | null = null;
+let showing: { toast: ToastShowParams; until: number } | null = null;
 
 function showToast(toast: ToastShowParams): void {
   failureShownAt = toast.type === 'error' ? Date.now() : null;
-  Toast.show({ visibilityTime: 6000, ...toast });
+  showing = { toast, until: Date.now() + (toast.visibilityTime ?? 6000) };
+  resumeToast();
+}
+
+/** Shows the current toast for the rest of its time, as when a sheet has opened or closed. */
+export function resumeToast(): void {
+  const visibilityTime = (showing?.until ?? 0) - Date.now();
+  if (showing && visibilityTime > 0) {
+    Toast.show({ ...showing.toast, visibilityTime, onHide: () => (showing = null) });
+  }
 }
 
 export function showNotice(text: string): void {

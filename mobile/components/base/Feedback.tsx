@@ -4,7 +4,7 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { createStore, useStore } from 'zustand';
-import { openQuestion, tapShield } from '@/services/feedback';
+import { openQuestion, resumeToast, tapShield } from '@/services/feedback';
 import { CARD_SHADOW, radius, space, themedStyles } from '@/theme';
 import { Banner } from './Banner';
 import { Button } from './Button';
@@ -46,6 +46,7 @@ const toasts: ToastConfig = {
 
 function Toasts(): ReactNode {
   const { bottom } = useSafeAreaInsets();
+  useEffect(resumeToast, []);
   return <Toast config={toasts} position="bottom" bottomOffset={bottom + 136} />;
 }
 
@@ -101,7 +102,7 @@ export function Feedback(): ReactNode {
   return (
     <>
       {isTopmost && <QuestionDialog />}
-      <Toasts />
+      {isTopmost && <Toasts />}
       {shielded && <View style={StyleSheet.absoluteFill} collapsable={false} />}
     </>
   );
