@@ -145,7 +145,7 @@ export const reports = wording(
     startRepair: 'この項目から修繕を受付',
     repairFollows: '提出後に受付画面が開きます。',
     stillOpen: '「{{items}}」の修繕が未完了です',
-    stillOpenHint: '直っている場合だけ良好にしてください。',
+    stillOpenHint: 'すでに直っていますか？',
     okNow: '直っている',
     notYet: 'いいえ',
     alreadyLogged: 'この項目の修繕は受付済みです。改めて受付する必要はありません。',

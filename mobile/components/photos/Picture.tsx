@@ -2,11 +2,12 @@ import type { Marked } from '@genba/contract';
 import { Image, type ImageProps } from 'expo-image';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Box, Icon } from '@/components/base';
+import { Box, Icon, IconCircle, type IconName } from '@/components/base';
 import { useImageUri } from '@/hooks/photos/image-source';
 import { useOnDemand } from '@/hooks/photos/on-demand';
+import { useIsCramped } from '@/hooks/text-scale';
 import { cropAround } from '@/services/photos/strokes';
-import { radius, themedStyles } from '@/theme';
+import { radius, themedStyles, type Tone } from '@/theme';
 import type { MarksProps } from './Marks';
 
 /** An image that is on the phone already, so it needs no second copy on disk. */
@@ -68,13 +69,35 @@ export function RowThumbnail({
   );
 }
 
+interface RowPictureProps {
+  record: { thumbnailUrl: string | null; thumbnailMarks?: Marked };
+  icon: IconName;
+  tone?: Tone;
+}
+
+/** A record's first photo, or an icon in the same room, so that a list's titles line up. */
+export function RowPicture({ record, icon, tone }: RowPictureProps): ReactNode {
+  const [styles, isCramped] = [useStyles(), useIsCramped()];
+  const { thumbnailUrl, thumbnailMarks } = record;
+  if (thumbnailUrl) return <RowThumbnail url={thumbnailUrl} marked={thumbnailMarks} />;
+  if (isCramped) return null;
+  return (
+    <Box style={styles.icon}>
+      <IconCircle name={icon} tone={tone} />
+    </Box>
+  );
+}
+
+const THUMBNAIL_SIZE = 56;
+
 const useStyles = themedStyles((palette) => ({
+  icon: { alignItems: 'center', width: THUMBNAIL_SIZE },
   thumbnail: {
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',
-    width: 56,
-    height: 56,
+    width: THUMBNAIL_SIZE,
+    height: THUMBNAIL_SIZE,
     borderRadius: radius.sm,
     backgroundColor: palette.well,
   },

@@ -8,7 +8,7 @@ import {
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge, DeliveryBadge, IconRow, Label, Row, type IconName } from '@/components/base';
-import { RowThumbnail } from '@/components/photos/Picture';
+import { RowPicture } from '@/components/photos/Picture';
 import { useFormats, useToday } from '@/hooks/formats';
 import { useAppNavigation } from '@/hooks/navigation';
 import { useAccount } from '@/hooks/workspace';
@@ -64,10 +64,12 @@ export const RepairRow = memo(function RepairRow({ item, onOpen }: RepairRowProp
   const navigation = useAppNavigation();
   return (
     <IconRow
-      icon={categoryIcons[item.category]}
-      tone={item.urgency === 'urgent' && isOpenRepair(item.status) ? 'danger' : 'primary'}
       leading={
-        item.thumbnailUrl && <RowThumbnail url={item.thumbnailUrl} marked={item.thumbnailMarks} />
+        <RowPicture
+          record={item}
+          icon={categoryIcons[item.category]}
+          tone={item.urgency === 'urgent' && isOpenRepair(item.status) ? 'danger' : 'primary'}
+        />
       }
       title={item.description}
       subtitle={dotted(item.number > 0 && `#${item.number}`, placeName(item), item.assigneeName)}

@@ -2,7 +2,7 @@ import { problemCountOf, type ReportKind } from '@genba/contract';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge, DeliveryBadge, IconRow, Row, type IconName } from '@/components/base';
-import { RowThumbnail } from '@/components/photos/Picture';
+import { RowPicture } from '@/components/photos/Picture';
 import { useFormats } from '@/hooks/formats';
 import { useAppNavigation } from '@/hooks/navigation';
 import type { Shown } from '@/services/cache/overlay';
@@ -23,10 +23,7 @@ export const ReportRow = memo(function ReportRow({ item, atBuilding }: ReportRow
   const visit = dotted(t(`terms.reportKind.${item.kind}`), format.day(item.date));
   return (
     <IconRow
-      icon={reportIcons[item.kind]}
-      leading={
-        item.thumbnailUrl && <RowThumbnail url={item.thumbnailUrl} marked={item.thumbnailMarks} />
-      }
+      leading={<RowPicture record={item} icon={reportIcons[item.kind]} />}
       title={atBuilding ? visit : item.propertyName}
       subtitle={dotted(!atBuilding && visit, item.authorName)}
       onPress={() => navigation.push('Report', { id: item.id })}
