@@ -20,7 +20,7 @@ test('the app shows the stand-in’s memory:// photos, and obeys its 401', async
     const phone = await newPhone({}, server.url);
     await phone.signIn({ code: 'demo' }, 'sato', password);
     await phone.open(`repairs/${repair.id}`);
-    const picture = phone.page.locator('img').filter({ visible: true }).last();
+    const picture = phone.page.locator('img').filter({ visible: true }).first();
     await expect.poll(() => picture.evaluate((image) => image.naturalWidth)).toBeGreaterThan(100);
 
     await anyone.put('/stand-in/fault', { status: 401 });

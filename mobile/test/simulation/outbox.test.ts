@@ -9,6 +9,7 @@ import { runSchedule } from './run-schedule';
 import { knownTraps, schedules } from './schedules';
 
 const numRuns = Number(process.env.GENBA_SCHEDULES ?? 50);
+const patienceMs = 60_000 + numRuns * 2000;
 const seed = Number(process.env.GENBA_SEED ?? 1);
 
 const sabotage = vi.hoisted(() => ({ noReceipts: false }));
@@ -23,7 +24,8 @@ vi.mock('../../../server/src/scope/create-once', async (original) => {
 });
 
 const world = await startWorld({ log: pino({ level: process.env.LOG_LEVEL ?? 'silent' }) });
-afterAll(() => world.stop());
+// A long run leaves tens of thousands of photos to remove.
+afterAll(() => world.stop(), patienceMs);
 const company = await world.addCompany();
 const sessions = await Promise.all(
   [company.sato, company.suzuki].map(async ({ token, get }) => ({
@@ -59,7 +61,7 @@ it(
       includeErrorInReport: true,
       endOnFailure: !process.env.GENBA_SHRINK,
     }),
-  60_000 + numRuns * 2000,
+  patienceMs,
 );
 
 it('catches a server that does not recognise a repeated create', async () => {
