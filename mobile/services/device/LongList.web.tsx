@@ -111,7 +111,8 @@ export function LongList<Item extends { id: string }>(props: LongListProps<Item>
         <div className="spacer" style={{ height: after }} />
       </div>
       {items.length === 0 && empty}
-      {footer}
+      {/* Out of sight, a spinner would keep the page busy all the same. */}
+      {after === 0 && footer}
     </div>
   );
   return refreshControl ? cloneElement(refreshControl, {}, list) : list;
