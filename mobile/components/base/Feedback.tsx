@@ -1,9 +1,10 @@
 import { useEffect, useId, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { createStore, useStore } from 'zustand';
+import { useIsCramped } from '@/hooks/text-scale';
 import { openQuestion, resumeToast, tapShield } from '@/services/feedback';
 import { CARD_SHADOW, radius, space, themedStyles } from '@/theme';
 import { Banner } from './Banner';
@@ -11,7 +12,7 @@ import { Button } from './Button';
 import { Card } from './Card';
 import { Label } from './Label';
 import { ModalLayer } from './ModalLayer';
-import { Row } from './Stack';
+import { Column, Row } from './Stack';
 import { Touchable } from './Touchable';
 
 function ToastCard({ text, failed }: { text?: string; failed?: boolean }): ReactNode {
@@ -54,30 +55,35 @@ function QuestionDialog(): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const question = useStore(openQuestion, (state) => state.current);
+  const isCramped = useIsCramped();
   if (!question) return null;
+  const Buttons = isCramped ? Column : Row;
   const { title, message, action, decline, destructive, answer } = question;
   return (
     <ModalLayer label={title} onClose={() => answer(false)}>
       <View style={styles.scrim}>
         <Card style={styles.dialog}>
-          <Label role="heading" aria-level={2} variant="heading">
-            {title}
-          </Label>
-          {message && <Label color="textSoft">{message}</Label>}
-          <Row>
+          <ScrollView contentContainerStyle={styles.words}>
+            {' '}
+            <Label role="heading" aria-level={2} variant="heading">
+              {title}
+            </Label>
+            {message && <Label color="textSoft">{message}</Label>}
+          </ScrollView>
+          <Buttons>
             <Button
-              grow
+              grow={!isCramped}
               variant="outline"
               label={decline ?? t('common.cancel')}
               onPress={() => answer(false)}
             />
             <Button
-              grow
+              grow={!isCramped}
               tone={destructive ? 'danger' : 'primary'}
               label={action}
               onPress={() => answer(true)}
             />
-          </Row>
+          </Buttons>
         </Card>
       </View>
     </ModalLayer>
@@ -123,7 +129,9 @@ const useStyles = themedStyles((palette) => ({
     padding: space.xxl,
     backgroundColor: palette.scrim,
   },
+  words: { gap: space.lg },
   dialog: {
+    flexShrink: 1,
     gap: space.lg,
     width: '100%',
     maxWidth: 420,
