@@ -15,7 +15,7 @@ async function screenPaths(api) {
     Properties: 'properties',
     Board: 'board',
     Schedule: 'schedule',
-    Week: 'schedule?view=week',
+    Month: 'schedule?view=month',
     ...Object.fromEntries(
       ['move-in', 'move-out', 'reports', 'repairs', 'meters', 'approvals'].map((list) => [
         `Work ${list}`,
