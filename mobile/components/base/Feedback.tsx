@@ -63,7 +63,7 @@ function QuestionDialog(): ReactNode {
     <ModalLayer label={title} onClose={() => answer(false)}>
       <View style={styles.scrim}>
         <Card style={styles.dialog}>
-          <ScrollView contentContainerStyle={styles.words}>
+          <ScrollView style={styles.scroller} contentContainerStyle={styles.words}>
             {' '}
             <Label role="heading" aria-level={2} variant="heading">
               {title}
@@ -129,6 +129,7 @@ const useStyles = themedStyles((palette) => ({
     padding: space.xxl,
     backgroundColor: palette.scrim,
   },
+  scroller: { flexGrow: 0 },
   words: { gap: space.lg },
   dialog: {
     flexShrink: 1,
