@@ -10,7 +10,7 @@ import {
 } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, useWindowDimensions } from 'react-native';
-import { Chip, ChoiceSheet, Page, Segmented, type SegmentedProps } from '@/components/base';
+import { Box, Chip, ChoiceSheet, Page, Segmented, type SegmentedProps } from '@/components/base';
 import { MoveInPanel, MoveOutPanel } from '@/components/cases/CasePanels';
 import { MeterPanel } from '@/components/meters/MeterPanel';
 import { OutboxCount } from '@/components/outbox/OutboxCount';
@@ -64,7 +64,13 @@ function ListChip({ label, options, value, onChange }: SegmentedProps<WorkListNa
   const chosen = options.find((option) => option.value === value);
   return (
     <>
-      <Chip icon="chevron-down" label={chosen?.label ?? label} onPress={() => setChoosing(true)} />
+      <Box style={{ maxWidth: '58%' }}>
+        <Chip
+          icon="chevron-down"
+          label={chosen?.label ?? label}
+          onPress={() => setChoosing(true)}
+        />
+      </Box>
       {choosing && (
         <ChoiceSheet
           title={label}

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useGoBack } from '@/hooks/navigation';
 import { useIsCramped } from '@/hooks/text-scale';
 import { hideFailure } from '@/services/feedback';
-import { PAGE_WIDTH, space, themedStyles, TOUCH_SIZE } from '@/theme';
+import { PAGE_WIDTH, radius, space, themedStyles, TOUCH_SIZE } from '@/theme';
 import { widthOf } from '@/utils/formats';
 import { IconButton } from './Button';
 import { Card } from './Card';
@@ -54,11 +54,16 @@ export function PageFooter({ children }: { children: ReactNode }): ReactNode {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const inTab = use(InTab);
-  // A bar would end with the page's column, short of a tablet's edges.
-  const isBar = useWindowDimensions().width <= PAGE_WIDTH && !inTab;
+  // On a tablet the bar ends with the page's column, so it takes a card's corners.
+  const isWide = useWindowDimensions().width > PAGE_WIDTH;
   return (
     <Box
-      style={[styles.footer, isBar && styles.bar, !inTab && { paddingBottom: space.md + bottom }]}
+      style={[
+        styles.footer,
+        !inTab && styles.bar,
+        isWide && styles.rounded,
+        !inTab && { paddingBottom: space.md + bottom },
+      ]}
     >
       <Row>{children}</Row>
     </Box>
@@ -156,6 +161,7 @@ const useStyles = themedStyles((palette) => ({
     paddingTop: space.sm,
   },
   footer: { paddingHorizontal: space.lg, paddingVertical: space.sm },
+  rounded: { borderTopLeftRadius: radius.md, borderTopRightRadius: radius.md },
   bar: {
     paddingTop: space.md,
     borderTopWidth: 1,
