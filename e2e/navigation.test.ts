@@ -40,6 +40,43 @@ test('a long list draws only what is near the view, and keeps its place while co
   await expect(phone.button('棟1 P')).toBeInViewport();
 });
 
+test('a page that did not come is offered again, and another filter starts at the top', async ({
+  phone,
+  company,
+}) => {
+  for (let at = 0; at < 55; at++)
+    await company.suzuki.create('/posts', { body: `連絡${at}。`, mentions: [] });
+  await phone.signIn(company);
+  await phone.openTab('Board');
+  await phone.choose('Open');
+  await phone.page.route(/cursor=.*done=|done=.*cursor=/, (route) => route.abort(), { times: 1 });
+  await phone.button('連絡54。').hover();
+  await phone.page.mouse.wheel(0, 100_000);
+  await phone.button('Retry').nth(1).click();
+  await expect(phone.button('連絡4。')).toBeVisible();
+
+  await phone.choose('All');
+  await expect(phone.button('連絡54。')).toBeInViewport();
+});
+
+test('a second Back in the browser does not drop what a sheet holds', async ({
+  phone,
+  company,
+}) => {
+  const { id: propertyId } = await company.addProperty();
+  const leak = { propertyId, category: 'water', urgency: 'low', description: '水漏れ' };
+  await company.sato.create('/repairs', leak);
+  await phone.signIn(company);
+  await phone.openTab('Work');
+  await phone.tap('水漏れ');
+  await phone.tap('Edit details');
+  await phone.field('Contractor').fill('練馬水道');
+  // A script's Back cannot be held back, and neither can a user's second one.
+  await phone.page.evaluate(() => history.back());
+  await phone.role('dialog', /Leave/).getByRole('button', { name: 'Cancel' }).click();
+  await expect(phone.field('Contractor')).toHaveValue('練馬水道');
+});
+
 test('a sheet steps aside for the screen that a notification opens', async ({ phone, company }) => {
   await phone.signIn(company);
   await phone.openTab('Work');

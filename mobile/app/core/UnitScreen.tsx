@@ -9,6 +9,7 @@ import { RepairRow } from '@/components/repairs/RepairRow';
 import type { ScreenProps } from '@/hooks/navigation';
 import { useFormats } from '@/hooks/formats';
 import { useUnit } from '@/hooks/properties/unit';
+import { placeName } from '@/utils/formats';
 
 export function UnitScreen({ route, navigation }: ScreenProps<'Unit'>): ReactNode {
   const format = useFormats();
@@ -43,7 +44,7 @@ export function UnitScreen({ route, navigation }: ScreenProps<'Unit'>): ReactNod
     <Page
       body="refresh"
       title={unit ? format.unit(unit.number) : t('common.unit')}
-      subtitle={loaded.data?.property.name}
+      subtitle={loaded.data && placeName({ propertyName: loaded.data.property.name })}
       footer={unit && actions}
     >
       <Loaded from={loaded}>

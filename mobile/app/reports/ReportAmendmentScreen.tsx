@@ -8,6 +8,7 @@ import { VoidedBanner } from '@/components/reports/ReportActions';
 import { useRecord } from '@/hooks/data/records';
 import type { ScreenProps } from '@/hooks/navigation';
 import { useAmendmentForm } from '@/hooks/reports/amendment-form';
+import { placeName } from '@/utils/formats';
 
 function Amendment({ report }: { report: Report }): ReactNode {
   const { t } = useTranslation();
@@ -17,7 +18,7 @@ function Amendment({ report }: { report: Report }): ReactNode {
     <FormPage
       state={state}
       title={t('reports.amendTitle')}
-      subtitle={report.propertyName}
+      subtitle={placeName(report)}
       submitLabel={t('common.save')}
     >
       <VoidedBanner report={report} />

@@ -23,6 +23,7 @@ import { useIsCramped, useTextScale } from '@/hooks/text-scale';
 import { Scene } from '@/services/device/elements';
 import { whenIdle } from '@/utils/idle';
 import { workLists, type TabParams, type WorkListName, type WorkListScope } from '@/utils/routes';
+import { placeName } from '@/utils/formats';
 
 const panels: Record<WorkListName, ComponentType<WorkListScope>> = {
   'move-in': MoveInPanel,
@@ -126,7 +127,11 @@ export function WorkListScreen({ route }: ScreenProps<'WorkList'>): ReactNode {
   const Panel = panels[known(list)];
   const property = usePropertyIndex().data?.byId.get(scope.propertyId ?? '');
   return (
-    <Page body="list" title={t(`common.workLists.${known(list)}`)} subtitle={property?.name}>
+    <Page
+      body="list"
+      title={t(`common.workLists.${known(list)}`)}
+      subtitle={property && placeName({ propertyName: property.name })}
+    >
       <Panel {...scope} />
     </Page>
   );

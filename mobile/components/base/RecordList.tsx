@@ -1,10 +1,12 @@
 import { memo, type ComponentType, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Loadable } from '@/hooks/data/cached';
 import type { PagedList } from '@/hooks/data/records';
-import { useOnline } from '@/hooks/workspace';
 import { LongList } from '@/services/device/LongList';
+import { describeFailure } from '@/services/feedback';
 import { space } from '@/theme';
+import { Banner } from './Banner';
 import { Card } from './Card';
 import { useBottomClearance } from './Page';
 import { useRefreshControl } from './Refreshable';
@@ -12,13 +14,13 @@ import { Awaiting, EmptyState, RefreshFailure, Spinner, type EmptyStateProps } f
 import { Box } from './Stack';
 
 interface RecordListProps<Item> {
-  list: Loadable<Item[]> & Partial<Pick<PagedList<Item>, 'hasMore' | 'loadMore'>>;
+  list: Loadable<Item[]> & Partial<PagedList<Item>>;
   /** One row, which the list puts on a card. It is drawn again only when its item changes. */
   Row: ComponentType<{ item: Item }>;
   empty: EmptyStateProps;
   /** Scrolls with the rows. */
   header?: ReactNode;
-  /** The list goes back to its top when this changes, as for a new search. */
+  /** The list goes back to its top when this changes, as it does for a paged list's filter. */
   subject?: string;
   /** Runs with pull to refresh. */
   onRefresh?: () => Promise<unknown>;
@@ -38,10 +40,22 @@ function onCard<Item>(Row: ComponentType<{ item: Item }>): ComponentType<{ item:
   return cards.get(Row) as typeof Row;
 }
 
+function NextPage({ moreError, loadMore }: Partial<PagedList<unknown>>): ReactNode {
+  const { t } = useTranslation();
+  if (!moreError) return <Spinner />;
+  return (
+    <Box style={styles.row}>
+      <Banner
+        text={describeFailure(moreError)}
+        action={loadMore && { label: t('common.retry'), onPress: loadMore }}
+      />
+    </Box>
+  );
+}
+
 /** A list of cards with its loading, empty, error and refresh states. It goes in a `Page list`. */
 export function RecordList<Item extends { id: string }>(props: RecordListProps<Item>): ReactNode {
-  const { list, Row, empty, header, subject, onRefresh } = props;
-  const online = useOnline();
+  const { list, Row, empty, header, subject = list.subject, onRefresh } = props;
   const paddingBottom = space.md + useBottomClearance();
   return (
     <LongList
@@ -57,7 +71,7 @@ export function RecordList<Item extends { id: string }>(props: RecordListProps<I
         </Box>
       }
       empty={list.data ? <EmptyState {...empty} /> : <Awaiting {...list} />}
-      footer={<Box style={{ paddingBottom }}>{list.hasMore && online && <Spinner />}</Box>}
+      footer={<Box style={{ paddingBottom }}>{list.hasMore && <NextPage {...list} />}</Box>}
     />
   );
 }

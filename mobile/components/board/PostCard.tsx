@@ -6,6 +6,7 @@ import { useMemberNames } from '@/hooks/board/members';
 import { usePostActions } from '@/hooks/board/post';
 import { useFormats } from '@/hooks/formats';
 import { useAppNavigation } from '@/hooks/navigation';
+import { placeName } from '@/utils/formats';
 import { Reactions } from './Reactions';
 
 export function PostCard({ post }: { post: Post }): ReactNode {
@@ -32,7 +33,7 @@ export function PostCard({ post }: { post: Post }): ReactNode {
         <IconRow
           icon={unitId ? 'key' : 'business'}
           tone="neutral"
-          title={post.propertyName ?? ''}
+          title={placeName({ propertyName: post.propertyName })}
           subtitle={post.unitNumber && format.unit(post.unitNumber)}
           onPress={() =>
             unitId

@@ -5,7 +5,7 @@ import { Chip, EmptyState, IconRow, Loaded, SearchBox, Sheet } from '@/component
 import { usePropertyIndex } from '@/hooks/data/directory';
 import { useOfferedProperties, type OfferedProperties } from '@/hooks/forms/offered-properties';
 import { LongList } from '@/services/device/LongList';
-import { dotted } from '@/utils/formats';
+import { dotted, placeName } from '@/utils/formats';
 import { Distance } from './Distance';
 
 interface Offering extends Pick<OfferedProperties, 'position' | 'recentIds'> {
@@ -23,7 +23,7 @@ function Offer({ item: property }: { item: Property }): ReactNode {
     <IconRow
       icon={isRecent ? 'time-outline' : 'business'}
       tone="neutral"
-      title={property.name}
+      title={placeName({ propertyName: property.name })}
       subtitle={dotted(isRecent && t('places.recent'), property.code, property.address)}
       trailing={metres === null ? undefined : <Distance metres={metres} />}
       onPress={() => onChoose(property.id)}

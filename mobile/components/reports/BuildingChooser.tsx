@@ -7,6 +7,7 @@ import { usePropertyIndex } from '@/hooks/data/directory';
 import { nearestFirst, usePosition } from '@/hooks/forms/places';
 import { useAppNavigation } from '@/hooks/navigation';
 import type { PositionResult } from '@/services/device/position';
+import { placeName } from '@/utils/formats';
 import { DraftRows } from './DraftRows';
 
 const OFFERED = 5;
@@ -65,7 +66,7 @@ export function BuildingChooser({ kind }: { kind: ReportKind }): ReactNode {
                   <IconRow
                     key={property.id}
                     icon="business"
-                    title={property.name}
+                    title={placeName({ propertyName: property.name })}
                     subtitle={property.address}
                     trailing={metres === null ? undefined : <Distance metres={metres} />}
                     onPress={() => choose(property)}

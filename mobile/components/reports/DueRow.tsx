@@ -7,6 +7,7 @@ import { useFormats } from '@/hooks/formats';
 import { useAppNavigation } from '@/hooks/navigation';
 import type { DueVisit } from '@/hooks/reports/due-visits';
 import type { Tone } from '@/theme';
+import { placeName } from '@/utils/formats';
 import { reportIcons } from './ReportRow';
 
 const tones: Record<VisitStanding['state'], Tone> = {
@@ -28,7 +29,7 @@ export const DueRow = memo(function DueRow({ item }: { item: DueVisit }): ReactN
     <IconRow
       icon={reportIcons[kind]}
       tone={tones[standing.state]}
-      title={property.name}
+      title={placeName({ propertyName: property.name })}
       subtitle={lastDay && t('reports.lastVisit', { day: format.day(lastDay) })}
       trailing={metres === null ? undefined : <Distance metres={metres} />}
       onPress={() => navigation.navigate('ReportForm', { propertyId: property.id, kind })}

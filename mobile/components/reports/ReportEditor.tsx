@@ -12,6 +12,7 @@ import { useReportForm, type ReportForm } from '@/hooks/reports/report-form';
 import { answeredCountOf, allPhotosOf, type ReportValues } from '@/hooks/reports/report-values';
 import { useIsCramped } from '@/hooks/text-scale';
 import type { OutboxEntry } from '@/services/outbox/entries';
+import { placeName } from '@/utils/formats';
 import { ItemCard } from './ItemCard';
 import { LastTime } from './LastTime';
 import { VisitCard } from './VisitCard';
@@ -77,7 +78,7 @@ export function ReportEditor({ start, corrected }: ReportEditorProps): ReactNode
     <FormPage
       state={state}
       title={t(`reports.title.${opened.kind}`)}
-      subtitle={property?.name}
+      subtitle={property && placeName({ propertyName: property.name })}
       accessories={<Progress state={state} />}
       submitLabel={t('reports.submit')}
       secondary={<RestOkButton state={state} />}

@@ -6,7 +6,7 @@ import { RowPicture } from '@/components/photos/Picture';
 import { useFormats } from '@/hooks/formats';
 import { useAppNavigation } from '@/hooks/navigation';
 import type { Shown } from '@/services/cache/overlay';
-import { dotted } from '@/utils/formats';
+import { dotted, placeName } from '@/utils/formats';
 
 export const reportIcons: Record<ReportKind, IconName> = { patrol: 'walk', cleaning: 'sparkles' };
 
@@ -24,7 +24,7 @@ export const ReportRow = memo(function ReportRow({ item, atBuilding }: ReportRow
   return (
     <IconRow
       leading={<RowPicture record={item} icon={reportIcons[item.kind]} />}
-      title={atBuilding ? visit : item.propertyName}
+      title={atBuilding ? visit : placeName(item)}
       subtitle={dotted(!atBuilding && visit, item.authorName)}
       onPress={() => navigation.push('Report', { id: item.id })}
     >

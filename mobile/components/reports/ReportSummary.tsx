@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge, Card, IconRow, Label, Row } from '@/components/base';
 import { useAppNavigation } from '@/hooks/navigation';
+import { placeName } from '@/utils/formats';
 
 export function ReportSummary({ report }: { report: Report }): ReactNode {
   const { t } = useTranslation();
@@ -11,7 +12,7 @@ export function ReportSummary({ report }: { report: Report }): ReactNode {
     <Card snug>
       <IconRow
         icon="business"
-        title={report.propertyName}
+        title={placeName(report)}
         onPress={() => navigation.push('Property', { id: report.propertyId })}
       >
         <Row wrap gap="xs" role="group" aria-label={t('reports.author')}>

@@ -1,6 +1,6 @@
 import type { FilterOf, Page, RecordOf, Resource } from '@genba/contract';
 import { hashKey } from '@tanstack/react-query';
-import { useMemo, useRef } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { useWorkspace } from '@/hooks/workspace';
 import type { Source } from '@/services/cache/cache';
 import type { Shown } from '@/services/cache/overlay';
@@ -37,6 +37,10 @@ export function useAllRecords<Name extends Resource>(
 export interface PagedList<Item> extends Loadable<Item[]> {
   hasMore: boolean;
   loadMore: () => void;
+  /** Why the next page did not come. */
+  moreError: unknown;
+  /** Changes with the filter. */
+  subject: string;
 }
 
 /** A list that grows as it is scrolled. */
@@ -49,6 +53,7 @@ export function usePagedRecords<Name extends Resource>(
   const source = pagedSource(resource, filter);
   const { nextCursor, ...list } = useListSource(source, resource, filter, enabled);
   const requested = useRef<string | null>(null);
+  const [failed, setFailed] = useState<{ cursor: string; error: unknown }>();
 
   async function appendPage(cursor: string): Promise<void> {
     const page = await fetchPage(api, resource, { ...filter, cursor });
@@ -62,12 +67,19 @@ export function usePagedRecords<Name extends Resource>(
   function loadMore(): void {
     if (!nextCursor || requested.current === nextCursor) return;
     requested.current = nextCursor;
+    setFailed(undefined);
     appendPage(nextCursor)
-      .catch(() => {})
+      .catch((error: unknown) => setFailed({ cursor: nextCursor, error }))
       .finally(() => (requested.current = null));
   }
 
-  return { ...list, hasMore: nextCursor !== null, loadMore };
+  return {
+    ...list,
+    hasMore: nextCursor !== null,
+    loadMore,
+    moreError: failed?.cursor === nextCursor ? failed.error : undefined,
+    subject: hashKey([filter]),
+  };
 }
 
 /** One record, whether it is pending, fetched, or only known from a list. */

@@ -1,6 +1,7 @@
 import { markupInput, type Mark } from '@genba/contract';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useAskBeforeLeaving } from '@/hooks/forms/leaving';
 import { useWorkspace } from '@/hooks/workspace';
 import type { Shown } from '@/services/cache/overlay';
 import { confirmLeaving, describeFault, showFailure } from '@/services/feedback';
@@ -27,6 +28,9 @@ export function useMarkupSession(editing: PhotoEditing | undefined): MarkupSessi
   const [marks, setMarks] = useState<Mark[]>([]);
   const [caption, setCaption] = useState('');
   const [saving, setSaving] = useState(false);
+  const isEdited =
+    original !== null && (marks !== original.marks || caption !== (original.caption ?? ''));
+  useAskBeforeLeaving(isEdited);
 
   // Once a photo has set out, its mark-up could not be saved until it had arrived.
   useEffect(() => {
@@ -43,8 +47,7 @@ export function useMarkupSession(editing: PhotoEditing | undefined): MarkupSessi
   }
 
   async function cancel(): Promise<void> {
-    const untouched = marks === original?.marks && caption === (original.caption ?? '');
-    if (untouched || (await confirmLeaving())) setOriginal(null);
+    if (!isEdited || (await confirmLeaving())) setOriginal(null);
   }
 
   return {

@@ -9,6 +9,7 @@ import { useState } from 'react';
 import { useForm, type Control } from 'react-hook-form';
 import type { z } from 'zod';
 import { useOnlineAction } from '@/hooks/data/online-action';
+import { useAskBeforeLeaving } from '@/hooks/forms/leaving';
 import { confirmLeaving } from '@/services/feedback';
 
 export interface RepairChanges {
@@ -54,6 +55,7 @@ export function useRepairDetailsForm(repair: Repair, onDone: () => void): Repair
     resolver: zodResolver(repairChangeInput),
     defaultValues: opened,
   });
+  useAskBeforeLeaving(isDirty);
   // Once told of a conflict, the user may save again over the version that has now arrived.
   if (refused && repair.version !== seenVersion) {
     setSeenVersion(repair.version);
