@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { fileURLToPath } from 'node:url';
 import { defineConfig } from 'vitest/config';
 import { findPostgres } from './server/test/support/postgres.ts';
@@ -12,6 +13,8 @@ const server = { ...patience, include: ['server/test/**/*.test.ts'], isolate: fa
 export default defineConfig({
   test: {
     globalSetup: 'server/test/support/build-setup.ts',
+    // Two cores would get one worker, and these tests often wait.
+    maxWorkers: Math.max(3, availableParallelism() - 1),
     projects: [
       { test: { name: 'units', include: ['{contract,server}/src/**/*.test.ts'] } },
       { test: { name: 'sqlite', ...server } },

@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const projectFor = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
@@ -26,4 +28,9 @@ const projectFor = (platform) => ({
   ],
 });
 
-module.exports = { projects: ['ios', 'android'].map(projectFor), testTimeout: 60_000 };
+module.exports = {
+  projects: ['ios', 'android'].map(projectFor),
+  testTimeout: 60_000,
+  // Two cores would get one worker.
+  maxWorkers: Math.max(2, availableParallelism() - 1),
+};
