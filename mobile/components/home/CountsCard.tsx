@@ -2,7 +2,7 @@ import type { Home } from '@genba/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Badge, Box, Card, Label, Touchable } from '@/components/base';
+import { Badge, Card, Label, Touchable } from '@/components/base';
 import { useFormats } from '@/hooks/formats';
 import { useHomeCounts } from '@/hooks/home/counts';
 import { useAppNavigation } from '@/hooks/navigation';
@@ -31,7 +31,7 @@ function Count({ label, total, onPress, children }: CountProps): ReactNode {
       <Label variant="detail" centered>
         {label}
       </Label>
-      <Box>{children}</Box>
+      {children}
     </Touchable>
   );
 }
