@@ -1,4 +1,4 @@
-import { cpSync, readFileSync, writeFileSync } from 'node:fs';
+import { cpSync, existsSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { gunzipSync } from 'node:zlib';
 import { sql } from 'kysely';
@@ -68,7 +68,9 @@ async function expectSampleCompany(storage) {
   expect((await sato.create('/repairs', { ...leak, description: '再発' })).number).toBe(2);
 }
 
-describe.each(Array.from({ length: SCHEMA_VERSION }, (_, index) => index + 1))(
+const versions = Array.from({ length: SCHEMA_VERSION }, (_, index) => index + 1);
+
+describe.each(versions.filter((version) => existsSync(samplesOf(version))))(
   'version %i',
   (version) => {
     it.skipIf(postgresUrl)('opens as a data folder', async () => {

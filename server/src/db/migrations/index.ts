@@ -6,10 +6,12 @@ import { storePlannerHints } from './planner-hints';
 import { coreSchema } from './v1/core';
 import { importSchema } from './v1/imports';
 import { webhookSchema } from './v1/webhooks';
+import { version2 } from './v2';
 
 /** One entry per format version. A released entry never changes. */
 const versions: Record<string, string[]> = {
   '0001': [...coreSchema, ...importSchema, ...webhookSchema],
+  '0002': version2,
 };
 
 export const SCHEMA_VERSION = Object.keys(versions).length;
