@@ -8,6 +8,7 @@ export * from './fields';
 export * from './history';
 export * from './home';
 export * from './limits';
+export * from './merge';
 export * from './meters';
 export * from './notifications';
 export * from './photos';
