@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
 import { describe, expect, it } from 'vitest';
-import { importKinds } from '../src/back-office/imports/kinds';
+import { importKinds } from '../src/back-office/kinds';
 import { runImport } from '../src/back-office/imports/run';
 import { furnishedCompany } from './support/furnished';
 import { sendCall, validCall, Verbatim, withValue, worldWithRoutes } from './support/route-table';

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { blankFile } from '../src/back-office/exports/export';
-import { importKinds } from '../src/back-office/imports/kinds';
+import { importKinds } from '../src/back-office/kinds';
 import { seedDemo } from '../src/demo';
 import { openOffice } from '../src/features/accounts/companies';
 import { companyWithRooms, filesOf } from './support/files';

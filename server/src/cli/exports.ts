@@ -8,7 +8,7 @@ import {
   formats,
   type Format,
 } from '../back-office/exports/export';
-import { exportKinds, importKinds } from '../back-office/imports/kinds';
+import { exportKinds, importKinds } from '../back-office/kinds';
 import { parseInput } from '../validation';
 import { companyCommand, withOffice, type CompanyOption } from './context';
 import { userLanguage } from './imports';

@@ -1,6 +1,6 @@
 import { id, limits, photoInput, problemSchema, problemStatuses } from '@genba/contract';
 import { z } from 'zod';
-import { exportKinds, importKinds } from '../back-office/imports/kinds';
+import { exportKinds, importKinds } from '../back-office/kinds';
 
 /** The part of an OpenAPI operation that is completed here. */
 interface Operation {

@@ -9,8 +9,8 @@ import { selectReports, toReport } from '../../features/reports/queries';
 import { todayOf, type Reader } from '../../scope/scope';
 import { exportFile, fileOfEntries } from '../exports/export';
 import { filesOfPhoto, listOfficePhotos } from '../exports/photo-files';
-import { exportKinds, kindNamed } from '../imports/kinds';
-import { firstOf } from '../imports/kinds/kind';
+import { exportKinds, kindNamed } from '../kinds';
+import { firstOf } from '../kinds/kind';
 import { replaceFile } from './folders';
 
 /** Photos and PDFs are kept current this far back. Older files stay, and are the office's to tidy. */

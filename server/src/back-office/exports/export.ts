@@ -3,17 +3,11 @@ import Papa from 'papaparse';
 import { z } from 'zod';
 import { invalidField } from '../../refusal';
 import type { Reader } from '../../scope/scope';
-import type { Locale } from '../imports/cells/cell';
-import { guardFormula } from '../imports/cells/formulas';
-import { visibleText } from '../imports/cells/text';
-import { exportKinds, importKinds, kindNamed } from '../imports/kinds';
-import {
-  firstOf,
-  type AnyEntry,
-  type Entry,
-  type Field,
-  type Listing,
-} from '../imports/kinds/kind';
+import type { Locale } from '../cells/cell';
+import { guardFormula } from '../cells/formulas';
+import { visibleText } from '../cells/text';
+import { exportKinds, importKinds, kindNamed } from '../kinds';
+import { firstOf, type AnyEntry, type Entry, type Field, type Listing } from '../kinds/kind';
 
 export const formats = ['csv', 'xlsx'] as const;
 export type Format = (typeof formats)[number];

@@ -1,7 +1,7 @@
 import { photoZipOptions } from '@genba/contract';
 import type { Routes } from '../../http/api';
 import { sendFile } from '../../http/send-file';
-import { exportKinds, kindNamed } from '../imports/kinds';
+import { exportKinds, kindNamed } from '../kinds';
 import { kindParams } from '../imports/routes';
 import { runJob } from '../jobs';
 import { exportOptions, mimeTypes } from './export';

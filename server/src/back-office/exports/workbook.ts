@@ -1,6 +1,6 @@
 import writeXlsxFile, { type Cell } from 'write-excel-file/node';
-import { guardFormula } from '../imports/cells/formulas';
-import type { Field } from '../imports/kinds/kind';
+import { guardFormula } from '../cells/formulas';
+import type { Field } from '../kinds/kind';
 import type { Grid } from './export';
 
 const TEXT = '@';

@@ -3,7 +3,7 @@ import type { Page, PageQuery } from '@genba/contract';
 import { z } from 'zod';
 import { fetchPage } from '../../db/paging';
 import type { Reader, Write } from '../../scope/scope';
-import { visibleText } from './cells/text';
+import { visibleText } from '../cells/text';
 import type { Summary } from './summary';
 
 export const logEntrySchema = z.object({

@@ -1,14 +1,14 @@
 import { limits } from '@genba/contract';
 import type { Reader } from '../../scope/scope';
-import { shownCell } from './cells/cell';
+import { shownCell } from '../cells/cell';
 import { readSheets } from './files';
 import { PastLimit } from './files/sheet';
-import { checkGuesses, findTable, ignoredColumns, settleColumns } from './headers';
-import { importKinds, kindNamed } from './kinds';
-import { readMapping, savedMappings } from './mapping';
-import { fileMessages } from './messages';
-import type { ReadFile } from './plan';
-import { readRows, type Row } from './rows';
+import { checkGuesses, findTable, ignoredColumns, settleColumns } from './tidy/headers';
+import { importKinds, kindNamed } from '../kinds';
+import { readMapping, savedMappings } from './tidy/mapping';
+import { fileMessages } from '../messages';
+import type { ReadFile } from './plan/plan';
+import { readRows, type Row } from './rows/rows';
 import type { ImportRequest, OnProgress } from './run';
 import type { Findings, Spot } from './summary';
 

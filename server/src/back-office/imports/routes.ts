@@ -6,9 +6,9 @@ import type { Routes } from '../../http/api';
 import { readUpload } from '../../http/uploads';
 import { parseInput } from '../../validation';
 import { runJob } from '../jobs';
-import { importKinds, kindNamed } from './kinds';
+import { importKinds, kindNamed } from '../kinds';
 import { listImports, logEntrySchema } from './log';
-import { languageOf } from './messages';
+import { languageOf } from '../messages';
 import type { ImportRequest } from './run';
 import { describeFailure, summarySchema } from './summary';
 

@@ -5,12 +5,12 @@ import { Refusal } from '../../refusal';
 import type { Reader, Scope, Write } from '../../scope/scope';
 import type { Input } from './files';
 import { PastLimit } from './files/sheet';
-import type { Kind } from './kinds/kind';
+import type { Kind } from '../kinds/kind';
 import { logImport, type Origin } from './log';
-import { saveMapping } from './mapping';
-import { Unreadable, type Wording } from './messages';
-import { notifyOfImport } from './notices';
-import { planImport, type Plan, type ReadFile } from './plan';
+import { saveMapping } from './tidy/mapping';
+import { Unreadable, type Wording } from '../messages';
+import { notifyOfImport } from './apply/notices';
+import { planImport, type Plan, type ReadFile } from './plan/plan';
 import { readFile } from './read-file';
 import { Findings, type Summary } from './summary';
 

@@ -1,6 +1,6 @@
 import { excerpt, type Language } from '@genba/contract';
 import { z } from 'zod';
-import { rowMessages, type Wording } from './messages';
+import { rowMessages, type Wording } from '../messages';
 
 /** `row` is the number that a spreadsheet shows. A fault of the whole file has none. */
 const findingSchema = z.object({

@@ -1,4 +1,4 @@
-import { isBlank } from '../cells/cell';
+import { isBlank } from '../../cells/cell';
 import type { SheetRow } from './sheet';
 
 // Excel shows two things that the reader leaves out: a number's leading zeros, and merged cells.

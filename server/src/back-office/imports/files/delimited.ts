@@ -1,7 +1,7 @@
 import Encoding from 'encoding-japanese';
 import Papa from 'papaparse';
-import { isBlank } from '../cells/cell';
-import { fileMessages, refuse, rowMessages } from '../messages';
+import { isBlank } from '../../cells/cell';
+import { fileMessages, refuse, rowMessages } from '../../messages';
 import { MOST_ROWS, PastLimit, type Sheet, type SheetRow } from './sheet';
 
 const SEPARATORS = [',', '\t', ';', '|'];

@@ -1,6 +1,6 @@
 import { createReadStream } from 'node:fs';
 import { limits } from '@genba/contract';
-import { fileMessages, refuse } from '../messages';
+import { fileMessages, refuse } from '../../messages';
 import { readDelimited } from './delimited';
 import { PastLimit, type Sheet } from './sheet';
 

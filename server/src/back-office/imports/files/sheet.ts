@@ -1,6 +1,6 @@
 import { limits } from '@genba/contract';
-import type { Cell } from '../cells/cell';
-import { Unreadable, type Wording } from '../messages';
+import type { Cell } from '../../cells/cell';
+import { Unreadable, type Wording } from '../../messages';
 
 /** With room for a title and the header. */
 export const MOST_ROWS = limits.importRows + 100;

@@ -4,8 +4,8 @@ import { finished } from 'node:stream/promises';
 import readXlsxFile from 'read-excel-file/node';
 import yauzl from 'yauzl';
 import yazl from 'yazl';
-import { isBlank, type Cell } from '../cells/cell';
-import { fileMessages, refuse, Unreadable } from '../messages';
+import { isBlank, type Cell } from '../../cells/cell';
+import { fileMessages, refuse, Unreadable } from '../../messages';
 import {
   columnNumber,
   fillMerged,

@@ -1,0 +1,42 @@
+import { isBlank, plainCell, shownCell, type Cell } from '../../cells/cell';
+import { text } from '../../cells/text';
+import type { SheetRow } from '../files/sheet';
+import type { Column } from './headers';
+import { rowMessages, type Wording } from '../../messages';
+
+const TOTAL =
+  /^[【[<＜(（]?(?:[合小総]\s*計|総合計|計|(?:sub|grand )?totals?|sum)[】\]>＞)）:：]?$/i;
+/** A group's total, such as "メゾン青葉 計". */
+const NAMED_TOTAL = /(?:[合小]計|\s計|物件計|\stotal)[】)）]?$/i;
+const FIGURE = /^[¥\\]?-?[\d,. ]+[万円戸室件棟名%]*$/;
+/** Matched in plain form, where ー is a dash. */
+const NOTE =
+  /^(?:[※*]|\(?注\d?[):.]|以上。?$|以下余白|(?:備考|件数|合計|notes?) ?:|(?:出力|作成|印刷)日|全? ?\d+ ?件$|\d+ ?(?:\/ ?\d+ ?)?(?:ペ-ジ|頁)$|page \d)/i;
+
+const isFilled = (cell: Cell | undefined): cell is NonNullable<Cell> => !isBlank(cell);
+
+/** Tells the rows that a printed list has besides its records, and gives the reason to skip one. */
+export function asideFinder(columns: Column[]): (row: SheetRow) => Wording | undefined {
+  const codeIndexes = columns
+    .filter(({ field }) => field.use === 'key' && field.type !== text)
+    .map(({ index }) => index);
+
+  return ({ cells }) => {
+    const first = cells.findIndex(isFilled);
+    const isAlone = cells.findLastIndex(isFilled) === first;
+    if (isAlone && NOTE.test(plainCell(cells[first] ?? null))) return rowMessages.noteSkipped;
+
+    // A record's own text may speak of totals, so the word counts only where no record can be meant.
+    const lacksCode = codeIndexes.some((index) => isBlank(cells[index]));
+    const label = cells.findIndex((cell, index) => {
+      const standsForCode = lacksCode || codeIndexes.includes(index);
+      if (typeof cell !== 'string' || !(standsForCode || index === first)) return false;
+      return TOTAL.test(shownCell(cell)) || (standsForCode && NAMED_TOTAL.test(shownCell(cell)));
+    });
+    if (label < 0) return undefined;
+    const figures = cells.slice(label + 1).filter(isFilled);
+    return figures.every((cell) => FIGURE.test(plainCell(cell)))
+      ? rowMessages.totalSkipped
+      : undefined;
+  };
+}

@@ -1,0 +1,69 @@
+import { storeRows } from '../../../db/store-rows';
+import { fromJson, toJson } from '../../../db/tables/columns';
+import type { Reader, Write } from '../../../scope/scope';
+import { foldWord } from '../../cells/text';
+import { fieldNames, type Kind } from '../../kinds/kind';
+import { fileMessages, refuse } from '../../messages';
+
+export interface Mapping {
+  /** By folded header. A null field is a column to ignore. */
+  headers: Map<string, { header: string; field: string | null; saved: boolean }>;
+  /** By field, then by folded word. */
+  words: Map<string, Map<string, string>>;
+}
+
+/**
+ * Reads entries such as `家賃等=rentYen`, `備考=` (ignore the column), `status:1=occupied`, and
+ * `満室=occupied` for whichever field has that choice. A later entry wins.
+ */
+export function readMapping(kind: Kind, saved: string[], given: string[]): Mapping {
+  const fields = fieldNames(kind, ({ use }) => use !== 'exported');
+  const fieldNamed = (name: string): string | undefined =>
+    fields.find((field) => foldWord(field) === foldWord(name));
+  const mapping: Mapping = { headers: new Map(), words: new Map() };
+  const teach = (field: string, word: string, value: string): void => {
+    const words = mapping.words.get(field) ?? new Map<string, string>();
+    mapping.words.set(field, words.set(foldWord(word), value));
+  };
+
+  for (const [index, entry] of [...saved, ...given].entries()) {
+    const [, theirs = '', ours = ''] = /^(.+)[=＝]([^=＝]*)$/s.exec(entry.trim()) ?? [];
+    const [, prefix = '', word = ''] = /^(\w+):(.+)$/s.exec(theirs) ?? [];
+    const taught = fieldNamed(prefix);
+    const field = fieldNamed(ours) ?? null;
+    const choosers = fields.filter((name) =>
+      kind.fields[name]?.type.choices?.includes(ours.trim()),
+    );
+    if (taught) teach(taught, word, ours);
+    else if (theirs && (field || ours === '')) {
+      mapping.headers.set(foldWord(theirs), { header: theirs, field, saved: index < saved.length });
+    } else if (choosers.length > 0) for (const name of choosers) teach(name, theirs, ours);
+    else refuse(fileMessages.badMapping(entry, fields));
+  }
+  return mapping;
+}
+
+/** The company's saved entries, by kind. */
+export async function savedMappings({ db }: Reader): Promise<Map<string, string[]>> {
+  const rows = await db
+    .selectFrom('importMappings')
+    .select(['id', 'entries'])
+    .orderBy('id')
+    .execute();
+  return new Map(rows.map(({ id, entries }) => [id, fromJson(entries)]));
+}
+
+export async function saveMapping(write: Write, kindName: string, given: string[]): Promise<void> {
+  const entries = [...((await savedMappings(write)).get(kindName) ?? []), ...given];
+  const latest = new Map(
+    entries.map((entry) => [foldWord(entry.replace(/[=＝][^=＝]*$/, '')), entry]),
+  );
+  await storeRows(write, 'importMappings', [kindName], (id) => ({
+    id,
+    entries: toJson([...latest.values()]),
+  }));
+}
+
+export async function clearMapping({ db }: Write, kindName: string): Promise<void> {
+  await db.deleteFrom('importMappings').where('id', '=', kindName).execute();
+}

@@ -1,0 +1,54 @@
+import { exportKinds } from '.';
+import type { Entry, Field, Listing, Use } from './kind';
+
+const uses: Record<Use, string> = {
+  key: 'identifies the row',
+  optionalKey: 'identifies the row; may be blank',
+  required: 'required',
+  optional: 'blank clears it',
+  kept: 'blank leaves it',
+  exported: 'exported only',
+};
+
+const INTRODUCTION = `# Import columns
+
+The columns of each kind of file. [Connecting a back office](back-office.md) has the rules that all kinds share.
+
+A column answers to its field's name and to the headers listed, in any case or width, with or without spaces and underscores. A header in brackets counts only when no other column names the field more clearly. "Required" holds for a new record: a file that only updates may leave the column out.
+
+This page is generated from the importer's declarations. After changing one, run \`npx vitest run --project units column-reference --update\`.`;
+
+function valuesOf({ type, initial, note, fixed }: Field): string {
+  const shown = initial ?? '';
+  const start =
+    shown !== '' &&
+    `Starts as \`${type.write?.(shown, { language: null, timeZone: 'UTC' }) ?? shown}\`.`;
+  return [`${type.description}.`, start, fixed && 'Cannot change once set.', note]
+    .filter(Boolean)
+    .join(' ');
+}
+
+function sectionOf(name: string, { titles, about, fields, datedBy }: Listing<Entry>): string {
+  const rows = Object.entries(fields).map(([own, field]) => {
+    const vague = field.vagueHeaders ? ` (${field.vagueHeaders})` : '';
+    const time = field.timeHeaders ? `. Its time may stand under ${field.timeHeaders}` : '';
+    const headers = (field.headers + vague + time).replaceAll('|', ', ');
+    return `| \`${own}\` | ${uses[field.use]} | ${valuesOf(field)} | ${headers} |`;
+  });
+  const dates = datedBy ? ` \`--from\` and \`--to\` select by ${datedBy}.` : '';
+  return [
+    `## ${name}\n`,
+    `${about}${dates} Also called ${titles.replaceAll('|', ', ')}.\n`,
+    '| Field | Use | Values | Headers |',
+    '| --- | --- | --- | --- |',
+    ...rows,
+  ].join('\n');
+}
+
+/** The text of docs/import-columns.md. */
+export function columnReference(): string {
+  return [
+    INTRODUCTION,
+    ...Object.entries(exportKinds).map(([name, kind]) => sectionOf(name, kind)),
+  ].join('\n\n');
+}

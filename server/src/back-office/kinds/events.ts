@@ -1,0 +1,140 @@
+import { addDays, dayAt, daysBetween, daysOfEvent, startOfDay } from '@genba/contract';
+import { storeRows } from '../../db/store-rows';
+import type { Reader } from '../../scope/scope';
+import { dayOrInstant, isDay } from '../cells/dates';
+import { code, flag, text } from '../cells/text';
+import { rowMessages, wording } from '../messages';
+import {
+  assignee,
+  assigneeColumns,
+  duringDays,
+  field,
+  namedByRows,
+  pick,
+  propertyCode,
+  propertyColumns,
+  propertyName,
+  type Loaded,
+} from './common';
+import { defineKind, type Draft, type Rule, type Selection } from './kind';
+
+function selectEntries(reader: Reader, selection: Selection) {
+  return reader.db
+    .selectFrom('events')
+    .leftJoin('properties', 'properties.id', 'events.propertyId')
+    .leftJoin('users', 'users.id', 'events.assigneeId')
+    .selectAll('events')
+    .select([...propertyColumns, ...assigneeColumns])
+    .where(duringDays(reader, 'start', selection))
+    .where(namedByRows('events', selection))
+    .orderBy('start')
+    .orderBy('events.id');
+}
+
+/** An all-day entry holds its first and last day, as a file does. */
+type EventEntry = Loaded<typeof selectEntries>;
+
+async function load(reader: Reader, selection: Selection): Promise<EventEntry[]> {
+  return (await selectEntries(reader, selection).execute()).map((event) => {
+    const days = event.allDay ? daysOfEvent(event, reader.company.timeZone) : undefined;
+    return {
+      ...event,
+      code: event.code ?? event.id,
+      ...(days && { start: days.from, end: days.to }),
+    };
+  });
+}
+
+const endsTooEarly = wording('must be after the start', '開始より後にしてください');
+
+function settleTimes({ before, after, given, error }: Draft<EventEntry>, timeZone: string): void {
+  if (!after.start) return;
+  if (given.allDay === undefined && after.start !== before?.start) {
+    after.allDay = isDay(after.start) && isDay(after.end ?? after.start) ? 1 : 0;
+  }
+  if (after.allDay) {
+    if (before?.allDay && given.end === undefined && isDay(after.start)) {
+      after.end = addDays(after.start, daysBetween(before.start, before.end));
+    }
+    const end = after.end ?? after.start;
+    // A time that ends at midnight does not reach into the next day.
+    const lastDay = isDay(end)
+      ? end
+      : dayAt(Date.parse(end) - (end > after.start ? 1 : 0), timeZone);
+    after.start = isDay(after.start) ? after.start : dayAt(after.start, timeZone);
+    after.end = lastDay;
+    if (after.end < after.start) error('end', endsTooEarly);
+  } else if (after.end) {
+    if (isDay(after.start)) after.start = startOfDay(after.start, timeZone);
+    if (isDay(after.end)) after.end = startOfDay(after.end, timeZone);
+    if (after.end <= after.start) error('end', endsTooEarly);
+  } else error('end', rowMessages.required);
+}
+
+async function rules({ db, company }: Reader): Promise<Rule<EventEntry>> {
+  const receipts = await db
+    .selectFrom('receipts')
+    .select('id')
+    .where('kind', '=', 'event')
+    .execute();
+  const madeByStaff = new Set(receipts.map(({ id }) => id));
+  return (draft) => {
+    settleTimes(draft, company.timeZone);
+    // An older export must not bring back an event that its author has deleted.
+    if (!draft.before && madeByStaff.has(draft.after.code ?? ''))
+      draft.conflict('code', rowMessages.fieldWork);
+  };
+}
+
+const shared = true;
+
+export const events = defineKind<EventEntry>({
+  titles: '予定|スケジュール|schedule',
+  about:
+    'A row per event. One that staff made is exported under its id, and cannot be changed here.',
+  datedBy: 'start',
+  deletable: true,
+  fields: {
+    code: field('key', code, '予定コード|予定ID|予定番号|event code|event id', {
+      vagueHeaders: 'コード|管理番号|番号|ID',
+    }),
+    title: field('required', text, '件名|タイトル|予定|予定名|subject', { shared }),
+    start: field('required', dayOrInstant, '開始|開始日時|starts|start at', {
+      vagueHeaders: '開始日|日時|日付|date|start date',
+      timeHeaders: '開始時刻|開始時間|start time',
+      shared,
+    }),
+    end: field('kept', dayOrInstant, '終了|終了日時|ends|end at', {
+      vagueHeaders: '終了日|end date',
+      timeHeaders: '終了時刻|終了時間|end time',
+      sameDayAs: 'start',
+      shared,
+      note: 'For an all-day event, its last day; left blank, a new one lasts a day and a moved one keeps its length.',
+    }),
+    allDay: field('kept', flag('終日'), '終日', {
+      shared,
+      note: 'Blank: yes if no time is given.',
+    }),
+    propertyCode: propertyCode('optional', { shared }),
+    propertyName,
+    assignee: assignee({ shared }),
+    description: field('optional', text, '詳細|内容|説明|details', {
+      vagueHeaders: 'メモ|備考|note|notes',
+      initial: '',
+      shared,
+    }),
+  },
+  stale: ['events'],
+  isFieldWork: (event) => event.createdBy !== null,
+  load,
+  rules,
+  save(write, steps) {
+    const midnight = (day: string): string => startOfDay(day, write.company.timeZone);
+    return storeRows(write, 'events', steps, ({ after }) => ({
+      ...pick(after, ['id', 'code', 'title', 'allDay', 'propertyId', 'assigneeId', 'description']),
+      start: after.allDay ? midnight(after.start) : after.start,
+      end: after.allDay ? midnight(addDays(after.end, 1)) : after.end,
+    }));
+  },
+  notice: { targetType: 'event', subject: (event) => event.title },
+});

@@ -1,0 +1,46 @@
+import { Refusal } from '../../refusal';
+import { applications, moveOuts } from './cases';
+import { comments } from './comments';
+import { events } from './events';
+import type { Entry, Kind, Listing } from './kind';
+import { meterReadings } from './meter-readings';
+import { photos } from './photos';
+import { properties } from './properties';
+import { repairs } from './repairs';
+import { reports } from './reports';
+import { requests } from './requests';
+import { tasks } from './tasks';
+import { templates } from './templates';
+import { units } from './units';
+import { users } from './users';
+
+/** Each kind comes after those that it refers to. */
+export const importKinds: Record<string, Kind> = {
+  users,
+  properties,
+  units,
+  templates,
+  applications,
+  'move-outs': moveOuts,
+  tasks,
+  events,
+  reports,
+  repairs,
+  'meter-readings': meterReadings,
+};
+
+export const exportKinds: Record<string, Listing<Entry>> = {
+  ...importKinds,
+  requests,
+  photos,
+  comments,
+};
+
+export function kindNamed<Found>(kinds: Record<string, Found>, name: string): Found {
+  const kind = Object.hasOwn(kinds, name) ? kinds[name] : undefined;
+  if (kind) return kind;
+  throw new Refusal(
+    'not_found',
+    `No such kind: "${name}". The kinds are ${Object.keys(kinds).join(', ')}`,
+  );
+}

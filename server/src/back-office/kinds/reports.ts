@@ -1,0 +1,128 @@
+import {
+  notAfter,
+  startOfDay,
+  type CheckResult,
+  type Report,
+  type ReportKind,
+} from '@genba/contract';
+import { storeRows } from '../../db/store-rows';
+import { toJson } from '../../db/tables/columns';
+import { reportEdits, reportRow } from '../../features/reports/service';
+import type { Write } from '../../scope/scope';
+import { day, timestamp } from '../cells/dates';
+import { choice, code, nameOrVendor, text } from '../cells/text';
+import { field, propertyCode, propertyName, recordSteps } from './common';
+import { defineKind, type Step } from './kind';
+import { loadReports, reportRules, type ReportEntry } from './report-entries';
+import { discardFiles, stageFiles, type StagedFiles } from './report-photos';
+import { visitWords } from './templates';
+
+function nextVersion({ before, after }: Step<ReportEntry>, now: string): Report {
+  const { author, amendedByStaff, items, shownPhotoIds, removedPhotoIds, newPhotos, ...report } =
+    after;
+  return {
+    ...report,
+    version: (before?.version ?? 0) + 1,
+    authorUserId: null,
+    photoIds: [...(before?.photoIds ?? []), ...newPhotos.map(({ id }) => id)],
+    createdAt: before?.createdAt ?? now,
+  };
+}
+
+async function attachPhotos(
+  write: Write,
+  reports: ReportEntry[],
+  staged: StagedFiles,
+): Promise<void> {
+  const now = write.now();
+  const files = [];
+  for (const { id: parentId, date, newPhotos } of reports) {
+    const parent = { parentType: 'report', parentId } as const;
+    const uploadIds = newPhotos.filter(({ fileName }) => !fileName).map(({ id }) => id);
+    if (uploadIds.length > 0) {
+      await write.db.updateTable('photos').set(parent).where('id', 'in', uploadIds).execute();
+    }
+    for (const [index, { id }] of newPhotos.entries()) {
+      const file = staged.get(id);
+      if (!file) continue;
+      const { digest, takenAt, ...stored } = file;
+      // A file that does not say when it was taken goes on the report's day, in the file's order.
+      const onTheDay = new Date(Date.parse(startOfDay(date, write.company.timeZone)) + index);
+      files.push({
+        id,
+        ...parent,
+        ...stored,
+        takenAt: notAfter(takenAt ?? onTheDay.toISOString(), now),
+      });
+    }
+  }
+  await storeRows(write, 'photos', files, (file) => ({
+    ...file,
+    marks: toJson([]),
+    createdAt: now,
+  }));
+}
+
+const result = choice<CheckResult>({
+  ok: '良好|異常なし|問題なし|良|正常|済|実施|完了|○|〇|good',
+  problem: '問題あり|異常あり|異常|要対応|不良|×|NG',
+  na: '対象外|該当なし|-|not applicable',
+});
+
+const perItem = true;
+
+export const reports = defineKind<ReportEntry, StagedFiles>({
+  titles: '報告|巡回清掃報告|巡回報告|清掃報告',
+  about:
+    "A row per checklist item of a vendor's report; rows with one `code` are one report. A report that staff made is exported under its id. It cannot be changed here, nor can one that staff amended or voided.",
+  datedBy: 'date',
+  fields: {
+    code: field(
+      'key',
+      code,
+      '報告番号|報告コード|報告ID|報告書番号|report code|report id|report no',
+      { vagueHeaders: 'コード|管理番号|番号' },
+    ),
+    propertyCode: propertyCode('required'),
+    propertyName,
+    kind: field('required', choice<ReportKind>(visitWords), '種別|種類|区分|作業種別|type'),
+    date: field('required', day, '実施日|作業日|点検日|巡回日|清掃日', {
+      vagueHeaders: '日付|報告日',
+    }),
+    author: field('exported', nameOrVendor, '報告者'),
+    note: field('optional', text, '所見|報告内容|特記事項|notes', {
+      vagueHeaders: '備考|メモ|コメント|remarks',
+      initial: '',
+    }),
+    itemTitle: field('kept', text, '項目|項目名|点検項目|作業項目|チェック項目|item', { perItem }),
+    result: field('kept', result, '結果|判定|点検結果', { perItem, note: 'A new item needs it.' }),
+    itemNote: field('optional', text, '項目メモ|項目備考|項目コメント|指摘事項', { perItem }),
+    photoFiles: field('kept', text, '写真|写真ファイル|写真ファイル名|画像|photos|photo', {
+      perItem,
+      note: "Names of files in the file's folder, or ids of uploaded photos, split by `;`.",
+    }),
+    voidedAt: field('exported', timestamp, '無効化日時'),
+  },
+  stale: ['reports', 'last-visits', 'photos'],
+  isFieldWork: (report) =>
+    report.authorType === 'staff' || report.amendedByStaff || report.voidedAt !== null,
+  load: loadReports,
+  rules: reportRules,
+  prepare: (reader, steps, context) =>
+    stageFiles(
+      reader,
+      steps.map(({ after }) => after),
+      context,
+    ),
+  discard: discardFiles,
+  async save(write, steps, staged) {
+    const now = write.now();
+    await storeRows(write, 'reports', steps, (step) => reportRow(nextVersion(step, now)));
+    await recordSteps(write, 'report', steps, reportEdits);
+    await attachPhotos(
+      write,
+      steps.map(({ after }) => after),
+      staged,
+    );
+  },
+});
