@@ -45,6 +45,12 @@ export function isOpenRepair(status: RepairStatus): boolean {
   return status !== 'completed' && status !== 'cancelled';
 }
 
+export const payers = ['owner', 'tenant', 'company', 'insurance'] as const;
+export type Payer = (typeof payers)[number];
+
+export const ownerDecisions = ['asked', 'approved', 'declined'] as const;
+export type OwnerDecision = (typeof ownerDecisions)[number];
+
 export const repairPriorities = { closed: 0, open: 1, urgent: 2 } as const;
 
 /** Lists put open urgent cases first, then other open ones, then closed ones. */
@@ -75,6 +81,16 @@ export const repairSchema = z.object({
   mayEnter: z.boolean().nullable(),
   contractor: z.string().nullable(),
   visitDate: z.string().nullable(),
+  estimateYen: z.number().nullable(),
+  costYen: z.number().nullable(),
+  payer: z.enum(payers).nullable(),
+  /** `asked` is the mark "waiting for the owner", which stands beside the status. */
+  ownerDecision: z.enum(ownerDecisions).nullable(),
+  ownerAskedOn: z.string().nullable(),
+  ownerDecidedOn: z.string().nullable(),
+  completedOn: z.string().nullable(),
+  /** The one text of a repair that its owner reads, beside the place. */
+  ownerSummary: z.string().nullable(),
   reportId: z.string().nullable(),
   reportItemId: z.string().nullable(),
   ...photoSummaryFields,
@@ -86,6 +102,22 @@ export const repairSchema = z.object({
 });
 export type Repair = z.infer<typeof repairSchema>;
 
+/** What a new repair has yet to learn. */
+export const blankFollowUp = {
+  estimateYen: null,
+  costYen: null,
+  payer: null,
+  ownerDecision: null,
+  ownerAskedOn: null,
+  ownerDecidedOn: null,
+  completedOn: null,
+  ownerSummary: null,
+} as const satisfies Partial<Repair>;
+
+export function isWaitingForOwner(repair: Pick<Repair, 'status' | 'ownerDecision'>): boolean {
+  return repair.ownerDecision === 'asked' && isOpenRepair(repair.status);
+}
+
 export const repairFilter = z.object({
   status: z.enum([...repairStatuses, 'open']).optional(),
   urgency: z.enum(urgencies).optional(),
@@ -94,6 +126,7 @@ export const repairFilter = z.object({
   reportId: id.optional(),
   assigneeId: id.optional(),
   unassigned: queryFlag.optional(),
+  waitingForOwner: queryFlag.optional(),
   search: text.optional(),
 });
 export type RepairFilter = z.output<typeof repairFilter>;

@@ -36,6 +36,8 @@ export const approvalRequestSchema = z.object({
   decisionComment: z.string().nullable(),
   decidedAt: z.string().nullable(),
   submittedAt: z.string().nullable(),
+  /** The repair that an expense is for. */
+  repairId: z.string().nullable(),
   createdAt: z.string(),
   attachments: z.array(attachmentSchema),
 });
@@ -45,6 +47,7 @@ export const requestFilter = z.object({
   /** Without it, every request that the user may see. */
   box: z.enum(['mine', 'to_approve']).optional(),
   status: z.enum(requestStatuses).optional(),
+  repairId: id.optional(),
 });
 
 const MOST_YEN = 10_000_000;

@@ -26,6 +26,7 @@ import { repairFilter, repairSchema } from './repairs';
 import { lastVisitFilter, lastVisitSchema, reportFilter, reportSchema } from './reports';
 import { approvalRequestSchema, requestFilter } from './requests';
 import { templateFilter, templateSchema } from './templates';
+import { vendorFilter, vendorSchema } from './vendors';
 
 /** Every list of the API, under its path. Routes, caches and change notices share these names. */
 export const resources = {
@@ -34,6 +35,7 @@ export const resources = {
   units: { record: unitSchema, filter: unitFilter },
   renewals: { record: renewalSchema, filter: renewalFilter },
   templates: { record: templateSchema, filter: templateFilter },
+  vendors: { record: vendorSchema, filter: vendorFilter },
   applications: { record: applicationSchema, filter: applicationFilter },
   'move-outs': { record: moveOutSchema, filter: moveOutFilter },
   tasks: { record: taskSchema, filter: taskFilter },

@@ -24,6 +24,8 @@ const en = {
     completed: 'Completed',
     cancelled: 'Cancelled',
   },
+  payer: { owner: 'Owner', tenant: 'Tenant', company: 'Company', insurance: 'Insurance' },
+  ownerDecision: { asked: 'Waiting for the owner', approved: 'Approved', declined: 'Declined' },
   reportKind: { patrol: 'Patrol', cleaning: 'Cleaning' },
   checkResult: { ok: 'OK', problem: 'Problem', na: 'N/A' },
   applicationStatus: {
@@ -75,6 +77,8 @@ const ja: typeof en = {
     completed: '完了',
     cancelled: '対応中止',
   },
+  payer: { owner: 'オーナー', tenant: '入居者', company: '自社', insurance: '保険' },
+  ownerDecision: { asked: 'オーナー確認中', approved: '承認', declined: '見送り' },
   reportKind: { patrol: '巡回', cleaning: '清掃' },
   checkResult: { ok: '良好', problem: '問題あり', na: '対象外' },
   applicationStatus: {

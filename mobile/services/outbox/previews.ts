@@ -1,4 +1,4 @@
-import { usageOf, type User } from '@genba/contract';
+import { blankFollowUp, usageOf, type User } from '@genba/contract';
 import type { EntryPlace, Intent, OutboxEntry, Payloads, RecordKind } from './entries';
 import type { RecordOfKind } from './kinds';
 
@@ -32,6 +32,7 @@ const previews: {
   repair: (repair, { user, place, savedAt }) => ({
     ...place,
     ...repair,
+    ...blankFollowUp,
     ...firstVersion,
     unitNumber: place.unitNumber ?? null,
     // The server gives the number.

@@ -17,6 +17,7 @@ import { reportRoutes } from './reports/routes';
 import { requestRoutes } from './requests/routes';
 import { syncRoutes } from './sync/routes';
 import { templateRoutes } from './templates/routes';
+import { vendorRoutes } from './vendors/routes';
 
 /** The routes that need a signed-in user. */
 export const appRoutes: Routes[] = [
@@ -38,4 +39,5 @@ export const appRoutes: Routes[] = [
   requestRoutes,
   syncRoutes,
   templateRoutes,
+  vendorRoutes,
 ];

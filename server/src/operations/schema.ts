@@ -30,7 +30,8 @@ export function tablesAt(version = SCHEMA_VERSION): TableShape[] {
   }
 
   try {
-    scratch.exec(statementsBetween(0, version).join(';'));
+    const statements = statementsBetween(0, version).filter((step) => typeof step === 'string');
+    scratch.exec(statements.join(';'));
     return names("select name from sqlite_schema where type = 'table'").flatMap(withParents);
   } finally {
     scratch.close();

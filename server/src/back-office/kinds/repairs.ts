@@ -1,4 +1,10 @@
-import type { Repair, RepairCategory, RepairStatus, Urgency } from '@genba/contract';
+import {
+  blankFollowUp,
+  type Repair,
+  type RepairCategory,
+  type RepairStatus,
+  type Urgency,
+} from '@genba/contract';
 import { storeRows } from '../../db/store-rows';
 import { fromJson } from '../../db/tables/columns';
 import { approverIds } from '../../features/accounts/users';
@@ -83,6 +89,7 @@ async function rules(reader: Reader, { rows = [] }: Selection): Promise<Rule<Rep
     if (!before) {
       if (given.number) error('number', unknownNumber);
       const blanks = {
+        ...blankFollowUp,
         unitId: null,
         assigneeId: null,
         reportId: null,

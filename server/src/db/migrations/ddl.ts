@@ -1,3 +1,9 @@
+import type { Kysely } from 'kysely';
+import type { Tables } from '../tables';
+
+/** A statement, or code that fills in rows where SQL alone cannot. Code never changes a table's shape. */
+export type MigrationStep = string | ((db: Kysely<Tables>) => Promise<void>);
+
 const quoted = (columns: string[]): string => columns.map((name) => `"${name}"`).join(', ');
 
 /** A table of one company's rows. Ids come from phones, so they are unique only within a company. */

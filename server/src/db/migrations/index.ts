@@ -1,7 +1,7 @@
 import { Migrator, sql, type Kysely, type Migration } from 'kysely';
 import type { Database } from '../database';
 import type { Tables } from '../tables';
-import { forPostgres } from './ddl';
+import { forPostgres, type MigrationStep } from './ddl';
 import { storePlannerHints } from './planner-hints';
 import { coreSchema } from './v1/core';
 import { importSchema } from './v1/imports';
@@ -9,7 +9,7 @@ import { webhookSchema } from './v1/webhooks';
 import { version2 } from './v2';
 
 /** One entry per format version. A released entry never changes. */
-const versions: Record<string, string[]> = {
+const versions: Record<string, MigrationStep[]> = {
   '0001': [...coreSchema, ...importSchema, ...webhookSchema],
   '0002': version2,
 };
@@ -20,17 +20,18 @@ export const SCHEMA_VERSION = Object.keys(versions).length;
 export const RESTORE_LOCK = 0x67656e62;
 
 /** What takes a database from one format version to a later one. Version 0 is an empty one. */
-export function statementsBetween(from: number, to: number): string[] {
+export function statementsBetween(from: number, to: number): MigrationStep[] {
   return Object.values(versions).slice(from, to).flat();
 }
 
 export async function runStatements(
   db: Kysely<Tables>,
   dialect: Database['dialect'],
-  statements: string[],
+  statements: MigrationStep[],
 ): Promise<void> {
   for (const statement of statements) {
-    await sql.raw(dialect === 'postgres' ? forPostgres(statement) : statement).execute(db);
+    if (typeof statement === 'function') await statement(db);
+    else await sql.raw(dialect === 'postgres' ? forPostgres(statement) : statement).execute(db);
   }
   if (dialect === 'sqlite') await storePlannerHints(db);
 }

@@ -11,6 +11,8 @@ import type {
   Notice,
   NotificationKind,
   NotificationTarget,
+  OwnerDecision,
+  Payer,
   PhotoParentType,
   PhotoPhase,
   ReactionEmoji,
@@ -175,6 +177,14 @@ export interface CoreTables {
     mayEnter: Bit | null;
     contractor: string | null;
     visitDate: string | null;
+    estimateYen: number | null;
+    costYen: number | null;
+    payer: Payer | null;
+    ownerDecision: OwnerDecision | null;
+    ownerAskedOn: string | null;
+    ownerDecidedOn: string | null;
+    completedOn: string | null;
+    ownerSummary: string | null;
     reportId: string | null;
     reportItemId: string | null;
     photoIds: Json<string[]>;
@@ -233,6 +243,8 @@ export interface CoreTables {
     decisionComment: string | null;
     decidedAt: string | null;
     submittedAt: string | null;
+    /** The repair that an expense is for. */
+    repairId: string | null;
     createdAt: string;
   };
   attachments: CompanyRow & {

@@ -1,6 +1,7 @@
 import type { CoreTables, GlobalTables } from './core';
 import type { ImportTables } from './imports';
+import type { RepairTables } from './repairs';
 import type { WebhookTables } from './webhooks';
 
-export type CompanyTables = CoreTables & ImportTables & WebhookTables;
+export type CompanyTables = CoreTables & ImportTables & RepairTables & WebhookTables;
 export type Tables = CompanyTables & GlobalTables;

@@ -1,4 +1,4 @@
-import { notAfter, type Repair, type RepairInput } from '@genba/contract';
+import { blankFollowUp, notAfter, type Repair, type RepairInput } from '@genba/contract';
 import type { Created, Filing } from '../../scope/create-once';
 import { createAlone, type Creation } from '../../scope/create-together';
 import type { Write } from '../../scope/scope';
@@ -22,6 +22,7 @@ async function openRepairs(write: Write, filings: Filing<RepairInput>[]): Promis
     const { place, nameKana, caretakerId } = check(input);
     const repair: Repair = {
       ...input,
+      ...blankFollowUp,
       ...place,
       propertyNameKana: nameKana,
       reportId: await sourceReportOf(write, input),

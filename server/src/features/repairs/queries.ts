@@ -62,6 +62,11 @@ export function listRepairs(
   if (status === 'open') query = query.where('repairs.priority', '>', bound);
   else if (status) query = query.where('repairs.status', '=', status);
   if (unassigned) query = query.where('repairs.assigneeId', 'is', null);
+  if (filter.waitingForOwner) {
+    query = query
+      .where('repairs.ownerDecision', '=', sql.lit('asked'))
+      .where('repairs.priority', '>', closed);
+  }
   for (const texts of repairSearchTerms(filter.search ?? '')) {
     query = query.where((eb) => eb.or(texts.map((text) => contains('repairs.searchText', text))));
   }

@@ -77,6 +77,18 @@ const trackedFields = {
   description: 'description',
   contractor: 'contractor',
   visitDate: 'visitDate',
+  place: 'place',
+  reporterName: 'reporterName',
+  reporterPhone: 'reporterPhone',
+  mayEnter: 'mayEnter',
+  estimateYen: 'estimateYen',
+  costYen: 'costYen',
+  payer: 'payer',
+  ownerDecision: 'ownerDecision',
+  ownerAskedOn: 'ownerAskedOn',
+  ownerDecidedOn: 'ownerDecidedOn',
+  completedOn: 'completedOn',
+  ownerSummary: 'ownerSummary',
 } as const satisfies Partial<Record<keyof Repair, keyof Repair>>;
 
 export function repairEdits(before: Repair, after: Repair): HistoryEntry['edits'] {
@@ -84,8 +96,8 @@ export function repairEdits(before: Repair, after: Repair): HistoryEntry['edits'
     .filter((field) => before[field] !== after[field])
     .map((field) => ({
       field,
-      from: before[trackedFields[field]],
-      to: after[trackedFields[field]],
+      from: before[trackedFields[field]]?.toString() ?? null,
+      to: after[trackedFields[field]]?.toString() ?? null,
     }));
 }
 

@@ -57,6 +57,7 @@ export async function listRequests(
   let query = selectRequests(reader);
   if (box) query = query.where('applicantId', box === 'mine' ? '=' : '!=', reader.user.id);
   if (status) query = query.where('status', '=', status);
+  if (page.repairId) query = query.where('repairId', '=', page.repairId);
   const ordering = { table: 'requests', by: ['createdAt', 'id'], direction: 'desc' } as const;
   const { items, nextCursor } = await fetchPage(query, ordering, page, (row) => row);
   return { items: await withAttachments(reader, items), nextCursor };

@@ -1,10 +1,11 @@
+import type { MigrationStep } from '../ddl';
 import { documentChanges } from './documents';
 import { importChanges } from './imports';
 import { repairChanges } from './repairs';
 import { syncChanges } from './sync';
 import { visitChanges } from './visits';
 
-export const version2: string[] = [
+export const version2: MigrationStep[] = [
   ...repairChanges,
   ...visitChanges,
   ...documentChanges,
