@@ -66,7 +66,10 @@ export const unitFilter = z.object({
 export const renewalSchema = unitSchema.extend(propertyFields);
 export type Renewal = z.infer<typeof renewalSchema>;
 
-export const renewalFilter = z.object({});
+export const renewalFilter = z.object({
+  /** Those overdue by more than 30 days, which are listed apart. */
+  longOverdue: queryFlag.optional(),
+});
 export const renewalInput = z.object({ dueDate: day });
 
 const RENEWAL_WINDOW_DAYS = 30;
@@ -76,10 +79,18 @@ export function renewalWindow(today: string): DayRange {
   return { from: addDays(today, -RENEWAL_WINDOW_DAYS), to: addDays(today, RENEWAL_WINDOW_DAYS) };
 }
 
+/** The day for which a renewal has yet to be recorded, however far off or long past. */
+export function awaitedRenewal(unit: Unit): string | null {
+  return unit.status === 'occupied' && !unit.archived && !unit.renewed ? unit.renewalDate : null;
+}
+
 export function needsRenewal(unit: Unit, today: string): boolean {
-  if (unit.status !== 'occupied' || unit.archived || unit.renewed || !unit.renewalDate) {
-    return false;
-  }
+  const due = awaitedRenewal(unit);
   const { from, to } = renewalWindow(today);
-  return unit.renewalDate >= from && unit.renewalDate <= to;
+  return due !== null && due >= from && due <= to;
+}
+
+export function isRenewalLongOverdue(unit: Unit, today: string): boolean {
+  const due = awaitedRenewal(unit);
+  return due !== null && due < renewalWindow(today).from;
 }

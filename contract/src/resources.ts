@@ -27,6 +27,7 @@ import { lastVisitFilter, lastVisitSchema, reportFilter, reportSchema } from './
 import { approvalRequestSchema, requestFilter } from './requests';
 import { templateFilter, templateSchema } from './templates';
 import { vendorFilter, vendorSchema } from './vendors';
+import { visitDaysFilter, visitDaysSchema } from './visit-days';
 
 /** Every list of the API, under its path. Routes, caches and change notices share these names. */
 export const resources = {
@@ -41,6 +42,7 @@ export const resources = {
   tasks: { record: taskSchema, filter: taskFilter },
   reports: { record: reportSchema, filter: reportFilter },
   'last-visits': { record: lastVisitSchema, filter: lastVisitFilter },
+  'visit-days': { record: visitDaysSchema, filter: visitDaysFilter },
   repairs: { record: repairSchema, filter: repairFilter },
   photos: { record: photoSchema, filter: photoFilter },
   comments: { record: commentSchema, filter: commentFilter },

@@ -6,21 +6,50 @@ import { postSchema } from './posts';
 import { propertySchema, unitSchema } from './properties';
 import { repairSchema } from './repairs';
 import { reportSchema } from './reports';
+import { tablesSchema } from './tables';
+import { companyKinds } from './working-set';
 
 export const cursorQuery = z.object({ cursor: rawText.optional() });
 
+const changedRecords = {
+  /** Each record is new, or replaces the one with its id. */
+  tables: tablesSchema,
+  /** By kind, the ids of records that are not in the working set. The phone may never have had them. */
+  removed: z.record(z.string(), z.array(z.string())),
+};
+
 export const syncSchema = z.object({
   cursor: z.string(),
+  /** The company's day for which the working set now stands. */
+  today: z.string(),
   /** Treat everything as changed: there was no cursor, or it is too old or from before a restore. */
   reset: z.boolean(),
-  /** The resources whose lists or records changed. */
+  /** The resources whose lists or records changed, in the working set or not. */
   stale: z.array(z.string()),
   /** The properties whose packs changed. */
   propertyIds: z.array(z.string()),
+  /** Of the company's kinds. */
+  ...changedRecords,
+  /** Of the buildings' kinds, and comments and photos. A phone ignores a building that it does not keep. */
+  buildings: z.array(z.object({ id: z.string(), ...changedRecords })),
+  /** What changed too much to be carried here, as after a large import. A download replaces it. */
+  fetchAgain: z.object({ kinds: z.array(z.string()), buildings: z.array(z.string()) }),
 });
 export type Sync = z.infer<typeof syncSchema>;
 
-/** Everything that a phone keeps about one building for work without signal. */
+/** A page of one of the company's kinds. */
+export const kindPageSchema = z.object({ tables: tablesSchema, nextCursor: z.string().nullable() });
+export type KindPage = z.infer<typeof kindPageSchema>;
+
+export const kindParams = z.object({ kind: z.enum(companyKinds) });
+
+/** All that is kept with each building. An unknown id has no tables. */
+export const buildingsSchema = z.object({
+  buildings: z.array(z.object({ id: z.string(), tables: tablesSchema })),
+});
+export type Buildings = z.infer<typeof buildingsSchema>;
+
+/** One building with its units, open work and latest records, as whole records. */
 export const propertyPackSchema = z.object({
   property: propertySchema,
   units: z.array(unitSchema),
@@ -35,7 +64,16 @@ export type PropertyPack = z.infer<typeof propertyPackSchema>;
 
 export const propertyPackQuery = z.object({ ids: queryIds });
 
-export const socketAuthFrame = z.object({ type: z.literal('auth'), token: rawText });
+export const socketAuthFrame = z.object({
+  type: z.literal('auth'),
+  token: rawText,
+  /** Asks for `sync` frames as well. */
+  records: z.boolean().optional(),
+});
+
+/** The `data` of a `sync` frame: what `/sync` would answer to the cursor `from`. */
+export const syncFrameSchema = syncSchema.extend({ from: z.string() });
+export type SyncFrame = z.infer<typeof syncFrameSchema>;
 
 /** `ready`, `ping`, or a change such as `comment.created`, which then has the other fields. */
 export const socketFrameSchema = z.object({

@@ -1,6 +1,6 @@
 import { resourceNames, type Sync, type User } from '@genba/contract';
 import { fromJson, type Bit } from '../../db/tables/columns';
-import type { Reader } from '../../scope/scope';
+import { todayOf, type Reader } from '../../scope/scope';
 import { cursorAt, positionOf } from './cursor';
 
 /** A phone further behind than this starts afresh, which is then the smaller job. */
@@ -16,15 +16,21 @@ export function mayKnow(
   return change.alsoApprovers === 1 && user.role === 'approver';
 }
 
-export async function changesSince(
-  { db, company, user }: Reader<User>,
-  since?: string,
-): Promise<Sync> {
+export async function changesSince(reader: Reader<User>, since?: string): Promise<Sync> {
+  const { db, company, user } = reader;
   const cursor = cursorAt(company, company.lastChange);
   const position = since ? positionOf(company, since) : null;
-  const reset = { cursor, reset: true, stale: resourceNames, propertyIds: [] };
+  const none = {
+    today: todayOf(reader),
+    tables: {},
+    removed: {},
+    buildings: [],
+    fetchAgain: { kinds: [], buildings: [] },
+  };
+  const reset = { ...none, cursor, reset: true, stale: resourceNames, propertyIds: [] };
   if (position === null || company.lastChange - position > MOST_CHANGES_TO_REPLAY) return reset;
-  if (position === company.lastChange) return { cursor, reset: false, stale: [], propertyIds: [] };
+  if (position === company.lastChange)
+    return { ...none, cursor, reset: false, stale: [], propertyIds: [] };
 
   const changes = await db
     .selectFrom('changes')
@@ -36,5 +42,5 @@ export async function changesSince(
   const propertyIds = new Set(visible.flatMap((change) => fromJson(change.propertyIds)));
   if (propertyIds.size > MOST_PROPERTIES_TO_NAME) return reset;
   const stale = new Set(visible.flatMap((change) => fromJson(change.stale)));
-  return { cursor, reset: false, stale: [...stale], propertyIds: [...propertyIds] };
+  return { ...none, cursor, reset: false, stale: [...stale], propertyIds: [...propertyIds] };
 }
