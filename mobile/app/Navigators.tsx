@@ -4,11 +4,11 @@ import {
   type Route,
   type Theme,
 } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { Fragment, useEffect, type ComponentType, type ReactElement, type ReactNode } from 'react';
 import { usePushNotices } from '@/hooks/inbox/push';
 import { useResumeAfterCamera } from '@/hooks/photos/resume';
 import { navigationRef } from '@/hooks/navigation';
-import { createNativeStackNavigator } from '@/services/device/navigators';
 import { usePalette } from '@/theme';
 import type { StackParams } from '@/utils/routes';
 import { accountScreens } from './accounts';

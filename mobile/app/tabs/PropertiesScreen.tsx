@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Box, IconButton, Page, Segmented } from '@/components/base';
+import { View } from 'react-native';
+import { IconButton, Page, Segmented } from '@/components/base';
 import { OutboxCount } from '@/components/outbox/OutboxCount';
 import { PropertyResults, PropertySearch, SortChoice } from '@/components/properties/Browsing';
 import { useQueryStore } from '@/hooks/properties/browse';
@@ -19,14 +20,14 @@ export function PropertiesScreen(): ReactNode {
   const width = TOGGLE_WIDTH * useTextScale();
   const other = view === 'list' ? 'map' : 'list';
   const toggle = isRoomy ? (
-    <Box style={{ width }}>
+    <View style={{ width }}>
       <Segmented
         label={t('properties.view')}
         options={views.map((value) => ({ value, label: t(`properties.views.${value}`) }))}
         value={view}
         onChange={setView}
       />
-    </Box>
+    </View>
   ) : (
     <IconButton
       icon={other === 'map' ? 'map-outline' : 'list'}

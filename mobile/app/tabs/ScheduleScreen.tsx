@@ -6,8 +6,8 @@ import {
 } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Box, Button, Page, Pager, Row, Segmented } from '@/components/base';
+import { StyleSheet, View } from 'react-native';
+import { Button, Page, Pager, Row, Segmented } from '@/components/base';
 import { OutboxCount } from '@/components/outbox/OutboxCount';
 import { Agenda } from '@/components/schedule/Agenda';
 import { MemberFilter } from '@/components/schedule/MemberFilter';
@@ -48,20 +48,20 @@ export function ScheduleScreen(): ReactNode {
         </>
       }
       controls={
-        <Box>
+        <View>
           <Row wrap>
-            <Box style={isCramped ? styles.wideViews : styles.views}>
+            <View style={isCramped ? styles.wideViews : styles.views}>
               <Segmented
                 label={t('schedule.view')}
                 options={views.map((value) => ({ value, label: t(`schedule.${value}`) }))}
                 value={isWeek ? 'week' : 'month'}
                 onChange={(view) => tab.setParams({ view })}
               />
-            </Box>
+            </View>
             <MemberFilter />
           </Row>
           <Pager title={title} onStep={step} />
-        </Box>
+        </View>
       }
       footer={
         <Button

@@ -1,16 +1,9 @@
 import { useNavigation, useRoute, type RouteProp } from '@react-navigation/native';
 import type { BottomTabNavigationProp } from '@react-navigation/bottom-tabs';
-import {
-  memo,
-  startTransition,
-  useEffect,
-  useState,
-  type ComponentType,
-  type ReactNode,
-} from 'react';
+import { memo, useState, type ComponentType, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, useWindowDimensions } from 'react-native';
-import { Box, Chip, ChoiceSheet, Page, Segmented, type SegmentedProps } from '@/components/base';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Chip, ChoiceSheet, Page, Segmented, type SegmentedProps } from '@/components/base';
 import { MoveInPanel, MoveOutPanel } from '@/components/cases/CasePanels';
 import { MeterPanel } from '@/components/meters/MeterPanel';
 import { OutboxCount } from '@/components/outbox/OutboxCount';
@@ -18,10 +11,8 @@ import { RepairPanel } from '@/components/repairs/RepairPanel';
 import { ReportPanel } from '@/components/reports/ReportPanel';
 import { RequestPanel } from '@/components/requests/RequestPanel';
 import { usePropertyIndex } from '@/hooks/data/directory';
-import { useIsInFront, type ScreenProps } from '@/hooks/navigation';
+import type { ScreenProps } from '@/hooks/navigation';
 import { useIsCramped, useTextScale } from '@/hooks/text-scale';
-import { Scene } from '@/services/device/elements';
-import { whenIdle } from '@/utils/idle';
 import { workLists, type TabParams, type WorkListName, type WorkListScope } from '@/utils/routes';
 import { placeName } from '@/utils/formats';
 
@@ -43,20 +34,20 @@ const WholeList = memo(function WholeList({ list }: { list: WorkListName }): Rea
   return <Panel />;
 });
 
-/** A list stays drawn, with its filters and its place. The others join it while the user is idle. */
+/** A list that was opened stays mounted and keeps its size, so it keeps its filters and its place. */
 function Lists({ shown }: { shown: WorkListName }): ReactNode {
-  const [drawn, setDrawn] = useState([shown]);
-  if (!drawn.includes(shown)) setDrawn([...drawn, shown]);
-  const isInFront = useIsInFront();
-  useEffect(() => {
-    const draw = (list: WorkListName) => () =>
-      startTransition(() => setDrawn((old) => (old.includes(list) ? old : [...old, list])));
-    return isInFront ? whenIdle(workLists.map(draw)) : undefined;
-  }, [isInFront]);
-  return drawn.map((list) => (
-    <Scene key={list} shown={list === shown}>
+  const [opened, setOpened] = useState([shown]);
+  if (!opened.includes(shown)) setOpened([...opened, shown]);
+  return opened.map((list) => (
+    <View
+      key={list}
+      role="tabpanel"
+      aria-hidden={list !== shown}
+      collapsable={false}
+      style={[StyleSheet.absoluteFill, list !== shown && styles.hidden]}
+    >
       <WholeList list={list} />
-    </Scene>
+    </View>
   ));
 }
 
@@ -65,13 +56,13 @@ function ListChip({ label, options, value, onChange }: SegmentedProps<WorkListNa
   const chosen = options.find((option) => option.value === value);
   return (
     <>
-      <Box style={{ maxWidth: '58%' }}>
+      <View style={{ maxWidth: '58%' }}>
         <Chip
           icon="chevron-down"
           label={chosen?.label ?? label}
           onPress={() => setChoosing(true)}
         />
-      </Box>
+      </View>
       {choosing && (
         <ChoiceSheet
           title={label}
@@ -136,3 +127,5 @@ export function WorkListScreen({ route }: ScreenProps<'WorkList'>): ReactNode {
     </Page>
   );
 }
+
+const styles = StyleSheet.create({ hidden: { opacity: 0, pointerEvents: 'none' } });

@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Delivery } from '@/services/cache/overlay';
 import { filledWith, radius, space, usePalette, type Tone } from '@/theme';
 import { Icon, type IconName } from './Icon';
 import { Label } from './Label';
-import { Box } from './Stack';
 
 export function Badge({
   label,
@@ -17,12 +16,12 @@ export function Badge({
   icon?: IconName;
 }): ReactNode {
   return (
-    <Box style={[styles.badge, filledWith(usePalette().tint[tone])]}>
+    <View style={[styles.badge, filledWith(usePalette().tint[tone])]}>
       {icon && <Icon name={icon} size={13} color={tone} />}
       <Label variant="caption" bold color={tone} style={styles.label}>
         {label}
       </Label>
-    </Box>
+    </View>
   );
 }
 

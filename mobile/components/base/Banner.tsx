@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useIsCramped } from '@/hooks/text-scale';
 import { filledWith, radius, space, TOUCH_SIZE, usePalette, type Tone } from '@/theme';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Label } from './Label';
-import { Box } from './Stack';
 
 interface BannerProps {
   text: string;
@@ -27,7 +26,7 @@ export function Banner({
   const isCramped = useIsCramped();
   const ink = solid ? 'onTone' : tone;
   return (
-    <Box
+    <View
       role={tone === 'danger' ? 'alert' : 'status'}
       style={[styles.banner, filledWith(solid ? palette[tone] : palette.tint[tone])]}
     >
@@ -41,7 +40,7 @@ export function Banner({
         {text}
       </Label>
       {action && <Button variant="plain" tone={tone} {...action} />}
-    </Box>
+    </View>
   );
 }
 

@@ -1,16 +1,16 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type ViewProps } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 import { useIsCramped } from '@/hooks/text-scale';
 import { CARD_SHADOW, radius, space, themedStyles } from '@/theme';
 import { Button, IconButton } from './Button';
 import { Label } from './Label';
-import { Box, Row } from './Stack';
+import { Row } from './Stack';
 
 /** `snug` is for a card that holds one row, which brings its own height. */
 export function Card({ snug, style, ...view }: ViewProps & { snug?: boolean }): ReactNode {
   const styles = useStyles();
-  return <Box {...view} style={[styles.card, snug && styles.snug, style]} />;
+  return <View {...view} style={[styles.card, snug && styles.snug, style]} />;
 }
 
 interface SectionCardProps {

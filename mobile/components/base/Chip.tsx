@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { radius, space, themedStyles } from '@/theme';
 import { Icon, type IconName } from './Icon';
 import { Label } from './Label';
 import { Touchable } from './Touchable';
-import { Box } from './Stack';
 
 interface ChipProps {
   label: string;
@@ -24,12 +23,12 @@ export function Chip({ label, onPress, selected, icon }: ChipProps): ReactNode {
       onPress={onPress}
       style={styles.target}
     >
-      <Box style={[styles.chip, selected && styles.selected]}>
+      <View style={[styles.chip, selected && styles.selected]}>
         {(selected || icon) && <Icon name={icon ?? 'checkmark'} size={16} color={ink} />}
         <Label variant="detail" color={ink} bold={selected} numberOfLines={1} style={styles.label}>
           {label}
         </Label>
-      </Box>
+      </View>
     </Touchable>
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactNode, Ref } from 'react';
-import { TextInput, type TextInputProps, type TextStyle } from 'react-native';
+import { TextInput, View, type TextInputProps, type TextStyle } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { ownTextScale } from '@/services/device/text-scale';
 import {
@@ -13,7 +13,6 @@ import {
 } from '@/theme';
 import { IconButton } from './Button';
 import { Icon } from './Icon';
-import { Box } from './Stack';
 
 export interface EntryProps extends TextInputProps {
   label: string;
@@ -57,7 +56,7 @@ export function SearchBox({ placeholder, value, onChange, onGround }: SearchBoxP
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <Box style={[styles.search, onGround && styles.onGround]}>
+    <View style={[styles.search, onGround && styles.onGround]}>
       <Icon name="search" size={18} color="textFaint" />
       <Entry
         role="searchbox"
@@ -78,7 +77,7 @@ export function SearchBox({ placeholder, value, onChange, onGround }: SearchBoxP
           onPress={() => onChange('')}
         />
       )}
-    </Box>
+    </View>
   );
 }
 

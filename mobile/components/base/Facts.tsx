@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { useIsCramped } from '@/hooks/text-scale';
 import { space, themedStyles } from '@/theme';
 import { Label } from './Label';
-import { Box } from './Stack';
 
 /** A label and its value. A false entry is left out. */
 export type Fact = [label: string, value: ReactNode] | false | null | undefined;
@@ -11,11 +11,11 @@ export function Facts({ facts }: { facts: Fact[] }): ReactNode {
   const styles = useStyles();
   const stacked = useIsCramped();
   return (
-    <Box>
+    <View>
       {facts
         .filter((fact) => !!fact)
         .map(([label, value], index) => (
-          <Box
+          <View
             key={label}
             role="group"
             aria-label={label}
@@ -24,7 +24,7 @@ export function Facts({ facts }: { facts: Fact[] }): ReactNode {
             <Label variant="detail" style={!stacked && styles.label}>
               {label}
             </Label>
-            <Box style={[styles.value, !stacked && styles.rest]}>
+            <View style={[styles.value, !stacked && styles.rest]}>
               {typeof value === 'string' ? (
                 <Label selectable style={styles.text}>
                   {value}
@@ -32,10 +32,10 @@ export function Facts({ facts }: { facts: Fact[] }): ReactNode {
               ) : (
                 value
               )}
-            </Box>
-          </Box>
+            </View>
+          </View>
         ))}
-    </Box>
+    </View>
   );
 }
 

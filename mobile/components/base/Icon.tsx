@@ -1,9 +1,8 @@
 import glyphs from '@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/Ionicons.json';
 import type { ReactNode } from 'react';
-import { Words } from '@/services/device/elements';
+import { Text, View } from 'react-native';
 import { radius, styleMaker, usePalette, type Tone } from '@/theme';
 import type { LabelProps } from './Label';
-import { Box } from './Stack';
 
 /** Write a name whole: the web build keeps only the icons that it finds in the source. */
 export type IconName = keyof typeof glyphs;
@@ -15,16 +14,18 @@ interface IconProps {
 }
 
 const glyphStyle = styleMaker((fontSize: number, color: string) => ({
-  ...{ fontSize, color, fontFamily: 'ionicons' },
+  fontSize,
+  color,
+  fontFamily: 'ionicons',
   userSelect: 'none',
 }));
 
 /** Decoration: what it means is always in a label too. `Root` loads the font. */
 export function Icon({ name, size = 20, color = 'primary' }: IconProps): ReactNode {
   return (
-    <Words aria-hidden allowFontScaling={false} style={glyphStyle(size, usePalette()[color])}>
+    <Text aria-hidden allowFontScaling={false} style={glyphStyle(size, usePalette()[color])}>
       {String.fromCodePoint(glyphs[name])}
-    </Words>
+    </Text>
   );
 }
 
@@ -39,8 +40,8 @@ const circleStyle = styleMaker((backgroundColor: string) => ({
 
 export function IconCircle({ name, tone = 'primary' }: { name: IconName; tone?: Tone }): ReactNode {
   return (
-    <Box style={circleStyle(usePalette().tint[tone])}>
+    <View style={circleStyle(usePalette().tint[tone])}>
       <Icon name={name} color={tone} />
-    </Box>
+    </View>
   );
 }

@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useIsCramped } from '@/hooks/text-scale';
 import { space, type Tone } from '@/theme';
 import { Icon, IconCircle, type IconName } from './Icon';
 import { Label, linesFor } from './Label';
 import { Touchable } from './Touchable';
-import { Box } from './Stack';
 
 export interface IconRowProps {
   icon?: IconName;
@@ -35,7 +34,7 @@ export function IconRow({
   const content = (
     <>
       {leading ?? (icon && !isCramped && <IconCircle name={icon} tone={tone} />)}
-      <Box style={styles.text}>
+      <View style={styles.text}>
         <Label variant="strong" numberOfLines={linesFor(title)}>
           {title}
         </Label>
@@ -45,7 +44,7 @@ export function IconRow({
           </Label>
         ) : null}
         {children}
-      </Box>
+      </View>
       {trailing ?? (onPress && <Icon name="chevron-forward" color="textFaint" />)}
     </>
   );
@@ -54,7 +53,7 @@ export function IconRow({
       {content}
     </Touchable>
   ) : (
-    <Box style={styles.row}>{content}</Box>
+    <View style={styles.row}>{content}</View>
   );
 }
 

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
-import type { TextProps } from 'react-native';
-import { Words } from '@/services/device/elements';
+import { Text, type TextProps } from 'react-native';
 import { ownTextScale } from '@/services/device/text-scale';
 import { styleMaker, textSize, usePalette, type Tone } from '@/theme';
 import { SHORT_TEXT, widthOf } from '@/utils/formats';
@@ -23,7 +22,7 @@ export interface LabelProps extends TextProps {
   centered?: boolean;
 }
 
-const lookOf = styleMaker(
+const textStyle = styleMaker(
   (variant: Variant, color: string, bold: boolean, centered: boolean, scale: number) => ({
     color,
     fontSize: variants[variant].size * scale,
@@ -45,8 +44,8 @@ export function Label({
   const isSmall = variant === 'detail' || variant === 'caption';
   const ink = usePalette()[color ?? (isSmall ? 'textSoft' : 'text')];
   const most = text.allowFontScaling === false ? 1 : text.maxFontSizeMultiplier;
-  const look = lookOf(variant, ink, bold, centered, Math.min(ownTextScale, most || Infinity));
-  return <Words {...text} style={style ? [look, style] : look} />;
+  const base = textStyle(variant, ink, bold, centered, Math.min(ownTextScale, most || Infinity));
+  return <Text {...text} style={[base, style]} />;
 }
 
 /** For `numberOfLines`. A short text wraps whole, at any size: only a longer one is cut. */

@@ -1,7 +1,12 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { use, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, useWindowDimensions, type ScrollViewProps } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  useWindowDimensions,
+  View,
+  type ScrollViewProps,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useGoBack } from '@/hooks/navigation';
 import { useIsCramped } from '@/hooks/text-scale';
@@ -14,7 +19,7 @@ import { FieldScroller } from './FieldScroller';
 import { Label, linesFor } from './Label';
 import { OfflineBanner } from './OfflineBanner';
 import { useRefreshControl } from './Refreshable';
-import { Box, Row } from './Stack';
+import { Row } from './Stack';
 import { InTab } from './TabBar';
 
 export interface PageProps {
@@ -57,7 +62,7 @@ export function PageFooter({ children }: { children: ReactNode }): ReactNode {
   // On a tablet the bar ends with the page's column, so it takes a card's corners.
   const isWide = useWindowDimensions().width > PAGE_WIDTH;
   return (
-    <Box
+    <View
       style={[
         styles.footer,
         !inTab && styles.bar,
@@ -66,7 +71,7 @@ export function PageFooter({ children }: { children: ReactNode }): ReactNode {
       ]}
     >
       <Row>{children}</Row>
-    </Box>
+    </View>
   );
 }
 
@@ -97,14 +102,14 @@ export function Page({
       behavior="padding"
       style={[styles.ground, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
     >
-      <Box style={styles.column}>
-        <Box style={styles.top}>
+      <View role="main" style={styles.column}>
+        <View style={styles.top}>
           <Card style={styles.header}>
             <Row gap="xs" style={[styles.titleLine, hasBack && styles.withBack]}>
               {hasBack && (
                 <IconButton icon="chevron-back" label={t('common.back')} onPress={goBack} />
               )}
-              <Box style={styles.titles}>
+              <View style={styles.titles}>
                 <Label
                   role="heading"
                   aria-level={1}
@@ -123,18 +128,18 @@ export function Page({
                     {subtitle}
                   </Label>
                 ) : null}
-              </Box>
+              </View>
               {accessories}
             </Row>
-            {controls && <Box style={styles.controls}>{controls}</Box>}
+            {controls && <View style={styles.controls}>{controls}</View>}
           </Card>
           <OfflineBanner />
-        </Box>
+        </View>
         {body === 'scroll' && <Scrolling>{children}</Scrolling>}
         {body === 'refresh' && <Refreshing>{children}</Refreshing>}
-        {body === 'list' && <Box style={styles.fill}>{children}</Box>}
+        {body === 'list' && <View style={styles.fill}>{children}</View>}
         {footer ? <PageFooter>{footer}</PageFooter> : null}
-      </Box>
+      </View>
     </KeyboardAvoidingView>
   );
 }

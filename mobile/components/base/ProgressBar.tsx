@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { radius, themedStyles } from '@/theme';
-import { Box } from './Stack';
 
 export function ProgressBar({ fraction, label }: { fraction: number; label: string }): ReactNode {
   const styles = useStyles();
   const percent = Math.round(Math.min(1, fraction || 0) * 100);
   return (
-    <Box
+    <View
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}
@@ -14,8 +14,8 @@ export function ProgressBar({ fraction, label }: { fraction: number; label: stri
       aria-valuenow={percent}
       style={styles.track}
     >
-      <Box style={[styles.fill, { width: `${percent}%` }]} />
-    </Box>
+      <View style={[styles.fill, { width: `${percent}%` }]} />
+    </View>
   );
 }
 

@@ -1,17 +1,16 @@
 import { memo, type ComponentType, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Loadable } from '@/hooks/data/cached';
 import type { PagedList } from '@/hooks/data/records';
-import { LongList } from '@/services/device/LongList';
 import { describeFailure } from '@/services/feedback';
 import { space } from '@/theme';
 import { Banner } from './Banner';
 import { Card } from './Card';
+import { LongList } from './LongList';
 import { useBottomClearance } from './Page';
 import { useRefreshControl } from './Refreshable';
 import { Awaiting, EmptyState, RefreshFailure, Spinner, type EmptyStateProps } from './States';
-import { Box } from './Stack';
 
 interface RecordListProps<Item> {
   list: Loadable<Item[]> & Partial<PagedList<Item>>;
@@ -44,12 +43,12 @@ function NextPage({ moreError, loadMore }: Partial<PagedList<unknown>>): ReactNo
   const { t } = useTranslation();
   if (!moreError) return <Spinner />;
   return (
-    <Box style={styles.row}>
+    <View style={styles.row}>
       <Banner
         text={describeFailure(moreError)}
         action={loadMore && { label: t('common.retry'), onPress: loadMore }}
       />
-    </Box>
+    </View>
   );
 }
 
@@ -65,13 +64,13 @@ export function RecordList<Item extends { id: string }>(props: RecordListProps<I
       onEndReached={list.loadMore}
       refreshControl={useRefreshControl(onRefresh)}
       header={
-        <Box style={styles.header}>
+        <View style={styles.header}>
           {header}
           {list.data && <RefreshFailure {...list} />}
-        </Box>
+        </View>
       }
       empty={list.data ? <EmptyState {...empty} /> : <Awaiting {...list} />}
-      footer={<Box style={{ paddingBottom }}>{list.hasMore && <NextPage {...list} />}</Box>}
+      footer={<View style={{ paddingBottom }}>{list.hasMore && <NextPage {...list} />}</View>}
     />
   );
 }

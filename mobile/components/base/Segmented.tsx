@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { tapFeedback } from '@/services/device/haptics';
 import {
   filledWith,
@@ -11,7 +12,6 @@ import {
 } from '@/theme';
 import { Label } from './Label';
 import { Touchable } from './Touchable';
-import { Box } from './Stack';
 
 export interface Option<Value> {
   value: Value;
@@ -39,7 +39,7 @@ export function Segmented<Value extends string | boolean>(props: SegmentedProps<
   const styles = useStyles();
   const palette = usePalette();
   return (
-    <Box role="radiogroup" aria-label={label} style={styles.track}>
+    <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map((option) => {
         const chosen = option.value === value;
         return (
@@ -69,7 +69,7 @@ export function Segmented<Value extends string | boolean>(props: SegmentedProps<
           </Touchable>
         );
       })}
-    </Box>
+    </View>
   );
 }
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Pressable, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PAGE_WIDTH, radius, space, themedStyles } from '@/theme';
 import { IconButton } from './Button';
@@ -11,7 +11,7 @@ import { IconRow } from './IconRow';
 import { Label } from './Label';
 import { ModalLayer } from './ModalLayer';
 import type { Option } from './Segmented';
-import { Box, Row } from './Stack';
+import { Row } from './Stack';
 
 interface SheetProps {
   title: string;
@@ -33,7 +33,7 @@ export function Sheet({ title, onClose, tall, children }: SheetProps): ReactNode
         style={[styles.scrim, { paddingTop: top + space.xxxl }]}
       >
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-        <Box style={[styles.sheet, tall && styles.tall, { paddingBottom: bottom + space.md }]}>
+        <View style={[styles.sheet, tall && styles.tall, { paddingBottom: bottom + space.md }]}>
           <Row style={styles.heading}>
             <Label role="heading" aria-level={2} variant="heading" style={styles.tall}>
               {title}
@@ -41,11 +41,11 @@ export function Sheet({ title, onClose, tall, children }: SheetProps): ReactNode
             <IconButton icon="close" color="textSoft" label={t('common.close')} onPress={onClose} />
           </Row>
           {tall ? (
-            <Box style={[styles.content, styles.tall]}>{children}</Box>
+            <View style={[styles.content, styles.tall]}>{children}</View>
           ) : (
             <FieldScroller contentContainerStyle={styles.content}>{children}</FieldScroller>
           )}
-        </Box>
+        </View>
       </KeyboardAvoidingView>
       <Feedback />
     </ModalLayer>

@@ -1,10 +1,6 @@
 import type { ReactNode } from 'react';
-import type { ViewProps } from 'react-native';
-import { Box } from '@/services/device/elements';
+import { View, type ViewProps } from 'react-native';
 import { space, styleMaker } from '@/theme';
-
-/** A `View` that costs less in a browser. */
-export { Box };
 
 interface StackProps extends ViewProps {
   gap?: keyof typeof space;
@@ -22,10 +18,10 @@ const stackStyle = styleMaker(
 );
 
 export function Column({ gap = 'sm', grow = false, style, ...view }: StackProps): ReactNode {
-  return <Box {...view} style={[stackStyle(gap, grow, false, false), style]} />;
+  return <View {...view} style={[stackStyle(gap, grow, false, false), style]} />;
 }
 
 export function Row(props: StackProps & { wrap?: boolean }): ReactNode {
   const { gap = 'sm', grow = false, wrap = false, style, ...view } = props;
-  return <Box {...view} style={[stackStyle(gap, grow, true, wrap), style]} />;
+  return <View {...view} style={[stackStyle(gap, grow, true, wrap), style]} />;
 }

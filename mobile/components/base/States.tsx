@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import type { Loadable } from '@/hooks/data/cached';
 import { ApiError } from '@/services/api/errors';
 import { describeFailure } from '@/services/feedback';
@@ -9,7 +9,6 @@ import { Banner } from './Banner';
 import { Button, type ButtonProps } from './Button';
 import { IconCircle, type IconName } from './Icon';
 import { Label } from './Label';
-import { Box } from './Stack';
 
 export interface EmptyStateProps {
   icon: IconName;
@@ -27,7 +26,7 @@ export function EmptyState({
   action,
 }: EmptyStateProps): ReactNode {
   return (
-    <Box style={styles.centre}>
+    <View style={styles.centre}>
       <IconCircle name={icon} tone={tone} />
       <Label centered color="textSoft">
         {text}
@@ -38,7 +37,7 @@ export function EmptyState({
         </Label>
       )}
       {action && <Button variant="outline" {...action} />}
-    </Box>
+    </View>
   );
 }
 

@@ -1,13 +1,12 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { createContext, memo, useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, Platform } from 'react-native';
+import { Keyboard, Platform, View } from 'react-native';
 import { tapFeedback } from '@/services/device/haptics';
 import { PAGE_WIDTH, themedStyles } from '@/theme';
 import type { TabParams } from '@/utils/routes';
 import { Icon, type IconName } from './Icon';
 import { Label } from './Label';
-import { Box } from './Stack';
 import { Touchable } from './Touchable';
 
 /** Whether the tab bar is under this screen. */
@@ -68,8 +67,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
   const styles = useStyles();
   if (useKeyboardIsOpen()) return null;
   return (
-    <Box style={[styles.bar, insets.bottom > 0 && { paddingBottom: insets.bottom }]}>
-      <Box role="tablist" style={styles.tabs}>
+    <View style={[styles.bar, insets.bottom > 0 && { paddingBottom: insets.bottom }]}>
+      <View role="tablist" style={styles.tabs}>
         {state.routes.map(({ key, name }, index) => (
           <Tab
             key={key}
@@ -78,8 +77,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
             navigation={navigation}
           />
         ))}
-      </Box>
-    </Box>
+      </View>
+    </View>
   );
 }
 

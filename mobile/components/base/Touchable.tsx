@@ -1,13 +1,25 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { Press, type PressProps } from '@/services/device/elements';
+import { Pressable, StyleSheet, type PressableProps, type ViewProps } from 'react-native';
 import { TOUCH_SIZE } from '@/theme';
 
-/** Anything tappable: big enough for a thumb, and it shows the press. */
-export function Touchable({ style, role = 'button', ...press }: PressProps): ReactNode {
-  return <Press {...press} role={role} style={[styles.target, style]} />;
+type TouchableProps = Omit<PressableProps, 'style'> & Pick<ViewProps, 'style'>;
+
+/** Anything tappable: big enough for a thumb, and dimmed while it is pressed or disabled. */
+export function Touchable({ style, role = 'button', ...pressable }: TouchableProps): ReactNode {
+  return (
+    <Pressable
+      {...pressable}
+      role={role}
+      style={({ pressed }) => [
+        styles.target,
+        style,
+        (pressed || pressable.disabled) && styles.dimmed,
+      ]}
+    />
+  );
 }
 
 const styles = StyleSheet.create({
   target: { minHeight: TOUCH_SIZE, minWidth: TOUCH_SIZE, justifyContent: 'center' },
+  dimmed: { opacity: 0.55 },
 });

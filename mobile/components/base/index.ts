@@ -13,6 +13,7 @@ export * from './Feedback';
 export * from './Icon';
 export * from './IconRow';
 export * from './Label';
+export * from './LongList';
 export * from './ModalLayer';
 export * from './Page';
 export * from './Pager';

@@ -1,10 +1,9 @@
 import { metresTo, type Property } from '@genba/contract';
 import { createContext, use, useDeferredValue, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Chip, EmptyState, IconRow, Loaded, SearchBox, Sheet } from '@/components/base';
+import { Chip, EmptyState, IconRow, Loaded, LongList, SearchBox, Sheet } from '@/components/base';
 import { usePropertyIndex } from '@/hooks/data/directory';
 import { useOfferedProperties, type OfferedProperties } from '@/hooks/forms/offered-properties';
-import { LongList } from '@/services/device/LongList';
 import { dotted, placeName } from '@/utils/formats';
 import { Distance } from './Distance';
 

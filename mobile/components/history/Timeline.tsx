@@ -1,7 +1,8 @@
 import type { HistoryEntry } from '@genba/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Box, Label, SectionCard } from '@/components/base';
+import { View } from 'react-native';
+import { Label, SectionCard } from '@/components/base';
 import { useFormats } from '@/hooks/formats';
 import { useHistory } from '@/hooks/history';
 import { radius, space, themedStyles } from '@/theme';
@@ -28,13 +29,13 @@ export function Timeline({ resource, id, describeEdit }: TimelineProps): ReactNo
 
   return (
     <SectionCard title={t('common.history.title')}>
-      <Box>
+      <View>
         {entries.map((entry, index) => (
-          <Box
+          <View
             key={entry.id}
             style={[styles.entry, index < entries.length - 1 && styles.continued]}
           >
-            <Box style={styles.dot} />
+            <View style={styles.dot} />
             <Label variant="caption">
               {dotted(format.dayAndClock(entry.at), entry.actorName ?? t('common.office'))}
             </Label>
@@ -43,9 +44,9 @@ export function Timeline({ resource, id, describeEdit }: TimelineProps): ReactNo
                 {line}
               </Label>
             ))}
-          </Box>
+          </View>
         ))}
-      </Box>
+      </View>
     </SectionCard>
   );
 }

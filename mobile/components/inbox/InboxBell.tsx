@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Box, Icon, Label, Touchable } from '@/components/base';
+import { View } from 'react-native';
+import { Icon, Label, Touchable } from '@/components/base';
 import { useInbox } from '@/hooks/inbox/inbox';
 import { useAppNavigation } from '@/hooks/navigation';
 import { radius, space, themedStyles } from '@/theme';
@@ -21,11 +22,11 @@ export function InboxBell(): ReactNode {
     >
       <Icon name="notifications-outline" size={24} />
       {unread > 0 && (
-        <Box style={styles.count}>
+        <View style={styles.count}>
           <Label variant="caption" bold centered color="onTone" maxFontSizeMultiplier={1.2}>
             {total}
           </Label>
-        </Box>
+        </View>
       )}
     </Touchable>
   );

@@ -1,7 +1,8 @@
 import { noticeText, type InboxItem } from '@genba/contract';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Box, Column, IconCircle, Label, Row, Touchable } from '@/components/base';
+import { View } from 'react-native';
+import { Column, IconCircle, Label, Row, Touchable } from '@/components/base';
 import { useFormats, useLanguage } from '@/hooks/formats';
 import { openNotification } from '@/hooks/inbox/open-notification';
 import { useIsCramped } from '@/hooks/text-scale';
@@ -36,7 +37,7 @@ export const InboxRow = memo(function InboxRow({ item }: { item: InboxItem }): R
           )}
           <Label variant="caption">{format.moment(item.createdAt)}</Label>
         </Column>
-        {!read && <Box role="img" aria-label={t('inbox.unread')} style={styles.dot} />}
+        {!read && <View role="img" aria-label={t('inbox.unread')} style={styles.dot} />}
       </Row>
     </Touchable>
   );

@@ -1,8 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import {
-  Box,
   Button,
   Column,
   IconRow,
@@ -38,9 +37,9 @@ function Choices({ of, quiet }: { of: Choice[]; quiet?: boolean }): ReactNode {
       {of.map(
         ({ onPress, ...button }) =>
           onPress && (
-            <Box key={button.label} style={!quiet && styles.choice}>
+            <View key={button.label} style={!quiet && styles.choice}>
               <Button variant={quiet ? 'plain' : 'outline'} {...button} onPress={onPress} />
-            </Box>
+            </View>
           ),
       )}
     </Row>

@@ -1,8 +1,8 @@
 import type { Marked } from '@genba/contract';
 import { Image, type ImageProps } from 'expo-image';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { Box, Icon, IconCircle, type IconName } from '@/components/base';
+import { StyleSheet, View } from 'react-native';
+import { Icon, IconCircle, type IconName } from '@/components/base';
 import { useImageUri } from '@/hooks/photos/image-source';
 import { useOnDemand } from '@/hooks/photos/on-demand';
 import { useIsCramped } from '@/hooks/text-scale';
@@ -61,11 +61,11 @@ export function RowThumbnail({
 }): ReactNode {
   const { data: uri } = useImageUri(url);
   return (
-    <Box style={useStyles().thumbnail}>
+    <View style={useStyles().thumbnail}>
       {/* Shows until the photo covers it, which without signal may be never. */}
       <Icon name="image-outline" color="textFaint" />
       <CroppedImage uri={uri} marked={marked} shape={1} recyclingKey={url} />
-    </Box>
+    </View>
   );
 }
 
@@ -82,9 +82,9 @@ export function RowPicture({ record, icon, tone }: RowPictureProps): ReactNode {
   if (thumbnailUrl) return <RowThumbnail url={thumbnailUrl} marked={thumbnailMarks} />;
   if (isCramped) return null;
   return (
-    <Box style={styles.icon}>
+    <View style={styles.icon}>
       <IconCircle name={icon} tone={tone} />
-    </Box>
+    </View>
   );
 }
 

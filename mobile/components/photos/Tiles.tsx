@@ -1,7 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
-import { Box, Icon, Label, Touchable, type IconName } from '@/components/base';
+import { Icon, Label, Touchable, type IconName } from '@/components/base';
 import { useImageUri } from '@/hooks/photos/image-source';
 import type { Shown } from '@/services/cache/overlay';
 import { darkroom, radius, space, themedStyles, usePalette } from '@/theme';
@@ -12,7 +12,7 @@ const TILE_SHAPE = 1.15;
 
 /** Lays tiles out three to a row, and four on a tablet. */
 export function TileGrid({ children }: { children: ReactNode }): ReactNode {
-  return <Box style={useStyles().grid}>{children}</Box>;
+  return <View style={useStyles().grid}>{children}</View>;
 }
 
 interface PhotoTileProps {
@@ -31,7 +31,7 @@ export const PhotoTile = memo(function PhotoTile(props: PhotoTileProps): ReactNo
   const failed = photo.delivery === 'failed';
   const delivery = photo.delivery && t(failed ? 'common.notSent' : 'common.pending');
   return (
-    <Box style={styles.cell}>
+    <View style={styles.cell}>
       <Touchable aria-label={name} onPress={() => onOpen(photo.id)} style={styles.tile}>
         {error && <Icon name="image-outline" size={28} color="textFaint" />}
         <CroppedImage uri={uri} marked={photo} shape={TILE_SHAPE} accessibilityLabel={name} />
@@ -61,7 +61,7 @@ export const PhotoTile = memo(function PhotoTile(props: PhotoTileProps): ReactNo
           {failed ? delivery : (photo.uploaderName ?? t('common.vendor'))}
         </Label>
       )}
-    </Box>
+    </View>
   );
 });
 
@@ -70,8 +70,8 @@ export function WaitingTile({ label, icon }: { label: string; icon?: IconName })
   const styles = useStyles();
   const { textFaint } = usePalette();
   return (
-    <Box style={styles.cell}>
-      <Box role="status" style={styles.tile}>
+    <View style={styles.cell}>
+      <View role="status" style={styles.tile}>
         {icon ? (
           <Icon name={icon} size={22} color="textFaint" />
         ) : (
@@ -80,8 +80,8 @@ export function WaitingTile({ label, icon }: { label: string; icon?: IconName })
         <Label variant="caption" centered maxFontSizeMultiplier={1.3}>
           {label}
         </Label>
-      </Box>
-    </Box>
+      </View>
+    </View>
   );
 }
 
@@ -94,14 +94,14 @@ interface AddTileProps {
 export function AddTile({ icon, label, onPress }: AddTileProps): ReactNode {
   const styles = useStyles();
   return (
-    <Box style={styles.cell}>
+    <View style={styles.cell}>
       <Touchable aria-label={label} onPress={onPress} style={[styles.tile, styles.dashed]}>
         <Icon name={icon} size={24} />
         <Label variant="caption" bold centered color="primary" maxFontSizeMultiplier={1.3}>
           {label}
         </Label>
       </Touchable>
-    </Box>
+    </View>
   );
 }
 

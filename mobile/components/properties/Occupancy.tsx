@@ -1,8 +1,8 @@
 import type { Property } from '@genba/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Box, Label, ProgressBar } from '@/components/base';
+import { StyleSheet, View } from 'react-native';
+import { Label, ProgressBar } from '@/components/base';
 
 /** The bar, and the counts that it stands for. */
 export function Occupancy({ property }: { property: Property }): ReactNode {
@@ -14,13 +14,13 @@ export function Occupancy({ property }: { property: Property }): ReactNode {
   return (
     <>
       <ProgressBar label={t('properties.occupancy')} fraction={occupiedCount / unitCount} />
-      <Box style={styles.counts}>
+      <View style={styles.counts}>
         <Label variant="detail">{`${units} · `}</Label>
         <Label variant="detail">{`${t('properties.occupiedCount', { total: occupiedCount })} · `}</Label>
         <Label variant="detail" color={vacantCount > 0 ? 'warning' : undefined}>
           {t('properties.vacantCount', { total: vacantCount })}
         </Label>
-      </Box>
+      </View>
     </>
   );
 }

@@ -1,8 +1,8 @@
 import type { Unit, UnitStatus } from '@genba/contract';
 import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Box, Button, Label, SectionCard, Touchable } from '@/components/base';
+import { StyleSheet, View } from 'react-native';
+import { Button, Label, SectionCard, Touchable } from '@/components/base';
 import { useAppNavigation } from '@/hooks/navigation';
 import { useTextRoom } from '@/hooks/text-scale';
 import { filledWith, radius, space, styleMaker, usePalette, type Tone } from '@/theme';
@@ -45,13 +45,13 @@ export const UnitGrid = memo(function UnitGrid({ units }: { units: Unit[] }): Re
   return (
     <SectionCard title={t('properties.units')}>
       {units.length === 0 && <Label variant="detail">{t('properties.noUnits')}</Label>}
-      <Box style={styles.grid}>
+      <View style={styles.grid}>
         {shown.map((unit) => (
-          <Box key={unit.id} style={cellOf(columns)}>
+          <View key={unit.id} style={cellOf(columns)}>
             <UnitTile unit={unit} />
-          </Box>
+          </View>
         ))}
-      </Box>
+      </View>
       {shown.length < units.length && (
         <Button
           variant="plain"

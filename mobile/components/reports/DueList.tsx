@@ -1,8 +1,8 @@
 import { reportKinds, type ReportKind } from '@genba/contract';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Banner, Box, Chip, ChipBar, RecordList, Segmented } from '@/components/base';
+import { StyleSheet, View } from 'react-native';
+import { Banner, Chip, ChipBar, RecordList, Segmented } from '@/components/base';
 import { usePosition } from '@/hooks/forms/places';
 import { isDueNow, useDueVisits } from '@/hooks/reports/due-visits';
 import { useAccount } from '@/hooks/workspace';
@@ -45,7 +45,7 @@ export function DueList({ headerWith }: Pick<MonthListProps, 'headerWith'>): Rea
       header={
         <>
           {headerWith(
-            <Box style={styles.kinds}>
+            <View style={styles.kinds}>
               <Segmented
                 label={t('reports.kind')}
                 options={reportKinds.map((value) => ({
@@ -56,7 +56,7 @@ export function DueList({ headerWith }: Pick<MonthListProps, 'headerWith'>): Rea
                 value={kind}
                 onChange={setKind}
               />
-            </Box>,
+            </View>,
           )}
           <ChipBar>
             <Chip

@@ -1,17 +1,8 @@
 import { memo, useState, type ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import {
-  Box,
-  Button,
-  CheckRow,
-  Fault,
-  IconButton,
-  Label,
-  Row,
-  SectionCard,
-} from '@/components/base';
+import { StyleSheet, View } from 'react-native';
+import { Button, CheckRow, Fault, IconButton, Label, Row, SectionCard } from '@/components/base';
 import { PhotoTray } from '@/components/photos/PhotoTray';
 import { useAppNavigation } from '@/hooks/navigation';
 import type { ItemPast } from '@/hooks/reports/earlier-visits';
@@ -41,7 +32,7 @@ function RepairOffer({ form: { control }, index, propertyId, past }: ItemProps):
     navigation.push('RepairIntake', { propertyId, reportItemId });
   }
   return (
-    <Box>
+    <View>
       {past.faults.length > 0 && <Label variant="detail">{t('reports.alreadyLogged')}</Label>}
       <CheckRow
         label={t('reports.startRepair')}
@@ -54,7 +45,7 @@ function RepairOffer({ form: { control }, index, propertyId, past }: ItemProps):
           <Button variant="plain" tone="danger" label={t('reports.repairNow')} onPress={fileNow} />
         </Row>
       )}
-    </Box>
+    </View>
   );
 }
 

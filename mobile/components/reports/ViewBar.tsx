@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Box, Card, Segmented } from '@/components/base';
+import { StyleSheet, View } from 'react-native';
+import { Card, Segmented } from '@/components/base';
 import { useTextRoom } from '@/hooks/text-scale';
 import { space, TOUCH_SIZE } from '@/theme';
 
@@ -25,15 +25,15 @@ export function ViewBar({ view, onChange, children }: ViewBarProps): ReactNode {
   const inLine = useTextRoom() >= ONE_LINE_ROOM;
   return (
     <Card style={[styles.bar, inLine && styles.line]}>
-      <Box style={inLine && styles.views}>
+      <View style={inLine && styles.views}>
         <Segmented
           label={t('reports.view')}
           options={views.map((value) => ({ value, label: t(`reports.views.${value}`) }))}
           value={view}
           onChange={onChange}
         />
-      </Box>
-      <Box style={inLine && styles.control}>{children}</Box>
+      </View>
+      <View style={inLine && styles.control}>{children}</View>
     </Card>
   );
 }

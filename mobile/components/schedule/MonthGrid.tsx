@@ -1,7 +1,8 @@
 import { addDays, daysBetween, daysOfMonth, startOfWeek, weekdayOf } from '@genba/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Box, Card, Label, Touchable } from '@/components/base';
+import { View } from 'react-native';
+import { Card, Label, Touchable } from '@/components/base';
 import { useFormats, useToday } from '@/hooks/formats';
 import { daysOfWeek, useWeek } from '@/hooks/schedule/week';
 import { radius, space, themedStyles, type Tone } from '@/theme';
@@ -22,7 +23,7 @@ function WeekRow({ monday, chosen, onChoose }: GridProps & { monday: string }): 
   const [styles, format, today] = [useStyles(), useFormats(), useToday()];
   const week = useWeek(monday).data;
   return (
-    <Box style={styles.week}>
+    <View style={styles.week}>
       {daysOfWeek(monday).map((day, index) => {
         const total = week?.[index]?.events.length ?? 0;
         const isChosen = day === chosen;
@@ -55,15 +56,15 @@ function WeekRow({ monday, chosen, onChoose }: GridProps & { monday: string }): 
             >
               {Number(day.slice(8))}
             </Label>
-            <Box style={styles.dots}>
+            <View style={styles.dots}>
               {Array.from({ length: Math.min(total, MOST_DOTS) }, (_, dot) => (
-                <Box key={dot} style={[styles.dot, isChosen && styles.dotOnChosen]} />
+                <View key={dot} style={[styles.dot, isChosen && styles.dotOnChosen]} />
               ))}
-            </Box>
+            </View>
           </Touchable>
         );
       })}
-    </Box>
+    </View>
   );
 }
 
@@ -76,7 +77,7 @@ export function MonthGrid(props: GridProps): ReactNode {
   const mondays = Array.from({ length }, (_, week) => addDays(first, week * 7));
   return (
     <Card role="radiogroup" aria-label={format.month(month)} style={styles.grid}>
-      <Box aria-hidden style={styles.week}>
+      <View aria-hidden style={styles.week}>
         {daysOfWeek(first).map((day) => (
           <Label
             key={day}
@@ -89,7 +90,7 @@ export function MonthGrid(props: GridProps): ReactNode {
             {format.weekday(day)}
           </Label>
         ))}
-      </Box>
+      </View>
       {mondays.map((monday) => (
         <WeekRow key={monday} monday={monday} {...props} />
       ))}

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { Box, IconRow, Touchable, type IconRowProps } from '@/components/base';
+import { View } from 'react-native';
+import { IconRow, Touchable, type IconRowProps } from '@/components/base';
 import { radius, themedStyles } from '@/theme';
 
 interface SwitchRowProps extends Pick<IconRowProps, 'icon' | 'tone' | 'title'> {
@@ -21,9 +22,9 @@ export function SwitchRow({ value, onChange, disabled, ...row }: SwitchRowProps)
       <IconRow
         {...row}
         trailing={
-          <Box style={[styles.track, value && styles.on]}>
-            <Box style={styles.thumb} />
-          </Box>
+          <View style={[styles.track, value && styles.on]}>
+            <View style={styles.thumb} />
+          </View>
         }
       />
     </Touchable>
