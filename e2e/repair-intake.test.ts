@@ -138,7 +138,7 @@ test('a pending repair can be withdrawn, and a refused one corrected with its ph
   await phone.goOnline();
   await expect(phone.button('水漏れ')).toContainText('Not sent');
   await phone.tap('水漏れ');
-  await expect(phone.text('This property is no longer managed')).toBeVisible();
+  await expect(phone.text(/no longer managed. If that is a mistake, ask the office/)).toBeVisible();
   await phone.tap('Correct');
   await phone.tap('売却済みビル');
   await phone.role('dialog').getByRole('button', { name: 'メゾン青葉' }).click();

@@ -165,7 +165,9 @@ test('an item shows last time’s problem and photo offline, and a refused repor
   );
   await phone.tap('Submit');
   await phone.tap(/メゾン青葉.*Not sent/);
-  await expect(phone.text('This property is no longer managed').first()).toBeVisible();
+  await expect(
+    phone.text(/no longer managed. If that is a mistake, ask the office/).first(),
+  ).toBeVisible();
   await phone.tap('Correct');
   await phone.tap('メゾン青葉');
   await phone.tap('コーポ桜台');

@@ -35,8 +35,10 @@ export const failures = wording<Record<ProblemCode | PhoneFailure, string>>(
     wrong_state: 'This is no longer possible in its present state',
     already_decided: 'Another approver has already decided this',
     own_request: 'You cannot decide your own request',
-    property_archived: 'This property is no longer managed',
-    unit_archived: 'This unit is no longer managed',
+    property_archived:
+      'This property is no longer managed. If that is a mistake, ask the office, then send again.',
+    unit_archived:
+      'This unit is no longer managed. If that is a mistake, ask the office, then send again.',
     photo_limit: 'A record takes at most 30 photos',
     photo_in_use: 'This photo is needed where it is',
     meter_lower: 'The value is below the previous reading',
@@ -77,8 +79,10 @@ export const failures = wording<Record<ProblemCode | PhoneFailure, string>>(
     wrong_state: '現在の状態ではこの操作はできません',
     already_decided: 'ほかの承認者がすでに決裁しています',
     own_request: '自分の申請は決裁できません',
-    property_archived: 'この物件は管理を終了しています',
-    unit_archived: 'この部屋は管理を終了しています',
+    property_archived:
+      'この物件は管理を終了しています。誤りであれば事務所に連絡し、もう一度送信してください。',
+    unit_archived:
+      'この部屋は管理を終了しています。誤りであれば事務所に連絡し、もう一度送信してください。',
     photo_limit: '写真は30枚までです',
     photo_in_use: 'この写真は使用中です',
     meter_lower: '前回の指針より小さい値です',

@@ -1,10 +1,19 @@
-import { clockAt, dayAt, unitName, weekdayOf, type Language } from '@genba/contract';
+import {
+  clockAt,
+  dayAt,
+  unitName,
+  weekdayOf,
+  type Language,
+  type MeterType,
+} from '@genba/contract';
 
 const WEEKDAYS = {
   ja: ['日', '月', '火', '水', '木', '金', '土'],
   en: ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'],
 };
 const MONTHS = ['Jan', 'Feb', 'Mar', 'Apr', 'May', 'Jun', 'Jul', 'Aug', 'Sep', 'Oct', 'Nov', 'Dec'];
+
+export const meterUnits: Record<MeterType, string> = { water: 'm³', electric: 'kWh', gas: 'm³' };
 
 /** Days and times as the company's clocks show them, whatever the phone's zone. */
 export interface Formats {
@@ -25,6 +34,8 @@ export interface Formats {
   number(value: number): string;
   yen(amount: number): string;
   unit(number: string): string;
+  /** A meter's value or usage, such as `1,200 m³`. */
+  meter(value: number | null, type: MeterType): string;
 }
 
 export function createFormats(language: Language, timeZone: string, today: string): Formats {
@@ -62,6 +73,8 @@ export function createFormats(language: Language, timeZone: string, today: strin
       dayAt(instant, timeZone) === today ? clock(instant) : dayAndClock(instant),
     number: (value) => numbers.format(value),
     unit: (number) => unitName(number, language),
+    meter: (value, type) =>
+      value === null ? '–' : `${numbers.format(value)}\u00a0${meterUnits[type]}`,
     yen: (amount) => `¥${numbers.format(amount)}`,
   };
 }

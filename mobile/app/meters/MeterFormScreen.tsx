@@ -5,7 +5,7 @@ import { Button } from '@/components/base';
 import { ChoiceField, FormPage, PlaceField, ResumedDraft, TextField } from '@/components/form';
 import { UsagePreview } from '@/components/meters/UsagePreview';
 import { PhotoField } from '@/components/photos/PhotoField';
-import { meterUnits } from '@/hooks/meters/format';
+import { meterUnits } from '@/utils/formats';
 import { useReadingForm } from '@/hooks/meters/reading-form';
 import type { ScreenProps } from '@/hooks/navigation';
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Badge, DeliveryBadge, IconRow, Label, Row } from '@/components/base';
 import { RowThumbnail } from '@/components/photos/Picture';
 import { useFormats } from '@/hooks/formats';
-import { readingTime, useMeterFormat } from '@/hooks/meters/format';
+import { readingTime } from '@/hooks/meters/format';
 import type { Shown } from '@/services/cache/overlay';
 import { dotted, placeName } from '@/utils/formats';
 import { meterIcons } from './meter-icons';
@@ -15,7 +15,7 @@ export const ReadingRow = memo(function ReadingRow({
   item: Shown<'meter-readings'>;
 }): ReactNode {
   const { t } = useTranslation();
-  const [format, amount] = [useFormats(), useMeterFormat()];
+  const format = useFormats();
   // A list recycles its rows, so the sheet is tied to a reading and not to the row.
   const [openId, setOpenId] = useState<string | null>(null);
   const { meterType: type, thumbnailUrl, usage } = item;
@@ -29,9 +29,12 @@ export const ReadingRow = memo(function ReadingRow({
         onPress={() => setOpenId(item.id)}
       >
         <Row wrap gap="xs">
-          <Label bold>{amount(item.value, type)}</Label>
+          <Label bold>{format.meter(item.value, type)}</Label>
           {usage !== null && (
-            <Badge tone="primary" label={t('meters.usageOf', { usage: amount(usage, type) })} />
+            <Badge
+              tone="primary"
+              label={t('meters.usageOf', { usage: format.meter(usage, type) })}
+            />
           )}
           {item.replaced && <Badge tone="secondary" label={t('meters.replaced')} />}
           <DeliveryBadge delivery={item.delivery} />

@@ -5,7 +5,7 @@ import { Button, Facts, Sheet } from '@/components/base';
 import { PhotoStrip } from '@/components/photos/PhotoStrip';
 import { useRecord } from '@/hooks/data/records';
 import { useFormats } from '@/hooks/formats';
-import { readingTime, useMeterFormat } from '@/hooks/meters/format';
+import { readingTime } from '@/hooks/meters/format';
 import { useAccount } from '@/hooks/workspace';
 import type { Shown } from '@/services/cache/overlay';
 import { placeName } from '@/utils/formats';
@@ -18,7 +18,7 @@ interface ReadingSheetProps {
 
 export function ReadingSheet({ reading, onClose }: ReadingSheetProps): ReactNode {
   const { t } = useTranslation();
-  const [format, amount] = [useFormats(), useMeterFormat()];
+  const format = useFormats();
   const photo = useRecord('photos', reading.photoId ?? undefined).data;
   const [correcting, setCorrecting] = useState(false);
   // One that is still unsent is corrected in the outbox.
@@ -31,11 +31,11 @@ export function ReadingSheet({ reading, onClose }: ReadingSheetProps): ReactNode
         <Facts
           facts={[
             [t('meters.type'), t(`terms.meterType.${type}`)],
-            [t('meters.value'), amount(reading.value, type)],
-            [t('meters.previous'), amount(reading.previousValue, type)],
+            [t('meters.value'), format.meter(reading.value, type)],
+            [t('meters.previous'), format.meter(reading.previousValue, type)],
             [
               t('meters.usage'),
-              reading.replaced ? t('meters.replaced') : amount(reading.usage, type),
+              reading.replaced ? t('meters.replaced') : format.meter(reading.usage, type),
             ],
             [t('meters.readAt'), readingTime(reading, format)],
             [t('meters.readBy'), reading.readByName ?? t('common.office')],

@@ -4,12 +4,12 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Banner, Facts, Label } from '@/components/base';
 import { useFormats } from '@/hooks/formats';
-import { readingTime, useMeterFormat } from '@/hooks/meters/format';
+import { readingTime } from '@/hooks/meters/format';
 import type { ReadingForm } from '@/hooks/meters/reading-form';
 
 export function UsagePreview({ reading: { form, previous } }: { reading: ReadingForm }): ReactNode {
   const { t } = useTranslation();
-  const [format, amount] = [useFormats(), useMeterFormat()];
+  const format = useFormats();
   const [typed, unitId] = useWatch({ control: form.control, name: ['value', 'unitId'] });
   if (!previous) return unitId && <Label variant="detail">{t('meters.first')}</Label>;
   const value = meterValue.safeParse(typed).data;
@@ -22,9 +22,9 @@ export function UsagePreview({ reading: { form, previous } }: { reading: Reading
     <>
       <Facts
         facts={[
-          [t('meters.previous'), amount(previous.value, previous.meterType)],
+          [t('meters.previous'), format.meter(previous.value, previous.meterType)],
           [t('meters.previousAt'), readingTime(previous, format)],
-          [t('meters.usage'), amount(usage, previous.meterType)],
+          [t('meters.usage'), format.meter(usage, previous.meterType)],
         ]}
       />
       {isImplausible && <Banner text={t('meters.implausible')} />}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, Row } from '@/components/base';
 import { TextField } from '@/components/form';
 import { useCorrectionForm } from '@/hooks/meters/correction-form';
-import { meterUnits } from '@/hooks/meters/format';
+import { meterUnits } from '@/utils/formats';
 
 interface ValueCorrectionProps {
   reading: MeterReading;

@@ -17,7 +17,7 @@ import { isRefused, useEntryStatus } from '@/hooks/outbox/entry-status';
 import { usePhotoSharing } from '@/hooks/photos/sharing';
 import { describeFailure } from '@/services/feedback';
 import type { OutboxEntry, Step } from '@/services/outbox/entries';
-import { keptUrl } from '@/services/outbox/previews';
+import { keptUrl } from '@/services/outbox/kept-url';
 import { space } from '@/theme';
 import { LowerReading } from './LowerReading';
 

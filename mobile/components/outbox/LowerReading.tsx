@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Label } from '@/components/base';
 import { usePack } from '@/hooks/data/packs';
-import { useMeterFormat } from '@/hooks/meters/format';
+import { useFormats } from '@/hooks/formats';
 import type { Payloads } from '@/services/outbox/entries';
 
 interface LowerReadingProps {
@@ -13,7 +13,7 @@ interface LowerReadingProps {
 /** Asks about a reading that turned out lower than one that the phone had not seen. */
 export function LowerReading({ reading, propertyId }: LowerReadingProps): ReactNode {
   const { t } = useTranslation();
-  const meterValue = useMeterFormat();
+  const format = useFormats();
   const { unitId, meterType, value, readAt = '' } = reading;
   const previous = usePack(propertyId).data?.latestReadings.find(
     (one) =>
@@ -23,7 +23,7 @@ export function LowerReading({ reading, propertyId }: LowerReadingProps): ReactN
     <>
       {previous && previous.value > value && (
         <Label variant="detail" color="text">
-          {t('outbox.previousValue', { value: meterValue(previous.value, meterType) })}
+          {t('outbox.previousValue', { value: format.meter(previous.value, meterType) })}
         </Label>
       )}
       <Label bold>{t('meters.replacedQuestion')}</Label>

@@ -18,7 +18,7 @@ import { i18n } from '@/locales';
 import { ApiError } from '@/services/api/errors';
 import { openShelf } from '@/services/device/files';
 import { clearMediaCache } from '@/services/device/media-cache';
-import { keptUrl } from '@/services/outbox/previews';
+import { keptUrl } from '@/services/outbox/kept-url';
 import { reusePhoto } from '@/services/photos/reuse';
 import { sharePhoto } from '@/services/photos/share';
 import { photosSettled } from '@/services/photos/under-way';

@@ -1,7 +1,7 @@
 import type { MeterType } from '@genba/contract';
 import { useTranslation } from 'react-i18next';
 import { confirm } from '@/services/feedback';
-import { useMeterFormat } from './format';
+import { useFormats } from '@/hooks/formats';
 
 /** Asks whether a value is lower than the one before because the meter was replaced. */
 export function useAskReplaced(): (
@@ -9,13 +9,13 @@ export function useAskReplaced(): (
   previousValue: number,
 ) => Promise<boolean> {
   const { t } = useTranslation();
-  const amount = useMeterFormat();
+  const format = useFormats();
   return ({ value, meterType }, previousValue) =>
     confirm({
       title: t('meters.replacedQuestion'),
       message: t('meters.replacedMessage', {
-        value: amount(value, meterType),
-        previous: amount(previousValue, meterType),
+        value: format.meter(value, meterType),
+        previous: format.meter(previousValue, meterType),
       }),
       action: t('meters.replacedAnswer'),
     });

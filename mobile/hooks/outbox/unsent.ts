@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useStore } from 'zustand';
 import type { Loadable } from '@/hooks/data/cached';
 import { useWorkspace } from '@/hooks/workspace';
+import { showFailure } from '@/services/feedback';
 import type { OutboxEntry } from '@/services/outbox/entries';
 
 export interface Unsent extends Loadable<OutboxEntry[]> {
@@ -17,6 +18,7 @@ export function useUnsent(): Unsent {
   const [sending, setSending] = useState(false);
   async function sendNow(): Promise<void> {
     setSending(true);
+    await ledger.reopenRetired().catch(showFailure);
     await sender.wake();
     setSending(false);
   }

@@ -2,7 +2,7 @@ import { useLayoutEffect, useRef } from 'react';
 import { useAccount } from '@/hooks/workspace';
 import type { Shown } from '@/services/cache/overlay';
 import type { KeptPhoto } from '@/services/outbox/kept-photos';
-import { keptUrl } from '@/services/outbox/previews';
+import { keptUrl } from '@/services/outbox/kept-url';
 import { usePhotoCapture, type PhotoCapture } from './capture';
 import type { PhotoEditing } from './editing';
 

@@ -1,14 +1,12 @@
 import type { Account, FilterOf, Photo, RecordOf, Resource, Task, User } from '@genba/contract';
 import { isUnsent, type OutboxEntry, type Step } from '@/services/outbox/entries';
-import { resourceOfKind } from '@/services/outbox/kinds';
-import { previewOf } from '@/services/outbox/previews';
+import { kindOf } from '@/services/outbox/kinds';
+import type { Shown } from '@/services/records/changes';
+import { createdBy } from '@/services/records/own-work';
 import type { Written } from './freshness';
 import { belongsInList, listOrderOf } from './list-rules';
 
-export type Delivery = 'pending' | 'failed';
-
-/** A record as a screen shows it. `delivery` is set while it is still in the outbox. */
-export type Shown<Name extends Resource> = RecordOf<Name> & { delivery?: Delivery };
+export type { Delivery, Shown } from '@/services/records/changes';
 
 interface Local<Name extends Resource> {
   record: Shown<Name>;
@@ -20,10 +18,7 @@ interface Local<Name extends Resource> {
 const PARTS = ['tasks', 'photos'] as const;
 
 /** A step keeps its record from one overlay to the next, so that its row is not drawn again. */
-const pendingRecords = new WeakMap<
-  Step,
-  Shown<(typeof resourceOfKind)[keyof typeof resourceOfKind]>
->();
+const pendingRecords = new WeakMap<Step, Shown<Resource>>();
 
 /** The user's own writes, pending or just delivered, laid over what was fetched. */
 export class Overlay {
@@ -45,12 +40,20 @@ export class Overlay {
     const failed = step.state === 'refused';
     // A refused toggle did not happen; a refused record stays in view until the user decides.
     if (failed && step.kind === 'toggle') return;
-    const record = pendingRecords.get(step) ?? {
-      ...previewOf(step, entry, user),
-      delivery: failed ? 'failed' : 'pending',
-    };
+    const record =
+      pendingRecords.get(step) ??
+      (step.kind === 'toggle'
+        ? {
+            ...step.payload.task,
+            doneAt: step.payload.done ? step.payload.at : null,
+            doneBy: step.payload.done ? user.id : null,
+            doneByName: step.payload.done ? user.displayName : null,
+            delivery: 'pending',
+          }
+        : createdBy(step, entry, user));
+    if (!record) return;
     pendingRecords.set(step, record);
-    const locals = this.of(resourceOfKind[step.kind]);
+    const locals = this.of(kindOf(step).resource);
     // The server's answer is noted a moment before the step leaves the outbox.
     if (step.kind === 'toggle' || !locals.has(record.id))
       locals.set(record.id, { record, tick: Infinity });

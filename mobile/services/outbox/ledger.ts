@@ -42,6 +42,8 @@ export interface LedgerState {
   unreadable: number;
 }
 
+const RETIRED = ['property_archived', 'unit_archived'];
+
 const filesOf = (entry: OutboxEntry | null): string[] =>
   photosOf(entry?.steps ?? []).map(({ file }) => file);
 
@@ -195,6 +197,15 @@ export class Ledger {
           steps: stored.steps.map((step) => (chosen(step) ? waiting(step) : step)),
         },
     );
+  }
+
+  /** Lets go again what was refused for a retired building or unit: the office may have restored it. */
+  async reopenRetired(): Promise<void> {
+    for (const { id, steps } of this.entries) {
+      for (const { refusal, payload } of steps) {
+        if (refusal && RETIRED.includes(refusal.code)) await this.reopen(id, payload.id);
+      }
+    }
   }
 
   /** Moves a step on, and returns it as it now is: it may have been edited or withdrawn meanwhile. */

@@ -1,12 +1,12 @@
-import { accountSchema } from '@genba/contract';
+import { accountSchema, type RecordOf, type Resource } from '@genba/contract';
 import { createStore } from 'zustand/vanilla';
 import type { ApiClient } from '@/services/api/client';
 import { ApiError } from '@/services/api/errors';
 import type { FileShelf } from '@/services/device/file-shelf';
 import type { Siblings } from '@/services/device/siblings';
 import { backoffMs } from '@/utils/backoff';
-import type { OutboxEntry, Step, StepKind } from './entries';
-import { sendStep, type RecordOfKind } from './kinds';
+import type { OutboxEntry, Step } from './entries';
+import { kindOf } from './kinds';
 import type { Ledger } from './ledger';
 import { dueSteps, type Due } from './sending-order';
 
@@ -23,7 +23,7 @@ export interface SenderOptions {
   /** Called with the server's record, before the step leaves the outbox. */
   onDelivered: (
     step: Step,
-    record: RecordOfKind<StepKind>,
+    record: RecordOf<Resource> | null,
     entry: OutboxEntry,
   ) => void | Promise<void>;
 }
@@ -169,7 +169,8 @@ export class Sender {
     };
     try {
       onProgress(0);
-      await onDelivered(step, await sendStep(step, { api, files, onProgress }), entry);
+      const answer = await kindOf(step).send(step.payload, { api, files, onProgress });
+      await onDelivered(step, answer, entry);
       await this.ledger.advance(entry.id, payload.id, { state: 'delivered' });
     } catch (error) {
       if (!(error instanceof ApiError && error.kind === 'refused')) throw error;

@@ -1,6 +1,6 @@
 import type { ApiClient } from '@/services/api/client';
 import { cachedMediaUri, cacheMedia } from '@/services/device/media-cache';
-import { keptFileOf } from '@/services/outbox/previews';
+import { keptFileOf } from '@/services/outbox/kept-url';
 import type { Workspace } from '@/services/session/workspace';
 import { AppError } from '@/utils/app-error';
 import { createSerial, type Serial } from '@/utils/serial';

@@ -1,6 +1,6 @@
 import type { Shown } from '@/services/cache/overlay';
 import type { KeptPhoto } from '@/services/outbox/kept-photos';
-import { keptFileOf } from '@/services/outbox/previews';
+import { keptFileOf } from '@/services/outbox/kept-url';
 import { shelve } from './keep';
 import { localUriOf, mediaUrl, type Reach } from './media';
 

@@ -11,7 +11,7 @@ import type { Siblings } from '@/services/device/siblings';
 import { Drafts } from '@/services/outbox/drafts';
 import type { OutboxEntry } from '@/services/outbox/entries';
 import { sweepShelf } from '@/services/outbox/kept-photos';
-import { resourceOfKind } from '@/services/outbox/kinds';
+import { kindOf } from '@/services/outbox/kinds';
 import { Ledger } from '@/services/outbox/ledger';
 import { Sender, type SenderOptions } from '@/services/outbox/sender';
 import { LiveSocket } from '@/services/realtime/live-socket';
@@ -126,8 +126,7 @@ export async function openWorkspace(
     siblings,
     schedule,
     async onDelivered(step, record) {
-      if (record && step.kind !== 'withdrawal')
-        await cache.noteWritten(resourceOfKind[step.kind], record);
+      if (record) await cache.noteWritten(kindOf(step).resource, record);
       refresher.soon();
     },
   });

@@ -1,0 +1,37 @@
+import { problemCountOf, type ReportInput } from '@genba/contract';
+import { upsert } from '@/services/records/changes';
+import { dotted } from '@/utils/formats';
+import { postRecord, type KindDefinition } from './definition';
+
+export const report: KindDefinition<ReportInput, 'reports'> = {
+  resource: 'reports',
+  send: (payload, { api }) => postRecord(api, 'reports', payload),
+  needs: () => null,
+  lane: () => null,
+  creates: (payload, { user, place, savedAt }) => ({
+    ...place,
+    ...payload,
+    version: 1,
+    photoCount: 0,
+    authorType: 'staff',
+    authorUserId: user.id,
+    authorName: user.displayName,
+    createdAt: savedAt,
+  }),
+  changes: ({ propertyId, kind, date }) => [
+    upsert('last-visits', propertyId, (last = { id: propertyId, patrol: null, cleaning: null }) =>
+      date > (last[kind] ?? '') ? { ...last, [kind]: date } : last,
+    ),
+  ],
+  label(payload, { t, format }) {
+    const total = problemCountOf(payload);
+    const result = total > 0 ? t('reports.problemCount', { total }) : t('reports.noProblems');
+    return {
+      title: t(`outbox.kinds.${payload.kind}`),
+      content: dotted(format.day(payload.date), result),
+    };
+  },
+  opens: ({ id }) => ['Report', { id }],
+  correctedIn: ({ id }) => ['ReportForm', { correct: id }],
+  needsItsPhoto: false,
+};
