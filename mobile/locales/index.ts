@@ -5,6 +5,7 @@ import { board } from './board';
 import { cases } from './cases';
 import { common } from './common';
 import { documents } from './documents';
+import { edits } from './edits';
 import { home } from './home';
 import { inbox } from './inbox';
 import { meters } from './meters';
@@ -25,6 +26,7 @@ const areas = {
   terms,
   failures,
   faults,
+  edits,
   signIn,
   photos,
   places,

@@ -24,8 +24,13 @@ interface PlaceParams {
   unitId?: string;
 }
 
+/** The name of the draft that the form is to take up. */
+interface Resuming {
+  draft?: string;
+}
+
 /** The id of an outbox entry that the form is to correct. */
-interface Correcting {
+interface Correcting extends Resuming {
   correct?: string;
 }
 

@@ -1,4 +1,5 @@
 export * from './ChoiceField';
+export * from './ConflictSheet';
 export * from './DateField';
 export * from './Distance';
 export * from './Field';

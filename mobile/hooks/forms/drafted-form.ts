@@ -1,169 +1,80 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { editBetween, sameValue } from '@genba/contract';
 import { useRoute } from '@react-navigation/native';
-import { useEffect, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import {
-  useForm,
-  type DefaultValues,
-  type FieldValues,
-  type Resolver,
-  type UseFormReturn,
-} from 'react-hook-form';
-import type { z } from 'zod';
+import { useState } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import { useAppNavigation } from '@/hooks/navigation';
 import { useWorkspace } from '@/hooks/workspace';
-import { i18n } from '@/locales';
-import { savedFeedback } from '@/services/device/haptics';
-import { confirm, pointAtFault, shieldFromTaps, showFailure } from '@/services/feedback';
-import { photosSettled } from '@/services/photos/under-way';
-import { useAskBeforeLeaving } from './leaving';
+import { correctionDraftName, type DraftContent } from '@/services/outbox/drafts';
+import { useFormCore, type DraftedForm, type SavingOptions } from './form-core';
+import { useAskAboutCorrection } from './leaving';
 
-export interface DraftedFormOptions<Values, Output> {
-  /** The draft's name: the form and what it was opened for. Null keeps no draft. */
-  draftName: string | null;
-  /** Checks the values and turns them into what is saved. Use the contract's schema. */
-  schema: z.ZodType<Output>;
+export type { DraftedForm };
+
+export interface DraftedFormOptions<Values, Output> extends SavingOptions<Values, Output> {
+  /** The draft's name: the form and what it was opened for. */
+  draftName: string;
   /** The values when there is no draft. `id` becomes the record's id. */
   initial: () => Values;
-  /** Saves, and resolves to false or throws if it did not. */
-  save: (output: Output, values: Values) => Promise<boolean | void>;
-  onSaved: (output: Output) => void;
-  /** After the user has thrown the draft away. */
-  onDiscarded: () => void;
-}
-
-export interface DraftedForm<Values extends FieldValues, Output> {
-  form: UseFormReturn<Values, unknown, Output>;
-  /** The values that it opened with: the draft's, or the initial ones. */
-  opened: Values;
-  /** A second tap, however quick, saves nothing more. */
-  submit: () => void;
-  draftName: string | null;
-  saving: boolean;
-  /** There are edits that no draft holds: those of a correction, or any on a full disk. */
-  unkept: boolean;
-  discard: () => void;
-  /** Drops the draft, for a form whose content has gone elsewhere. */
-  finish: () => void;
+  /** The initial values are those of an outbox entry, which saving replaces. */
+  correcting?: boolean;
+  /** Whether values are about what the form was opened for. By default, they match its route's. */
+  isAsAsked?: (values: Values) => boolean;
 }
 
 /** A building alone is no draft: kept, it would be wrong at the next one. */
-function apartFromPlace({ propertyId, unitId, ...typed }: FieldValues): string {
-  return JSON.stringify(typed);
+function apartFromPlace({ id, propertyId, unitId, ...typed }: FieldValues): FieldValues {
+  return typed;
 }
 
-function explainRefusal(): void {
-  pointAtFault();
-  showFailure(i18n.t('common.checkFields'));
+function matchesRoute(values: FieldValues, params: object): boolean {
+  return Object.entries(params).every(
+    ([name, asked]) => asked === undefined || !(name in values) || values[name] === asked,
+  );
 }
 
-/** A form whose values are stored as the user types, so a kill or the back button loses nothing. */
+/** The form of a new record. Its values are stored as the user types, so a kill loses nothing. */
 export function useDraftedForm<Values extends FieldValues & { id: string }, Output>(
   options: DraftedFormOptions<Values, Output>,
 ): DraftedForm<Values, Output> {
-  const { draftName, schema, initial, save, onSaved, onDiscarded } = options;
   const { drafts } = useWorkspace();
-  const { t } = useTranslation();
-  const { name: routeName, params } = useRoute();
-  const [opened] = useState<Values>(() => ({
-    ...initial(),
-    ...(draftName === null ? undefined : drafts.get(draftName)?.values),
-  }));
-  const form = useForm<Values, unknown, Output>({
-    shouldFocusError: false,
-    defaultValues: opened as DefaultValues<Values>,
-    resolver: zodResolver(schema as z.ZodType<FieldValues, FieldValues>) as Resolver<
-      Values,
-      unknown,
-      Output
-    >,
-  });
-  const phase = useRef<'editing' | 'saving' | 'finished'>('editing');
-  const [saving, setSaving] = useState(false);
-  const [unkept, setUnkept] = useState(false);
-  useAskBeforeLeaving(unkept, () => phase.current === 'finished');
+  const navigation = useAppNavigation();
+  // `draft` names the draft to take up, whatever else the route asks for.
+  const { draft: named, ...asked }: { draft?: string } = useRoute().params ?? {};
+  const { correcting, isAsAsked = (values) => matchesRoute(values, asked) } = options;
+  const [blank] = useState(options.initial);
 
-  useEffect(() => {
-    let stored = JSON.stringify(form.getValues());
-    const untouched = apartFromPlace(form.getValues());
-    return form.subscribe({
-      formState: { values: true },
-      callback({ values }) {
-        const json = JSON.stringify(values);
-        if (phase.current === 'finished' || json === stored) return;
-        stored = json;
-        if (draftName === null) return setUnkept(true);
-        if (!drafts.get(draftName) && apartFromPlace(values) === untouched) return;
-        const draft = {
-          name: draftName,
-          values: JSON.parse(json) as Values,
-          route: { name: routeName, params },
-        };
-        drafts.put(draft).then(
-          () => setUnkept(false),
-          (error: unknown) => {
-            setUnkept(true);
-            showFailure(error);
-          },
-        );
-      },
-    });
-  }, [form, drafts, draftName, routeName, params]);
+  function chooseDraftName(): string {
+    if (correcting) return correctionDraftName(blank.id);
+    if (named?.startsWith(options.draftName)) return named;
+    const usual = drafts.get(options.draftName);
+    // A draft that has since been given another unit or day stays in the list of drafts.
+    const isTaken = usual && !isAsAsked({ ...blank, ...usual.values });
+    return isTaken ? `${options.draftName}#${blank.id}` : options.draftName;
+  }
+  const [draftName] = useState(chooseDraftName);
+  const [opened] = useState<Values>(() => ({ ...blank, ...drafts.get(draftName)?.values }));
 
-  function finish(): void {
-    phase.current = 'finished';
-    // A draft that stays behind is dropped at the next start.
-    if (draftName !== null) drafts.remove(draftName).catch(() => {});
+  function correctionOf(values: Values): DraftContent | null {
+    const { changes } = editBetween(blank, values);
+    if (Object.keys(changes).length === 0) return null;
+    return { values: { ...changes, id: blank.id }, corrects: true };
   }
 
-  async function saveOnce(output: Output): Promise<void> {
-    if (phase.current !== 'editing') return;
-    phase.current = 'saving';
-    const saved = await save(output, form.getValues()).catch((error: unknown) => {
-      showFailure(error);
-      return false;
-    });
-    if (saved === false) {
-      phase.current = 'editing';
-      return;
-    }
-    finish();
-    savedFeedback();
-    shieldFromTaps();
-    onSaved(output);
+  function newRecordOf(values: Values): DraftContent | null {
+    const stored = drafts.get(draftName)?.values;
+    // A draft that was put there as a reminder is as blank as the form, and stays.
+    const isReminder =
+      stored && sameValue(apartFromPlace({ ...blank, ...stored }), apartFromPlace(blank));
+    if (!isReminder && sameValue(apartFromPlace(values), apartFromPlace(blank))) return null;
+    // After a reload or a kill behind the camera, the route must lead to this draft again.
+    const isFoundAgain =
+      named === draftName || (draftName === options.draftName && isAsAsked(values));
+    if (!isFoundAgain) navigation.setParams({ draft: draftName });
+    return { values };
   }
 
-  async function discard(): Promise<void> {
-    const question = { title: t('common.discardDraftQuestion'), action: t('common.discard') };
-    if (!(await confirm({ ...question, destructive: true }))) return;
-    finish();
-    onDiscarded();
-  }
-
-  async function checkAndSave(): Promise<void> {
-    // A photo that is still being compressed belongs to this record.
-    if (!(await photosSettled())) return showFailure(t('photos.someLeftOut'));
-    // `handleSubmit` draws every field again, which only a refusal needs.
-    const checked = schema.safeParse(form.getValues());
-    await (checked.success
-      ? saveOnce(checked.data)
-      : form.handleSubmit(saveOnce, explainRefusal)());
-  }
-
-  async function submit(): Promise<void> {
-    if (phase.current !== 'editing') return;
-    setSaving(true);
-    await checkAndSave();
-    if (phase.current === 'editing') setSaving(false);
-  }
-
-  return {
-    form,
-    opened,
-    draftName,
-    saving,
-    unkept,
-    finish,
-    submit: () => void submit(),
-    discard: () => void discard(),
-  };
+  const draftOf = correcting ? correctionOf : newRecordOf;
+  const state = useFormCore({ ...options, draftName, opened, draftOf });
+  useAskAboutCorrection(correcting && !state.unkept ? draftName : null);
+  return state;
 }

@@ -82,7 +82,8 @@ export function useReadingForm(params: NonNullable<StackParams['MeterForm']>): R
   }
 
   const state: DraftedForm<ReadingValues, Checked> = useDraftedForm<ReadingValues, Checked>({
-    draftName: correct ? null : ['reading', propertyId, unitId].join('/'),
+    draftName: ['reading', propertyId, unitId].join('/'),
+    correcting: correct !== undefined,
     schema,
     initial: () => ({
       ...{ id: newId(), propertyId, unitId, meterType, value: '', photos: [] },

@@ -80,7 +80,8 @@ export function useIntakeForm(params: IntakeParams, prefill: IntakePrefill): Int
   const entry = useHeldEntry(params.correct);
 
   const intake = useDraftedForm<IntakeValues, RepairInput>({
-    draftName: correcting ? null : intakeDraftName(params),
+    draftName: intakeDraftName(params),
+    correcting,
     schema: repairInput,
     initial: () => ({ ...blankValues(params), ...prefill, ...(entry && valuesOf(entry)) }),
     async save(repair, { photos }) {

@@ -43,7 +43,8 @@ export function useReportForm(start: ReportValues, corrected?: OutboxEntry): Rep
   const [pointedOut, setPointedOut] = useState<ReportForm['pointedOut']>(null);
 
   const state: DraftedForm<ReportValues, ReportInput> = useDraftedForm<ReportValues, ReportInput>({
-    draftName: corrected ? null : reportDraftName(start),
+    draftName: reportDraftName(start),
+    correcting: corrected !== undefined,
     schema: z.preprocess(
       inputOf,
       reportInput.refine(({ date }) => date <= today, { path: ['date'], error: 'future_day' }),

@@ -9,12 +9,20 @@ export interface Draft {
   format: typeof DRAFT_FORMAT;
   /** The form and what it was opened for, such as `repair/<property>/<unit>`. */
   name: string;
-  /** The form's values. `id` is the id that the record will have. */
+  /** The form's values, or of an edit those that were changed. `id` is the id that it is saved under. */
   values: { id: string };
+  /** For an edit: what its author saw in the changed fields. */
+  base?: object;
+  /** It corrects the outbox entry with its id, which waits until the draft is saved or discarded. */
+  corrects?: true;
   /** The screen that shows it. */
   route: { name: string; params?: object };
   savedAt: string;
 }
+
+export type DraftContent = Pick<Draft, 'values' | 'base' | 'corrects'>;
+
+export const correctionDraftName = (entryId: string): string => `correction/${entryId}`;
 
 /** What the user has typed but not yet saved, kept through a kill and a sign-out. */
 export class Drafts {
@@ -34,7 +42,8 @@ export class Drafts {
     const { rows, unreadable } = await this.rows.readAll();
     const drafts = Object.fromEntries(rows.map((draft) => [draft.name, draft]));
     this.state.setState({ drafts, unreadable });
-    for (const draft of rows) if (savedIds.has(draft.values.id)) await this.remove(draft.name);
+    const saved = rows.filter((draft) => !draft.corrects && savedIds.has(draft.values.id));
+    for (const draft of saved) await this.remove(draft.name);
   }
 
   get(name: string): Draft | undefined {

@@ -1,0 +1,98 @@
+import { chosenValue, sameValue, type ConflictChoice, type FieldConflict } from '@genba/contract';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, Column, Icon, Label, Row, Sheet, Touchable } from '@/components/base';
+import type { ConflictChoices, FieldWording, OpenConflict } from '@/hooks/forms/edit-form';
+import { radius, space, themedStyles } from '@/theme';
+
+interface FieldChoiceProps {
+  conflict: FieldConflict;
+  wording: FieldWording;
+  chosen: ConflictChoice | undefined;
+  onChoose: (choice: ConflictChoice) => void;
+}
+
+const isBlank = (value: unknown): boolean => sameValue(value, null);
+
+function canKeepBoth({ mine, theirs }: FieldConflict, { isText }: FieldWording): boolean {
+  return Boolean(isText) && !isBlank(mine) && !isBlank(theirs);
+}
+
+function FieldChoice({ conflict, wording, chosen, onChoose }: FieldChoiceProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { label, show = String } = wording;
+  const choices: ConflictChoice[] = ['theirs', 'mine'];
+  if (canKeepBoth(conflict, wording)) choices.push('both');
+  return (
+    <Column role="radiogroup" aria-label={label}>
+      <Label variant="strong">{label}</Label>
+      {choices.map((choice) => {
+        const value = chosenValue(conflict, choice);
+        const isChosen = choice === chosen;
+        return (
+          <Touchable
+            key={choice}
+            role="radio"
+            aria-checked={isChosen}
+            onPress={() => onChoose(choice)}
+            style={[styles.choice, isChosen && styles.chosen]}
+          >
+            <Row gap="md">
+              <Icon
+                name={isChosen ? 'radio-button-on' : 'radio-button-off'}
+                size={24}
+                color={isChosen ? 'primary' : 'textSoft'}
+              />
+              <Column grow gap="xs">
+                <Label variant="caption" bold>
+                  {t(`edits.conflict.${choice}`)}
+                </Label>
+                <Label>{isBlank(value) ? t('common.notSet') : show(value as never)}</Label>
+              </Column>
+            </Row>
+          </Touchable>
+        );
+      })}
+    </Column>
+  );
+}
+
+/** Shows both values of each field that two people changed, whole, and asks which to keep. */
+export function ConflictSheet({
+  conflicts,
+  wordField,
+  onSettle,
+  onClose,
+}: OpenConflict): ReactNode {
+  const { t } = useTranslation();
+  // Keeping both texts loses nothing, so it is the only choice that is made beforehand.
+  const [choices, setChoices] = useState<ConflictChoices>(() => {
+    const texts = conflicts.filter((conflict) => canKeepBoth(conflict, wordField(conflict.field)));
+    return Object.fromEntries(texts.map(({ field }) => [field, 'both']));
+  });
+  return (
+    <Sheet title={t('edits.conflict.title')} onClose={onClose}>
+      <Label color="textSoft">{t('edits.conflict.hint')}</Label>
+      {conflicts.map((conflict) => (
+        <FieldChoice
+          key={conflict.field}
+          conflict={conflict}
+          wording={wordField(conflict.field)}
+          chosen={choices[conflict.field]}
+          onChoose={(choice) => setChoices({ ...choices, [conflict.field]: choice })}
+        />
+      ))}
+      <Button
+        label={t('edits.conflict.save')}
+        disabled={conflicts.some(({ field }) => !choices[field])}
+        onPress={() => onSettle(choices)}
+      />
+    </Sheet>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  choice: { padding: space.md, borderWidth: 1, borderColor: palette.line, borderRadius: radius.md },
+  chosen: { borderColor: palette.primary, backgroundColor: palette.tint.primary },
+}));
