@@ -1,9 +1,11 @@
+import { readFile } from 'node:fs/promises';
 import { createInterface } from 'node:readline';
 import { languages, limits, roles, type Language, type Role, type User } from '@genba/contract';
 import { Option, type Command } from 'commander';
 import { read } from 'read';
 import { addCompany, listCompanies } from '../features/accounts/companies';
 import { addKey, listKeys, revokeKey } from '../features/accounts/keys';
+import { getLetterhead, prepareLogo, setLetterhead } from '../features/accounts/letterhead';
 import { forgetAttempts } from '../features/accounts/throttle';
 import {
   addUser,
@@ -40,6 +42,25 @@ function addCompanyCommands(company: Command): void {
       withRuntime(async (runtime) => {
         const added = await addCompany(runtime, { ...options, code, timeZone: options.timezone });
         print(`Added company ${added.code} (${added.name}, ${added.timeZone})`);
+      }),
+    );
+
+  company
+    .command('set <code>')
+    .description("set the letterhead of a company's documents, and print it; '' clears a part")
+    .option('--phone <number>', "the office's phone number")
+    .option('--address <address>', "the office's address")
+    .option('--logo <file>', 'a PNG, JPEG or WebP image')
+    .action((code: string, options: { phone?: string; address?: string; logo?: string }) =>
+      withOffice({ company: code }, async (office) => {
+        const logoFile = options.logo;
+        const logo = logoFile ? await prepareLogo(await readFile(logoFile)) : logoFile;
+        const change = { ...options, logo: logo === '' ? null : logo };
+        await office.write((write) => setLetterhead(write, change));
+        const stored = await getLetterhead(office);
+        print(`Phone: ${stored.phone ?? 'none'}`);
+        print(`Address: ${stored.address ?? 'none'}`);
+        print(`Logo: ${stored.logo ? 'set' : 'none'}`);
       }),
     );
 
@@ -134,7 +155,7 @@ function addKeyCommands(key: Command): void {
 }
 
 export function addAccountCommands(program: Command): void {
-  addCompanyCommands(program.command('company').description('add and list companies'));
+  addCompanyCommands(program.command('company').description('add, list and set up companies'));
   addUserCommands(program.command('user').description("manage a company's accounts"));
   addKeyCommands(program.command('key').description('manage back-office keys'));
 }

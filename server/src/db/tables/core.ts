@@ -71,7 +71,13 @@ export interface CoreTables {
     lastUsedAt: string;
     ended: Generated<Bit>;
   };
-  apiKeys: CompanyRow & { name: string | null; keyHash: string; createdAt: string };
+  apiKeys: CompanyRow & {
+    name: string | null;
+    /** Set for a key that only files this vendor's reports. */
+    vendor: string | null;
+    keyHash: string;
+    createdAt: string;
+  };
   receipts: CompanyRow & { kind: string; fingerprint: string };
   changes: Omit<CompanyRow, 'id'> & {
     position: number;

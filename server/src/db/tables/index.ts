@@ -1,7 +1,12 @@
 import type { CoreTables, GlobalTables } from './core';
+import type { DocumentTables } from './documents';
 import type { ImportTables } from './imports';
 import type { RepairTables } from './repairs';
 import type { WebhookTables } from './webhooks';
 
-export type CompanyTables = CoreTables & ImportTables & RepairTables & WebhookTables;
+export type CompanyTables = CoreTables &
+  DocumentTables &
+  ImportTables &
+  RepairTables &
+  WebhookTables;
 export type Tables = CompanyTables & GlobalTables;
