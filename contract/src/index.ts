@@ -29,3 +29,4 @@ export * from './text';
 export * from './vendors';
 export * from './visit-days';
 export * from './working-set';
+export * from './visit-plans';

@@ -13,6 +13,14 @@ export const propertySchema = z.object({
   lng: z.number().nullable(),
   assigneeId: assigneeFields.assigneeId,
   accessNotes: z.string().nullable(),
+  owner: z.string().nullable(),
+  ownerCode: z.string().nullable(),
+  /** As the office wrote it. `readVisitPlan` reads it, and it outranks `patrolEveryDays`. */
+  patrolPlan: z.string().nullable(),
+  cleaningPlan: z.string().nullable(),
+  /** The vendor who makes these visits, or null when staff do. */
+  patrolVendor: z.string().nullable(),
+  cleaningVendor: z.string().nullable(),
   patrolEveryDays: z.number().nullable(),
   cleaningEveryDays: z.number().nullable(),
   archived: z.boolean(),

@@ -22,6 +22,7 @@ import type { Property } from './properties';
 export const reportKinds = ['patrol', 'cleaning'] as const;
 export type ReportKind = (typeof reportKinds)[number];
 
+/** For cleaning, `ok` reads "done". */
 export const checkResults = ['ok', 'problem', 'na'] as const;
 export type CheckResult = (typeof checkResults)[number];
 
@@ -30,7 +31,15 @@ export const checklistItemSchema = z.object({
   title: z.string(),
   result: z.enum(checkResults),
   note: z.string().nullable(),
+  /** A photo's `phase` tells before from after. */
   photoIds: z.array(z.string()),
+  section: z.string().optional(),
+  /** Beside `na`: cleaning that applied, and was left out. */
+  notDone: z.boolean().optional(),
+  /** The problem was dealt with on the spot. */
+  fixedOnSpot: z.boolean().optional(),
+  /** An earlier repair that the problem joined. One that it started names the item itself. */
+  repairId: z.string().optional(),
 });
 export type ChecklistItem = z.infer<typeof checklistItemSchema>;
 
@@ -46,6 +55,8 @@ export const reportSchema = z.object({
   authorUserId: z.string().nullable(),
   /** Null for a vendor, who always reads "Vendor". */
   authorName: z.string().nullable(),
+  /** The vendor's name, for the office. The app never shows it. */
+  vendor: z.string().nullable(),
   checklist: z.array(checklistItemSchema),
   note: z.string(),
   ...photoSummaryFields,
@@ -54,8 +65,13 @@ export const reportSchema = z.object({
 });
 export type Report = z.infer<typeof reportSchema>;
 
+export function needsAction(item: { result: CheckResult | null; fixedOnSpot?: boolean }): boolean {
+  return item.result === 'problem' && !item.fixedOnSpot;
+}
+
+/** Problems that were dealt with on the spot are not counted. */
 export function problemCountOf({ checklist }: Pick<Report, 'checklist'>): number {
-  return checklist.filter((item) => item.result === 'problem').length;
+  return checklist.filter(needsAction).length;
 }
 
 /** Every photo that a report lists, whether on an item or on the report as a whole. */
@@ -88,6 +104,11 @@ const checklistInput = z
       result: choice(checkResults),
       note: optionalText,
       photoIds: reportPhotoIds,
+      // These take no default, so that a report first sent without them is the same when resent.
+      section: requiredText.optional(),
+      notDone: z.boolean().optional(),
+      fixedOnSpot: z.boolean().optional(),
+      repairId: id.optional(),
     }),
   )
   .max(500)
@@ -99,6 +120,8 @@ export const reportInput = z
     propertyId: id,
     kind: choice(reportKinds),
     date: day,
+    /** Kept only when the back office files the report. */
+    vendor: requiredText.optional(),
     checklist: checklistInput,
     note: text.default(''),
     photoIds: reportPhotoIds,

@@ -4,12 +4,23 @@ import type { Language } from './accounts';
 export const templateKinds = ['patrol', 'cleaning', 'move_in', 'move_out'] as const;
 export type TemplateKind = (typeof templateKinds)[number];
 
+export const templateItemSchema = z.object({
+  title: z.string(),
+  section: z.string().nullable(),
+  photoRequired: z.boolean(),
+});
+export type TemplateItem = z.infer<typeof templateItemSchema>;
+
 /** A checklist or task list: the company's own when `propertyId` is null. */
 export const templateSchema = z.object({
   id: z.string(),
   kind: z.enum(templateKinds),
   propertyId: z.string().nullable(),
+  /** The titles of `items`. */
   titles: z.array(z.string()),
+  items: z.array(templateItemSchema),
+  /** A building's items add to the company's list, and do not replace it. */
+  adds: z.boolean(),
 });
 export type Template = z.infer<typeof templateSchema>;
 
@@ -49,18 +60,41 @@ const builtInTitles: Record<TemplateKind, Record<Language, string>[]> = {
   ],
 };
 
-/** The property's list, else the company's, else the built-in one. */
-export function titlesFor(
-  templates: readonly Template[],
-  wanted: { kind: TemplateKind; propertyId: string; language: Language },
-): string[] {
-  const listOf = (propertyId: string | null): string[] | undefined =>
+export function plainItem(title: string): TemplateItem {
+  return { title, section: null, photoRequired: false };
+}
+
+/** An added item follows the others of its section, or takes the place of its namesake there. */
+function withAdded(list: TemplateItem[], added: TemplateItem): TemplateItem[] {
+  const sameSection = list.filter((item) => item.section === added.section);
+  const namesake = sameSection.find((item) => item.title === added.title);
+  if (namesake) return list.map((item) => (item === namesake ? added : item));
+  const last = sameSection.at(-1);
+  const at = last ? list.indexOf(last) + 1 : list.length;
+  return [...list.slice(0, at), added, ...list.slice(at)];
+}
+
+interface WantedList {
+  kind: TemplateKind;
+  propertyId: string;
+  /** The company's, since the built-in items are stored in its records. */
+  language: Language;
+}
+
+/** The company's list, else the built-in one, which the property's own replaces or adds to. */
+export function itemsFor(templates: readonly Template[], wanted: WantedList): TemplateItem[] {
+  const listOf = (propertyId: string | null): Template | undefined =>
     templates.find(
       (template) => template.kind === wanted.kind && template.propertyId === propertyId,
-    )?.titles;
-  return (
-    listOf(wanted.propertyId) ??
-    listOf(null) ??
-    builtInTitles[wanted.kind].map((title) => title[wanted.language])
-  );
+    );
+  const common =
+    listOf(null)?.items ??
+    builtInTitles[wanted.kind].map((title) => plainItem(title[wanted.language]));
+  const own = listOf(wanted.propertyId);
+  if (!own) return common;
+  return own.adds ? own.items.reduce(withAdded, common) : own.items;
+}
+
+export function titlesFor(templates: readonly Template[], wanted: WantedList): string[] {
+  return itemsFor(templates, wanted).map((item) => item.title);
 }

@@ -14,6 +14,7 @@ export const report: KindDefinition<ReportInput, 'reports'> = {
     version: 1,
     photoCount: 0,
     authorType: 'staff',
+    vendor: null,
     authorUserId: user.id,
     authorName: user.displayName,
     createdAt: savedAt,

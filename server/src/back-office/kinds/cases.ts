@@ -6,6 +6,7 @@ import {
 } from '@genba/contract';
 import { storeRows } from '../../db/store-rows';
 import { placeLabel } from '../../features/properties/places';
+import { allTemplates } from '../../features/templates/queries';
 import type { Reader, Write } from '../../scope/scope';
 import { day } from '../cells/dates';
 import { choice, code, text } from '../cells/text';
@@ -24,7 +25,6 @@ import {
   type Loaded,
 } from './common';
 import { defineKind, type Selection, type Step } from './kind';
-import { loadTemplates } from './templates';
 
 const caseColumns = ['id', 'code', 'propertyId', 'unitId', 'assigneeId', 'status'] as const;
 const namingColumns = [
@@ -66,7 +66,7 @@ async function addTasks(
   steps: Step<{ id: string; propertyId: string }>[],
 ): Promise<void> {
   const kind = parentType === 'application' ? 'move_in' : 'move_out';
-  const lists = (await loadTemplates(write)).filter((list) => list.kind === kind);
+  const lists = (await allTemplates(write)).filter((list) => list.kind === kind);
   const listOf = new Map(lists.map((list) => [list.propertyId, list]));
   const tasks = steps.flatMap(({ before, after: { id: parentId, propertyId } }) => {
     if (before) return [];

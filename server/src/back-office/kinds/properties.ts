@@ -1,5 +1,6 @@
 import { naturalSortKey } from '@genba/contract';
 import { storeRows } from '../../db/store-rows';
+import { keepPropertyTerms } from '../../features/properties/terms';
 import { refreshRepairSearch } from '../../features/repairs/service';
 import type { Reader } from '../../scope/scope';
 import { degrees, wholeNumber } from '../cells/numbers';
@@ -111,6 +112,10 @@ export const properties = defineKind<PropertyEntry>({
       ...pick(after, ['id', ...columns]),
       sortKey: naturalSortKey(after.code),
     }));
+    await keepPropertyTerms(
+      write,
+      steps.map(({ after }) => after.id),
+    );
     const renamed = steps.filter(
       ({ before, after }) =>
         before && (before.name !== after.name || before.nameKana !== after.nameKana),

@@ -7,7 +7,10 @@ import { rowMessages } from '../messages';
 import { field, MOST_ITEMS, pick, propertyCode } from './common';
 import { defineKind, type Draft } from './kind';
 
-type TemplateEntry = Template & { propertyCode: string | null; items: { title?: string }[] };
+type TemplateEntry = Omit<Template, 'items' | 'adds'> & {
+  propertyCode: string | null;
+  items: { title?: string }[];
+};
 
 export async function loadTemplates({ db }: Reader): Promise<TemplateEntry[]> {
   const rows = await db

@@ -23,6 +23,7 @@ import type {
   RequestType,
   Resource,
   Role,
+  TemplateItem,
   TemplateKind,
   UnitStatus,
   Urgency,
@@ -50,6 +51,19 @@ interface CaseRow extends CompanyRow {
   propertyId: string;
   unitId: string;
   assigneeId: string | null;
+}
+
+/** What the office agreed for a building. A closed month keeps the terms that it had. */
+export interface PropertyTerms {
+  owner: string | null;
+  ownerCode: string | null;
+  assigneeId: string | null;
+  patrolPlan: string | null;
+  cleaningPlan: string | null;
+  patrolEveryDays: number | null;
+  cleaningEveryDays: number | null;
+  patrolVendor: string | null;
+  cleaningVendor: string | null;
 }
 
 export interface CoreTables {
@@ -100,24 +114,24 @@ export interface CoreTables {
     at: string;
     edits: Json<HistoryEntry['edits']>;
   };
-  properties: CompanyRow & {
-    code: string;
-    /** `naturalSortKey(code)`. */
-    sortKey: string;
-    name: string;
-    nameKana: string | null;
-    address: string;
-    lat: number | null;
-    lng: number | null;
-    assigneeId: string | null;
-    accessNotes: string | null;
-    patrolEveryDays: number | null;
-    cleaningEveryDays: number | null;
-    archived: Generated<Bit>;
-    /** Both counts are kept by `recountUnits`. */
-    unitCount: Generated<number>;
-    occupiedCount: Generated<number>;
-  };
+  properties: CompanyRow &
+    PropertyTerms & {
+      code: string;
+      /** `naturalSortKey(code)`. */
+      sortKey: string;
+      name: string;
+      nameKana: string | null;
+      address: string;
+      lat: number | null;
+      lng: number | null;
+      accessNotes: string | null;
+      archived: Generated<Bit>;
+      /** Both counts are kept by `recountUnits`. */
+      unitCount: Generated<number>;
+      occupiedCount: Generated<number>;
+    };
+  /** A building's terms as they last stood in each month that changed them. `id` is the property's. */
+  propertyTerms: CompanyRow & PropertyTerms & { month: string; archived: Bit };
   units: CompanyRow & {
     propertyId: string;
     number: string;
@@ -136,7 +150,14 @@ export interface CoreTables {
     renewedFor: string | null;
     archived: Generated<Bit>;
   };
-  templates: CompanyRow & { kind: TemplateKind; propertyId: string | null; titles: Json<string[]> };
+  templates: CompanyRow & {
+    kind: TemplateKind;
+    propertyId: string | null;
+    titles: Json<string[]>;
+    /** Null in a list from before items had more than a title. */
+    items: Json<TemplateItem[]> | null;
+    adds: Generated<Bit>;
+  };
   applications: CaseRow & { applicantLabel: string; status: ApplicationStatus; moveInDate: string };
   moveOuts: CaseRow & { status: MoveOutStatus; moveOutDate: string };
   tasks: CompanyRow & {
@@ -157,6 +178,7 @@ export interface CoreTables {
     date: string;
     /** Null for a vendor. */
     authorUserId: string | null;
+    vendor: string | null;
     checklist: Json<ChecklistItem[]>;
     problemCount: number;
     note: string;

@@ -48,6 +48,7 @@ export function toReport(reader: Reader, row: ReportRow): Report {
     authorType: row.authorUserId ? 'staff' : 'vendor',
     authorUserId: row.authorUserId,
     authorName: row.authorName,
+    vendor: row.vendor,
     checklist: fromJson(row.checklist),
     note: row.note,
     voidedAt: row.voidedAt,

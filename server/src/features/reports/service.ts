@@ -70,6 +70,7 @@ export function fileReport(
         authorType: write.user ? 'staff' : 'vendor',
         authorUserId: write.user?.id ?? null,
         authorName: write.user?.displayName ?? null,
+        vendor: write.user ? null : (input.vendor ?? null),
         photoIds: listedPhotoIds(input),
         photoCount: 0,
         thumbnailUrl: null,
