@@ -61,7 +61,8 @@ export const reports = wording(
     showFewer: 'Show fewer',
     ownerPdf: 'Owner’s PDF',
     monthPdf: 'Owner’s PDF for this month',
-    pdfLeavesOut: 'Comments and tenant details are left out.',
+    pdfLeavesOut:
+      'Comments and repairs’ descriptions are left out. Notes and captions are printed, with phone numbers and the names of this building’s tenants and callers masked.',
     pdfLacksUnsent: 'What has not been sent yet is not in it.',
     pdfIn: { ja: 'Japanese', en: 'English' },
     amend: 'Amend',
@@ -158,7 +159,8 @@ export const reports = wording(
     showFewer: '閉じる',
     ownerPdf: 'オーナー向けPDF',
     monthPdf: 'この月のオーナー向けPDF',
-    pdfLeavesOut: 'コメントと入居者の情報は載りません。',
+    pdfLeavesOut:
+      'コメントと修繕の内容欄は載りません。メモ・所見・写真の説明は、電話番号とこの物件の入居者・連絡者の氏名を伏せて載ります。',
     pdfLacksUnsent: '未送信の報告や写真は載りません。',
     pdfIn: { ja: '日本語', en: '英語' },
     amend: '訂正',

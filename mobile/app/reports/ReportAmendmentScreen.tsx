@@ -38,6 +38,7 @@ function Amendment({ report }: { report: Report }): ReactNode {
         control={control}
         name="note"
         label={t('reports.generalNote')}
+        ownerReads
         optional
         multiline
       />

@@ -3,12 +3,15 @@ import type { Control, FieldPath, FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Card, Column, Fault, Label, Row } from '@/components/base';
 import { describeFault } from '@/services/feedback';
+import { OwnerReads } from './OwnerReads';
 
 export interface FieldProps {
   label: string;
   optional?: boolean;
   /** Without its own card, to sit in one beside other fields. */
   bare?: boolean;
+  /** Its text is printed in the owner's documents. */
+  ownerReads?: boolean;
 }
 
 /** A field that is tied to one value of a form. */
@@ -43,7 +46,7 @@ interface FramedProps extends FieldProps, FaultProps {
 
 /** A label, an input and its error, on a card of their own. */
 export function Field(props: FramedProps): ReactNode {
-  const { label, optional, bare, fault, missing, chosen, children } = props;
+  const { label, optional, bare, ownerReads, fault, missing, chosen, children } = props;
   const { t } = useTranslation();
   // "Login ID" keeps its capitals in a sentence, all but the first.
   const name = label.replace(/^[A-Z](?=[a-z])/, (first) => first.toLowerCase());
@@ -55,6 +58,7 @@ export function Field(props: FramedProps): ReactNode {
           {label}
         </Label>
         {optional && <Label variant="caption">{t('common.optional')}</Label>}
+        {ownerReads && <OwnerReads />}
       </Row>
       {children}
       {fault && (

@@ -8,13 +8,19 @@ import { Field, type BoundFieldProps } from './Field';
 export function TextField<Values extends FieldValues, Output>(
   props: BoundFieldProps<Values, Output> & TextInputProps,
 ): ReactNode {
-  const { control, name, label, optional, bare, children, ...input } = props;
+  const { control, name, label, optional, bare, ownerReads, children, ...input } = props;
   const {
     field: { ref, value, onChange, onBlur },
     fieldState,
   } = useController({ control, name });
   return (
-    <Field {...{ label, optional, bare }} fault={fieldState.error?.message}>
+    <Field
+      label={label}
+      optional={optional}
+      bare={bare}
+      ownerReads={ownerReads}
+      fault={fieldState.error?.message}
+    >
       <Entry
         ref={ref}
         label={label}

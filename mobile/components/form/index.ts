@@ -5,6 +5,7 @@ export * from './Distance';
 export * from './Field';
 export * from './FormPage';
 export * from './MemberField';
+export * from './OwnerReads';
 export * from './PlaceField';
 export * from './PropertySheet';
 export * from './ResumedDraft';

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View, type GestureResponderEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, Column, Entry, Row, Segmented } from '@/components/base';
+import { OwnerReads } from '@/components/form/OwnerReads';
 import type { MarkupSession } from '@/hooks/photos/markup';
 import { fitWithin } from '@/hooks/photos/zoom';
 import { markOf, pointAt, type Point } from '@/services/photos/strokes';
@@ -107,6 +108,7 @@ export function MarkupEditor({
           onChangeText={session.setCaption}
           enterKeyHint="done"
         />
+        {photo.parentType === 'report' && <OwnerReads />}
         <Row>
           <Button
             grow

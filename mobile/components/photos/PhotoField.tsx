@@ -20,7 +20,13 @@ export function PhotoField<Values extends FieldValues, Output>(
       fault={fieldState.error?.message}
       missing={t('photos.missing')}
     >
-      <PhotoTray photos={photos} onChange={field.onChange} limit={limit} slot={name} />
+      <PhotoTray
+        photos={photos}
+        onChange={field.onChange}
+        limit={limit}
+        slot={name}
+        ownerReads={frame.ownerReads}
+      />
     </Field>
   );
 }

@@ -4,7 +4,7 @@ import { useController, type Control, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Entry, Segmented } from '@/components/base';
-import { FaultLine } from '@/components/form';
+import { FaultLine, OwnerReads } from '@/components/form';
 import { TOUCH_SIZE, type Tone } from '@/theme';
 
 export const resultTones: Record<CheckResult, Tone> = {
@@ -22,7 +22,7 @@ interface AnswerFieldsProps<Values extends FieldValues, Output> {
   index: number;
   title: string;
   withNote: boolean;
-  /** What is known to be wrong with it. It starts the note when the problem is still there. */
+  /** The last visit's note, which starts this one. Never a repair's text: the owner reads notes. */
   knownProblem?: string;
 }
 
@@ -63,6 +63,7 @@ export function AnswerFields<Values extends FieldValues & Answers, Output>(
           style={styles.note}
         />
       )}
+      {withNote && <OwnerReads />}
       <FaultLine fault={fieldState.error?.message} />
     </>
   );

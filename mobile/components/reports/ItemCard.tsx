@@ -90,7 +90,7 @@ export const ItemCard = memo(function ItemCard(card: ItemCardProps): ReactNode {
         index={index}
         title={title}
         withNote={isOpen}
-        knownProblem={past.problem?.item.note ?? past.faults[0]?.description}
+        knownProblem={past.problem?.item.note ?? undefined}
       />
       {lack && (
         <Fault>
@@ -102,6 +102,7 @@ export const ItemCard = memo(function ItemCard(card: ItemCardProps): ReactNode {
       {isOpen && (
         <PhotoTray
           slot={id}
+          ownerReads
           photos={photos}
           onChange={(next) => setValue(`checklist.${index}.photos`, next)}
           limit={photos.length + room}

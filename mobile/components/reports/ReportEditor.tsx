@@ -107,6 +107,7 @@ export function ReportEditor({ start, corrected }: ReportEditorProps): ReactNode
           control={control}
           name="note"
           label={t('reports.generalNote')}
+          ownerReads
           optional
           multiline
         />
@@ -114,6 +115,7 @@ export function ReportEditor({ start, corrected }: ReportEditorProps): ReactNode
           control={control}
           name="photos"
           label={t('reports.generalPhotos')}
+          ownerReads
           limit={generalPhotos.length + room}
           optional
         />

@@ -13,6 +13,8 @@ export interface TrayOptions {
   limit: number;
   /** Tells it from the other trays of its screen, for a photo that comes back after a kill. */
   slot?: string;
+  /** The photos are a report's, whose captions the owner reads. */
+  ownerReads?: boolean;
 }
 
 export interface Tray {
@@ -22,7 +24,8 @@ export interface Tray {
 }
 
 /** The photos of a form that is not saved yet. */
-export function useTray({ photos, onChange, limit, slot = 'photos' }: TrayOptions): Tray {
+export function useTray(options: TrayOptions): Tray {
+  const { photos, onChange, limit, slot = 'photos', ownerReads } = options;
   const { user } = useAccount();
   // Two photos may be ready before the form has drawn the first.
   const current = useRef(photos);
@@ -45,7 +48,9 @@ export function useTray({ photos, onChange, limit, slot = 'photos' }: TrayOption
     shown: photos.map(({ file, ...photo }) => ({
       ...photo,
       ...{ url: keptUrl(file), thumbnailUrl: keptUrl(file) },
-      ...{ parentType: null, parentId: null, phase: null },
+      parentType: ownerReads ? 'report' : null,
+      parentId: null,
+      phase: null,
       ...{ uploaderType: 'staff', uploaderUserId: user.id, uploaderName: user.displayName },
     })),
     editing: {

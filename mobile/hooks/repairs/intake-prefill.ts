@@ -27,7 +27,9 @@ export function useIntakePrefill(params: IntakeParams): IntakePrefill | undefine
       .map((photo) => reusePhoto(workspace, photo));
     void Promise.allSettled(copies).then((outcomes) => {
       const photos = outcomes.flatMap((copy) => (copy.status === 'fulfilled' ? [copy.value] : []));
-      if (photos.length < item.photos.length) showFailure(t('repairs.photosLeftBehind'));
+      if (item.awaitedCount > 0) {
+        showFailure(t('documents.photosOnTheirWay', { total: item.awaitedCount }));
+      } else if (photos.length < item.photos.length) showFailure(t('repairs.photosLeftBehind'));
       setPrefill({ place: item.title, description: item.note ?? item.title, photos, urgency });
     });
   }, [prefill, item, urgency, workspace, t]);

@@ -17,6 +17,8 @@ export interface ReportItem {
   title: string;
   note: string | null;
   photos: KeptPhoto[] | Shown<'photos'>[];
+  /** How many more the item lists, which have not reached this phone. */
+  awaitedCount: number;
 }
 
 /**
@@ -41,9 +43,10 @@ export function useReportItem(
   );
   const isReading = savedId !== undefined && ((!report && !error) || (!photos && !photoError));
   return useMemo(() => {
-    if (drafted) return { ...drafted, note: drafted.note.trim() || null };
+    if (drafted) return { ...drafted, note: drafted.note.trim() || null, awaitedCount: 0 };
     if (isReading) return undefined;
     if (!saved) return null;
-    return { ...saved, photos: (photos ?? []).filter(({ id }) => saved.photoIds.includes(id)) };
+    const arrived = (photos ?? []).filter(({ id }) => saved.photoIds.includes(id));
+    return { ...saved, photos: arrived, awaitedCount: saved.photoIds.length - arrived.length };
   }, [drafted, isReading, saved, photos]);
 }
