@@ -2,6 +2,7 @@ import js from '@eslint/js';
 import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import typescript from 'typescript-eslint';
+import { noBareText } from './scripts/no-bare-text.js';
 
 const tests = ['**/*.test.{ts,tsx}', '**/test/**', 'e2e/**', 'vitest.config.ts'];
 const source = ['{contract,server,mobile,bench,scripts}/**/*.{ts,tsx,mts}'];
@@ -103,6 +104,14 @@ export default defineConfig(
     files: ['contract/src/**', 'mobile/**'],
     ignores: [...tests, 'mobile/scripts/**'],
     rules: { 'no-restricted-properties': ['error', ...missingOnHermes] },
+  },
+  {
+    files: ['mobile/**/*.tsx'],
+    ignores: tests,
+    plugins: { genba: { rules: { 'no-bare-text': noBareText } } },
+    rules: {
+      'genba/no-bare-text': ['error', { textComponents: ['Text', 'Label', 'LightLabel', 'Words'] }],
+    },
   },
   ...floorRules,
   {

@@ -7,6 +7,7 @@ const projectFor = (platform) => ({
   // These drive the real server, and run under Vitest.
   testPathIgnorePatterns: ['/node_modules/', '<rootDir>/test/simulation/'],
   setupFiles: ['<rootDir>/test/native-modules.ts'],
+  setupFilesAfterEnv: ['<rootDir>/test/fail-on-console.ts'],
   resolver: 'react-native-worklets/jest/resolver',
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/$1',

@@ -6,7 +6,6 @@ import { launchCameraAsync, requestCameraPermissionsAsync } from 'expo-image-pic
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
-import { format } from 'node:util';
 import { Linking } from 'react-native';
 import { Image as Compressor } from 'react-native-compressor';
 import { z } from 'zod';
@@ -18,7 +17,6 @@ import { session } from '@/services/session/session';
 import { stackPaths, tabPaths } from '@/utils/routes';
 
 const PATIENTLY = { timeout: 30_000 };
-const complaints = new Set();
 let server;
 let closed;
 let demo;
@@ -46,15 +44,7 @@ beforeAll(async () => {
   closed = once(server, 'close');
   const [line] = await Promise.race([once(createInterface(server.stdout), 'line'), closed]);
   demo = JSON.parse(line);
-  for (const level of ['error', 'warn']) {
-    jest.spyOn(console, level).mockImplementation((...words) => {
-      // The app goes on syncing between the test's own steps.
-      if (!/\bact\(/.test(words[0])) complaints.add(format(...words).slice(0, 800));
-    });
-  }
 }, 120_000);
-
-afterEach(() => expect([...complaints]).toEqual([]));
 
 afterAll(async () => {
   await workspace()?.close();
@@ -80,7 +70,7 @@ it('signs in, opens every screen by its link, and files a repair with a photo', 
   for (const path of Object.values(demo.paths)) {
     await follow(path);
     opened.add(navigationRef.getCurrentRoute().name);
-    if (screen.queryAllByText('Retry').length > 0) complaints.add(`${path} failed to load`);
+    expect({ path, retries: screen.queryAllByText('Retry').length }).toEqual({ path, retries: 0 });
   }
   expect([...opened].sort()).toEqual(Object.keys({ ...stackPaths, ...tabPaths }).sort());
 

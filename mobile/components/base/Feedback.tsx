@@ -64,7 +64,6 @@ function QuestionDialog(): ReactNode {
       <View style={styles.scrim}>
         <Card style={styles.dialog}>
           <ScrollView style={styles.scroller} contentContainerStyle={styles.words}>
-            {' '}
             <Label role="heading" aria-level={2} variant="heading">
               {title}
             </Label>
