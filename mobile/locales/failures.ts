@@ -1,10 +1,12 @@
-import type { FieldFault, ProblemCode } from '@genba/contract';
+import type { FieldFault, ProblemCode, VersionMismatch } from '@genba/contract';
 import { wording } from './wording';
 
 type PhoneFailure =
   | 'network'
   | 'timeout'
   | 'stranger'
+  | VersionMismatch
+  | 'unreadable_answer'
   | 'storage_full'
   | 'file_missing'
   | 'may_have_arrived'
@@ -16,6 +18,11 @@ export const failures = wording<Record<ProblemCode | PhoneFailure, string>>(
     network: 'No connection',
     timeout: 'The server is taking too long',
     stranger: 'This network does not reach Genba. Its Wi-Fi may need a sign-in.',
+    server_too_old:
+      'The server is older than this app. Ask your administrator to update it. Unsent work stays on this phone until then.',
+    app_too_old:
+      'This app is too old for the server. Update it without uninstalling, and unsent work will be sent.',
+    unreadable_answer: 'This app cannot read the server’s answer. Update the app.',
     storage_full: 'Not saved: the phone’s storage is full. Free some space and try again.',
     file_missing: 'The photo is no longer on this phone',
     may_have_arrived:
@@ -60,6 +67,11 @@ export const failures = wording<Record<ProblemCode | PhoneFailure, string>>(
     network: '接続できません',
     timeout: 'サーバーから応答がありません',
     stranger: 'このネットワークからは接続できません。Wi-Fiのログインが必要な場合があります。',
+    server_too_old:
+      'サーバーがこのアプリより古いため通信できません。管理者に更新を依頼してください。未送信の内容は端末に残ります。',
+    app_too_old:
+      'アプリが古いため通信できません。削除せずに更新してください。未送信の内容は更新後に送信されます。',
+    unreadable_answer: 'サーバーの応答を読み取れません。アプリを更新してください。',
     storage_full: '端末の空き容量が足りず、保存できませんでした。空きを作ってやり直してください。',
     file_missing: '写真が端末に見つかりません',
     may_have_arrived:

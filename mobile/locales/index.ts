@@ -64,6 +64,10 @@ void i18n.init({
   lng: 'ja',
   initAsync: false,
   showSupportNotice: false,
+  // A newer server may send a status or a kind for which this app has no word.
+  parseMissingKeyHandler: (key, defaultValue): string =>
+    defaultValue ??
+    i18n.t('common.unknownChoice', { value: key.replace(/^.*\./, '').replaceAll('_', ' ') }),
   // React escapes what it shows.
   interpolation: { escapeValue: false },
 });

@@ -1,3 +1,4 @@
+import { API_VERSION, versionHeaders } from '@genba/contract';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { text } from 'node:stream/consumers';
@@ -9,6 +10,7 @@ export async function startLocalServer(answer = (_call) => ({})) {
     const { url, headers } = request;
     const call = { path: url.split('?')[0], headers, body: await text(request) };
     calls.push(call);
+    reply.setHeader(versionHeaders.current, API_VERSION);
     reply.setHeader('content-type', 'application/json').end(JSON.stringify(answer(call)));
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');

@@ -7,17 +7,27 @@ import { Banner } from './Banner';
 
 function SignedInBanner(): ReactNode {
   const { t } = useTranslation();
-  const { cache, refresher } = useWorkspace();
+  const { api, cache, refresher } = useWorkspace();
   const syncedAt = useStore(cache.freshness.state, (state) => state.syncedAt);
   const format = useFormats();
-  if (useOnline()) return null;
+  const mismatch = useStore(api.versions, (versions) => versions.mismatch);
+  const online = useOnline();
+  const retry = { label: t('common.retry'), onPress: () => void refresher.now() };
+  if (online && mismatch) {
+    const reason = t(`failures.${mismatch}`);
+    const text = syncedAt
+      ? t('common.withLastUpdate', { reason, time: format.moment(syncedAt) })
+      : reason;
+    return <Banner icon="sync-circle" text={text} action={retry} />;
+  }
+  if (online) return null;
   return (
     <Banner
       icon="cloud-offline"
       text={
         syncedAt ? t('common.offlineSince', { time: format.moment(syncedAt) }) : t('common.offline')
       }
-      action={{ label: t('common.retry'), onPress: () => void refresher.now() }}
+      action={retry}
     />
   );
 }

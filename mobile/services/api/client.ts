@@ -1,8 +1,16 @@
-import axios, { type AxiosRequestConfig, type AxiosResponseHeaders } from 'axios';
+import { tolerant, versionHeaders, versionMismatch, type VersionMismatch } from '@genba/contract';
+import axios, {
+  type AxiosRequestConfig,
+  type AxiosResponse,
+  type AxiosResponseHeaders,
+} from 'axios';
 import { z } from 'zod';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 import { ApiError, toApiError } from './errors';
+import { CallsUnderWay } from './patience';
 
-const PATIENCE_MS = 15_000;
+/** As long as the server waits. Without a limit of its own, iOS ends a request after a silent minute. */
+const LONGEST_UPLOAD_MS = 15 * 60_000;
 
 // Neither Hermes nor the web app's security policy allows the code that zod would generate.
 z.config({ jitless: true });
@@ -13,7 +21,7 @@ export const noContent = z.literal('');
 const fileAnswer = z.object({
   bytes: z.custom<ArrayBuffer>(),
   // Nothing else is ever shown or shared, so a captive portal's page is a stranger's answer.
-  mime: z.enum(['application/pdf', 'image/jpeg', 'image/png', 'image/webp']),
+  mime: z.literal(['application/pdf', 'image/jpeg', 'image/png', 'image/webp']),
   disposition: z.string().optional(),
 });
 export type ApiFile = z.infer<typeof fileAnswer>;
@@ -30,7 +38,10 @@ const pathOf = (url: string): string => url.replace(/^memory:\/\//, '/');
 
 type Answer<Value> = z.ZodType<Value>;
 
+/** Every answer is read through `tolerant`, so a server of another age does not fail it. */
 export interface ApiClient {
+  /** Which side must be updated, going by the last answer. Meanwhile every call fails. */
+  versions: StoreApi<{ mismatch: VersionMismatch | null }>;
   get<Value>(path: string, answer: Answer<Value>, query?: object): Promise<Value>;
   send<Value>(
     method: 'post' | 'put' | 'patch' | 'delete',
@@ -69,53 +80,63 @@ export function createApiClient({ serverUrl, token, onOutcome }: ApiOptions): Ap
     paramsSerializer: { indexes: null },
   });
 
-  const underWay = new Set<AbortController>();
+  const underWay = new CallsUnderWay();
+  const versions: ApiClient['versions'] = createStore(() => ({ mismatch: null }));
   let closed = false;
 
-  /** Gives up after 15 s in which nothing moved, and trusts only an answer of the expected shape. */
+  /** Trusts only an answer of the expected shape, from a server that this app can work with. */
+  function read<Value>(response: AxiosResponse<unknown>, answer: Answer<Value>): Value {
+    const statesVersion = versionHeaders.current in response.headers;
+    // 0.1.0 states no version, and neither does a captive portal, which answers with a page.
+    const isGenba = statesVersion || String(response.headers['content-type']).includes('json');
+    const mismatch = isGenba ? versionMismatch(response.headers) : null;
+    if (isGenba && mismatch !== versions.getState().mismatch) versions.setState({ mismatch });
+    // A write that has been stored counts, whatever the server's age.
+    if (mismatch && response.config.method === 'get') throw new ApiError('version', mismatch);
+    const parsed = tolerant(answer).safeParse(response.data ?? '');
+    if (parsed.success) return parsed.data;
+    if (mismatch) throw new ApiError('version', mismatch);
+    throw statesVersion ? new ApiError('version', 'unreadable_answer') : new ApiError('stranger');
+  }
+
   async function call<Value>(
     request: AxiosRequestConfig,
     answer: Answer<Value>,
     onProgress?: (fraction: number) => void,
   ): Promise<Value> {
     if (closed) throw new ApiError('network');
-    const patience = new AbortController();
-    underWay.add(patience);
-    let timer: ReturnType<typeof setTimeout> | undefined;
-    const renewPatience = (): void => {
-      clearTimeout(timer);
-      timer = setTimeout(() => patience.abort(), PATIENCE_MS);
-    };
-    renewPatience();
+    // A server of the wrong age could drop part of a write. Reads go on, and notice its update.
+    const { mismatch } = versions.getState();
+    if (mismatch && request.method) throw new ApiError('version', mismatch);
+    const patience = underWay.begin();
     try {
       const response = await http.request<unknown>({
         ...request,
         signal: patience.signal,
-        onDownloadProgress: renewPatience,
-        onUploadProgress({ progress }) {
-          renewPatience();
+        onDownloadProgress: () => patience.renew(),
+        onUploadProgress({ progress, loaded, total = loaded }) {
+          patience.renew(request.data instanceof FormData ? total : 0);
           onProgress?.(progress ?? 0);
         },
       });
-      const parsed = answer.safeParse(response.data ?? '');
-      if (!parsed.success) throw new ApiError('stranger');
+      const value = read(response, answer);
       onOutcome?.(null);
-      return parsed.data;
+      return value;
     } catch (cause) {
       const error = toApiError(cause);
       onOutcome?.(error);
       throw error;
     } finally {
-      clearTimeout(timer);
-      underWay.delete(patience);
+      patience.end();
     }
   }
 
   return {
+    versions,
     get: (url, answer, params) => call({ url, params }, answer),
     send: (method, url, answer, data = {}) => call({ method, url, data }, answer),
     upload: (url, answer, data, onProgress) =>
-      call({ method: 'post', url, data }, answer, onProgress),
+      call({ method: 'post', url, data, timeout: LONGEST_UPLOAD_MS }, answer, onProgress),
     download: (url) =>
       call(
         { url: pathOf(url), responseType: 'arraybuffer', transformResponse: readFileAnswer },
@@ -123,7 +144,7 @@ export function createApiClient({ serverUrl, token, onOutcome }: ApiOptions): Ap
       ),
     close() {
       closed = true;
-      for (const call of underWay) call.abort();
+      underWay.abortAll();
     },
   };
 }

@@ -11,6 +11,8 @@ export type FailureKind =
   | 'busy'
   /** Genba said no, and would again. */
   | 'refused'
+  /** The app or the server must be updated first. Nothing was refused, so unsent work waits. */
+  | 'version'
   /** The session is dead, or the account disabled. */
   | 'session';
 
@@ -33,11 +35,20 @@ export function hasCode(error: unknown, code: string): boolean {
   return error instanceof ApiError && error.code === code;
 }
 
+/** Whether every page's own banner already tells of it: no signal, or an update that is needed. */
+export function isToldByBanner(error: unknown): boolean {
+  if (!(error instanceof ApiError)) return false;
+  return error.unreachable || error.code === 'server_too_old' || error.code === 'app_too_old';
+}
+
 export function toApiError(error: unknown): ApiError {
   if (error instanceof ApiError) return error;
   if (!isAxiosError(error)) throw error;
   const { response } = error;
-  if (!response) return new ApiError(error.code === 'ERR_CANCELED' ? 'timeout' : 'network');
+  if (!response) {
+    const gaveUp = error.code === 'ERR_CANCELED' || error.code === 'ECONNABORTED';
+    return new ApiError(gaveUp ? 'timeout' : 'network');
+  }
 
   const { status } = response;
   const problem = problemSchema.safeParse(response.data).data;

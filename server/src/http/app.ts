@@ -1,5 +1,5 @@
 import { deepStrictEqual } from 'node:assert';
-import { limits } from '@genba/contract';
+import { API_VERSION, limits, OLDEST_APP_SERVED, versionHeaders } from '@genba/contract';
 import Fastify, { LogController, type FastifyBaseLogger } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { z } from 'zod';
@@ -19,6 +19,13 @@ import { sendProblem } from './problems';
 import { serveReference } from './reference';
 import { acceptUploads } from './uploads';
 import { serveWebApp } from './web-app';
+
+const STANDING_HEADERS = {
+  'x-content-type-options': 'nosniff',
+  'cache-control': 'no-store',
+  [versionHeaders.current]: String(API_VERSION),
+  [versionHeaders.oldestApp]: String(OLDEST_APP_SERVED),
+};
 
 export interface AppOptions {
   log: FastifyBaseLogger;
@@ -75,7 +82,7 @@ export async function buildApp(runtime: Runtime, options: AppOptions): Promise<A
   app.decorateRequest('office');
   app.decorateRequest('sessionId', '');
   app.addHook('onRequest', (_request, reply, done) => {
-    reply.header('x-content-type-options', 'nosniff').header('cache-control', 'no-store');
+    reply.headers(STANDING_HEADERS);
     done();
   });
   app.addHook('onResponse', (request, reply, done) => {
