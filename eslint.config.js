@@ -110,7 +110,7 @@ export default defineConfig(
     ignores: tests,
     plugins: { genba: { rules: { 'no-bare-text': noBareText } } },
     rules: {
-      'genba/no-bare-text': ['error', { textComponents: ['Text', 'Label', 'LightLabel', 'Words'] }],
+      'genba/no-bare-text': ['error', { textComponents: ['Text', 'Label', 'LightLabel'] }],
     },
   },
   ...floorRules,

@@ -1,9 +1,12 @@
 import ts from 'typescript';
 
+/** What a component is handed as a ReactNode is checked where it is written. */
+const isReactNode = (type) =>
+  type.isUnion() && type.types.some((one) => one.symbol?.name === 'Iterable');
+
 /** React draws nothing for an empty string, so `name && <Row />` is safe. `count && <Row />` is not. */
 function drawsText(type) {
-  // What a component is handed as ReactNode is checked where it is written.
-  if (type.isUnion() && type.types.some((one) => one.symbol?.name === 'Iterable')) return false;
+  if (isReactNode(type)) return false;
   if (type.isUnion()) return type.types.some(drawsText);
   if (type.isStringLiteral()) return type.value !== '';
   if (type.flags & (ts.TypeFlags.StringLike | ts.TypeFlags.NumberLike)) return true;
@@ -17,6 +20,7 @@ export const noBareText = {
   create(context) {
     const [{ textComponents }] = context.options;
     const { sourceCode } = context;
+    const typeOf = (node) => sourceCode.parserServices.getTypeAtLocation(node);
 
     function check(node) {
       const holder = sourceCode.getAncestors(node).findLast(({ type }) => type === 'JSXElement');
@@ -31,8 +35,10 @@ export const noBareText = {
         if (node.value.trim() || !node.value.includes('\n')) check(node);
       },
       ':matches(JSXElement, JSXFragment) > JSXExpressionContainer'(node) {
-        if (node.expression.type === 'JSXEmptyExpression') return;
-        if (drawsText(sourceCode.parserServices.getTypeAtLocation(node.expression))) check(node);
+        const { expression } = node;
+        if (expression.type === 'JSXEmptyExpression') return;
+        const isGuarded = expression.operator === '&&' && isReactNode(typeOf(expression.left));
+        if (drawsText(typeOf(isGuarded ? expression.right : expression))) check(node);
       },
     };
   },
