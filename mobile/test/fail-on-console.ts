@@ -3,13 +3,13 @@ import { format } from 'node:util';
 
 const complaints = new Set();
 
-// Not a spy, so that no test's resetting of mocks ends it. A test that expects an error spies on it.
-for (const level of ['error', 'warn']) {
-  console[level] = (...words) => {
-    // The app goes on syncing between a test's own steps.
-    if (!/\bact\(/.test(words[0])) complaints.add(format(...words).slice(0, 800));
-  };
+function note(...words) {
+  // The app goes on syncing between a test's own steps.
+  if (!/\bact\(/.test(words[0])) complaints.add(format(...words).slice(0, 800));
 }
+
+// Not a spy, so that resetting mocks does not end it. A test that expects an error spies on it.
+Object.assign(console, { error: note, warn: note });
 
 function failOnComplaints() {
   const heard = [...complaints];

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import type { Loadable } from '@/hooks/data/cached';
-import { ApiError } from '@/services/api/errors';
+import { ApiError, isToldByBanner } from '@/services/api/errors';
 import { describeFailure } from '@/services/feedback';
 import { space, usePalette, type Tone } from '@/theme';
 import { Banner } from './Banner';
@@ -69,10 +69,10 @@ export function Awaiting({ error, retry }: Omit<Loadable<unknown>, 'data'>): Rea
   );
 }
 
-/** Says that what is shown could not be refreshed. Being offline is the page's own banner to tell. */
+/** Says that what is shown could not be refreshed.  */
 export function RefreshFailure({ error, retry }: Omit<Loadable<unknown>, 'data'>): ReactNode {
   const { t } = useTranslation();
-  if (!error || (error instanceof ApiError && error.unreachable)) return null;
+  if (!error || isToldByBanner(error)) return null;
   return (
     <Banner text={describeFailure(error)} action={{ label: t('common.retry'), onPress: retry }} />
   );

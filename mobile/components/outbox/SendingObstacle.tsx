@@ -7,11 +7,13 @@ import { hasCode } from '@/services/api/errors';
 import { describeFailure } from '@/services/feedback';
 import { AppError } from '@/utils/app-error';
 
-/** Why sending has paused. Having no signal is the page's own banner to tell. */
+/** Why sending has paused. No signal, or a need to update, is the page's own banner to tell. */
 export function SendingObstacle(): ReactNode {
   const { t } = useTranslation();
-  const { error } = useStore(useWorkspace().sender.obstacle);
-  if (!error || hasCode(error, 'network')) return null;
+  const { api, sender } = useWorkspace();
+  const { error } = useStore(sender.obstacle);
+  const { mismatch } = useStore(api.versions);
+  if (!error || mismatch || hasCode(error, 'network')) return null;
   if (error instanceof AppError && error.code === 'storage_full') {
     return <Banner tone="danger" icon="alert-circle" text={t('outbox.noRoom')} />;
   }

@@ -14,6 +14,8 @@ import { dueSteps, type Due } from './sending-order';
 const SENDING_AT_ONCE = 3;
 const UNANSWERED_AT_ONCE = 5;
 
+const isPhoto = ({ step }: Due): boolean => step.kind === 'photo';
+
 export interface SenderOptions {
   api: ApiClient;
   files: Pick<FileShelf, 'formPart'>;
@@ -39,6 +41,8 @@ export class Sender {
   private wokenMeanwhile = false;
   private failedRounds = 0;
   private cancelRetry = (): void => {};
+  /** Makes a round that is waiting for answers look for a step to start. */
+  private lookAgain = (): void => {};
   private cutOff = false;
   private stopped = false;
 
@@ -51,6 +55,7 @@ export class Sender {
   wake(): Promise<void> {
     this.cancelRetry();
     this.wokenMeanwhile = true;
+    this.lookAgain();
     return (this.running ??= this.run());
   }
 
@@ -115,29 +120,33 @@ export class Sender {
     if (this.stopped) return true;
     await this.ledger.load();
     const tried = new Set<string>();
-    const next = (): Due | undefined =>
-      dueSteps(this.ledger.entries).find(
+    const untried = (): Due[] =>
+      dueSteps(this.ledger.entries).filter(
         ({ entry, step }) => !tried.has(step.payload.id) && !this.held.has(entry.id),
       );
-    if (!next()) return true;
+    if (untried().length === 0) return true;
 
     let signal = await this.hasSignal();
     let finished = signal;
-    const underWay = new Set<Promise<void>>();
+    const underWay = new Set<Due>();
     const sending = new Set<string>();
-    let lookAgain = (): void => {};
+    function next(): Due | undefined {
+      if (sending.size < SENDING_AT_ONCE && underWay.size < UNANSWERED_AT_ONCE) return untried()[0];
+      // On a slow link photos take minutes, and an urgent repair must not wait for them.
+      return [...underWay].every(isPhoto) ? untried().find((due) => !isPhoto(due)) : undefined;
+    }
     for (;;) {
-      const hasRoom = sending.size < SENDING_AT_ONCE && underWay.size < UNANSWERED_AT_ONCE;
-      const due = signal && !this.stopped && hasRoom ? next() : undefined;
+      const due = signal && !this.stopped ? next() : undefined;
       if (due) {
         const { id } = due.step.payload;
         tried.add(id);
         sending.add(id);
         const onSentOut = (): void => {
           sending.delete(id);
-          lookAgain();
+          this.lookAgain();
         };
-        const attempt = this.attempt(due, onSentOut)
+        underWay.add(due);
+        void this.attempt(due, onSentOut)
           .catch(async (error: unknown) => {
             finished = false;
             this.obstacle.setState({ error });
@@ -145,12 +154,11 @@ export class Sender {
             if (error instanceof ApiError && error.unreachable) signal = await this.hasSignal();
           })
           .finally(() => {
-            underWay.delete(attempt);
+            underWay.delete(due);
             onSentOut();
           });
-        underWay.add(attempt);
       } else if (underWay.size > 0) {
-        await new Promise<void>((resolve) => (lookAgain = resolve));
+        await new Promise<void>((resolve) => (this.lookAgain = resolve));
       } else {
         return finished;
       }

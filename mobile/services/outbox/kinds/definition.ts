@@ -1,4 +1,10 @@
-import { recordSchemaOf, type RecordOf, type Resource, type User } from '@genba/contract';
+import {
+  receiptFor,
+  recordSchemaOf,
+  type RecordOf,
+  type Resource,
+  type User,
+} from '@genba/contract';
 import type { TFunction } from 'i18next';
 import type { ApiClient } from '@/services/api/client';
 import type { FileShelf } from '@/services/device/file-shelf';
@@ -45,7 +51,7 @@ export type Route = {
 export interface KindDefinition<Payload extends { id: string }, Name extends Resource> {
   /** What the server answers with. */
   resource: Name;
-  /** Resolves only on the expected answer. Null is for a route that answers with nothing. */
+  /** Resolves only on proof of arrival: see `receiptFor`. Null means that no record came with it. */
   send: (payload: Payload, courier: Courier) => Promise<RecordOf<Name> | null>;
   /** The id of a record or photo that must have arrived first. */
   needs: (payload: Payload) => string | null;
@@ -72,9 +78,8 @@ export function postRecord<Name extends Resource>(
   api: ApiClient,
   resource: Name,
   input: { id: string },
-): Promise<RecordOf<Name>> {
-  const sameRecord = recordSchemaOf(resource).refine((record) => record.id === input.id);
-  return api.send('post', `/${resource}`, sameRecord, input);
+): Promise<RecordOf<Name> | null> {
+  return api.send('post', `/${resource}`, receiptFor(recordSchemaOf(resource), input.id), input);
 }
 
 /** The screen of the record that a comment or photo belongs to. */

@@ -1,4 +1,4 @@
-import { recordSchemaOf, type PhotoInput, type PixelSize } from '@genba/contract';
+import { receiptFor, recordSchemaOf, type PhotoInput, type PixelSize } from '@genba/contract';
 import { ApiError } from '@/services/api/errors';
 import { keptUrl } from '@/services/outbox/kept-url';
 import { change, type Change } from '@/services/records/changes';
@@ -31,8 +31,7 @@ export const photo: KindDefinition<Payload, 'photos'> = {
     for (const [name, value] of Object.entries(fields)) if (value) form.append(name, value);
     form.append('marks', JSON.stringify(marks));
     form.append('file', part);
-    const samePhoto = recordSchemaOf('photos').refine(({ id }) => id === fields.id);
-    return api.upload('/media', samePhoto, form, onProgress);
+    return api.upload('/media', receiptFor(recordSchemaOf('photos'), fields.id), form, onProgress);
   },
   needs: ({ parentId }) => parentId ?? null,
   lane: () => null,

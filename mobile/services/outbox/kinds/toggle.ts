@@ -1,4 +1,4 @@
-import { recordSchemaOf, type Task, type TaskDoneInput } from '@genba/contract';
+import { receiptFor, recordSchemaOf, type Task, type TaskDoneInput } from '@genba/contract';
 import { change } from '@/services/records/changes';
 import type { KindDefinition } from './definition';
 
@@ -9,7 +9,8 @@ export const toggle: KindDefinition<Payload, 'tasks'> = {
   send({ id, task, done, at }, { api }) {
     // An undo came after the completion that the user saw, whatever a slow clock says.
     const tap = { id, done, at: !done && task.doneAt && task.doneAt > at ? task.doneAt : at };
-    return api.send('put', `/tasks/${task.id}/done`, recordSchemaOf('tasks'), tap);
+    const receipt = receiptFor(recordSchemaOf('tasks'), task.id);
+    return api.send('put', `/tasks/${task.id}/done`, receipt, tap);
   },
   needs: () => null,
   lane: ({ task }) => task.id,
