@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { limits } from './limits';
+import { parseTypedNumber } from './text';
 
 // With the u flag the surrogate range matches only halves that have no partner.
 const NOT_TEXT = /[\0\ud800-\udfff]/u;
@@ -42,6 +43,17 @@ export const instant = z.iso
   .datetime({ offset: true, ...wording('must be a time such as 2027-04-01T09:00:00+09:00') })
   .refine(inKnownYears, KNOWN_YEARS)
   .transform((value) => new Date(value).toISOString());
+
+/** A number, or yen as people type them. Blank is null, and what cannot be read is NaN. */
+export const typedYen = z
+  .union([z.number(), z.string()])
+  .nullish()
+  .transform((typed) => {
+    if (typeof typed !== 'string') return typed ?? null;
+    return typed.trim() === ''
+      ? null
+      : (parseTypedNumber(typed.replace(/^\s*[¥￥]|円\s*$/g, '')) ?? NaN);
+  });
 
 export const version = z.int32(requiredUnlessGiven).min(1);
 

@@ -9,6 +9,8 @@ export const limits = {
   photosPerParent: 30,
   photosAtIntake: 10,
   attachmentBytes: 10 * MEGABYTE,
+  estimatesPerRepair: 10,
+  repairYen: 999_999_999,
   importBytes: 50 * MEGABYTE,
   importRows: 500_000,
   textLength: 10_000,

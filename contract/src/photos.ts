@@ -33,6 +33,8 @@ export const markupInput = z.object({
 });
 export type Markup = z.output<typeof markupInput>;
 
+export const photoPhaseInput = z.object({ phase: choice(photoPhases) });
+
 export const photoSchema = z.object({
   id: z.string(),
   parentType: z.enum(photoParentTypes).nullable(),

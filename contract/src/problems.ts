@@ -13,6 +13,7 @@ export const fieldFaults = {
   end_before_start: 'must be after the start',
   last_day_before_first: 'must not be before the first day',
   amount_out_of_range: 'must be a whole number from 1 to 10,000,000 yen',
+  not_an_amount: 'must be a whole number from 0 to 999,999,999 yen',
   not_a_meter_value: 'must be a number from 0 to 999,999,999 with at most 4 decimals',
   not_a_phone_number: 'must be a phone number',
 } as const;
@@ -36,6 +37,7 @@ export const problemStatuses = {
   id_reused: 409,
   already_exists: 409,
   stale_version: 409,
+  conflict: 409,
   not_allowed: 409,
   wrong_state: 409,
   already_decided: 409,
@@ -43,6 +45,7 @@ export const problemStatuses = {
   property_archived: 409,
   unit_archived: 409,
   photo_limit: 409,
+  estimate_limit: 409,
   photo_in_use: 409,
   meter_lower: 409,
   undo_needs_approver: 409,

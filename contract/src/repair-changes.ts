@@ -1,4 +1,125 @@
-import type { Repair } from './repairs';
+import { z } from 'zod';
+import {
+  day,
+  id,
+  instant,
+  optionalId,
+  optionalText,
+  requiredText,
+  typedYen,
+  version,
+} from './fields';
+import { limits } from './limits';
+import { mergeFields, type FieldConflict, type FieldEdit } from './merge';
+import {
+  isOpenRepair,
+  ownerDecisions,
+  payers,
+  phoneNumber,
+  repairCategories,
+  repairStatuses,
+  urgencies,
+  type Repair,
+  type Urgency,
+} from './repairs';
+
+const amount = typedYen.refine(
+  (yen) => yen === null || (Number.isInteger(yen) && yen >= 0 && yen <= limits.repairYen),
+  'not_an_amount',
+);
+
+/** Everything about a repair that can be changed, each with its rule. */
+export const repairFields = z.object({
+  status: z.enum(repairStatuses),
+  assigneeId: optionalId,
+  propertyId: id,
+  unitId: optionalId,
+  place: optionalText,
+  category: z.enum(repairCategories),
+  urgency: z.enum(urgencies),
+  description: requiredText,
+  reporterName: optionalText,
+  reporterPhone: phoneNumber,
+  mayEnter: z.boolean().nullable(),
+  contractor: optionalText,
+  visitDate: day.nullable(),
+  estimateYen: amount,
+  costYen: amount,
+  payer: z.enum(payers).nullable(),
+  ownerDecision: z.enum(ownerDecisions).nullable(),
+  ownerAskedOn: day.nullable(),
+  ownerDecidedOn: day.nullable(),
+  completedOn: day.nullable(),
+  ownerSummary: optionalText,
+});
+export type RepairFields = z.output<typeof repairFields>;
+export type RepairField = keyof RepairFields;
+export const repairFieldNames = repairFields.keyof().options;
+
+/** What the office once imported may break today's rules, so a base is only compared. */
+const seenValue = z.union([z.string(), z.number(), z.boolean()]).nullable();
+
+/**
+ * A change names what its author saw: the repair's `version`, or the old value of each changed field
+ * in `base`. An absent field stays as it is.
+ */
+export const repairChangeInput = z
+  .strictObject({
+    version: version.optional(),
+    base: z.partialRecord(repairFields.keyof(), seenValue).optional(),
+    /** Makes the change safe to send again. */
+    changeId: id.optional(),
+    changedAt: instant.optional(),
+    ...repairFields.partial().shape,
+  })
+  .refine((change) => change.version ?? change.base, { path: ['version'], error: 'required' });
+export type RepairChangeInput = z.output<typeof repairChangeInput>;
+
+/** Someone has met the same fault, and adds to its repair instead of logging another. */
+export const reportedAgainInput = z.object({
+  id,
+  urgency: z.enum(urgencies),
+  createdAt: instant.optional(),
+});
+export type ReportedAgainInput = z.output<typeof reportedAgainInput>;
+
+/** A fault that is reported again is open, and at least as urgent as its latest report says. */
+export function changesWhenReportedAgain(
+  repair: Pick<Repair, 'status' | 'urgency'>,
+  urgency: Urgency,
+): Pick<Repair, 'status' | 'urgency'> {
+  const isRaised = urgencies.indexOf(urgency) > urgencies.indexOf(repair.urgency);
+  return {
+    status: isOpenRepair(repair.status) ? repair.status : 'received',
+    urgency: isRaised ? urgency : repair.urgency,
+  };
+}
+
+const datedSteps: RepairField[][] = [
+  ['status', 'completedOn'],
+  ['ownerDecision', 'ownerAskedOn', 'ownerDecidedOn'],
+];
+
+/** A conflict in one of these holds back the others, which make no sense without it. */
+const fieldGroups: RepairField[][] = [['propertyId', 'unitId'], ...datedSteps];
+
+export interface RepairMerge {
+  applied: Partial<RepairFields>;
+  conflicts: FieldConflict<RepairField>[];
+}
+
+export function mergeRepairEdit(repair: RepairFields, edit: FieldEdit<RepairFields>): RepairMerge {
+  const { applied, conflicts } = mergeFields(edit.base, edit.changes, repair);
+  const blocked = fieldGroups.filter((group) =>
+    conflicts.some(({ field }) => group.includes(field)),
+  );
+  for (const field of blocked.flat()) {
+    if (!(field in applied)) continue;
+    conflicts.push({ field, base: repair[field], mine: applied[field], theirs: repair[field] });
+    delete applied[field];
+  }
+  return { applied, conflicts };
+}
 
 type Dated = Pick<
   Repair,
@@ -27,4 +148,21 @@ export function withRepairDays<After extends Dated>(
   const isDecided = decision === 'approved' || decision === 'declined';
   dated.ownerDecidedOn = isDecided ? dayOfStep('ownerDecidedOn') : null;
   return dated;
+}
+
+/** The repair after these changes, with all that follows from them but the names of what they point at. */
+export function withRepairChanges<Shown extends Repair>(
+  repair: Shown,
+  changes: Partial<RepairFields>,
+  today: string,
+): Shown {
+  const changed = { ...repair, ...changes };
+  if (changed.propertyId !== repair.propertyId) {
+    // Its unit and the report that it came from belong to the old building.
+    changed.unitId = changes.unitId ?? null;
+    changed.reportId = null;
+    changed.reportItemId = null;
+  }
+  const isDated = datedSteps.flat().some((field) => field in changes);
+  return isDated ? withRepairDays(repair, changed, today) : changed;
 }

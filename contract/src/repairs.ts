@@ -13,10 +13,10 @@ import {
   queryFlag,
   requiredText,
   text,
-  version,
 } from './fields';
 import { limits } from './limits';
 import { photoSummaryFields } from './photos';
+import { attachmentSchema } from './requests';
 import { foldForSearch } from './text';
 
 export const repairCategories = [
@@ -59,6 +59,10 @@ export function repairPriority(repair: { status: RepairStatus; urgency: Urgency 
   return repair.urgency === 'urgent' ? repairPriorities.urgent : repairPriorities.open;
 }
 
+/** A contractor's estimate, as a PDF or a picture. It is no photo of the repair: owners never see it. */
+export const estimateFileSchema = attachmentSchema.omit({ requestId: true });
+export type EstimateFile = z.infer<typeof estimateFileSchema>;
+
 export const repairSchema = z.object({
   id: z.string(),
   /** Short enough to say on the phone. */
@@ -82,6 +86,7 @@ export const repairSchema = z.object({
   contractor: z.string().nullable(),
   visitDate: z.string().nullable(),
   estimateYen: z.number().nullable(),
+  estimateFiles: z.array(estimateFileSchema),
   costYen: z.number().nullable(),
   payer: z.enum(payers).nullable(),
   /** `asked` is the mark "waiting for the owner", which stands beside the status. */
@@ -105,6 +110,7 @@ export type Repair = z.infer<typeof repairSchema>;
 /** What a new repair has yet to learn. */
 export const blankFollowUp = {
   estimateYen: null,
+  estimateFiles: [] as EstimateFile[],
   costYen: null,
   payer: null,
   ownerDecision: null,
@@ -131,7 +137,7 @@ export const repairFilter = z.object({
 });
 export type RepairFilter = z.output<typeof repairFilter>;
 
-const phoneNumber = optionalText.refine(
+export const phoneNumber = optionalText.refine(
   (typed) => typed === null || /^\+?[\d\s().‐−ー-]{3,24}$/.test(typed.normalize('NFKC')),
   'not_a_phone_number',
 );
@@ -155,20 +161,6 @@ export const repairInput = z.object({
   createdAt: instant.optional(),
 });
 export type RepairInput = z.output<typeof repairInput>;
-
-/** A change names the version that its author saw. An absent field stays as it is. */
-export const repairChangeInput = z.object({
-  version,
-  status: z.enum(repairStatuses).optional(),
-  assigneeId: id.nullable().optional(),
-  unitId: id.nullable().optional(),
-  category: z.enum(repairCategories).optional(),
-  urgency: z.enum(urgencies).optional(),
-  description: requiredText.optional(),
-  contractor: text.nullable().optional(),
-  visitDate: day.nullable().optional(),
-});
-export type RepairChangeInput = z.output<typeof repairChangeInput>;
 
 const MOST_SEARCH_WORDS = 10;
 const SPACE_BEFORE_NUMBER = /(?:^|\s)([#＃№]|[nｎ][oｏ][.．]?)\s+(?=[\d０-９])/gi;

@@ -1,6 +1,5 @@
 import { z } from 'zod';
-import { choice, day, id, optionalText, requiredText } from './fields';
-import { parseTypedNumber } from './text';
+import { choice, day, id, optionalId, optionalText, requiredText, typedYen } from './fields';
 
 export const requestTypes = ['expense', 'leave', 'cash_in', 'cash_out'] as const;
 export type RequestType = (typeof requestTypes)[number];
@@ -52,16 +51,6 @@ export const requestFilter = z.object({
 
 const MOST_YEN = 10_000_000;
 
-const typedYen = z
-  .union([z.number(), z.string()])
-  .nullish()
-  .transform((typed) => {
-    if (typeof typed !== 'string') return typed ?? null;
-    return typed.trim() === ''
-      ? null
-      : (parseTypedNumber(typed.replace(/^\s*[¥￥]|円\s*$/g, '')) ?? NaN);
-  });
-
 /** Leave takes dates and the other types an amount; what a type does not take is dropped. */
 export const requestInput = z
   .object({
@@ -71,6 +60,7 @@ export const requestInput = z
     leaveFrom: day.nullable().default(null),
     leaveTo: day.nullable().default(null),
     reason: requiredText,
+    repairId: optionalId,
   })
   .superRefine(({ type, amountYen, leaveFrom, leaveTo }, context) => {
     const refuse = (field: string, message: string): void =>
@@ -86,7 +76,7 @@ export const requestInput = z
   })
   .transform((request) =>
     request.type === 'leave'
-      ? { ...request, amountYen: null }
+      ? { ...request, amountYen: null, repairId: null }
       : { ...request, leaveFrom: null, leaveTo: null },
   );
 export type RequestInput = z.output<typeof requestInput>;

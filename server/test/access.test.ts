@@ -23,6 +23,8 @@ const OPEN_TO_ALL = ['/health', '/auth/sign-in', '/ws'];
 /** What staff may do to a record that a colleague made. */
 const SHARED_WORK = [
   'PATCH /repairs/:id',
+  'POST /repairs/:id/estimates',
+  'POST /repairs/:id/reported-again',
   'POST /units/:id/renewal',
   'PUT /posts/:id/done',
   'PUT /posts/:id/reactions',

@@ -1,5 +1,6 @@
 import { officeDocumentRoutes } from '../features/documents/routes';
 import { mediaRoutes } from '../features/photos/routes';
+import { officeRepairRoutes } from '../features/repairs/routes';
 import { officeRequestRoutes } from '../features/requests/routes';
 import type { Routes } from '../http/api';
 import { exportRoutes } from './exports/routes';
@@ -12,6 +13,7 @@ export const officeRoutes: Routes[] = [
   exportRoutes,
   feedRoutes,
   officeDocumentRoutes,
+  officeRepairRoutes,
   officeRequestRoutes,
   (api) => mediaRoutes(api, (request) => request.office),
 ];

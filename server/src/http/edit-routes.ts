@@ -29,7 +29,7 @@ export function replaceRoute<Name extends Resource, Input extends { id: string }
 /** `DELETE /<name>/:id`, which answers 204. */
 export function deleteRoute(
   api: Api,
-  name: Resource | 'attachments',
+  name: Resource | 'attachments' | 'estimates',
   remove: (scope: Scope<User>, id: string) => Promise<void>,
 ): void {
   const schema = { tags: [name], params: idParams };

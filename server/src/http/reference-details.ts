@@ -24,7 +24,7 @@ const uploads: [path: RegExp, fields: z.ZodObject, file: string][] = [
     `A JPEG, PNG or WebP image of at most ${limits.photoBytes >> 20} MB`,
   ],
   [
-    /\/attachments$/,
+    /\/(attachments|estimates)$/,
     z.object({ id }),
     `A PDF or an image of at most ${limits.attachmentBytes >> 20} MB`,
   ],

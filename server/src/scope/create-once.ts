@@ -36,6 +36,29 @@ export async function claimIds(
   return Number(numInsertedOrUpdatedRows) === filings.length;
 }
 
+/** The inputs that have no receipt yet. An id that came before with other content is refused. */
+export async function withoutRepeats<Input extends { id: string }>(
+  { db, user }: Write,
+  kind: string,
+  inputs: Input[],
+): Promise<Input[]> {
+  if (inputs.length === 0) return [];
+  const ids = inputs.map(({ id }) => id);
+  const receipts = await db
+    .selectFrom('receipts')
+    .select(['id', 'fingerprint'])
+    .where('kind', '=', kind)
+    .where('id', 'in', ids)
+    .execute();
+  return inputs.filter((input) => {
+    const first = receipts.find(({ id }) => id === input.id);
+    if (first && first.fingerprint !== fingerprintOf({ user, input })) {
+      throw new Refusal('id_reused', `This id was already used for another ${kind}`);
+    }
+    return !first;
+  });
+}
+
 /**
  * Makes a create safe to repeat. The first arrival runs `create`; a repeat has no effect and gets
  * the stored record; the same id with other content, or from someone else, is refused.
@@ -49,14 +72,6 @@ export async function createOnce<Record>(
   const filing = { user: write.user, input };
   if (await claimIds(write, kind, [filing])) return { record: await steps.create(), isNew: true };
 
-  const first = await write.db
-    .selectFrom('receipts')
-    .select('fingerprint')
-    .where('kind', '=', kind)
-    .where('id', '=', input.id)
-    .executeTakeFirstOrThrow();
-  if (first.fingerprint !== fingerprintOf(filing)) {
-    throw new Refusal('id_reused', `This id was already used for another ${kind}`);
-  }
+  await withoutRepeats(write, kind, [input]);
   return { record: await steps.load(), isNew: false };
 }

@@ -49,6 +49,12 @@ export async function furnishedCompany(world, mark: string) {
   const idOf = async (path, fields) => (await sato.create(path, fields)).id;
   await suzuki.create('/posts', { body: mark, mentions: [sato.id] });
 
+  const repair = await logLeak(sato, property, { description: mark });
+  const estimate = { id: randomUUID() };
+  succeeded(
+    await sato.upload(`/repairs/${repair.id}/estimates`, estimate, SMALL_PHOTO, `${mark}.jpg`),
+  );
+
   const ids = {
     members: sato.id,
     properties: property.id,
@@ -57,7 +63,8 @@ export async function furnishedCompany(world, mark: string) {
     tasks: application.tasks[0].id,
     'move-outs': (await addMoveOut(company, unit, { tasks: [mark] })).id,
     reports: report.id,
-    repairs: (await logLeak(sato, property, { description: mark })).id,
+    repairs: repair.id,
+    estimates: estimate.id,
     photos: await addPhoto({ ...onReport, caption: mark }),
     comments: await idOf('/comments', { ...onReport, body: mark }),
     'meter-readings': await idOf('/meter-readings', {

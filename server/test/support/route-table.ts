@@ -79,7 +79,7 @@ export function listOf(route, { way, name }, ids, parentType) {
 export const isNewId = ({ way }) => way.length === 2 && /^(body|form),id$/.test(way.join());
 
 /** Optional in the schema, but needed by a rule across fields. */
-const ALWAYS_GIVEN = ['parentType', 'parentId', 'amountYen'];
+const ALWAYS_GIVEN = ['parentType', 'parentId', 'amountYen', 'version'];
 
 /**
  * A call that the route accepts from this furnished company, made from its schema alone: the

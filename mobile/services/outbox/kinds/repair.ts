@@ -9,6 +9,7 @@ export const repair: KindDefinition<RepairInput, 'repairs'> = {
   creates: (payload, { user, place, savedAt }) => ({
     ...place,
     ...payload,
+    estimateFiles: [],
     // The server gives the number.
     number: 0,
     version: 1,

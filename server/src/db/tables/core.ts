@@ -3,6 +3,7 @@ import type {
   CaseType,
   ChecklistItem,
   CommentParentType,
+  EstimateFile,
   HistoryEntry,
   Language,
   Mark,
@@ -206,6 +207,7 @@ export interface CoreTables {
     contractor: string | null;
     visitDate: string | null;
     estimateYen: number | null;
+    estimateFiles: Generated<Json<Omit<EstimateFile, 'url'>[]>>;
     costYen: number | null;
     payer: Payer | null;
     ownerDecision: OwnerDecision | null;

@@ -2,13 +2,6 @@ import type { CompanyRow } from './columns';
 
 export interface RepairTables {
   vendors: CompanyRow & { name: string; trade: string | null; phone: string | null };
-  estimates: CompanyRow & {
-    repairId: string;
-    fileKey: string;
-    fileName: string;
-    mime: string;
-    sizeBytes: number;
-    createdBy: string;
-    createdAt: string;
-  };
+  /** Where the files of a repair's `estimateFiles` are stored. */
+  estimates: CompanyRow & { repairId: string; fileKey: string; uploaderUserId: string };
 }

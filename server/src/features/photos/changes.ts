@@ -1,4 +1,4 @@
-import type { Markup, Photo, User } from '@genba/contract';
+import type { Markup, Photo, PhotoPhase, User } from '@genba/contract';
 import { toJson } from '../../db/tables/columns';
 import { Refusal } from '../../refusal';
 import type { Write } from '../../scope/scope';
@@ -26,6 +26,20 @@ export async function markUpPhoto(write: Write<User>, id: string, markup: Markup
     .set({ caption: markup.caption, marks: toJson(markup.marks) })
     .where('id', '=', id)
     .execute();
+  const parent = await parentOf(write, photo);
+  if (parent) publishPhoto(write, 'photo.updated', photo, parent);
+  return photo;
+}
+
+export async function relabelPhoto(
+  write: Write<User>,
+  id: string,
+  phase: PhotoPhase,
+): Promise<Photo> {
+  const before = await getOwnPhoto(write, id);
+  if (before.phase === phase) return before;
+  const photo = { ...before, phase };
+  await write.db.updateTable('photos').set({ phase }).where('id', '=', id).execute();
   const parent = await parentOf(write, photo);
   if (parent) publishPhoto(write, 'photo.updated', photo, parent);
   return photo;

@@ -1,4 +1,11 @@
-import { idParams, limits, markupInput, photoInput, photoSchema } from '@genba/contract';
+import {
+  idParams,
+  limits,
+  markupInput,
+  photoInput,
+  photoPhaseInput,
+  photoSchema,
+} from '@genba/contract';
 import type { FastifyRequest } from 'fastify';
 import type { Api, Routes } from '../../http/api';
 import { readRoutes } from '../../http/resource-routes';
@@ -7,7 +14,7 @@ import { readUpload } from '../../http/uploads';
 import { invalidField } from '../../refusal';
 import type { Scope } from '../../scope/scope';
 import { parseInput } from '../../validation';
-import { markUpPhoto, removePhoto } from './changes';
+import { markUpPhoto, relabelPhoto, removePhoto } from './changes';
 import { getPhoto, listPhotos, readPhotoFile } from './queries';
 import { uploadPhoto } from './service';
 
@@ -49,6 +56,12 @@ export const photoRoutes: Routes = (api) => {
     '/photos/:id/markup',
     { schema: { tags, params: idParams, body: markupInput, response: { 200: photoSchema } } },
     ({ scope, params, body }) => scope.write((write) => markUpPhoto(write, params.id, body)),
+  );
+
+  api.put(
+    '/photos/:id/phase',
+    { schema: { tags, params: idParams, body: photoPhaseInput, response: { 200: photoSchema } } },
+    ({ scope, params, body }) => scope.write((write) => relabelPhoto(write, params.id, body.phase)),
   );
 
   api.delete('/photos/:id', { schema: { tags, params: idParams } }, async (request, reply) => {

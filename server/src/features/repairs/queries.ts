@@ -1,6 +1,7 @@
 import {
   repairPriorities,
   repairSearchTerms,
+  type EstimateFile,
   type Page,
   type PageQuery,
   type Repair,
@@ -9,6 +10,7 @@ import {
 import { sql, type InferResult } from 'kysely';
 import { contains } from '../../db/contains';
 import { fetchPage } from '../../db/paging';
+import { fromJson } from '../../db/tables/columns';
 import { found } from '../../refusal';
 import type { Reader } from '../../scope/scope';
 import { photoSummaryColumns, photoSummaryOf } from '../photos/queries';
@@ -37,10 +39,15 @@ export function selectRepairs({ db }: Reader) {
 
 type RepairRow = InferResult<ReturnType<typeof selectRepairs>>[number];
 
+export function withEstimateUrl({ media }: Reader, file: Omit<EstimateFile, 'url'>): EstimateFile {
+  return { ...file, url: `${media.urlPrefix}estimates/${file.id}` };
+}
+
 export function toRepair(reader: Reader, row: RepairRow): Repair {
   const { companyId, priority, searchText, cover, ...repair } = row;
   const mayEnter = row.mayEnter === null ? null : row.mayEnter === 1;
-  return { ...repair, ...photoSummaryOf(reader, row), mayEnter };
+  const estimateFiles = fromJson(row.estimateFiles).map((file) => withEstimateUrl(reader, file));
+  return { ...repair, ...photoSummaryOf(reader, row), mayEnter, estimateFiles };
 }
 
 /** Open urgent cases first, then other open ones, then closed ones; the newest first in each. */

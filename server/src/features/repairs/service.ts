@@ -1,26 +1,24 @@
 import {
   excerpt,
+  repairFieldNames,
   repairPriorities,
   repairPriority,
   repairSearchText,
   type HistoryEntry,
   type NoticeReason,
   type Repair,
-  type RepairChangeInput,
+  type RepairField,
+  type RepairFields,
 } from '@genba/contract';
 import type { Insertable } from 'kysely';
 import { inBatches } from '../../db/batches';
 import { storeRows } from '../../db/store-rows';
 import type { CompanyTables } from '../../db/tables';
 import { bit, toJson } from '../../db/tables/columns';
-import { Refusal } from '../../refusal';
 import type { Write } from '../../scope/scope';
-import { approverIds, getAssignable } from '../accounts/users';
-import { recordHistory } from '../history/history';
 import { notify } from '../notifications/notify';
-import { placeLabel, requirePlace } from '../properties/places';
-import { getProperty } from '../properties/queries';
-import { getRepair, selectRepairs, toRepair } from './queries';
+import { placeLabel } from '../properties/places';
+import { selectRepairs, toRepair } from './queries';
 
 /** The stored form of a repair, with the columns that lists sort and search by. */
 export function repairRow(repair: Repair): Insertable<CompanyTables['repairs']> {
@@ -29,6 +27,7 @@ export function repairRow(repair: Repair): Insertable<CompanyTables['repairs']> 
   return {
     ...own,
     mayEnter: repair.mayEnter === null ? null : bit(repair.mayEnter),
+    estimateFiles: toJson(repair.estimateFiles.map(({ url, ...file }) => file)),
     photoIds: toJson(repair.photoIds),
     priority: repairPriority(repair),
     searchText: repairSearchText(repair),
@@ -55,8 +54,10 @@ export function tellOfRepair(
   return notify(write, userIds, { reason, subject, targetType: 'repair', targetId: repair.id });
 }
 
+/** Whether it is now open and urgent, and was not both before. */
 export function becameUrgent(before: Repair | undefined, after: Repair): boolean {
-  return repairPriority(after) === repairPriorities.urgent && before?.urgency !== 'urgent';
+  const isUrgent = (repair: Repair): boolean => repairPriority(repair) === repairPriorities.urgent;
+  return isUrgent(after) && !(before && isUrgent(before));
 }
 
 /** Call after these properties are renamed: a search for a repair looks through names and readings. */
@@ -67,91 +68,17 @@ export async function refreshRepairSearch(write: Write, propertyIds: string[]): 
   }
 }
 
-/** Each changeable field, and the field that shows it in the history. */
-const trackedFields = {
-  status: 'status',
+/** A history shows these fields by the names of what they point at. */
+const shownBy: Partial<Record<RepairField, keyof Repair>> = {
   assigneeId: 'assigneeName',
+  propertyId: 'propertyName',
   unitId: 'unitNumber',
-  category: 'category',
-  urgency: 'urgency',
-  description: 'description',
-  contractor: 'contractor',
-  visitDate: 'visitDate',
-  place: 'place',
-  reporterName: 'reporterName',
-  reporterPhone: 'reporterPhone',
-  mayEnter: 'mayEnter',
-  estimateYen: 'estimateYen',
-  costYen: 'costYen',
-  payer: 'payer',
-  ownerDecision: 'ownerDecision',
-  ownerAskedOn: 'ownerAskedOn',
-  ownerDecidedOn: 'ownerDecidedOn',
-  completedOn: 'completedOn',
-  ownerSummary: 'ownerSummary',
-} as const satisfies Partial<Record<keyof Repair, keyof Repair>>;
+};
 
 export function repairEdits(before: Repair, after: Repair): HistoryEntry['edits'] {
-  return (Object.keys(trackedFields) as (keyof typeof trackedFields)[])
+  const shown = (repair: Repair, field: RepairField): string | null =>
+    (repair[shownBy[field] ?? field] as RepairFields[RepairField])?.toString() ?? null;
+  return repairFieldNames
     .filter((field) => before[field] !== after[field])
-    .map((field) => ({
-      field,
-      from: before[trackedFields[field]]?.toString() ?? null,
-      to: after[trackedFields[field]]?.toString() ?? null,
-    }));
-}
-
-/** Stores the next version of a repair with its history. It tells nobody: the caller does. */
-async function storeRepairChange(write: Write, before: Repair, wanted: Repair): Promise<Repair> {
-  const edits = repairEdits(before, wanted);
-  if (edits.length === 0) return before;
-  const after = { ...wanted, version: before.version + 1, updatedAt: write.now() };
-  const { id, number, ...columns } = repairRow(after);
-  await write.db.updateTable('repairs').set(columns).where('id', '=', id).execute();
-  await recordHistory(write, { type: 'repair', id }, { action: 'changed', edits });
-  return after;
-}
-
-/** One notice per person for one change, however much of it concerns them. */
-async function notifyOfRepairChange(write: Write, before: Repair, after: Repair): Promise<void> {
-  let alerted: (string | null)[] = [];
-  if (becameUrgent(before, after)) {
-    const { assigneeId } = await getProperty(write, after.propertyId);
-    alerted = [assigneeId, after.assigneeId, ...(await approverIds(write))];
-    await tellOfRepair(write, alerted, 'urgent_repair', after);
-  }
-  if (alerted.includes(after.assigneeId)) return;
-  if (after.assigneeId !== before.assigneeId) {
-    await tellOfRepair(write, [after.assigneeId], 'assigned', after);
-  } else if (after.status !== before.status) {
-    await tellOfRepair(write, [after.assigneeId], 'status_changed', after);
-  }
-}
-
-export async function changeRepair(
-  write: Write,
-  id: string,
-  { version, ...change }: RepairChangeInput,
-): Promise<Repair> {
-  const before = await getRepair(write, id);
-  if (version !== before.version) {
-    const detail = `This repair is at version ${before.version}: someone changed it meanwhile`;
-    throw new Refusal('stale_version', detail);
-  }
-  const wanted = { ...before, ...change };
-  wanted.contractor ||= null;
-  if (wanted.assigneeId !== before.assigneeId) {
-    wanted.assigneeName =
-      wanted.assigneeId && (await getAssignable(write, wanted.assigneeId)).displayName;
-  }
-  if (wanted.unitId !== before.unitId) {
-    Object.assign(wanted, await requirePlace(write, before.propertyId, wanted.unitId));
-  }
-
-  const after = await storeRepairChange(write, before, wanted);
-  if (after !== before) {
-    publishRepair(write, 'repair.updated', after);
-    await notifyOfRepairChange(write, before, after);
-  }
-  return after;
+    .map((field) => ({ field, from: shown(before, field), to: shown(after, field) }));
 }

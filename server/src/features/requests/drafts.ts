@@ -2,6 +2,7 @@ import type { ApprovalRequest, RequestInput, User } from '@genba/contract';
 import { Refusal } from '../../refusal';
 import { createOnce, type Created } from '../../scope/create-once';
 import type { Reader, Scope, Write } from '../../scope/scope';
+import { getRepair } from '../repairs/queries';
 import { getRequest } from './queries';
 
 /** A draft reaches its applicant's phones alone. */
@@ -44,6 +45,7 @@ export function draftRequest(
   return createOnce(write, 'request', input, {
     load: () => getRequest(write, input.id),
     async create() {
+      if (input.repairId) await getRepair(write, input.repairId);
       await write.db
         .insertInto('requests')
         .values({ ...input, applicantId: write.user.id, status: 'draft', createdAt: write.now() })
@@ -58,6 +60,7 @@ export async function editDraft(
   { id, ...fields }: RequestInput,
 ): Promise<ApprovalRequest> {
   await getDraft(write, id);
+  if (fields.repairId) await getRepair(write, fields.repairId);
   await write.db.updateTable('requests').set(fields).where('id', '=', id).execute();
   return publishRequest(write, 'request.updated', id);
 }

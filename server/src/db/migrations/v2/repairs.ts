@@ -5,6 +5,7 @@ import { companyTable, references, type MigrationStep } from '../ddl';
 
 const repairColumns = [
   '"estimateYen" integer',
+  `"estimateFiles" text not null default '[]'`,
   '"costYen" integer',
   '"payer" text',
   '"ownerDecision" text',
@@ -54,11 +55,9 @@ export const repairChanges: MigrationStep[] = [
 
   companyTable(
     'estimates',
-    `"repairId" text not null, "fileKey" text not null, "fileName" text not null,
-    "mime" text not null, "sizeBytes" integer not null, "createdBy" text not null,
-    "createdAt" text not null, ${references('repairId', 'repairs')}, ${references('createdBy', 'users')}`,
+    `"repairId" text not null, "fileKey" text not null, "uploaderUserId" text not null,
+    ${references('repairId', 'repairs')}, ${references('uploaderUserId', 'users')}`,
   ),
-  `create index "estimatesByRepair" on "estimates" ("companyId", "repairId", "createdAt", "id")`,
 
   `alter table "requests" add column "repairId" text`,
   `create index "requestsByRepair" on "requests" ("companyId", "repairId") where "repairId" is not null`,

@@ -1,0 +1,120 @@
+import {
+  changesWhenReportedAgain,
+  dayAt,
+  mergeRepairEdit,
+  notAfter,
+  repairFieldNames,
+  withRepairChanges,
+  type FieldEdit,
+  type Repair,
+  type RepairChangeInput,
+  type RepairField,
+  type RepairFields,
+  type ReportedAgainInput,
+} from '@genba/contract';
+import { invalidField, Refusal } from '../../refusal';
+import { claimIds, createOnce, withoutRepeats } from '../../scope/create-once';
+import { todayOf, type Write } from '../../scope/scope';
+import { getAssignable } from '../accounts/users';
+import { recordHistory } from '../history/history';
+import { lookUpPlaces } from '../properties/places';
+import { notifyOfRepairChange } from './notices';
+import { getRepair } from './queries';
+import { publishRepair, repairEdits, repairRow } from './service';
+
+/** Checks the people and places that a change points at, and fills in their names. */
+async function withNames(write: Write, before: Repair, wanted: Repair): Promise<Repair> {
+  const named = { ...wanted };
+  if (wanted.assigneeId !== before.assigneeId) {
+    named.assigneeName =
+      wanted.assigneeId && (await getAssignable(write, wanted.assigneeId)).displayName;
+  }
+  if (wanted.propertyId !== before.propertyId || wanted.unitId !== before.unitId) {
+    const { place, nameKana } = (await lookUpPlaces(write, [wanted]))(wanted);
+    Object.assign(named, place, { propertyNameKana: nameKana });
+  }
+  return named;
+}
+
+function refuseFutureDays(write: Write, changes: Partial<RepairFields>): void {
+  const today = todayOf(write);
+  for (const field of ['completedOn', 'ownerAskedOn', 'ownerDecidedOn'] as const) {
+    if ((changes[field] ?? today) > today) throw invalidField(field, 'must not be after today');
+  }
+}
+
+/** Stores the next version of a repair, with its history and its notices. */
+async function applyChanges(
+  write: Write,
+  before: Repair,
+  changes: Partial<RepairFields>,
+  changedAt: string | undefined,
+): Promise<Repair> {
+  refuseFutureDays(write, changes);
+  const at = notAfter(changedAt, write.now());
+  const changed = withRepairChanges(before, changes, dayAt(at, write.company.timeZone));
+  const wanted = await withNames(write, before, changed);
+  const edits = repairEdits(before, wanted);
+  if (edits.length === 0) return before;
+
+  const after = { ...wanted, version: before.version + 1, updatedAt: write.now() };
+  const { id, number, ...columns } = repairRow(after);
+  await write.db.updateTable('repairs').set(columns).where('id', '=', id).execute();
+  await recordHistory(write, { type: 'repair', id }, { action: 'changed', edits, at });
+  publishRepair(write, 'repair.updated', after);
+  await notifyOfRepairChange(write, before, after);
+  return after;
+}
+
+export interface RepairOutcome {
+  repair: Repair;
+  /** The fields that were not applied, since someone else had changed them too. */
+  conflicts: RepairField[];
+}
+
+/**
+ * Applies each field that nobody else has changed. A field has a receipt of its own, so a change that
+ * is sent again repeats nothing, and is still told of the fields in conflict.
+ */
+export async function changeRepair(
+  write: Write,
+  id: string,
+  { version, base, changeId, changedAt, ...fields }: RepairChangeInput,
+): Promise<RepairOutcome> {
+  const before = await getRepair(write, id);
+  const given = repairFieldNames
+    .filter((field) => fields[field] !== undefined)
+    .map((field) => ({ id: `${changeId}:${field}`, repairId: id, field, value: fields[field] }));
+  const fresh = changeId ? await withoutRepeats(write, 'repair-change', given) : given;
+  const isRepeat = given.length > 0 && fresh.length === 0;
+  if (!base && version !== before.version && !isRepeat) {
+    const detail = `This repair is at version ${before.version}: someone changed it meanwhile`;
+    throw new Refusal('stale_version', detail);
+  }
+
+  const changes = Object.fromEntries(fresh.map(({ field, value }) => [field, value]));
+  const edit = { base: base ?? before, changes } as FieldEdit<RepairFields>;
+  const merge = mergeRepairEdit(before, edit);
+  const conflicts = merge.conflicts.map(({ field }) => field);
+  const settled = fresh.filter(({ field }) => !conflicts.includes(field));
+  if (changeId && settled.length > 0) {
+    const filings = settled.map((input) => ({ user: write.user, input }));
+    await claimIds(write, 'repair-change', filings);
+  }
+  return { repair: await applyChanges(write, before, merge.applied, changedAt), conflicts };
+}
+
+export async function reportAgain(
+  write: Write,
+  repairId: string,
+  input: ReportedAgainInput,
+): Promise<Repair> {
+  const before = await getRepair(write, repairId);
+  const content = { ...input, repairId };
+  const changes = changesWhenReportedAgain(before, input.urgency);
+  const { record } = await createOnce(write, 'reported-again', content, {
+    load: () => Promise.resolve(before),
+    create: () => applyChanges(write, before, changes, input.createdAt),
+  });
+  return record;
+}
