@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { publishStored } from '../../server/test/support/records';
 import { addDays } from '@genba/contract';
 import { todayOf } from '../../server/src/scope/scope';
 import { expect } from './fixtures';
@@ -17,12 +18,12 @@ export const daysAgo = (company, days) => addDays(todayOf(company.scope), -days)
 export function setChecklist(company, titles) {
   return company.scope.write(async (write) => {
     const template = { id: randomUUID(), kind: 'patrol', propertyId: null };
-    await write.db.deleteFrom('templates').execute();
+    const replaced = await write.db.deleteFrom('templates').returning('id').execute();
     await write.db
       .insertInto('templates')
       .values({ ...template, titles: JSON.stringify(titles) })
       .execute();
-    write.publish({ type: 'template.updated', id: '', stale: ['templates'], forOffice: false });
+    publishStored(write, 'templates', [...replaced, template]);
   });
 }
 

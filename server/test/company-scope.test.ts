@@ -63,7 +63,7 @@ describe('writes that share a commit', () => {
             .insertInto('receipts')
             .values({ id, kind: 'test', fingerprint: '' })
             .execute();
-          write.publish({ type: 'test.done', id, data: null, stale: [] });
+          write.publish({ type: 'test.done', id, data: null });
           if (id === 'b') await sql`select * from nowhere`.execute(write.db);
         }),
       ),

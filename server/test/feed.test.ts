@@ -59,7 +59,7 @@ describe("the back office's feed", () => {
     // Half of the writers have connections of their own, as other processes do.
     const others = await Promise.all([0, 1].map(() => openRuntime(world.runtime.storage)));
     const writeFrom = async (runtime, id) => {
-      const change = { type: 'repair.created', id, data: null, stale: [] };
+      const change = { type: 'repair.created', id, data: null };
       await openScope(runtime, scope.company, null).write(async (write) => write.publish(change));
       return id;
     };

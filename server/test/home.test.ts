@@ -50,7 +50,7 @@ describe('renewals', () => {
 
     const changes = (await company.changes()).filter(({ recordId }) => recordId === unit.id);
     expect(changes).toMatchObject([
-      { type: 'renewal.recorded', forOffice: 1, stale: '["units","renewals"]' },
+      { type: 'renewal.recorded', forOffice: 1, stale: '["units","renewals","properties"]' },
     ]);
     expect(JSON.parse(changes[0].data)).toMatchObject({
       dueDate: '2027-04-10',

@@ -33,7 +33,7 @@ describe('a photo that its record lists', () => {
     const cutOff = photo.subarray(0, photo.length - 200);
     expect((await company.sato.uploadPhoto(cutOff, { ...parent, id })).status).toBe(422);
     expect(await report()).toMatchObject({ photoIds: [], photoCount: 0 });
-    expect((await company.changes()).at(-1)).toMatchObject({ stale: '["reports"]' });
+    expect((await company.changes()).at(-1)).toMatchObject({ stale: '["photos","reports"]' });
     expect((await company.sato.uploadPhoto(photo, { ...parent, id })).status).toBe(201);
     expect(await report()).toMatchObject({ photoCount: 1, checklist: [{ photoIds: [id] }] });
   });

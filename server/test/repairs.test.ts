@@ -274,8 +274,8 @@ describe('sync', () => {
 
   it('resets rather than name thousands of properties', async () => {
     const { cursor } = (await company.sato.get('/sync')).body;
-    const propertyIds = Array.from({ length: 2001 }, () => randomUUID());
-    const change = { type: 'import.completed', id: 'i', data: null, stale: [], propertyIds };
+    const records = Array.from({ length: 2001 }, () => ({ id: randomUUID() }));
+    const change = { type: 'import.completed', id: 'i', many: { kind: 'properties', records } };
     await company.scope.write(async (write) => write.publish(change));
     const { body } = await company.sato.get(`/sync?cursor=${cursor}`);
     expect(body).toMatchObject({ reset: true, propertyIds: [] });

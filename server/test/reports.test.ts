@@ -34,7 +34,7 @@ describe('filing a report', () => {
     });
     expect((await company.sato.post('/reports', { ...report, note: '別' })).status).toBe(409);
     expect((await company.changes()).filter(({ type }) => type.startsWith('report'))).toMatchObject(
-      [{ type: 'report.created', forOffice: 1, stale: '["reports","last-visits"]' }],
+      [{ type: 'report.created', forOffice: 1, stale: '["reports","visit-days","last-visits"]' }],
     );
   });
 

@@ -11,7 +11,7 @@ const world = await worldForFile();
 const listen = (member) => listenAs(world.url, member.token);
 const publish = (scope, ...changes) =>
   scope.write(async (write) => {
-    for (const change of changes) write.publish({ type: 'post.updated', stale: [], ...change });
+    for (const change of changes) write.publish({ type: 'post.updated', ...change });
   });
 
 describe('a socket', () => {
@@ -55,7 +55,11 @@ describe('a socket', () => {
     await phone.received({ id: 'before' });
     await scope.write(async (write) => {
       await write.db.updateTable('users').set({ role: 'staff' }).execute();
-      write.publish({ type: 'import.completed', id: 'import', stale: ['members'] });
+      write.publish({
+        type: 'import.completed',
+        id: 'import',
+        many: { kind: 'members', records: [tanaka] },
+      });
     });
     await publish(scope, { id: 'after', audience }, { id: 'end' });
     await phone.received({ id: 'end' });

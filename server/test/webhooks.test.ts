@@ -87,7 +87,7 @@ describe('a webhook', () => {
     const company = await addCompany(runtimes[0], { code: 'aoba', name: 'あおば' });
     const scope = openScope(runtimes[0], company, null);
     const publish = (id) =>
-      scope.write(async (write) => write.publish({ type: 'repair.created', id, stale: [] }));
+      scope.write(async (write) => write.publish({ type: 'repair.created', id }));
     const receiver = await startReceiver();
     const secret = await hookUp(scope, receiver.url);
     const ids = Array.from({ length: 60 }, (_, index) => String(index));

@@ -1,20 +1,19 @@
-import type { CommentParentType, PhotoParentType, Resource } from '@genba/contract';
+import type { CommentParentType, PhotoParentType } from '@genba/contract';
 import { found } from '../refusal';
 import type { Reader } from '../scope/scope';
 
-const parents = {
-  report: { table: 'reports', resource: 'reports' },
-  repair: { table: 'repairs', resource: 'repairs' },
-  moveout: { table: 'moveOuts', resource: 'move-outs' },
-  meter: { table: 'meterReadings', resource: 'meter-readings' },
-  post: { table: 'posts', resource: 'posts' },
-} as const satisfies Record<PhotoParentType | CommentParentType, unknown>;
+const parentTables = {
+  report: 'reports',
+  repair: 'repairs',
+  moveout: 'moveOuts',
+  meter: 'meterReadings',
+  post: 'posts',
+} as const satisfies Record<PhotoParentType | CommentParentType, string>;
 
 /** A record that photos or comments hang on. */
 export interface Parent {
-  type: keyof typeof parents;
+  type: keyof typeof parentTables;
   id: string;
-  resource: Resource;
   propertyId: string | null;
 }
 
@@ -23,11 +22,10 @@ export async function requireParent(
   type: Parent['type'],
   id: string,
 ): Promise<Parent> {
-  const { table, resource } = parents[type];
   const row = await db
-    .selectFrom(table)
+    .selectFrom(parentTables[type])
     .select('propertyId')
     .where('id', '=', id)
     .executeTakeFirst();
-  return { type, id, resource, propertyId: found(row, type).propertyId };
+  return { type, id, propertyId: found(row, type).propertyId };
 }

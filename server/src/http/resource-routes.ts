@@ -1,4 +1,3 @@
-import { isDeepStrictEqual } from 'node:util';
 import {
   idParams,
   pageOf,
@@ -14,39 +13,27 @@ import {
 import type { z } from 'zod';
 import type { Created } from '../scope/create-once';
 import { createTogether, type Creation } from '../scope/create-together';
-import { recall, Remembered } from '../scope/remembered';
 import type { Reader, Scope, Write } from '../scope/scope';
 import type { Api } from './api';
-
-const REMEMBERED_COMPANIES = 30;
 
 interface Reads<Name extends Resource> {
   list(reader: Reader<User>, query: FilterOf<Name> & PageQuery): Promise<Page<RecordOf<Name>>>;
   get?(reader: Reader<User>, id: string): Promise<RecordOf<Name>>;
-  /** A filter whose first page is the same for everyone, and that all phones ask for at each change. */
-  popular?: FilterOf<Name>;
 }
 
 /** `GET /<name>` with the contract's filter and paging, and `GET /<name>/:id`. */
 export function readRoutes<Name extends Resource>(
   api: Api,
   name: Name,
-  { list, get, popular }: Reads<Name>,
+  { list, get }: Reads<Name>,
 ): void {
   const record: z.ZodType = resources[name].record;
   const filter: z.ZodObject = resources[name].filter;
   const querystring = filter.extend(pageQuery.shape);
-  const popularPage = popular && { ...popular, ...pageQuery.parse({}) };
-  const remembered = new Remembered<Promise<unknown>>(REMEMBERED_COMPANIES);
   api.get(
     `/${name}`,
     { schema: { tags: [name], querystring, response: { 200: pageOf(record) } } },
-    async ({ scope, query }) => {
-      const read = (): Promise<Page<RecordOf<Name>>> =>
-        list(scope, query as FilterOf<Name> & PageQuery);
-      if (!isDeepStrictEqual(query, popularPage)) return read();
-      return recall(await remembered.open(scope), name, [name, 'members'], read);
-    },
+    ({ scope, query }) => list(scope, query as FilterOf<Name> & PageQuery),
   );
   if (!get) return;
   api.get(

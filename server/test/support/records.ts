@@ -11,7 +11,12 @@ import { todayOf } from '../../src/scope/scope';
 
 const newCode = () => randomUUID().slice(0, 8);
 
-function store(company, { table, stale, load }, row, storeChildren?) {
+/** Tells phones of rows that a test wrote itself, as an import does. */
+export function publishStored(write, kind, records) {
+  write.publish({ type: 'import.stored', id: '', many: { kind, records }, forOffice: false });
+}
+
+function store(company, { table, resource, load }, row, storeChildren?) {
   return company.scope.write(async (write) => {
     const id = randomUUID();
     await write.db
@@ -19,8 +24,7 @@ function store(company, { table, stale, load }, row, storeChildren?) {
       .values({ ...row, id })
       .execute();
     await storeChildren?.(write, id);
-    const propertyIds = [row.propertyId ?? null];
-    write.publish({ type: 'record.created', id, stale, propertyIds, forOffice: false });
+    publishStored(write, resource, [{ ...row, id }]);
     return load(write, id);
   });
 }
@@ -42,7 +46,7 @@ export function addApplication(company, unit, fields = {}) {
   const kind = {
     table: 'applications',
     parentType: 'application',
-    stale: ['applications', 'tasks'],
+    resource: 'applications',
     load: getApplication,
   };
   const moveInDate = todayOf(company.scope);
@@ -54,7 +58,7 @@ export function addMoveOut(company, unit, fields = {}) {
   const kind = {
     table: 'moveOuts',
     parentType: 'moveout',
-    stale: ['move-outs', 'tasks'],
+    resource: 'move-outs',
     load: getMoveOut,
   };
   const defaults = { status: 'scheduled', moveOutDate: todayOf(company.scope) };
@@ -63,7 +67,7 @@ export function addMoveOut(company, unit, fields = {}) {
 
 /** A reading from before the app was used, which has no photo and no reader. */
 export function addEarlierReading(company, unit, { value, ...fields }) {
-  const kind = { table: 'meterReadings', stale: ['meter-readings'], load: getReading };
+  const kind = { table: 'meterReadings', resource: 'meter-readings', load: getReading };
   return store(company, kind, {
     ...{ propertyId: unit.propertyId, unitId: unit.id, meterType: 'water', replaced: 0 },
     scaledValue: toScaledValue(value),
@@ -74,7 +78,7 @@ export function addEarlierReading(company, unit, { value, ...fields }) {
 
 /** An event with no creator. Give `start` and `end` in UTC, as `toISOString` writes them. */
 export function addOfficeEvent(company, fields) {
-  const kind = { table: 'events', stale: ['events'], load: getEvent };
+  const kind = { table: 'events', resource: 'events', load: getEvent };
   const defaults = { code: newCode(), title: '消防点検', allDay: 0, description: '' };
   return store(company, kind, { ...defaults, ...fields });
 }

@@ -9,6 +9,7 @@ import { recountUnits } from '../../src/features/properties/queries';
 import { openRuntime } from '../../src/runtime';
 import { startServer } from '../../src/server';
 import { apiClient, succeeded } from './client';
+import { publishStored } from './records';
 import { freshStorage } from './storage';
 
 export const PASSWORD = 'correct horse battery';
@@ -45,8 +46,12 @@ async function addProperties(scope, properties) {
       await write.db.insertInto('units').values(batch).execute();
     }
     await recountUnits(write, propertyIds);
-    const stale = ['properties', 'units', 'renewals'];
-    write.publish({ type: 'property.created', id: '', stale, propertyIds, forOffice: false });
+    publishStored(write, 'properties', stored);
+    publishStored(
+      write,
+      'units',
+      stored.flatMap((property) => property.units),
+    );
   });
   return stored;
 }

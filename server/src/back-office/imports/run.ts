@@ -1,4 +1,4 @@
-import type { Language, Resource } from '@genba/contract';
+import { resourceNames, type Language, type Resource } from '@genba/contract';
 import { storeRows } from '../../db/store-rows';
 import { fromJson, toJson } from '../../db/tables/columns';
 import { Refusal } from '../../refusal';
@@ -62,6 +62,11 @@ export function refusedSummary(cause: Wording, language: Language): Summary {
   return summarise(findings);
 }
 
+/** Nothing for a kind whose rows are not records. Such a kind publishes what it changes itself. */
+function resourceOf(kind: Kind, kindName: string): Resource | undefined {
+  return kind.resource ?? resourceNames.find((name) => name === kindName);
+}
+
 async function apply(
   write: Write,
   request: ImportRequest,
@@ -81,17 +86,10 @@ async function apply(
 
   // Phones hear of this change too, so it leaves out who ran the import.
   const { actor, errors, ...data } = await logImport(write, kindName, request.origin, summary);
-  const propertyIds = new Set<string | null>();
-  for (const { before, after } of steps)
-    propertyIds.add(before?.propertyId ?? null).add(after.propertyId ?? null);
-  const stale = steps.length > 0 ? kind.stale : [];
-  write.publish({
-    type: 'import.completed',
-    id: data.id,
-    data,
-    stale,
-    propertyIds: [...propertyIds],
-  });
+  const resource = resourceOf(kind, kindName);
+  const records = steps.flatMap(({ before, after }) => (before ? [before, after] : after));
+  const many = resource && { kind: resource, records };
+  write.publish({ type: 'import.completed', id: data.id, data, many });
   await notifyOfImport(write, kind, steps, data.id);
 }
 
@@ -114,8 +112,13 @@ function prepare(
 }
 
 /** Whether anything that a plan may rest on was committed after this position of the feed. */
-async function changedSince({ db }: Reader, position: number, kind: Kind): Promise<boolean> {
-  const relevant = new Set<Resource>([...kind.stale, 'members', 'properties', 'units']);
+async function changedSince({ db }: Reader, position: number, file: ReadFile): Promise<boolean> {
+  const relevant = new Set([
+    resourceOf(file.kind, file.kindName),
+    'members',
+    'properties',
+    'units',
+  ]);
   const changes = await db
     .selectFrom('changes')
     .select(['type', 'stale'])
@@ -152,7 +155,7 @@ async function attempt(
   if (!request.dryRun && !planned.findings.failed) {
     await office.write(async (write) => {
       // Uploads that a plan claims come and go with no word in the feed.
-      if (kind.prepare || (await changedSince(write, last ?? 0, kind)))
+      if (kind.prepare || (await changedSince(write, last ?? 0, file)))
         planned = await planWith(write);
       if (planned.findings.failed) return;
       onProgress({ stage: 'saving', total: planned.plan.steps.length });

@@ -116,7 +116,6 @@ export const applications = defineKind<Loaded<typeof selectApplications>>({
     }),
     assignee: assignee(),
   },
-  stale: ['applications', 'tasks'],
   load: (reader, selection) => selectApplications(reader, selection).execute(),
   async save(write, steps) {
     await storeRows(write, 'applications', steps, ({ after }) =>
@@ -151,7 +150,6 @@ export const moveOuts = defineKind<Loaded<typeof selectMoveOuts>>({
     status: field('kept', moveOutStatus, `${STATUS_HEADERS}|退去状況`, { initial: 'scheduled' }),
     assignee: assignee(),
   },
-  stale: ['move-outs', 'tasks'],
   load: (reader, selection) => selectMoveOuts(reader, selection).execute(),
   async save(write, steps) {
     await storeRows(write, 'moveOuts', steps, ({ after }) =>

@@ -124,7 +124,6 @@ export const events = defineKind<EventEntry>({
       shared,
     }),
   },
-  stale: ['events'],
   isFieldWork: (event) => event.createdBy !== null,
   load,
   rules,

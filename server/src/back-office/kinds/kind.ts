@@ -102,8 +102,8 @@ export interface Listing<Record extends Entry = AnyEntry> {
 }
 
 export interface Kind<Record extends Entry = AnyEntry, Prepared = unknown> extends Listing<Record> {
-  /** The lists that phones fetch again after a change. */
-  stale: Resource[];
+  /** What the API calls its records, where that is not the kind's own name. */
+  resource?: Resource;
   /** Any one key field identifies a row, rather than all of them together. */
   eitherKey?: boolean;
   /** Staff search its records, also by the reading of their property's name. */

@@ -52,7 +52,6 @@ export const meterReadings = defineKind<MeterReading>({
     readByName: field('exported', text, '検針者'),
     photoId: field('exported', code, '写真ID'),
   },
-  stale: ['meter-readings'],
   isFieldWork: (reading) => reading.readBy !== null,
   load,
   // A reading dated ahead would stand as the latest one, above every real one until then.

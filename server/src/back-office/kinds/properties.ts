@@ -89,19 +89,6 @@ export const properties = defineKind<PropertyEntry>({
     ),
     archived,
   },
-  // Records of every sort carry their property's name.
-  stale: [
-    'properties',
-    'renewals',
-    'last-visits',
-    'repairs',
-    'reports',
-    'applications',
-    'move-outs',
-    'meter-readings',
-    'events',
-    'posts',
-  ],
   load: (reader) => selectEntries(reader).execute(),
   rules: () => (draft) => {
     draft.after.propertyId = draft.after.id;

@@ -179,7 +179,6 @@ export const repairs = defineKind<RepairEntry>({
       note: 'Leave it as exported. A changed row with an older version is a conflict.',
     }),
   },
-  stale: ['repairs'],
   load,
   rules,
   async save(write, steps) {

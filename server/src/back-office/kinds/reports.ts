@@ -103,7 +103,6 @@ export const reports = defineKind<ReportEntry, StagedFiles>({
     }),
     voidedAt: field('exported', timestamp, '無効化日時'),
   },
-  stale: ['reports', 'last-visits', 'photos'],
   isFieldWork: (report) =>
     report.authorType === 'staff' || report.amendedByStaff || report.voidedAt !== null,
   load: loadReports,

@@ -88,7 +88,6 @@ export const tasks = defineKind<TaskEntry>({
     doneBy: field('exported', code, '完了者ID'),
     doneByName: field('exported', text, '完了者'),
   },
-  stale: ['tasks', 'applications', 'move-outs'],
   load: async (reader, selection) =>
     (
       await Promise.all(caseTypes.map((type) => selectEntries(reader, type, selection).execute()))

@@ -55,7 +55,6 @@ export const templates = defineKind<TemplateEntry>({
       vagueHeaders: '内容|タイトル',
     }),
   },
-  stale: ['templates'],
   load: loadTemplates,
   rules: () => checkTitles,
   save: (write, steps) =>

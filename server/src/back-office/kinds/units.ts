@@ -146,7 +146,6 @@ export const units = defineKind<UnitEntry>({
     ),
     archived,
   },
-  stale: ['units', 'properties', 'renewals'],
   load: (reader, selection) => selectEntries(reader, selection).execute(),
   rules: () => (draft) => {
     settleRenewal(draft);

@@ -76,7 +76,7 @@ export const users = defineKind<UserEntry, Map<string, string>>({
       note: 'For new accounts only.',
     }),
   },
-  stale: ['members'],
+  resource: 'members',
   load: (reader) => selectEntries(reader).execute(),
   rules: () => checkAccount,
   async prepare(_reader, steps, { dryRun }) {

@@ -31,6 +31,7 @@ import type {
 } from '@genba/contract';
 import type { Generated } from 'kysely';
 import type { Bit, CompanyRow, Json } from './columns';
+import type { Touched } from './touched';
 
 export interface GlobalTables {
   companies: {
@@ -99,6 +100,8 @@ export interface CoreTables {
     type: string;
     recordId: string;
     at: string;
+    /** Null in the rows of version 1, and where no record changed. */
+    touched: Json<Touched> | null;
     stale: Json<Resource[]>;
     propertyIds: Json<string[]>;
     onlyUserId: string | null;

@@ -46,7 +46,6 @@ export async function setLetterhead(write: Write, change: Partial<Letterhead>): 
     type: 'letterhead.updated',
     id: ROW_ID,
     data: null,
-    stale: [],
     forOffice: false,
   });
 }

@@ -78,7 +78,7 @@ export async function approverIds({ db }: Reader): Promise<string[]> {
 }
 
 function publishMember(write: Write, type: 'member.created' | 'member.updated', user: User): void {
-  write.publish({ type, id: user.id, data: user, stale: ['members'], forOffice: false });
+  write.publish({ type, id: user.id, data: user, forOffice: false });
 }
 
 const userInput = z.object({
@@ -114,7 +114,7 @@ export async function addUser(scope: Scope, input: z.input<typeof userInput>): P
 
 /** Tells the socket hub to check this user's sockets again. */
 export function publishSessionEnd(write: Write, userId: string): void {
-  const change = { id: userId, data: null, stale: [], audience: { userId }, forOffice: false };
+  const change = { id: userId, data: null, audience: { userId }, forOffice: false };
   write.publish({ ...change, type: 'session.ended' });
 }
 

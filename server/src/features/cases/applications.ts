@@ -10,6 +10,7 @@ import { countRows } from '../../db/count';
 import { fetchPage } from '../../db/paging';
 import { found } from '../../refusal';
 import type { Reader } from '../../scope/scope';
+import { isStillManaged } from '../retired';
 import { caseLabels, caseListDirection } from './listing';
 import { withTasks } from './tasks';
 
@@ -22,6 +23,7 @@ function selectMatching(
 ) {
   let query = db.selectFrom('applications');
   if (propertyId) query = query.where('applications.propertyId', '=', propertyId);
+  else if (open || needsAction) query = query.where(isStillManaged('applications.propertyId'));
   if (from) query = query.where('moveInDate', '>=', from);
   if (to) query = query.where('moveInDate', '<=', to);
   if (open !== undefined) {
@@ -50,6 +52,11 @@ function selectApplications(reader: Reader, filter: ApplicationFilter = {}) {
     .select(['applicantLabel', 'moveInDate']);
 }
 
+/** Those of retired buildings too. */
+export function selectOpenApplications(reader: Reader) {
+  return selectApplications(reader).where('applications.status', 'in', openStatuses);
+}
+
 export function countApplications(reader: Reader, filter: ApplicationFilter): Promise<number> {
   return countRows(selectMatching(reader, filter));
 }
@@ -73,7 +80,7 @@ export async function openApplicationsOf(
   reader: Reader,
   propertyIds: readonly string[],
 ): Promise<Application[]> {
-  const rows = await selectApplications(reader, { open: true })
+  const rows = await selectOpenApplications(reader)
     .where('applications.propertyId', 'in', propertyIds)
     .orderBy('applications.propertyId')
     .orderBy('moveInDate')

@@ -5,12 +5,14 @@ import { fetchPage } from '../../db/paging';
 import { found } from '../../refusal';
 import type { Reader } from '../../scope/scope';
 import { photoCountColumn } from '../photos/queries';
+import { isStillManaged } from '../retired';
 import { caseLabels, caseListDirection } from './listing';
 import { withTasks } from './tasks';
 
 function selectMatching({ db }: Reader, { propertyId, open, from, to }: MoveOutFilter) {
   let query = db.selectFrom('moveOuts');
   if (propertyId) query = query.where('moveOuts.propertyId', '=', propertyId);
+  else if (open) query = query.where(isStillManaged('moveOuts.propertyId'));
   if (from) query = query.where('moveOutDate', '>=', from);
   if (to) query = query.where('moveOutDate', '<=', to);
   if (open === undefined) return query;
@@ -25,6 +27,11 @@ function selectMoveOuts(reader: Reader, filter: MoveOutFilter = {}) {
     .select(['moveOuts.id', 'moveOuts.code', 'moveOuts.status', ...caseLabels])
     .select(['moveOuts.propertyId', 'unitId', 'moveOuts.assigneeId', 'moveOutDate'])
     .select(photoCountColumn('moveout', 'moveOuts.id'));
+}
+
+/** Those of retired buildings too. */
+export function selectOpenMoveOuts(reader: Reader) {
+  return selectMoveOuts(reader).where('moveOuts.status', '!=', sql.lit('closed'));
 }
 
 export function countMoveOuts(reader: Reader, filter: MoveOutFilter): Promise<number> {
@@ -50,7 +57,7 @@ export async function openMoveOutsOf(
   reader: Reader,
   propertyIds: readonly string[],
 ): Promise<MoveOut[]> {
-  const rows = await selectMoveOuts(reader, { open: true })
+  const rows = await selectOpenMoveOuts(reader)
     .where('moveOuts.propertyId', 'in', propertyIds)
     .orderBy('moveOuts.propertyId')
     .orderBy('moveOutDate')

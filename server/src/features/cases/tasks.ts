@@ -14,10 +14,7 @@ import { found, Refusal } from '../../refusal';
 import { createOnce } from '../../scope/create-once';
 import type { Reader, Write } from '../../scope/scope';
 
-const caseKinds = {
-  application: { table: 'applications', resource: 'applications' },
-  moveout: { table: 'moveOuts', resource: 'move-outs' },
-} as const;
+const caseTables = { application: 'applications', moveout: 'moveOuts' } as const;
 
 function selectTasks({ db }: Reader) {
   return db
@@ -70,10 +67,9 @@ async function isOvertaken({ db }: Reader, id: string, tap: TaskDoneInput): Prom
 }
 
 async function publishTask(write: Write, task: Task): Promise<void> {
-  const { table, resource } = caseKinds[task.parentType];
-  const { code, propertyId } = await write.db
-    .selectFrom(table)
-    .select(['code', 'propertyId'])
+  const { code } = await write.db
+    .selectFrom(caseTables[task.parentType])
+    .select('code')
     .where('id', '=', task.parentId)
     .executeTakeFirstOrThrow();
   write.publish({
@@ -81,8 +77,6 @@ async function publishTask(write: Write, task: Task): Promise<void> {
     id: task.id,
     // The back office knows a case by its code.
     data: { ...task, caseCode: code },
-    stale: ['tasks', resource],
-    propertyIds: [propertyId],
   });
 }
 

@@ -62,20 +62,16 @@ export function addComment(write: Write<User>, input: CommentInput): Promise<Cre
   return createOnce(write, 'comment', input, {
     load: () => getComment(write, input.id),
     async create() {
-      const parent = await requireParent(write, input.parentType, input.parentId);
+      await requireParent(write, input.parentType, input.parentId);
       const createdAt = notAfter(input.createdAt, write.now());
       const row = { ...input, authorId: write.user.id, createdAt };
       await write.db.insertInto('comments').values(row).execute();
 
       const comment = { ...row, authorName: write.user.displayName };
-      // A post shows how many comments it has.
-      const counted = parent.type === 'post';
       write.publish({
         type: 'comment.created',
         id: comment.id,
         data: comment,
-        stale: counted ? ['comments', 'posts'] : ['comments'],
-        propertyIds: counted ? [parent.propertyId] : [],
       });
       await notifyAssignee(write, comment);
       return comment;

@@ -46,10 +46,16 @@ function selectFirstStart({ db }: Reader, since: string) {
     .where('earlier.start', '<', stretch);
 }
 
+type EventQuery = FilterOf<'events'> &
+  PageQuery & {
+    /** Only this member's events, and those with no assignee. */
+    openTo?: string;
+  };
+
 /** Every event that touches the company's days `from` to `to`, the earliest first. */
 export function listEvents(
   reader: Reader,
-  { from, to, assigneeIds, propertyId, ...page }: FilterOf<'events'> & PageQuery,
+  { from, to, assigneeIds, propertyId, openTo, ...page }: EventQuery,
 ): Promise<Page<ScheduleEvent>> {
   const { timeZone } = reader.company;
   let query = selectEvents(reader);
@@ -62,6 +68,10 @@ export function listEvents(
   }
   if (to) query = query.where('events.start', '<', startOfDay(addDays(to, 1), timeZone));
   if (assigneeIds) query = query.where('events.assigneeId', 'in', assigneeIds);
+  if (openTo)
+    query = query.where((eb) =>
+      eb('events.assigneeId', '=', openTo).or('events.assigneeId', 'is', null),
+    );
   if (propertyId) query = query.where('events.propertyId', '=', propertyId);
   const ordering = { table: 'events', by: ['start', 'id'], direction: 'asc' } as const;
   return fetchPage(query, ordering, page, toEvent);

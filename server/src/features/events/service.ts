@@ -32,7 +32,7 @@ async function checkedRow(
 }
 
 function publishEvent(write: Write, type: `event.${string}`, event: ScheduleEvent): void {
-  write.publish({ type, id: event.id, data: event, stale: ['events'] });
+  write.publish({ type, id: event.id, data: event });
 }
 
 function tellAssignee(write: Write, event: ScheduleEvent): Promise<void> {

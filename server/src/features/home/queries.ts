@@ -4,66 +4,62 @@ import {
   repairPriorities,
   upcomingMoveWindow,
   type Home,
-  type Resource,
   type User,
 } from '@genba/contract';
 import { countRows } from '../../db/count';
-import { recall, type Remembered } from '../../scope/remembered';
 import { todayOf, type Reader } from '../../scope/scope';
 import { countApplications, listApplications } from '../cases/applications';
 import { countMoveOuts, listMoveOuts } from '../cases/move-outs';
 import { listEvents } from '../events/queries';
+import { countUnread } from '../notifications/inbox';
 import { countRenewals } from '../renewals/service';
+import { isStillManaged } from '../retired';
 
 const MOVES_SHOWN = 5;
 
 function countRepairs({ db }: Reader, leastPriority: number): Promise<number> {
-  return countRows(db.selectFrom('repairs').where('priority', '>=', leastPriority));
+  return countRows(
+    db
+      .selectFrom('repairs')
+      .where('priority', '>=', leastPriority)
+      .where(isStillManaged('repairs.propertyId')),
+  );
 }
 
-export async function readHome(
-  reader: Reader<User>,
-  remembered: Remembered<Promise<unknown>>,
-): Promise<Home> {
+export async function readHome(reader: Reader<User>): Promise<Home> {
   const today = todayOf(reader);
-  const ownDays = { from: today, to: addDays(today, 1), assigneeIds: [reader.user.id] };
+  const twoDays = { from: today, to: addDays(today, 1), limit: limits.pageSize };
   const moves = { ...upcomingMoveWindow(today), open: true, limit: MOVES_SHOWN };
-
-  // All but the events are the same for everyone, and are kept until their list changes.
-  const memory = await remembered.open(reader);
-  const shared = <Part>(list: Resource, read: () => Promise<Part>): Promise<Part> =>
-    recall(memory, `${list} ${today}`, [list, 'members'], read);
-
   const [
-    [openRepairs, urgentRepairs],
-    [applications, moveIns, soonestIn],
-    [moveOuts, soonestOut],
+    openRepairs,
+    urgentRepairs,
+    applications,
     renewals,
+    longOverdueRenewals,
+    unreadNotices,
     events,
+    moveIns,
+    soonestIn,
+    moveOuts,
+    soonestOut,
   ] = await Promise.all([
-    shared('repairs', () =>
-      Promise.all([
-        countRepairs(reader, repairPriorities.open),
-        countRepairs(reader, repairPriorities.urgent),
-      ]),
-    ),
-    shared('applications', () =>
-      Promise.all([
-        countApplications(reader, { needsAction: true }),
-        countApplications(reader, moves),
-        listApplications(reader, moves),
-      ]),
-    ),
-    shared('move-outs', () =>
-      Promise.all([countMoveOuts(reader, moves), listMoveOuts(reader, moves)]),
-    ),
-    shared('renewals', () => countRenewals(reader)),
-    listEvents(reader, { ...ownDays, limit: limits.pageSize }),
+    countRepairs(reader, repairPriorities.open),
+    countRepairs(reader, repairPriorities.urgent),
+    countApplications(reader, { needsAction: true }),
+    countRenewals(reader, {}),
+    countRenewals(reader, { longOverdue: true }),
+    countUnread(reader),
+    listEvents(reader, { ...twoDays, openTo: reader.user.id }),
+    countApplications(reader, moves),
+    listApplications(reader, moves),
+    countMoveOuts(reader, moves),
+    listMoveOuts(reader, moves),
   ]);
   return {
     today,
-    counts: { openRepairs, applications, renewals },
+    counts: { openRepairs, applications, renewals, longOverdueRenewals },
     urgentRepairs,
+    unreadNotices,
     events: events.items,
     moveIns: soonestIn.items,
     moveOuts: soonestOut.items,

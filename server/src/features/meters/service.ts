@@ -48,8 +48,7 @@ async function freeTimeFor(reader: Reader, input: MeterReadingInput): Promise<st
 }
 
 function publishReading(write: Write, type: `meter_reading.${string}`, data: MeterReading): void {
-  const propertyIds = [data.propertyId];
-  write.publish({ type, id: data.id, data, stale: ['meter-readings'], propertyIds });
+  write.publish({ type, id: data.id, data });
 }
 
 async function checkAndPublish(

@@ -7,6 +7,8 @@ import {
   type PushPreferences,
   type User,
 } from '@genba/contract';
+import { sql } from 'kysely';
+import { countRows } from '../../db/count';
 import { fetchPage } from '../../db/paging';
 import { bit, fromJson, toJson } from '../../db/tables/columns';
 import { found } from '../../refusal';
@@ -23,6 +25,11 @@ export function listInbox(
   return fetchPage(query, ordering, page, (row) => toInboxItem(row, company.language));
 }
 
+export function countUnread({ db, user }: Reader<User>): Promise<number> {
+  const own = db.selectFrom('notifications').where('userId', '=', user.id);
+  return countRows(own.where('read', '=', sql.lit(0)));
+}
+
 export async function getInboxItem(
   { db, user, company }: Reader<User>,
   id: string,
@@ -36,12 +43,12 @@ export async function getInboxItem(
   return toInboxItem(found(row, 'notification'), company.language);
 }
 
-function publishRead(write: Write, userId: string): void {
+function publishRead(write: Write, userId: string, records: { id: string }[]): void {
   write.publish({
     type: 'notification.read',
     id: userId,
     data: null,
-    stale: ['notifications'],
+    many: { kind: 'notifications', records },
     audience: { userId },
     forOffice: false,
   });
@@ -56,8 +63,8 @@ export async function markRead(write: Write<User>, ids?: string[]): Promise<void
     .where('userId', '=', userId)
     .where('read', '=', 0);
   if (ids) update = update.where('id', 'in', ids);
-  const { numUpdatedRows } = await update.executeTakeFirst();
-  if (numUpdatedRows) publishRead(write, userId);
+  const read = await update.returning('id').execute();
+  if (read.length > 0) publishRead(write, userId, read);
 }
 
 /** For notices that no longer call for anything, such as those of a request that was withdrawn. */
@@ -73,9 +80,9 @@ export async function markSettled(
     .where('userId', 'in', userIds)
     .where('targetId', '=', targetId)
     .where('read', '=', 0)
-    .returning('userId')
+    .returning(['id', 'userId'])
     .execute();
-  for (const { userId } of settled) publishRead(write, userId);
+  for (const notice of settled) publishRead(write, notice.userId, [notice]);
 }
 
 export async function getPushPreferences({ db, user }: Reader<User>): Promise<PushPreferences> {
@@ -100,7 +107,6 @@ export async function setPushPreferences(
     type: 'preferences.updated',
     id: userId,
     data: preferences,
-    stale: ['members'],
     audience: { userId },
     forOffice: false,
   });

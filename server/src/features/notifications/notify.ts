@@ -52,7 +52,6 @@ export async function notify(
       type: 'notification.created',
       id: row.id,
       data: toInboxItem(row, write.company.language),
-      stale: ['notifications'],
       audience: { userId: row.userId },
       forOffice: false,
     });

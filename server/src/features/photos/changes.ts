@@ -26,8 +26,7 @@ export async function markUpPhoto(write: Write<User>, id: string, markup: Markup
     .set({ caption: markup.caption, marks: toJson(markup.marks) })
     .where('id', '=', id)
     .execute();
-  const parent = await parentOf(write, photo);
-  if (parent) publishPhoto(write, 'photo.updated', photo, parent);
+  if (photo.parentId) publishPhoto(write, 'photo.updated', photo);
   return photo;
 }
 
@@ -67,5 +66,5 @@ export async function removePhoto(write: Write<User>, id: string): Promise<void>
   if (parent.type === 'report') await unlinkFromItems(write, parent.id, id);
   const edits = [{ field: 'photo', from: id, to: null }];
   await recordHistory(write, parent, { action: 'photo_removed', edits });
-  publishPhoto(write, 'photo.removed', photo, parent);
+  publishPhoto(write, 'photo.removed', photo);
 }

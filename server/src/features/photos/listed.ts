@@ -78,7 +78,5 @@ export async function withdrawPhoto(write: Write, id: string, awaited: Awaited):
     type: 'photo.withdrawn',
     id,
     data: { id, parentType, parentId },
-    stale: [parent.resource],
-    propertyIds: [parent.propertyId],
   });
 }

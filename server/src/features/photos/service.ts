@@ -42,19 +42,8 @@ export function parentOf(reader: Reader, photo: Partial<Photo>): Promise<Parent>
   return parentType && parentId ? requireParent(reader, parentType, parentId) : null;
 }
 
-export function publishPhoto(
-  write: Write,
-  type: `photo.${string}`,
-  photo: Photo,
-  parent: Parent,
-): void {
-  write.publish({
-    type,
-    id: photo.id,
-    data: photo,
-    stale: ['photos', parent.resource],
-    propertyIds: [parent.propertyId],
-  });
+export function publishPhoto(write: Write, type: `photo.${string}`, photo: Photo): void {
+  write.publish({ type, id: photo.id, data: photo });
 }
 
 async function requireRoom({ db }: Reader, parent: Parent): Promise<void> {
@@ -116,7 +105,7 @@ export function savePhoto(
         })
         .execute();
       const photo = await getPhoto(write, input.id);
-      if (parent) publishPhoto(write, 'photo.created', photo, parent);
+      if (parent) publishPhoto(write, 'photo.created', photo);
       return photo;
     },
   });
@@ -173,14 +162,13 @@ export async function claimPhotos(
   const onTheirWay = photoIds.filter((id) => !arrived.some((photo) => photo.id === id));
   await awaitPhotos(write, onTheirWay, { parentType, parentId, uploaderUserId });
   if (arrived.length === 0) return 0;
-  const parent = await requireParent(write, parentType, parentId);
   for (const { id } of arrived) {
     await write.db
       .updateTable('photos')
       .set({ parentType, parentId })
       .where('id', '=', id)
       .execute();
-    publishPhoto(write, 'photo.created', await getPhoto(write, id), parent);
+    publishPhoto(write, 'photo.created', await getPhoto(write, id));
   }
   return arrived.length;
 }

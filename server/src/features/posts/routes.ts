@@ -5,7 +5,7 @@ import { getPost, listPosts } from './queries';
 import { setPostDone, setReaction, writePost } from './service';
 
 export const postRoutes: Routes = (api) => {
-  readRoutes(api, 'posts', { list: listPosts, get: getPost, popular: {} });
+  readRoutes(api, 'posts', { list: listPosts, get: getPost });
   createRoute(api, 'posts', postInput, writePost);
 
   const schema = { tags: ['posts'], params: idParams, response: { 200: postSchema } };

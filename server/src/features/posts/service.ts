@@ -17,8 +17,7 @@ async function publishPost(
   { forOffice = true } = {},
 ): Promise<Post> {
   const post = await getPost(write, id);
-  const propertyIds = [post.propertyId];
-  write.publish({ type, id, data: post, stale: ['posts'], propertyIds, forOffice });
+  write.publish({ type, id, data: post, forOffice });
   return post;
 }
 

@@ -1,12 +1,13 @@
 import {
+  addDays,
   renewalWindow,
+  type FilterOf,
   type Page,
   type PageQuery,
   type Renewal,
   type Unit,
   type User,
 } from '@genba/contract';
-import { sql } from 'kysely';
 import { countRows } from '../../db/count';
 import { fetchPage } from '../../db/paging';
 import { Refusal } from '../../refusal';
@@ -14,36 +15,41 @@ import { todayOf, type Reader, type Write } from '../../scope/scope';
 import { recordHistory } from '../history/history';
 import { requirePlace } from '../properties/places';
 import { getUnit, toUnit } from '../properties/units';
+import { isStillManaged } from '../retired';
 
-/** The contract's `needsRenewal` as a query, over the buildings that are still managed. */
-function selectDueUnits(reader: Reader) {
-  const { from, to } = renewalWindow(todayOf(reader));
-  const retired = reader.db
-    .selectFrom('properties')
-    .select('id')
-    .where('archived', '=', sql.lit(1));
-  return reader.db
+/** The contract's `awaitedRenewal` as a query. */
+export function selectAwaitingRenewal({ db }: Reader, dueUntil: string) {
+  return db
     .selectFrom('units')
-    .where('renewalDate', '>=', from)
-    .where('renewalDate', '<=', to)
+    .where('renewalDate', '<=', dueUntil)
     .whereRef('renewedFor', 'is distinct from', 'renewalDate')
     .where('status', '=', 'occupied')
-    .where('units.archived', '=', 0)
-    .where('propertyId', 'not in', retired);
+    .where('units.archived', '=', 0);
 }
 
-export function countRenewals(reader: Reader): Promise<number> {
-  return countRows(selectDueUnits(reader));
+function selectDueUnits(reader: Reader, { longOverdue }: FilterOf<'renewals'>) {
+  const { from, to } = renewalWindow(todayOf(reader));
+  const due = longOverdue
+    ? selectAwaitingRenewal(reader, addDays(from, -1))
+    : selectAwaitingRenewal(reader, to).where('renewalDate', '>=', from);
+  return due.where(isStillManaged('units.propertyId'));
+}
+
+export function countRenewals(reader: Reader, filter: FilterOf<'renewals'>): Promise<number> {
+  return countRows(selectDueUnits(reader, filter));
 }
 
 /** The soonest first. */
-export function listRenewals(reader: Reader, page: PageQuery): Promise<Page<Renewal>> {
-  const query = selectDueUnits(reader)
+export function listRenewals(
+  reader: Reader,
+  filter: FilterOf<'renewals'> & PageQuery,
+): Promise<Page<Renewal>> {
+  const query = selectDueUnits(reader, filter)
     .innerJoin('properties', 'properties.id', 'units.propertyId')
     .selectAll('units')
     .select(['properties.code as propertyCode', 'properties.name as propertyName']);
   const ordering = { table: 'units', by: ['renewalDate', 'id'], direction: 'asc' } as const;
-  return fetchPage(query, ordering, page, (row) => ({
+  return fetchPage(query, ordering, filter, (row) => ({
     ...toUnit(row),
     propertyCode: row.propertyCode,
     propertyName: row.propertyName,
@@ -74,8 +80,6 @@ export async function recordRenewal(
     type: 'renewal.recorded',
     id: unitId,
     data: { ...place, dueDate, ...recorded },
-    stale: ['units', 'renewals'],
-    propertyIds: [unit.propertyId],
   });
   return { ...unit, renewed: true };
 }

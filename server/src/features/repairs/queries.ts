@@ -14,6 +14,7 @@ import { fromJson } from '../../db/tables/columns';
 import { found } from '../../refusal';
 import type { Reader } from '../../scope/scope';
 import { photoSummaryColumns, photoSummaryOf } from '../photos/queries';
+import { isStillManaged } from '../retired';
 import { selectPropertyOf } from '../unit-property';
 
 const photoSummary = photoSummaryColumns('repair', 'repairs.id');
@@ -68,6 +69,9 @@ export function listRepairs(
   const bound = unassigned ? sql<number>`(select ${sql.lit(closed)})` : closed;
   if (status === 'open') query = query.where('repairs.priority', '>', bound);
   else if (status) query = query.where('repairs.status', '=', status);
+  if (status === 'open' && !filter.propertyId && !unitId && !filter.reportId) {
+    query = query.where(isStillManaged('repairs.propertyId'));
+  }
   if (unassigned) query = query.where('repairs.assigneeId', 'is', null);
   if (filter.waitingForOwner) {
     query = query

@@ -70,7 +70,7 @@ function estimateUploadRoute(api: Api): void {
 }
 
 export const repairRoutes: Routes = (api) => {
-  readRoutes(api, 'repairs', { list: listRepairs, get: getRepair, popular: { status: 'open' } });
+  readRoutes(api, 'repairs', { list: listRepairs, get: getRepair });
   createRoute(api, 'repairs', repairInput, repairIntake);
   historyRoute(api, 'repairs', 'repair', getRepair);
   changeRoutes(api);

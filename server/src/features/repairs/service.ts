@@ -35,8 +35,7 @@ export function repairRow(repair: Repair): Insertable<CompanyTables['repairs']> 
 }
 
 export function publishRepair(write: Write, type: `repair.${string}`, repair: Repair): void {
-  const propertyIds = [repair.propertyId];
-  write.publish({ type, id: repair.id, data: repair, stale: ['repairs'], propertyIds });
+  write.publish({ type, id: repair.id, data: repair });
 }
 
 /** What a notification calls a repair. */

@@ -47,8 +47,6 @@ function publishReport(write: Write, type: `report.${string}`, report: Report): 
     type,
     id: report.id,
     data: report,
-    stale: ['reports', 'last-visits'],
-    propertyIds: [report.propertyId],
   });
 }
 

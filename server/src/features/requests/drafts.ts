@@ -12,7 +12,6 @@ function publish(write: Write, type: `request.${string}`, request: ApprovalReque
     type,
     id: request.id,
     data: request,
-    stale: ['requests'],
     audience: { userId: request.applicantId, alsoApprovers: submitted },
     forOffice: submitted,
   });

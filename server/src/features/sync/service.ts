@@ -1,7 +1,8 @@
-import { resourceNames, type Sync, type User } from '@genba/contract';
+import { NO_BUILDING, resourceNames, type Sync, type User } from '@genba/contract';
 import { fromJson, type Bit } from '../../db/tables/columns';
 import { todayOf, type Reader } from '../../scope/scope';
 import { cursorAt, positionOf } from './cursor';
+import { homesOf, housedKinds } from './homes';
 
 /** A phone further behind than this starts afresh, which is then the smaller job. */
 const MOST_CHANGES_TO_REPLAY = 20_000;
@@ -34,12 +35,18 @@ export async function changesSince(reader: Reader<User>, since?: string): Promis
 
   const changes = await db
     .selectFrom('changes')
-    .select(['stale', 'propertyIds', 'onlyUserId', 'alsoApprovers'])
+    .select(['touched', 'stale', 'propertyIds', 'onlyUserId', 'alsoApprovers'])
     .where('position', '>', position)
     .where('position', '<=', company.lastChange)
     .execute();
   const visible = changes.filter((change) => mayKnow(user, change));
   const propertyIds = new Set(visible.flatMap((change) => fromJson(change.propertyIds)));
+  const touched = visible.flatMap((change) => (change.touched ? fromJson(change.touched) : []));
+  for (const kind of housedKinds) {
+    const ids = touched.flatMap(({ ids }) => (ids[kind] === 'all' ? [] : (ids[kind] ?? [])));
+    for (const home of (await homesOf(reader, kind, ids)).values()) propertyIds.add(home);
+  }
+  propertyIds.delete(NO_BUILDING);
   if (propertyIds.size > MOST_PROPERTIES_TO_NAME) return reset;
   const stale = new Set(visible.flatMap((change) => fromJson(change.stale)));
   return { ...none, cursor, reset: false, stale: [...stale], propertyIds: [...propertyIds] };

@@ -1,1 +1,6 @@
-export const syncChanges: string[] = [];
+import type { MigrationStep } from '../ddl';
+
+export const syncChanges: MigrationStep[] = [
+  `alter table "changes" add column "touched" text`,
+  `create index "unreadNotifications" on "notifications" ("companyId", "userId") where "read" = 0`,
+];
