@@ -84,6 +84,10 @@ export function startOfWeek(day: string): string {
 }
 
 /** Months are `YYYY-MM`. */
+export function monthOf(day: string): string {
+  return day.slice(0, 7);
+}
+
 export function addMonths(month: string, count: number): string {
   const first = new Date(`${month}-01`);
   first.setUTCMonth(first.getUTCMonth() + count);

@@ -11,6 +11,7 @@ export const commentSchema = z.object({
   authorId: z.string(),
   authorName: z.string(),
   body: z.string(),
+  mentions: z.array(z.string()),
   createdAt: z.string(),
 });
 export type Comment = z.infer<typeof commentSchema>;
@@ -20,6 +21,8 @@ export const commentFilter = z.object({ parentType: choice(commentParentTypes), 
 export const commentInput = commentFilter.extend({
   id,
   body: requiredText,
+  // No default, so that a comment first sent without it is the same when resent.
+  mentions: z.array(id).max(200).optional(),
   createdAt: instant.optional(),
 });
 export type CommentInput = z.output<typeof commentInput>;

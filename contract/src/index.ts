@@ -32,3 +32,5 @@ export * from './versions';
 export * from './visit-days';
 export * from './visit-plans';
 export * from './working-set';
+export * from './visit-standing';
+export * from './visits';

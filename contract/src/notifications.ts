@@ -33,9 +33,25 @@ export const noticeReasons = [
 ] as const;
 export type NoticeReason = (typeof noticeReasons)[number];
 
+/** Tells apart what shares a reason, since released phones refuse a reason that they don't know. */
+export const noticeChanges = [
+  'visit_date',
+  'contractor',
+  'moved',
+  'deleted',
+  'unassigned',
+  'amended',
+  'voided',
+  'problem',
+  'vendor_problem',
+  'more',
+] as const;
+export type NoticeChange = (typeof noticeChanges)[number];
+
 /** What happened, apart from its wording, so that each phone shows it in its own language. */
 export const noticeSchema = z.object({
   reason: z.enum(noticeReasons),
+  change: z.enum(noticeChanges).optional(),
   /** Null when the back office acted. */
   actorName: z.string().nullable(),
   /** What it concerns; for `assigned_many`, how many. */
@@ -54,6 +70,7 @@ type Wording = (actor: string, subject: string, sort?: string) => string;
 const sorts: Partial<Record<NotificationTarget, Record<Language, string>>> = {
   property: { ja: '物件', en: 'property' },
   repair: { ja: '修繕', en: 'repair' },
+  report: { ja: '報告', en: 'report' },
   event: { ja: '予定', en: 'schedule' },
   application: { ja: '入居', en: 'move-in' },
   moveout: { ja: '退去', en: 'move-out' },
@@ -110,6 +127,49 @@ const notices: Record<NoticeReason, { kind: NotificationKind } & Record<Language
   },
 };
 
+const changeWordings: Record<NoticeChange, Record<Language, Wording>> = {
+  visit_date: {
+    ja: (actor, subject) => `${actor}が訪問日を変更しました: ${subject}`,
+    en: (actor, subject) => `${actor} changed the visit date: ${subject}`,
+  },
+  contractor: {
+    ja: (actor, subject) => `${actor}が業者を変更しました: ${subject}`,
+    en: (actor, subject) => `${actor} changed the contractor: ${subject}`,
+  },
+  moved: {
+    ja: (actor, subject, sort) => `${actor}が${sort}の日時を変更しました: ${subject}`,
+    en: (actor, subject, sort) => `${actor} changed the date or time (${sort}): ${subject}`,
+  },
+  deleted: {
+    ja: (actor, subject) => `${actor}が予定を削除しました: ${subject}`,
+    en: (actor, subject) => `${actor} deleted an event: ${subject}`,
+  },
+  unassigned: {
+    ja: (actor, subject, sort) => `${actor}があなたを${sort}の担当から外しました: ${subject}`,
+    en: (actor, subject, sort) => `${actor} unassigned you (${sort}): ${subject}`,
+  },
+  amended: {
+    ja: (actor, subject) => `${actor}が報告を訂正しました: ${subject}`,
+    en: (actor, subject) => `${actor} amended a report: ${subject}`,
+  },
+  voided: {
+    ja: (actor, subject) => `${actor}が報告を無効にしました: ${subject}`,
+    en: (actor, subject) => `${actor} voided a report: ${subject}`,
+  },
+  problem: {
+    ja: (actor, subject) => `${actor}が問題を報告しました: ${subject}`,
+    en: (actor, subject) => `${actor} reported a problem: ${subject}`,
+  },
+  vendor_problem: {
+    ja: (_, subject) => `協力会社が問題を報告しました: ${subject}`,
+    en: (_, subject) => `Vendor reported a problem: ${subject}`,
+  },
+  more: {
+    ja: (actor, count, sort) => `${actor}があなたに関係する${sort}をほかに${count}件更新しました`,
+    en: (actor, count, sort) => `${actor} updated ${count} more that concern you (${sort})`,
+  },
+};
+
 export function noticeKind(reason: NoticeReason): NotificationKind {
   return notices[reason].kind;
 }
@@ -128,11 +188,12 @@ function requestLabel(request: NonNullable<Notice['request']>, language: Languag
 }
 
 export function noticeText(notice: Notice, language: Language): string {
-  const { reason, actorName, subject, about, request } = notice;
+  const { reason, change, actorName, subject, about, request } = notice;
   const actor =
     language === 'ja' ? (actorName ? `${actorName}さん` : '事務所') : (actorName ?? 'The office');
   const shown = request ? `${requestLabel(request, language)} · ${subject}` : subject;
-  return notices[reason][language](actor, shown, about && sorts[about]?.[language]);
+  const wordings = change ? changeWordings[change] : notices[reason];
+  return wordings[language](actor, shown, about && sorts[about]?.[language]);
 }
 
 export const inboxItemSchema = z.object({

@@ -2,6 +2,8 @@ import { z } from 'zod';
 import { addDays, type DayRange } from './calendar';
 import { assigneeFields, day, id, propertyFields, queryFlag, queryIds } from './fields';
 
+const writtenPlan = z.union([z.string(), z.number()]).nullable();
+
 export const propertySchema = z.object({
   id: z.string(),
   companyId: z.string(),
@@ -23,6 +25,8 @@ export const propertySchema = z.object({
   cleaningVendor: z.string().nullable(),
   patrolEveryDays: z.number().nullable(),
   cleaningEveryDays: z.number().nullable(),
+  /** The plans from each month that changed them, the oldest first. A number is an interval in days. */
+  planHistory: z.array(z.object({ month: z.string(), patrol: writtenPlan, cleaning: writtenPlan })),
   archived: z.boolean(),
   unitCount: z.number(),
   occupiedCount: z.number(),
@@ -35,6 +39,12 @@ export const propertyFilter = z.object({
   assigneeId: id.optional(),
   includeArchived: queryFlag.optional(),
 });
+
+export const positionInput = z.object({
+  lat: z.number().min(-90).max(90),
+  lng: z.number().min(-180).max(180),
+});
+export type PositionInput = z.output<typeof positionInput>;
 
 export const unitStatuses = ['occupied', 'vacant', 'moving_in', 'moving_out'] as const;
 export type UnitStatus = (typeof unitStatuses)[number];

@@ -1,6 +1,5 @@
 import { z } from 'zod';
 import { languages, type User } from './accounts';
-import { addDays, daysBetween } from './calendar';
 import {
   choice,
   day,
@@ -17,7 +16,6 @@ import {
 } from './fields';
 import { limits } from './limits';
 import { authorTypes, photoSummaryFields } from './photos';
-import type { Property } from './properties';
 
 export const reportKinds = ['patrol', 'cleaning'] as const;
 export type ReportKind = (typeof reportKinds)[number];
@@ -168,36 +166,6 @@ export const lastVisitSchema = z.object({
 export type LastVisit = z.infer<typeof lastVisitSchema>;
 
 export const lastVisitFilter = z.object({});
-
-export type VisitStanding =
-  /** The building has no interval for this kind of visit. */
-  | { state: 'unscheduled' }
-  /** It has an interval, and no visit on record. */
-  | { state: 'never' }
-  /** `daysLate` is 0 on the due day and negative before it. */
-  | { state: 'overdue' | 'due_today' | 'upcoming'; dueOn: string; daysLate: number };
-
-/** A visit is due the building's interval after the last one, and overdue from the next day. */
-export function visitStanding(
-  property: Pick<Property, 'patrolEveryDays' | 'cleaningEveryDays'>,
-  kind: ReportKind,
-  lastVisit: string | null | undefined,
-  today: string,
-): VisitStanding {
-  const everyDays = property[`${kind}EveryDays`];
-  if (!everyDays) return { state: 'unscheduled' };
-  if (!lastVisit) return { state: 'never' };
-  const dueOn = addDays(lastVisit, everyDays);
-  const daysLate = daysBetween(dueOn, today);
-  const state = daysLate > 0 ? 'overdue' : daysLate === 0 ? 'due_today' : 'upcoming';
-  return { state, dueOn, daysLate };
-}
-
-/** In ascending order: never visited, then the most overdue, and unscheduled buildings last. */
-export function visitSortKey(standing: VisitStanding): number {
-  if (standing.state === 'never') return -Infinity;
-  return standing.state === 'unscheduled' ? Infinity : -standing.daysLate;
-}
 
 /** Without a language, a PDF is in the company's. */
 export const pdfOptions = z.object({ language: z.enum(languages).optional() });

@@ -93,7 +93,7 @@ export const reports = wording(
     every: 'Every {{days}} d',
     standing: {
       overdue: '{{days}} d overdue',
-      due_today: 'Due today',
+      due: 'Due by {{day}}',
       upcoming: 'Due {{day}}',
       never: 'Never visited',
       unscheduled: 'No interval set',
@@ -191,7 +191,7 @@ export const reports = wording(
     every: '{{days}}日ごと',
     standing: {
       overdue: '{{days}}日超過',
-      due_today: '今日まで',
+      due: '{{day}}まで',
       upcoming: '{{day}}まで',
       never: '未実施',
       unscheduled: '周期の設定なし',

@@ -49,8 +49,9 @@ describe('an event', () => {
       await sato.put(`/events/${id}`, { ...visit, assigneeId });
     }
     const assigned = { kind: 'assignment_update', targetType: 'event', targetId: id };
-    expect(await suzuki.list('/notifications')).toMatchObject([assigned]);
-    expect(await tanaka.list('/notifications')).toMatchObject([assigned]);
+    const unassigned = { notice: { change: 'unassigned' } };
+    expect(await suzuki.list('/notifications')).toMatchObject([unassigned, assigned]);
+    expect(await tanaka.list('/notifications')).toMatchObject([unassigned, assigned]);
     expect(await sato.list('/notifications')).toEqual([]);
   });
 

@@ -13,7 +13,7 @@ import { reportIcons } from './ReportRow';
 const tones: Record<VisitStanding['state'], Tone> = {
   never: 'danger',
   overdue: 'danger',
-  due_today: 'warning',
+  due: 'warning',
   upcoming: 'success',
   unscheduled: 'neutral',
 };

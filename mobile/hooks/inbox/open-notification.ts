@@ -29,6 +29,7 @@ const listsOf: Partial<Record<NotificationTarget, NavigatorScreenParams<TabParam
   property: { screen: 'Properties' },
   event: { screen: 'Schedule' },
   repair: { screen: 'Work', params: { list: 'repairs' } },
+  report: { screen: 'Work', params: { list: 'reports' } },
   application: { screen: 'Work', params: { list: 'move-in' } },
   moveout: { screen: 'Work', params: { list: 'move-out' } },
 };

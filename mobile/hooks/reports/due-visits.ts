@@ -1,4 +1,5 @@
 import {
+  isVisitWanted,
   metresTo,
   sortedBy,
   visitSortKey,
@@ -23,7 +24,7 @@ export interface DueVisit {
   metres: number | null;
 }
 
-export const isDueNow = ({ standing }: DueVisit): boolean => visitSortKey(standing) <= 0;
+export const isDueNow = ({ standing }: DueVisit): boolean => isVisitWanted(standing);
 
 /** The day of each building's last visit, counting the reports that this phone has only just saved. */
 function useLastDays(kind: ReportKind): Loadable<Map<string, string | null>> {
@@ -49,7 +50,7 @@ export function useDueVisits(kind: ReportKind, nearTo: Position | null): Loadabl
     if (!index || !lastDays) return undefined;
     const due = index.byCode.map((property): DueVisit => {
       const lastDay = lastDays.get(property.id) ?? null;
-      const standing = visitStanding(property, kind, lastDay, today);
+      const standing = visitStanding({ property, kind, days: lastDay ? [lastDay] : [], today });
       const metres = nearTo && metresTo(property, nearTo);
       return { id: property.id, kind, property, lastDay, standing, metres };
     });

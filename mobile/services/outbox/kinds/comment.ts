@@ -9,6 +9,7 @@ export const comment: KindDefinition<CommentInput, 'comments'> = {
   lane: ({ parentId }) => parentId,
   creates: (payload, { user, savedAt }) => ({
     ...payload,
+    mentions: payload.mentions ?? [],
     authorId: user.id,
     authorName: user.displayName,
     createdAt: savedAt,

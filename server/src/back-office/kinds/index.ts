@@ -13,6 +13,7 @@ import { tasks } from './tasks';
 import { templates } from './templates';
 import { units } from './units';
 import { users } from './users';
+import { visits } from './visits';
 
 /** Each kind comes after those that it refers to. */
 export const importKinds: Record<string, Kind> = {
@@ -34,6 +35,7 @@ export const exportKinds: Record<string, Listing<Entry>> = {
   requests,
   photos,
   comments,
+  visits,
 };
 
 export function kindNamed<Found>(kinds: Record<string, Found>, name: string): Found {

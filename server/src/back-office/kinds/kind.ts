@@ -1,4 +1,6 @@
-import type { DayRange, NotificationTarget, Resource } from '@genba/contract';
+import type { DayRange, Resource } from '@genba/contract';
+import type { FollowedType } from '../../features/notifications/followers';
+import type { News } from '../../features/notifications/notify';
 import type { Reader, Write } from '../../scope/scope';
 import type { Cell, CellType, Value } from '../cells/cell';
 import type { Wording } from '../messages';
@@ -119,9 +121,11 @@ export interface Kind<Record extends Entry = AnyEntry, Prepared = unknown> exten
   /** Undoes `prepare` when the import is refused after all. */
   discard?(reader: Reader, prepared: Prepared): Promise<void>;
   save(write: Write, steps: Step<Record>[], prepared: Prepared): Promise<void>;
+  /** Who is to hear of these steps, for a kind with a rule of its own in place of `notice`. */
+  news?(reader: Reader, steps: Step<Record>[]): Promise<News[]>;
   /** For kinds with an assignee: what a notification opens, and what it calls the record. */
   notice?: {
-    targetType: NotificationTarget;
+    targetType: FollowedType;
     subject(record: Record): string;
     /** Who must hear that the record is urgent. */
     alerted?(write: Write): Promise<(step: Step<Record>) => (string | null)[]>;

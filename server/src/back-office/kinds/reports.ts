@@ -7,6 +7,7 @@ import {
 } from '@genba/contract';
 import { storeRows } from '../../db/store-rows';
 import { toJson } from '../../db/tables/columns';
+import { newsOfReports } from '../../features/reports/news';
 import { reportEdits, reportRow } from '../../features/reports/service';
 import type { Write } from '../../scope/scope';
 import { day, timestamp } from '../cells/dates';
@@ -114,6 +115,7 @@ export const reports = defineKind<ReportEntry, StagedFiles>({
       context,
     ),
   discard: discardFiles,
+  news: newsOfReports,
   async save(write, steps, staged) {
     const now = write.now();
     await storeRows(write, 'reports', steps, (step) => reportRow(nextVersion(step, now)));

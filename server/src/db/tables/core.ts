@@ -16,6 +16,7 @@ import type {
   Payer,
   PhotoParentType,
   PhotoPhase,
+  Property,
   ReactionEmoji,
   RepairCategory,
   RepairStatus,
@@ -129,6 +130,8 @@ export interface CoreTables {
       lat: number | null;
       lng: number | null;
       accessNotes: string | null;
+      /** Derived from `propertyTerms` by `keepPropertyTerms`, so that a row is a whole record. */
+      planHistory: Generated<Json<Property['planHistory']>>;
       archived: Generated<Bit>;
       /** Both counts are kept by `recountUnits`. */
       unitCount: Generated<number>;
@@ -252,6 +255,7 @@ export interface CoreTables {
     parentId: string;
     authorId: string;
     body: string;
+    mentions: Generated<Json<string[]>>;
     createdAt: string;
   };
   meterReadings: CompanyRow & {

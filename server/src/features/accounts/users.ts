@@ -153,3 +153,12 @@ export async function setEnabled(write: Write, user: User, isActive: boolean): P
   if (!isActive) await endSessions(write, user.id);
   publishMember(write, 'member.updated', { ...user, isActive });
 }
+
+/** The mentioned members, each once. */
+export async function requireMembers({ db }: Reader, mentions: string[]): Promise<string[]> {
+  const ids = [...new Set(mentions)];
+  if (ids.length === 0) return ids;
+  const members = await db.selectFrom('users').select('id').where('id', 'in', ids).execute();
+  if (members.length < ids.length) throw new Refusal('not_found', 'mentions: no such member');
+  return ids;
+}

@@ -1,5 +1,4 @@
 import {
-  excerpt,
   notAfter,
   type Comment,
   type CommentInput,
@@ -9,18 +8,25 @@ import {
   type User,
 } from '@genba/contract';
 import { fetchPage } from '../../db/paging';
+import { fromJson, toJson, type Json } from '../../db/tables/columns';
 import { found } from '../../refusal';
 import { createOnce, type Created } from '../../scope/create-once';
 import type { Reader, Write } from '../../scope/scope';
-import { notify } from '../notifications/notify';
+import { requireMembers } from '../accounts/users';
 import { requireParent } from '../parents';
+import { tellOfComment } from './news';
 
 function selectComments({ db }: Reader) {
   return db
     .selectFrom('comments')
     .innerJoin('users', 'users.id', 'comments.authorId')
     .select(['comments.id', 'parentType', 'parentId', 'authorId', 'body', 'createdAt'])
+    .select('comments.mentions')
     .select('users.displayName as authorName');
+}
+
+function toComment(row: Omit<Comment, 'mentions'> & { mentions: Json<string[]> }): Comment {
+  return { ...row, mentions: fromJson(row.mentions) };
 }
 
 export async function listComments(
@@ -32,30 +38,12 @@ export async function listComments(
     .where('parentType', '=', parentType)
     .where('parentId', '=', parentId);
   const ordering = { table: 'comments', by: ['createdAt', 'id'], direction: 'asc' } as const;
-  return fetchPage(query, ordering, page, (comment) => comment);
+  return fetchPage(query, ordering, page, toComment);
 }
 
 export async function getComment(reader: Reader, id: string): Promise<Comment> {
-  return found(
-    await selectComments(reader).where('comments.id', '=', id).executeTakeFirst(),
-    'comment',
-  );
-}
-
-/** Of the records that take comments, only a repair is assigned work. */
-async function notifyAssignee(write: Write, comment: Comment): Promise<void> {
-  if (comment.parentType !== 'repair') return;
-  const { assigneeId, number } = await write.db
-    .selectFrom('repairs')
-    .select(['assigneeId', 'number'])
-    .where('id', '=', comment.parentId)
-    .executeTakeFirstOrThrow();
-  await notify(write, [assigneeId], {
-    reason: 'commented',
-    subject: `#${number} ${excerpt(comment.body, 60)}`,
-    targetType: 'repair',
-    targetId: comment.parentId,
-  });
+  const row = await selectComments(reader).where('comments.id', '=', id).executeTakeFirst();
+  return toComment(found(row, 'comment'));
 }
 
 export function addComment(write: Write<User>, input: CommentInput): Promise<Created<Comment>> {
@@ -64,8 +52,12 @@ export function addComment(write: Write<User>, input: CommentInput): Promise<Cre
     async create() {
       await requireParent(write, input.parentType, input.parentId);
       const createdAt = notAfter(input.createdAt, write.now());
-      const row = { ...input, authorId: write.user.id, createdAt };
-      await write.db.insertInto('comments').values(row).execute();
+      const mentions = await requireMembers(write, input.mentions ?? []);
+      const row = { ...input, mentions, authorId: write.user.id, createdAt };
+      await write.db
+        .insertInto('comments')
+        .values({ ...row, mentions: toJson(mentions) })
+        .execute();
 
       const comment = { ...row, authorName: write.user.displayName };
       write.publish({
@@ -73,7 +65,7 @@ export function addComment(write: Write<User>, input: CommentInput): Promise<Cre
         id: comment.id,
         data: comment,
       });
-      await notifyAssignee(write, comment);
+      await tellOfComment(write, comment);
       return comment;
     },
   });

@@ -1,5 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import {
+  dayAt,
   excerpt,
   mayEditEvent,
   wholeDaysOf,
@@ -14,7 +15,9 @@ import { Refusal } from '../../refusal';
 import { createOnce, type Created } from '../../scope/create-once';
 import type { Reader, Write } from '../../scope/scope';
 import { getAssignable } from '../accounts/users';
-import { notify } from '../notifications/notify';
+import { newsOfChanges } from '../notifications/changes';
+import { followersOf } from '../notifications/followers';
+import { deliver, notify } from '../notifications/notify';
 import { requirePlace } from '../properties/places';
 import { getEvent } from './queries';
 
@@ -35,13 +38,14 @@ function publishEvent(write: Write, type: `event.${string}`, event: ScheduleEven
   write.publish({ type, id: event.id, data: event });
 }
 
-function tellAssignee(write: Write, event: ScheduleEvent): Promise<void> {
-  return notify(write, [event.assigneeId], {
-    reason: 'assigned',
-    subject: excerpt(event.title, 60),
-    targetType: 'event',
-    targetId: event.id,
-  });
+const eventSubject = (event: ScheduleEvent): string => excerpt(event.title, 60);
+
+async function tellOfEvent(
+  write: Write,
+  before: ScheduleEvent | undefined,
+  after: ScheduleEvent,
+): Promise<void> {
+  await deliver(write, await newsOfChanges(write, 'event', [{ before, after }], eventSubject));
 }
 
 async function getOwnEvent(reader: Reader<User>, id: string): Promise<ScheduleEvent> {
@@ -60,7 +64,7 @@ export function planEvent(write: Write<User>, input: EventInput): Promise<Create
       await write.db.insertInto('events').values(row).execute();
       const event = await getEvent(write, input.id);
       publishEvent(write, 'event.created', event);
-      await tellAssignee(write, event);
+      await tellOfEvent(write, undefined, event);
       return event;
     },
   });
@@ -73,12 +77,20 @@ export async function changeEvent(write: Write<User>, input: EventInput): Promis
   const after = await getEvent(write, id);
   if (isDeepStrictEqual(before, after)) return after;
   publishEvent(write, 'event.updated', after);
-  if (after.assigneeId !== before.assigneeId) await tellAssignee(write, after);
+  await tellOfEvent(write, before, after);
   return after;
 }
 
 export async function removeEvent(write: Write<User>, id: string): Promise<void> {
   const event = await getOwnEvent(write, id);
+  await notify(write, await followersOf(write, 'event', id), {
+    reason: 'status_changed',
+    change: 'deleted',
+    // The event cannot be opened any more, so the notice says when it was.
+    subject: `${dayAt(event.start, write.company.timeZone)} ${eventSubject(event)}`,
+    targetType: 'event',
+    targetId: id,
+  });
   await write.db.deleteFrom('events').where('id', '=', id).execute();
   publishEvent(write, 'event.removed', event);
 }

@@ -8,6 +8,7 @@ import {
   type NotificationTarget,
 } from '@genba/contract';
 import type { Selectable } from 'kysely';
+import { inBatches } from '../../db/batches';
 import type { CompanyTables } from '../../db/tables';
 import { fromJson, toJson } from '../../db/tables/columns';
 import type { Write } from '../../scope/scope';
@@ -26,27 +27,48 @@ export interface Occasion extends Omit<Notice, 'actorName'> {
   targetId: string;
 }
 
-/** Tells each of these people once, and never the one who acted. */
-export async function notify(
+export interface News extends Occasion {
+  userId: string;
+}
+
+export function newsFor(userIds: readonly (string | null)[], occasion: Occasion): News[] {
+  return userIds.flatMap((userId) => (userId ? { ...occasion, userId } : []));
+}
+
+/** A person's first piece of news about each record, and none for the one who acted. */
+export function distinctNews({ user }: Write, news: readonly News[]): News[] {
+  const firsts = new Map<string, News>();
+  for (const piece of news) {
+    const key = piece.userId + piece.targetId;
+    if (piece.userId !== user?.id && !firsts.has(key)) firsts.set(key, piece);
+  }
+  return [...firsts.values()];
+}
+
+export function notify(
   write: Write,
   userIds: readonly (string | null)[],
-  { targetType, targetId, ...told }: Occasion,
+  occasion: Occasion,
 ): Promise<void> {
-  const notice = toJson({ ...told, actorName: write.user?.displayName ?? null });
-  const rows = [...new Set(userIds)]
-    .filter((userId): userId is string => userId !== null && userId !== write.user?.id)
-    .map((userId) => ({
-      targetType,
-      targetId,
-      id: randomUUID(),
-      userId,
-      kind: noticeKind(told.reason),
-      notice,
-      read: 0,
-      createdAt: write.now(),
-    }));
-  if (rows.length === 0) return;
-  await write.db.insertInto('notifications').values(rows).execute();
+  return deliver(write, newsFor(userIds, occasion));
+}
+
+/** Put the most important news first: a person gets one notice about a record. */
+export async function deliver(write: Write, news: readonly News[]): Promise<void> {
+  const actorName = write.user?.displayName ?? null;
+  const rows = distinctNews(write, news).map(({ userId, targetType, targetId, ...told }) => ({
+    id: randomUUID(),
+    userId,
+    targetType,
+    targetId,
+    kind: noticeKind(told.reason),
+    notice: toJson({ ...told, actorName }),
+    read: 0,
+    createdAt: write.now(),
+  }));
+  for (const batch of inBatches(rows)) {
+    await write.db.insertInto('notifications').values(batch).execute();
+  }
   for (const row of rows) {
     write.publish({
       type: 'notification.created',

@@ -40,7 +40,7 @@ export async function relabelPhoto(
   const photo = { ...before, phase };
   await write.db.updateTable('photos').set({ phase }).where('id', '=', id).execute();
   const parent = await parentOf(write, photo);
-  if (parent) publishPhoto(write, 'photo.updated', photo, parent);
+  if (parent) publishPhoto(write, 'photo.updated', photo);
   return photo;
 }
 

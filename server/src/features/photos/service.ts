@@ -62,20 +62,29 @@ async function requireRoom({ db }: Reader, parent: Parent): Promise<void> {
 
 const uploaderOf = (reader: Reader): string | null => reader.user?.id ?? null;
 
+/** A voided report still takes the photos that it listed, so that no phone is left holding them. */
+async function requireOpenParent({ db }: Reader, input: PhotoInput): Promise<PhotoInput> {
+  if (input.parentType !== 'report' || !input.parentId) return input;
+  const reports = db.selectFrom('reports').select('voidedAt');
+  const report = await reports.where('id', '=', input.parentId).executeTakeFirst();
+  if (report?.voidedAt) throw new Refusal('wrong_state', 'A voided report takes no more photos');
+  return input;
+}
+
 /** The parent that the upload names, else the record on which its sender listed it. */
 async function destinationOf(
   write: Write,
   input: PhotoInput,
 ): Promise<Pick<PhotoInput, 'parentType' | 'parentId'>> {
   const awaited = await findAwaited(write, input.id);
-  if (!awaited) return input;
+  if (!awaited) return requireOpenParent(write, input);
   await stopAwaiting(write, input.id);
   const isExpected = input.parentId
     ? input.parentId === awaited.parentId && input.parentType === awaited.parentType
     : awaited.uploaderUserId === uploaderOf(write);
   if (isExpected) return awaited;
   await withdrawPhoto(write, input.id, awaited);
-  return input;
+  return requireOpenParent(write, input);
 }
 
 /** Records a staged photo. The back office's photos are vendors'. */

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { excerpt, type Post, type PostInput, type ReactionInput, type User } from '@genba/contract';
 import { toJson } from '../../db/tables/columns';
-import { Refusal } from '../../refusal';
 import { createOnce, type Created } from '../../scope/create-once';
-import type { Reader, Write } from '../../scope/scope';
+import type { Write } from '../../scope/scope';
+import { requireMembers } from '../accounts/users';
 import { notify } from '../notifications/notify';
 import { claimPhotos } from '../photos/service';
 import { requirePlace } from '../properties/places';
@@ -21,12 +21,6 @@ async function publishPost(
   return post;
 }
 
-async function requireMembers({ db }: Reader, ids: string[]): Promise<void> {
-  if (ids.length === 0) return;
-  const members = await db.selectFrom('users').select('id').where('id', 'in', ids).execute();
-  if (members.length < ids.length) throw new Refusal('not_found', 'mentions: no such member');
-}
-
 export function writePost(write: Write<User>, input: PostInput): Promise<Created<Post>> {
   const { id, body, unitId, photoIds } = input;
   return createOnce(write, 'post', input, {
@@ -34,8 +28,7 @@ export function writePost(write: Write<User>, input: PostInput): Promise<Created
     async create() {
       const propertyId = input.propertyId ?? (unitId && (await getUnit(write, unitId)).propertyId);
       if (propertyId) await requirePlace(write, propertyId, unitId);
-      const mentions = [...new Set(input.mentions)];
-      await requireMembers(write, mentions);
+      const mentions = await requireMembers(write, input.mentions);
       const createdAt = write.now();
       await write.db
         .insertInto('posts')

@@ -10,10 +10,11 @@ import type { Selectable } from 'kysely';
 import { inBatches } from '../../db/batches';
 import { fetchPage } from '../../db/paging';
 import type { CompanyTables } from '../../db/tables';
+import { fromJson } from '../../db/tables/columns';
 import { found } from '../../refusal';
 import type { Reader, Write } from '../../scope/scope';
 
-function toProperty(row: Selectable<CompanyTables['properties']>): Property {
+export function toProperty(row: Selectable<CompanyTables['properties']>): Property {
   return {
     id: row.id,
     companyId: row.companyId,
@@ -33,6 +34,7 @@ function toProperty(row: Selectable<CompanyTables['properties']>): Property {
     cleaningVendor: row.cleaningVendor,
     patrolEveryDays: row.patrolEveryDays,
     cleaningEveryDays: row.cleaningEveryDays,
+    planHistory: fromJson(row.planHistory),
     archived: row.archived === 1,
     unitCount: row.unitCount,
     occupiedCount: row.occupiedCount,

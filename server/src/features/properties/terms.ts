@@ -1,5 +1,6 @@
+import { monthOf, writtenPlanOf, type Property } from '@genba/contract';
 import { inBatches } from '../../db/batches';
-import type { Bit } from '../../db/tables/columns';
+import { toJson, type Bit } from '../../db/tables/columns';
 import type { PropertyTerms } from '../../db/tables/core';
 import { todayOf, type Reader, type Write } from '../../scope/scope';
 
@@ -19,13 +20,37 @@ const termColumns = [
 /** Terms hold from their month until the next ones. */
 export type DatedTerms = PropertyTerms & { month: string; archived: Bit };
 
+function planHistoryOf(history: readonly DatedTerms[]): Property['planHistory'] {
+  const months = history.map((terms) => ({
+    month: terms.month,
+    patrol: terms.archived ? null : writtenPlanOf(terms, 'patrol'),
+    cleaning: terms.archived ? null : writtenPlanOf(terms, 'cleaning'),
+  }));
+  return months.filter(({ patrol, cleaning }, index) => {
+    const before = months[index - 1] ?? { patrol: null, cleaning: null };
+    return patrol !== before.patrol || cleaning !== before.cleaning;
+  });
+}
+
+async function storePlanHistories(write: Write, propertyIds: readonly string[]): Promise<void> {
+  // Most buildings share one of a few histories, and each of those takes one statement.
+  const sharing = new Map<string, string[]>();
+  for (const [id, history] of await loadPropertyTerms(write, propertyIds)) {
+    const planHistory = toJson(planHistoryOf(history));
+    sharing.set(planHistory, [...(sharing.get(planHistory) ?? []), id]);
+  }
+  for (const [planHistory, ids] of sharing) {
+    await write.db.updateTable('properties').set({ planHistory }).where('id', 'in', ids).execute();
+  }
+}
+
 /** Call after any change to these buildings' owner, assignee, plans, vendors or `archived`. */
 export async function keepPropertyTerms(
   write: Write,
   propertyIds: readonly string[],
 ): Promise<void> {
   const { db } = write;
-  const month = todayOf(write).slice(0, 7);
+  const month = monthOf(todayOf(write));
   for (const ids of inBatches(propertyIds)) {
     const rows = await db
       .selectFrom('properties')
@@ -41,6 +66,7 @@ export async function keepPropertyTerms(
       .insertInto('propertyTerms')
       .values(rows.map((row) => ({ ...row, month })))
       .execute();
+    await storePlanHistories(write, ids);
   }
 }
 

@@ -1,8 +1,10 @@
 import type { Repair } from '@genba/contract';
 import type { Write } from '../../scope/scope';
 import { approverIds } from '../accounts/users';
+import { newsOfChanges } from '../notifications/changes';
+import { deliver, newsFor } from '../notifications/notify';
 import { getProperty } from '../properties/queries';
-import { becameUrgent, tellOfRepair } from './service';
+import { becameUrgent, repairSubject } from './service';
 
 /** One notice per person for one change, however much of it concerns them. */
 export async function notifyOfRepairChange(
@@ -10,16 +12,14 @@ export async function notifyOfRepairChange(
   before: Repair,
   after: Repair,
 ): Promise<void> {
-  let alerted: (string | null)[] = [];
+  const news = await newsOfChanges(write, 'repair', [{ before, after }], repairSubject);
   if (becameUrgent(before, after)) {
     const { assigneeId } = await getProperty(write, after.propertyId);
-    alerted = [assigneeId, after.assigneeId, ...(await approverIds(write))];
-    await tellOfRepair(write, alerted, 'urgent_repair', after);
+    const alerted = [assigneeId, after.assigneeId, ...(await approverIds(write))];
+    const target = { targetType: 'repair', targetId: after.id } as const;
+    news.unshift(
+      ...newsFor(alerted, { reason: 'urgent_repair', subject: repairSubject(after), ...target }),
+    );
   }
-  if (alerted.includes(after.assigneeId)) return;
-  if (after.assigneeId !== before.assigneeId) {
-    await tellOfRepair(write, [after.assigneeId], 'assigned', after);
-  } else if (after.status !== before.status) {
-    await tellOfRepair(write, [after.assigneeId], 'status_changed', after);
-  }
+  await deliver(write, news);
 }

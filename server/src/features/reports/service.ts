@@ -21,11 +21,13 @@ import { invalidField, Refusal } from '../../refusal';
 import { createOnce, type Created } from '../../scope/create-once';
 import type { Write } from '../../scope/scope';
 import { recordCreations, recordHistory } from '../history/history';
+import { deliver } from '../notifications/notify';
 import { claimPhotos } from '../photos/service';
 import { requirePlace } from '../properties/places';
 import { getRepair } from '../repairs/queries';
 import { linkEarlierRepairs } from '../repairs/report-links';
 import { publishRepair } from '../repairs/service';
+import { newsOfReports } from './news';
 import { getReport } from './queries';
 
 type Edits = HistoryEntry['edits'];
@@ -78,6 +80,7 @@ export function fileReport(
       await write.db.insertInto('reports').values(reportRow(report)).execute();
       await recordCreations(write, 'report', [{ ...report, createdBy: report.authorUserId }]);
       publishReport(write, 'report.created', report);
+      await deliver(write, await newsOfReports(write, [{ before: undefined, after: report }]));
       for (const repairId of await linkEarlierRepairs(write, report)) {
         publishRepair(write, 'repair.updated', await getRepair(write, repairId));
       }
@@ -126,13 +129,19 @@ async function getChangeable(write: Write<User>, id: string, version: number): P
   return report;
 }
 
-async function storeNextVersion(write: Write, wanted: Report, edits: Edits): Promise<Report> {
+async function storeNextVersion(
+  write: Write,
+  before: Report,
+  wanted: Report,
+  edits: Edits,
+): Promise<Report> {
   const report = { ...wanted, version: wanted.version + 1 };
   const { id, ...columns } = reportRow(report);
   await write.db.updateTable('reports').set(columns).where('id', '=', id).execute();
   const action = report.voidedAt ? 'voided' : 'changed';
   await recordHistory(write, { type: 'report', id }, { action, edits });
   publishReport(write, report.voidedAt ? 'report.voided' : 'report.updated', report);
+  await deliver(write, await newsOfReports(write, [{ before, after: report }]));
   return report;
 }
 
@@ -158,7 +167,7 @@ export async function amendReport(
   const wanted = { ...before, ...change };
   if (checklist) wanted.checklist = amendedChecklist(before, checklist);
   const edits = reportEdits(before, wanted);
-  return edits.length === 0 ? before : storeNextVersion(write, wanted, edits);
+  return edits.length === 0 ? before : storeNextVersion(write, before, wanted, edits);
 }
 
 export async function voidReport(
@@ -168,5 +177,5 @@ export async function voidReport(
 ): Promise<Report> {
   const report = await getChangeable(write, id, version);
   const edits = reason ? [{ field: 'reason', from: null, to: reason }] : [];
-  return storeNextVersion(write, { ...report, voidedAt: write.now() }, edits);
+  return storeNextVersion(write, report, { ...report, voidedAt: write.now() }, edits);
 }

@@ -1,46 +1,57 @@
-import type { NoticeReason } from '@genba/contract';
-import { notify } from '../../../features/notifications/notify';
+import { newsOfChanges } from '../../../features/notifications/changes';
+import { deliver, distinctNews, newsFor, type News } from '../../../features/notifications/notify';
 import type { Write } from '../../../scope/scope';
 import type { AnyEntry, Kind, Step } from '../../kinds/kind';
 
-function reasonForAssignee({ before, after }: Step<AnyEntry>): NoticeReason | undefined {
-  if (after.assigneeId !== before?.assigneeId) return 'assigned';
-  return after.status === before?.status ? undefined : 'status_changed';
+const MOST_NOTICES = 3;
+/** An urgent repair has a notice of its own, short of a whole ledger of them. */
+const MOST_URGENT_NOTICES = 20;
+
+async function newsOfImport(write: Write, kind: Kind, steps: Step<AnyEntry>[]): Promise<News[]> {
+  if (kind.news) return kind.news(write, steps);
+  if (!kind.notice) return [];
+  const { targetType, subject } = kind.notice;
+  const alerted = await kind.notice.alerted?.(write);
+  const urgent = steps.flatMap((step) => {
+    const userIds = alerted?.(step) ?? [];
+    if (userIds.length === 0) return [];
+    const target = { targetType, targetId: step.after.id };
+    return newsFor(userIds, { reason: 'urgent_repair', subject: subject(step.after), ...target });
+  });
+  return [...urgent, ...(await newsOfChanges(write, targetType, steps, subject))];
 }
 
-/** One notification a person: of the record if just one concerns them, else of how many do. */
+function withinLimit(userId: string, news: News[], importId: string): News[] {
+  const single = news.filter(
+    ({ reason }, index) =>
+      index < (reason === 'urgent_repair' ? MOST_URGENT_NOTICES : MOST_NOTICES),
+  );
+  if (single.length === news.length) return single;
+  const summary: News = {
+    userId,
+    reason: 'assigned_many',
+    change: 'more',
+    about: news[0]?.targetType,
+    subject: String(news.length - single.length),
+    targetType: 'import',
+    targetId: importId,
+  };
+  return [...single, summary];
+}
+
+/** A person gets a few notices that each open their record, and one that counts the rest. */
 export async function notifyOfImport(
   write: Write,
-  { notice }: Kind,
+  kind: Kind,
   steps: Step<AnyEntry>[],
   importId: string,
 ): Promise<void> {
-  if (!notice) return;
-  const alerted = await notice.alerted?.(write);
-  const news = new Map<string, { count: number; reason: NoticeReason; entry: AnyEntry }>();
-  for (const step of steps) {
-    const reasons = new Map([[step.after.assigneeId, reasonForAssignee(step)]]);
-    for (const userId of alerted?.(step) ?? []) reasons.set(userId, 'urgent_repair');
-    for (const [userId, reason] of reasons) {
-      if (!userId || !reason) continue;
-      news.set(userId, { count: (news.get(userId)?.count ?? 0) + 1, reason, entry: step.after });
-    }
+  const byUser = new Map<string, News[]>();
+  for (const piece of distinctNews(write, await newsOfImport(write, kind, steps))) {
+    const news = byUser.get(piece.userId) ?? [];
+    byUser.set(piece.userId, news);
+    news.push(piece);
   }
-
-  for (const [userId, { count, reason, entry }] of news) {
-    const about = notice.targetType;
-    await notify(
-      write,
-      [userId],
-      count === 1
-        ? { reason, about, subject: notice.subject(entry), targetType: about, targetId: entry.id }
-        : {
-            reason: 'assigned_many',
-            about,
-            subject: String(count),
-            targetType: 'import',
-            targetId: importId,
-          },
-    );
-  }
+  const limited = [...byUser].flatMap(([userId, news]) => withinLimit(userId, news, importId));
+  await deliver(write, limited);
 }

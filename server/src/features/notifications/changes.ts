@@ -1,0 +1,74 @@
+import type { Notice } from '@genba/contract';
+import type { Reader } from '../../scope/scope';
+import { followersOfEach, type FollowedType } from './followers';
+import type { News } from './notify';
+
+/** The fields whose change is news. A record has whichever of them apply to it. */
+export interface Followed {
+  id: string;
+  assigneeId?: string | null;
+  status?: string;
+  visitDate?: string | null;
+  contractor?: string | null;
+  start?: string;
+  end?: string;
+  moveInDate?: string;
+  moveOutDate?: string;
+}
+
+export interface RecordChange<Record> {
+  before: Record | undefined;
+  after: Record;
+}
+
+/** The most telling first, since a person gets one notice for one change. */
+const newsworthy: [keyof Followed, Notice['change']][] = [
+  ['status', undefined],
+  ['visitDate', 'visit_date'],
+  ['contractor', 'contractor'],
+  ['start', 'moved'],
+  ['end', 'moved'],
+  ['moveInDate', 'moved'],
+  ['moveOutDate', 'moved'],
+];
+
+function mostTelling({
+  before,
+  after,
+}: RecordChange<Followed>): (typeof newsworthy)[number] | undefined {
+  return before && newsworthy.find(([field]) => before[field] !== after[field]);
+}
+
+/** Who is to hear what of these changes, which are already stored. Pass the result to `deliver`. */
+export async function newsOfChanges<Record extends Followed>(
+  reader: Reader,
+  type: FollowedType,
+  changes: readonly RecordChange<Record>[],
+  subjectOf: (record: Record) => string,
+): Promise<News[]> {
+  const followedIds = changes.filter(mostTelling).map(({ after }) => after.id);
+  const followers = await followersOfEach(reader, type, followedIds);
+  return changes.flatMap(({ before, after }) => {
+    const told: [string | null | undefined, Pick<Notice, 'reason' | 'change'>][] = [];
+    if (after.assigneeId !== before?.assigneeId) {
+      told.push([after.assigneeId, { reason: 'assigned' }]);
+      told.push([before?.assigneeId, { reason: 'status_changed', change: 'unassigned' }]);
+    }
+    const change = mostTelling({ before, after })?.[1];
+    for (const userId of followers.get(after.id) ?? []) {
+      told.push([userId, { reason: 'status_changed', change }]);
+    }
+    return told.flatMap(([userId, what]) =>
+      userId
+        ? {
+            userId,
+            ...what,
+            about: type,
+            subject: subjectOf(after),
+            targetType: type,
+            targetId: after.id,
+          }
+        : [],
+    );
+  });
+}

@@ -1,0 +1,147 @@
+import {
+  addMonths,
+  daysOfMonth,
+  monthOf,
+  monthOfVisits,
+  planText,
+  reportKinds,
+  writtenPlanOf,
+  type DayRange,
+  type Property,
+  type ReportKind,
+  type VisitRow,
+} from '@genba/contract';
+import { sql } from 'kysely';
+import { inBatches } from '../../db/batches';
+import { fromJson } from '../../db/tables/columns';
+import { invalidField } from '../../refusal';
+import { todayOf, type Reader } from '../../scope/scope';
+import { toProperty } from '../properties/queries';
+import { loadPropertyTerms, termsInMonth } from '../properties/terms';
+
+const MOST_MONTHS = 60;
+
+/** `YYYY-MM`, both included. */
+export interface MonthRange {
+  from: string;
+  to: string;
+}
+
+interface Visits {
+  /** In order, from the last one before the period. */
+  days: string[];
+  problemsByMonth: Map<string, number>;
+}
+
+const visitKey = (propertyId: string, kind: ReportKind): string => `${propertyId}:${kind}`;
+
+function monthsOf({ from, to }: MonthRange): string[] {
+  const months: string[] = [];
+  for (let month = from; month <= to; month = addMonths(month, 1)) {
+    if (months.push(month) > MOST_MONTHS) {
+      throw invalidField('from', `visits are listed for at most ${MOST_MONTHS} months at a time`);
+    }
+  }
+  return months;
+}
+
+async function loadVisits(
+  { db }: Reader,
+  propertyIds: string[],
+  { from, to }: DayRange,
+): Promise<Map<string, Visits>> {
+  const reports = db
+    .selectFrom('reports')
+    .select(['propertyId', 'kind'])
+    .where('propertyId', 'in', propertyIds)
+    .where('voidedAt', 'is', null);
+  const lastBefore = await reports
+    .select((eb) => [eb.fn.max('date').as('date'), sql<null>`null`.as('checklist')])
+    .where('date', '<', from)
+    .groupBy(['propertyId', 'kind'])
+    .execute();
+  const during = await reports
+    .select(['date', 'checklist'])
+    .where('date', '>=', from)
+    .where('date', '<=', to)
+    .orderBy('propertyId')
+    .orderBy('date')
+    .execute();
+
+  const found = new Map<string, Visits>();
+  for (const { propertyId, kind, date, checklist } of [...lastBefore, ...during]) {
+    const key = visitKey(propertyId, kind);
+    const visits: Visits = found.get(key) ?? { days: [], problemsByMonth: new Map() };
+    found.set(key, visits);
+    if (visits.days.at(-1) !== date) visits.days.push(date);
+    const problems = (checklist ? fromJson(checklist) : []).filter(
+      (item) => item.result === 'problem',
+    );
+    const month = monthOf(date);
+    visits.problemsByMonth.set(month, (visits.problemsByMonth.get(month) ?? 0) + problems.length);
+  }
+  return found;
+}
+
+async function loadProperties({ db }: Reader, ids?: readonly string[]): Promise<Property[]> {
+  let query = db.selectFrom('properties').selectAll();
+  if (ids) query = query.where('id', 'in', ids);
+  return (await query.orderBy('sortKey').orderBy('id').execute()).map(toProperty);
+}
+
+/** A row for each month, building and kind that has a plan or a visit, in that order. */
+export async function visitRows(
+  reader: Reader,
+  range: MonthRange,
+  propertyIds?: readonly string[],
+): Promise<VisitRow[]> {
+  if (propertyIds?.length === 0) return [];
+  const today = todayOf(reader);
+  const period = { from: daysOfMonth(range.from).from, to: daysOfMonth(range.to).to };
+  const rowsByMonth = new Map(monthsOf(range).map((month) => [month, [] as VisitRow[]]));
+  const users = await reader.db
+    .selectFrom('users')
+    .select(['id', 'loginId', 'displayName'])
+    .execute();
+  const usersById = new Map(users.map((user) => [user.id, user]));
+
+  for (const properties of inBatches(await loadProperties(reader, propertyIds))) {
+    const ids = properties.map(({ id }) => id);
+    const visitsByKey = await loadVisits(reader, ids, period);
+    const histories = await loadPropertyTerms(reader, ids);
+    for (const [month, rows] of rowsByMonth) {
+      for (const property of properties) {
+        for (const kind of reportKinds) {
+          const key = visitKey(property.id, kind);
+          const visits = visitsByKey.get(key);
+          const record = { property, kind, days: visits?.days ?? [], today };
+          const { plan, planned, done, missed, visitDays } = monthOfVisits(record, month);
+          if (plan === null && done === 0) continue;
+          const history = month < monthOf(today) ? (histories.get(property.id) ?? []) : [];
+          const terms =
+            termsInMonth(history, month, (held) => writtenPlanOf(held, kind) !== null) ?? property;
+          const assignee = usersById.get(terms.assigneeId ?? '');
+          rows.push({
+            id: `${key}:${month}`,
+            month,
+            propertyId: property.id,
+            propertyCode: property.code,
+            propertyName: property.name,
+            kind,
+            plan: plan === null ? null : planText(plan, reader.company.language),
+            assigneeId: terms.assigneeId,
+            assignee: assignee?.loginId ?? null,
+            assigneeName: assignee?.displayName ?? null,
+            vendor: terms[`${kind}Vendor`],
+            planned,
+            done,
+            missed,
+            dates: visitDays,
+            problems: visits?.problemsByMonth.get(month) ?? 0,
+          });
+        }
+      }
+    }
+  }
+  return [...rowsByMonth.values()].flat();
+}
