@@ -3,6 +3,7 @@ export * from './calendar';
 export * from './cases';
 export * from './comments';
 export * from './distance';
+export * from './edits';
 export * from './events';
 export * from './fields';
 export * from './history';

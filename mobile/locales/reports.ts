@@ -68,8 +68,6 @@ export const reports = wording(
     amend: 'Amend',
     amendTitle: 'Amend report',
     amended: 'Report amended',
-    changedMeanwhile: 'Someone changed this report since you began.',
-    takeTheirs: 'Add their changes',
     void: 'Void',
     voidTitle: 'Void this report?',
     voidEffect:
@@ -166,8 +164,6 @@ export const reports = wording(
     amend: '訂正',
     amendTitle: '報告の訂正',
     amended: '報告を訂正しました',
-    changedMeanwhile: '入力中に、ほかの人がこの報告を変更しました。',
-    takeTheirs: '変更を取り込む',
     void: '無効にする',
     voidTitle: 'この報告を無効にしますか？',
     voidEffect:

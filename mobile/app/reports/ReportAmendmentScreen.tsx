@@ -1,7 +1,7 @@
 import type { Report } from '@genba/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Awaiting, Banner, Page, SectionCard } from '@/components/base';
+import { Awaiting, Page, SectionCard } from '@/components/base';
 import { DateField, FormPage, TextField } from '@/components/form';
 import { AnswerFields } from '@/components/reports/AnswerFields';
 import { VoidedBanner } from '@/components/reports/ReportActions';
@@ -22,12 +22,6 @@ function Amendment({ report }: { report: Report }): ReactNode {
       submitLabel={t('common.save')}
     >
       <VoidedBanner report={report} />
-      {state.isBehind && !report.voidedAt && (
-        <Banner
-          text={t('reports.changedMeanwhile')}
-          action={{ label: t('reports.takeTheirs'), onPress: state.catchUp }}
-        />
-      )}
       <DateField control={control} name="date" label={t('reports.dateField')} />
       {state.opened.checklist.map(({ id, title }, index) => (
         <SectionCard key={id} title={title}>

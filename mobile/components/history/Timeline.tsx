@@ -40,7 +40,7 @@ export function Timeline({ resource, id, describeEdit }: TimelineProps): ReactNo
               {dotted(format.dayAndClock(entry.at), entry.actorName ?? t('common.office'))}
             </Label>
             {linesOf(entry).map((line, position) => (
-              <Label key={position} variant="detail" color="text" numberOfLines={4}>
+              <Label key={position} variant="detail" color="text" selectable>
                 {line}
               </Label>
             ))}

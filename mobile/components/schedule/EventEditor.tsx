@@ -1,20 +1,22 @@
-import type { ScheduleEvent } from '@genba/contract';
+import type { EventInput, ScheduleEvent } from '@genba/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormPage, MemberField, PlaceField, TextField } from '@/components/form';
-import { useEventForm } from '@/hooks/schedule/event-form';
+import type { DraftedForm } from '@/hooks/forms/drafted-form';
+import { useEventEditForm, useNewEventForm } from '@/hooks/schedule/event-form';
+import type { EventFields } from '@/services/edits/event';
 import { TimesField } from './TimesField';
 
-export function EventEditor({ event, day }: { event?: ScheduleEvent; day?: string }): ReactNode {
+interface EventPageProps {
+  state: DraftedForm<EventFields, EventInput>;
+  title: string;
+}
+
+function EventPage({ state, title }: EventPageProps): ReactNode {
   const { t } = useTranslation();
-  const state = useEventForm(event, day);
   const { control } = state.form;
   return (
-    <FormPage
-      state={state}
-      title={t(event ? 'schedule.edit' : 'schedule.new')}
-      submitLabel={t('common.save')}
-    >
+    <FormPage state={state} title={title} submitLabel={t('common.save')}>
       <TextField control={control} name="title" label={t('schedule.title')} />
       <TimesField control={control} />
       <PlaceField control={control} optional />
@@ -28,4 +30,14 @@ export function EventEditor({ event, day }: { event?: ScheduleEvent; day?: strin
       />
     </FormPage>
   );
+}
+
+export function NewEvent({ day }: { day: string | undefined }): ReactNode {
+  const { t } = useTranslation();
+  return <EventPage state={useNewEventForm(day)} title={t('schedule.new')} />;
+}
+
+export function EventEditor({ event }: { event: ScheduleEvent }): ReactNode {
+  const { t } = useTranslation();
+  return <EventPage state={useEventEditForm(event)} title={t('schedule.edit')} />;
 }

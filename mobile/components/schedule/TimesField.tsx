@@ -6,8 +6,8 @@ import { Platform, StyleSheet, View } from 'react-native';
 import { Card } from '@/components/base';
 import { DateEntry, FaultLine, Field } from '@/components/form';
 import { SwitchRow } from '@/components/settings/SwitchRow';
-import type { EventValues } from '@/hooks/schedule/event-form';
-import { faultOf, withStart, type WallTimes } from '@/hooks/schedule/event-times';
+import type { EventFields } from '@/services/edits/event';
+import { faultOf, withStart, type WallTimes } from '@/utils/event-times';
 import { useAccount } from '@/hooks/workspace';
 import { space } from '@/theme';
 
@@ -42,7 +42,7 @@ function Moment({ edge, times, onChange }: MomentProps): ReactNode {
 export function TimesField({
   control,
 }: {
-  control: Control<EventValues, unknown, EventInput>;
+  control: Control<EventFields, unknown, EventInput>;
 }): ReactNode {
   const { t } = useTranslation();
   const { timeZone } = useAccount().company;

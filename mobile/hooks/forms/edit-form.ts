@@ -140,8 +140,12 @@ export function useEditForm<
   const followRecord = useEffectEvent(() => {
     const { changes } = editOf(getValues());
     const moved = Object.entries(editBetween(seen.current, current).changes);
-    const untouched = Object.fromEntries(moved.filter(([field]) => !(field in changes)));
-    if (Object.keys(untouched).length > 0) rebase(untouched, untouched);
+    const untouched = moved.filter(([field]) => !(field in changes));
+    const agreed = moved.filter(
+      ([field, value]) => field in changes && sameValue(changes[field], value),
+    );
+    if (untouched.length + agreed.length === 0) return;
+    rebase(Object.fromEntries([...untouched, ...agreed]), Object.fromEntries(untouched));
   });
   const currentJson = JSON.stringify(current);
   useEffect(() => followRecord(), [currentJson]);

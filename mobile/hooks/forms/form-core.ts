@@ -124,7 +124,8 @@ export function useFormCore<Values extends FieldValues, Output>(
       return false;
     });
     if (saved === false) {
-      phase.current = 'editing';
+      // `save` may itself have finished the form.
+      if (phase.current === 'saving') phase.current = 'editing';
       return;
     }
     finish();

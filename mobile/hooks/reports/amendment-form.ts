@@ -1,64 +1,54 @@
-import {
-  reportAmendmentInput,
-  reportSchema,
-  type Report,
-  type ReportAmendmentInput,
-} from '@genba/contract';
-import { useWatch } from 'react-hook-form';
+import { reportAmendmentInput, type Report } from '@genba/contract';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useOnlineAction } from '@/hooks/data/online-action';
-import { useToday } from '@/hooks/formats';
-import { useDraftedForm, type DraftedForm } from '@/hooks/forms/drafted-form';
+import { useFormats, useToday } from '@/hooks/formats';
+import { useEditForm, type EditForm, type FieldWording } from '@/hooks/forms/edit-form';
+import { useOnlineEdit } from '@/hooks/forms/online-edit';
 import { useGoBack } from '@/hooks/navigation';
-import { newId } from '@/services/device/ids';
+import {
+  findingFieldsOf,
+  findingsOf,
+  reportTarget,
+  type Answer,
+  type FindingFields,
+  type Findings,
+} from '@/services/edits/report';
 import { showNotice } from '@/services/feedback';
-import { findingsOf, rebased, type Findings } from './amendment-values';
 
-interface AmendmentValues extends Findings {
-  id: string;
-  /** The report as it was when the user began. */
-  base: Findings;
-}
-
-export interface AmendmentForm extends DraftedForm<AmendmentValues, ReportAmendmentInput> {
-  /** The report has changed since, so the server would refuse this. */
-  isBehind: boolean;
-  catchUp: () => void;
-}
-
-export function useAmendmentForm(report: Report): AmendmentForm {
+export function useAmendmentForm(report: Report): EditForm<Findings, unknown> {
   const { t } = useTranslation();
-  const [{ run }, goBack, today] = [useOnlineAction(), useGoBack(), useToday()];
-  const latest = findingsOf(report);
-  const state = useDraftedForm<AmendmentValues, ReportAmendmentInput>({
+  const format = useFormats();
+  const today = useToday();
+  const goBack = useGoBack();
+  const saveOnline = useOnlineEdit('reports');
+  // The form keeps the items that it opened with, even if a vendor's file adds one.
+  const [asOpened] = useState(report);
+
+  function wordField(field: string): FieldWording {
+    if (field === 'date') return { label: t('reports.dateField'), show: format.day };
+    const item = asOpened.checklist.find(({ id }) => field.endsWith(`:${id}`));
+    if (!item) return { label: t('reports.generalNote'), isText: true };
+    const { title } = item;
+    if (field.startsWith('note:')) return { label: t('reports.noteOn', { title }), isText: true };
+    return { label: title, show: ({ result }: Answer) => t(`terms.checkResult.${result}`) };
+  }
+
+  return useEditForm<Findings, unknown, FindingFields>({
     draftName: `report-amendment/${report.id}`,
-    schema: reportAmendmentInput.refine(({ date = today }) => date <= today, {
-      path: ['date'],
-      error: 'future_day',
-    }),
-    initial: () => ({ ...latest, id: newId(), base: latest }),
-    save: (amendment) =>
-      run(async ({ api, written }) => {
-        const checklist = amendment.checklist?.map((item) => ({
-          ...item,
-          photoIds: report.checklist.find(({ id }) => id === item.id)?.photoIds,
-        }));
-        const body = { ...amendment, checklist };
-        written('reports', await api.send('patch', `/reports/${report.id}`, reportSchema, body));
+    schema: reportAmendmentInput
+      .omit({ version: true })
+      .refine(({ date = today }) => date <= today, {
+        path: ['date'],
+        error: 'future_day',
       }),
+    current: findingsOf(findingFieldsOf(report), asOpened),
+    layout: { toFields: findingFieldsOf, toValues: (fields) => findingsOf(fields, asOpened) },
+    wordField,
+    save: (edit) => saveOnline((api) => reportTarget(api, report.id), edit),
     onSaved() {
       showNotice(t('reports.amended'));
       goBack();
     },
     onDiscarded: goBack,
   });
-  const { control, getValues, reset } = state.form;
-  return {
-    ...state,
-    isBehind: useWatch({ control, name: 'version' }) < report.version,
-    catchUp() {
-      const { id, base, ...mine } = getValues();
-      reset({ ...rebased(mine, base, latest), id, base: latest });
-    },
-  };
 }

@@ -1,4 +1,3 @@
-import { rebased } from './amendment-values';
 import { blankReport, carriedOver } from './report-values';
 
 jest.mock('@/services/device/ids', () => ({ newId: () => String(Math.random()) }));
@@ -19,23 +18,5 @@ describe('a draft that moves to another building', () => {
       ['玄関', 'ok', ''],
       ['屋上', null, 'ひび'],
     ]);
-  });
-});
-
-describe('an amendment that catches up with another', () => {
-  const findings = (version, note, item) => ({
-    version,
-    date: '2027-01-06',
-    note,
-    checklist: [{ id: 'a', title: '共用灯', result: 'ok', note: '', ...item }],
-  });
-
-  it('keeps the user’s edits, an emptied note too, and takes the rest from the latest', () => {
-    const base = findings(1, '晴天', {});
-    const mine = findings(1, '', { result: 'problem' });
-    const latest = findings(2, '雨天', { note: '交換済み' });
-    expect(rebased(mine, base, latest)).toEqual(
-      findings(2, '', { result: 'problem', note: '交換済み' }),
-    );
   });
 });

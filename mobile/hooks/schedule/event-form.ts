@@ -1,4 +1,5 @@
 import {
+  editBetween,
   eventInput,
   scheduleEventSchema,
   type EventInput,
@@ -6,41 +7,22 @@ import {
 } from '@genba/contract';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
+import { usePropertyIndex, useActiveMembers } from '@/hooks/data/directory';
 import { useOnlineAction } from '@/hooks/data/online-action';
-import { useToday } from '@/hooks/formats';
+import { useFormats, useToday } from '@/hooks/formats';
 import { useDraftedForm, type DraftedForm } from '@/hooks/forms/drafted-form';
-import { useGoBack } from '@/hooks/navigation';
+import { useEditForm, type EditForm, type FieldWording } from '@/hooks/forms/edit-form';
+import { useOnlineEdit } from '@/hooks/forms/online-edit';
+import { useAppNavigation, useGoBack } from '@/hooks/navigation';
 import { useAccount, useWorkspace } from '@/hooks/workspace';
-import type { ApiClient } from '@/services/api/client';
 import { hasCode } from '@/services/api/errors';
 import { newId } from '@/services/device/ids';
-import { showNotice } from '@/services/feedback';
-import { hoursFor, spanOf, wallTimes, wallTimesOf, type WallTimes } from './event-times';
+import { eventFieldsOf, eventTarget, type EventFields } from '@/services/edits/event';
+import { showFailure, showNotice } from '@/services/feedback';
+import { hoursFor, spanOf, wallTimes, type WallTimes } from '@/utils/event-times';
 import { revealEvent } from './focus';
 
-export interface EventValues {
-  id: string;
-  title: string;
-  times: WallTimes;
-  propertyId: string | null;
-  assigneeId: string | null;
-  description: string;
-}
-
-async function sendEvent(
-  api: ApiClient,
-  input: EventInput,
-  isNew: boolean,
-): Promise<ScheduleEvent> {
-  const replace = (): Promise<ScheduleEvent> =>
-    api.send('put', `/events/${input.id}`, scheduleEventSchema, input);
-  if (!isNew) return replace();
-  return api.send('post', '/events', scheduleEventSchema, input).catch((error: unknown) => {
-    // A try whose reply was lost had arrived, and the form was changed since.
-    if (hasCode(error, 'id_reused')) return replace();
-    throw error;
-  });
-}
+const draftNameOf = (eventId: string): string => `event/${eventId}`;
 
 /** The contract's rules, with the form's times turned into instants first. */
 function schemaIn(timeZone: string): z.ZodType<EventInput> {
@@ -54,36 +36,111 @@ function schemaIn(timeZone: string): z.ZodType<EventInput> {
     .pipe(eventInput);
 }
 
-/** Edits `event`, or else plans a new one on `day`. */
-export function useEventForm(
-  event: ScheduleEvent | undefined,
-  day: string | undefined,
-): DraftedForm<EventValues, EventInput> {
+function useLeaveSaved(): () => void {
   const { t } = useTranslation();
-  const [workspace, { user, company }, today] = [useWorkspace(), useAccount(), useToday()];
-  const [{ run }, goBack] = [useOnlineAction(), useGoBack()];
+  const goBack = useGoBack();
+  return () => {
+    showNotice(t('schedule.saved'));
+    goBack();
+  };
+}
+
+export function useNewEventForm(day: string | undefined): DraftedForm<EventFields, EventInput> {
+  const { t } = useTranslation();
+  const workspace = useWorkspace();
+  const { user, company } = useAccount();
+  const { timeZone } = company;
+  const { run } = useOnlineAction();
+  const navigation = useAppNavigation();
+  const today = useToday();
   const startDay = day ?? today;
-  return useDraftedForm<EventValues, EventInput>({
-    draftName: `event/${event?.id ?? 'new'}`,
-    schema: schemaIn(company.timeZone),
+
+  /** A try whose reply was lost had arrived. A teammate may have changed it since, as the user has. */
+  async function goOnAsEdit(event: ScheduleEvent, values: EventFields): Promise<void> {
+    const { changes } = editBetween(eventFieldsOf(event, timeZone), values);
+    const route = { name: 'EventForm', params: { id: event.id } };
+    const draft = { name: draftNameOf(event.id), values: { ...changes, id: newId() }, base: {} };
+    await workspace.drafts.put({ ...draft, route });
+    state.finish();
+    showFailure(t('schedule.savedEarlier'));
+    navigation.replace('EventForm', route.params);
+  }
+
+  async function save(input: EventInput, values: EventFields): Promise<boolean> {
+    let isNew = true;
+    const isSent = await run(async ({ api, written }) => {
+      try {
+        const event = await api.send('post', '/events', scheduleEventSchema, input);
+        revealEvent(workspace, written('events', event));
+      } catch (error) {
+        if (!hasCode(error, 'id_reused')) throw error;
+        isNew = false;
+        const earlier = await eventTarget(api, input.id, timeZone).read();
+        await goOnAsEdit(written('events', earlier), values);
+      }
+    });
+    return isSent && isNew;
+  }
+
+  const state: DraftedForm<EventFields, EventInput> = useDraftedForm<EventFields, EventInput>({
+    draftName: draftNameOf('new'),
+    schema: schemaIn(timeZone),
     initial: () => ({
-      id: event?.id ?? newId(),
-      title: event?.title ?? '',
-      times: event
-        ? wallTimesOf(event, company.timeZone)
-        : { allDay: false, startDay, endDay: startDay, ...hoursFor(startDay, company.timeZone) },
-      propertyId: event?.propertyId ?? null,
-      assigneeId: event ? event.assigneeId : user.id,
-      description: event?.description ?? '',
+      id: newId(),
+      title: '',
+      times: { allDay: false, startDay, endDay: startDay, ...hoursFor(startDay, timeZone) },
+      propertyId: null,
+      assigneeId: user.id,
+      description: '',
     }),
-    save: (input) =>
-      run(async ({ api, written }) =>
-        revealEvent(workspace, written('events', await sendEvent(api, input, !event))),
-      ),
-    onSaved() {
-      showNotice(t('schedule.saved'));
-      goBack();
+    // A draft with no words in it is not worth more than the day that was chosen.
+    isAsAsked: ({ title, description, times }) =>
+      Boolean(title.trim() || description.trim()) || times.startDay === startDay,
+    save,
+    onSaved: useLeaveSaved(),
+    onDiscarded: useGoBack(),
+  });
+  return state;
+}
+
+function useEventWording(): (field: string) => FieldWording {
+  const { t } = useTranslation();
+  const format = useFormats();
+  const properties = usePropertyIndex().data?.byId;
+  const members = useActiveMembers();
+
+  function showTimes({ allDay, startDay, startClock, endDay, endClock }: WallTimes): string {
+    const days = [format.day(startDay), format.day(endDay)];
+    if (allDay) return `${[...new Set(days)].join(' – ')} ${t('schedule.allDay')}`;
+    return `${days[0]} ${startClock} – ${startDay === endDay ? '' : `${days[1]} `}${endClock}`;
+  }
+  const wordings: Record<string, FieldWording> = {
+    title: { label: t('schedule.title') },
+    times: { label: t('schedule.time'), show: showTimes },
+    propertyId: {
+      label: t('common.property'),
+      show: (id: string) => properties?.get(id)?.name ?? t('common.unknown'),
     },
-    onDiscarded: goBack,
+    assigneeId: {
+      label: t('common.assignee'),
+      show: (id: string) =>
+        members.find((one) => one.id === id)?.displayName ?? t('common.unknown'),
+    },
+  };
+  return (field) => wordings[field] ?? { label: t('schedule.description'), isText: true };
+}
+
+export function useEventEditForm(event: ScheduleEvent): EditForm<EventFields, EventInput> {
+  const workspace = useWorkspace();
+  const { timeZone } = useAccount().company;
+  const saveOnline = useOnlineEdit('events', (saved) => revealEvent(workspace, saved));
+  return useEditForm<EventFields, EventInput>({
+    draftName: draftNameOf(event.id),
+    schema: schemaIn(timeZone),
+    current: eventFieldsOf(event, timeZone),
+    wordField: useEventWording(),
+    save: (edit) => saveOnline((api) => eventTarget(api, event.id, timeZone), edit),
+    onSaved: useLeaveSaved(),
+    onDiscarded: useGoBack(),
   });
 }

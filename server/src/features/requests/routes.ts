@@ -7,6 +7,7 @@ import {
   rejectionInput,
   requestInput,
   requestStepInput,
+  seenInput,
   type ApprovalRequest,
   type RequestStep,
   type User,
@@ -17,6 +18,7 @@ import { deleteRoute, replaceRoute } from '../../http/edit-routes';
 import { createRoute, readRoutes } from '../../http/resource-routes';
 import { sendFile } from '../../http/send-file';
 import { readUpload } from '../../http/uploads';
+import { requireAsSeen } from '../../scope/as-seen';
 import type { Scope, Write } from '../../scope/scope';
 import { parseInput } from '../../validation';
 import { attachFile, readAttachmentFile, removeAttachment } from './attachments';
@@ -62,7 +64,10 @@ function uploadRoute(api: Api): void {
 export const requestRoutes: Routes = (api) => {
   readRoutes(api, 'requests', { list: listRequests, get: getRequest });
   createRoute(api, 'requests', requestInput, draftRequest);
-  replaceRoute(api, 'requests', requestInput, editDraft);
+  replaceRoute(api, 'requests', requestInput.and(seenInput), async (write, { seen, ...input }) => {
+    requireAsSeen(await getRequest(write, input.id), seen);
+    return editDraft(write, input);
+  });
   deleteRoute(api, 'requests', discardDraft);
 
   for (const [name, step] of Object.entries(steps)) {

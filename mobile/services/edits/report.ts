@@ -1,0 +1,64 @@
+import { reportSchema, type ChecklistItem, type Report } from '@genba/contract';
+import type { ApiClient } from '@/services/api/client';
+import type { EditTarget } from './send-edit';
+
+/** An item's result and what qualifies it, which are merged as one. */
+export type Answer = Pick<ChecklistItem, 'result' | 'notDone' | 'fixedOnSpot'>;
+
+/** What an amendment can change, as its form holds it. */
+export interface Findings {
+  date: string;
+  note: string;
+  checklist: (Answer & { id: string; title: string; note: string })[];
+}
+
+/** The findings as flat fields, so that two people can amend different items. */
+export interface FindingFields {
+  date: string;
+  note: string;
+  [answer: `answer:${string}`]: Answer;
+  [note: `note:${string}`]: string;
+}
+
+type Amendable = Pick<Report, 'date' | 'note'> & {
+  checklist: (Answer & Pick<ChecklistItem, 'id' | 'title' | 'note'>)[];
+};
+
+function answerOf({ result, notDone, fixedOnSpot }: Answer): Answer {
+  return { result, notDone: notDone || undefined, fixedOnSpot: fixedOnSpot || undefined };
+}
+
+export function findingFieldsOf({ date, note, checklist }: Amendable): FindingFields {
+  const fields: FindingFields = { date, note };
+  for (const item of checklist) {
+    fields[`answer:${item.id}`] = answerOf(item);
+    fields[`note:${item.id}`] = item.note ?? '';
+  }
+  return fields;
+}
+
+/** The report's own items, with the answers and notes of `fields`. */
+export function findingsOf(fields: FindingFields, { checklist }: Amendable): Findings {
+  return {
+    date: fields.date,
+    note: fields.note,
+    checklist: checklist.map((item) => ({
+      ...item,
+      ...answerOf(fields[`answer:${item.id}`] ?? item),
+      note: fields[`note:${item.id}`] ?? item.note ?? '',
+    })),
+  };
+}
+
+export function reportTarget(api: ApiClient, id: string): EditTarget<Report, FindingFields> {
+  const path = `/reports/${id}`;
+  return {
+    read: () => api.get(path, reportSchema),
+    fieldsOf: findingFieldsOf,
+    write: (fields, latest) =>
+      api.send('patch', path, reportSchema, {
+        ...findingsOf(fields, latest),
+        version: latest.version,
+      }),
+  };
+}
