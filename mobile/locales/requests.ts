@@ -36,6 +36,9 @@ export const requests = wording(
     tooLarge: '{{name}} is larger than 10 MB',
     saveDraft: 'Save draft',
     draftSaved: 'Saved as a draft',
+    savedEarlier: 'An earlier version of this request had arrived. Check it and send it again.',
+    unsentChanges: 'Your latest changes or files are still only on this phone.',
+    continueEditing: 'Review and submit',
     steps: { submit: 'Submit', withdraw: 'Withdraw', approve: 'Approve', reject: 'Reject' },
     taken: {
       submit: 'Request submitted',
@@ -81,6 +84,9 @@ export const requests = wording(
     tooLarge: '{{name}} は10 MBを超えています',
     saveDraft: '下書き保存',
     draftSaved: '下書きとして保存しました',
+    savedEarlier: '修正前の申請がすでに届いています。内容を確認して、もう一度送ってください。',
+    unsentChanges: '編集した内容や添付ファイルが、まだこの端末にしかありません。',
+    continueEditing: '内容を確認して申請',
     steps: { submit: '申請する', withdraw: '取り下げ', approve: '承認', reject: '却下' },
     taken: {
       submit: '申請しました',

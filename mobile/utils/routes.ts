@@ -61,7 +61,9 @@ export type StackParams = {
   Case: { type: CaseType; id: string };
   MeterForm: (PlaceParams & Correcting & { meterType?: MeterType }) | undefined;
   Request: { id: string };
-  RequestForm: { id?: string } | undefined;
+  /** Without `id` it is a new one, which may be an expense for a repair. */
+  RequestForm:
+    { id?: string; repairId?: string; amountYen?: number | string; reason?: string } | undefined;
   Posts: PlaceParams;
   Post: { id: string };
   PostForm: PlaceParams | undefined;

@@ -8,11 +8,21 @@ import { PhotoField } from '@/components/photos/PhotoField';
 import { AttachmentRow } from '@/components/requests/AttachmentRow';
 import { useRecord } from '@/hooks/data/records';
 import type { ScreenProps } from '@/hooks/navigation';
-import { useRequestForm } from '@/hooks/requests/request-form';
+import {
+  useNewRequestForm,
+  useRequestEditForm,
+  type RequestForm,
+} from '@/hooks/requests/request-form';
+import { useAttachmentRemoval } from '@/hooks/requests/steps';
 
-function RequestFields({ existing }: { existing?: ApprovalRequest }): ReactNode {
+interface RequestPageProps {
+  request: RequestForm;
+  existing?: ApprovalRequest;
+}
+
+function RequestPage({ request, existing }: RequestPageProps): ReactNode {
   const { t } = useTranslation();
-  const request = useRequestForm(existing);
+  const removeAttachment = useAttachmentRemoval();
   const { control } = request.form;
   const [type, files, photos] = useWatch({ control, name: ['type', 'files', 'photos'] });
   return (
@@ -53,7 +63,12 @@ function RequestFields({ existing }: { existing?: ApprovalRequest }): ReactNode 
       <TextField control={control} name="reason" label={t('requests.reason')} multiline />
       <Field optional label={t('requests.attachments')}>
         {existing?.attachments.map(({ id, fileName, sizeBytes }) => (
-          <AttachmentRow key={id} name={fileName} sizeBytes={sizeBytes} />
+          <AttachmentRow
+            key={id}
+            name={fileName}
+            sizeBytes={sizeBytes}
+            onRemove={() => removeAttachment(existing, id)}
+          />
         ))}
         {files.map(({ id, name, sizeBytes }) => (
           <AttachmentRow
@@ -83,11 +98,22 @@ function RequestFields({ existing }: { existing?: ApprovalRequest }): ReactNode 
   );
 }
 
-export function RequestFormScreen({ route }: ScreenProps<'RequestForm'>): ReactNode {
+type Props = ScreenProps<'RequestForm'>;
+
+function NewRequest({ route }: Pick<Props, 'route'>): ReactNode {
+  return <RequestPage request={useNewRequestForm(route.params ?? {})} />;
+}
+
+function RequestEditor({ existing }: { existing: ApprovalRequest }): ReactNode {
+  return <RequestPage request={useRequestEditForm(existing)} existing={existing} />;
+}
+
+export function RequestFormScreen({ route }: Props): ReactNode {
   const { t } = useTranslation();
   const id = route.params?.id;
   const loaded = useRecord('requests', id);
-  if (id === undefined || loaded.data) return <RequestFields existing={loaded.data} />;
+  if (id === undefined) return <NewRequest route={route} />;
+  if (loaded.data) return <RequestEditor existing={loaded.data} />;
   return (
     <Page title={t('requests.editing')}>
       <Awaiting {...loaded} />

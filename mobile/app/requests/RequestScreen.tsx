@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Awaiting,
+  Banner,
   Card,
   Facts,
   IconButton,
@@ -17,13 +18,16 @@ import { askedFor, RequestBadge } from '@/components/requests/RequestRow';
 import { useRecord } from '@/hooks/data/records';
 import { useFormats } from '@/hooks/formats';
 import { useAppNavigation, type ScreenProps } from '@/hooks/navigation';
-import { useRequestSteps } from '@/hooks/requests/steps';
+import { useAttachmentRemoval, useRequestSteps } from '@/hooks/requests/steps';
 import { dotted } from '@/utils/formats';
 
 function RequestPage({ request }: { request: ApprovalRequest }): ReactNode {
   const { t } = useTranslation();
-  const [format, navigation, steps] = [useFormats(), useAppNavigation(), useRequestSteps(request)];
-  const { id, submittedAt, decidedAt, decisionComment, attachments } = request;
+  const format = useFormats();
+  const navigation = useAppNavigation();
+  const steps = useRequestSteps(request);
+  const removeAttachment = useAttachmentRemoval();
+  const { submittedAt, decidedAt, decisionComment, attachments } = request;
   const isDraft = steps.role === 'drafter';
   return (
     <Page
@@ -39,12 +43,11 @@ function RequestPage({ request }: { request: ApprovalRequest }): ReactNode {
           />
         )
       }
-      footer={
-        steps.role && (
-          <RequestActions steps={steps} onEdit={() => navigation.navigate('RequestForm', { id })} />
-        )
-      }
+      footer={steps.role && <RequestActions steps={steps} />}
     >
+      {isDraft && steps.hasUnsentChanges && (
+        <Banner icon="create" text={t('requests.unsentChanges')} />
+      )}
       <Card>
         <Row>
           <RequestBadge status={request.status} />
@@ -76,7 +79,7 @@ function RequestPage({ request }: { request: ApprovalRequest }): ReactNode {
                   title: fileName,
                 })
               }
-              onRemove={isDraft ? () => steps.removeAttachment(fileId) : undefined}
+              onRemove={isDraft ? () => removeAttachment(request, fileId) : undefined}
             />
           ))}
         </SectionCard>

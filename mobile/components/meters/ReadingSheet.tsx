@@ -5,8 +5,9 @@ import { Button, Facts, Sheet } from '@/components/base';
 import { PhotoStrip } from '@/components/photos/PhotoStrip';
 import { useRecord } from '@/hooks/data/records';
 import { useFormats } from '@/hooks/formats';
+import { readingEditDraftName } from '@/hooks/meters/correction-form';
 import { readingTime } from '@/hooks/meters/format';
-import { useAccount } from '@/hooks/workspace';
+import { useAccount, useWorkspace } from '@/hooks/workspace';
 import type { Shown } from '@/services/cache/overlay';
 import { placeName } from '@/utils/formats';
 import { ValueCorrection } from './ValueCorrection';
@@ -20,7 +21,10 @@ export function ReadingSheet({ reading, onClose }: ReadingSheetProps): ReactNode
   const { t } = useTranslation();
   const format = useFormats();
   const photo = useRecord('photos', reading.photoId ?? undefined).data;
-  const [correcting, setCorrecting] = useState(false);
+  const { drafts } = useWorkspace();
+  const [correcting, setCorrecting] = useState(
+    () => drafts.get(readingEditDraftName(reading.id)) !== undefined,
+  );
   // One that is still unsent is corrected in the outbox.
   const correctable = mayCorrectReading(reading, useAccount().user) && !reading.delivery;
   const type = reading.meterType;

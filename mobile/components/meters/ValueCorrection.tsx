@@ -2,7 +2,7 @@ import type { MeterReading } from '@genba/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Row } from '@/components/base';
-import { TextField } from '@/components/form';
+import { ConflictSheet, TextField } from '@/components/form';
 import { useCorrectionForm } from '@/hooks/meters/correction-form';
 import { meterUnits } from '@/utils/formats';
 
@@ -13,21 +13,26 @@ interface ValueCorrectionProps {
 
 export function ValueCorrection({ reading, onEnd }: ValueCorrectionProps): ReactNode {
   const { t } = useTranslation();
-  const { control, submit, busy } = useCorrectionForm(reading, onEnd);
+  const { form, submit, saving, finish, conflict } = useCorrectionForm(reading, onEnd);
+  function cancel(): void {
+    finish();
+    onEnd();
+  }
   return (
     <>
       <TextField
         bare
         autoFocus
-        control={control}
+        control={form.control}
         name="value"
         label={t('meters.valueIn', { unit: meterUnits[reading.meterType] })}
         inputMode="decimal"
       />
       <Row>
-        <Button grow variant="outline" label={t('common.cancel')} onPress={onEnd} />
-        <Button grow label={t('common.save')} busy={busy} onPress={submit} />
+        <Button grow variant="outline" label={t('common.cancel')} onPress={cancel} />
+        <Button grow label={t('common.save')} busy={saving} onPress={submit} />
       </Row>
+      {conflict && <ConflictSheet {...conflict} />}
     </>
   );
 }

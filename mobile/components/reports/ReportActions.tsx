@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { Banner, Button, Entry, Label, Row, Sheet } from '@/components/base';
 import { Field } from '@/components/form';
 import { useFormats } from '@/hooks/formats';
+import { useResumedDraftName } from '@/hooks/forms/drafts';
 import { useAppNavigation } from '@/hooks/navigation';
-import { useVoidForm } from '@/hooks/reports/void-form';
+import { useVoidForm, voidDraftName } from '@/hooks/reports/void-form';
 import { useAccount } from '@/hooks/workspace';
 
 export function VoidedBanner({ report: { voidedAt } }: { report: Report }): ReactNode {
@@ -34,7 +35,7 @@ function VoidSheet({ report, onClose }: { report: Report; onClose: () => void })
 export function ReportActions({ report }: { report: Report }): ReactNode {
   const { t } = useTranslation();
   const [navigation, { user }] = [useAppNavigation(), useAccount()];
-  const [voiding, setVoiding] = useState(false);
+  const [voiding, setVoiding] = useState(useResumedDraftName() === voidDraftName(report.id));
   if (report.voidedAt || !mayChangeReport(report, user)) return null;
   return (
     <Row>

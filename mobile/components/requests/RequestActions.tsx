@@ -5,13 +5,7 @@ import { FaultLine } from '@/components/form';
 import type { RequestSteps } from '@/hooks/requests/steps';
 
 /** The footer of a request: the steps that are open to this user. */
-export function RequestActions({
-  steps,
-  onEdit,
-}: {
-  steps: RequestSteps;
-  onEdit: () => void;
-}): ReactNode {
+export function RequestActions({ steps }: { steps: RequestSteps }): ReactNode {
   const { t } = useTranslation();
   const { role, take, busy: disabled } = steps;
   if (role === 'applicant') {
@@ -26,10 +20,13 @@ export function RequestActions({
       />
     );
   }
+  if (role === 'drafter' && steps.hasUnsentChanges) {
+    return <Button grow label={t('requests.continueEditing')} onPress={steps.edit} />;
+  }
   if (role === 'drafter') {
     return (
       <>
-        <Button grow variant="outline" label={t('common.edit')} onPress={onEdit} />
+        <Button grow variant="outline" label={t('common.edit')} onPress={steps.edit} />
         <Button
           grow
           disabled={disabled}

@@ -9,7 +9,7 @@ import { SwitchRow } from './SwitchRow';
 export function PushSection(): ReactNode {
   const { t } = useTranslation();
   const { allowed, allow } = usePushPermission();
-  const { save, saving, ...preferences } = usePushPreferences();
+  const { setKind, ...preferences } = usePushPreferences();
   return (
     <SectionCard title={t('settings.pushes')}>
       {!allowed && (
@@ -27,8 +27,7 @@ export function PushSection(): ReactNode {
               {...kindLooks[kind]}
               title={t(`settings.pushKinds.${kind}`)}
               value={wanted[kind]}
-              disabled={saving}
-              onChange={(on) => save({ ...wanted, [kind]: on })}
+              onChange={(on) => setKind(kind, on)}
             />
           ))
         }

@@ -5,6 +5,7 @@ import { useWorkspace } from '@/hooks/workspace';
 import type { ApiClient } from '@/services/api/client';
 import { ApiError } from '@/services/api/errors';
 import { describeFailure, showFailure } from '@/services/feedback';
+import { createSerial } from '@/utils/serial';
 
 export interface OnlineTools {
   api: ApiClient;
@@ -19,6 +20,8 @@ export interface OnlineTools {
 export interface OnlineAction {
   /** Resolves to whether it succeeded. A failure is shown, and a tap while one is running is ignored. */
   run: (work: (tools: OnlineTools) => Promise<unknown>) => Promise<boolean>;
+  /** For controls that are tapped one after another: each change waits for the one before. */
+  runInTurn: OnlineAction['run'];
   busy: boolean;
 }
 
@@ -28,6 +31,7 @@ export function useOnlineAction(): OnlineAction {
   const { t } = useTranslation();
   const [busy, setBusy] = useState(false);
   const running = useRef(false);
+  const [inTurn] = useState(createSerial);
 
   const written: OnlineTools['written'] = (resource, record, options) => {
     void cache.noteWritten(resource, record, options);
@@ -51,5 +55,5 @@ export function useOnlineAction(): OnlineAction {
       refresher.soon();
     }
   };
-  return { run, busy };
+  return { run, runInTurn: (work) => inTurn(() => run(work)), busy };
 }

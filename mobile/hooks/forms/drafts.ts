@@ -1,5 +1,6 @@
+import { StackActions, useRoute } from '@react-navigation/native';
 import { useCallback, useSyncExternalStore } from 'react';
-import { useIsInFront } from '@/hooks/navigation';
+import { useAppNavigation, useIsInFront } from '@/hooks/navigation';
 import { useWorkspace } from '@/hooks/workspace';
 import type { Draft } from '@/services/outbox/drafts';
 
@@ -12,4 +13,17 @@ export function useDrafts(): Record<string, Draft> {
     [state, isInFront],
   );
   return useSyncExternalStore(subscribe, () => state.getState().drafts);
+}
+
+/** The name of the draft that the user tapped to get to this screen. */
+export function useResumedDraftName(): string | undefined {
+  const { draft }: { draft?: string } = useRoute().params ?? {};
+  return draft;
+}
+
+/** Opens the screen of a draft, with that very draft in it. */
+export function useResumeDraft(): (draft: Draft) => void {
+  const navigation = useAppNavigation();
+  return ({ name, route }) =>
+    navigation.dispatch(StackActions.push(route.name, { ...route.params, draft: name }));
 }

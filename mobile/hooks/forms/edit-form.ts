@@ -12,7 +12,7 @@ import type { FieldPath, FieldValues, PathValue } from 'react-hook-form';
 import { useWorkspace } from '@/hooks/workspace';
 import { newId } from '@/services/device/ids';
 import { sameAsTyped } from '@/services/edits/send-edit';
-import type { Draft, DraftContent } from '@/services/outbox/drafts';
+import { editDraft, type Draft, type DraftContent } from '@/services/outbox/drafts';
 import { useFormCore, type DraftedForm, type SavingOptions } from './form-core';
 
 /** How a field is put into words when two of its values are shown side by side. */
@@ -109,8 +109,8 @@ export function useEditForm<
     editBetween(seen.current, layout.toFields(values));
 
   function draftOf(values: Values): DraftContent | null {
-    const { base, changes } = editOf(values);
-    return Object.keys(changes).length > 0 ? { values: { ...changes, id: start.id }, base } : null;
+    const edit = editOf(values);
+    return Object.keys(edit.changes).length > 0 ? editDraft(edit, start.id) : null;
   }
 
   async function save(output: Output, values: Values): Promise<boolean | void> {

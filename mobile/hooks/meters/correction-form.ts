@@ -1,43 +1,40 @@
-import { meterCorrectionInput, meterReadingSchema, type MeterReading } from '@genba/contract';
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm, type Control } from 'react-hook-form';
+import {
+  meterCorrectionInput,
+  type MeterCorrectionInput,
+  type MeterReading,
+} from '@genba/contract';
 import { useTranslation } from 'react-i18next';
-import type { z } from 'zod';
-import { useOnlineAction } from '@/hooks/data/online-action';
+import { useEditForm, type EditForm } from '@/hooks/forms/edit-form';
+import { useOnlineEdit } from '@/hooks/forms/online-edit';
+import { readingFieldsOf, readingTarget, type ReadingFields } from '@/services/edits/reading';
 import { showNotice } from '@/services/feedback';
 import { useAskReplaced } from './replaced';
 
-type Schema = typeof meterCorrectionInput;
-
-export interface CorrectionForm {
-  control: Control<z.input<Schema>, unknown, z.output<Schema>>;
-  submit: () => void;
-  busy: boolean;
-}
+export const readingEditDraftName = (readingId: string): string => `reading-edit/${readingId}`;
 
 /** Mends the value of a reading that has been sent. */
-export function useCorrectionForm(reading: MeterReading, onCorrected: () => void): CorrectionForm {
+export function useCorrectionForm(
+  reading: MeterReading,
+  onEnd: () => void,
+): EditForm<ReadingFields, MeterCorrectionInput> {
   const { t } = useTranslation();
-  const [{ run, busy }, askReplaced] = [useOnlineAction(), useAskReplaced()];
-  const { control, handleSubmit } = useForm({
-    resolver: zodResolver(meterCorrectionInput),
-    defaultValues: { value: String(reading.value) },
-  });
+  const saveOnline = useOnlineEdit('meter-readings');
+  const askReplaced = useAskReplaced();
   const { id, meterType, previousValue } = reading;
-
-  const submit = handleSubmit(async ({ value }) => {
-    const replaced = previousValue !== null && value < previousValue;
-    if (replaced && !(await askReplaced({ value, meterType }, previousValue))) return;
-    await run(async ({ api, written }) => {
-      const path = `/meter-readings/${id}`;
-      written(
-        'meter-readings',
-        await api.send('patch', path, meterReadingSchema, { value, replaced }),
-      );
+  return useEditForm<ReadingFields, MeterCorrectionInput>({
+    draftName: readingEditDraftName(id),
+    schema: meterCorrectionInput,
+    current: readingFieldsOf(reading),
+    wordField: () => ({ label: t('meters.value') }),
+    async save(edit, { value }) {
+      const replaced = previousValue !== null && value < previousValue;
+      if (replaced && !(await askReplaced({ value, meterType }, previousValue))) return false;
+      return saveOnline((api) => readingTarget(api, id, replaced), edit);
+    },
+    onSaved() {
       showNotice(t('meters.corrected'));
-      onCorrected();
-    });
+      onEnd();
+    },
+    onDiscarded: onEnd,
   });
-
-  return { control, busy, submit: () => void submit() };
 }

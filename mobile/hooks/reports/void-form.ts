@@ -1,6 +1,8 @@
 import { reportSchema, reportVoidInput, type Report } from '@genba/contract';
-import { useState } from 'react';
 import { useOnlineAction } from '@/hooks/data/online-action';
+import { useDraftedText } from '@/hooks/forms/drafted-text';
+
+export const voidDraftName = (reportId: string): string => `void/${reportId}`;
 
 export interface VoidForm {
   reason: string;
@@ -12,12 +14,13 @@ export interface VoidForm {
 
 export function useVoidForm({ id, version }: Report, onVoided: () => void): VoidForm {
   const { run, busy } = useOnlineAction();
-  const [reason, setReason] = useState('');
+  const [reason, setReason] = useDraftedText(voidDraftName(id));
   const { data: input, error } = reportVoidInput.safeParse({ version, reason });
   function submit(): void {
     if (!input) return;
     void run(async ({ api, written }) => {
       written('reports', await api.send('post', `/reports/${id}/void`, reportSchema, input));
+      setReason('');
       onVoided();
     });
   }

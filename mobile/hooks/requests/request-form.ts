@@ -1,35 +1,37 @@
 import {
   approvalRequestSchema,
-  limits,
+  editBetween,
   requestInput,
   type ApprovalRequest,
+  type FieldConflict,
+  type FieldEdit,
   type RequestInput,
   type RequestType,
 } from '@genba/contract';
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOnlineAction } from '@/hooks/data/online-action';
+import { useFormats } from '@/hooks/formats';
 import { useDraftedForm, type DraftedForm } from '@/hooks/forms/drafted-form';
-import { useGoBack } from '@/hooks/navigation';
+import { useEditForm, type FieldWording } from '@/hooks/forms/edit-form';
+import { useAppNavigation, useGoBack } from '@/hooks/navigation';
 import { useWorkspace } from '@/hooks/workspace';
-import { noContent } from '@/services/api/client';
+import { hasCode } from '@/services/api/errors';
 import { newId } from '@/services/device/ids';
-import { pickFiles, type PickedFile } from '@/services/device/pick-files';
-import { removeTemporaryFile } from '@/services/device/temporary-files';
+import {
+  requestFieldsOf,
+  requestTarget,
+  withPlainAmount,
+  type RequestFields,
+} from '@/services/edits/request';
+import { sendEdit } from '@/services/edits/send-edit';
 import { showFailure, showNotice } from '@/services/feedback';
-import { keptFileName, type KeptPhoto } from '@/services/outbox/kept-photos';
-import { attach, storeDraft, type ShelvedAttachment } from './sending';
+import { editDraft } from '@/services/outbox/drafts';
+import type { StackParams } from '@/utils/routes';
+import { useFilePicking } from './files';
+import { completeDraft, type Unattached } from './sending';
 
-export interface RequestValues {
-  id: string;
-  type: RequestType;
-  amountYen: string;
-  leaveFrom: string | null;
-  leaveTo: string | null;
-  reason: string;
-  files: (ShelvedAttachment & { sizeBytes: number })[];
-  photos: KeptPhoto[];
-}
+export type RequestValues = RequestFields & Unattached;
 
 export interface RequestForm extends DraftedForm<RequestValues, RequestInput> {
   saveAsDraft: () => void;
@@ -37,52 +39,26 @@ export interface RequestForm extends DraftedForm<RequestValues, RequestInput> {
   removeFile: (id: string) => void;
 }
 
-export function useRequestForm(existing: ApprovalRequest | undefined): RequestForm {
+export const requestDraftName = (requestId: string): string => `request/${requestId}`;
+
+function valuesOf(request: ApprovalRequest): RequestValues {
+  return { ...requestFieldsOf(request), files: [], photos: [] };
+}
+
+function useLeaveSaved(submitting: RefObject<boolean>): () => void {
   const { t } = useTranslation();
-  const [goBack, { run }, workspace] = [useGoBack(), useOnlineAction(), useWorkspace()];
-  const submitting = useRef(true);
+  const goBack = useGoBack();
+  return () => {
+    showNotice(t(submitting.current ? 'requests.taken.submit' : 'requests.draftSaved'));
+    goBack();
+  };
+}
 
-  const save = (input: RequestInput, { files, photos }: RequestValues): Promise<boolean> =>
-    run(async ({ api, written }) => {
-      const shelved = [
-        ...files,
-        ...photos.map((photo, at) => ({ ...photo, name: t('requests.receipt', { n: at + 1 }) })),
-      ];
-      const draft = written('requests', await storeDraft(api, input));
-      // A try that failed halfway may have sent a file that the user has since taken out.
-      for (const { id } of existing ? [] : draft.attachments) {
-        if (!shelved.some((file) => file.id === id))
-          await api.send('delete', `/attachments/${id}`, noContent);
-      }
-      for (const file of shelved) await attach(workspace, draft, file);
-      const path = `/requests/${input.id}`;
-      const saved = submitting.current
-        ? api.send('post', `${path}/submit`, approvalRequestSchema)
-        : api.get(path, approvalRequestSchema);
-      written('requests', await saved);
-      await Promise.allSettled(shelved.map(({ file }) => workspace.files.remove(file)));
-    });
-
-  const state = useDraftedForm<RequestValues, RequestInput>({
-    draftName: `request/${existing?.id ?? ''}`,
-    schema: requestInput,
-    initial: () => ({
-      id: existing?.id ?? newId(),
-      type: existing?.type ?? 'expense',
-      amountYen: String(existing?.amountYen ?? ''),
-      leaveFrom: existing?.leaveFrom ?? null,
-      leaveTo: existing?.leaveTo ?? null,
-      reason: existing?.reason ?? '',
-      files: [],
-      photos: [],
-    }),
-    save,
-    onSaved() {
-      showNotice(t(submitting.current ? 'requests.taken.submit' : 'requests.draftSaved'));
-      goBack();
-    },
-    onDiscarded: goBack,
-  });
+/** What the forms of a new request and of a listed draft both do. */
+function useRequestActions(
+  state: DraftedForm<RequestValues, RequestInput>,
+  setSubmitting: (submit: boolean) => void,
+): RequestForm {
   const { getValues, setValue, subscribe } = state.form;
 
   // Most leave is a single day, so the last day follows the first until it is later.
@@ -99,25 +75,8 @@ export function useRequestForm(existing: ApprovalRequest | undefined): RequestFo
     [subscribe, setValue],
   );
 
-  async function keepFile({ uri, name, sizeBytes }: PickedFile): Promise<void> {
-    if (sizeBytes > limits.attachmentBytes) return showFailure(t('requests.tooLarge', { name }));
-    const id = newId();
-    const file = keptFileName(id);
-    await workspace.files.keep(file, uri).then(
-      () => setValue('files', [...getValues('files'), { id, file, name, sizeBytes }]),
-      () => showFailure({ code: 'storage_full' }),
-    );
-  }
-
-  async function addFiles(): Promise<void> {
-    for (const picked of await pickFiles()) {
-      await keepFile(picked);
-      removeTemporaryFile(picked.uri);
-    }
-  }
-
   function saveAnd(submit: boolean): void {
-    submitting.current = submit;
+    setSubmitting(submit);
     state.submit();
   }
 
@@ -125,11 +84,143 @@ export function useRequestForm(existing: ApprovalRequest | undefined): RequestFo
     ...state,
     submit: () => saveAnd(true),
     saveAsDraft: () => saveAnd(false),
-    addFiles: () => void addFiles().catch(showFailure),
+    addFiles: useFilePicking((file) => setValue('files', [...getValues('files'), file])),
     removeFile: (id) =>
       setValue(
         'files',
         getValues('files').filter((file) => file.id !== id),
       ),
   };
+}
+
+export function useNewRequestForm(params: NonNullable<StackParams['RequestForm']>): RequestForm {
+  const { repairId = null, amountYen = '', reason = '' } = params;
+  const { t } = useTranslation();
+  const workspace = useWorkspace();
+  const navigation = useAppNavigation();
+  const { run } = useOnlineAction();
+  const submitting = useRef(true);
+
+  /** Once the server lists the request, what is still missing from it is an edit of that request. */
+  async function goOnAsEdit(stored: ApprovalRequest, values: RequestValues): Promise<void> {
+    const route = { name: 'RequestForm', params: { id: stored.id } };
+    const edit = editBetween(valuesOf(stored), withPlainAmount(values));
+    await workspace.drafts.put({
+      ...editDraft(edit, newId()),
+      name: requestDraftName(stored.id),
+      route,
+    });
+    state.finish();
+    navigation.replace('RequestForm', route.params);
+  }
+
+  async function save(input: RequestInput, values: RequestValues): Promise<boolean> {
+    let unfinished: ApprovalRequest | undefined;
+    const isSent = await run(async ({ api, written }) => {
+      try {
+        unfinished = written(
+          'requests',
+          await api.send('post', '/requests', approvalRequestSchema, input),
+        );
+      } catch (error) {
+        // A try whose reply was lost had arrived, and the form was changed since.
+        if (!hasCode(error, 'id_reused')) throw error;
+        unfinished = written('requests', await requestTarget(api, input.id).read());
+        return showFailure(t('requests.savedEarlier'));
+      }
+      const options = { submit: submitting.current };
+      written('requests', await completeDraft(workspace, unfinished, values, options));
+      unfinished = undefined;
+    });
+    if (unfinished) await goOnAsEdit(unfinished, values);
+    return isSent && !unfinished;
+  }
+
+  const state: DraftedForm<RequestValues, RequestInput> = useDraftedForm<
+    RequestValues,
+    RequestInput
+  >({
+    draftName: repairId ? `request/for-repair/${repairId}` : 'request/',
+    schema: requestInput,
+    initial: () => ({
+      id: newId(),
+      type: 'expense',
+      amountYen: String(amountYen),
+      leaveFrom: null,
+      leaveTo: null,
+      reason,
+      repairId,
+      files: [],
+      photos: [],
+    }),
+    // The route's amount and reason only start the form off.
+    isAsAsked: () => true,
+    save,
+    onSaved: useLeaveSaved(submitting),
+    onDiscarded: useGoBack(),
+  });
+  return useRequestActions(state, (submit) => (submitting.current = submit));
+}
+
+function useRequestWording(): (field: string) => FieldWording {
+  const { t } = useTranslation();
+  const format = useFormats();
+  const wordings: Record<string, FieldWording> = {
+    type: {
+      label: t('requests.type'),
+      show: (type: RequestType) => t(`terms.requestType.${type}`),
+    },
+    amountYen: { label: t('requests.amount'), show: (yen: string) => format.yen(Number(yen)) },
+    leaveFrom: { label: t('requests.leaveFrom'), show: format.day },
+    leaveTo: { label: t('requests.leaveTo'), show: format.day },
+  };
+  return (field) => wordings[field] ?? { label: t('requests.reason'), isText: true };
+}
+
+export function useRequestEditForm(request: ApprovalRequest): RequestForm {
+  const workspace = useWorkspace();
+  const { run } = useOnlineAction();
+  const submitting = useRef(true);
+
+  async function save(
+    { base, changes: { files, photos, ...changes } }: FieldEdit<RequestValues>,
+    _input: RequestInput,
+    values: RequestValues,
+  ): Promise<boolean | FieldConflict[]> {
+    let found: FieldConflict[] = [];
+    const isSent = await run(async ({ api, written }) => {
+      const { record, conflicts } = await sendEdit(requestTarget(api, request.id), {
+        base,
+        changes,
+      });
+      written('requests', record);
+      found = conflicts;
+      if (conflicts.length > 0) return;
+      const options = { submit: submitting.current };
+      written('requests', await completeDraft(workspace, record, values, options));
+    });
+    return found.length > 0 ? found : isSent;
+  }
+
+  const state = useEditForm<RequestValues, RequestInput>({
+    draftName: requestDraftName(request.id),
+    schema: requestInput,
+    current: valuesOf(request),
+    layout: { toFields: withPlainAmount, toValues: (values) => values },
+    wordField: useRequestWording(),
+    save,
+    onSaved: useLeaveSaved(submitting),
+    onDiscarded: useGoBack(),
+  });
+
+  // What has arrived is shown as one of the request's own attachments.
+  const { getValues, setValue } = state.form;
+  useEffect(() => {
+    const isMissing = ({ id }: { id: string }): boolean =>
+      !request.attachments.some((attachment) => attachment.id === id);
+    setValue('files', getValues('files').filter(isMissing));
+    setValue('photos', getValues('photos').filter(isMissing));
+  }, [request.attachments, getValues, setValue]);
+
+  return useRequestActions(state, (submit) => (submitting.current = submit));
 }

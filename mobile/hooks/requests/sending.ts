@@ -1,11 +1,6 @@
-import {
-  approvalRequestSchema,
-  attachmentSchema,
-  type ApprovalRequest,
-  type RequestInput,
-} from '@genba/contract';
-import type { ApiClient } from '@/services/api/client';
-import { hasCode } from '@/services/api/errors';
+import { approvalRequestSchema, attachmentSchema, type ApprovalRequest } from '@genba/contract';
+import { i18n } from '@/locales';
+import type { KeptPhoto } from '@/services/outbox/kept-photos';
 import type { Workspace } from '@/services/session/workspace';
 import { AppError } from '@/utils/app-error';
 
@@ -16,27 +11,19 @@ export interface ShelvedAttachment {
   name: string;
 }
 
-/** An earlier try may have stored the draft although its answer was lost, so a create can turn into an edit. */
-export async function storeDraft(api: ApiClient, input: RequestInput): Promise<ApprovalRequest> {
-  const path = `/requests/${input.id}`;
-  const stored = await api
-    .send('post', '/requests', approvalRequestSchema, input)
-    .catch((error: unknown) => {
-      if (!hasCode(error, 'id_reused')) throw error;
-      return api.get(path, approvalRequestSchema);
-    });
-  const fields = Object.keys(input) as (keyof RequestInput)[];
-  const isSame = fields.every((field) => stored[field] === input[field]);
-  return isSame ? stored : api.send('put', path, approvalRequestSchema, input);
+/** What a request's form holds that is not on the server yet. */
+export interface Unattached {
+  files: (ShelvedAttachment & { sizeBytes: number })[];
+  photos: KeptPhoto[];
 }
 
-/** Uploads a file, unless an earlier try has. */
-export async function attach(
-  { api, files }: Pick<Workspace, 'api' | 'files'>,
-  request: ApprovalRequest,
+type Reach = Pick<Workspace, 'api' | 'files'>;
+
+async function attach(
+  { api, files }: Reach,
+  requestId: string,
   { id, file, name }: ShelvedAttachment,
 ): Promise<void> {
-  if (request.attachments.some((attachment) => attachment.id === id)) return;
   const part = await files.formPart(file);
   if (!part) throw new AppError('file_missing');
   const form = new FormData();
@@ -44,5 +31,28 @@ export async function attach(
   // React Native percent-encodes a part's own file name.
   form.append('fileName', name);
   form.append('file', part);
-  await api.upload(`/requests/${request.id}/attachments`, attachmentSchema, form);
+  await api.upload(`/requests/${requestId}/attachments`, attachmentSchema, form);
+}
+
+/** Uploads what an earlier try has not, and submits the draft only once all of it has arrived. */
+export async function completeDraft(
+  reach: Reach,
+  draft: ApprovalRequest,
+  { files, photos }: Unattached,
+  { submit }: { submit: boolean },
+): Promise<ApprovalRequest> {
+  const isMissing = ({ id }: { id: string }): boolean =>
+    !draft.attachments.some((attachment) => attachment.id === id);
+  const earlierPhotos = draft.attachments.filter(({ mime }) => mime.startsWith('image/')).length;
+  const receipts = photos.filter(isMissing).map((photo, index) => ({
+    ...photo,
+    name: i18n.t('requests.receipt', { n: earlierPhotos + index + 1 }),
+  }));
+  for (const file of [...files.filter(isMissing), ...receipts]) await attach(reach, draft.id, file);
+  const path = `/requests/${draft.id}`;
+  const saved = await (submit
+    ? reach.api.send('post', `${path}/submit`, approvalRequestSchema)
+    : reach.api.get(path, approvalRequestSchema));
+  await Promise.allSettled([...files, ...photos].map(({ file }) => reach.files.remove(file)));
+  return saved;
 }

@@ -8,10 +8,13 @@ import {
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOnlineAction } from '@/hooks/data/online-action';
-import { useGoBack } from '@/hooks/navigation';
-import { useAccount } from '@/hooks/workspace';
+import { useDraftedText } from '@/hooks/forms/drafted-text';
+import { useDrafts, useResumeDraft } from '@/hooks/forms/drafts';
+import { useAppNavigation, useGoBack } from '@/hooks/navigation';
+import { useAccount, useWorkspace } from '@/hooks/workspace';
 import { noContent } from '@/services/api/client';
 import { confirm, showNotice } from '@/services/feedback';
+import { requestDraftName } from './request-form';
 
 export interface RequestSteps {
   /** What this user can do with it now. */
@@ -21,14 +24,25 @@ export interface RequestSteps {
   commentFault: string | undefined;
   take: (step: RequestStep) => void;
   remove: () => void;
-  removeAttachment: (id: string) => void;
+  /** This phone holds changes or files that the request does not, so it must not be submitted as it is. */
+  hasUnsentChanges: boolean;
+  edit: () => void;
   busy: boolean;
 }
 
 export function useRequestSteps(request: ApprovalRequest): RequestSteps {
   const { t } = useTranslation();
-  const [{ user }, goBack, { run, busy }] = [useAccount(), useGoBack(), useOnlineAction()];
-  const [comment, setComment] = useState('');
+  const { user } = useAccount();
+  const { drafts } = useWorkspace();
+  const navigation = useAppNavigation();
+  const goBack = useGoBack();
+  const resumeDraft = useResumeDraft();
+  const { run, busy } = useOnlineAction();
+  // A new request whose reply was lost still has the draft of its form.
+  const unsent = Object.values(useDrafts()).find(
+    ({ name, values }) => name === requestDraftName(request.id) || values.id === request.id,
+  );
+  const [comment, setComment] = useDraftedText(`decision/${request.id}`);
   const [commentFault, setCommentFault] = useState<string>();
   const path = `/requests/${request.id}`;
 
@@ -44,6 +58,7 @@ export function useRequestSteps(request: ApprovalRequest): RequestSteps {
     if (step === 'withdraw' && !(await confirm({ ...question, destructive: true }))) return;
     await run(async ({ api, written }) => {
       written('requests', await api.send('post', `${path}/${step}`, approvalRequestSchema, data));
+      setComment('');
       showNotice(t(`requests.taken.${step}`));
     });
   }
@@ -54,31 +69,37 @@ export function useRequestSteps(request: ApprovalRequest): RequestSteps {
     await run(async ({ api, written }) => {
       await api.send('delete', path, noContent);
       written('requests', request, { removed: true });
+      if (unsent) await drafts.remove(unsent.name);
       goBack();
     });
   }
-
-  const removeAttachment = (id: string): Promise<boolean> =>
-    run(async ({ api, written }) => {
-      await api.send('delete', `/attachments/${id}`, noContent);
-      written('requests', {
-        ...request,
-        attachments: request.attachments.filter((file) => file.id !== id),
-      });
-    });
 
   const isOwn = request.applicantId === user.id;
   const whilePending = isOwn ? 'applicant' : user.role === 'approver' ? 'decider' : null;
   return {
     role:
       request.status === 'draft' ? 'drafter' : request.status === 'pending' ? whilePending : null,
-    ...{ comment, commentFault, busy },
+    comment,
+    commentFault,
+    busy,
     setComment(typed) {
       setComment(typed);
       setCommentFault(undefined);
     },
     take: (step) => void take(step),
     remove: () => void remove(),
-    removeAttachment: (id) => void removeAttachment(id),
+    hasUnsentChanges: unsent !== undefined,
+    edit: () =>
+      unsent ? resumeDraft(unsent) : navigation.navigate('RequestForm', { id: request.id }),
   };
+}
+
+/** Removals wait for each other, so that two quick taps both count. */
+export function useAttachmentRemoval(): (request: ApprovalRequest, attachmentId: string) => void {
+  const { runInTurn } = useOnlineAction();
+  return (request, attachmentId) =>
+    void runInTurn(async ({ api, written }) => {
+      await api.send('delete', `/attachments/${attachmentId}`, noContent);
+      written('requests', await api.get(`/requests/${request.id}`, approvalRequestSchema));
+    });
 }

@@ -19,6 +19,7 @@ import { hasCode } from '@/services/api/errors';
 import { newId } from '@/services/device/ids';
 import { eventFieldsOf, eventTarget, type EventFields } from '@/services/edits/event';
 import { showFailure, showNotice } from '@/services/feedback';
+import { editDraft } from '@/services/outbox/drafts';
 import { hoursFor, spanOf, wallTimes, type WallTimes } from '@/utils/event-times';
 import { revealEvent } from './focus';
 
@@ -59,8 +60,8 @@ export function useNewEventForm(day: string | undefined): DraftedForm<EventField
   async function goOnAsEdit(event: ScheduleEvent, values: EventFields): Promise<void> {
     const { changes } = editBetween(eventFieldsOf(event, timeZone), values);
     const route = { name: 'EventForm', params: { id: event.id } };
-    const draft = { name: draftNameOf(event.id), values: { ...changes, id: newId() }, base: {} };
-    await workspace.drafts.put({ ...draft, route });
+    const draft = editDraft({ base: {}, changes }, newId());
+    await workspace.drafts.put({ ...draft, name: draftNameOf(event.id), route });
     state.finish();
     showFailure(t('schedule.savedEarlier'));
     navigation.replace('EventForm', route.params);

@@ -10,18 +10,34 @@ import { tray } from '@/services/device/tray';
 import { showFailure } from '@/services/feedback';
 import { PUSH_PREFERENCES_PATH, pushPreferencesSource } from '@/services/push/preferences';
 
-export function usePushPreferences(): Loadable<PushPreferences> & {
-  save: (wanted: PushPreferences) => void;
-  saving: boolean;
-} {
+interface PushSwitches extends Loadable<PushPreferences> {
+  setKind: (kind: keyof PushPreferences, on: boolean) => void;
+}
+
+/** A tap shows at once, and the taps are sent in order. One that fails springs back. */
+export function usePushPreferences(): PushSwitches {
   const { cache } = useWorkspace();
-  const { run, busy } = useOnlineAction();
-  const save = (wanted: PushPreferences): void =>
-    void run(async ({ api }) => {
+  const { runInTurn } = useOnlineAction();
+  const stored = useCached(pushPreferencesSource);
+  const [taps, setTaps] = useState<Partial<PushPreferences>[]>([]);
+
+  async function send(tap: Partial<PushPreferences>): Promise<void> {
+    setTaps((earlier) => [...earlier, tap]);
+    await runInTurn(async ({ api }) => {
+      const wanted = { ...(await api.get(PUSH_PREFERENCES_PATH, pushPreferencesSchema)), ...tap };
       const value = await api.send('put', PUSH_PREFERENCES_PATH, pushPreferencesSchema, wanted);
       await cache.keep([[pushPreferencesSource, { value, tick: cache.freshness.tick() }]]);
     });
-  return { ...useCached(pushPreferencesSource), save, saving: busy };
+    setTaps((all) => all.filter((one) => one !== tap));
+  }
+
+  return {
+    ...stored,
+    data:
+      stored.data &&
+      taps.reduce<PushPreferences>((shown, tap) => ({ ...shown, ...tap }), stored.data),
+    setKind: (kind, on) => void send({ [kind]: on }),
+  };
 }
 
 /** Whether the phone displays pushes, and the way to let it. */

@@ -1,3 +1,4 @@
+import type { FieldEdit } from '@genba/contract';
 import { createStore } from 'zustand/vanilla';
 import type { KeyValueStore } from '@/services/device/key-value-store';
 import { createSerial } from '@/utils/serial';
@@ -21,6 +22,10 @@ export interface Draft {
 }
 
 export type DraftContent = Pick<Draft, 'values' | 'base' | 'corrects'>;
+
+export function editDraft({ base, changes }: FieldEdit<object>, id: string): DraftContent {
+  return { values: { ...changes, id }, base };
+}
 
 export const correctionDraftName = (entryId: string): string => `correction/${entryId}`;
 

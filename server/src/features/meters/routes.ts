@@ -3,9 +3,11 @@ import {
   meterCorrectionInput,
   meterReadingInput,
   meterReadingSchema,
+  seenInput,
 } from '@genba/contract';
 import type { Routes } from '../../http/api';
 import { createRoute, readRoutes } from '../../http/resource-routes';
+import { requireAsSeen } from '../../scope/as-seen';
 import { historyRoute } from '../history/history';
 import { getReading, listReadings } from './queries';
 import { correctReading, recordReading } from './service';
@@ -15,10 +17,15 @@ export const meterRoutes: Routes = (api) => {
   createRoute(api, 'meter-readings', meterReadingInput, recordReading);
   historyRoute(api, 'meter-readings', 'meter', getReading);
 
-  const schema = { tags: ['meter-readings'], params: idParams, body: meterCorrectionInput };
+  const body = meterCorrectionInput.extend(seenInput.shape);
+  const schema = { tags: ['meter-readings'], params: idParams, body };
   api.patch(
     '/meter-readings/:id',
     { schema: { ...schema, response: { 200: meterReadingSchema } } },
-    ({ scope, params, body }) => scope.write((write) => correctReading(write, params.id, body)),
+    ({ scope, params, body: { seen, ...correction } }) =>
+      scope.write(async (write) => {
+        requireAsSeen(await getReading(write, params.id), seen);
+        return correctReading(write, params.id, correction);
+      }),
   );
 };

@@ -5,6 +5,7 @@ import {
   photoInput,
   photoPhaseInput,
   photoSchema,
+  seenInput,
 } from '@genba/contract';
 import type { FastifyRequest } from 'fastify';
 import type { Api, Routes } from '../../http/api';
@@ -12,6 +13,7 @@ import { readRoutes } from '../../http/resource-routes';
 import { sendFile } from '../../http/send-file';
 import { readUpload } from '../../http/uploads';
 import { invalidField } from '../../refusal';
+import { requireAsSeen } from '../../scope/as-seen';
 import type { Scope } from '../../scope/scope';
 import { parseInput } from '../../validation';
 import { markUpPhoto, relabelPhoto, removePhoto } from './changes';
@@ -54,8 +56,19 @@ export const photoRoutes: Routes = (api) => {
 
   api.put(
     '/photos/:id/markup',
-    { schema: { tags, params: idParams, body: markupInput, response: { 200: photoSchema } } },
-    ({ scope, params, body }) => scope.write((write) => markUpPhoto(write, params.id, body)),
+    {
+      schema: {
+        tags,
+        params: idParams,
+        body: markupInput.extend(seenInput.shape),
+        response: { 200: photoSchema },
+      },
+    },
+    ({ scope, params, body: { seen, ...markup } }) =>
+      scope.write(async (write) => {
+        requireAsSeen(await getPhoto(write, params.id), seen);
+        return markUpPhoto(write, params.id, markup);
+      }),
   );
 
   api.put(
