@@ -44,16 +44,16 @@ test('the distance sort runs nearest first, with labels, and a pull measures aga
   await addStreet(company);
   const phone = await newPhone({ permissions: ['geolocation'], geolocation: HERE });
   await openProperties(phone, company);
-  await expect(rows(phone)).toHaveText(BY_NAME);
+  await phone.expectRows(rows(phone), BY_NAME);
   await phone.choose('Code');
-  await expect(rows(phone)).toHaveText([/B1 /, /B2 /, /B3 /, /B10 /]);
+  await phone.expectRows(rows(phone), [/B1 /, /B2 /, /B3 /, /B10 /]);
   await phone.choose('Distance');
-  await expect(rows(phone)).toHaveText([/桜.*240 m/, /若葉館.*1\.0 km/, /青葉荘.*3\.2 km/, /中央/]);
+  await phone.expectRows(rows(phone), [/桜.*240 m/, /若葉館.*1\.0 km/, /青葉荘.*3\.2 km/, /中央/]);
 
   await phone.context.setGeolocation({ ...HERE, latitude: north(3100).lat });
   await dragFinger(phone, { x: 200, y: 300 }, { x: 200, y: 500 });
   await expect(phone.button('青葉荘')).toContainText('100 m');
-  await expect(rows(phone)).toHaveText([/青葉荘/, /若葉館/, /桜/, /中央/]);
+  await phone.expectRows(rows(phone), [/青葉荘/, /若葉館/, /桜/, /中央/]);
 });
 
 test('with location denied, the distance sort shows a banner and name order', async ({
@@ -66,7 +66,7 @@ test('with location denied, the distance sort shows a banner and name order', as
   await phone.choose('Code');
   await phone.choose('Distance');
   await expect(phone.text('Location is not allowed')).toBeVisible();
-  await expect(rows(phone)).toHaveText(BY_NAME);
+  await phone.expectRows(rows(phone), BY_NAME);
 
   await phone.role('checkbox', 'Mine').click();
   await expect(phone.text('No properties assigned')).toBeVisible();
@@ -99,7 +99,7 @@ test('offline, めぞん finds ﾒｿﾞﾝ, and its occupancy and a unit never 
   await phone.openTab('Properties');
   await expect(rows(phone)).toHaveCount(2);
   await phone.role('searchbox').fill('めぞん');
-  await expect(rows(phone)).toHaveText([/ﾒｿﾞﾝ青葉.*10 units · 7 occupied · 3 vacant/]);
+  await phone.expectRows(rows(phone), [/ﾒｿﾞﾝ青葉.*10 units · 7 occupied · 3 vacant/]);
   await phone.tap('ﾒｿﾞﾝ青葉');
   await expect(phone.role('progressbar', 'Occupancy')).toHaveAttribute('aria-valuenow', '70');
   await expect(phone.text('メーターは裏手')).toBeVisible();
@@ -142,7 +142,7 @@ for (const ground of ['MapLibre', 'plain views']) {
     await phone.role('searchbox').fill('若葉館');
     await expect(clusters).toHaveCount(1);
     await clusters.click();
-    await expect(rows(phone)).toHaveText([/若葉館/, /若葉館/]);
+    await phone.expectRows(rows(phone), [/若葉館/, /若葉館/]);
 
     await phone.tap('Clear');
     await phone.tap('Close');

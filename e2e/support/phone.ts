@@ -1,4 +1,4 @@
-import { expect, type BrowserContext, type Page } from '@playwright/test';
+import { expect, type BrowserContext, type Locator, type Page } from '@playwright/test';
 import { PASSWORD } from '../../server/test/support/world';
 
 /** The app on one phone, driven as its user would. Only what is visible is found. */
@@ -55,6 +55,17 @@ export class Phone {
       .filter({ visible: true });
   button = (name: string | RegExp) => this.role('button', name);
   heading = (name: string | RegExp) => this.role('heading', name, true);
+
+  /** The texts of a list's rows from the top down. Recycled rows are in another order in the page. */
+  async expectRows(rows: Locator, texts: RegExp[]) {
+    const fromTop = (elements: Element[]) =>
+      elements
+        .toSorted((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
+        .map((element) => element.textContent);
+    await expect
+      .poll(() => rows.evaluateAll(fromTop))
+      .toEqual(texts.map((text) => expect.stringMatching(text)));
+  }
 
   tap = (name: string | RegExp) => this.button(name).click();
   choose = (name: string | RegExp) => this.role('radio', name, true).click();

@@ -5,6 +5,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { EmptyState, Feedback } from '@/components/base';
@@ -63,21 +64,23 @@ export function Root(): ReactNode {
 
   return (
     <SafeAreaProvider>
-      <DisplayProvider>
-        <StatusBar style="auto" />
-        {ready && hasIcons && <Screens />}
-        {!ready && failedStarts > 0 && (
-          <SafeAreaView>
-            <EmptyState
-              icon="alert-circle"
-              tone="danger"
-              text={t('common.startFailed')}
-              action={{ label: t('common.retry'), onPress: start }}
-            />
-          </SafeAreaView>
-        )}
-        <Feedback />
-      </DisplayProvider>
+      <KeyboardProvider>
+        <DisplayProvider>
+          <StatusBar style="auto" />
+          {ready && hasIcons && <Screens />}
+          {!ready && failedStarts > 0 && (
+            <SafeAreaView>
+              <EmptyState
+                icon="alert-circle"
+                tone="danger"
+                text={t('common.startFailed')}
+                action={{ label: t('common.retry'), onPress: start }}
+              />
+            </SafeAreaView>
+          )}
+          <Feedback />
+        </DisplayProvider>
+      </KeyboardProvider>
     </SafeAreaProvider>
   );
 }

@@ -2,14 +2,17 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import {
   useCallback,
   useEffect,
+  useImperativeHandle,
   useRef,
   type ComponentType,
   type ReactElement,
   type ReactNode,
+  type Ref,
 } from 'react';
 import type { RefreshControlProps } from 'react-native';
 
 export interface LongListProps<Item> {
+  ref?: Ref<FlashListRef<Item>>;
   items: Item[] | undefined;
   /** The same component at every render. */
   Row: ComponentType<{ item: Item }>;
@@ -31,8 +34,9 @@ const FIRST_ROWS = { initialDrawBatchSize: 8 };
 
 /** Draws only the rows in and around the view. */
 export function LongList<Item extends { id: string }>(props: LongListProps<Item>): ReactNode {
-  const { items, Row, header, empty, footer, subject, onEndReached, refreshControl } = props;
+  const { ref, items, Row, header, empty, footer, subject, onEndReached, refreshControl } = props;
   const scroller = useRef<FlashListRef<Item>>(null);
+  useImperativeHandle(ref, () => scroller.current as FlashListRef<Item>);
   useEffect(() => scroller.current?.scrollToOffset({ offset: 0, animated: false }), [subject]);
   const renderItem = useCallback(({ item }: { item: Item }) => <Row item={item} />, [Row]);
   return (

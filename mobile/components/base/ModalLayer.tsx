@@ -1,55 +1,91 @@
-import { useLayoutEffect, useState, type ReactNode } from 'react';
-import { Modal, Platform } from 'react-native';
-import { useIsInFront } from '@/hooks/navigation';
+import { Fragment, useEffect, useId, useLayoutEffect, useState, type ReactNode } from 'react';
+import { Animated, Keyboard, Modal, Platform, StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
 import { useBackCloses } from '@/hooks/back-button';
+import { useIsInFront } from '@/hooks/navigation';
+import { modalStack, removeLayer, showLayer } from './modal-stack';
 
 interface ModalLayerProps {
   label: string;
-  /** Android's back button, or a browser's Back or Escape. */
+  /** Android's back button, VoiceOver's escape gesture, or a browser's Back or Escape. */
   onClose: () => void;
   animation?: 'none' | 'fade';
   children: ReactNode;
 }
 
-// iOS may refuse a modal while the last one is leaving, and React Native does not try again.
-const waitsItsTurn = Platform.OS === 'ios';
-const LEAVING_MS = { none: 100, fade: 500 };
-let lastGoneAt = 0;
+const FADE_MS = 200;
 
 /**
- * A see-through layer over the whole screen, bars included. Open while it is mounted, except that
- * it steps aside while a notification or a link has put another screen in front of its own.
+ * A see-through layer over the whole screen, bars included. Every modal of the app is one. Open while
+ * it is mounted, except that it steps aside while a notification or a link has put another screen in
+ * front of its own. On iOS, a layer opened from another does not see contexts provided inside that one.
  */
 export function ModalLayer(props: ModalLayerProps): ReactNode {
+  const Layer = Platform.OS === 'ios' ? SharedModal : SystemModal;
   return useIsInFront() && <Layer {...props} />;
 }
 
-function Layer(props: ModalLayerProps): ReactNode {
-  const { label, onClose, animation = 'none', children } = props;
+function SystemModal({ label, onClose, animation = 'none', children }: ModalLayerProps): ReactNode {
   useBackCloses(onClose);
-  const [visible, setVisible] = useState(!waitsItsTurn);
-
-  useLayoutEffect(() => {
-    if (!waitsItsTurn) return undefined;
-    const turn = setTimeout(() => setVisible(true), Math.max(0, lastGoneAt - performance.now()));
-    return () => {
-      clearTimeout(turn);
-      lastGoneAt = performance.now() + LEAVING_MS[animation];
-    };
-  }, [animation]);
-
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      visible={visible}
       // A browser's modal takes the focus when its fade ends, even from a dialog opened meanwhile.
-      animationType={Platform.OS === 'web' ? 'none' : animation}
+      // On iOS, one that is still fading in cannot be dismissed.
+      animationType={Platform.OS === 'android' ? animation : 'none'}
       aria-label={label}
       onRequestClose={onClose}
     >
       {children}
     </Modal>
+  );
+}
+
+function SharedModal(props: ModalLayerProps): ReactNode {
+  const id = useId();
+  const content = <LayerContent {...props} id={id} />;
+  useLayoutEffect(() => showLayer({ id, content }));
+  useLayoutEffect(() => {
+    Keyboard.dismiss();
+    return () => removeLayer(id);
+  }, [id]);
+  const presents = useStore(
+    modalStack,
+    ({ layers, isLastLeaving }) => layers[0]?.id === id && !isLastLeaving,
+  );
+  return (
+    presents && (
+      <SystemModal {...props}>
+        {content}
+        <UpperLayers />
+      </SystemModal>
+    )
+  );
+}
+
+function UpperLayers(): ReactNode {
+  const layers = useStore(modalStack, (stack) => stack.layers);
+  return layers.slice(1).map(({ id, content }) => <Fragment key={id}>{content}</Fragment>);
+}
+
+function LayerContent(props: ModalLayerProps & { id: string }): ReactNode {
+  const { id, onClose, animation, children } = props;
+  const isOnTop = useStore(modalStack, ({ layers }) => layers.at(-1)?.id === id);
+  const [opacity] = useState(() => new Animated.Value(animation === 'fade' ? 0 : 1));
+  useEffect(() => {
+    const fade = Animated.timing(opacity, { toValue: 1, duration: FADE_MS, useNativeDriver: true });
+    fade.start();
+    return () => fade.stop();
+  }, [opacity]);
+  return (
+    <Animated.View
+      aria-hidden={!isOnTop}
+      onAccessibilityEscape={onClose}
+      style={[StyleSheet.absoluteFill, { opacity }]}
+    >
+      {children}
+    </Animated.View>
   );
 }

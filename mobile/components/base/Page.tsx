@@ -1,12 +1,8 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { use, type ReactNode } from 'react';
+import { useFocusEffect, useScrollToTop } from '@react-navigation/native';
+import { use, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  KeyboardAvoidingView,
-  useWindowDimensions,
-  View,
-  type ScrollViewProps,
-} from 'react-native';
+import { useWindowDimensions, View, type ScrollView, type ScrollViewProps } from 'react-native';
+import { KeyboardAvoidingView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useGoBack } from '@/hooks/navigation';
 import { useIsCramped } from '@/hooks/text-scale';
@@ -44,14 +40,27 @@ export function useBottomClearance(): number {
   return use(InTab) ? 0 : bottom;
 }
 
-function Scrolling(props: ScrollViewProps): ReactNode {
-  const styles = useStyles();
-  const paddingBottom = space.xxxl + space.lg + useBottomClearance();
-  return <FieldScroller {...props} contentContainerStyle={[styles.cards, { paddingBottom }]} />;
+interface ScrollingProps extends Pick<ScrollViewProps, 'refreshControl' | 'children'> {
+  footerHeight: number;
 }
 
-function Refreshing({ children }: { children: ReactNode }): ReactNode {
-  return <Scrolling refreshControl={useRefreshControl()}>{children}</Scrolling>;
+function Scrolling({ footerHeight, ...props }: ScrollingProps): ReactNode {
+  const styles = useStyles();
+  const scroller = useRef<ScrollView>(null);
+  useScrollToTop(scroller);
+  const paddingBottom = space.xxxl + space.lg + useBottomClearance();
+  return (
+    <FieldScroller
+      {...props}
+      ref={scroller}
+      coveredHeight={footerHeight}
+      contentStyle={[styles.cards, { paddingBottom }]}
+    />
+  );
+}
+
+function Refreshing(props: ScrollingProps): ReactNode {
+  return <Scrolling {...props} refreshControl={useRefreshControl()} />;
 }
 
 /** Keeps the main action above the home bar. A list that has its own uses it directly. */
@@ -96,10 +105,14 @@ export function Page({
   useFocusEffect(hideFailureOnLeaving);
   const inTab = use(InTab);
   const isLong = widthOf(title) > (useIsCramped() ? 12 : 20);
+  const clearance = useBottomClearance();
+  const [footerHeight, setFooterHeight] = useState(0);
   const hasBack = back ?? !inTab;
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      // A list gives up the keyboard's room. Cards scroll under it, and their footer rides on it.
+      enabled={body === 'list'}
       style={[styles.ground, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
     >
       <View role="main" style={styles.column}>
@@ -135,10 +148,18 @@ export function Page({
           </Card>
           <OfflineBanner />
         </View>
-        {body === 'scroll' && <Scrolling>{children}</Scrolling>}
-        {body === 'refresh' && <Refreshing>{children}</Refreshing>}
+        {body === 'scroll' && <Scrolling footerHeight={footerHeight}>{children}</Scrolling>}
+        {body === 'refresh' && <Refreshing footerHeight={footerHeight}>{children}</Refreshing>}
         {body === 'list' && <View style={styles.fill}>{children}</View>}
-        {footer ? <PageFooter>{footer}</PageFooter> : null}
+        {footer ? (
+          <KeyboardStickyView
+            enabled={body !== 'list'}
+            offset={{ opened: clearance }}
+            onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height - clearance)}
+          >
+            <PageFooter>{footer}</PageFooter>
+          </KeyboardStickyView>
+        ) : null}
       </View>
     </KeyboardAvoidingView>
   );

@@ -1,4 +1,6 @@
-import { memo, type ComponentType, type ReactNode } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import type { FlashListRef } from '@shopify/flash-list';
+import { memo, useRef, type ComponentType, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Loadable } from '@/hooks/data/cached';
@@ -56,8 +58,11 @@ function NextPage({ moreError, loadMore }: Partial<PagedList<unknown>>): ReactNo
 export function RecordList<Item extends { id: string }>(props: RecordListProps<Item>): ReactNode {
   const { list, Row, empty, header, subject = list.subject, onRefresh } = props;
   const paddingBottom = space.md + useBottomClearance();
+  const scroller = useRef<FlashListRef<Item>>(null);
+  useScrollToTop(scroller);
   return (
     <LongList
+      ref={scroller}
       items={list.data}
       Row={onCard(Row)}
       subject={subject}

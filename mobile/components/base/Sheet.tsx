@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PAGE_WIDTH, radius, space, themedStyles } from '@/theme';
 import { IconButton } from './Button';
@@ -30,6 +31,8 @@ export function Sheet({ title, onClose, tall, children }: SheetProps): ReactNode
     <ModalLayer animation="fade" label={title} onClose={onClose}>
       <KeyboardAvoidingView
         behavior="padding"
+        // A short sheet's scroller makes room for the keyboard itself.
+        enabled={tall === true}
         style={[styles.scrim, { paddingTop: top + space.xxxl }]}
       >
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
@@ -43,7 +46,7 @@ export function Sheet({ title, onClose, tall, children }: SheetProps): ReactNode
           {tall ? (
             <View style={[styles.content, styles.tall]}>{children}</View>
           ) : (
-            <FieldScroller contentContainerStyle={styles.content}>{children}</FieldScroller>
+            <FieldScroller contentStyle={styles.content}>{children}</FieldScroller>
           )}
         </View>
       </KeyboardAvoidingView>

@@ -1,7 +1,8 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { createContext, memo, useEffect, useState, type ReactNode } from 'react';
+import { createContext, memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, Platform, View } from 'react-native';
+import { Platform, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { tapFeedback } from '@/services/device/haptics';
 import { PAGE_WIDTH, themedStyles } from '@/theme';
 import type { TabParams } from '@/utils/routes';
@@ -22,28 +23,19 @@ const icons: Record<keyof TabParams, [chosen: IconName, other: IconName]> = {
 
 const onIos = Platform.OS === 'ios';
 
-function useKeyboardIsOpen(): boolean {
-  const [isOpen, setOpen] = useState(false);
-  useEffect(() => {
-    const listeners = [
-      Keyboard.addListener(onIos ? 'keyboardWillShow' : 'keyboardDidShow', () => setOpen(true)),
-      Keyboard.addListener(onIos ? 'keyboardWillHide' : 'keyboardDidHide', () => setOpen(false)),
-    ];
-    return () => listeners.forEach((listener) => listener.remove());
-  }, []);
-  return isOpen;
-}
-
 interface TabProps extends Pick<BottomTabBarProps, 'navigation'> {
   name: keyof TabParams;
+  routeKey: string;
   chosen: boolean;
 }
 
-const Tab = memo(function Tab({ name, chosen, navigation }: TabProps): ReactNode {
+const Tab = memo(function Tab({ name, routeKey, chosen, navigation }: TabProps): ReactNode {
   const { t } = useTranslation();
   const color = chosen ? 'primary' : 'textSoft';
   function open(): void {
     tapFeedback();
+    // The chosen tab's lists hear this, and scroll to their top.
+    navigation.emit({ type: 'tabPress', target: routeKey, canPreventDefault: true });
     navigation.navigate(name, undefined, { merge: true });
   }
   return (
@@ -65,13 +57,15 @@ const Tab = memo(function Tab({ name, chosen, navigation }: TabProps): ReactNode
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const styles = useStyles();
-  if (useKeyboardIsOpen()) return null;
+  const isTyping = useKeyboardState((keyboard) => keyboard.isVisible);
+  if (isTyping) return null;
   return (
     <View style={[styles.bar, insets.bottom > 0 && { paddingBottom: insets.bottom }]}>
       <View role="tablist" style={styles.tabs}>
         {state.routes.map(({ key, name }, index) => (
           <Tab
             key={key}
+            routeKey={key}
             name={name as keyof TabParams}
             chosen={index === state.index}
             navigation={navigation}

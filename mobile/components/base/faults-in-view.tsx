@@ -21,7 +21,7 @@ export const RevealFault = createContext<((fault: View) => void) | null>(null);
 /** Scrolls to the topmost of the faults that ask for it together. */
 export function useRevealFault(
   scroller: RefObject<ScrollView | null>,
-  content: RefObject<View>,
+  content: RefObject<View | null>,
 ): (fault: View) => void {
   const [reveal] = useState(() => {
     let topmost = Infinity;
@@ -31,6 +31,7 @@ export function useRevealFault(
       topmost = Infinity;
     }
     return (fault: View) =>
+      content.current &&
       fault.measureLayout(content.current, (_left, top) => {
         topmost = Math.min(topmost, top);
         clearTimeout(timer);
