@@ -83,10 +83,14 @@ const config: ExpoConfig = {
   web: { bundler: 'metro', output: 'single' },
   experiments: process.env.GENBA_WEB_BUILD ? { baseUrl: '/app' } : {},
   plugins: [
+    './plugins/with-own-backup-rule',
+    './plugins/with-sceneless-start',
     './plugins/with-storage-room',
     './plugins/without-remote-push',
     '@rnmapbox/maps',
     'expo-background-task',
+    // Built with Xcode 27, an app without scenes is stopped at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-image-picker', { microphonePermission: false }],
     ['expo-localization', { supportedLocales: Object.keys(permissionTexts) }],
     [
@@ -103,7 +107,7 @@ const config: ExpoConfig = {
       'expo-splash-screen',
       { image: './assets/splash.png', imageWidth: 160, backgroundColor: BRAND_COLOR },
     ],
-    ...(process.env.EXPO_PUBLIC_SENTRY_DSN ? ['@sentry/react-native/expo'] : []),
+    ...(process.env.EXPO_PUBLIC_SENTRY_DSN ? ['@sentry/react-native/expo', './plugins/with-sentry-uploads'] : []),
   ],
 };
 
