@@ -107,7 +107,9 @@ const config: ExpoConfig = {
       'expo-splash-screen',
       { image: './assets/splash.png', imageWidth: 160, backgroundColor: BRAND_COLOR },
     ],
-    ...(process.env.EXPO_PUBLIC_SENTRY_DSN ? ['@sentry/react-native/expo', './plugins/with-sentry-uploads'] : []),
+    ...(process.env.EXPO_PUBLIC_SENTRY_DSN
+      ? ['@sentry/react-native/expo', './plugins/with-sentry-uploads']
+      : []),
   ],
 };
 

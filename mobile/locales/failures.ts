@@ -11,6 +11,7 @@ type PhoneFailure =
   | 'file_missing'
   | 'may_have_arrived'
   | 'camera_denied'
+  | 'selection_unreadable'
   | 'unexpected';
 
 export const failures = wording<Record<ProblemCode | PhoneFailure, string>>(
@@ -23,6 +24,8 @@ export const failures = wording<Record<ProblemCode | PhoneFailure, string>>(
     app_too_old:
       'This app is too old for the server. Update it without uninstalling, and unsent work will be sent.',
     unreadable_answer: 'This app cannot read the server’s answer. Update the app.',
+    selection_unreadable:
+      'One of the chosen files could not be read as a photo. Choose again without it.',
     storage_full: 'Not saved: the phone’s storage is full. Free some space and try again.',
     file_missing: 'The photo is no longer on this phone',
     may_have_arrived:
@@ -74,6 +77,8 @@ export const failures = wording<Record<ProblemCode | PhoneFailure, string>>(
     app_too_old:
       'アプリが古いため通信できません。削除せずに更新してください。未送信の内容は更新後に送信されます。',
     unreadable_answer: 'サーバーの応答を読み取れません。アプリを更新してください。',
+    selection_unreadable:
+      '写真として読み込めないファイルが含まれています。除いて選び直してください。',
     storage_full: '端末の空き容量が足りず、保存できませんでした。空きを作ってやり直してください。',
     file_missing: '写真が端末に見つかりません',
     may_have_arrived:

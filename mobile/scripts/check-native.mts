@@ -78,7 +78,10 @@ function checkIos(): void {
   assert.match(readFileSync(plist, 'utf8'), /CFBundleURLSchemes<\/key>\s*<array>\s*<string>genba</);
   assert.deepEqual(matchesIn('ios/Genba/Genba.entitlements', /<key>(.+?)<\/key>/g), []);
 
-  assert.match(readFileSync(plist, 'utf8'), /UISceneDelegateClassName<\/key>\s*<string>EXExpoAppScene/);
+  assert.match(
+    readFileSync(plist, 'utf8'),
+    /UISceneDelegateClassName<\/key>\s*<string>EXExpoAppScene/,
+  );
   assert.match(readFileSync(plist, 'utf8'), /UIBackgroundModes<\/key>[^]+?<string>processing</);
   const delegate = readFileSync('ios/Genba/AppDelegate.swift', 'utf8');
   assert.match(delegate, /class AppDelegate: ExpoAppDelegate, ExpoReactNativeFactoryProvider/);
@@ -97,7 +100,11 @@ const kept = platforms.filter((platform) => existsSync(platform));
 for (const platform of kept) renameSync(platform, `.expo/${platform}`);
 try {
   // With a DSN and no token, which is the case that Sentry's own build steps fail on.
-  const env = { EXPO_NO_DOTENV: '1', EXPO_PUBLIC_SENTRY_DSN: 'https://key@sentry.invalid/1', SENTRY_AUTH_TOKEN: '' };
+  const env = {
+    EXPO_NO_DOTENV: '1',
+    EXPO_PUBLIC_SENTRY_DSN: 'https://key@sentry.invalid/1',
+    SENTRY_AUTH_TOKEN: '',
+  };
   runExpo(['prebuild', '--no-install'], env);
   await checkAndroid();
   checkIos();

@@ -100,7 +100,9 @@ export async function mergeManifests(
     }
   }
   const permissions = [...merged]
-    .filter(([key, { 'tools:node': node }]) => key.startsWith('uses-permission') && node !== 'remove')
+    .filter(
+      ([key, { 'tools:node': node }]) => key.startsWith('uses-permission') && node !== 'remove',
+    )
     .map(([key]) => key.replace(/^\S+ (android\.permission\.)?/, ''));
   return { conflicts, permissions: permissions.sort() };
 }

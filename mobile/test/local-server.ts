@@ -3,6 +3,18 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { text } from 'node:stream/consumers';
 
+export const account = {
+  user: {
+    id: 'sato',
+    companyId: 'aoba',
+    loginId: 'sato',
+    displayName: '佐藤',
+    role: 'staff',
+    isActive: true,
+  },
+  company: { id: 'aoba', code: 'aoba', name: 'あおば管理', timeZone: 'Asia/Tokyo' },
+};
+
 /** An HTTP server on loopback that notes each call, and answers with what `answer` returns. */
 export async function startLocalServer(answer = (_call) => ({})) {
   const calls = [];

@@ -9,6 +9,8 @@ import { DeviceEventEmitter, NativeModules, Platform } from 'react-native';
 jest.mock('axios', () => jest.requireActual('../../node_modules/axios/dist/browser/axios.cjs'));
 
 const BOUNDARY = 'part-boundary';
+/** NSURLSession has a limit of its own, and OkHttp, as React Native sets it up, has none. */
+const DEFAULT_TIMEOUT_MS = { ios: 60_000, android: 0 };
 const underWay = new Map();
 let lastId = 0;
 
@@ -25,15 +27,19 @@ async function multipartOf(parts) {
   return Buffer.concat([...pieces, `--${BOUNDARY}--\r\n`].map((piece) => Buffer.from(piece)));
 }
 
-async function exchange(id, { method, url, headers, data, responseType }) {
+async function exchange(id, { method, url, headers, data, responseType, timeout }) {
   const body = data.formData ? await multipartOf(data.formData) : data.string;
   const call = request(url, { method, agent: false });
   underWay.set(id, call);
   for (const [name, value] of pairsOf(headers)) call.setHeader(name, value);
   if (body) call.setHeader('content-length', Buffer.byteLength(body));
   if (data.formData) call.setHeader('content-type', `multipart/form-data; boundary=${BOUNDARY}`);
-  const [answer] = await once(call.on('error', () => {}).end(body), 'response');
+  // A phone counts what it has handed to the socket, whose buffer takes a whole photo at once.
   if (data.formData) tell('didSendNetworkData', id, body.length, body.length);
+  const limitMs = timeout || DEFAULT_TIMEOUT_MS[Platform.OS];
+  const timer = limitMs && setTimeout(() => call.destroy(new Error('Timed out')), limitMs);
+  const answered = once(call.on('error', () => {}).end(body), 'response');
+  const [answer] = await answered.finally(() => clearTimeout(timer));
   const bytes = await buffer(answer);
   tell('didReceiveNetworkResponse', id, answer.statusCode, answer.headers, url);
   tell('didReceiveNetworkData', id, bytes.toString(responseType === 'base64' ? 'base64' : 'utf8'));
@@ -53,8 +59,8 @@ const senders = {
     started(++lastId);
     send(lastId, call);
   },
-  android: (method, url, id, headers, data, responseType) =>
-    send(id, { method, url, headers, data, responseType }),
+  android: (method, url, id, headers, data, responseType, _incremental, timeout) =>
+    send(id, { method, url, headers, data, responseType, timeout }),
 };
 
 Object.assign(NativeModules.Networking, {

@@ -74,7 +74,7 @@ export function createFormats(language: Language, timeZone: string, today: strin
     number: (value) => numbers.format(value),
     unit: (number) => unitName(number, language),
     meter: (value, type) =>
-      value === null ? '–' : `${numbers.format(value)}\u00a0${meterUnits[type]}`,
+      value === null ? '–' : `${numbers.format(value)}\u00a0${meterUnits[type] ?? ''}`,
     yen: (amount) => `¥${numbers.format(amount)}`,
   };
 }

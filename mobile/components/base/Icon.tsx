@@ -22,9 +22,11 @@ const glyphStyle = styleMaker((fontSize: number, color: string) => ({
 
 /** Decoration: what it means is always in a label too. `Root` loads the font. */
 export function Icon({ name, size = 20, color = 'primary' }: IconProps): ReactNode {
+  // An icon is often looked up by a kind, and a newer server may send one that has none.
+  const glyph = glyphs[name] ?? glyphs['ellipse-outline'];
   return (
     <Text aria-hidden allowFontScaling={false} style={glyphStyle(size, usePalette()[color])}>
-      {String.fromCodePoint(glyphs[name])}
+      {String.fromCodePoint(glyph)}
     </Text>
   );
 }

@@ -8,14 +8,14 @@ import { openNotification } from '@/hooks/inbox/open-notification';
 import { useIsCramped } from '@/hooks/text-scale';
 import { useWorkspace } from '@/hooks/workspace';
 import { radius, space, themedStyles } from '@/theme';
-import { kindLooks, urgentLook } from './kind-looks';
+import { lookOf } from './kind-looks';
 
 export const InboxRow = memo(function InboxRow({ item }: { item: InboxItem }): ReactNode {
   const { t } = useTranslation();
   const [workspace, format, styles] = [useWorkspace(), useFormats(), useStyles()];
   const isCramped = useIsCramped();
   const { notice, read } = item;
-  const { icon, tone } = notice.reason === 'urgent_repair' ? urgentLook : kindLooks[item.kind];
+  const { icon, tone } = lookOf(item);
   const text = noticeText(notice, useLanguage());
   // Who did what is one line, and what it concerns another.
   const [, deed = text, subject] = /^(.+?): (.+)$/s.exec(text) ?? [];

@@ -1,4 +1,4 @@
-import type { NotificationKind } from '@genba/contract';
+import type { InboxItem, NotificationKind } from '@genba/contract';
 import type { IconName } from '@/components/base';
 import type { Tone } from '@/theme';
 
@@ -7,10 +7,16 @@ interface Look {
   tone: Tone;
 }
 
-export const urgentLook: Look = { icon: 'warning', tone: 'danger' };
+const urgentLook: Look = { icon: 'warning', tone: 'danger' };
+/** For a kind that a newer server has added. */
+const plainLook: Look = { icon: 'notifications', tone: 'neutral' };
 
 export const kindLooks: Record<NotificationKind, Look> = {
   mention: { icon: 'at', tone: 'secondary' },
   assignment_update: { icon: 'clipboard', tone: 'primary' },
   approval: { icon: 'receipt', tone: 'success' },
 };
+
+export function lookOf({ kind, notice }: InboxItem): Look {
+  return notice.reason === 'urgent_repair' ? urgentLook : (kindLooks[kind] ?? plainLook);
+}

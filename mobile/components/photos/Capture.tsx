@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, Button } from '@/components/base';
 import type { PhotoCapture, RefusedFile } from '@/hooks/photos/capture';
-import { cameraClosed } from '@/services/device/image-picker';
+import { canTakeSeries } from '@/services/device/image-picker';
 import { openPermissionSettings } from '@/services/device/other-apps';
 import { describeFailure } from '@/services/feedback';
 import { AppError } from '@/utils/app-error';
@@ -74,7 +74,7 @@ export function CaptureNotes({ capture, count, limit }: CaptureProps): ReactNode
           />
         </>
       )}
-      {cameraClosed && !cameraDenied && count > 0 && limit - count - preparing > 1 && (
+      {canTakeSeries && !cameraDenied && count > 0 && limit - count - preparing > 1 && (
         <Button
           variant="plain"
           icon="copy-outline"

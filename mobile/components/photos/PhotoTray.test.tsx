@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { notifyManager, QueryClient, QueryClientProvider } from '@tanstack/react-query';
@@ -189,11 +190,16 @@ test('a denied camera is explained with a way to Settings, and the library still
 });
 
 test('after a kill behind the camera the form reopens, with the photo in the tray that asked', async () => {
-  Picker.launchCameraAsync.mockReturnValue(new Promise(() => {}));
+  let storedAtKill;
+  Picker.launchCameraAsync.mockImplementation(async () => {
+    storedAtKill = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+    return { canceled: true, assets: null };
+  });
   await tapLast('Take photo');
-  await waitFor(() => expect(Picker.launchCameraAsync).toHaveBeenCalled());
+  await waitFor(() => expect(storedAtKill).toBeDefined());
   await screen.unmount();
   queries.clear();
+  await AsyncStorage.multiSet(storedAtKill);
 
   Picker.getPendingResultAsync.mockResolvedValueOnce(picked('jpeg 800x600'));
   await startApp();

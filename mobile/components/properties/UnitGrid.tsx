@@ -21,7 +21,7 @@ const TILE_ROOM = 95;
 const UnitTile = memo(function UnitTile({ unit }: { unit: Unit }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const tone = unitStatusTones[unit.status];
+  const tone = unitStatusTones[unit.status] ?? 'neutral';
   return (
     <Touchable
       onPress={() => navigation.push('Unit', { propertyId: unit.propertyId, id: unit.id })}

@@ -35,7 +35,7 @@ function ItemResult({ report, item, repairs }: ItemResultProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { id: reportId, propertyId, voidedAt } = report;
-  const tone = resultTones[item.result];
+  const tone = resultTones[item.result] ?? 'neutral';
   const needsRepair =
     item.result === 'problem' && !voidedAt && repairs.every(({ status }) => status === 'cancelled');
   return (

@@ -110,13 +110,15 @@ export function usePhotoCapture(options: CaptureOptions): PhotoCapture {
   async function capture(source: PhotoSource | 'series'): Promise<void> {
     setTrouble(NO_TROUBLE);
     let room = Math.max(1, options.room - preparing);
+    // Of the whole series, whose earlier shots may not be stored yet when the app is killed.
+    const openedAt = Date.now();
     for (;;) {
       const pick = pickImages.bind(null, source === 'library' ? source : 'camera', room);
-      const images = await whilePicking(owner, destination, pick);
+      const images = await whilePicking(owner, { ...destination, openedAt }, pick);
       receive(images.map((image) => ({ image, phase: options.phase })));
       room -= images.length;
       if (source !== 'series' || images.length === 0 || room <= 0) return;
-      await cameraClosed?.();
+      await cameraClosed();
       if (!latest.current.onScreen) return;
     }
   }

@@ -1,4 +1,4 @@
-import { problemSchema, type Problem } from '@genba/contract';
+import { problemSchema, type Problem, type ProblemCode } from '@genba/contract';
 import { isAxiosError } from 'axios';
 
 export type FailureKind =
@@ -15,6 +15,12 @@ export type FailureKind =
   | 'version'
   /** The session is dead, or the account disabled. */
   | 'session';
+
+const sessionCodes: string[] = [
+  'invalid_credentials',
+  'session_ended',
+  'account_disabled',
+] satisfies ProblemCode[];
 
 export class ApiError extends Error {
   constructor(
@@ -52,10 +58,10 @@ export function toApiError(error: unknown): ApiError {
 
   const { status } = response;
   const problem = problemSchema.safeParse(response.data).data;
-  const isPage = String(response.headers['content-type']).includes('html');
-  if ((status === 401 || status === 403) && !isPage) {
-    const code = problem?.code ?? (status === 403 ? 'account_disabled' : 'session_ended');
-    return new ApiError('session', code, problem);
+  if (status === 401 || status === 403) {
+    // A proxy's or a filter's refusal says nothing about the session.
+    const isGenbas = problem && sessionCodes.includes(problem.code);
+    return isGenbas ? new ApiError('session', problem.code, problem) : new ApiError('stranger');
   }
   if (status === 408 || status === 429 || status >= 500) {
     return new ApiError('busy', problem?.code ?? 'unavailable', problem);

@@ -1,4 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
+import { isSecondTap } from './second-tap';
 
 /** A temporary copy of a file that the user chose. */
 export interface PickedFile {
@@ -9,6 +10,11 @@ export interface PickedFile {
 
 export async function pickFiles(): Promise<PickedFile[]> {
   const type = ['application/pdf', 'image/jpeg', 'image/png'];
-  const { assets } = await getDocumentAsync({ type, multiple: true, base64: false });
-  return (assets ?? []).map(({ uri, name, size = 0 }) => ({ uri, name, sizeBytes: size }));
+  try {
+    const { assets } = await getDocumentAsync({ type, multiple: true, base64: false });
+    return (assets ?? []).map(({ uri, name, size = 0 }) => ({ uri, name, sizeBytes: size }));
+  } catch (error) {
+    if (isSecondTap(error)) return [];
+    throw error;
+  }
 }

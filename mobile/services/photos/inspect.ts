@@ -1,5 +1,5 @@
 import { instantAt, notAfter } from '@genba/contract';
-import type { CaptureTags } from '@/services/device/image-picker';
+import type { CaptureTags } from '@/services/device/capture-tags';
 
 const MARKER = 0xff;
 const START_OF_SCAN = 0xda;

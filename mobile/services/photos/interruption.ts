@@ -1,7 +1,11 @@
 import { HOUR_MS, photoPhases, type PhotoPhase } from '@genba/contract';
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
-import { takePendingImages, type PickedImage } from '@/services/device/image-picker';
+import {
+  reloadIfPickerIsStuck,
+  takePendingImages,
+  type PickedImage,
+} from '@/services/device/image-picker';
 import { workStorage } from '@/services/device/storage';
 import type { KeptPhoto } from '@/services/outbox/kept-photos';
 
@@ -21,10 +25,10 @@ const noteKey = (owner: string): string => `picker/${owner}`;
 /** Notes the destination for as long as a picker is open, since the system may kill the app behind it. */
 export async function whilePicking<Result>(
   owner: string,
-  destination: Destination,
+  opening: Destination & { openedAt: number },
   pick: () => Promise<Result>,
 ): Promise<Result> {
-  const note = JSON.stringify({ format: 1, openedAt: Date.now(), ...destination });
+  const note = JSON.stringify({ format: 1, ...opening });
   await workStorage.setMany([[noteKey(owner), note]]).catch(() => {});
   try {
     return await pick();
@@ -39,10 +43,13 @@ export async function takeInterruption(
 ): Promise<{ destination: Destination; images: PickedImage[] } | null> {
   const [json] = await workStorage.getMany([noteKey(owner)]);
   if (!json) return null;
-  await workStorage.removeMany([noteKey(owner)]);
   const { data: note } = noteSchema.safeParse(JSON.parse(json));
-  const images = await takePendingImages().catch(() => []);
-  if (!note || (images.length === 0 && Date.now() - note.openedAt > HOUR_MS)) return null;
+  // The note then stays for the start that follows.
+  if (note && (await reloadIfPickerIsStuck(note.openedAt))) return null;
+  await workStorage.removeMany([noteKey(owner)]);
+  if (!note) return null;
+  const images = await takePendingImages(note.openedAt);
+  if (images.length === 0 && Date.now() - note.openedAt > HOUR_MS) return null;
   return { destination: note, images };
 }
 

@@ -1,16 +1,18 @@
-import { inboxItemSchema, noticeSchema } from '@genba/contract';
+import { inboxItemSchema, noticeSchema, tolerant } from '@genba/contract';
 import type { z } from 'zod';
 
 /** It is read back from the system's tray, where an older version of the app may have put it. */
-export const pushSchema = inboxItemSchema
-  .pick({
-    id: true,
-    userId: true,
-    targetType: true,
-    targetId: true,
-    text: true,
-  })
-  .extend({ about: noticeSchema.shape.about });
+export const pushSchema = tolerant(
+  inboxItemSchema
+    .pick({
+      id: true,
+      userId: true,
+      targetType: true,
+      targetId: true,
+      text: true,
+    })
+    .extend({ about: noticeSchema.shape.about }),
+);
 export type Push = z.infer<typeof pushSchema>;
 
 /** `unshown` means that the system would not display it. */

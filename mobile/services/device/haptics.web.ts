@@ -1,5 +1,0 @@
-export function tapFeedback(): void {}
-
-export function savedFeedback(): void {
-  navigator.vibrate?.(30);
-}
