@@ -1,7 +1,8 @@
-import { readdir, rm } from 'node:fs/promises';
+import { cp, readdir, rm } from 'node:fs/promises';
 import { basename } from 'node:path';
 import { build } from 'esbuild';
 import manifest from './package.json';
+import { fontFiles, pathInPackages } from './src/features/documents/pdf/font-files';
 
 const workers = (await readdir('src', { recursive: true }))
   .filter((path) => path.endsWith('.worker.ts'))
@@ -19,3 +20,10 @@ await build({
   sourcemap: true,
   external: Object.keys(manifest.dependencies),
 });
+
+// The fonts' packages hold nine weights each, over 200 MB. An installation gets only what it draws with.
+const fonts = Object.values(fontFiles);
+const licences = fonts.map((file) => file.replace(/\/.*/, '/LICENSE_FONT'));
+for (const file of new Set([...fonts, ...licences])) {
+  await cp(pathInPackages(file), `dist/fonts/${file}`);
+}

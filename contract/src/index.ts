@@ -13,6 +13,7 @@ export * from './merge';
 export * from './meters';
 export * from './names';
 export * from './notifications';
+export * from './owners';
 export * from './photos';
 export * from './posts';
 export * from './problems';

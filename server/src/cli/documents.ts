@@ -1,18 +1,32 @@
 import { createWriteStream } from 'node:fs';
 import { writeFile } from 'node:fs/promises';
 import { pipeline } from 'node:stream/promises';
-import { languages, monthPdfOptions, pdfOptions, photoZipOptions } from '@genba/contract';
-import type { Command } from 'commander';
+import {
+  languages,
+  monthPdfOptions,
+  ownerPdfOptions,
+  pdfOptions,
+  periodOf,
+  photoZipOptions,
+} from '@genba/contract';
+import { Option, type Command } from 'commander';
 import { photoZip } from '../back-office/exports/photo-zip';
+import { completionPdf } from '../features/documents/completion-report';
 import { findId } from '../features/documents/look-ups';
-import { monthPdf, reportPdf } from '../features/documents/owner-report';
-import type { Pdf } from '../features/documents/sheet';
+import { monthPdf, ownerPdf } from '../features/documents/owner-report';
+import type { Pdf } from '../features/documents/pdf/frame';
+import { reportPdf } from '../features/documents/single-report';
 import { workRequestPdf } from '../features/documents/work-request';
 import type { Reader } from '../scope/scope';
 import { parseInput } from '../validation';
 import { companyCommand, print, withOffice, type CompanyOption } from './context';
 
-type Options = CompanyOption & { out?: string; accessNotes?: boolean; phone?: boolean };
+type Options = CompanyOption & {
+  out?: string;
+  accessNotes?: boolean;
+  phone?: boolean;
+  completion?: boolean;
+};
 
 function pdfCommand(
   parent: Command,
@@ -33,7 +47,7 @@ function pdfCommand(
 }
 
 export function addDocumentCommands(program: Command): void {
-  const pdf = program.command('pdf').description('write a report or a work request as a PDF');
+  const pdf = program.command('pdf').description('write a document for an owner or a contractor');
 
   pdfCommand(pdf, 'report <id>', 'one report, for the owner', async (office, name, options) => {
     const { language } = parseInput(pdfOptions, options);
@@ -52,15 +66,36 @@ export function addDocumentCommands(program: Command): void {
 
   pdfCommand(
     pdf,
+    'owner <owner>',
+    "an owner's report over all their buildings, by their code or name",
+    (office, owner, options) => {
+      const wanted = parseInput(ownerPdfOptions, { ...options, owner });
+      return ownerPdf(office, { ...wanted, period: periodOf(wanted) });
+    },
+  )
+    .option('--month <YYYY-MM>', 'the month')
+    .option('--from <date>', 'the first day of another period')
+    .option('--to <date>', 'its last day');
+
+  pdfCommand(
+    pdf,
     'repair <number>',
     'a work request, for the contractor',
     async (office, name, options) => {
       const { language } = parseInput(pdfOptions, options);
-      return workRequestPdf(office, await findId(office, 'repair', name), { ...options, language });
+      const id = await findId(office, 'repair', name);
+      if (options.completion) return completionPdf(office, id, language);
+      return workRequestPdf(office, id, { ...options, language });
     },
   )
     .option('--access-notes', "include the property's access notes")
-    .option('--phone', "include the reporter's name and phone number");
+    .option('--phone', "include the reporter's name and phone number")
+    .addOption(
+      new Option('--completion', "the owner's completion report instead").conflicts([
+        'accessNotes',
+        'phone',
+      ]),
+    );
 
   companyCommand(program, 'photos', 'write photos as a zip')
     .option('--property <code>', 'only this property')

@@ -125,7 +125,7 @@ async function reportPdfs(reader: Reader, since: string): Promise<OutFile[]> {
     stamp: [row.version, row.photoCount, markup, followUps].join(' '),
     since: row.createdAt,
     async content() {
-      const { reportPdf } = await import('../../features/documents/owner-report');
+      const { reportPdf } = await import('../../features/documents/single-report');
       return (await reportPdf(reader, row.id)).bytes;
     },
   }));

@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import type { Language, Report } from '@genba/contract';
+import type { Language, Repair, Report } from '@genba/contract';
 import { wordings } from './wording';
 
 const UNSAFE = /[\\/:*?"<>|.\s\p{Cc}\p{Cf}]+/gu;
@@ -25,4 +25,9 @@ export function propertyFolder(record: Pick<Report, 'propertyCode' | 'propertyNa
 export function reportFileName(report: Report, language: Language): string {
   const title = wordings[language].reportTitles[report.kind];
   return `${safeFileName(report.propertyName, report.date, title, tagOf(report.id))}.pdf`;
+}
+
+export function completionFileName(repair: Repair, language: Language): string {
+  const title = wordings[language].completionTitle;
+  return `${safeFileName(repair.propertyName, title, repair.number, tagOf(repair.id))}.pdf`;
 }

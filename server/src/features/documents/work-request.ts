@@ -6,15 +6,25 @@ import {
   type WorkRequestOptions,
 } from '@genba/contract';
 import type { Reader } from '../../scope/scope';
-import { storedPhotosOf } from '../photos/queries';
 import { getProperty } from '../properties/queries';
 import { getRepair } from '../repairs/queries';
+import { placeOf } from './cells';
 import { safeFileName } from './file-names';
-import { fullGrid, gridWithin, writePhotos, type Figure } from './photo-grid';
-import { printImages } from './print-images';
-import { colors, HEADING_HEIGHT, page, writePdf, type Pdf, type Sheet } from './sheet';
-import { writeFacts, type Fact } from './tables';
-import { placeOf, wordings } from './wording';
+import { writePdf, type Pdf } from './pdf/frame';
+import {
+  fullGrid,
+  gridWithin,
+  numbered,
+  writeAwaited,
+  writePhotos,
+  type Figure,
+} from './pdf/photo-grid';
+import { printImages } from './pdf/print-images';
+import type { Sheet } from './pdf/sheet';
+import { colors, HEADING_HEIGHT, page } from './pdf/style';
+import { writeFacts, type Fact } from './pdf/tables';
+import { photosForPrint } from './printed-photos';
+import { wordings } from './wording';
 
 const MOST_PHOTOS = 12;
 const DESCRIPTION_SIZES = [7, 8, 9, 10, 11];
@@ -26,14 +36,10 @@ function factsOf(
   property: Property,
   shown: Partial<WorkRequestOptions>,
 ): Fact[][] {
-  const { contractor, visitDate, mayEnter, reporterPhone, reporterName } = repair;
+  const { visitDate, mayEnter, reporterPhone, reporterName } = repair;
   const alarm = repair.urgency === 'urgent' && { bold: true, color: colors.bad };
   const phone = reporterPhone && [reporterPhone, reporterName].filter(Boolean).join('　');
   return [
-    [
-      [words.contractor, contractor && { text: words.addressee(contractor), bold: true }],
-      [words.number, { text: `#${repair.number}`, bold: true }],
-    ],
     [
       [words.property, { text: property.name, bold: true }],
       [words.place, { text: placeOf(words, repair), bold: true }],
@@ -74,9 +80,10 @@ function writeFittingPhotos(sheet: Sheet, figures: Figure[]): Promise<void> {
   const within = (count: number) => gridWithin(count, sheet.roomLeft - HEADING_HEIGHT);
   let count = Math.min(figures.length, MOST_PHOTOS);
   if (within(1)) while (!within(count)) count--;
-  const title = count < figures.length ? words.firstPhotos(count, figures.length) : words.photos;
+  const heading = count < figures.length ? words.firstPhotos(count, figures.length) : words.photos;
   const grid = within(count) ?? fullGrid(3);
-  return writePhotos(sheet, title, figures.slice(0, count), printImages(reader, count), grid);
+  const images = printImages(reader, count);
+  return writePhotos(sheet, numbered(sheet, figures.slice(0, count)), { heading, images, grid });
 }
 
 /**
@@ -89,10 +96,8 @@ export async function workRequestPdf(
   { language = reader.company.language, ...shown }: Partial<WorkRequestOptions> = {},
 ): Promise<Pdf> {
   const repair = await getRepair(reader, repairId);
-  const [property, photos] = await Promise.all([
-    getProperty(reader, repair.propertyId),
-    storedPhotosOf(reader, 'repair', repair.id),
-  ]);
+  const property = await getProperty(reader, repair.propertyId);
+  const { photos, awaitedCount } = await photosForPrint(reader, 'repair', repair);
   const words = wordings[language];
   const faultFirst = sortedBy(photos, ({ phase }) => Number(phase === 'after'));
   const figures = faultFirst.map((photo) => ({
@@ -102,11 +107,16 @@ export async function workRequestPdf(
   const cover = {
     language,
     title: words.workRequest,
+    subtitle: words.repairNumber(repair.number),
+    addressee: repair.contractor && words.toContractor(repair.contractor),
     subject: `#${repair.number}　${property.name}`,
     fileName: `${safeFileName(property.name, words.workRequest, repair.number)}.pdf`,
   };
   return writePdf(reader, cover, async (sheet) => {
+    await sheet.paragraph(words.requestLead);
+    sheet.y += 8;
     await writeFacts(sheet, factsOf(sheet, repair, property, shown));
+    await writeAwaited(sheet, awaitedCount);
     await writeDescription(sheet, repair.description, figures.length > 0 ? ONE_PHOTO_ROW : 0);
     if (figures.length > 0) await writeFittingPhotos(sheet, figures);
   });

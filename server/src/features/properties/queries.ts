@@ -13,6 +13,7 @@ import type { CompanyTables } from '../../db/tables';
 import { fromJson } from '../../db/tables/columns';
 import { found } from '../../refusal';
 import type { Reader, Write } from '../../scope/scope';
+import { keepOccupancy } from './occupancy';
 
 export function toProperty(row: Selectable<CompanyTables['properties']>): Property {
   return {
@@ -60,9 +61,9 @@ export async function getProperty({ db }: Reader, id: string): Promise<Property>
 }
 
 /** Call after any change to these properties' units. */
-export async function recountUnits({ db }: Write, propertyIds: readonly string[]): Promise<void> {
+export async function recountUnits(write: Write, propertyIds: readonly string[]): Promise<void> {
   for (const ids of inBatches(propertyIds)) {
-    await db
+    const counts = await write.db
       .updateTable('properties')
       .set((eb) => {
         const units = eb
@@ -77,6 +78,8 @@ export async function recountUnits({ db }: Write, propertyIds: readonly string[]
         };
       })
       .where('id', 'in', ids)
+      .returning(['id', 'unitCount', 'occupiedCount'])
       .execute();
+    await keepOccupancy(write, counts);
   }
 }

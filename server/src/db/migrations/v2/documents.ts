@@ -7,12 +7,6 @@ export const documentChanges: string[] = [
 
   companyTable('letterheads', `"phone" text, "address" text, "logo" text`),
 
-  companyTable(
-    'formerOwners',
-    `"lastMonth" text not null, "owner" text, "ownerCode" text, ${ofProperty}`,
-    ['id', 'lastMonth'],
-  ),
-
   companyTable('formerTenants', `"tenantLabel" text not null, ${ofProperty}`, [
     'id',
     'tenantLabel',

@@ -1,11 +1,17 @@
 import { hasCaptureTime, markPath, markStroke, wallTimeAt } from '@genba/contract';
-import { inBatches } from '../../db/batches';
-import type { StoredPhoto } from '../photos/queries';
+import { inBatches } from '../../../db/batches';
+import type { StoredPhoto } from '../../photos/queries';
 import type { PrintImages } from './print-images';
-import { colors, HEADING_HEIGHT, page, type Sheet } from './sheet';
+import type { Sheet } from './sheet';
+import { colors, HEADING_HEIGHT, page } from './style';
+
+export type PrintedPhoto = Pick<
+  StoredPhoto,
+  'fileKey' | 'width' | 'height' | 'marks' | 'takenAt' | 'uploaderType' | 'uploaderName'
+>;
 
 export interface Figure {
-  photo: StoredPhoto;
+  photo: PrintedPhoto;
   /** What it shows, in parts. Blank ones are left out. */
   subject: (string | null | undefined)[];
 }
@@ -24,8 +30,8 @@ const CREDIT_HEIGHT = 13;
 const frameWidthOf = (perRow: number): number => (page.width - GAP * (perRow - 1)) / perRow;
 
 /** Frames of a camera's shape, as wide as the row allows. */
-export function fullGrid(perRow: number): Grid {
-  return { perRow, frameHeight: frameWidthOf(perRow) * 0.75, captionLines: 12 };
+export function fullGrid(perRow: number, captionLines = 12): Grid {
+  return { perRow, frameHeight: frameWidthOf(perRow) * 0.75, captionLines };
 }
 
 /** The grid that shows `count` photos largest within `height`. Null if they would be too small. */
@@ -42,7 +48,7 @@ export function gridWithin(count: number, height: number): Grid | null {
 
 function drawPhoto(
   sheet: Sheet,
-  { marks, ...photo }: StoredPhoto,
+  { marks, ...photo }: PrintedPhoto,
   image: Buffer | null,
   frame: { x: number; width: number; height: number },
 ): void {
@@ -64,51 +70,68 @@ function drawPhoto(
   pdf.restore();
 }
 
-function creditOf({ reader, words }: Sheet, photo: StoredPhoto): string {
+function creditOf({ reader, words }: Sheet, photo: PrintedPhoto): string {
   const { timeZone } = reader.company;
   const wall = wallTimeAt(photo.takenAt, timeZone).replace('T', ' ');
   const taken = wall.slice(0, hasCaptureTime(photo, timeZone) ? 16 : 10);
   return `${taken}　${photo.uploaderName ?? words.vendor}`;
 }
 
-/** Up to three photos are set a size smaller when that spares them a page of their own. */
-function usualGrid({ roomLeft }: Sheet, count: number, perRow: number): Grid {
-  const fits = (across: number): boolean => {
-    const row = fullGrid(across).frameHeight + 2 * CAPTION.lineHeight + CREDIT_HEIGHT + GAP;
-    return HEADING_HEIGHT + Math.ceil(count / across) * row <= roomLeft + GAP;
-  };
-  return fullGrid(count <= 3 && !fits(perRow) && fits(3) ? 3 : perRow);
+/** The height of a row whose captions take two lines. */
+export function rowHeightOf({ frameHeight }: Grid): number {
+  return frameHeight + 2 * CAPTION.lineHeight + CREDIT_HEIGHT + GAP;
 }
 
-/** A heading, then numbered photos with their mark-up, caption, capture time and uploader. */
+/** Two across. Up to three photos are set a size smaller when that spares them a page of their own. */
+export function usualGrid({ roomLeft }: Sheet, count: number): Grid {
+  const fits = (across: number): boolean =>
+    HEADING_HEIGHT + Math.ceil(count / across) * rowHeightOf(fullGrid(across)) <= roomLeft + GAP;
+  return fullGrid(count <= 3 && !fits(2) && fits(3) ? 3 : 2);
+}
+
+/** Puts "Photo 1" and so on before the captions. */
+export function numbered({ words }: Sheet, figures: Figure[]): Figure[] {
+  return figures.map(({ photo, subject }, index) => {
+    const [first = '', ...rest] = subject.filter(Boolean);
+    return { photo, subject: [`${words.photoNumbers([index + 1])}　${first}`, ...rest] };
+  });
+}
+
+/** Rows of photos with their mark-up, caption, capture time and uploader. A null leaves a gap. */
 export async function writePhotos(
   sheet: Sheet,
-  title: string,
-  figures: Figure[],
-  images: PrintImages,
-  grid: Grid = usualGrid(sheet, figures.length, images.perRow),
+  figures: (Figure | null)[],
+  { images, grid, heading }: { images: PrintImages; grid: Grid; heading?: string },
 ): Promise<void> {
   const width = frameWidthOf(grid.perRow);
   const style = { size: CAPTION.size, lines: grid.captionLines };
-  const tallestCaption = grid.captionLines * CAPTION.lineHeight;
-  const captioned = figures.map(({ photo, subject }, index) => ({
-    photo,
-    caption: `${sheet.words.photoNumbers([index + 1])}　${subject.filter(Boolean).join(' — ')}`,
-  }));
-  for (const [rowIndex, row] of [...inBatches(captioned, grid.perRow)].entries()) {
-    const loaded = await Promise.all(row.map(({ photo }) => images.load(photo.fileKey)));
+  for (const [rowIndex, row] of [...inBatches(figures, grid.perRow)].entries()) {
+    const cells = await Promise.all(
+      row.map(async (figure) => ({
+        photo: figure?.photo,
+        caption: figure?.subject.filter(Boolean).join(' — '),
+        image: figure && (await images(figure.photo.fileKey, width)),
+      })),
+    );
     const captionHeight = Math.max(
-      ...row.map(({ caption }) => Math.min(tallestCaption, sheet.heightOf(caption, width, style))),
+      ...cells.map(({ caption }) => (caption ? sheet.heightOf(caption, width, style) : 0)),
     );
     const height = grid.frameHeight + captionHeight + CREDIT_HEIGHT;
-    await (rowIndex === 0 ? sheet.heading(title, height) : sheet.makeRoom(height));
-    for (const [column, { photo, caption }] of row.entries()) {
+    await (heading && rowIndex === 0 ? sheet.heading(heading, height) : sheet.makeRoom(height));
+    for (const [column, { photo, caption, image }] of cells.entries()) {
+      if (!photo) continue;
       const x = page.left + column * (width + GAP);
-      drawPhoto(sheet, photo, loaded[column] ?? null, { x, width, height: grid.frameHeight });
-      const captionEnd = sheet.text(caption, x, sheet.y + grid.frameHeight + 2, width, style);
-      sheet.text(creditOf(sheet, photo), x, captionEnd, width, CREDIT);
+      drawPhoto(sheet, photo, image, { x, width, height: grid.frameHeight });
+      let y = sheet.y + grid.frameHeight + 2;
+      if (caption) y = sheet.text(caption, x, y, width, style);
+      sheet.text(creditOf(sheet, photo), x, y, width, CREDIT);
     }
     sheet.y += height + GAP;
   }
   if (figures.length > 0) sheet.y -= GAP;
+}
+
+/** Says that the document is not whole yet. */
+export async function writeAwaited(sheet: Sheet, count: number): Promise<void> {
+  if (count > 0) await sheet.footnote(sheet.words.photosAwaited(count), colors.warning);
 }

@@ -1,11 +1,12 @@
-import { colors, page, type Sheet, type TextStyle } from './sheet';
+import type { Sheet } from './sheet';
+import { colors, page, type TextStyle } from './style';
 
 export interface Cell extends TextStyle {
   text: string;
   fill?: string;
 }
 
-const PADDING = { x: 7, y: 4.5 };
+const PADDING = { x: 6, y: 4 };
 /** Text taller than this is set under its row at full width, where it can run over pages. */
 const TALLEST_CELL = 150;
 
@@ -51,17 +52,23 @@ async function writeRow(
 const asCell = (cell: string | Cell): Cell => (typeof cell === 'string' ? { text: cell } : cell);
 const label = (text: string): Cell => ({ text, color: colors.muted, fill: colors.tint });
 
+export type Column = [title: string, width: number, align?: TextStyle['align']];
+
 /** A table whose head is repeated when a row starts a new page. */
 export async function writeTable(
   sheet: Sheet,
-  columns: [title: string, width: number][],
+  columns: Column[],
   rows: (string | Cell)[][],
+  size?: number,
 ): Promise<void> {
   const widths = columns.map(([, width]) => width);
-  const head = columns.map(([title]) => ({ ...label(title), size: 8.5 }));
+  const head = columns.map(([title, , align]) => ({ ...label(title), size: 8, align }));
   const writeHead = (): Promise<void> => writeRow(sheet, widths, head);
   await writeHead();
-  for (const row of rows) await writeRow(sheet, widths, row.map(asCell), writeHead);
+  for (const row of rows) {
+    const cells = row.map((cell, at) => ({ size, align: columns[at]?.[2], ...asCell(cell) }));
+    await writeRow(sheet, widths, cells, writeHead);
+  }
 }
 
 export type Fact = [name: string, value: string | Cell | null | false];

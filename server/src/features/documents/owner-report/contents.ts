@@ -1,0 +1,191 @@
+import {
+  addDays,
+  dayAt,
+  isOpenRepair,
+  repairPriorities,
+  startOfDay,
+  type DayRange,
+  type Repair,
+} from '@genba/contract';
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import { Refusal } from '../../../refusal';
+import { todayOf, type Reader } from '../../../scope/scope';
+import { occupancyOn, type Occupancy } from '../../properties/occupancy';
+import { selectRepairs, toRepair } from '../../repairs/queries';
+import { selectReports, toReport } from '../../reports/queries';
+import type { Mask } from '../owner-view/mask';
+import { loadMask, loadTenantTest } from '../owner-view/people';
+import {
+  openingDayOf,
+  repairForOwner,
+  visitForOwner,
+  type OwnerRepair,
+  type OwnerVisit,
+} from '../owner-view/records';
+import type { Holding, Owner } from './owners';
+
+const MOST_RECORDS = 10_000;
+
+export interface Move {
+  kind: 'in' | 'out';
+  date: string;
+  unitNumber: string;
+}
+
+export interface BuildingContents extends Holding {
+  visits: OwnerVisit[];
+  /** Those opened, finished or still open in the period. */
+  repairs: (OwnerRepair & { fromTenant: boolean })[];
+  /** On the last day. Null when Genba does not know it for that day. */
+  occupancy: Occupancy | null;
+  moves: Move[];
+}
+
+/** All that an owner's report says. Equal contents give the same document. */
+export interface ReportContents {
+  ownerName: string | null;
+  period: DayRange;
+  /** Today, while the period has not ended. */
+  runningOn: string | null;
+  /** False for a company that keeps no such cases in Genba, where "none" would be a guess. */
+  knowsMoves: Record<Move['kind'], boolean>;
+  buildings: BuildingContents[];
+}
+
+async function loadVisits(reader: Reader, holding: Holding, mask: Mask): Promise<OwnerVisit[]> {
+  const rows = await selectReports(reader)
+    .where('reports.propertyId', '=', holding.propertyId)
+    .where('reports.date', '>=', holding.from)
+    .where('reports.date', '<=', holding.to)
+    .where('reports.voidedAt', 'is', null)
+    .orderBy('reports.date')
+    .orderBy('reports.createdAt')
+    .orderBy('reports.id')
+    .limit(MOST_RECORDS + 1)
+    .execute();
+  const visits: OwnerVisit[] = [];
+  for (const row of rows) visits.push(await visitForOwner(reader, toReport(reader, row), mask));
+  return visits;
+}
+
+/** Null while it is open. A repair that arrived closed, with no day, was closed when it opened. */
+async function closingDayOf(reader: Reader, repair: Repair): Promise<string | null> {
+  if (isOpenRepair(repair.status)) return null;
+  if (repair.completedOn) return repair.completedOn;
+  const { at } = await reader.db
+    .selectFrom('history')
+    .select((eb) => eb.fn.max<string | null>('at').as('at'))
+    .where('recordType', '=', 'repair')
+    .where('recordId', '=', repair.id)
+    .where('edits', 'like', '%"field":"status"%')
+    .executeTakeFirstOrThrow();
+  return dayAt(at ?? repair.createdAt, reader.company.timeZone);
+}
+
+async function loadRepairs(
+  reader: Reader,
+  { propertyId, from, to }: Holding,
+  mask: Mask,
+  isFromTenant: (repair: Repair) => boolean,
+): Promise<BuildingContents['repairs']> {
+  const { timeZone } = reader.company;
+  const rows = await selectRepairs(reader)
+    .where('repairs.propertyId', '=', propertyId)
+    .where((eb) =>
+      eb('repairs.createdAt', '<', startOfDay(addDays(to, 1), timeZone)).or(
+        'repairs.completedOn',
+        '<=',
+        to,
+      ),
+    )
+    .where((eb) =>
+      eb.or([
+        eb('repairs.priority', '>', repairPriorities.closed),
+        eb('repairs.completedOn', '>=', from),
+        eb('repairs.updatedAt', '>=', startOfDay(from, timeZone)),
+      ]),
+    )
+    .orderBy('repairs.createdAt')
+    .orderBy('repairs.number')
+    .limit(MOST_RECORDS + 1)
+    .execute();
+  const repairs: BuildingContents['repairs'] = [];
+  for (const repair of rows.map((row) => toRepair(reader, row))) {
+    const closedOn = await closingDayOf(reader, repair);
+    if (closedOn !== null && closedOn < from && openingDayOf(reader, repair) < from) continue;
+    const shown = await repairForOwner(reader, repair, mask, { day: to, closedOn });
+    repairs.push({ ...shown, fromTenant: isFromTenant(repair) });
+  }
+  return repairs;
+}
+
+/** A move counts on its day, unless it was called off or never got as far as a contract. */
+async function loadMoves({ db }: Reader, propertyId: string, days: DayRange): Promise<Move[]> {
+  const ins = await db
+    .selectFrom('applications')
+    .innerJoin('units', 'units.id', 'applications.unitId')
+    .select(['moveInDate as date', 'units.number as unitNumber'])
+    .where('applications.propertyId', '=', propertyId)
+    .where((eb) => eb.between('moveInDate', days.from, days.to))
+    .where('applications.status', 'in', ['contracted', 'moved_in'])
+    .orderBy('moveInDate')
+    .orderBy('units.sortKey')
+    .execute();
+  const outs = await db
+    .selectFrom('moveOuts')
+    .innerJoin('units', 'units.id', 'moveOuts.unitId')
+    .select(['moveOutDate as date', 'units.number as unitNumber'])
+    .where('moveOuts.propertyId', '=', propertyId)
+    .where((eb) => eb.between('moveOutDate', days.from, days.to))
+    .orderBy('moveOutDate')
+    .orderBy('units.sortKey')
+    .execute();
+  return [
+    ...ins.map((move): Move => ({ kind: 'in', ...move })),
+    ...outs.map((move): Move => ({ kind: 'out', ...move })),
+  ];
+}
+
+async function keepsAny({ db }: Reader, table: 'applications' | 'moveOuts'): Promise<boolean> {
+  return (await db.selectFrom(table).select('id').limit(1).executeTakeFirst()) !== undefined;
+}
+
+export async function loadContents(
+  reader: Reader,
+  owner: Owner,
+  period: DayRange,
+): Promise<ReportContents> {
+  const today = todayOf(reader);
+  const isFromTenant = await loadTenantTest(reader, owner.name);
+  const buildings: BuildingContents[] = [];
+  let records = 0;
+  for (const holding of owner.holdings) {
+    const { propertyId, from } = holding;
+    const to = holding.to < today ? holding.to : today;
+    const mask = await loadMask(reader, propertyId);
+    const visits = await loadVisits(reader, holding, mask);
+    const repairs = await loadRepairs(reader, holding, mask, isFromTenant);
+    records += visits.length + repairs.length;
+    if (records > MOST_RECORDS) {
+      const detail = `The period has more than ${MOST_RECORDS} visits and repairs. Choose a shorter one`;
+      throw new Refusal('too_large', detail);
+    }
+    const occupancy = await occupancyOn(reader, propertyId, to);
+    const moves = await loadMoves(reader, propertyId, { from, to });
+    buildings.push({ ...holding, visits, repairs, occupancy, moves });
+    await nextTurn();
+  }
+  const managed = buildings.filter(
+    ({ retired, visits, repairs }) => !retired || visits.length + repairs.length > 0,
+  );
+  return {
+    ownerName: owner.name,
+    period,
+    runningOn: period.to >= today ? today : null,
+    knowsMoves: {
+      in: await keepsAny(reader, 'applications'),
+      out: await keepsAny(reader, 'moveOuts'),
+    },
+    buildings: managed.length > 0 ? managed : buildings,
+  };
+}

@@ -1,0 +1,133 @@
+import { foldForSearch } from '@genba/contract';
+
+/** Takes phone numbers and people's names out of a text that an owner will read. */
+export type Mask = (text: string) => string;
+
+const MASKED = '＊＊＊';
+const HONORIFIC = '(?:様|さま|さん|氏(?!名))';
+
+const DASH = '[-‐‑‒–—―−ー─.]';
+const BETWEEN_DIGITS = `(?:${DASH}|[ ()・]){0,3}`;
+const PHONE_NUMBER = new RegExp(
+  [
+    String.raw`\+\d(?:${BETWEEN_DIGITS}\d){7,14}`,
+    String.raw`(?:\((?=\d{2,5}\)))?(?<![\d:/])0\d(?:${BETWEEN_DIGITS}\d){8,9}(?!\d)`,
+    // Without its area code, or as other countries write it. A postal code and a span of years stay.
+    String.raw`(?<![\d〒]|〒 )(?!20\d\d.20\d\d)(?:\d{2,4}${DASH})?\d{3,4}${DASH}\d{4}(?!\d)`,
+  ].join('|'),
+  'g',
+);
+
+/** What offices write where a name could stand. These name nobody. */
+const ROLES =
+  '入居者|入居中|住人|住民|居住者|借主|契約者|本人|家族|隣人|近隣|近所|匿名|不明|空室|法人|個人|オーナー|大家|家主|管理人|管理会社|清掃員|業者|担当者?|テナント|お客|\\b(?:tenant|resident|owner|neighbou?r|unknown|mrs?|ms|dr|unit|room)\\b';
+const NOT_A_NAME = new RegExp(`[ごお]?(?:${ROLES})|\\d+(?:号室?)?の?|${HONORIFIC}|殿|御中`, 'giu');
+
+/** Forms of one character that the same person's name is typed with. */
+const VARIANTS: Record<string, string> = {
+  髙: '高',
+  﨑: '崎',
+  嵜: '崎',
+  邊: '辺',
+  邉: '辺',
+  齋: '斎',
+  齊: '斉',
+  澤: '沢',
+  濱: '浜',
+  廣: '広',
+  德: '徳',
+};
+
+/** A text folded for comparison, with where in the original each of its code units came from. */
+interface Folded {
+  text: string;
+  sources: [start: number, end: number][];
+}
+
+function folded(original: string, fold: (character: string) => string): Folded {
+  const result: Folded = { text: '', sources: [] };
+  for (const { 0: character, index } of original.matchAll(/.[\p{M}ﾞﾟ]*/gsu)) {
+    const plain = fold(character);
+    result.text += plain;
+    for (let unit = 0; unit < plain.length; unit++) {
+      result.sources.push([index, index + character.length]);
+    }
+  }
+  return result;
+}
+
+const foldWidth = (character: string): string =>
+  character.normalize('NFKC').replace(/\p{Cf}|\p{Variation_Selector}/gu, '');
+
+/** Spaces stay, since they end a word in Latin letters. */
+function foldName(character: string): string {
+  if (/[\s・･]/.test(character)) return ' ';
+  const plain = foldForSearch(foldWidth(character));
+  return VARIANTS[plain] ?? plain;
+}
+
+function hide(original: string, fold: (character: string) => string, pattern: RegExp): string {
+  const { text, sources } = folded(original, fold);
+  let result = '';
+  let kept = 0;
+  for (const { 0: match, index } of text.matchAll(pattern)) {
+    result += original.slice(kept, sources[index]?.[0]) + MASKED;
+    kept = sources[index + match.length - 1]?.[1] ?? kept;
+  }
+  return result + original.slice(kept);
+}
+
+/** The people in a label such as `203号室 山田 太郎様（妻: 花子）`, each as the words of their name. */
+export function namesIn(label: string): string[][] {
+  return label
+    .normalize('NFKC')
+    .replace(NOT_A_NAME, '/')
+    .split(/[/()[\]【】「」、:;&\n]|(?<=\p{sc=Han})[・,]/u)
+    .map((name) => folded(name, foldName).text.match(/[\p{L}\p{M}][\p{L}\p{M}'’-]*/gu) ?? [])
+    .filter((words) => words.length > 0);
+}
+
+const isLatin = (word: string): boolean => /^\p{sc=Latin}/u.test(word);
+
+/** Matches a name with or without spaces, and one in Latin letters only as a whole word. */
+function patternOf(name: string): string {
+  const spaced = Array.from(name).join(' *');
+  return isLatin(name) ? `(?<!\\p{sc=Latin})${spaced}(?!\\p{sc=Latin})` : spaced;
+}
+
+function fullNamesOf(words: string[]): string[] {
+  const names = [words.join('')];
+  if (words.length > 1) {
+    // A name from abroad is written in either order, and often without its middle.
+    names.push(words.toReversed().join(''), `${words[0]}${words.at(-1)}`);
+  }
+  return names.filter((name) => name.length > 1);
+}
+
+/** Where a name has no space, any beginning of it may be the surname. */
+function surnamesOf(words: string[]): string[] {
+  const [only = ''] = words;
+  if (words.length > 1 || isLatin(only)) return words;
+  const characters = Array.from(only);
+  return characters.map((_, last) => characters.slice(0, last + 1).join(''));
+}
+
+/** Masks phone numbers, the full names in these labels, and their surnames before an honorific. */
+export function maskFor(labels: readonly string[]): Mask {
+  const people = labels.flatMap(namesIn);
+  const longestFirst = (names: string[]): string =>
+    [...new Set(names)]
+      .sort((a, b) => b.length - a.length)
+      .map(patternOf)
+      .join('|') || '(?!)';
+  const surnames = longestFirst(people.flatMap(surnamesOf));
+  const fullNames = longestFirst(people.flatMap(fullNamesOf));
+  const names = new RegExp(`${fullNames}|(?:${surnames})(?= *${HONORIFIC})`, 'gu');
+  // Most of what is masked is the same few titles of a checklist.
+  const known = new Map<string, string>();
+  return (text) => {
+    const masked = known.get(text) ?? hide(hide(text, foldWidth, PHONE_NUMBER), foldName, names);
+    known.set(text, masked);
+    return masked;
+  };
+}

@@ -1,0 +1,186 @@
+// What an owner may read. Owners' documents are written from these types alone, and each of their
+// fields is picked by name, so a new field of a record stays inside until it is added here.
+import {
+  dayAt,
+  isOpenRepair,
+  type ChecklistItem,
+  type PhotoPhase,
+  type Repair,
+  type RepairStatus,
+  type Report,
+} from '@genba/contract';
+import { todayOf, type Reader } from '../../../scope/scope';
+import { photosForPrint, type PrintedPhotos } from '../printed-photos';
+import type { PrintedPhoto } from '../pdf/photo-grid';
+import type { Mask } from './mask';
+
+export interface OwnerPhoto extends PrintedPhoto {
+  id: string;
+  phase: PhotoPhase | null;
+  caption: string | null;
+}
+
+interface WithPhotos {
+  photos: OwnerPhoto[];
+  /** Listed, and not arrived yet. */
+  awaitedCount: number;
+}
+
+export type OwnerItem = Pick<
+  ChecklistItem,
+  | 'id'
+  | 'title'
+  | 'section'
+  | 'result'
+  | 'notDone'
+  | 'fixedOnSpot'
+  | 'note'
+  | 'photoIds'
+  | 'repairId'
+>;
+
+export interface OwnerVisit
+  extends WithPhotos, Pick<Report, 'id' | 'kind' | 'date' | 'authorName' | 'note'> {
+  checklist: OwnerItem[];
+}
+
+export interface OwnerRepair
+  extends
+    WithPhotos,
+    Pick<
+      Repair,
+      | 'id'
+      | 'number'
+      | 'unitNumber'
+      | 'place'
+      | 'category'
+      | 'reportItemId'
+      | 'reportId'
+      | 'completedOn'
+    > {
+  /** `open` is for a day in the past, when the step that it had reached is not known. */
+  status: RepairStatus | 'open';
+  openedOn: string;
+  summary: string | null;
+  /** What the owner pays for finished work. `unsettled` when the amount or its payer is not known. */
+  costYen: number | 'unsettled' | null;
+  /** For unfinished work that the owner is to pay. */
+  estimateYen: number | null;
+}
+
+function ownerPhotos(
+  { photos, awaitedCount }: PrintedPhotos,
+  captionOf: (caption: string) => string | null,
+): WithPhotos {
+  return {
+    awaitedCount,
+    photos: photos.map((photo) => ({
+      id: photo.id,
+      fileKey: photo.fileKey,
+      width: photo.width,
+      height: photo.height,
+      marks: photo.marks,
+      takenAt: photo.takenAt,
+      uploaderType: photo.uploaderType,
+      uploaderName: photo.uploaderName,
+      phase: photo.phase,
+      caption: photo.caption && captionOf(photo.caption),
+    })),
+  };
+}
+
+export async function visitForOwner(
+  reader: Reader,
+  report: Report,
+  mask: Mask,
+): Promise<OwnerVisit> {
+  return {
+    id: report.id,
+    kind: report.kind,
+    date: report.date,
+    authorName: report.authorName,
+    note: mask(report.note),
+    checklist: report.checklist.map((item) => ({
+      id: item.id,
+      title: mask(item.title),
+      section: item.section && mask(item.section),
+      result: item.result,
+      notDone: item.notDone,
+      fixedOnSpot: item.fixedOnSpot,
+      note: item.note && mask(item.note),
+      photoIds: item.photoIds,
+      repairId: item.repairId,
+    })),
+    ...ownerPhotos(await photosForPrint(reader, 'report', report), mask),
+  };
+}
+
+/** Work that was entered after the fact opened no later than it was finished. */
+export function openingDayOf({ company }: Reader, repair: Repair): string {
+  const entered = dayAt(repair.createdAt, company.timeZone);
+  return repair.completedOn && repair.completedOn < entered ? repair.completedOn : entered;
+}
+
+function costOf({ payer, costYen }: Repair): OwnerRepair['costYen'] {
+  if (payer === 'owner') return costYen ?? 'unsettled';
+  return payer === null && costYen ? 'unsettled' : null;
+}
+
+/** A day in the past to show a repair as of, and the day on which the repair was closed. */
+export interface AsOf {
+  day: string;
+  closedOn: string | null;
+}
+
+/** Without `asOf`, the repair as it is now. Its photos' captions are not for the owner. */
+export async function repairForOwner(
+  reader: Reader,
+  repair: Repair,
+  mask: Mask,
+  asOf: AsOf = { day: todayOf(reader), closedOn: null },
+): Promise<OwnerRepair> {
+  const isPast = asOf.day < todayOf(reader);
+  const wasOpen = isPast && (isOpenRepair(repair.status) || (asOf.closedOn ?? '') > asOf.day);
+  const status = wasOpen ? 'open' : repair.status;
+  const isUnfinished = wasOpen || isOpenRepair(repair.status);
+  const askedOn = repair.ownerAskedOn ?? repair.ownerDecidedOn;
+  const isEstimated = isUnfinished && (!isPast || (askedOn !== null && askedOn <= asOf.day));
+  // The owner's line tells how the work ended, which for a past day may have been later.
+  const summary = wasOpen && !isOpenRepair(repair.status) ? null : repair.ownerSummary;
+
+  const { photos, awaitedCount } = await photosForPrint(reader, 'repair', repair);
+  const shown = photos.filter(
+    ({ takenAt }) => !wasOpen || dayAt(takenAt, reader.company.timeZone) <= asOf.day,
+  );
+  return {
+    id: repair.id,
+    number: repair.number,
+    unitNumber: repair.unitNumber,
+    place: repair.place && mask(repair.place),
+    category: repair.category,
+    reportId: repair.reportId,
+    reportItemId: repair.reportItemId,
+    status,
+    openedOn: openingDayOf(reader, repair),
+    completedOn: status === 'completed' ? repair.completedOn : null,
+    summary: summary && mask(summary),
+    costYen: status === 'completed' ? costOf(repair) : null,
+    estimateYen: isEstimated && repair.payer === 'owner' ? repair.estimateYen : null,
+    ...ownerPhotos({ photos: shown, awaitedCount }, () => null),
+  };
+}
+
+/** Whether the repair came of this problem, or took it on. */
+export function isRepairOf(repair: OwnerRepair, visit: OwnerVisit, item: OwnerItem): boolean {
+  // One that was filed ahead of its report names only the item.
+  const isOfVisit = repair.reportId === null || repair.reportId === visit.id;
+  return repair.id === item.repairId || (isOfVisit && repair.reportItemId === item.id);
+}
+
+/** A photo with no label counts as one from before the work. */
+export function byPhase(photos: OwnerPhoto[]): Record<PhotoPhase, OwnerPhoto[]> {
+  return {
+    before: photos.filter(({ phase }) => phase !== 'after'),
+    after: photos.filter(({ phase }) => phase === 'after'),
+  };
+}

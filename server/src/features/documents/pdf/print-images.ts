@@ -1,0 +1,61 @@
+import { thumbnailKeyOf } from '../../../media/keys';
+import type { Reader } from '../../../scope/scope';
+
+/** What the photos of one record's document may weigh, leaving room for its fonts within 5 MB. */
+const USUAL_BYTES = 4_200_000;
+/** With more photos than this, a document uses their stored thumbnails, which cost no work. */
+const MOST_SHARP_PHOTOS = 60;
+const THUMBNAIL_SIDE = 480;
+/** 300 dpi. */
+const PIXELS_PER_POINT = 4.1;
+/** A photo that is over its share is tried again at these parts of its size. */
+const STEPS = [
+  { scale: 1, quality: 72 },
+  { scale: 0.85, quality: 60 },
+  { scale: 0.7, quality: 50 },
+  { scale: 0.5, quality: 45 },
+  { scale: 0.3, quality: 45 },
+];
+
+/** Loads a photo for a frame that is this many points wide. Null when it is lost or damaged. */
+export type PrintImages = (fileKey: string, frameWidth: number) => Promise<Buffer | null>;
+
+// Uploads and sign-ins need the same four threads, so all documents together take only two.
+const lanes: Promise<unknown>[] = [Promise.resolve(), Promise.resolve()];
+
+function inLane<Result>(work: () => Promise<Result>): Promise<Result> {
+  const result = (lanes.shift() ?? Promise.resolve()).then(work);
+  lanes.push(result.catch(() => null));
+  return result;
+}
+
+async function shrunk(photo: Buffer, longSide: number, maxBytes: number): Promise<Buffer> {
+  const { default: sharp } = await import('sharp');
+  let smaller = photo;
+  for (const { scale, quality } of STEPS) {
+    const side = Math.round(longSide * scale);
+    smaller = await sharp(photo)
+      .resize(side, side, { fit: 'inside', withoutEnlargement: true })
+      .jpeg({ quality })
+      .toBuffer();
+    if (smaller.length <= maxBytes) break;
+  }
+  return smaller;
+}
+
+/** The images of a document whose `count` photos may weigh `totalBytes` together. */
+export function printImages(
+  { media }: Reader,
+  count: number,
+  totalBytes = USUAL_BYTES,
+): PrintImages {
+  const share = totalBytes / count;
+  return async (fileKey, frameWidth) => {
+    const wanted = frameWidth * PIXELS_PER_POINT;
+    const isSmall = wanted <= THUMBNAIL_SIDE || count > MOST_SHARP_PHOTOS;
+    const stored = await media.get(isSmall ? thumbnailKeyOf(fileKey) : fileKey);
+    if (!stored || (isSmall && stored.length <= share)) return stored;
+    const side = isSmall ? THUMBNAIL_SIDE : wanted;
+    return inLane(() => shrunk(stored, side, share)).catch(() => null);
+  };
+}
