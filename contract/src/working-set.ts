@@ -54,6 +54,12 @@ export const parentKinds = {
   moveout: 'move-outs',
 } as const satisfies Record<string, CompanyKind | BuildingKind>;
 
+export type ParentKind = (typeof parentKinds)[keyof typeof parentKinds];
+
+export function isParentKind(kind: string): kind is ParentKind {
+  return Object.values<string>(parentKinds).includes(kind);
+}
+
 /** Stands for a building, to hold the comments and photos of posts that have none. */
 export const NO_BUILDING = '00000000-0000-0000-0000-000000000000';
 

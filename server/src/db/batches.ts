@@ -7,6 +7,15 @@ interface Query<Row> {
   execute(): Promise<Row[]>;
 }
 
+/** Runs a query for any number of ids. The rows come in no order. */
+export async function rowsNamed<Row>(
+  ids: readonly string[],
+  selectRows: (ids: string[]) => Query<Row>,
+): Promise<Row[]> {
+  const batches = [...inBatches(ids, 1000)].map((batch) => selectRows(batch).execute());
+  return (await Promise.all(batches)).flat();
+}
+
 /**
  * Fetches the rows whose ids a first query gives, in any of its columns. As one query, both
  * databases would plan such a look-up badly. The rows come in no order.
@@ -18,6 +27,5 @@ export async function rowsNamedBy<Row>(
   const ids = (await naming.execute())
     .flatMap(Object.values<string | null>)
     .filter((id) => id !== null);
-  const batches = [...inBatches(ids, 1000)].map((batch) => selectRows(batch).execute());
-  return (await Promise.all(batches)).flat();
+  return rowsNamed(ids, selectRows);
 }

@@ -18,6 +18,7 @@ import { requestRoutes } from './requests/routes';
 import { syncRoutes } from './sync/routes';
 import { templateRoutes } from './templates/routes';
 import { vendorRoutes } from './vendors/routes';
+import { workingSetRoutes } from './working-set/routes';
 
 /** The routes that need a signed-in user. */
 export const appRoutes: Routes[] = [
@@ -40,4 +41,5 @@ export const appRoutes: Routes[] = [
   syncRoutes,
   templateRoutes,
   vendorRoutes,
+  workingSetRoutes,
 ];

@@ -1,6 +1,7 @@
 import {
   buildingKinds,
   isNameField,
+  isParentKind,
   parentKinds,
   resourceNames,
   resources,
@@ -89,10 +90,9 @@ export function touchedByOne(kind: Resource, record: Locator): Touched {
 export function touchedByMany(changed: Records): Touched {
   const { kind } = changed;
   const ids = idsTouchedBy(changed);
-  const hasChildren = Object.values<Resource>(parentKinds).includes(kind);
   const isKeptWithBuilding = (buildingKinds as readonly Resource[]).includes(kind);
   const namesBuildings =
-    isKeptWithBuilding || (hasChildren && (ids[kind] === 'all' || hasMoved(changed)));
+    isKeptWithBuilding || (isParentKind(kind) && (ids[kind] === 'all' || hasMoved(changed)));
   if (isKeptWithBuilding && ids[kind]) ids[kind] = 'all';
   const children = ids[kind] && importedWith[kind];
   if (children) ids[children] = 'all';

@@ -1,5 +1,5 @@
 import type { MoveOut, MoveOutFilter, Page, PageQuery } from '@genba/contract';
-import { sql } from 'kysely';
+import { sql, type Expression } from 'kysely';
 import { countRows } from '../../db/count';
 import { fetchPage } from '../../db/paging';
 import { found } from '../../refusal';
@@ -8,6 +8,10 @@ import { photoCountColumn } from '../photos/queries';
 import { isStillManaged } from '../retired';
 import { caseLabels, caseListDirection } from './listing';
 import { withTasks } from './tasks';
+
+export function isOpenMoveOut(): Expression<boolean> {
+  return sql`"moveOuts"."status" != 'closed'`;
+}
 
 function selectMatching({ db }: Reader, { propertyId, open, from, to }: MoveOutFilter) {
   let query = db.selectFrom('moveOuts');
@@ -31,7 +35,7 @@ function selectMoveOuts(reader: Reader, filter: MoveOutFilter = {}) {
 
 /** Those of retired buildings too. */
 export function selectOpenMoveOuts(reader: Reader) {
-  return selectMoveOuts(reader).where('moveOuts.status', '!=', sql.lit('closed'));
+  return selectMoveOuts(reader).where(isOpenMoveOut());
 }
 
 export function countMoveOuts(reader: Reader, filter: MoveOutFilter): Promise<number> {

@@ -16,7 +16,7 @@ import { requireMembers } from '../accounts/users';
 import { requireParent } from '../parents';
 import { tellOfComment } from './news';
 
-function selectComments({ db }: Reader) {
+export function selectComments({ db }: Reader) {
   return db
     .selectFrom('comments')
     .innerJoin('users', 'users.id', 'comments.authorId')

@@ -1,6 +1,7 @@
 import {
   addDays,
   startOfDay,
+  type DayRange,
   type FilterOf,
   type Page,
   type PageQuery,
@@ -26,7 +27,7 @@ function selectEvents({ db }: Reader) {
 
 type EventRow = InferResult<ReturnType<typeof selectEvents>>[number];
 
-function toEvent({ companyId, ...row }: EventRow): ScheduleEvent {
+export function toEvent({ companyId, ...row }: EventRow): ScheduleEvent {
   return { ...row, allDay: row.allDay === 1 };
 }
 
@@ -46,27 +47,32 @@ function selectFirstStart({ db }: Reader, since: string) {
     .where('earlier.start', '<', stretch);
 }
 
+/** Every event that touches the company's days `from` to `to`. */
+export function selectEventsOn(reader: Reader, { from, to }: Partial<DayRange>) {
+  const { timeZone } = reader.company;
+  let query = selectEvents(reader);
+  if (from) query = query.where('events.end', '>', startOfDay(from, timeZone));
+  if (to) query = query.where('events.start', '<', startOfDay(addDays(to, 1), timeZone));
+  return query;
+}
+
 type EventQuery = FilterOf<'events'> &
   PageQuery & {
     /** Only this member's events, and those with no assignee. */
     openTo?: string;
   };
 
-/** Every event that touches the company's days `from` to `to`, the earliest first. */
+/** The earliest first. */
 export function listEvents(
   reader: Reader,
   { from, to, assigneeIds, propertyId, openTo, ...page }: EventQuery,
 ): Promise<Page<ScheduleEvent>> {
-  const { timeZone } = reader.company;
-  let query = selectEvents(reader);
-  const since = from && startOfDay(from, timeZone);
-  if (since) query = query.where('events.end', '>', since);
-  if (since && !assigneeIds && !propertyId) {
+  let query = selectEventsOn(reader, { from, to });
+  if (from && !assigneeIds && !propertyId) {
     // As a plain range, PostgreSQL would expect a few events, and join and sort all of them.
-    const first = selectFirstStart(reader, since);
+    const first = selectFirstStart(reader, startOfDay(from, reader.company.timeZone));
     query = query.where(sql<boolean>`("events"."start", "events"."id") >= (${first}, '')`);
   }
-  if (to) query = query.where('events.start', '<', startOfDay(addDays(to, 1), timeZone));
   if (assigneeIds) query = query.where('events.assigneeId', 'in', assigneeIds);
   if (openTo)
     query = query.where((eb) =>

@@ -95,27 +95,34 @@ export async function getReading(reader: Reader, id: string): Promise<MeterReadi
   return toReading(reader, found(row, 'meter reading'));
 }
 
-const latestIds = meterTypes.map((meterType) =>
-  expressionBuilder<CompanyTables, 'units'>()
-    .selectFrom('meterReadings as latest')
-    .select('latest.id')
-    .whereRef('latest.unitId', '=', 'units.id')
-    .where('latest.meterType', '=', meterType)
-    .orderBy('latest.readAt', 'desc')
-    .limit(1)
-    .as(meterType),
-);
+/** For each row of `units`, the ids of each meter's latest readings. */
+function latestIds(count: number) {
+  return meterTypes.flatMap((meterType) =>
+    Array.from({ length: count }, (_, age) =>
+      expressionBuilder<CompanyTables, 'units'>()
+        .selectFrom('meterReadings as latest')
+        .select('latest.id')
+        .whereRef('latest.unitId', '=', 'units.id')
+        .where('latest.meterType', '=', meterType)
+        .orderBy('latest.readAt', 'desc')
+        .limit(1)
+        .offset(age)
+        .as(`${meterType}${age}`),
+    ),
+  );
+}
 
 /** One index probe per meter, however many years of readings it has. */
 export async function latestReadingsOf(
   reader: Reader,
   propertyIds: readonly string[],
+  { count = 1, ofRetiredUnits = false } = {},
 ): Promise<MeterReading[]> {
   const metered = reader.db
     .selectFrom('properties')
     .innerJoin('units', 'units.propertyId', 'properties.id')
     .where('properties.id', 'in', propertyIds)
-    .where('units.archived', '=', 0)
+    .$if(!ofRetiredUnits, (query) => query.where('units.archived', '=', 0))
     .where((eb) =>
       eb.exists(
         eb
@@ -124,7 +131,7 @@ export async function latestReadingsOf(
           .whereRef('meterReadings.propertyId', '=', 'properties.id'),
       ),
     );
-  const rows = await rowsNamedBy(metered.select(latestIds), (ids) =>
+  const rows = await rowsNamedBy(metered.select(latestIds(count)), (ids) =>
     selectReadings(reader).where('meterReadings.id', 'in', ids),
   );
   const readings = rows.map((row) => toReading(reader, row));

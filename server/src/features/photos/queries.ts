@@ -25,7 +25,7 @@ export function thumbnailUrlOf({ media }: Reader, photoId: string): string {
 
 type PhotoRow = Selectable<CompanyTables['photos']> & { uploaderName: string | null };
 
-function toPhoto(reader: Reader, row: PhotoRow): Photo {
+export function toPhoto(reader: Reader, row: PhotoRow): Photo {
   const { companyId, fileKey, createdAt, removedAt, removedBy, ...photo } = row;
   return {
     ...photo,
@@ -36,7 +36,7 @@ function toPhoto(reader: Reader, row: PhotoRow): Photo {
   };
 }
 
-function selectPhotos({ db }: Reader) {
+export function selectPhotos({ db }: Reader) {
   return db
     .selectFrom('photos')
     .leftJoin('users', 'users.id', 'photos.uploaderUserId')

@@ -20,7 +20,7 @@ const POSTS_KEPT_OFFLINE = 3;
 
 const photoSummary = photoSummaryColumns('post', 'posts.id');
 
-function selectPosts({ db }: Reader) {
+export function selectPosts({ db }: Reader) {
   return db
     .selectFrom('posts')
     .leftJoin('properties', 'properties.id', 'posts.propertyId')
@@ -69,7 +69,7 @@ function toPost(reader: Reader, row: PostRow): Post {
   };
 }
 
-async function withReactions(reader: Reader, rows: PostRow[]): Promise<Post[]> {
+export async function withReactions(reader: Reader, rows: PostRow[]): Promise<Post[]> {
   if (rows.length === 0) return [];
   const byId = new Map(rows.map((row) => [row.id, toPost(reader, row)]));
   const reactions = await reader.db

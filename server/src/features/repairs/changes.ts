@@ -61,7 +61,7 @@ async function applyChanges(
   const { id, number, ...columns } = repairRow(after);
   await write.db.updateTable('repairs').set(columns).where('id', '=', id).execute();
   await recordHistory(write, { type: 'repair', id }, { action: 'changed', edits, at });
-  publishRepair(write, 'repair.updated', after);
+  publishRepair(write, 'repair.updated', after, before);
   await notifyOfRepairChange(write, before, after);
   return after;
 }

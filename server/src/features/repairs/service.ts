@@ -34,8 +34,15 @@ export function repairRow(repair: Repair): Insertable<CompanyTables['repairs']> 
   };
 }
 
-export function publishRepair(write: Write, type: `repair.${string}`, repair: Repair): void {
-  write.publish({ type, id: repair.id, data: repair });
+/** `before` lets phones follow a repair, with its comments and photos, to another building. */
+export function publishRepair(
+  write: Write,
+  type: `repair.${string}`,
+  repair: Repair,
+  before = repair,
+): void {
+  const many = { kind: 'repairs', records: [before, repair] } as const;
+  write.publish({ type, id: repair.id, data: repair, many });
 }
 
 /** What a notification calls a repair. */

@@ -1,5 +1,6 @@
 import {
   reportKinds,
+  REPORTS_KEPT,
   sortedBy,
   type LastVisit,
   type Page,
@@ -92,7 +93,7 @@ export async function getReport(reader: Reader, id: string): Promise<Report> {
 }
 
 /** A subquery for each row of `properties`: one step into the index, however long the history. */
-function selectNewest(kind: ReportKind) {
+export function selectNewest(kind: ReportKind) {
   return expressionBuilder<CompanyTables, 'properties'>()
     .selectFrom('reports')
     .whereRef('reports.propertyId', '=', 'properties.id')
@@ -100,6 +101,7 @@ function selectNewest(kind: ReportKind) {
     .where('reports.voidedAt', 'is', null)
     .orderBy('reports.date', 'desc')
     .orderBy('reports.createdAt', 'desc')
+    .orderBy('reports.id', 'desc')
     .limit(1);
 }
 
@@ -109,7 +111,9 @@ export async function latestReportsOf(
   propertyIds: readonly string[],
 ): Promise<Report[]> {
   const newestIds = reportKinds.flatMap((kind) =>
-    [0, 1].map((age) => selectNewest(kind).select('reports.id').offset(age).as(`${kind}${age}`)),
+    Array.from({ length: REPORTS_KEPT }, (_, age) =>
+      selectNewest(kind).select('reports.id').offset(age).as(`${kind}${age}`),
+    ),
   );
   const rows = await rowsNamedBy(
     reader.db.selectFrom('properties').select(newestIds).where('properties.id', 'in', propertyIds),

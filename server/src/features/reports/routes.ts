@@ -10,10 +10,12 @@ import { createRoute, readRoutes } from '../../http/resource-routes';
 import { historyRoute } from '../history/history';
 import { getReport, listLastVisits, listReports } from './queries';
 import { amendReport, fileReport, voidReport } from './service';
+import { listVisitDays } from './visit-days';
 
 export const reportRoutes: Routes = (api) => {
   readRoutes(api, 'reports', { list: listReports, get: getReport });
   readRoutes(api, 'last-visits', { list: listLastVisits });
+  readRoutes(api, 'visit-days', { list: listVisitDays });
   createRoute(api, 'reports', reportInput, fileReport);
   historyRoute(api, 'reports', 'report', getReport);
 

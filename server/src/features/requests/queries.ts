@@ -31,7 +31,10 @@ export function toAttachment({ media }: Reader, row: AttachmentRow): Attachment 
   return { id, requestId, fileName, mime, sizeBytes, url: `${media.urlPrefix}attachments/${id}` };
 }
 
-async function withAttachments(reader: Reader, rows: RequestRow[]): Promise<ApprovalRequest[]> {
+export async function withAttachments(
+  reader: Reader,
+  rows: RequestRow[],
+): Promise<ApprovalRequest[]> {
   if (rows.length === 0) return [];
   const byId = new Map<string, ApprovalRequest>(
     rows.map(({ companyId, ...request }) => [request.id, { ...request, attachments: [] }]),

@@ -1,3 +1,4 @@
+import { day } from '@genba/contract';
 import { invalidField } from '../../refusal';
 import type { CompanyRecord } from '../../scope/scope';
 
@@ -12,4 +13,30 @@ export function positionOf(company: CompanyRecord, cursor: string): number | nul
   return epoch === company.epoch && Number(position) <= company.lastChange
     ? Number(position)
     : null;
+}
+
+/** What a phone's working set rests on, besides the records themselves. */
+export interface Standpoint {
+  position: number;
+  today: string;
+  role: string;
+}
+
+export function syncCursorAt(
+  company: CompanyRecord,
+  { position, today, role }: Standpoint,
+): string {
+  return `${cursorAt(company, position)}.${today}.${role}`;
+}
+
+/** Null as for `positionOf`. A cursor that names only its position takes the rest from `now`. */
+export function standpointOf(
+  company: CompanyRecord,
+  cursor: string,
+  now: Standpoint,
+): Standpoint | null {
+  const [epoch, place, today = now.today, role = now.role] = cursor.split('.');
+  if (!day.safeParse(today).success) throw invalidField('cursor', 'is not a cursor of this feed');
+  const position = positionOf(company, `${epoch}.${place}`);
+  return position === null ? null : { position, today, role };
 }

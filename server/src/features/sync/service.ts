@@ -1,12 +1,14 @@
 import { NO_BUILDING, resourceNames, type Sync, type User } from '@genba/contract';
 import { fromJson, type Bit } from '../../db/tables/columns';
-import { todayOf, type Reader } from '../../scope/scope';
-import { cursorAt, positionOf } from './cursor';
-import { homesOf, housedKinds } from './homes';
+import type { Reader } from '../../scope/scope';
+import { readChangedRecords, type Suspects } from '../working-set/changed-records';
+import { setReaderOf } from '../working-set/company-source';
+import { homesOf, housedKinds } from '../working-set/homes';
+import { standpointOf, syncCursorAt } from './cursor';
+import { addDatedSuspects, suspectsOf } from './suspects';
 
-/** A phone further behind than this starts afresh, which is then the smaller job. */
+/** A phone further behind than these starts afresh, which is then the smaller job. */
 const MOST_CHANGES_TO_REPLAY = 20_000;
-/** Twice as many as a phone keeps packs of. */
 const MOST_PROPERTIES_TO_NAME = 2000;
 
 export function mayKnow(
@@ -17,37 +19,59 @@ export function mayKnow(
   return change.alsoApprovers === 1 && user.role === 'approver';
 }
 
-export async function changesSince(reader: Reader<User>, since?: string): Promise<Sync> {
-  const { db, company, user } = reader;
-  const cursor = cursorAt(company, company.lastChange);
-  const position = since ? positionOf(company, since) : null;
-  const none = {
-    today: todayOf(reader),
-    tables: {},
-    removed: {},
-    buildings: [],
-    fetchAgain: { kinds: [], buildings: [] },
-  };
-  const reset = { ...none, cursor, reset: true, stale: resourceNames, propertyIds: [] };
-  if (position === null || company.lastChange - position > MOST_CHANGES_TO_REPLAY) return reset;
-  if (position === company.lastChange)
-    return { ...none, cursor, reset: false, stale: [], propertyIds: [] };
-
+async function changesAfter({ db, company, user }: Reader<User>, position: number) {
+  if (position === company.lastChange) return [];
   const changes = await db
     .selectFrom('changes')
     .select(['touched', 'stale', 'propertyIds', 'onlyUserId', 'alsoApprovers'])
     .where('position', '>', position)
     .where('position', '<=', company.lastChange)
     .execute();
-  const visible = changes.filter((change) => mayKnow(user, change));
-  const propertyIds = new Set(visible.flatMap((change) => fromJson(change.propertyIds)));
-  const touched = visible.flatMap((change) => (change.touched ? fromJson(change.touched) : []));
+  return changes.filter((change) => mayKnow(user, change));
+}
+
+/** A comment, a photo or a task does not name its building, so its parent's is looked up. */
+async function withHomes(reader: Reader, named: string[], { ids }: Suspects): Promise<string[]> {
+  const propertyIds = new Set(named);
   for (const kind of housedKinds) {
-    const ids = touched.flatMap(({ ids }) => (ids[kind] === 'all' ? [] : (ids[kind] ?? [])));
-    for (const home of (await homesOf(reader, kind, ids)).values()) propertyIds.add(home);
+    const homes = await homesOf(reader, kind, [...(ids.get(kind) ?? [])]);
+    for (const home of homes.values()) if (home !== NO_BUILDING) propertyIds.add(home);
   }
-  propertyIds.delete(NO_BUILDING);
-  if (propertyIds.size > MOST_PROPERTIES_TO_NAME) return reset;
-  const stale = new Set(visible.flatMap((change) => fromJson(change.stale)));
-  return { ...none, cursor, reset: false, stale: [...stale], propertyIds: [...propertyIds] };
+  return [...propertyIds];
+}
+
+/** What takes a phone from a cursor to where the reader's company stood when it was read. */
+export async function changesSince(scope: Reader<User>, since?: string): Promise<Sync> {
+  const reader = setReaderOf(scope);
+  const { company, user, today, position } = reader;
+  const now = { position, today, role: user.role };
+  const cursor = syncCursorAt(company, now);
+  const reset: Sync = {
+    cursor,
+    today,
+    reset: true,
+    stale: resourceNames,
+    propertyIds: [],
+    tables: {},
+    removed: {},
+    buildings: [],
+    fetchAgain: { kinds: [], buildings: [] },
+  };
+  const then = since ? standpointOf(company, since, now) : null;
+  if (!then || position - then.position > MOST_CHANGES_TO_REPLAY) return reset;
+
+  const changes = await changesAfter(reader, then.position);
+  const suspects = suspectsOf(changes.flatMap(({ touched }) => (touched ? fromJson(touched) : [])));
+  const named = changes.flatMap((change) => fromJson(change.propertyIds));
+  const propertyIds = await withHomes(reader, named, suspects);
+  if (propertyIds.length > MOST_PROPERTIES_TO_NAME) return reset;
+
+  const stale = new Set(changes.flatMap((change) => fromJson(change.stale)));
+  if (then.today !== today) await addDatedSuspects(reader, suspects, then.today);
+  if (then.role !== user.role) {
+    suspects.kinds.add('requests');
+    stale.add('requests');
+  }
+  const records = await readChangedRecords(reader, suspects);
+  return { cursor, today, reset: false, stale: [...stale], propertyIds, ...records };
 }

@@ -1,0 +1,32 @@
+import { packTable, type Kept, type KeptKind, type Tables } from '@genba/contract';
+
+/** Records and removals that travel together: the company's, or one building's. */
+export class Parcel {
+  readonly removed: Record<string, string[]> = {};
+  private readonly records = new Map<KeptKind, Kept<KeptKind>[]>();
+
+  add(kind: KeptKind, record: Kept<KeptKind>): void {
+    const records = this.records.get(kind);
+    if (records) records.push(record);
+    else this.records.set(kind, [record]);
+  }
+
+  remove(kind: KeptKind, id: string): void {
+    (this.removed[kind] ??= []).push(id);
+  }
+
+  tables(): Tables {
+    const tables: Tables = {};
+    for (const [kind, records] of this.records) tables[kind] = packTable(records);
+    return tables;
+  }
+}
+
+/** A parcel for each building that is given something. */
+export class BuildingParcels extends Map<string, Parcel> {
+  of(propertyId: string): Parcel {
+    const parcel = this.get(propertyId) ?? new Parcel();
+    this.set(propertyId, parcel);
+    return parcel;
+  }
+}
