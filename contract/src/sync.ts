@@ -70,6 +70,7 @@ export const socketAuthFrame = z.object({
   /** Asks for `sync` frames as well. */
   records: z.boolean().optional(),
 });
+export type SocketAuth = z.infer<typeof socketAuthFrame>;
 
 /** The `data` of a `sync` frame: what `/sync` would answer to the cursor `from`. */
 export const syncFrameSchema = syncSchema.extend({ from: z.string() });

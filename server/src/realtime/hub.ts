@@ -1,21 +1,19 @@
 import type { Socket } from 'node:net';
-import type { User } from '@genba/contract';
+import type { SocketAuth, User } from '@genba/contract';
 import type { WebSocket } from '@fastify/websocket';
 import type { FastifyBaseLogger } from 'fastify';
-import type { Selectable } from 'kysely';
-import type { CompanyTables } from '../db/tables';
-import { fromJson } from '../db/tables/columns';
 import { authenticateSession } from '../features/accounts/sessions';
 import { mayKnow } from '../features/sync/service';
 import { gatherWrites } from '../gather-writes';
 import type { Runtime } from '../runtime';
 import { scopeToCompany } from '../scope/company-filter';
+import type { CompanyRecord } from '../scope/scope';
+import { frameOf, touchesAccess, type ChangeRow } from './change-row';
 import { closeFor, sendFrame } from './connection';
 import { oneAtATime } from './one-at-a-time';
+import { RecordFollower, RecordFrames } from './record-frames';
 
 const CHANGES_PER_READ = 200;
-
-type ChangeRow = Omit<Selectable<CompanyTables['changes']>, 'companyId'>;
 
 interface Subscriber {
   socket: WebSocket;
@@ -23,24 +21,16 @@ interface Subscriber {
   wire: Socket;
   token: string;
   user: User;
+  company: CompanyRecord;
   /** The last change considered for it. It starts where its session was checked, so no revocation falls between. */
   position: number;
+  /** Set if it asked for `sync` frames. */
+  records?: RecordFollower;
 }
 
 interface Room {
   subscribers: Set<Subscriber>;
   catchUp(): Promise<void>;
-}
-
-function frameOf({ type, recordId, data }: ChangeRow): string {
-  // An import's summary is for the office, and can be long. Phones ask `/sync` what it touched.
-  const shown = type === 'import.completed' ? null : fromJson(data);
-  return JSON.stringify({ type, id: recordId, data: shown });
-}
-
-/** Whether a session may have ended, or a role changed. */
-function touchesAccess(change: ChangeRow): boolean {
-  return change.type === 'session.ended' || fromJson(change.stale).includes('members');
 }
 
 /** Sends each company's committed changes, in order, to the sockets that may know them. */
@@ -53,11 +43,19 @@ export class SocketHub {
   ) {}
 
   /** Rejects with a refusal unless the token is a live session's. */
-  async admit(socket: WebSocket, wire: Socket, token: string): Promise<void> {
+  async admit(socket: WebSocket, wire: Socket, { token, records }: SocketAuth): Promise<void> {
     const { company, user } = await authenticateSession(this.runtime, token);
     if (socket.readyState !== socket.OPEN) return;
     const room = this.rooms.get(company.id) ?? this.openRoom(company.id);
-    const subscriber = { socket, wire, token, user, position: company.lastChange };
+    const subscriber: Subscriber = {
+      socket,
+      wire,
+      token,
+      user,
+      company,
+      position: company.lastChange,
+    };
+    if (records) subscriber.records = new RecordFollower(this.runtime, company, user);
     room.subscribers.add(subscriber);
     socket.once('close', () => room.subscribers.delete(subscriber));
     sendFrame(socket, '{"type":"ready"}');
@@ -96,6 +94,7 @@ export class SocketHub {
         .limit(CHANGES_PER_READ)
         .execute();
       for (const change of changes) await this.forward(change, present);
+      await this.sendRecords(present, changes.at(-1)?.position ?? from);
       if (changes.length < CHANGES_PER_READ) return;
     }
   }
@@ -109,9 +108,19 @@ export class SocketHub {
     if (change.type === 'session.ended') return;
 
     const frame = frameOf(change);
-    for (const { socket, wire } of audience) {
+    for (const { socket, wire, records } of audience) {
+      records?.hear(change);
       gatherWrites(wire);
       if (socket.readyState === socket.OPEN) sendFrame(socket, frame);
+    }
+  }
+
+  private async sendRecords(present: Subscriber[], lastChange: number): Promise<void> {
+    let frames: RecordFrames | undefined;
+    for (const { socket, company, user, records } of present) {
+      if (!records || records.news === 'none' || socket.readyState !== socket.OPEN) continue;
+      frames ??= new RecordFrames(this.runtime, { ...company, lastChange });
+      sendFrame(socket, await frames.next(records, user));
     }
   }
 

@@ -1,4 +1,4 @@
-import { SOCKET_HEARTBEAT_MS, socketAuthFrame } from '@genba/contract';
+import { SOCKET_HEARTBEAT_MS, socketAuthFrame, type SocketAuth } from '@genba/contract';
 import websocket from '@fastify/websocket';
 import type { Api } from '../http/api';
 import type { Runtime } from '../runtime';
@@ -17,11 +17,11 @@ export interface SocketTimes {
 const usualTimes: SocketTimes = { authWithinMs: 5000, heartbeatMs: SOCKET_HEARTBEAT_MS };
 
 /** Anything but an auth frame counts as a missing token. */
-function tokenOf(frame: Buffer): string {
+function authOf(frame: Buffer): SocketAuth {
   try {
-    return socketAuthFrame.parse(JSON.parse(frame.toString())).token;
+    return socketAuthFrame.parse(JSON.parse(frame.toString()));
   } catch {
-    return '';
+    return { type: 'auth', token: '' };
   }
 }
 
@@ -53,7 +53,7 @@ export async function serveSockets(api: Api, runtime: Runtime, times = usualTime
     socket.once('message', (frame: Buffer) => {
       clearTimeout(waiting);
       hub
-        .admit(socket, request.socket, tokenOf(frame))
+        .admit(socket, request.socket, authOf(frame))
         .catch((error: unknown) => closeFor(socket, error));
     });
   });

@@ -25,7 +25,7 @@ export function selectComments({ db }: Reader) {
     .select('users.displayName as authorName');
 }
 
-function toComment(row: Omit<Comment, 'mentions'> & { mentions: Json<string[]> }): Comment {
+export function toComment(row: Omit<Comment, 'mentions'> & { mentions: Json<string[]> }): Comment {
   return { ...row, mentions: fromJson(row.mentions) };
 }
 

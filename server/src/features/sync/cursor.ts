@@ -1,6 +1,6 @@
-import { day } from '@genba/contract';
+import { day, type User } from '@genba/contract';
 import { invalidField } from '../../refusal';
-import type { CompanyRecord } from '../../scope/scope';
+import { todayOf, type CompanyRecord, type Reader } from '../../scope/scope';
 
 export function cursorAt(company: CompanyRecord, position: number): string {
   return `${company.epoch}.${position}`;
@@ -22,21 +22,15 @@ export interface Standpoint {
   role: string;
 }
 
-export function syncCursorAt(
-  company: CompanyRecord,
-  { position, today, role }: Standpoint,
-): string {
-  return `${cursorAt(company, position)}.${today}.${role}`;
+export function syncCursorNow(reader: Reader<User>, today = todayOf(reader)): string {
+  const { company, user } = reader;
+  return `${cursorAt(company, company.lastChange)}.${today}.${user.role}`;
 }
 
-/** Null as for `positionOf`. A cursor that names only its position takes the rest from `now`. */
-export function standpointOf(
-  company: CompanyRecord,
-  cursor: string,
-  now: Standpoint,
-): Standpoint | null {
-  const [epoch, place, today = now.today, role = now.role] = cursor.split('.');
+/** Null as for `positionOf`. A cursor that names only its position is taken to be today's. */
+export function standpointOf(reader: Reader<User>, cursor: string): Standpoint | null {
+  const [epoch, place, today = todayOf(reader), role = reader.user.role] = cursor.split('.');
   if (!day.safeParse(today).success) throw invalidField('cursor', 'is not a cursor of this feed');
-  const position = positionOf(company, `${epoch}.${place}`);
+  const position = positionOf(reader.company, `${epoch}.${place}`);
   return position === null ? null : { position, today, role };
 }

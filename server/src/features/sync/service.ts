@@ -4,7 +4,7 @@ import type { Reader } from '../../scope/scope';
 import { readChangedRecords, type Suspects } from '../working-set/changed-records';
 import { setReaderOf } from '../working-set/company-source';
 import { homesOf, housedKinds } from '../working-set/homes';
-import { standpointOf, syncCursorAt } from './cursor';
+import { standpointOf, syncCursorNow } from './cursor';
 import { addDatedSuspects, suspectsOf } from './suspects';
 
 /** A phone further behind than these starts afresh, which is then the smaller job. */
@@ -43,9 +43,8 @@ async function withHomes(reader: Reader, named: string[], { ids }: Suspects): Pr
 /** What takes a phone from a cursor to where the reader's company stood when it was read. */
 export async function changesSince(scope: Reader<User>, since?: string): Promise<Sync> {
   const reader = setReaderOf(scope);
-  const { company, user, today, position } = reader;
-  const now = { position, today, role: user.role };
-  const cursor = syncCursorAt(company, now);
+  const { user, today, position } = reader;
+  const cursor = syncCursorNow(reader, today);
   const reset: Sync = {
     cursor,
     today,
@@ -57,7 +56,7 @@ export async function changesSince(scope: Reader<User>, since?: string): Promise
     buildings: [],
     fetchAgain: { kinds: [], buildings: [] },
   };
-  const then = since ? standpointOf(company, since, now) : null;
+  const then = since ? standpointOf(reader, since) : null;
   if (!then || position - then.position > MOST_CHANGES_TO_REPLAY) return reset;
 
   const changes = await changesAfter(reader, then.position);

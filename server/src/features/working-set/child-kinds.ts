@@ -1,7 +1,7 @@
 import type { ChildKind, Kept } from '@genba/contract';
 import { rowsNamed } from '../../db/batches';
 import type { Reader } from '../../scope/scope';
-import { selectComments } from '../comments/service';
+import { selectComments, toComment } from '../comments/service';
 import { selectPhotos, toPhoto } from '../photos/queries';
 
 export interface Children<Kind extends ChildKind = ChildKind> {
@@ -18,7 +18,7 @@ export const childSources: {
     const rows = await rowsNamed(parentIds, (ids) =>
       selectComments(reader).where('parentId', 'in', ids),
     );
-    return { present: rows, removed: [] };
+    return { present: rows.map(toComment), removed: [] };
   },
   async photos(reader, parentIds) {
     const rows = await rowsNamed(parentIds, (ids) =>
