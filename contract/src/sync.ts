@@ -7,7 +7,6 @@ import { propertySchema, unitSchema } from './properties';
 import { repairSchema } from './repairs';
 import { reportSchema } from './reports';
 import { tablesSchema } from './tables';
-import { companyKinds } from './working-set';
 
 export const cursorQuery = z.object({ cursor: rawText.optional() });
 
@@ -40,8 +39,6 @@ export type Sync = z.infer<typeof syncSchema>;
 /** A page of one of the company's kinds. */
 export const kindPageSchema = z.object({ tables: tablesSchema, nextCursor: z.string().nullable() });
 export type KindPage = z.infer<typeof kindPageSchema>;
-
-export const kindParams = z.object({ kind: z.enum(companyKinds) });
 
 /** All that is kept with each building. An unknown id has no tables. */
 export const buildingsSchema = z.object({

@@ -96,7 +96,7 @@ export async function getReading(reader: Reader, id: string): Promise<MeterReadi
 }
 
 /** For each row of `units`, the ids of each meter's latest readings. */
-function latestIds(count: number) {
+function selectLatestIds(count: number) {
   return meterTypes.flatMap((meterType) =>
     Array.from({ length: count }, (_, age) =>
       expressionBuilder<CompanyTables, 'units'>()
@@ -131,7 +131,7 @@ export async function latestReadingsOf(
           .whereRef('meterReadings.propertyId', '=', 'properties.id'),
       ),
     );
-  const rows = await rowsNamedBy(metered.select(latestIds(count)), (ids) =>
+  const rows = await rowsNamedBy(metered.select(selectLatestIds(count)), (ids) =>
     selectReadings(reader).where('meterReadings.id', 'in', ids),
   );
   const readings = rows.map((row) => toReading(reader, row));

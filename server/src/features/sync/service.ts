@@ -19,15 +19,12 @@ export function mayKnow(
   return change.alsoApprovers === 1 && user.role === 'approver';
 }
 
-async function changesAfter({ db, company, user }: Reader<User>, position: number) {
-  if (position === company.lastChange) return [];
-  const changes = await db
+function selectChanges({ db, company }: Reader, after: number) {
+  return db
     .selectFrom('changes')
     .select(['touched', 'stale', 'propertyIds', 'onlyUserId', 'alsoApprovers'])
-    .where('position', '>', position)
-    .where('position', '<=', company.lastChange)
-    .execute();
-  return changes.filter((change) => mayKnow(user, change));
+    .where('position', '>', after)
+    .where('position', '<=', company.lastChange);
 }
 
 /** A comment, a photo or a task does not name its building, so its parent's is looked up. */
@@ -59,7 +56,9 @@ export async function changesSince(scope: Reader<User>, since?: string): Promise
   const then = since ? standpointOf(reader, since) : null;
   if (!then || position - then.position > MOST_CHANGES_TO_REPLAY) return reset;
 
-  const changes = await changesAfter(reader, then.position);
+  const committed =
+    then.position < position ? await selectChanges(reader, then.position).execute() : [];
+  const changes = committed.filter((change) => mayKnow(user, change));
   const suspects = suspectsOf(changes.flatMap(({ touched }) => (touched ? fromJson(touched) : [])));
   const named = changes.flatMap((change) => fromJson(change.propertyIds));
   const propertyIds = await withHomes(reader, named, suspects);

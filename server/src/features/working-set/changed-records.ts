@@ -79,7 +79,7 @@ class Comparison {
     const gone = new Set([...changed, ...displaced]);
     const keptIds: string[] = [];
     for (const record of await source.among(this.reader, [...gone])) {
-      this.company.add(kind, record as never);
+      this.company.add(kind, record);
       keptIds.push(record.id);
       gone.delete(record.id);
     }

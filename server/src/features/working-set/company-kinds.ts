@@ -8,7 +8,7 @@ import {
   visitDaysKeptFrom,
   type CompanyKind,
 } from '@genba/contract';
-import { sql } from 'kysely';
+import { sql, type Expression } from 'kysely';
 import { toUser, userColumns } from '../accounts/users';
 import { selectOpenApplications } from '../cases/applications';
 import { selectOpenMoveOuts } from '../cases/move-outs';
@@ -27,11 +27,11 @@ import { selectVendors } from '../vendors/queries';
 import { companySource, type CompanySource, type SetReader } from './company-source';
 import { reachOf } from './reach';
 
-export function isKeptRepair() {
+export function isKeptRepair(): Expression<boolean> {
   return sql<boolean>`"repairs"."priority" > ${sql.lit(repairPriorities.closed)}`;
 }
 
-export function isKeptPost({ today, company }: SetReader) {
+export function isKeptPost({ today, company }: SetReader): Expression<boolean> {
   const since = startOfDay(postsKeptFrom(today), company.timeZone);
   return sql<boolean>`("posts"."doneAt" is null or "posts"."createdAt" >= ${since})`;
 }

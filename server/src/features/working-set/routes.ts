@@ -1,8 +1,8 @@
 import {
   buildingsSchema,
+  companyKinds,
   cursorQuery,
   kindPageSchema,
-  kindParams,
   propertyPackQuery,
 } from '@genba/contract';
 import type { Routes } from '../../http/api';
@@ -24,17 +24,13 @@ export const workingSetRoutes: Routes = (api) => {
     },
     ({ scope, query }) => readBuildings(setReaderOf(scope), query.ids),
   );
-  api.get(
-    '/working-set/:kind',
-    {
-      schema: {
-        tags,
-        description: "A page of what a phone keeps of one of the company's kinds of record.",
-        params: kindParams,
-        querystring: cursorQuery,
-        response: { 200: kindPageSchema },
-      },
-    },
-    ({ scope, params, query }) => readKindPage(setReaderOf(scope), params.kind, query.cursor),
-  );
+  for (const kind of companyKinds) {
+    const description = `A page of the ${kind} that a phone keeps.`;
+    const response = { 200: kindPageSchema };
+    api.get(
+      `/working-set/${kind}`,
+      { schema: { tags, description, querystring: cursorQuery, response } },
+      ({ scope, query }) => readKindPage(setReaderOf(scope), kind, query.cursor),
+    );
+  }
 };
