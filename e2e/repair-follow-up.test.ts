@@ -12,7 +12,7 @@ async function logLeak(company, fields = {}) {
   return company.suzuki.create('/repairs', { ...leak, ...fields });
 }
 
-test('changes made here and at the office show live in one timeline, and a stale one is refused', async ({
+test('changes made here and at the office show live in one timeline, and a stale one waits for a choice', async ({
   phone,
   company,
 }) => {
@@ -30,13 +30,17 @@ test('changes made here and at the office show live in one timeline, and a stale
   await expect(phone.text('Status: Received → Arranged')).toBeVisible();
   await phone.tap('Cancelled');
   await phone.tap('Call it off');
-  await expect(phone.text('Someone else changed this meanwhile')).toBeVisible();
+  await phone.tap('Compare and choose');
+  await expect(phone.role('radiogroup', 'Status')).toContainText(/Arranged.*Cancelled/);
+  await phone.role('radio', /Arranged/).click();
+  await phone.role('dialog').getByRole('button', { name: /Save/ }).click();
+  await expect(phone.button('Compare and choose')).toBeHidden();
   expect(await company.sato.list('/notifications')).toMatchObject([{ targetId: id }]);
 
-  await phone.tap('Edit details');
+  await phone.tap('No contractor');
   await phone.field('Contractor').fill('青葉設備');
   await phone.tap(/^Save$/);
-  await expect(phone.role('group', 'Contractor')).toContainText('青葉設備');
+  await expect(phone.role('group', 'History')).toContainText('Contractor: None → 青葉設備');
   expect((await company.sato.get(`/repairs/${id}`)).body).toMatchObject({
     status: 'arranged',
     version: 4,

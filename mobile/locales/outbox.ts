@@ -10,6 +10,7 @@ export const outbox = wording(
     sendNow: 'Send now',
     kinds: {
       repair: 'Repair',
+      repairChange: 'Change to a repair',
       patrol: 'Patrol report',
       cleaning: 'Cleaning report',
       reading: 'Meter reading',
@@ -47,6 +48,10 @@ export const outbox = wording(
     drafts: 'Unfinished drafts',
     draftOf: {
       RepairIntake: 'Repair',
+      RepairEdit: 'Repair details',
+      RepairArrange: 'Arranging a repair',
+      RepairMoney: 'Repair cost',
+      RepairComplete: 'Completing a repair',
       ReportForm: 'Report',
       ReportAmendment: 'Report amendment',
       MeterForm: 'Meter reading',
@@ -67,6 +72,7 @@ export const outbox = wording(
     sendNow: '今すぐ送信',
     kinds: {
       repair: '修繕受付',
+      repairChange: '修繕の更新',
       patrol: '巡回報告',
       cleaning: '清掃報告',
       reading: '検針',
@@ -105,6 +111,10 @@ export const outbox = wording(
     drafts: '下書き',
     draftOf: {
       RepairIntake: '修繕受付',
+      RepairEdit: '修繕の内容',
+      RepairArrange: '修繕の手配',
+      RepairMoney: '修繕の費用',
+      RepairComplete: '修繕の完了報告',
       ReportForm: '報告',
       ReportAmendment: '報告の訂正',
       MeterForm: '検針',

@@ -1,4 +1,4 @@
-import type { CaseType, MeterType, ReportKind } from '@genba/contract';
+import type { CaseType, MeterType, RepairStatus, ReportKind } from '@genba/contract';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 
 export const workLists = [
@@ -17,6 +17,7 @@ export interface WorkListScope {
   unitId?: string;
   /** `needs-action` is what a Home count counts; `upcoming` is the next 14 days. */
   preset?: 'needs-action' | 'upcoming';
+  repairStatus?: RepairStatus;
 }
 
 interface PlaceParams {
@@ -50,7 +51,12 @@ export type StackParams = {
   Unit: { propertyId: string; id: string };
   Renewals: undefined;
   Outbox: undefined;
-  Repair: { id: string };
+  /** `workRequest` opens the sheet that makes its PDF. */
+  Repair: { id: string; workRequest?: 'open' };
+  RepairEdit: { id: string };
+  RepairArrange: { id: string };
+  RepairMoney: { id: string };
+  RepairComplete: { id: string };
   RepairIntake:
     (PlaceParams & Correcting & { reportId?: string; reportItemId?: string }) | undefined;
   Report: { id: string };
@@ -88,6 +94,10 @@ export const stackPaths: Record<Exclude<keyof StackParams, 'SignIn' | 'Tabs'>, s
   Renewals: 'renewals',
   Outbox: 'outbox',
   Repair: 'repairs/:id',
+  RepairEdit: 'repairs/:id/edit',
+  RepairArrange: 'repairs/:id/arrange',
+  RepairMoney: 'repairs/:id/money',
+  RepairComplete: 'repairs/:id/complete',
   RepairIntake: 'new-repair',
   Report: 'reports/:id',
   ReportForm: 'new-report',

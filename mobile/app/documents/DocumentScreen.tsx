@@ -1,14 +1,16 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Loaded, Page } from '@/components/base';
+import { Banner, Button, Loaded, Page } from '@/components/base';
 import { DocumentView } from '@/components/documents/DocumentView';
 import { useDocument } from '@/hooks/documents/document';
+import { useFormats } from '@/hooks/formats';
 import type { ScreenProps } from '@/hooks/navigation';
 import { shareFile } from '@/services/device/share-file';
 import { showFailure } from '@/services/feedback';
 
 export function DocumentScreen({ route }: ScreenProps<'Document'>): ReactNode {
   const { t } = useTranslation();
+  const format = useFormats();
   // A typed link may lack them.
   const { path = '', title = t('documents.title') } = route.params ?? {};
   const loaded = useDocument(path, title);
@@ -27,6 +29,13 @@ export function DocumentScreen({ route }: ScreenProps<'Document'>): ReactNode {
         />
       }
     >
+      {data?.keptSince && (
+        <Banner
+          icon="time"
+          text={t('documents.keptCopy', { time: format.dayAndClock(data.keptSince) })}
+          action={{ label: t('common.retry'), onPress: loaded.retry }}
+        />
+      )}
       <Loaded from={loaded}>
         {(file) => <DocumentView key={file.uri} file={file} onRetry={loaded.retry} />}
       </Loaded>

@@ -1,11 +1,14 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BelowFold, Loaded, Page } from '@/components/base';
+import { BelowFold, Column, Loaded, Page, Row } from '@/components/base';
 import { CommentComposer, CommentThread } from '@/components/comments/CommentThread';
 import { UnsentActions } from '@/components/form';
 import { PhotoSection } from '@/components/photos/PhotoSection';
+import { NextStepButton } from '@/components/repairs/NextStepButton';
+import { RefusedChange } from '@/components/repairs/RepairConflict';
 import { RepairDetails } from '@/components/repairs/RepairDetails';
 import { SourceReport, UnitRepairs } from '@/components/repairs/RepairLinks';
+import { RepairMoney } from '@/components/repairs/RepairMoney';
 import { RepairProgress } from '@/components/repairs/RepairProgress';
 import { RepairSummary } from '@/components/repairs/RepairSummary';
 import { RepairTimeline } from '@/components/repairs/RepairTimeline';
@@ -24,10 +27,17 @@ const Sections = memo(function Sections({ repair }: { repair: Shown<'repairs'> }
         id={id}
         onCorrect={() => navigation.navigate('RepairIntake', { correct: id })}
       />
+      <RefusedChange repairId={id} />
       <RepairSummary repair={repair} />
-      {!repair.delivery && <RepairProgress repair={repair} />}
+      <RepairProgress repair={repair} />
       <BelowFold>
-        <PhotoSection phased parentType="repair" parent={repair} place={repair} />
+        <PhotoSection
+          phase={repair.status === 'completed' ? 'after' : 'before'}
+          parentType="repair"
+          parent={repair}
+          place={repair}
+        />
+        <RepairMoney repair={repair} />
         <RepairDetails repair={repair} />
         <CommentThread parentType="repair" parentId={id} />
         {reportId && <SourceReport reportId={reportId} propertyId={propertyId} />}
@@ -38,7 +48,7 @@ const Sections = memo(function Sections({ repair }: { repair: Shown<'repairs'> }
   );
 });
 
-export function RepairScreen({ route }: ScreenProps<'Repair'>): ReactNode {
+export function RepairScreen({ route, navigation }: ScreenProps<'Repair'>): ReactNode {
   const { t } = useTranslation();
   const { id } = route.params;
   const loaded = useRecord('repairs', id);
@@ -48,9 +58,26 @@ export function RepairScreen({ route }: ScreenProps<'Repair'>): ReactNode {
       body="refresh"
       title={arrived ? t('repairs.numbered', { number: arrived.number }) : t('repairs.title')}
       subtitle={loaded.data && placeName(loaded.data)}
-      accessories={arrived && <WorkRequestButton repair={arrived} />}
+      accessories={
+        arrived && (
+          <WorkRequestButton
+            repair={arrived}
+            isOpen={route.params.workRequest === 'open'}
+            onToggle={(isOpen) =>
+              navigation.setParams({ workRequest: isOpen ? 'open' : undefined })
+            }
+          />
+        )
+      }
       footer={
-        loaded.data && <CommentComposer parentType="repair" parentId={id} place={loaded.data} />
+        loaded.data && (
+          <Column grow>
+            <NextStepButton repair={loaded.data} />
+            <Row>
+              <CommentComposer parentType="repair" parentId={id} place={loaded.data} />
+            </Row>
+          </Column>
+        )
       }
     >
       <Loaded from={loaded}>{(repair) => <Sections repair={repair} />}</Loaded>

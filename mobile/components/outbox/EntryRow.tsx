@@ -11,10 +11,12 @@ import {
   type ButtonProps,
 } from '@/components/base';
 import { RowThumbnail } from '@/components/photos/Picture';
+import { ConflictButton } from '@/components/repairs/RepairConflict';
 import { useEntryActions, type EntryActions } from '@/hooks/outbox/entry-actions';
 import { useEntryNames } from '@/hooks/outbox/entry-names';
 import { isRefused, useEntryStatus } from '@/hooks/outbox/entry-status';
 import { usePhotoSharing } from '@/hooks/photos/sharing';
+import { conflictedChangeOf } from '@/services/edits/repair';
 import { describeFailure } from '@/services/feedback';
 import type { OutboxEntry, Step } from '@/services/outbox/entries';
 import { keptUrl } from '@/services/outbox/kept-url';
@@ -96,10 +98,12 @@ export const EntryRow = memo(function EntryRow({ item }: { item: OutboxEntry }):
   const isLower = record?.kind === 'reading' && record.refusal?.code === 'meter_lower';
   // Refused photos have buttons of their own, unless a record is waiting for them.
   const isOnlyPhotos = photos.length > 0 && !record && !actions.correct;
+  const conflicted = conflictedChangeOf(item);
+  const resendable = conflicted ? undefined : record;
   const choices: Choice[] = [
     isLower
       ? { label: t('meters.replacedAnswer'), variant: 'filled', onPress: actions.confirmReplaced }
-      : { label: t('outbox.resend'), onPress: record && (() => actions.retry(record)) },
+      : { label: t('outbox.resend'), onPress: resendable && (() => actions.retry(resendable)) },
     { label: t('common.correct'), onPress: actions.correct },
     { label: t('common.discard'), tone: 'danger', onPress: actions.discard },
   ];
@@ -114,6 +118,7 @@ export const EntryRow = memo(function EntryRow({ item }: { item: OutboxEntry }):
       {status.fraction !== undefined && (
         <ProgressBar fraction={status.fraction} label={status.text} />
       )}
+      {conflicted && <ConflictButton entry={item} step={conflicted} />}
       {photos.map((photo) => (
         <RefusedPhoto key={photo.payload.id} photo={photo} actions={actions} />
       ))}

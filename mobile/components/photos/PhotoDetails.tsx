@@ -29,6 +29,7 @@ export function PhotoDetails({ photo, editing, onMarkUp }: PhotoDetailsProps): R
   const refusal = usePhotoRefusal(photo.id);
   const { data: uri, error, retry } = useImageUri(photo.url);
   const { share, busy, easel } = usePhotoSharing(photo);
+  const otherPhase = photo.phase === 'after' ? 'before' : 'after';
 
   async function remove(): Promise<void> {
     const question = {
@@ -72,6 +73,14 @@ export function PhotoDetails({ photo, editing, onMarkUp }: PhotoDetailsProps): R
             icon="brush-outline"
             label={t('photos.markUp')}
             onPress={onMarkUp}
+          />
+        )}
+        {photo.parentType === 'repair' && editing?.relabel && editing.mayMarkUp(photo) && (
+          <LightButton
+            labelled
+            icon="swap-horizontal"
+            label={t(`photos.relabel.${otherPhase}`)}
+            onPress={() => editing.relabel?.(photo, otherPhase)}
           />
         )}
         <LightButton

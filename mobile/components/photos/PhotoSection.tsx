@@ -28,15 +28,16 @@ export interface PhotoSectionProps {
   /** Names added photos in the outbox. */
   place: EntryPlace | null;
   title?: string;
-  /** Added photos are marked as before or after the work. */
-  phased?: boolean;
+  /** Marks added photos as before or after the work. It is what they are unless the user says otherwise. */
+  phase?: PhotoPhase;
 }
 
 const limit = limits.photosPerParent;
 
 /** A saved record's photos with their uploaders, and the tiles that add more. */
 export function PhotoSection(props: PhotoSectionProps): ReactNode {
-  const { parentType, parent, place, title, phased } = props;
+  const { parentType, parent, place, title } = props;
+  const phased = props.phase !== undefined;
   const { t } = useTranslation();
   const enqueue = useEnqueue();
   const editing = useSavedPhotoEditing();
@@ -44,7 +45,7 @@ export function PhotoSection(props: PhotoSectionProps): ReactNode {
   const { data: photos = [], error, count, onTheirWay, incomplete } = list;
   const [chosenPhase, setPhase] = useState<PhotoPhase>();
   const phase =
-    chosenPhase ?? (photos.some((photo) => photo.phase === 'after') ? 'after' : 'before');
+    chosenPhase ?? (photos.some((photo) => photo.phase === 'after') ? 'after' : props.phase);
 
   const capture = usePhotoCapture({
     slot: parent.id,

@@ -2,12 +2,13 @@ import { limits } from '@genba/contract';
 import { memo, useState, type ReactNode } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { BelowFold, Card, Chip, ChipBar, Icon, IconRow, Row, Segmented } from '@/components/base';
-import { Field, PlaceField, TextField } from '@/components/form';
+import { BelowFold, Card, Chip, ChipBar, Icon, IconRow, Row } from '@/components/base';
+import { PlaceField, TextField } from '@/components/form';
 import { PhotoField } from '@/components/photos/PhotoField';
 import type { IntakeForm } from '@/hooks/repairs/intake-form';
 import { useTextRoom } from '@/hooks/text-scale';
-import { KindFields, VisitFields } from './RepairFields';
+import { PastRepairsRow } from './PastRepairsRow';
+import { CallerFields, KindFields, VisitFields } from './RepairFields';
 
 type FormProps = Pick<IntakeForm, 'form'>;
 
@@ -77,11 +78,8 @@ function DescriptionField({ form: { control, getValues, setValue } }: FormProps)
   );
 }
 
-const entryAnswers = { allowed: true, refused: false, unknown: null } as const;
-type EntryAnswer = keyof typeof entryAnswers;
-
 /** Folded away, unless one of them is filled in or wrong. */
-function OptionalDetails({ form: { control, getValues, setValue } }: FormProps): ReactNode {
+function OptionalDetails({ form: { control, getValues } }: FormProps): ReactNode {
   const { t } = useTranslation();
   const [unfolded, setUnfolded] = useState(() =>
     getValues(['reporterName', 'reporterPhone', 'mayEnter', 'contractor', 'visitDate']).some(
@@ -92,11 +90,9 @@ function OptionalDetails({ form: { control, getValues, setValue } }: FormProps):
     control,
     name: ['reporterName', 'reporterPhone', 'contractor'],
   });
-  const mayEnter = useWatch({ control, name: 'mayEnter' });
+  const category = useWatch({ control, name: 'category' });
   const open =
     unfolded || Boolean(errors.reporterPhone ?? errors.reporterName ?? errors.contractor);
-  const answers = Object.keys(entryAnswers) as EntryAnswer[];
-  const field = { control, bare: true, optional: true };
   return (
     <Card snug={!open}>
       <IconRow
@@ -106,22 +102,8 @@ function OptionalDetails({ form: { control, getValues, setValue } }: FormProps):
       />
       {open && (
         <>
-          <TextField {...field} name="reporterName" label={t('repairs.fields.reporterName')} />
-          <TextField
-            {...field}
-            name="reporterPhone"
-            label={t('repairs.fields.reporterPhone')}
-            inputMode="tel"
-          />
-          <Field bare optional label={t('repairs.fields.mayEnter')}>
-            <Segmented
-              label={t('repairs.fields.mayEnter')}
-              options={answers.map((value) => ({ value, label: t(`repairs.entry.${value}`) }))}
-              value={answers.find((answer) => entryAnswers[answer] === mayEnter)}
-              onChange={(answer) => setValue('mayEnter', entryAnswers[answer])}
-            />
-          </Field>
-          <VisitFields control={control} bare />
+          <CallerFields control={control} bare />
+          <VisitFields control={control} category={category} bare />
         </>
       )}
     </Card>
@@ -132,6 +114,7 @@ function OptionalDetails({ form: { control, getValues, setValue } }: FormProps):
 
 export const IntakePlace = memo(function IntakePlace({ form }: FormProps): ReactNode {
   const { t } = useTranslation();
+  const [propertyId, unitId] = useWatch({ control: form.control, name: ['propertyId', 'unitId'] });
   return (
     <PlaceField
       control={form.control}
@@ -140,6 +123,7 @@ export const IntakePlace = memo(function IntakePlace({ form }: FormProps): React
       preselect
     >
       <CommonPlaces form={form} />
+      {propertyId && <PastRepairsRow propertyId={propertyId} unitId={unitId ?? undefined} />}
     </PlaceField>
   );
 });

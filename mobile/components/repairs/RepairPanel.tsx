@@ -62,6 +62,11 @@ function Filters({ filter, onChange, scoped }: FiltersProps): ReactNode {
             onChange({ unassigned: filter.unassigned ? undefined : true, assigneeId: undefined })
           }
         />
+        <Chip
+          label={t('terms.ownerDecision.asked')}
+          selected={filter.waitingForOwner === true}
+          onPress={() => onChange({ waitingForOwner: filter.waitingForOwner ? undefined : true })}
+        />
         <ChoiceChip
           title={t('repairs.fields.urgency')}
           anyLabel={t('repairs.anyUrgency')}
@@ -80,13 +85,18 @@ function Filters({ filter, onChange, scoped }: FiltersProps): ReactNode {
   );
 }
 
-export function RepairPanel({ propertyId, unitId }: WorkListScope): ReactNode {
+export function RepairPanel({ propertyId, unitId, repairStatus }: WorkListScope): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const [filter, setFilter] = useState<RepairFilter>({ status: 'open', propertyId, unitId });
+  const [filter, setFilter] = useState<RepairFilter>({
+    status: repairStatus ?? 'open',
+    propertyId,
+    unitId,
+  });
   const repairs = useRepairList(filter);
-  const { status, search, urgency, assigneeId, unassigned } = filter;
-  const isNarrowed = status !== 'open' || [search, urgency, assigneeId, unassigned].some(Boolean);
+  const { status, search, urgency, assigneeId, unassigned, waitingForOwner } = filter;
+  const isNarrowed =
+    status !== 'open' || [search, urgency, assigneeId, unassigned, waitingForOwner].some(Boolean);
   return (
     <>
       <RecordList

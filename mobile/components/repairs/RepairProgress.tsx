@@ -1,47 +1,82 @@
 import { repairStatuses, type Repair, type RepairStatus } from '@genba/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, ChoiceSheet, IconRow } from '@/components/base';
+import { Card, ChoiceSheet, Column, IconButton, IconRow, Row } from '@/components/base';
 import { MemberSheet } from '@/components/form';
-import { useRepairChanges } from '@/hooks/repairs/changes';
+import { useFormats } from '@/hooks/formats';
+import { useAppNavigation } from '@/hooks/navigation';
+import { useRepairChange } from '@/hooks/repairs/changes';
+import { useContractorPhone } from '@/hooks/repairs/contractors';
 import { confirm } from '@/services/feedback';
+import { call } from './CallButton';
 
-/** Status and assignee, each changed in two taps. */
+function VisitRow({ repair }: { repair: Repair }): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormats();
+  const navigation = useAppNavigation();
+  const { id, contractor, visitDate } = repair;
+  const phone = useContractorPhone(contractor);
+  return (
+    <Row>
+      <Column grow>
+        <IconRow
+          icon="hammer"
+          tone="success"
+          title={contractor ?? t('repairs.noContractor')}
+          subtitle={
+            visitDate
+              ? t('repairs.visitOn', { day: format.day(visitDate) })
+              : t('repairs.fields.contractor')
+          }
+          onPress={() => navigation.navigate('RepairArrange', { id })}
+        />
+      </Column>
+      {phone && (
+        <IconButton icon="call" label={t('repairs.call', { phone })} onPress={() => call(phone)} />
+      )}
+    </Row>
+  );
+}
+
+/** Status, assignee and contractor, each changed from its row. */
 export function RepairProgress({ repair }: { repair: Repair }): ReactNode {
   const { t } = useTranslation();
-  const { change } = useRepairChanges(repair.id);
-  // The version that the user was looking at, not one that arrives while the sheet is open.
-  const [choosing, setChoosing] = useState<{
-    field: 'status' | 'assigneeId';
-    version: number;
-  } | null>(null);
-  const close = (): void => setChoosing(null);
-  const { status, assigneeId, assigneeName, version } = repair;
-  async function changeStatus(seen: number, next: RepairStatus): Promise<void> {
+  const navigation = useAppNavigation();
+  const change = useRepairChange();
+  // The repair that the user was looking at, not one that arrives while the sheet is open.
+  const [choosing, setChoosing] = useState<{ field: 'status' | 'assigneeId'; seen: Repair }>();
+  const close = (): void => setChoosing(undefined);
+
+  async function changeStatus(seen: Repair, status: RepairStatus): Promise<void> {
+    if (status === seen.status) return;
+    if (status === 'completed') return navigation.navigate('RepairComplete', { id: seen.id });
     const question = {
       title: t('repairs.cancelQuestion'),
       action: t('repairs.cancelAnswer'),
       decline: t('repairs.keepOpen'),
       destructive: true,
     };
-    if (next !== 'cancelled' || (await confirm(question)))
-      await change({ version: seen, status: next });
+    if (status !== 'cancelled' || (await confirm(question))) change(seen, { status });
   }
+
   return (
     <Card snug>
       <IconRow
         icon="flag"
-        title={t(`terms.repairStatus.${status}`)}
+        title={t(`terms.repairStatus.${repair.status}`)}
         subtitle={t('repairs.fields.status')}
-        onPress={() => setChoosing({ field: 'status', version })}
+        onPress={() => setChoosing({ field: 'status', seen: repair })}
       />
       <IconRow
         icon="person"
         tone="secondary"
-        title={assigneeName ?? t('common.unassigned')}
+        title={repair.assigneeName ?? t('common.unassigned')}
         subtitle={t('common.assignee')}
-        onPress={() => setChoosing({ field: 'assigneeId', version })}
+        onPress={() => setChoosing({ field: 'assigneeId', seen: repair })}
       />
+      {(repair.status !== 'received' || (repair.contractor ?? repair.visitDate) !== null) && (
+        <VisitRow repair={repair} />
+      )}
       {choosing?.field === 'status' && (
         <ChoiceSheet
           title={t('repairs.fields.status')}
@@ -49,8 +84,8 @@ export function RepairProgress({ repair }: { repair: Repair }): ReactNode {
             value,
             label: t(`terms.repairStatus.${value}`),
           }))}
-          value={status}
-          onChoose={(next) => void changeStatus(choosing.version, next)}
+          value={choosing.seen.status}
+          onChoose={(status) => void changeStatus(choosing.seen, status)}
           onClose={close}
         />
       )}
@@ -58,8 +93,8 @@ export function RepairProgress({ repair }: { repair: Repair }): ReactNode {
         <MemberSheet
           title={t('common.assignee')}
           noneLabel={t('common.unassigned')}
-          value={assigneeId}
-          onChoose={(next) => void change({ version: choosing.version, assigneeId: next })}
+          value={choosing.seen.assigneeId}
+          onChoose={(assigneeId) => change(choosing.seen, { assigneeId })}
           onClose={close}
         />
       )}

@@ -2,6 +2,7 @@ import {
   dayAt,
   daysBetween,
   isOpenRepair,
+  isWaitingForOwner,
   type RepairCategory,
   type RepairStatus,
 } from '@genba/contract';
@@ -11,6 +12,7 @@ import { Badge, DeliveryBadge, IconRow, Label, Row, type IconName } from '@/comp
 import { RowPicture } from '@/components/photos/Picture';
 import { useFormats, useToday } from '@/hooks/formats';
 import { useAppNavigation } from '@/hooks/navigation';
+import { useChangeDelivery } from '@/hooks/repairs/changes';
 import { useAccount } from '@/hooks/workspace';
 import type { Shown } from '@/services/cache/overlay';
 import type { Tone } from '@/theme';
@@ -36,20 +38,36 @@ const statusTones: Record<RepairStatus, Tone> = {
 /** Status, urgency, and how long it has been open. */
 export function RepairBadges({ repair }: { repair: Shown<'repairs'> }): ReactNode {
   const { t } = useTranslation();
-  const [format, today, { timeZone }] = [useFormats(), useToday(), useAccount().company];
+  const format = useFormats();
+  const today = useToday();
+  const { timeZone } = useAccount().company;
+  const changeDelivery = useChangeDelivery(repair.id);
   const { delivery, status, urgency } = repair;
   const logged = dayAt(repair.createdAt, timeZone);
-  const days = daysBetween(logged, today);
-  const age = days > 0 ? t('repairs.age', { count: days }) : t('repairs.ageToday');
+  function ageSince(day: string): string {
+    const days = daysBetween(day, today);
+    return days > 0 ? t('repairs.age', { count: days }) : t('repairs.ageToday');
+  }
   return (
     <Row wrap gap="xs">
-      {delivery ? (
-        <DeliveryBadge delivery={delivery} />
-      ) : (
+      {(!delivery || status !== 'received') && (
         <Badge tone={statusTones[status]} label={t(`terms.repairStatus.${status}`)} />
       )}
+      <DeliveryBadge delivery={delivery ?? changeDelivery} />
       {urgency === 'urgent' && <Badge tone="danger" label={t('terms.urgency.urgent')} />}
-      <Label variant="caption">{isOpenRepair(status) ? age : format.day(logged)}</Label>
+      {isWaitingForOwner(repair) && (
+        <Badge
+          tone="warning"
+          icon="hourglass"
+          label={dotted(
+            t('terms.ownerDecision.asked'),
+            repair.ownerAskedOn && ageSince(repair.ownerAskedOn),
+          )}
+        />
+      )}
+      <Label variant="caption">
+        {isOpenRepair(status) ? ageSince(logged) : format.day(repair.completedOn ?? logged)}
+      </Label>
     </Row>
   );
 }

@@ -1,25 +1,21 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
-import { Button, Card, IconRow, Label } from '@/components/base';
+import { Card, IconRow, Label } from '@/components/base';
 import { useFormats } from '@/hooks/formats';
 import { useAppNavigation } from '@/hooks/navigation';
 import type { Shown } from '@/services/cache/overlay';
-import { showFailure } from '@/services/feedback';
 import { dotted } from '@/utils/formats';
+import { CallButton } from './CallButton';
 import { RepairBadges } from './RepairRow';
 
 /** A longer description is read, not glanced at. */
 const HEADLINE_LENGTH = 60;
 
-function call(phone: string): void {
-  Linking.openURL(`tel:${phone.normalize('NFKC').replace(/[^\d+]/g, '')}`).catch(showFailure);
-}
-
 /** What is wrong, where, and whom to call. */
 export function RepairSummary({ repair }: { repair: Shown<'repairs'> }): ReactNode {
   const { t } = useTranslation();
-  const [format, navigation] = [useFormats(), useAppNavigation()];
+  const format = useFormats();
+  const navigation = useAppNavigation();
   const { description, propertyId, unitId, unitNumber, place, reporterPhone: phone } = repair;
   return (
     <Card>
@@ -29,7 +25,7 @@ export function RepairSummary({ repair }: { repair: Shown<'repairs'> }): ReactNo
       </Label>
       <IconRow
         icon={unitId ? 'key' : 'business'}
-        title={unitNumber ? format.unit(unitNumber) : dotted(t('common.commonArea'), place)}
+        title={dotted(unitNumber ? format.unit(unitNumber) : t('common.commonArea'), place)}
         subtitle={repair.propertyName}
         onPress={() =>
           unitId
@@ -37,14 +33,7 @@ export function RepairSummary({ repair }: { repair: Shown<'repairs'> }): ReactNo
             : navigation.push('Property', { id: propertyId })
         }
       />
-      {phone !== null && (
-        <Button
-          variant="outline"
-          icon="call"
-          label={t('repairs.call', { phone })}
-          onPress={() => call(phone)}
-        />
-      )}
+      {phone !== null && <CallButton phone={phone} />}
     </Card>
   );
 }

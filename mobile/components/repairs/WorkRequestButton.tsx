@@ -1,14 +1,18 @@
 import type { Repair } from '@genba/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, CheckRow, IconButton, Label, Sheet } from '@/components/base';
+import { Banner, Button, CheckRow, Label, Sheet } from '@/components/base';
 import { useLanguage } from '@/hooks/formats';
 import { useAppNavigation } from '@/hooks/navigation';
+import { useChangeDelivery } from '@/hooks/repairs/changes';
 
 /** Mounted anew each time, so that a tick holds for one PDF only. */
 function WorkRequestSheet({ repair, onClose }: { repair: Repair; onClose: () => void }): ReactNode {
   const { t } = useTranslation();
-  const [navigation, language] = [useAppNavigation(), useLanguage()];
+  const navigation = useAppNavigation();
+  const language = useLanguage();
+  // The server makes the PDF, so it would lack a change that has not arrived.
+  const isUnsent = useChangeDelivery(repair.id) !== undefined;
   const [accessNotes, setAccessNotes] = useState(false);
   const [phone, setPhone] = useState(false);
   function open(): void {
@@ -29,22 +33,34 @@ function WorkRequestSheet({ repair, onClose }: { repair: Repair; onClose: () => 
       {repair.reporterPhone !== null && (
         <CheckRow label={t('repairs.withPhone')} checked={phone} onChange={setPhone} />
       )}
-      <Button icon="document-text" label={t('repairs.makePdf')} onPress={open} />
+      {isUnsent && <Banner icon="time" text={t('repairs.documentAfterSending')} />}
+      <Button
+        icon="document-text"
+        label={t('repairs.makePdf')}
+        disabled={isUnsent}
+        onPress={open}
+      />
     </Sheet>
   );
 }
 
-export function WorkRequestButton({ repair }: { repair: Repair }): ReactNode {
+interface WorkRequestButtonProps {
+  repair: Repair;
+  isOpen: boolean;
+  onToggle: (isOpen: boolean) => void;
+}
+
+export function WorkRequestButton({ repair, isOpen, onToggle }: WorkRequestButtonProps): ReactNode {
   const { t } = useTranslation();
-  const [open, setOpen] = useState(false);
   return (
     <>
-      <IconButton
+      <Button
+        variant="plain"
         icon="document-text-outline"
         label={t('repairs.workRequest')}
-        onPress={() => setOpen(true)}
+        onPress={() => onToggle(true)}
       />
-      {open && <WorkRequestSheet repair={repair} onClose={() => setOpen(false)} />}
+      {isOpen && <WorkRequestSheet repair={repair} onClose={() => onToggle(false)} />}
     </>
   );
 }

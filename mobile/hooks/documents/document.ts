@@ -3,36 +3,24 @@ import { useEffect } from 'react';
 import type { Loadable } from '@/hooks/data/cached';
 import { useWorkspace } from '@/hooks/workspace';
 import type { ApiClient } from '@/services/api/client';
-import {
-  removeTemporaryFile,
-  writeTemporaryFile,
-  type NamedBytes,
-} from '@/services/device/temporary-files';
+import { removeTemporaryFile, writeTemporaryFile } from '@/services/device/temporary-files';
+import { fetchDocument, type FetchedDocument } from '@/services/documents/kept-documents';
 
-export interface OpenDocument extends NamedBytes {
+export interface OpenDocument extends FetchedDocument {
   /** Its copy on this phone. */
   uri: string;
 }
 
-/** The name that the server gives it, else its title, ending in what it really is. */
-function fileNameOf(disposition: string | undefined, title: string, mime: string): string {
-  const [, given] = /filename\*=UTF-8''([^;]+)/.exec(disposition ?? '') ?? [];
-  const stem = (given ? decodeURIComponent(given) : title).replace(/\.(pdf|jpe?g|png|webp)$/i, '');
-  return `${stem}.${mime.replace(/^.*\//, '').replace('jpeg', 'jpg')}`;
-}
-
-async function fetchDocument(api: ApiClient, path: string, title: string): Promise<OpenDocument> {
-  const { bytes, mime, disposition } = await api.download(path);
-  const file = { name: fileNameOf(disposition, title, mime), mime, bytes: new Uint8Array(bytes) };
+async function openDocument(api: ApiClient, path: string, title: string): Promise<OpenDocument> {
+  const file = await fetchDocument(api, path, title);
   return { ...file, uri: writeTemporaryFile(file) };
 }
 
-/** Fetched anew each time that it is opened, since a report's PDF changes with the report. */
 export function useDocument(path: string, title: string): Loadable<OpenDocument> {
   const { api } = useWorkspace();
   const { data, error, isFetching, refetch } = useQuery({
     queryKey: ['document', path, title],
-    queryFn: () => fetchDocument(api, path, title),
+    queryFn: () => openDocument(api, path, title),
     staleTime: Infinity,
     gcTime: 0,
     structuralSharing: false,

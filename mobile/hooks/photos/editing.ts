@@ -1,9 +1,12 @@
-import { photoSchema, type Markup, type Photo } from '@genba/contract';
+import { photoSchema, type Markup, type Photo, type PhotoPhase } from '@genba/contract';
 import { useStore } from 'zustand';
 import { useOnlineAction } from '@/hooks/data/online-action';
+import { useEnqueue } from '@/hooks/data/outbox';
 import { useAccount, useWorkspace } from '@/hooks/workspace';
 import { noContent } from '@/services/api/client';
 import type { Shown } from '@/services/cache/overlay';
+import { newId } from '@/services/device/ids';
+import { showFailure } from '@/services/feedback';
 import { isUnsent, type OutboxEntry, type StepRefusal } from '@/services/outbox/entries';
 
 /** What the viewer may do with its photos. The changes resolve to whether they were made. */
@@ -12,6 +15,8 @@ export interface PhotoEditing {
   mayRemove(photo: Shown<'photos'>): boolean;
   markUp(photo: Shown<'photos'>, markup: Markup): Promise<boolean>;
   remove(photo: Shown<'photos'>): Promise<boolean>;
+  /** Only a saved repair's photos are before or after the work. */
+  relabel?(photo: Shown<'photos'>, phase: PhotoPhase): void;
 }
 
 export function entryOfPhoto(entries: OutboxEntry[], photoId: string): OutboxEntry | undefined {
@@ -34,10 +39,15 @@ export function useSavedPhotoEditing(): PhotoEditing {
   const { ledger } = useWorkspace();
   const { user } = useAccount();
   const { run } = useOnlineAction();
+  const enqueue = useEnqueue();
   const hasSay = (photo: Photo): boolean =>
     photo.uploaderUserId === user.id || user.role === 'approver';
   return {
     mayMarkUp: hasSay,
+    relabel({ id: photoId, parentId }, phase) {
+      const payload = { id: newId(), photoId, repairId: parentId ?? '', phase };
+      enqueue([{ kind: 'photoPhase', payload }], null).catch(showFailure);
+    },
     // A reading cannot be without its photo.
     mayRemove: (photo) => hasSay(photo) && photo.parentType !== 'meter' && !!photo.parentType,
     markUp: ({ id }, markup) =>

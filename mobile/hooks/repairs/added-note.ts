@@ -2,9 +2,10 @@ import type { TFunction } from 'i18next';
 import type { IntakeValues } from './intake-form';
 
 /** All that was entered, as the comment that it becomes on a repair that is already open. */
-export function addedNoteOf(values: IntakeValues, t: TFunction): string {
+export function addedNoteOf(values: IntakeValues, otherPlace: string | null, t: TFunction): string {
   const { urgency, reporterName, reporterPhone, mayEnter, contractor, visitDate } = values;
   const details = {
+    place: otherPlace,
     urgency: urgency === 'urgent' ? t('terms.urgency.urgent') : null,
     reporterName,
     reporterPhone,

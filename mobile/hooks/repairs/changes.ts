@@ -1,75 +1,44 @@
-import {
-  repairChangeInput,
-  repairSchema,
-  type Repair,
-  type RepairChangeInput,
-} from '@genba/contract';
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useState } from 'react';
-import { useForm, type Control } from 'react-hook-form';
-import type { z } from 'zod';
-import { useOnlineAction } from '@/hooks/data/online-action';
-import { useAskBeforeLeaving } from '@/hooks/forms/leaving';
-import { confirmLeaving } from '@/services/feedback';
+import type { Repair, RepairFields } from '@genba/contract';
+import { useStore } from 'zustand';
+import { useEnqueue } from '@/hooks/data/outbox';
+import { useAccount, useWorkspace } from '@/hooks/workspace';
+import { savedFeedback } from '@/services/device/haptics';
+import { repairChangeIntent } from '@/services/edits/repair';
+import { showFailure } from '@/services/feedback';
+import { isUnsent, type OutboxEntry, type Step } from '@/services/outbox/entries';
+import type { Delivery } from '@/services/records/changes';
 
-export interface RepairChanges {
-  /** Resolves to whether it was applied. A change against an older version is refused, with a message. */
-  change: (change: RepairChangeInput) => Promise<boolean>;
-  busy: boolean;
-}
-
-export function useRepairChanges(id: string): RepairChanges {
-  const { run, busy } = useOnlineAction();
-  return {
-    busy,
-    change: (change) =>
-      run(async ({ api, written }) =>
-        written('repairs', await api.send('patch', `/repairs/${id}`, repairSchema, change)),
-      ),
+/** Makes a one-tap change to a repair as the user saw it, with or without signal. */
+export function useRepairChange(): (seen: Repair, wanted: Partial<RepairFields>) => void {
+  const enqueue = useEnqueue();
+  const { timeZone } = useAccount().company;
+  return (seen, wanted) => {
+    const intent = repairChangeIntent(seen, wanted, { timeZone });
+    if (intent) enqueue([intent], seen).then(savedFeedback, showFailure);
   };
 }
 
-type DetailValues = z.input<typeof repairChangeInput>;
-
-export interface RepairDetailsForm {
-  control: Control<DetailValues, unknown, RepairChangeInput>;
-  submit: () => void;
-  /** Asks first if anything was changed. */
-  leave: () => void;
-  busy: boolean;
+function isUnsentChange(step: Step, repairId: string): boolean {
+  const isChange = step.kind === 'repairChange' || step.kind === 'reportedAgain';
+  return isChange && step.payload.repairId === repairId && isUnsent(step);
 }
 
-export function useRepairDetailsForm(repair: Repair, onDone: () => void): RepairDetailsForm {
-  const { change, busy } = useRepairChanges(repair.id);
-  const [opened] = useState((): DetailValues => {
-    const { version, category, urgency, description, contractor, visitDate } = repair;
-    return { version, category, urgency, description, contractor, visitDate };
-  });
-  const [seenVersion, setSeenVersion] = useState(repair.version);
-  const [refused, setRefused] = useState(false);
-  const {
-    control,
-    handleSubmit,
-    formState: { isDirty },
-  } = useForm({
-    resolver: zodResolver(repairChangeInput),
-    defaultValues: opened,
-  });
-  useAskBeforeLeaving(isDirty);
-  // Once told of a conflict, the user may save again over the version that has now arrived.
-  if (refused && repair.version !== seenVersion) {
-    setSeenVersion(repair.version);
-    setRefused(false);
-  }
-  const submit = handleSubmit(async (values) => {
-    const edited = Object.entries(values).filter(
-      ([field, value]) => value !== opened[field as keyof typeof opened],
+/** Whether this phone's changes to a repair have yet to arrive. */
+export function useChangeDelivery(repairId: string): Delivery | undefined {
+  return useStore(useWorkspace().ledger.state, ({ entries }) => {
+    const unsent = entries.flatMap(({ steps }) =>
+      steps.filter((step) => isUnsentChange(step, repairId)),
     );
-    if (await change({ ...Object.fromEntries(edited), version: seenVersion })) onDone();
-    else setRefused(true);
+    if (unsent.length === 0) return undefined;
+    return unsent.some((step) => step.state === 'refused') ? 'failed' : 'pending';
   });
-  async function leave(): Promise<void> {
-    if (!isDirty || (await confirmLeaving())) onDone();
-  }
-  return { control, busy, submit: () => void submit(), leave: () => void leave() };
+}
+
+/** The first entry with a change to this repair that the server would not take. */
+export function useRefusedChange(repairId: string): OutboxEntry | undefined {
+  return useStore(useWorkspace().ledger.state, ({ entries }) =>
+    entries.find(({ steps }) =>
+      steps.some((step) => step.refusal && isUnsentChange(step, repairId)),
+    ),
+  );
 }

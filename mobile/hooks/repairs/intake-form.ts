@@ -1,6 +1,9 @@
-import { repairInput, type RepairInput } from '@genba/contract';
+import { limits, repairInput, type Repair, type RepairInput } from '@genba/contract';
+import { useRef, useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useEnqueue, useHeldEntry } from '@/hooks/data/outbox';
+import { useFormats } from '@/hooks/formats';
 import { useDraftedForm, type DraftedForm } from '@/hooks/forms/drafted-form';
 import { useEntryPlace } from '@/hooks/forms/places';
 import { useAppNavigation, useGoBack } from '@/hooks/navigation';
@@ -13,6 +16,7 @@ import { photoIntent, type KeptPhoto } from '@/services/outbox/kept-photos';
 import { photosSettled } from '@/services/photos/under-way';
 import type { StackParams } from '@/utils/routes';
 import { addedNoteOf } from './added-note';
+import { isSameFault, useLikelyDuplicates } from './lists';
 
 export type IntakeParams = NonNullable<StackParams['RepairIntake']>;
 
@@ -28,6 +32,12 @@ export type IntakePrefill = Partial<
 >;
 
 export interface IntakeForm extends DraftedForm<IntakeValues, RepairInput> {
+  /** The repairs that are open at the chosen building, the likeliest to be this one first. */
+  openHere: Shown<'repairs'>[];
+  /** Why they are being shown: the user asked, or was about to log one of them again. */
+  reviewing: 'asked' | 'saving' | null;
+  review: () => void;
+  closeReview: () => void;
   /** Gives the text and photos to a repair that is already open, instead of making a second one. */
   addTo: (repair: Shown<'repairs'>) => void;
 }
@@ -53,15 +63,21 @@ export function intakeReminder(
 function blankValues(params: IntakeParams): IntakeValues {
   const { propertyId = null, unitId = null, reportId = null, reportItemId = null } = params;
   return {
-    ...{ id: newId(), propertyId, unitId, reportId, reportItemId, place: null },
-    ...{ category: null, urgency: 'normal', description: '', photos: [] },
-    ...{
-      reporterName: null,
-      reporterPhone: null,
-      mayEnter: null,
-      contractor: null,
-      visitDate: null,
-    },
+    id: newId(),
+    propertyId,
+    unitId,
+    reportId,
+    reportItemId,
+    place: null,
+    category: null,
+    urgency: 'normal',
+    description: '',
+    photos: [],
+    reporterName: null,
+    reporterPhone: null,
+    mayEnter: null,
+    contractor: null,
+    visitDate: null,
   };
 }
 
@@ -74,17 +90,29 @@ const photoIntents = (photos: KeptPhoto[], parentId: string): Intent[] =>
 
 export function useIntakeForm(params: IntakeParams, prefill: IntakePrefill): IntakeForm {
   const { t } = useTranslation();
-  const [enqueue, placeOf] = [useEnqueue(), useEntryPlace()];
-  const [navigation, goBack] = [useAppNavigation(), useGoBack()];
+  const format = useFormats();
+  const enqueue = useEnqueue();
+  const placeOf = useEntryPlace();
+  const navigation = useAppNavigation();
+  const goBack = useGoBack();
   const correcting = params.correct !== undefined;
   const entry = useHeldEntry(params.correct);
+
+  const [reviewing, setReviewing] = useState<IntakeForm['reviewing']>(null);
+  const reviewedIds = useRef(new Set<string>());
 
   const intake = useDraftedForm<IntakeValues, RepairInput>({
     draftName: intakeDraftName(params),
     correcting,
     schema: repairInput,
     initial: () => ({ ...blankValues(params), ...prefill, ...(entry && valuesOf(entry)) }),
-    async save(repair, { photos }) {
+    async save(repair, { photos }): Promise<boolean | void> {
+      const isUnseenTwin = (open: Repair): boolean =>
+        isSameFault(open, repair) && !reviewedIds.current.has(open.id);
+      if (!correcting && openHere.some(isUnseenTwin)) {
+        review('saving');
+        return false;
+      }
       const payload = {
         ...repair,
         place: repair.unitId ? null : repair.place,
@@ -103,28 +131,53 @@ export function useIntakeForm(params: IntakeParams, prefill: IntakePrefill): Int
     onDiscarded: goBack,
   });
 
+  const [id, propertyId, unitId, category] = useWatch({
+    control: intake.form.control,
+    name: ['id', 'propertyId', 'unitId', 'category'],
+  });
+  const openHere = useLikelyDuplicates({ id, propertyId, unitId, category });
+
+  function review(reason: 'asked' | 'saving'): void {
+    for (const repair of openHere) reviewedIds.current.add(repair.id);
+    setReviewing(reason);
+  }
+
+  /** Where the user found the fault, if the open repair names somewhere else. */
+  async function otherPlaceThan(repair: Repair, values: IntakeValues): Promise<string | null> {
+    if (values.unitId === null) return values.place === repair.place ? null : values.place;
+    if (values.unitId === repair.unitId) return null;
+    const { unitNumber } = await placeOf(repair.propertyId, values.unitId);
+    return unitNumber ? format.unit(unitNumber) : null;
+  }
+
   async function addTo(repair: Shown<'repairs'>): Promise<void> {
     await photosSettled();
-    const { id, photos } = intake.form.getValues();
-    const body = addedNoteOf(intake.form.getValues(), t);
-    const comment = {
-      id,
-      parentType: 'repair',
-      parentId: repair.id,
-      body,
-      createdAt: new Date().toISOString(),
-    } as const;
+    const values = intake.form.getValues();
+    const room = limits.photosPerParent - Math.max(repair.photoCount, repair.photoIds.length);
+    if (values.photos.length > room) return showFailure(t('repairs.noRoom', { room }));
+
+    const body = addedNoteOf(values, await otherPlaceThan(repair, values), t);
+    const createdAt = new Date().toISOString();
+    const parent = { parentType: 'repair', parentId: repair.id } as const;
+    const again = { id: newId(), repairId: repair.id, urgency: values.urgency, createdAt };
     const [first, ...rest]: Intent[] = [
-      ...(body ? [{ kind: 'comment', payload: comment } as const] : []),
-      ...photoIntents(photos, repair.id),
+      ...(body ? [{ kind: 'comment', payload: { ...parent, id, body, createdAt } } as const] : []),
+      ...photoIntents(values.photos, repair.id),
     ];
     if (first) {
-      await enqueue([first, ...rest], repair);
+      await enqueue([first, { kind: 'reportedAgain', payload: again }, ...rest], repair);
       showNotice(t('repairs.added'));
     }
     intake.finish();
     navigation.replace('Repair', { id: repair.id });
   }
 
-  return { ...intake, addTo: (repair) => void addTo(repair).catch(showFailure) };
+  return {
+    ...intake,
+    openHere,
+    reviewing,
+    review: () => review('asked'),
+    closeReview: () => setReviewing(null),
+    addTo: (repair) => void addTo(repair).catch(showFailure),
+  };
 }

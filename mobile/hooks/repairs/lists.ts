@@ -1,4 +1,4 @@
-import { sortedBy, type RepairCategory, type RepairFilter } from '@genba/contract';
+import { sortedBy, type Repair, type RepairCategory, type RepairFilter } from '@genba/contract';
 import { useEffect, useMemo, useState } from 'react';
 import { useCached } from '@/hooks/data/cached';
 import { usePack } from '@/hooks/data/packs';
@@ -66,4 +66,12 @@ export function useLikelyDuplicates({
       ),
     [open, id, unitId, category],
   );
+}
+
+type Fault = Pick<Repair, 'category' | 'unitId' | 'place'>;
+
+/** The same category in the same place. A common area with no place given may be any of them. */
+export function isSameFault(one: Fault, other: Fault): boolean {
+  if (one.category !== other.category || one.unitId !== other.unitId) return false;
+  return one.unitId !== null || !one.place || !other.place || one.place === other.place;
 }

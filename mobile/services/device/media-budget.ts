@@ -1,7 +1,7 @@
 import { sortedBy } from '@genba/contract';
 
 const BUDGET_BYTES = 150 * 1024 * 1024;
-const WRITES_BETWEEN_TRIMS = 50;
+const BYTES_BETWEEN_TRIMS = 5 * 1024 * 1024;
 
 export interface CachedFile {
   name: string;
@@ -9,11 +9,14 @@ export interface CachedFile {
   writtenAt: number;
 }
 
-let writes = 0;
+let bytesSinceTrim = Infinity;
 
 /** Counts a write. True on the first one after a start, and now and then from there. */
-export function isTrimDue(): boolean {
-  return writes++ % WRITES_BETWEEN_TRIMS === 0;
+export function isTrimDue(size: number): boolean {
+  bytesSinceTrim += size;
+  if (bytesSinceTrim < BYTES_BETWEEN_TRIMS) return false;
+  bytesSinceTrim = 0;
+  return true;
 }
 
 /** The oldest files, without which the others fit. */

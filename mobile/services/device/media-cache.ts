@@ -19,10 +19,10 @@ export function cachedMediaUri(name: string): Promise<string | null> {
   return Promise.resolve(file.exists ? file.uri : null);
 }
 
-/** Keeps a copy of a JPEG, and resolves to its URI. */
+/** Keeps a copy of a photo or document, and resolves to its URI. */
 export async function cacheMedia(name: string, bytes: Uint8Array<ArrayBuffer>): Promise<string> {
   folder().create({ intermediates: true, idempotent: true });
-  if (isTrimDue()) trim();
+  if (isTrimDue(bytes.length)) trim();
   // A kill in the middle must not leave half a photo under its name.
   const partial = new File(folder(), `${Date.now()}-${name}.part`);
   partial.write(bytes);

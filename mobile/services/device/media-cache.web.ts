@@ -16,7 +16,7 @@ function expose(name: string, bytes: Uint8Array<ArrayBuffer>): string {
 async function store(name: string, bytes: Uint8Array<ArrayBuffer>): Promise<void> {
   const file: CachedFile = { name, size: bytes.length, writtenAt: Date.now() };
   await Promise.all([set(name, file, index), set(name, bytes, contents)]);
-  if (!isTrimDue()) return;
+  if (!isTrimDue(bytes.length)) return;
   const oldest = beyondBudget(await values<CachedFile>(index));
   await delMany(oldest, contents);
   await delMany(oldest, index);
@@ -32,6 +32,11 @@ export async function cachedMediaUri(name: string): Promise<string | null> {
 export function cacheMedia(name: string, bytes: Uint8Array<ArrayBuffer>): Promise<string> {
   // With storage full it still shows, until the page is closed.
   store(name, bytes).catch(() => {});
+  // A document is kept anew each time that it is opened.
+  if (!name.endsWith('.jpg')) {
+    URL.revokeObjectURL(uris.get(name) ?? '');
+    uris.delete(name);
+  }
   return Promise.resolve(expose(name, bytes));
 }
 

@@ -9,6 +9,8 @@ export const OUTBOX_FORMAT = 1;
 export interface StepRefusal {
   code: string;
   detail: string;
+  /** The fields that the refusal names, such as those in conflict. */
+  fields?: string[];
 }
 
 export type Step<Kind extends StepKind = StepKind> = Intent<Kind> & {

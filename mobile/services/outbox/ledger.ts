@@ -9,7 +9,6 @@ import {
   isRevocable,
   isUnsent,
   OUTBOX_FORMAT,
-  photosOf,
   type EntryPlace,
   type Intent,
   type OutboxEntry,
@@ -45,7 +44,7 @@ export interface LedgerState {
 const RETIRED = ['property_archived', 'unit_archived'];
 
 const filesOf = (entry: OutboxEntry | null): string[] =>
-  photosOf(entry?.steps ?? []).map(({ file }) => file);
+  (entry?.steps ?? []).flatMap(({ payload }) => ('file' in payload ? [payload.file] : []));
 
 const contentOf = (intents: Intent[]): string =>
   JSON.stringify(intents.map(({ payload }) => payload));

@@ -182,7 +182,8 @@ export class Sender {
       await this.ledger.advance(entry.id, payload.id, { state: 'delivered' });
     } catch (error) {
       if (!(error instanceof ApiError && error.kind === 'refused')) throw error;
-      const refusal = { code: error.code, detail: error.message };
+      const fields = error.problem?.errors?.map(({ field }) => field);
+      const refusal = { code: error.code, detail: error.message, fields };
       await this.ledger.advance(entry.id, payload.id, { state: 'refused', refusal });
     } finally {
       active = false;

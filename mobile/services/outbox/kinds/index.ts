@@ -1,15 +1,31 @@
 import type { Resource } from '@genba/contract';
 import { comment } from './comment';
 import type { KindDefinition } from './definition';
+import { estimate } from './estimate';
 import { photo } from './photo';
+import { photoPhase } from './photo-phase';
 import { reading } from './reading';
 import { repair } from './repair';
+import { repairChange } from './repair-change';
 import { report } from './report';
+import { reportedAgain } from './reported-again';
 import { toggle } from './toggle';
 import { withdrawal } from './withdrawal';
 
 /** These names are stored with each step, so one is never changed. */
-const kinds = { comment, photo, reading, repair, report, toggle, withdrawal };
+const kinds = {
+  comment,
+  estimate,
+  photo,
+  photoPhase,
+  reading,
+  repair,
+  repairChange,
+  report,
+  reportedAgain,
+  toggle,
+  withdrawal,
+};
 
 export type StepKind = keyof typeof kinds;
 export type Payloads = { [Kind in StepKind]: Parameters<(typeof kinds)[Kind]['send']>[0] };

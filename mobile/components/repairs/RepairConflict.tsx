@@ -1,0 +1,78 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner, Button } from '@/components/base';
+import { ConflictSheet } from '@/components/form';
+import { useRecord } from '@/hooks/data/records';
+import type { ConflictChoices } from '@/hooks/forms/edit-form';
+import { useAppNavigation } from '@/hooks/navigation';
+import { useRefusedChange } from '@/hooks/repairs/changes';
+import { useFieldWording } from '@/hooks/repairs/field-wording';
+import { useWorkspace } from '@/hooks/workspace';
+import { conflictedChangeOf, conflictsOf, settleConflict } from '@/services/edits/repair';
+import { describeFailure, showFailure } from '@/services/feedback';
+import type { OutboxEntry, Step } from '@/services/outbox/entries';
+
+interface ConflictButtonProps {
+  entry: OutboxEntry;
+  step: Step<'repairChange'>;
+}
+
+/** Shows both values of a change that met someone else's, and sends it again as the user chooses. */
+export function ConflictButton({ entry, step }: ConflictButtonProps): ReactNode {
+  const { t } = useTranslation();
+  const { ledger, sender } = useWorkspace();
+  const { data: repair, error } = useRecord('repairs', step.payload.repairId);
+  const wordField = useFieldWording(repair?.propertyId ?? '', entry.place?.propertyId);
+  const [choosing, setChoosing] = useState(false);
+  const conflicts = repair ? conflictsOf(step, repair) : [];
+
+  function settle(choices: ConflictChoices): void {
+    setChoosing(false);
+    settleConflict(ledger, entry, conflicts, choices).then(() => sender.wake(), showFailure);
+  }
+
+  function choose(): void {
+    if (!repair) showFailure(error);
+    // They have since changed it to the same, or back, so the server can judge it anew.
+    else if (conflicts.length === 0) settle({});
+    else setChoosing(true);
+  }
+
+  return (
+    <>
+      <Button label={t('repairs.compare')} busy={!repair && !error} onPress={choose} />
+      {choosing && (
+        <ConflictSheet
+          // A choice holds only for the values that it was made between.
+          key={JSON.stringify(conflicts)}
+          conflicts={conflicts}
+          wordField={wordField}
+          onSettle={settle}
+          onClose={() => setChoosing(false)}
+        />
+      )}
+    </>
+  );
+}
+
+/** On a repair's screen: a change from this phone that the server did not take. */
+export function RefusedChange({ repairId }: { repairId: string }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const entry = useRefusedChange(repairId);
+  if (!entry) return null;
+  const conflicted = conflictedChangeOf(entry);
+  const reason = describeFailure(entry.steps.find((step) => step.refusal)?.refusal);
+  const toOutbox = { label: t('repairs.review'), onPress: () => navigation.navigate('Outbox') };
+  return (
+    <>
+      <Banner
+        tone="danger"
+        icon="alert-circle"
+        text={t('outbox.refused', { reason })}
+        action={conflicted ? undefined : toOutbox}
+      />
+      {conflicted && <ConflictButton entry={entry} step={conflicted} />}
+    </>
+  );
+}

@@ -1,0 +1,69 @@
+import {
+  dayAt,
+  editBetween,
+  mergeRepairEdit,
+  settleEdit,
+  type ConflictChoice,
+  type FieldConflict,
+  type FieldEdit,
+  type RepairField,
+  type RepairFields,
+} from '@genba/contract';
+import { newId } from '@/services/device/ids';
+import type { Ledger } from '@/services/outbox/ledger';
+import type { Intent, OutboxEntry, Step } from '@/services/outbox/entries';
+
+interface ChangeOptions {
+  timeZone: string;
+  id?: string;
+  unitNumber?: string | null;
+}
+
+/** The outbox step that takes a repair from what the user saw to what they want. Null if they are alike. */
+export function repairChangeIntent(
+  seen: RepairFields & { id: string },
+  wanted: Partial<RepairFields>,
+  { timeZone, id = newId(), unitNumber }: ChangeOptions,
+): Intent<'repairChange'> | null {
+  const edit = editBetween<RepairFields>(seen, wanted);
+  if (Object.keys(edit.changes).length === 0) return null;
+  const changedAt = new Date().toISOString();
+  const day = dayAt(changedAt, timeZone);
+  return {
+    kind: 'repairChange',
+    payload: { ...edit, id, repairId: seen.id, changedAt, day, unitNumber },
+  };
+}
+
+/** The change in this entry that waits for its author to choose between two values. */
+export function conflictedChangeOf({ steps: [step] }: OutboxEntry): Step<'repairChange'> | null {
+  return step?.kind === 'repairChange' && step.refusal?.code === 'conflict' ? step : null;
+}
+
+/** The server has applied the other fields. */
+function unappliedEdit({ payload, refusal }: Step<'repairChange'>): FieldEdit<RepairFields> {
+  const changes = Object.entries(payload.changes).filter(([field]) =>
+    refusal?.fields?.includes(field),
+  );
+  return { base: payload.base, changes: Object.fromEntries(changes) };
+}
+
+export function conflictsOf(
+  step: Step<'repairChange'>,
+  repair: RepairFields,
+): FieldConflict<RepairField>[] {
+  return mergeRepairEdit(repair, unappliedEdit(step)).conflicts;
+}
+
+/** Lets the change go again, now standing on the values that its author was shown. */
+export async function settleConflict(
+  ledger: Pick<Ledger, 'correct'>,
+  entry: OutboxEntry,
+  conflicts: readonly FieldConflict[],
+  choices: Partial<Record<string, ConflictChoice>>,
+): Promise<void> {
+  const step = conflictedChangeOf(entry);
+  if (!step) return;
+  const payload = { ...step.payload, ...settleEdit(unappliedEdit(step), conflicts, choices) };
+  await ledger.correct([{ kind: 'repairChange', payload }, ...entry.steps.slice(1)], entry.place);
+}
