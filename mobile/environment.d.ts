@@ -8,8 +8,3 @@ declare namespace NodeJS {
     GENBA_WEB_BUILD?: string;
   }
 }
-
-declare module '*.ttf' {
-  const asset: number;
-  export default asset;
-}

@@ -1,5 +1,4 @@
-import iconFont from '@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/Ionicons.ttf';
-import { loadAsync } from 'expo-font';
+import Ionicons from '@expo/vector-icons/Ionicons';
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactNode } from 'react';
@@ -19,7 +18,7 @@ import { startBackgroundRuns } from '@/services/sync/background';
 import { SignedInNavigator, SignedOutNavigator } from './Navigators';
 
 void preventAutoHideAsync();
-const iconsLoaded = loadAsync({ ionicons: iconFont }).catch(() => {});
+const iconsLoaded = Ionicons.loadFont().catch(() => {});
 followLanguage();
 // A build without a DSN holds none of Sentry's code.
 if (process.env.EXPO_PUBLIC_SENTRY_DSN) {

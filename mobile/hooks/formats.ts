@@ -1,6 +1,5 @@
 import { dayAt, type Account, type Language } from '@genba/contract';
 import { useSyncExternalStore } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
 import { createStore, type StoreApi } from 'zustand';
 import { i18n } from '@/locales';
@@ -61,6 +60,5 @@ export function useFormats(): Formats {
 }
 
 export function useLanguage(): Language {
-  useTranslation();
-  return currentLanguage();
+  return useSyncExternalStore(changes.subscribe, currentLanguage);
 }

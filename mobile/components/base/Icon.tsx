@@ -1,11 +1,11 @@
-import glyphs from '@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/Ionicons.json';
+import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactNode } from 'react';
 import { Text, View } from 'react-native';
 import { radius, styleMaker, usePalette, type Tone } from '@/theme';
 import type { LabelProps } from './Label';
 
 /** Write a name whole: the web build keeps only the icons that it finds in the source. */
-export type IconName = keyof typeof glyphs;
+export type IconName = keyof typeof Ionicons.glyphMap;
 
 interface IconProps {
   name: IconName;
@@ -16,17 +16,17 @@ interface IconProps {
 const glyphStyle = styleMaker((fontSize: number, color: string) => ({
   fontSize,
   color,
-  fontFamily: 'ionicons',
+  fontFamily: Ionicons.getFontFamily(),
   userSelect: 'none',
 }));
 
 /** Decoration: what it means is always in a label too. `Root` loads the font. */
 export function Icon({ name, size = 20, color = 'primary' }: IconProps): ReactNode {
   // An icon is often looked up by a kind, and a newer server may send one that has none.
-  const glyph = glyphs[name] ?? glyphs['ellipse-outline'];
+  const glyph = Ionicons.glyphMap[name] ?? Ionicons.glyphMap['ellipse-outline'];
   return (
     <Text aria-hidden allowFontScaling={false} style={glyphStyle(size, usePalette()[color])}>
-      {String.fromCodePoint(glyph)}
+      {String.fromCodePoint(Number(glyph))}
     </Text>
   );
 }
