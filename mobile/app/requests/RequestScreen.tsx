@@ -12,6 +12,7 @@ import {
   Row,
   SectionCard,
 } from '@/components/base';
+import { LinkedRepairCard } from '@/components/repairs/LinkedRepairCard';
 import { AttachmentRow } from '@/components/requests/AttachmentRow';
 import { RequestActions } from '@/components/requests/RequestActions';
 import { askedFor, RequestBadge } from '@/components/requests/RequestRow';
@@ -66,6 +67,7 @@ function RequestPage({ request }: { request: ApprovalRequest }): ReactNode {
           ]}
         />
       </Card>
+      {request.repairId && <LinkedRepairCard id={request.repairId} />}
       {attachments.length > 0 && (
         <SectionCard title={t('requests.attachments')}>
           {attachments.map(({ id: fileId, fileName, sizeBytes }) => (
