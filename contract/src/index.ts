@@ -23,6 +23,7 @@ export * from './repairs';
 export * from './reports';
 export * from './requests';
 export * from './resources';
+export * from './search';
 export * from './sync';
 export * from './tables';
 export * from './templates';

@@ -17,7 +17,6 @@ import {
 import { limits } from './limits';
 import { photoSummaryFields } from './photos';
 import { attachmentSchema } from './requests';
-import { foldForSearch } from './text';
 
 export const repairCategories = [
   'water',
@@ -161,46 +160,3 @@ export const repairInput = z.object({
   createdAt: instant.optional(),
 });
 export type RepairInput = z.output<typeof repairInput>;
-
-const MOST_SEARCH_WORDS = 10;
-const SPACE_BEFORE_NUMBER = /(?:^|\s)([#＃№]|[nｎ][oｏ][.．]?)\s+(?=[\d０-９])/gi;
-const NUMBER_WORD = /^(?:#|no\.?)0*(\d+)$/;
-
-/** Folding turns `№` into `no`, so no other text can hold this. */
-const numberMark = (number: number | string): string => `№${number}\n`;
-
-const searchedFields = [
-  'code',
-  'propertyName',
-  'propertyNameKana',
-  'unitNumber',
-  'place',
-  'description',
-  'contractor',
-] as const;
-
-/** What a search of repairs looks through, on the server and on the phone. */
-export function repairSearchText(
-  repair: Pick<Repair, 'number'> & Partial<Pick<Repair, (typeof searchedFields)[number]>>,
-): string {
-  const parts = searchedFields.map((field) => foldForSearch(repair[field] ?? ''));
-  return numberMark(repair.number) + parts.join('\n');
-}
-
-/**
- * For each typed word, the texts of which a repair's search text must hold one. `No.10` and `#10`
- * also mean the repair with just that number.
- */
-export function repairSearchTerms(typed: string): string[][] {
-  const plain = typed.replace(SPACE_BEFORE_NUMBER, ' $1');
-  const words = plain.split(/\s+/).filter(Boolean).slice(0, MOST_SEARCH_WORDS);
-  return words.map(foldForSearch).map((word) => {
-    const number = NUMBER_WORD.exec(word)?.[1];
-    return number ? [numberMark(number), word] : [word];
-  });
-}
-
-export function repairMatchesSearch(repair: Repair, typed: string): boolean {
-  const searched = repairSearchText(repair);
-  return repairSearchTerms(typed).every((texts) => texts.some((one) => searched.includes(one)));
-}

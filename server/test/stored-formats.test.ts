@@ -12,6 +12,7 @@ import { tablesAt } from '../src/operations/schema';
 import { openRuntime } from '../src/runtime';
 import { startServer } from '../src/server';
 import { apiClient, succeeded } from './support/client';
+import { storedTables } from './support/contents';
 import { runGenba } from './support/command';
 import { installCompany } from './support/installation';
 import { freshStorage } from './support/storage';
@@ -36,7 +37,7 @@ async function expectSampleCompany(storage) {
     checkAnswers: true,
   });
   onTestFinished(() => server.stop().then(runtime.close));
-  const tables = await runtime.database.reader.introspection.getTables();
+  const tables = await storedTables(runtime.database.reader);
   const shapes = (all, nameOf) =>
     all.flatMap(({ name, columns }) => columns.map((column) => `${name}.${nameOf(column)}`)).sort();
   expect(shapes(tables, (column) => column.name)).toEqual(shapes(tablesAt(), String));
@@ -53,6 +54,7 @@ async function expectSampleCompany(storage) {
     '/reports': { checklist: [{ title: '共用灯', result: 'problem' }] },
     [`/comments?${onReport}`]: { body: '確認しました' },
     '/repairs': { number: 1, description: '水漏れ' },
+    '/repairs?search=水漏れ 0101号室': { number: 1 },
     '/meter-readings': { value: 1200.5 },
     '/posts': { body: '鍵は管理室' },
     '/notifications': { kind: 'mention' },

@@ -12,6 +12,11 @@ export interface Ordering<Row> {
   direction: 'asc' | 'desc';
 }
 
+/** The cursor of the page that follows a row with these values. */
+export function cursorAfter(values: unknown[]): string {
+  return Buffer.from(JSON.stringify(values)).toString('base64url');
+}
+
 function readCursor<Row>(cursor: string, ordering: Ordering<Row>): unknown[] {
   try {
     const values: unknown = JSON.parse(Buffer.from(cursor, 'base64url').toString());
@@ -43,6 +48,6 @@ export async function fetchPage<Schema, From extends keyof Schema, Row, Item>(
   const position = lastRow && ordering.by.map((column) => lastRow[column]);
   return {
     items: rows.slice(0, limit).map(toItem),
-    nextCursor: position ? Buffer.from(JSON.stringify(position)).toString('base64url') : null,
+    nextCursor: position ? cursorAfter(position) : null,
   };
 }

@@ -1,4 +1,5 @@
 import { dayAt, type Company, type Language, type User } from '@genba/contract';
+import type { Database } from '../db/database';
 import type { MediaStore } from '../media/store';
 import type { Runtime } from '../runtime';
 import type { Change } from './change';
@@ -19,6 +20,7 @@ export interface Reader<Who extends Actor = Actor> {
   company: CompanyRecord;
   user: Who;
   db: ScopedDb;
+  dialect: Database['dialect'];
   media: MediaStore;
   now(): string;
 }
@@ -38,7 +40,13 @@ export function openScope<Who extends Actor>(
   company: CompanyRecord,
   user: Who,
 ): Scope<Who> {
-  const shared = { company, user, media: runtime.media, now: runtime.now };
+  const shared = {
+    company,
+    user,
+    dialect: runtime.database.dialect,
+    media: runtime.media,
+    now: runtime.now,
+  };
   return {
     ...shared,
     db: scopeToCompany(runtime.database.reader, company.id),

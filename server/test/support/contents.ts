@@ -2,12 +2,18 @@ import { createHash } from 'node:crypto';
 import { sql } from 'kysely';
 import { openRuntime } from '../../src/runtime';
 
+/** The database's tables, but for those in which SQLite keeps its search index. */
+export async function storedTables(db) {
+  const tables = await db.introspection.getTables();
+  return tables.filter(({ name }) => !name.startsWith('repairSearch'));
+}
+
 /** Every row and media file of a storage, in a form that compares equal across databases. */
 export async function contentsOf(storage) {
   const runtime = await openRuntime(storage);
   const { reader } = runtime.database;
   const tables = {};
-  for (const { name } of await reader.introspection.getTables()) {
+  for (const { name } of await storedTables(reader)) {
     const { rows } = await sql`select * from ${sql.table(name)}`.execute(reader);
     tables[name] = rows.toSorted((a, b) => (JSON.stringify(a) < JSON.stringify(b) ? -1 : 1));
   }

@@ -1,8 +1,10 @@
 import type { Kysely } from 'kysely';
+import type { Database } from '../database';
 import type { Tables } from '../tables';
 
-/** A statement, or code that fills in rows where SQL alone cannot. Code never changes a table's shape. */
-export type MigrationStep = string | ((db: Kysely<Tables>) => Promise<void>);
+/** A statement, or code for what plain SQL cannot do. Code never changes a table that backups hold. */
+export type MigrationStep =
+  string | ((db: Kysely<Tables>, dialect: Database['dialect']) => Promise<void>);
 
 const quoted = (columns: string[]): string => columns.map((name) => `"${name}"`).join(', ');
 

@@ -30,7 +30,7 @@ export async function runStatements(
   statements: MigrationStep[],
 ): Promise<void> {
   for (const statement of statements) {
-    if (typeof statement === 'function') await statement(db);
+    if (typeof statement === 'function') await statement(db, dialect);
     else await sql.raw(dialect === 'postgres' ? forPostgres(statement) : statement).execute(db);
   }
   if (dialect === 'sqlite') await storePlannerHints(db);

@@ -1,15 +1,18 @@
 import {
   repairPriorities,
   repairSearchTerms,
+  searchedRepairNumber,
   type EstimateFile,
   type Page,
   type PageQuery,
   type Repair,
   type RepairFilter,
+  type SearchTerms,
 } from '@genba/contract';
 import { sql, type InferResult } from 'kysely';
 import { contains } from '../../db/contains';
-import { fetchPage } from '../../db/paging';
+import { cursorAfter, fetchPage } from '../../db/paging';
+import { repairsThatMayMatch } from '../../db/repair-search';
 import { fromJson } from '../../db/tables/columns';
 import { found } from '../../refusal';
 import type { Reader } from '../../scope/scope';
@@ -51,11 +54,7 @@ export function toRepair(reader: Reader, row: RepairRow): Repair {
   return { ...repair, ...photoSummaryOf(reader, row), mayEnter, estimateFiles };
 }
 
-/** Open urgent cases first, then other open ones, then closed ones; the newest first in each. */
-export function listRepairs(
-  reader: Reader,
-  filter: RepairFilter & PageQuery,
-): Promise<Page<Repair>> {
+function selectMatching(reader: Reader, filter: RepairFilter, terms: SearchTerms) {
   const { status, unassigned, unitId } = filter;
   let query = selectRepairs(reader);
   for (const column of ['urgency', 'propertyId', 'unitId', 'reportId', 'assigneeId'] as const) {
@@ -78,12 +77,39 @@ export function listRepairs(
       .where('repairs.ownerDecision', '=', sql.lit('asked'))
       .where('repairs.priority', '>', closed);
   }
-  for (const texts of repairSearchTerms(filter.search ?? '')) {
+  for (const texts of terms) {
     query = query.where((eb) => eb.or(texts.map((text) => contains('repairs.searchText', text))));
   }
-  const by = ['priority', 'number'] as const;
-  const ordering = { table: 'repairs', by, numeric: by, direction: 'desc' } as const;
-  return fetchPage(query, ordering, filter, (row) => toRepair(reader, row));
+  return query;
+}
+
+const by = ['priority', 'number'] as const;
+const ordering = { table: 'repairs', by, numeric: by, direction: 'desc' } as const;
+const BEFORE_EVERY_REPAIR = cursorAfter([repairPriorities.urgent + 1, 0]);
+
+/**
+ * Open urgent cases first, then other open ones, then closed ones; the newest first in each. The
+ * repair whose number is searched for comes before them all.
+ */
+export async function listRepairs(
+  reader: Reader,
+  { limit, cursor, ...filter }: RepairFilter & PageQuery,
+): Promise<Page<Repair>> {
+  const { db, dialect, company } = reader;
+  const toItem = (row: RepairRow): Repair => toRepair(reader, row);
+  const terms = repairSearchTerms(filter.search ?? '');
+  const matching = selectMatching(reader, filter, terms);
+  const candidates = await repairsThatMayMatch(db, dialect, company.id, terms);
+  if (candidates?.length === 0) return { items: [], nextCursor: null };
+  const query = candidates ? matching.where('repairs.number', 'in', candidates) : matching;
+  const number = searchedRepairNumber(filter.search ?? '');
+  if (number === null) return fetchPage(query, ordering, { limit, cursor }, toItem);
+
+  const first = cursor ? [] : await matching.where('repairs.number', '=', number).execute();
+  if (first.length === limit) return { items: first.map(toItem), nextCursor: BEFORE_EVERY_REPAIR };
+  const others = query.where('repairs.number', '!=', number);
+  const page = await fetchPage(others, ordering, { limit: limit - first.length, cursor }, toItem);
+  return { ...page, items: [...first.map(toItem), ...page.items] };
 }
 
 export async function getRepair(reader: Reader, id: string): Promise<Repair> {
