@@ -97,17 +97,17 @@ test('between buildings the nearest is offered first, and a draft moves only whe
     /コーポ桜台/,
   ]);
   await phone.tap('メゾン青葉');
-  await resultOf(phone, 'Drains', 'Problem').click();
+  await resultOf(phone, '排水溝', 'Problem').click();
   await phone.tap('メゾン青葉');
   await phone.tap('コーポ桜台');
   await phone.tap('Move this draft there');
   await expect(itemOf(phone, 'Property')).toContainText('コーポ桜台');
-  await expect(resultOf(phone, 'Drains', 'Problem')).toBeChecked();
-  await phone.tap('The rest are OK');
+  await expect(resultOf(phone, '排水溝', 'Problem')).toBeChecked();
+  await phone.tap('The rest are done');
   await phone.tap('Submit');
-  await expect(phone.heading('No note or photo for: Drains')).toBeVisible();
+  await expect(phone.heading('No note or photo for: 排水溝')).toBeVisible();
   await phone.tap('Add them');
-  await expect(itemOf(phone, 'Drains').getByText('Add a note or a photo')).toBeInViewport();
+  await expect(itemOf(phone, '排水溝').getByText('Add a note or a photo')).toBeInViewport();
   await phone.tap('Submit');
   await phone.tap('Submit as is');
   await expect
@@ -123,7 +123,7 @@ test('an item shows last time’s problem and photo offline, and a refused repor
   company,
 }) => {
   const [aoba, sakura] = await company.addProperties([AOBA, SAKURA]);
-  // The built-in list, which the last visitor's phone showed in Japanese.
+  // The built-in list, which is in the company's language on an English phone too.
   const photo = (await company.suzuki.uploadPhoto(await testPhoto())).body;
   const light = {
     id: 'a',
@@ -144,21 +144,18 @@ test('an item shows last time’s problem and photo offline, and a refused repor
   await phone.openTab('Work');
   await phone.choose(/^Patrol\/.?Cleaning$/);
   await phone.tap('Start patrol');
-  await expect(itemOf(phone, 'Common lighting')).toContainText(/Problem last time.*球切れ/);
-  await expect(itemOf(phone, 'Common lighting').locator('img')).toHaveJSProperty(
-    'naturalWidth',
-    300,
-  );
-  await expect(itemOf(phone, 'Entrance')).not.toContainText('Problem last time');
+  await expect(itemOf(phone, '共用灯')).toContainText(/Problem last time.*球切れ/);
+  await expect(itemOf(phone, '共用灯').locator('img')).toHaveJSProperty('naturalWidth', 300);
+  await expect(itemOf(phone, 'エントランス')).not.toContainText('Problem last time');
   await expect(itemOf(phone, '浄化槽')).toContainText('Problem last time');
-  await resultOf(phone, 'Common lighting', 'Problem').click();
-  await expect(phone.field('Note on Common lighting')).toHaveValue('球切れ');
-  await resultOf(phone, 'Common lighting', 'OK').click();
-  await expect(phone.field('Note on Common lighting')).toHaveValue('');
+  await resultOf(phone, '共用灯', 'Problem').click();
+  await expect(phone.field('Note on 共用灯')).toHaveValue('球切れ');
+  await resultOf(phone, '共用灯', 'OK').click();
+  await expect(phone.field('Note on 共用灯')).toHaveValue('');
   await phone.goOnline();
 
-  await itemOf(phone, 'Entrance').getByRole('button', { name: 'Add a note or photo' }).click();
-  await addPhotos(phone, itemOf(phone, 'Entrance'), [await testPhoto()]);
+  await itemOf(phone, 'エントランス').getByRole('button', { name: 'Add a note or photo' }).click();
+  await addPhotos(phone, itemOf(phone, 'エントランス'), [await testPhoto()]);
   await phone.tap('The rest are OK');
   await company.scope.write(({ db }) =>
     db.updateTable('properties').set({ archived: 1 }).where('id', '=', aoba.id).execute(),
@@ -186,9 +183,9 @@ test('a report takes 30 photos in all, on whichever items', async ({ newPhone, c
   await phone.signIn(company);
   await phone.tap('Start patrol');
   await addPhotos(phone, phone.page, Array(28).fill(small));
-  await resultOf(phone, 'Entrance', 'Problem').click();
-  await addPhotos(phone, itemOf(phone, 'Entrance'), [small, small, small], 2);
-  await expect(itemOf(phone, 'Entrance')).toContainText('1 not added');
+  await resultOf(phone, 'エントランス', 'Problem').click();
+  await addPhotos(phone, itemOf(phone, 'エントランス'), [small, small, small], 2);
+  await expect(itemOf(phone, 'エントランス')).toContainText('1 not added');
   await expect(phone.button('Choose photos')).toHaveCount(0);
 });
 

@@ -27,6 +27,8 @@ export const companySchema = z.object({
   code: z.string(),
   name: z.string(),
   timeZone: z.string(),
+  /** Absent from an account that a phone stored under 0.1.0, until it is next read. */
+  language: z.enum(languages).optional(),
 });
 export type Company = z.infer<typeof companySchema>;
 

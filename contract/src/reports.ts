@@ -63,8 +63,40 @@ export const reportSchema = z.object({
 });
 export type Report = z.infer<typeof reportSchema>;
 
+/** What the user chooses for an item. `not_done` is stored as `na` with `notDone`. */
+export type Answer = CheckResult | 'not_done';
+
+export const answersByKind: Record<ReportKind, readonly Answer[]> = {
+  patrol: ['ok', 'problem', 'na'],
+  cleaning: ['ok', 'not_done', 'problem', 'na'],
+};
+
+export function answerOf({ result, notDone }: Pick<ChecklistItem, 'result' | 'notDone'>): Answer {
+  return result === 'na' && notDone ? 'not_done' : result;
+}
+
+/** How a saved item reads. */
+export const outcomes = ['ok', 'done', 'not_done', 'problem', 'fixed', 'na'] as const;
+export type Outcome = (typeof outcomes)[number];
+
+export function outcomeOf(
+  item: Pick<ChecklistItem, 'result' | 'notDone' | 'fixedOnSpot'>,
+  kind: ReportKind,
+): Outcome {
+  if (item.result === 'problem' && item.fixedOnSpot) return 'fixed';
+  return item.result === 'ok' && kind === 'cleaning' ? 'done' : answerOf(item);
+}
+
 export function needsAction(item: { result: CheckResult | null; fixedOnSpot?: boolean }): boolean {
   return item.result === 'problem' && !item.fixedOnSpot;
+}
+
+/** Whether the item started this repair, or joined it. */
+export function isRepairOf(
+  repair: { id: string; reportItemId: string | null },
+  item: Pick<ChecklistItem, 'id' | 'repairId'>,
+): boolean {
+  return repair.reportItemId === item.id || repair.id === item.repairId;
 }
 
 /** Problems that were dealt with on the spot are not counted. */
@@ -140,6 +172,17 @@ export const reportAmendmentInput = z.object({
   note: text.optional(),
 });
 export type ReportAmendmentInput = z.output<typeof reportAmendmentInput>;
+
+/** Joins a problem to a repair that is already open. */
+export const problemLinkInput = z.object({ itemId: requiredText, repairId: id });
+export type ProblemLinkInput = z.output<typeof problemLinkInput>;
+
+export function withProblemLinked(report: Report, { itemId, repairId }: ProblemLinkInput): Report {
+  const checklist = report.checklist.map((item) =>
+    item.id === itemId ? { ...item, repairId } : item,
+  );
+  return { ...report, checklist };
+}
 
 export const reportVoidInput = z.object({ version, reason: optionalText });
 export type ReportVoidInput = z.output<typeof reportVoidInput>;

@@ -27,7 +27,14 @@ const en = {
   payer: { owner: 'Owner', tenant: 'Tenant', company: 'Company', insurance: 'Insurance' },
   ownerDecision: { asked: 'Waiting for the owner', approved: 'Approved', declined: 'Declined' },
   reportKind: { patrol: 'Patrol', cleaning: 'Cleaning' },
-  checkResult: { ok: 'OK', problem: 'Problem', na: 'N/A' },
+  checkResult: {
+    ok: 'OK',
+    done: 'Done',
+    not_done: 'Not done',
+    problem: 'Problem',
+    fixed: 'Dealt with',
+    na: 'N/A',
+  },
   applicationStatus: {
     received: 'Received',
     screening: 'Screening',
@@ -80,7 +87,14 @@ const ja: typeof en = {
   payer: { owner: 'オーナー', tenant: '入居者', company: '自社', insurance: '保険' },
   ownerDecision: { asked: 'オーナー確認中', approved: '承認', declined: '見送り' },
   reportKind: { patrol: '巡回', cleaning: '清掃' },
-  checkResult: { ok: '良好', problem: '問題あり', na: '対象外' },
+  checkResult: {
+    ok: '良好',
+    done: '実施',
+    not_done: '未実施',
+    problem: '問題あり',
+    fixed: '対応済み',
+    na: '対象外',
+  },
   applicationStatus: {
     received: '申込受付',
     screening: '審査中',

@@ -25,9 +25,11 @@ const SHARED_WORK = [
   'PATCH /repairs/:id',
   'POST /repairs/:id/estimates',
   'POST /repairs/:id/reported-again',
+  'POST /reports/:id/link-repair',
   'POST /units/:id/renewal',
   'PUT /posts/:id/done',
   'PUT /posts/:id/reactions',
+  'PUT /properties/:id/position',
   'PUT /tasks/:id/done',
 ];
 

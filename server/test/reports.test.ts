@@ -139,6 +139,45 @@ describe('changing a report', () => {
   });
 });
 
+describe("a report's items", () => {
+  it('keep their section and link through an amendment, which can add a photo', async () => {
+    const { sato, suzuki } = company;
+    const fixed = { ...light, section: '共用部', fixedOnSpot: true };
+    const { id } = await file({ checklist: [fixed] });
+    expect(await sato.list('/reports?hasProblems=true')).toEqual([]);
+    const repair = await sato.create('/repairs', {
+      propertyId: property.id,
+      category: 'other',
+      urgency: 'normal',
+      description: '球切れ',
+    });
+    await suzuki.post(`/reports/${id}/link-repair`, { itemId: 'b', repairId: repair.id });
+
+    const photoId = randomUUID();
+    const amend = (version, item) =>
+      sato.patch(`/reports/${id}`, {
+        version,
+        checklist: [{ ...light, photoIds: [photoId], ...item }],
+      });
+    expect((await amend(1)).body).toMatchObject({
+      photoIds: [photoId],
+      checklist: [{ ...fixed, repairId: repair.id, photoIds: [photoId] }],
+    });
+    await sato.uploadPhoto(photo, { id: photoId });
+    expect((await amend(2, { fixedOnSpot: false })).body).toMatchObject({ photoCount: 1 });
+    expect(await sato.list('/reports?hasProblems=true')).toMatchObject([{ id }]);
+  });
+
+  it('take no more photos once it is voided, but for those on their way', async () => {
+    const [listed] = newIds(1);
+    const { id } = await file({ photoIds: [listed] });
+    await company.sato.post(`/reports/${id}/void`, { version: 1 });
+    const parent = { parentType: 'report', parentId: id };
+    expect((await company.sato.uploadPhoto(photo, parent)).body.code).toBe('wrong_state');
+    expect((await company.sato.uploadPhoto(photo, { ...parent, id: listed })).status).toBe(201);
+  });
+});
+
 it("lists the company's checklists", async () => {
   const template = { id: randomUUID(), kind: 'patrol', propertyId: null };
   await company.scope.write(({ db }) =>

@@ -1,10 +1,11 @@
 import type { Report } from '@genba/contract';
-import type { ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Awaiting, Page, SectionCard } from '@/components/base';
+import { Awaiting, Page } from '@/components/base';
 import { DateField, FormPage, TextField } from '@/components/form';
-import { AnswerFields } from '@/components/reports/AnswerFields';
+import { AmendedItem } from '@/components/reports/AmendedItem';
 import { VoidedBanner } from '@/components/reports/ReportActions';
+import { SectionHeading } from '@/components/reports/SectionHeading';
 import { useRecord } from '@/hooks/data/records';
 import type { ScreenProps } from '@/hooks/navigation';
 import { useAmendmentForm } from '@/hooks/reports/amendment-form';
@@ -23,10 +24,11 @@ function Amendment({ report }: { report: Report }): ReactNode {
     >
       <VoidedBanner report={report} />
       <DateField control={control} name="date" label={t('reports.dateField')} />
-      {state.opened.checklist.map(({ id, title }, index) => (
-        <SectionCard key={id} title={title}>
-          <AnswerFields control={control} index={index} title={title} withNote />
-        </SectionCard>
+      {state.opened.checklist.map(({ id }, index) => (
+        <Fragment key={id}>
+          <SectionHeading items={report.checklist} index={index} />
+          <AmendedItem form={state.form} report={report} index={index} />
+        </Fragment>
       ))}
       <TextField
         control={control}

@@ -1,7 +1,8 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BelowFold, Label, Loaded, Page, SectionCard } from '@/components/base';
-import { CommentComposer, CommentThread } from '@/components/comments/CommentThread';
+import { CommentComposer } from '@/components/comments/CommentComposer';
+import { CommentThread } from '@/components/comments/CommentThread';
 import { UnsentActions } from '@/components/form';
 import { PhotoSection } from '@/components/photos/PhotoSection';
 import { ChecklistResult } from '@/components/reports/ChecklistResult';

@@ -55,3 +55,19 @@ export function Fault({ children }: { children: ReactNode }): ReactNode {
     </View>
   );
 }
+
+/** Its page scrolls to it once it is laid out, `when` that is wanted. */
+export function ScrolledTo({ when, children }: { when: boolean; children: ReactNode }): ReactNode {
+  const own = useRef<View>(null);
+  const reveal = use(RevealFault);
+  const isDone = useRef(false);
+  function onLayout(): void {
+    if (own.current && !isDone.current) reveal?.(own.current);
+    isDone.current = true;
+  }
+  return (
+    <View ref={own} collapsable={false} onLayout={when ? onLayout : undefined}>
+      {children}
+    </View>
+  );
+}

@@ -8,7 +8,7 @@ export * from './Chip';
 export * from './ChoiceChip';
 export * from './Entry';
 export * from './Facts';
-export { Fault } from './faults-in-view';
+export { Fault, ScrolledTo } from './faults-in-view';
 export * from './Feedback';
 export * from './Icon';
 export * from './IconRow';

@@ -1,13 +1,13 @@
 import type { PostInput } from '@genba/contract';
 import { useRef, useState, type ReactNode } from 'react';
-import type { UseFormReturn } from 'react-hook-form';
+import { useController, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View, type TextInput } from 'react-native';
-import { Chip, ChipBar, Entry, Row } from '@/components/base';
+import type { TextInput } from 'react-native';
+import { Chip, Entry, Row } from '@/components/base';
 import { FaultLine, Field } from '@/components/form';
-import { useMemberNames } from '@/hooks/board/members';
 import { useMentionEntry } from '@/hooks/board/mention-entry';
 import type { PostValues } from '@/hooks/board/post-form';
+import { CandidateChips, MentionChips } from './MentionChips';
 import { TeammateSheet } from './TeammateSheet';
 
 /** A post's text. Those who will be told stand under it, and a tap takes one off. */
@@ -18,11 +18,22 @@ export function MessageField({
 }): ReactNode {
   const { t } = useTranslation();
   const input = useRef<TextInput>(null);
-  const { body, fault, candidates, pick, mentions, setMentions, ...events } = useMentionEntry(
-    form,
+  const { control, getValues } = form;
+  const { field: body, fieldState } = useController({ control, name: 'body' });
+  const { value: mentions, onChange: setMentions } = useController({
+    control,
+    name: 'mentions',
+  }).field;
+  const { candidates, pick, ...events } = useMentionEntry(
+    {
+      get: () => getValues(),
+      set(message) {
+        body.onChange(message.body);
+        setMentions(message.mentions);
+      },
+    },
     input,
   );
-  const nameOf = useMemberNames();
   const [choosing, setChoosing] = useState(false);
   return (
     <Field label={t('board.body')}>
@@ -32,33 +43,12 @@ export function MessageField({
         ref={input}
         label={t('board.body')}
         placeholder={t('board.bodyHint')}
-        value={body}
+        value={body.value}
       />
-      <FaultLine fault={fault} missing={t('board.bodyMissing')} />
-      {candidates.length > 0 && (
-        <View role="group" aria-label={t('board.teammates')}>
-          <ChipBar>
-            {candidates.map((member) => (
-              <Chip
-                key={member.id}
-                icon="person-add"
-                label={member.displayName}
-                onPress={() => pick(member)}
-              />
-            ))}
-          </ChipBar>
-        </View>
-      )}
+      <FaultLine fault={fieldState.error?.message} missing={t('board.bodyMissing')} />
+      <CandidateChips candidates={candidates} pick={pick} />
       <Row wrap gap="xs">
-        {mentions.map((id) => (
-          <Chip
-            key={id}
-            selected
-            icon="close"
-            label={`@${nameOf(id)}`}
-            onPress={() => setMentions(mentions.filter((other) => other !== id))}
-          />
-        ))}
+        <MentionChips mentions={mentions} onChange={setMentions} />
         <Chip icon="at" label={t('board.mention')} onPress={() => setChoosing(true)} />
       </Row>
       {choosing && (

@@ -1,43 +1,46 @@
-import { memo, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import {
   Column,
   DeliveryBadge,
-  Entry,
-  IconButton,
   IconCircle,
   Label,
   RefreshFailure,
   Row,
+  ScrolledTo,
   SectionCard,
 } from '@/components/base';
-import { useCommentForm, useComments, type CommentParent } from '@/hooks/data/comments';
+import { useComments, type CommentParent } from '@/hooks/data/comments';
 import { useFormats } from '@/hooks/formats';
-import { useTextScale } from '@/hooks/text-scale';
+import { useAccount } from '@/hooks/workspace';
 import type { Shown } from '@/services/cache/overlay';
-import type { EntryPlace } from '@/services/outbox/entries';
-import { space, TOUCH_SIZE } from '@/theme';
+import { space } from '@/theme';
 
-const LINE = 22;
+/** A comment this new, when it is first drawn, is one that the user has just sent. */
+const JUST_SENT_MS = 3000;
 
 const Comment = memo(function Comment({ comment }: { comment: Shown<'comments'> }): ReactNode {
   const { authorName, body, createdAt, delivery } = comment;
   const format = useFormats();
+  const isOwn = useAccount().user.id === comment.authorId;
+  const [isJustSent] = useState(() => isOwn && Date.now() - Date.parse(createdAt) < JUST_SENT_MS);
   return (
-    <Row gap="md" style={styles.comment}>
-      <IconCircle name="person" />
-      <Column grow gap="xs">
-        <Row wrap gap="xs">
-          <Label variant="strong" style={styles.author}>
-            {authorName}
-          </Label>
-          <Label variant="caption">{format.moment(createdAt)}</Label>
-          <DeliveryBadge delivery={delivery} />
-        </Row>
-        <Label selectable>{body}</Label>
-      </Column>
-    </Row>
+    <ScrolledTo when={isJustSent}>
+      <Row gap="md" style={styles.comment}>
+        <IconCircle name="person" />
+        <Column grow gap="xs">
+          <Row wrap gap="xs">
+            <Label variant="strong" style={styles.author}>
+              {authorName}
+            </Label>
+            <Label variant="caption">{format.moment(createdAt)}</Label>
+            <DeliveryBadge delivery={delivery} />
+          </Row>
+          <Label selectable>{body}</Label>
+        </Column>
+      </Row>
+    </ScrolledTo>
   );
 });
 
@@ -57,38 +60,7 @@ export function CommentThread(parent: CommentParent): ReactNode {
   );
 }
 
-/** Goes in the page's footer. `place` names the comment in the outbox. */
-export function CommentComposer({
-  place,
-  ...parent
-}: CommentParent & { place: EntryPlace | null }): ReactNode {
-  const { t } = useTranslation();
-  const { body, setBody, send } = useCommentForm(parent, place);
-  // A browser would make an empty one two lines high.
-  const oneLine = { height: 2 * space.md + LINE * useTextScale() };
-  const prompt = t('common.writeComment');
-  return (
-    <>
-      <Entry
-        multiline
-        label={prompt}
-        placeholder={prompt}
-        value={body}
-        onChangeText={setBody}
-        style={[styles.input, body === '' && oneLine]}
-      />
-      <IconButton
-        icon="send"
-        label={t('common.send')}
-        disabled={body.trim() === ''}
-        onPress={send}
-      />
-    </>
-  );
-}
-
 const styles = StyleSheet.create({
   comment: { alignItems: 'flex-start' },
   author: { flexShrink: 1, marginRight: space.xs },
-  input: { flex: 1, minWidth: 0, minHeight: TOUCH_SIZE, maxHeight: 120 },
 });

@@ -1,25 +1,41 @@
-import { checkResults, type CheckResult } from '@genba/contract';
+import {
+  answerOf,
+  answersByKind,
+  type Answer,
+  type CheckResult,
+  type Outcome,
+  type ReportKind,
+} from '@genba/contract';
 import type { ReactNode } from 'react';
 import { useController, type Control, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Entry, Segmented } from '@/components/base';
+import { CheckRow, Entry, Segmented } from '@/components/base';
 import { FaultLine, OwnerReads } from '@/components/form';
 import { TOUCH_SIZE, type Tone } from '@/theme';
 
-export const resultTones: Record<CheckResult, Tone> = {
+export const resultTones: Record<Outcome, Tone> = {
   ok: 'success',
+  done: 'success',
+  not_done: 'warning',
+  fixed: 'secondary',
   problem: 'danger',
   na: 'neutral',
 };
 
 interface Answers {
-  checklist: { result: CheckResult | null; note: string }[];
+  checklist: {
+    result: CheckResult | null;
+    note: string;
+    notDone?: boolean;
+    fixedOnSpot?: boolean;
+  }[];
 }
 
 interface AnswerFieldsProps<Values extends FieldValues, Output> {
   control: Control<Values, unknown, Output>;
   index: number;
+  kind: ReportKind;
   title: string;
   withNote: boolean;
   /** The last visit's note, which starts this one. Never a repair's text: the owner reads notes. */
@@ -31,12 +47,16 @@ export function AnswerFields<Values extends FieldValues & Answers, Output>(
   props: AnswerFieldsProps<Values, Output>,
 ): ReactNode {
   const { t } = useTranslation();
-  const { index, title, withNote, knownProblem } = props;
+  const { index, kind, title, withNote, knownProblem } = props;
   const control = props.control as unknown as Control<Answers>;
   const result = useController({ control, name: `checklist.${index}.result` }).field;
   const { field: note, fieldState } = useController({ control, name: `checklist.${index}.note` });
-  function answer(next: CheckResult): void {
-    result.onChange(next);
+  const notDone = useController({ control, name: `checklist.${index}.notDone` }).field;
+  const fixed = useController({ control, name: `checklist.${index}.fixedOnSpot` }).field;
+  function answer(next: Answer): void {
+    result.onChange(next === 'not_done' ? 'na' : next);
+    notDone.onChange(next === 'not_done');
+    if (next !== 'problem') fixed.onChange(false);
     if (!knownProblem) return;
     if (next === 'problem' && note.value === '') note.onChange(knownProblem);
     else if (next !== 'problem' && note.value === knownProblem) note.onChange('');
@@ -45,12 +65,12 @@ export function AnswerFields<Values extends FieldValues & Answers, Output>(
     <>
       <Segmented
         label={title}
-        options={checkResults.map((value) => ({
+        options={answersByKind[kind].map((value) => ({
           value,
-          label: t(`terms.checkResult.${value}`),
+          label: t(`terms.checkResult.${value === 'ok' && kind === 'cleaning' ? 'done' : value}`),
           tone: resultTones[value],
         }))}
-        value={result.value}
+        value={result.value && answerOf({ result: result.value, notDone: notDone.value })}
         onChange={answer}
       />
       {withNote && (
@@ -65,6 +85,13 @@ export function AnswerFields<Values extends FieldValues & Answers, Output>(
       )}
       {withNote && <OwnerReads />}
       <FaultLine fault={fieldState.error?.message} />
+      {result.value === 'problem' && (
+        <CheckRow
+          label={t('reports.fixedOnSpot')}
+          checked={fixed.value === true}
+          onChange={fixed.onChange}
+        />
+      )}
     </>
   );
 }

@@ -1,5 +1,12 @@
-import { checkResults, type CheckResult, type ChecklistItem, type Report } from '@genba/contract';
-import { useState, type ReactNode } from 'react';
+import {
+  needsAction,
+  outcomeOf,
+  outcomes,
+  type ChecklistItem,
+  type Outcome,
+  type Report,
+} from '@genba/contract';
+import { Fragment, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import {
@@ -18,8 +25,12 @@ import type { Shown } from '@/services/cache/overlay';
 import { resultTones } from './AnswerFields';
 import { ItemPhotos } from './ItemPhotos';
 import { LinkedRepairs } from './LinkedRepairs';
+import { SectionHeading } from './SectionHeading';
 
-const resultIcons: Record<CheckResult, IconName> = {
+const resultIcons: Record<Outcome, IconName> = {
+  done: 'checkmark-circle',
+  not_done: 'close-circle',
+  fixed: 'checkmark-done-circle',
   ok: 'checkmark-circle',
   problem: 'alert-circle',
   na: 'remove-circle',
@@ -35,19 +46,26 @@ function ItemResult({ report, item, repairs }: ItemResultProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { id: reportId, propertyId, voidedAt } = report;
-  const tone = resultTones[item.result] ?? 'neutral';
+  const outcome = outcomeOf(item, report.kind);
+  const tone = resultTones[outcome] ?? 'neutral';
+  // A repair that it joined, and that has been closed since, is not on the phone.
+  const isJoinedElsewhere =
+    item.repairId !== undefined && !repairs.some(({ id }) => id === item.repairId);
   const needsRepair =
-    item.result === 'problem' && !voidedAt && repairs.every(({ status }) => status === 'cancelled');
+    needsAction(item) &&
+    !voidedAt &&
+    !isJoinedElsewhere &&
+    repairs.every(({ status }) => status === 'cancelled');
   return (
     <Row role="group" aria-label={item.title} style={styles.top}>
-      <Icon name={resultIcons[item.result]} size={22} color={tone} />
+      <Icon name={resultIcons[outcome]} size={22} color={tone} />
       <Column grow gap="xs">
         <Row style={styles.top}>
-          <Label bold={item.result === 'problem'} style={styles.title}>
+          <Label bold={needsAction(item)} style={styles.title}>
             {item.title}
           </Label>
           <Label variant="detail" bold color={tone}>
-            {t(`terms.checkResult.${item.result}`)}
+            {t(`terms.checkResult.${outcome}`)}
           </Label>
         </Row>
         {item.note && (
@@ -57,6 +75,16 @@ function ItemResult({ report, item, repairs }: ItemResultProps): ReactNode {
         )}
         {item.photoIds.length > 0 && <ItemPhotos reportId={reportId} ids={item.photoIds} />}
         <LinkedRepairs repairs={repairs} />
+        {isJoinedElsewhere && (
+          <Row>
+            <Button
+              variant="plain"
+              icon="construct"
+              label={t('repairs.title')}
+              onPress={() => navigation.push('Repair', { id: item.repairId ?? '' })}
+            />
+          </Row>
+        )}
         {needsRepair && (
           <Row>
             <Button
@@ -81,21 +109,29 @@ export function ChecklistResult({ report }: { report: Report }): ReactNode {
   const [showsAll, setShowsAll] = useState(false);
   const { checklist } = report;
   const telling = checklist.filter(
-    ({ id, result, note, photoIds }) =>
-      result === 'problem' || note || photoIds.length > 0 || repairsOf(id).length > 0,
+    (item) =>
+      item.result === 'problem' ||
+      item.notDone ||
+      item.note ||
+      item.photoIds.length > 0 ||
+      repairsOf(item).length > 0,
   );
+  const shown = showsAll ? checklist : telling;
   return (
     <SectionCard title={t('reports.results')}>
       <Row wrap gap="xs">
-        {checkResults.map((result) => {
-          const total = checklist.filter((item) => item.result === result).length;
+        {outcomes.map((result) => {
+          const total = checklist.filter((item) => outcomeOf(item, report.kind) === result).length;
           const label = `${t(`terms.checkResult.${result}`)} ${total}`;
           return total > 0 && <Badge key={result} tone={resultTones[result]} label={label} />;
         })}
         {checklist.length === 0 && <Label variant="detail">{t('reports.noChecklist')}</Label>}
       </Row>
-      {(showsAll ? checklist : telling).map((item) => (
-        <ItemResult key={item.id} report={report} item={item} repairs={repairsOf(item.id)} />
+      {shown.map((item, index) => (
+        <Fragment key={item.id}>
+          <SectionHeading items={shown} index={index} />
+          <ItemResult report={report} item={item} repairs={repairsOf(item)} />
+        </Fragment>
       ))}
       {telling.length < checklist.length && (
         <Button

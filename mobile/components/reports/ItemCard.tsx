@@ -1,85 +1,62 @@
+import { isRepairOf, type ReportKind } from '@genba/contract';
 import { memo, useState, type ReactNode } from 'react';
-import { useController, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Button, CheckRow, Fault, IconButton, Label, Row, SectionCard } from '@/components/base';
+import { Badge, Column, Fault, IconButton, Label, SectionCard } from '@/components/base';
 import { PhotoTray } from '@/components/photos/PhotoTray';
-import { useAppNavigation } from '@/hooks/navigation';
-import type { ItemPast } from '@/hooks/reports/earlier-visits';
-import { useItemRepairs } from '@/hooks/reports/item-repairs';
 import type { ReportForm } from '@/hooks/reports/report-form';
-import { isUndescribed } from '@/hooks/reports/report-values';
+import {
+  isFixed,
+  isUndescribed,
+  lacksRequiredPhoto,
+  photosOfItem,
+} from '@/hooks/reports/report-values';
 import { AnswerFields } from './AnswerFields';
 import { LastTime } from './LastTime';
 import { LinkedRepairs } from './LinkedRepairs';
-
-interface ItemProps extends Pick<ReportForm, 'form' | 'propertyId'> {
-  index: number;
-  past: ItemPast;
-}
-
-/** A repair can name only a saved report, so it follows Submit. An urgent one goes ahead alone. */
-function RepairOffer({ form: { control }, index, propertyId, past }: ItemProps): ReactNode {
-  const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const wanted = useController({ control, name: `checklist.${index}.repairWanted` }).field;
-  const [id, reportItemId] = useWatch({ control, name: ['id', `checklist.${index}.id`] });
-  const repairs = useItemRepairs({ id, propertyId }, { openOnly: true })(reportItemId);
-  if (repairs.length > 0) return <LinkedRepairs repairs={repairs} />;
-
-  function fileNow(): void {
-    wanted.onChange(false);
-    navigation.push('RepairIntake', { propertyId, reportItemId });
-  }
-  return (
-    <View>
-      {past.faults.length > 0 && <Label variant="detail">{t('reports.alreadyLogged')}</Label>}
-      <CheckRow
-        label={t('reports.startRepair')}
-        checked={wanted.value}
-        onChange={wanted.onChange}
-      />
-      {wanted.value && (
-        <Row wrap style={styles.follows}>
-          <Label variant="detail">{t('reports.repairFollows')}</Label>
-          <Button variant="plain" tone="danger" label={t('reports.repairNow')} onPress={fileNow} />
-        </Row>
-      )}
-    </View>
-  );
-}
+import { RepairOffer, type ItemProps } from './RepairOffer';
 
 interface ItemCardProps extends ItemProps, Pick<ReportForm, 'pointedOut'> {
+  kind: ReportKind;
   /** How many more photos the report can take. */
   room: number;
 }
 
 export const ItemCard = memo(function ItemCard(card: ItemCardProps): ReactNode {
   const { t } = useTranslation();
-  const { room, pointedOut, ...props } = card;
+  const { kind, room, pointedOut, ...props } = card;
   const { form, index, propertyId, past } = props;
   const { control, setValue } = form;
   const item = useWatch({ control, name: `checklist.${index}` });
-  const { id, title, result, note, photos, detailed } = item;
+  const { id, title, result, note, photos, afterPhotos = [], detailed, photoRequired } = item;
   // Those of the last visit are shown with it.
-  const olderFaults = past.faults.filter((fault) => fault.reportItemId !== past.problem?.item.id);
+  const olderFaults = past.faults.filter(
+    (fault) => !past.problem || !isRepairOf(fault, past.problem.item),
+  );
   const [isOpen, setOpen] = useState(false);
-  const hasDetail = detailed || result === 'problem' || note !== '' || photos.length > 0;
+  const needsWords = result === 'problem' || item.notDone === true;
+  const hasDetail = detailed || needsWords || note !== '' || photosOfItem(item).length > 0;
   // It never closes again: that would take away the keyboard, or a photo that is being prepared.
   if (hasDetail && !isOpen) setOpen(true);
+  const showsAfter = isFixed(item) || afterPhotos.length > 0;
   const lack =
     (pointedOut !== null && result === null && t('reports.needsAnswer')) ||
+    (pointedOut !== null && lacksRequiredPhoto(item) && t('reports.needsPhoto')) ||
     (pointedOut === 'details' && isUndescribed(item) && t('reports.needsDetail'));
   return (
     <SectionCard
       title={title}
       accessory={
-        !isOpen && (
-          <IconButton
-            icon="camera-outline"
-            label={t('reports.addDetail')}
-            onPress={() => setValue(`checklist.${index}.detailed`, true)}
-          />
+        photoRequired ? (
+          <Badge icon="camera" tone="primary" label={t('reports.photoRequired')} />
+        ) : (
+          !isOpen && (
+            <IconButton
+              icon="camera-outline"
+              label={t('reports.addDetail')}
+              onPress={() => setValue(`checklist.${index}.detailed`, true)}
+            />
+          )
         )
       }
     >
@@ -88,6 +65,7 @@ export const ItemCard = memo(function ItemCard(card: ItemCardProps): ReactNode {
       <AnswerFields
         control={control}
         index={index}
+        kind={kind}
         title={title}
         withNote={isOpen}
         knownProblem={past.problem?.item.note ?? undefined}
@@ -99,18 +77,35 @@ export const ItemCard = memo(function ItemCard(card: ItemCardProps): ReactNode {
           </Label>
         </Fault>
       )}
-      {isOpen && (
-        <PhotoTray
-          slot={id}
-          ownerReads
-          photos={photos}
-          onChange={(next) => setValue(`checklist.${index}.photos`, next)}
-          limit={photos.length + room}
-        />
+      {(isOpen || photoRequired) && (
+        <Column
+          role="group"
+          aria-label={t(showsAfter ? 'reports.before' : 'reports.itemPhotos')}
+          gap="xs"
+        >
+          {showsAfter && <Label variant="detail">{t('reports.before')}</Label>}
+          <PhotoTray
+            slot={id}
+            ownerReads
+            photos={photos}
+            onChange={(next) => setValue(`checklist.${index}.photos`, next)}
+            limit={photos.length + room}
+          />
+        </Column>
       )}
-      {result === 'problem' && <RepairOffer {...props} />}
+      {showsAfter && (
+        <Column role="group" aria-label={t('reports.after')} gap="xs">
+          <Label variant="detail">{t('reports.after')}</Label>
+          <PhotoTray
+            slot={`${id}/after`}
+            ownerReads
+            photos={afterPhotos}
+            onChange={(next) => setValue(`checklist.${index}.afterPhotos`, next)}
+            limit={afterPhotos.length + room}
+          />
+        </Column>
+      )}
+      {result === 'problem' && !isFixed(item) && <RepairOffer {...props} />}
     </SectionCard>
   );
 });
-
-const styles = StyleSheet.create({ follows: { justifyContent: 'space-between', rowGap: 0 } });

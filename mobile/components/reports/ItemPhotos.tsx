@@ -8,7 +8,7 @@ import { useReportPhotos } from '@/hooks/reports/report-item';
 export function ItemPhotos({ reportId, ids }: { reportId: string; ids: string[] }): ReactNode {
   const { t } = useTranslation();
   const { data, error } = useReportPhotos(reportId);
-  const photos = data?.filter(({ id }) => ids.includes(id)) ?? [];
+  const photos = ids.flatMap((id) => data?.find((photo) => photo.id === id) ?? []);
   if (photos.length > 0 || !error) return <PhotoStrip photos={photos} />;
   return <Label variant="caption">{t('reports.photosNotKept')}</Label>;
 }

@@ -30,7 +30,7 @@ export function LastTime({
         </Label>
       )}
       {item.photoIds.length > 0 && <ItemPhotos reportId={reportId} ids={item.photoIds} />}
-      <LinkedRepairs repairs={repairsOf(item.id)} />
+      <LinkedRepairs repairs={repairsOf(item)} />
     </Column>
   );
 }

@@ -1,5 +1,5 @@
 import { limits } from '@genba/contract';
-import type { ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Banner, BelowFold, Button, Label, SectionCard } from '@/components/base';
@@ -15,6 +15,7 @@ import type { OutboxEntry } from '@/services/outbox/entries';
 import { placeName } from '@/utils/formats';
 import { ItemCard } from './ItemCard';
 import { LastTime } from './LastTime';
+import { SectionHeading } from './SectionHeading';
 import { VisitCard } from './VisitCard';
 
 const ITEMS_IN_VIEW = 4;
@@ -36,7 +37,7 @@ function Progress({ state: { form, opened } }: { state: ReportForm }): ReactNode
   );
 }
 
-function RestOkButton({ state: { form, markRestOk } }: { state: ReportForm }): ReactNode {
+function RestOkButton({ state: { form, opened, markRestOk } }: { state: ReportForm }): ReactNode {
   const { t } = useTranslation();
   const isComplete = useWatch({
     control: form.control,
@@ -46,7 +47,7 @@ function RestOkButton({ state: { form, markRestOk } }: { state: ReportForm }): R
     <Button
       grow={useIsCramped()}
       variant="outline"
-      label={t('reports.restOk')}
+      label={t(`reports.restOk.${opened.kind}`)}
       disabled={isComplete}
       onPress={markRestOk}
     />
@@ -60,7 +61,8 @@ interface ReportEditorProps {
 
 export function ReportEditor({ start, corrected }: ReportEditorProps): ReactNode {
   const { t } = useTranslation();
-  const [format, today] = [useFormats(), useToday()];
+  const format = useFormats();
+  const today = useToday();
   const state = useReportForm(start, corrected);
   const { form, opened, propertyId, date, earlier, pointedOut } = state;
   const { control, setValue } = form;
@@ -72,7 +74,18 @@ export function ReportEditor({ start, corrected }: ReportEditorProps): ReactNode
   const property = usePropertyIndex().data?.byId.get(propertyId);
   const { missing } = useChecklists();
   const cards = earlier.byItem.map((past, index) => (
-    <ItemCard key={index} {...{ form, index, propertyId, past, room, pointedOut }} />
+    <Fragment key={index}>
+      <SectionHeading items={opened.checklist} index={index} />
+      <ItemCard
+        form={form}
+        index={index}
+        propertyId={propertyId}
+        kind={opened.kind}
+        past={past}
+        room={room}
+        pointedOut={pointedOut}
+      />
+    </Fragment>
   ));
   return (
     <FormPage

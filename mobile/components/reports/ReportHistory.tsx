@@ -1,4 +1,4 @@
-import { checkResults, readItemField, type HistoryEntry } from '@genba/contract';
+import { outcomes, readItemField, type HistoryEntry } from '@genba/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Timeline } from '@/components/history/Timeline';
@@ -14,7 +14,7 @@ export function ReportHistory({ id }: { id: string }): ReactNode {
     const item = readItemField(field);
     if (item?.part === 'result') {
       return change(item.title, (value) => {
-        const result = checkResults.find((known) => known === value);
+        const result = outcomes.find((known) => known === value);
         return result ? t(`terms.checkResult.${result}`) : value;
       });
     }

@@ -1,4 +1,4 @@
-import { problemCountOf, type ReportKind } from '@genba/contract';
+import { outcomeOf, problemCountOf, type ReportKind } from '@genba/contract';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge, DeliveryBadge, IconRow, Row, type IconName } from '@/components/base';
@@ -7,6 +7,7 @@ import { useFormats } from '@/hooks/formats';
 import { useAppNavigation } from '@/hooks/navigation';
 import type { Shown } from '@/services/cache/overlay';
 import { dotted, placeName } from '@/utils/formats';
+import { resultTones } from './AnswerFields';
 
 export const reportIcons: Record<ReportKind, IconName> = { patrol: 'walk', cleaning: 'sparkles' };
 
@@ -20,6 +21,12 @@ export const ReportRow = memo(function ReportRow({ item, atBuilding }: ReportRow
   const { t } = useTranslation();
   const [navigation, format] = [useAppNavigation(), useFormats()];
   const problems = problemCountOf(item);
+  const asides = (['fixed', 'not_done'] as const)
+    .map((outcome) => ({
+      outcome,
+      total: item.checklist.filter((one) => outcomeOf(one, item.kind) === outcome).length,
+    }))
+    .filter(({ total }) => total > 0);
   const visit = dotted(t(`terms.reportKind.${item.kind}`), format.day(item.date));
   return (
     <IconRow
@@ -34,8 +41,16 @@ export const ReportRow = memo(function ReportRow({ item, atBuilding }: ReportRow
         {problems > 0 ? (
           <Badge tone="danger" label={t('reports.problemCount', { total: problems })} />
         ) : (
-          item.checklist.length > 0 && <Badge tone="success" label={t('reports.noProblems')} />
+          item.checklist.length > 0 &&
+          asides.length === 0 && <Badge tone="success" label={t('reports.noProblems')} />
         )}
+        {asides.map(({ outcome, total }) => (
+          <Badge
+            key={outcome}
+            tone={resultTones[outcome]}
+            label={`${t(`terms.checkResult.${outcome}`)} ${total}`}
+          />
+        ))}
         {item.photoCount > 0 && (
           <Badge icon="image" label={t('reports.photoCount', { total: item.photoCount })} />
         )}

@@ -9,6 +9,7 @@ import { useFormats, useToday } from '@/hooks/formats';
 import type { ReportForm } from '@/hooks/reports/report-form';
 import { useVisitSwitch } from '@/hooks/reports/visit-switch';
 import { dotted } from '@/utils/formats';
+import { AccessNotes } from './AccessNotes';
 
 /** A new report's building and kind. What was entered follows to another building only when asked to. */
 export function VisitCard({ state }: { state: ReportForm }): ReactNode {
@@ -42,6 +43,7 @@ export function VisitCard({ state }: { state: ReportForm }): ReactNode {
         subtitle={dotted(format.day(date), here?.address)}
         onPress={() => setChoosing(true)}
       />
+      <AccessNotes notes={here?.accessNotes} />
       <Segmented
         label={t('reports.kind')}
         options={reportKinds.map((value) => ({ value, label: t(`terms.reportKind.${value}`) }))}

@@ -1,4 +1,4 @@
-import type { PhotoParentType } from '@genba/contract';
+import { sortedBy, type PhotoParentType } from '@genba/contract';
 import { useOverlay, type Loadable } from '@/hooks/data/cached';
 import { useAllRecords } from '@/hooks/data/records';
 import type { Shown } from '@/services/cache/overlay';
@@ -20,7 +20,12 @@ export interface ParentPhotos extends Loadable<Shown<'photos'>[]> {
   incomplete: boolean;
 }
 
-/** A record's photos in the order taken, those in the outbox among them. */
+/** Those that it was saved with keep the order that its form showed, and later ones follow. */
+function inListedOrder(photos: Shown<'photos'>[], listed: string[] = []): Shown<'photos'>[] {
+  return sortedBy(photos, ({ id }) => (listed.includes(id) ? listed.indexOf(id) : listed.length));
+}
+
+/** A record's photos, those in the outbox among them. */
 export function useParentPhotos(parentType: PhotoParentType, parent: PhotoParent): ParentPhotos {
   const list = useAllRecords('photos', { parentType, parentId: parent.id }, !parent.delivery);
   // These include the photos just removed here, which the record lists until it is fetched again.
@@ -32,6 +37,7 @@ export function useParentPhotos(parentType: PhotoParentType, parent: PhotoParent
   const count = isCurrent ? shown : Math.max(shown, parent.photoCount ?? 0);
   return {
     ...list,
+    data: list.data && inListedOrder(list.data, parent.photoIds),
     count,
     incomplete: count > shown,
     onTheirWay: isCurrent ? (parent.photoIds ?? []).filter((id) => !known.has(id)).length : 0,

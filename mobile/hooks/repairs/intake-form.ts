@@ -7,6 +7,7 @@ import { useFormats } from '@/hooks/formats';
 import { useDraftedForm, type DraftedForm } from '@/hooks/forms/drafted-form';
 import { useEntryPlace } from '@/hooks/forms/places';
 import { useAppNavigation, useGoBack } from '@/hooks/navigation';
+import { useJoinRepair } from '@/hooks/reports/problem-links';
 import type { Shown } from '@/services/cache/overlay';
 import { newId } from '@/services/device/ids';
 import { showFailure, showNotice } from '@/services/feedback';
@@ -95,6 +96,7 @@ export function useIntakeForm(params: IntakeParams, prefill: IntakePrefill): Int
   const placeOf = useEntryPlace();
   const navigation = useAppNavigation();
   const goBack = useGoBack();
+  const joinRepair = useJoinRepair();
   const correcting = params.correct !== undefined;
   const entry = useHeldEntry(params.correct);
 
@@ -168,6 +170,7 @@ export function useIntakeForm(params: IntakeParams, prefill: IntakePrefill): Int
       await enqueue([first, { kind: 'reportedAgain', payload: again }, ...rest], repair);
       showNotice(t('repairs.added'));
     }
+    await joinRepair(values, repair);
     intake.finish();
     navigation.replace('Repair', { id: repair.id });
   }

@@ -1,6 +1,7 @@
-import { reportAmendmentInput, type Report } from '@genba/contract';
+import { outcomeOf, reportAmendmentInput, type Report } from '@genba/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useEnqueue } from '@/hooks/data/outbox';
 import { useFormats, useToday } from '@/hooks/formats';
 import { useEditForm, type EditForm, type FieldWording } from '@/hooks/forms/edit-form';
 import { useOnlineEdit } from '@/hooks/forms/online-edit';
@@ -14,12 +15,14 @@ import {
   type Findings,
 } from '@/services/edits/report';
 import { showNotice } from '@/services/feedback';
+import { photoIntent } from '@/services/outbox/kept-photos';
 
 export function useAmendmentForm(report: Report): EditForm<Findings, unknown> {
   const { t } = useTranslation();
   const format = useFormats();
   const today = useToday();
   const goBack = useGoBack();
+  const enqueue = useEnqueue();
   const saveOnline = useOnlineEdit('reports');
   // The form keeps the items that it opened with, even if a vendor's file adds one.
   const [asOpened] = useState(report);
@@ -30,7 +33,10 @@ export function useAmendmentForm(report: Report): EditForm<Findings, unknown> {
     if (!item) return { label: t('reports.generalNote'), isText: true };
     const { title } = item;
     if (field.startsWith('note:')) return { label: t('reports.noteOn', { title }), isText: true };
-    return { label: title, show: ({ result }: Answer) => t(`terms.checkResult.${result}`) };
+    return {
+      label: title,
+      show: (answer: Answer) => t(`terms.checkResult.${outcomeOf(answer, report.kind)}`),
+    };
   }
 
   return useEditForm<Findings, unknown, FindingFields>({
@@ -44,7 +50,20 @@ export function useAmendmentForm(report: Report): EditForm<Findings, unknown> {
     current: findingsOf(findingFieldsOf(report), asOpened),
     layout: { toFields: findingFieldsOf, toValues: (fields) => findingsOf(fields, asOpened) },
     wordField,
-    save: (edit) => saveOnline((api) => reportTarget(api, report.id), edit),
+    async save(edit, _output, { checklist }) {
+      const outcome = await saveOnline((api) => reportTarget(api, report.id), edit);
+      if (outcome !== true) return outcome;
+      // The report now lists the added photos, which follow it like those that it was made with.
+      for (const { addedPhotos, fixedOnSpot } of checklist) {
+        const parent = {
+          parentType: 'report',
+          parentId: report.id,
+          phase: fixedOnSpot ? 'after' : undefined,
+        } as const;
+        for (const photo of addedPhotos) await enqueue([photoIntent(photo, parent)], report);
+      }
+      return true;
+    },
     onSaved() {
       showNotice(t('reports.amended'));
       goBack();

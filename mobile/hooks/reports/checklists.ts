@@ -1,8 +1,8 @@
-import { titlesFor, type ReportKind } from '@genba/contract';
+import { itemsFor, type ReportKind, type TemplateItem } from '@genba/contract';
 import { useState } from 'react';
 import { useAllRecords } from '@/hooks/data/records';
-import { useLanguage, useToday } from '@/hooks/formats';
-import { useWorkspace } from '@/hooks/workspace';
+import { useToday } from '@/hooks/formats';
+import { useAccount, useWorkspace } from '@/hooks/workspace';
 import { blankReport, reportDraftName, type ReportValues } from './report-values';
 
 export interface Checklists {
@@ -10,16 +10,16 @@ export interface Checklists {
   ready: boolean;
   /** The company's lists never reached this phone, so the built-in one stands in. */
   missing: boolean;
-  titlesAt: (propertyId: string, kind: ReportKind) => string[];
+  itemsAt: (propertyId: string, kind: ReportKind) => TemplateItem[];
 }
 
 export function useChecklists(): Checklists {
   const { data, error } = useAllRecords('templates', {});
-  const language = useLanguage();
+  const { language = 'ja' } = useAccount().company;
   return {
     ready: data !== undefined || error !== null,
     missing: data === undefined && error !== null,
-    titlesAt: (propertyId, kind) => titlesFor(data ?? [], { kind, propertyId, language }),
+    itemsAt: (propertyId, kind) => itemsFor(data ?? [], { kind, propertyId, language }),
   };
 }
 
@@ -27,13 +27,15 @@ export function useChecklists(): Checklists {
 export function useBlankReport(
   visit: Pick<ReportValues, 'propertyId' | 'kind'>,
 ): ReportValues | undefined {
-  const [{ ready, titlesAt }, { drafts }, date] = [useChecklists(), useWorkspace(), useToday()];
+  const { ready, itemsAt } = useChecklists();
+  const { drafts } = useWorkspace();
+  const date = useToday();
   const [made, setMade] = useState<{ from: string; blank: ReportValues }>();
-  const titles = titlesAt(visit.propertyId, visit.kind);
-  const from = JSON.stringify(titles);
+  const items = itemsAt(visit.propertyId, visit.kind);
+  const from = JSON.stringify(items);
   if (ready && made?.from !== from) {
     const begun = drafts.get(reportDraftName(visit)) && made?.blank;
-    setMade({ from, blank: begun ?? blankReport({ ...visit, date }, titles) });
+    setMade({ from, blank: begun ?? blankReport({ ...visit, date }, items) });
   }
   return made?.blank;
 }

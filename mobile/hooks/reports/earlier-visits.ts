@@ -1,4 +1,11 @@
-import { languages, titlesFor, type ChecklistItem, type ReportKind } from '@genba/contract';
+import {
+  isRepairOf,
+  languages,
+  needsAction,
+  titlesFor,
+  type ChecklistItem,
+  type ReportKind,
+} from '@genba/contract';
 import { useMemo } from 'react';
 import { usePack } from '@/hooks/data/packs';
 import type { Shown } from '@/services/cache/overlay';
@@ -25,7 +32,7 @@ export interface EarlierVisits {
   others: EarlierProblem[];
 }
 
-/** The built-in items are the same ones in whichever language a phone showed them. */
+/** The built-in items are the same ones in either language, which 0.1.0 took from the phone. */
 function itemKeysOf(kind: ReportKind): (title: string) => string | number {
   const builtIn = languages.map((language) => titlesFor([], { kind, propertyId: '', language }));
   return (title) => builtIn.map((titles) => titles.indexOf(title)).find((at) => at >= 0) ?? title;
@@ -42,15 +49,16 @@ export function useEarlierVisits(
       (report) => report.kind === kind && report.id !== id && report.date <= date,
     );
     const unmatched = last?.checklist.map((item) => ({ reportId: last.id, date: last.date, item }));
-    const isProblem = ({ item }: EarlierProblem): boolean => item.result === 'problem';
+    const isProblem = ({ item }: EarlierProblem): boolean => needsAction(item);
 
     const byItem = checklist.map(({ id: itemId, title }): ItemPast => {
       const at = unmatched?.findIndex(({ item }) => keyOf(item.title) === keyOf(title)) ?? -1;
       const problem = at < 0 ? undefined : unmatched?.splice(at, 1).find(isProblem);
       // A repair that came of an item has the item's title as its place, however long ago that was.
       const faults = (pack?.openRepairs ?? []).filter(
-        ({ reportItemId, place }) =>
-          reportItemId !== itemId && (reportItemId === problem?.item.id || place === title),
+        (repair) =>
+          repair.reportItemId !== itemId &&
+          (repair.place === title || (problem !== undefined && isRepairOf(repair, problem.item))),
       );
       return { problem, faults };
     });

@@ -1,3 +1,4 @@
+import { isRepairOf, type ChecklistItem } from '@genba/contract';
 import { useOverlay } from '@/hooks/data/cached';
 import { usePack } from '@/hooks/data/packs';
 import { useAllRecords } from '@/hooks/data/records';
@@ -10,13 +11,16 @@ import type { Shown } from '@/services/cache/overlay';
 export function useItemRepairs(
   report: { id: string; propertyId: string },
   { openOnly = false } = {},
-): (itemId: string) => Shown<'repairs'>[] {
+): (item: Pick<ChecklistItem, 'id' | 'repairId'>) => Shown<'repairs'>[] {
   const asksServer = !useOverlay().isUnsent('reports', report.id) && !openOnly;
   const linked = useAllRecords('repairs', { reportId: report.id }, asksServer).data ?? [];
-  // A repair that was filed ahead of its report names only the item, whose id is then a UUID.
-  const open = (usePack(report.propertyId).data?.openRepairs ?? []).filter(
-    ({ reportId }) => reportId === null || reportId === report.id,
-  );
+  const open = usePack(report.propertyId).data?.openRepairs ?? [];
   const repairs = [...new Map([...linked, ...open].map((one) => [one.id, one])).values()];
-  return (itemId) => repairs.filter(({ reportItemId }) => reportItemId === itemId);
+  // A repair that was filed ahead of its report names only the item, whose id is then a UUID.
+  return (item) =>
+    repairs.filter(
+      (repair) =>
+        isRepairOf(repair, item) &&
+        (repair.id === item.repairId || (repair.reportId ?? report.id) === report.id),
+    );
 }

@@ -12,12 +12,14 @@ import { intakeReminder } from '@/hooks/repairs/intake-form';
 import { useWorkspace } from '@/hooks/workspace';
 import { confirm, pointAtFault, showFailure, showNotice } from '@/services/feedback';
 import type { OutboxEntry } from '@/services/outbox/entries';
-import { photoIntent } from '@/services/outbox/kept-photos';
+import { photosSettled } from '@/services/photos/under-way';
 import { useEarlierVisits, type EarlierVisits } from './earlier-visits';
 import {
-  allPhotosOf,
   inputOf,
+  isFixed,
   isUndescribed,
+  lacksRequiredPhoto,
+  photoIntentsOf,
   reportDraftName,
   type ReportValues,
 } from './report-values';
@@ -37,8 +39,11 @@ const listed = (items: { title: string }[]): string =>
 /** `start` is what it holds when there is no draft. `corrected` is the queued report that it replaces. */
 export function useReportForm(start: ReportValues, corrected?: OutboxEntry): ReportForm {
   const { t } = useTranslation();
-  const [enqueue, placeOf, today] = [useEnqueue(), useEntryPlace(), useToday()];
-  const [navigation, goBack] = [useAppNavigation(), useGoBack()];
+  const enqueue = useEnqueue();
+  const placeOf = useEntryPlace();
+  const today = useToday();
+  const navigation = useAppNavigation();
+  const goBack = useGoBack();
   const { drafts } = useWorkspace();
   const [pointedOut, setPointedOut] = useState<ReportForm['pointedOut']>(null);
 
@@ -53,12 +58,8 @@ export function useReportForm(start: ReportValues, corrected?: OutboxEntry): Rep
     async save(report, values) {
       if (!(await mayStayUndescribed(values))) return false;
       const payload = { ...report, createdAt: corrected?.savedAt ?? new Date().toISOString() };
-      const parent = { parentType: 'report', parentId: report.id } as const;
       await enqueue(
-        [
-          { kind: 'report', payload },
-          ...allPhotosOf(values).map((one) => photoIntent(one, parent)),
-        ],
+        [{ kind: 'report', payload }, ...photoIntentsOf(values)],
         await placeOf(report.propertyId),
         { correcting: corrected !== undefined },
       );
@@ -68,7 +69,7 @@ export function useReportForm(start: ReportValues, corrected?: OutboxEntry): Rep
       showNotice(t('reports.saved'));
       const forRepair = state.form
         .getValues('checklist')
-        .filter((item) => item.repairWanted && item.result === 'problem');
+        .filter((item) => item.repairWanted && item.result === 'problem' && !isFixed(item));
       if (forRepair.length === 0) return goBack();
       navigation.replace('Report', { id });
       // The first item's intake ends up on top, and saving one uncovers the next.
@@ -103,37 +104,52 @@ export function useReportForm(start: ReportValues, corrected?: OutboxEntry): Rep
     return goesOn;
   }
 
-  /** What is known to be broken is passed only on the user's word. */
+  /** What is known to have been wrong is passed only on the user's word. */
   async function markRestOk(): Promise<void> {
-    const gaps = getValues('checklist').flatMap(({ result, title }, index) =>
-      result === null
-        ? [{ index, title, isBroken: Boolean(earlier.byItem[index]?.faults.length) }]
-        : [],
-    );
+    const gaps = getValues('checklist').flatMap(({ result, title }, index) => {
+      const past = earlier.byItem[index];
+      const hasRepair = Boolean(past?.faults.length);
+      const wasWrong = hasRepair || past?.problem !== undefined;
+      return result === null ? [{ index, title, hasRepair, wasWrong }] : [];
+    });
     const pass = ({ index }: { index: number }): void =>
       setValue(`checklist.${index}.result`, 'ok');
-    gaps.filter(({ isBroken }) => !isBroken).forEach(pass);
-    const broken = gaps.filter(({ isBroken }) => isBroken);
-    if (broken.length === 0) return;
+    gaps.filter(({ wasWrong }) => !wasWrong).forEach(pass);
+    const doubtful = gaps.filter(({ wasWrong }) => wasWrong);
+    if (doubtful.length === 0) return;
+    const why = doubtful.every(({ hasRepair }) => hasRepair) ? 'stillOpen' : 'wrongLastTime';
     const question = {
-      title: t('reports.stillOpen', { items: listed(broken) }),
+      title: t(`reports.${why}`, { items: listed(doubtful) }),
       message: t('reports.stillOpenHint'),
       action: t('reports.okNow'),
       decline: t('reports.notYet'),
     };
-    if (await confirm(question)) broken.forEach(pass);
+    if (await confirm(question)) doubtful.forEach(pass);
     else pointOut('answers');
+  }
+
+  async function submit(): Promise<void> {
+    // A photo that is still being prepared counts as taken.
+    if (getValues('checklist').some(lacksRequiredPhoto) && !(await photosSettled())) return;
+    const checklist = getValues('checklist');
+    const gaps = checklist.filter(({ result }) => result === null);
+    const unphotographed = checklist.filter(lacksRequiredPhoto);
+    if (gaps.length + unphotographed.length === 0) return state.submit();
+    pointOut('answers');
+    showFailure(
+      gaps[0]
+        ? t('reports.unanswered', { total: gaps.length, first: gaps[0].title })
+        : t('reports.photosMissing', { items: listed(unphotographed) }),
+    );
   }
 
   return {
     ...state,
-    ...{ propertyId, date, earlier, pointedOut },
+    propertyId,
+    date,
+    earlier,
+    pointedOut,
     markRestOk: () => void markRestOk(),
-    submit() {
-      const gaps = getValues('checklist').filter(({ result }) => result === null);
-      if (!gaps[0]) return state.submit();
-      pointOut('answers');
-      showFailure(t('reports.unanswered', { total: gaps.length, first: gaps[0].title }));
-    },
+    submit: () => void submit(),
   };
 }

@@ -46,7 +46,7 @@ export function useReportItem(
     if (drafted) return { ...drafted, note: drafted.note.trim() || null, awaitedCount: 0 };
     if (isReading) return undefined;
     if (!saved) return null;
-    const arrived = (photos ?? []).filter(({ id }) => saved.photoIds.includes(id));
+    const arrived = saved.photoIds.flatMap((id) => photos?.find((photo) => photo.id === id) ?? []);
     return { ...saved, photos: arrived, awaitedCount: saved.photoIds.length - arrived.length };
   }, [drafted, isReading, saved, photos]);
 }

@@ -1,9 +1,10 @@
-import type { CheckResult, ReportKind } from '@genba/contract';
+import type { CheckResult, ReportKind, TemplateItem } from '@genba/contract';
 import { newId } from '@/services/device/ids';
 import type { Draft } from '@/services/outbox/drafts';
-import { photosOf, type OutboxEntry } from '@/services/outbox/entries';
-import type { KeptPhoto } from '@/services/outbox/kept-photos';
+import { photosOf, type Intent, type OutboxEntry } from '@/services/outbox/entries';
+import { photoIntent, type KeptPhoto } from '@/services/outbox/kept-photos';
 
+/** The optional fields are absent from drafts of earlier releases. */
 export interface ItemValues {
   id: string;
   title: string;
@@ -11,6 +12,14 @@ export interface ItemValues {
   result: CheckResult | null;
   note: string;
   photos: KeptPhoto[];
+  section?: string;
+  photoRequired?: boolean;
+  notDone?: boolean;
+  fixedOnSpot?: boolean;
+  /** Of a problem that was dealt with on the spot. Its other photos are then from before. */
+  afterPhotos?: KeptPhoto[];
+  /** The open repair that the problem belongs to. */
+  repairId?: string;
   /** Its note and photos were asked for. Kept in the draft, so that a kill behind the camera finds them open. */
   detailed: boolean;
   /** The repair intake opens for it once the report is saved. */
@@ -39,10 +48,12 @@ export function reportDraftsAmong(drafts: Record<string, Draft>): ReportValues[]
     .map(({ values }) => values as ReportValues);
 }
 
-function blankItem(title: string): ItemValues {
+function blankItem({ title, section, photoRequired }: TemplateItem): ItemValues {
   return {
     id: newId(),
     title,
+    section: section ?? undefined,
+    photoRequired,
     result: null,
     note: '',
     photos: [],
@@ -53,13 +64,20 @@ function blankItem(title: string): ItemValues {
 
 export function blankReport(
   visit: Pick<ReportValues, 'propertyId' | 'kind' | 'date'>,
-  titles: string[],
+  items: TemplateItem[],
 ): ReportValues {
-  return { ...visit, id: newId(), checklist: titles.map(blankItem), note: '', photos: [] };
+  return { ...visit, id: newId(), checklist: items.map(blankItem), note: '', photos: [] };
 }
 
+export function photosOfItem({ photos, afterPhotos = [] }: ItemValues): KeptPhoto[] {
+  return [...photos, ...afterPhotos];
+}
+
+export const isFixed = (item: Pick<ItemValues, 'result' | 'fixedOnSpot'>): boolean =>
+  item.result === 'problem' && item.fixedOnSpot === true;
+
 export function allPhotosOf({ checklist, photos }: ReportValues): KeptPhoto[] {
-  return [...checklist.flatMap((item) => item.photos), ...photos];
+  return [...checklist.flatMap(photosOfItem), ...photos];
 }
 
 export function answeredCountOf({ checklist }: Pick<ReportValues, 'checklist'>): number {
@@ -67,28 +85,68 @@ export function answeredCountOf({ checklist }: Pick<ReportValues, 'checklist'>):
 }
 
 /** A problem that tells its reader nothing. */
-export function isUndescribed({ result, note, photos }: ItemValues): boolean {
-  return result === 'problem' && !note.trim() && photos.length === 0;
+export function isUndescribed(item: ItemValues): boolean {
+  return item.result === 'problem' && !item.note.trim() && photosOfItem(item).length === 0;
+}
+
+/** Work that did not apply, or was not done, has nothing to show. */
+export function lacksRequiredPhoto(item: ItemValues): boolean {
+  const wasSeen = item.result === 'ok' || item.result === 'problem';
+  return item.photoRequired === true && wasSeen && photosOfItem(item).length === 0;
 }
 
 /** Another building's checklist with what was entered so far. An entry that it has no item for stays. */
-export function carriedOver(checklist: ItemValues[], titles: string[]): ItemValues[] {
-  const entered = checklist.filter((item) => item.result || item.note || item.photos.length > 0);
-  const matched = titles.map((title) => {
-    const index = entered.findIndex((item) => item.title === title);
-    return (index < 0 ? undefined : entered.splice(index, 1)[0]) ?? blankItem(title);
+export function carriedOver(checklist: ItemValues[], items: TemplateItem[]): ItemValues[] {
+  const entered = checklist.filter(
+    (item) => item.result || item.note || photosOfItem(item).length > 0,
+  );
+  const matched = items.map(blankItem).map((blank) => {
+    const index = entered.findIndex((item) => item.title === blank.title);
+    const [own] = index < 0 ? [] : entered.splice(index, 1);
+    return own ? { ...own, section: blank.section, photoRequired: blank.photoRequired } : blank;
   });
-  return [...matched, ...entered];
+  // A repair belongs to the building that the draft leaves.
+  return [...matched, ...entered].map((item) => ({ ...item, repairId: undefined }));
+}
+
+const idsOf = (photos: KeptPhoto[]): string[] => photos.map(({ id }) => id);
+
+function itemInputOf(item: ItemValues): object {
+  const { id, title, section, result, note } = item;
+  const isOpen = result === 'problem' && !isFixed(item);
+  return {
+    id,
+    title,
+    result,
+    note,
+    photoIds: idsOf(photosOfItem(item)),
+    ...(result === 'na' && item.notDone && { notDone: true }),
+    ...(section && { section }),
+    ...(isFixed(item) && { fixedOnSpot: true }),
+    ...(isOpen && item.repairId && { repairId: item.repairId }),
+  };
 }
 
 /** What `reportInput` checks. */
 export function inputOf(values: ReportValues): object {
-  const idsOf = (photos: KeptPhoto[]): string[] => photos.map(({ id }) => id);
   return {
     ...values,
-    checklist: values.checklist.map((item) => ({ ...item, photoIds: idsOf(item.photos) })),
+    checklist: values.checklist.map(itemInputOf),
     photoIds: idsOf(allPhotosOf(values)),
   };
+}
+
+/** The uploads of a report's photos, in the form's order. */
+export function photoIntentsOf(values: ReportValues): Intent[] {
+  const parent = { parentType: 'report', parentId: values.id } as const;
+  const phases = new Map<string, 'before' | 'after'>();
+  for (const { photos, afterPhotos = [] } of values.checklist.filter(isFixed)) {
+    for (const { id } of photos) phases.set(id, 'before');
+    for (const { id } of afterPhotos) phases.set(id, 'after');
+  }
+  return allPhotosOf(values).map((photo) =>
+    photoIntent(photo, { ...parent, phase: phases.get(photo.id) }),
+  );
 }
 
 /** A queued report as its form held it. */
@@ -97,13 +155,17 @@ export function valuesOfEntry({ steps }: OutboxEntry): ReportValues | null {
   if (first?.kind !== 'report') return null;
   const { checklist, photoIds, createdAt, ...report } = first.payload;
   const photos = photosOf(steps);
+  const afterIds = steps.flatMap((step) =>
+    step.kind === 'photo' && step.payload.phase === 'after' ? step.payload.id : [],
+  );
   const onItems = new Set(checklist.flatMap((item) => item.photoIds));
   return {
     ...report,
     checklist: checklist.map(({ photoIds: own, note, ...item }) => ({
       ...item,
       note: note ?? '',
-      photos: photos.filter(({ id }) => own.includes(id)),
+      photos: photos.filter(({ id }) => own.includes(id) && !afterIds.includes(id)),
+      afterPhotos: photos.filter(({ id }) => own.includes(id) && afterIds.includes(id)),
       detailed: false,
       repairWanted: false,
     })),

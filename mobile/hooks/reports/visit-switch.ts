@@ -17,16 +17,14 @@ export interface VisitSwitch {
 }
 
 export function useVisitSwitch({ form, opened: { kind } }: ReportForm): VisitSwitch {
-  const [navigation, { drafts }, { titlesAt }] = [
-    useAppNavigation(),
-    useWorkspace(),
-    useChecklists(),
-  ];
+  const navigation = useAppNavigation();
+  const { drafts } = useWorkspace();
+  const { itemsAt } = useChecklists();
 
   async function moveTo(propertyId: string): Promise<void> {
     await photosSettled();
     const values = form.getValues();
-    const checklist = carriedOver(values.checklist, titlesAt(propertyId, kind));
+    const checklist = carriedOver(values.checklist, itemsAt(propertyId, kind));
     const moved = { ...values, propertyId, checklist };
     const route = { name: 'ReportForm', params: { propertyId, kind } };
     await drafts.put({ name: reportDraftName(moved), values: moved, route });

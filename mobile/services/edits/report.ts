@@ -1,5 +1,6 @@
 import { reportSchema, type ChecklistItem, type Report } from '@genba/contract';
 import type { ApiClient } from '@/services/api/client';
+import type { KeptPhoto } from '@/services/outbox/kept-photos';
 import type { EditTarget } from './send-edit';
 
 /** An item's result and what qualifies it, which are merged as one. */
@@ -9,7 +10,7 @@ export type Answer = Pick<ChecklistItem, 'result' | 'notDone' | 'fixedOnSpot'>;
 export interface Findings {
   date: string;
   note: string;
-  checklist: (Answer & { id: string; title: string; note: string })[];
+  checklist: (Answer & { id: string; title: string; note: string; addedPhotos: KeptPhoto[] })[];
 }
 
 /** The findings as flat fields, so that two people can amend different items. */
@@ -18,10 +19,13 @@ export interface FindingFields {
   note: string;
   [answer: `answer:${string}`]: Answer;
   [note: `note:${string}`]: string;
+  /** The photos that this amendment adds to an item. */
+  [photos: `photos:${string}`]: KeptPhoto[];
 }
 
 type Amendable = Pick<Report, 'date' | 'note'> & {
-  checklist: (Answer & Pick<ChecklistItem, 'id' | 'title' | 'note'>)[];
+  checklist: (Answer &
+    Pick<ChecklistItem, 'id' | 'title' | 'note'> & { addedPhotos?: KeptPhoto[] })[];
 };
 
 function answerOf({ result, notDone, fixedOnSpot }: Answer): Answer {
@@ -33,6 +37,7 @@ export function findingFieldsOf({ date, note, checklist }: Amendable): FindingFi
   for (const item of checklist) {
     fields[`answer:${item.id}`] = answerOf(item);
     fields[`note:${item.id}`] = item.note ?? '';
+    if (item.addedPhotos?.length) fields[`photos:${item.id}`] = item.addedPhotos;
   }
   return fields;
 }
@@ -46,6 +51,27 @@ export function findingsOf(fields: FindingFields, { checklist }: Amendable): Fin
       ...item,
       ...answerOf(fields[`answer:${item.id}`] ?? item),
       note: fields[`note:${item.id}`] ?? item.note ?? '',
+      addedPhotos: fields[`photos:${item.id}`] ?? [],
+    })),
+  };
+}
+
+function amendmentOf(fields: FindingFields, latest: Report): object {
+  const { checklist, ...findings } = findingsOf(fields, latest);
+  return {
+    ...findings,
+    version: latest.version,
+    checklist: checklist.map(({ addedPhotos, ...item }, index) => ({
+      ...item,
+      // The server keeps what an amendment leaves out.
+      notDone: item.notDone ?? false,
+      fixedOnSpot: item.fixedOnSpot ?? false,
+      photoIds: [
+        ...new Set([
+          ...(latest.checklist[index]?.photoIds ?? []),
+          ...addedPhotos.map(({ id }) => id),
+        ]),
+      ],
     })),
   };
 }
@@ -55,10 +81,6 @@ export function reportTarget(api: ApiClient, id: string): EditTarget<Report, Fin
   return {
     read: () => api.get(path, reportSchema),
     fieldsOf: findingFieldsOf,
-    write: (fields, latest) =>
-      api.send('patch', path, reportSchema, {
-        ...findingsOf(fields, latest),
-        version: latest.version,
-      }),
+    write: (fields, latest) => api.send('patch', path, reportSchema, amendmentOf(fields, latest)),
   };
 }

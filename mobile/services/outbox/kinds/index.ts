@@ -4,6 +4,7 @@ import type { KindDefinition } from './definition';
 import { estimate } from './estimate';
 import { photo } from './photo';
 import { photoPhase } from './photo-phase';
+import { problemLink } from './problem-link';
 import { reading } from './reading';
 import { repair } from './repair';
 import { repairChange } from './repair-change';
@@ -18,6 +19,7 @@ const kinds = {
   estimate,
   photo,
   photoPhase,
+  problemLink,
   reading,
   repair,
   repairChange,

@@ -24,8 +24,11 @@ const NOTE_USE_EVERY_MS = 10 * 60_000;
 const accountDisabled = (): Refusal => new Refusal('account_disabled', 'Account disabled');
 const invalidCredentials = (): Refusal => new Refusal('invalid_credentials', 'Invalid credentials');
 
-export function accountOf({ id, code, name, timeZone }: CompanyRecord, user: User): Account {
-  return { user, company: { id, code, name, timeZone } };
+export function accountOf(
+  { id, code, name, timeZone, language }: CompanyRecord,
+  user: User,
+): Account {
+  return { user, company: { id, code, name, timeZone, language } };
 }
 
 export async function signIn(runtime: Runtime, input: SignInInput): Promise<Session> {

@@ -1,5 +1,6 @@
 import {
   idParams,
+  problemLinkInput,
   reportAmendmentInput,
   reportInput,
   reportSchema,
@@ -9,7 +10,7 @@ import type { Routes } from '../../http/api';
 import { createRoute, readRoutes } from '../../http/resource-routes';
 import { historyRoute } from '../history/history';
 import { getReport, listLastVisits, listReports } from './queries';
-import { amendReport, fileReport, voidReport } from './service';
+import { amendReport, fileReport, linkProblem, voidReport } from './service';
 import { listVisitDays } from './visit-days';
 
 export const reportRoutes: Routes = (api) => {
@@ -24,6 +25,11 @@ export const reportRoutes: Routes = (api) => {
     '/reports/:id',
     { schema: { ...oneReport, body: reportAmendmentInput } },
     ({ scope, params, body }) => scope.write((write) => amendReport(write, params.id, body)),
+  );
+  api.post(
+    '/reports/:id/link-repair',
+    { schema: { ...oneReport, body: problemLinkInput } },
+    ({ scope, params, body }) => scope.write((write) => linkProblem(write, params.id, body)),
   );
   api.post(
     '/reports/:id/void',

@@ -4,7 +4,11 @@ import {
   listedPhotoIds,
   mayChangeReport,
   notAfter,
+  limits,
+  outcomeOf,
   problemCountOf,
+  withProblemLinked,
+  type ProblemLinkInput,
   type ChecklistItem,
   type HistoryEntry,
   type ItemPart,
@@ -17,7 +21,7 @@ import {
 import type { Insertable } from 'kysely';
 import type { CompanyTables } from '../../db/tables';
 import { toJson } from '../../db/tables/columns';
-import { invalidField, Refusal } from '../../refusal';
+import { found, invalidField, Refusal } from '../../refusal';
 import { createOnce, type Created } from '../../scope/create-once';
 import type { Write } from '../../scope/scope';
 import { recordCreations, recordHistory } from '../history/history';
@@ -90,8 +94,9 @@ export function fileReport(
   });
 }
 
+// Done cleaning stays `ok` in the history, as stored steps have it.
 const shownParts: Record<ItemPart, (item: ChecklistItem) => string | null> = {
-  result: (item) => item.result,
+  result: (item) => outcomeOf(item, 'patrol'),
   note: (item) => item.note,
   photos: (item) => item.photoIds.join(' ') || null,
 };
@@ -145,17 +150,56 @@ async function storeNextVersion(
   return report;
 }
 
+/** What qualifies a result lasts as long as that result, unless the amendment says otherwise. */
+function amendedItem(stored: ChecklistItem, given: ChecklistItem): ChecklistItem {
+  const {
+    result,
+    note,
+    photoIds,
+    notDone = stored.notDone,
+    fixedOnSpot = stored.fixedOnSpot,
+  } = given;
+  return {
+    ...stored,
+    result,
+    note,
+    photoIds,
+    notDone: (result === 'na' && notDone) || undefined,
+    fixedOnSpot: (result === 'problem' && fixedOnSpot) || undefined,
+  };
+}
+
 /** A report keeps the items that it was made with, in their words and their order. */
 function amendedChecklist(before: Report, checklist: ChecklistItem[]): ChecklistItem[] {
   const given = itemsById({ checklist });
-  const amended = before.checklist.flatMap(({ id, title }) => {
-    const item = given.get(id);
-    return item?.title === title ? [item] : [];
+  const amended = before.checklist.flatMap((stored) => {
+    const item = given.get(stored.id);
+    if (item?.title !== stored.title) return [];
+    return [amendedItem(stored, item)];
   });
   if (amended.length !== before.checklist.length || amended.length !== given.size) {
     throw invalidField('checklist', 'must hold the items that the report was made with');
   }
   return amended;
+}
+
+/** The photos that an amendment puts on items, and that the report does not have yet. */
+async function addedPhotoIds({ db }: Write, before: Report, wanted: Report): Promise<string[]> {
+  const attached = await db
+    .selectFrom('photos')
+    .select(['id', 'removedAt'])
+    .where('parentType', '=', 'report')
+    .where('parentId', '=', before.id)
+    .execute();
+  const held = new Set(before.photoIds);
+  for (const { id, removedAt } of attached) if (!removedAt) held.add(id);
+  const added = listedPhotoIds(wanted).filter(
+    (id) => !held.has(id) && !attached.some((photo) => photo.id === id),
+  );
+  if (added.length > 0 && held.size + added.length > limits.photosPerParent) {
+    throw new Refusal('photo_limit', `A report takes at most ${limits.photosPerParent} photos`);
+  }
+  return added;
 }
 
 export async function amendReport(
@@ -167,7 +211,30 @@ export async function amendReport(
   const wanted = { ...before, ...change };
   if (checklist) wanted.checklist = amendedChecklist(before, checklist);
   const edits = reportEdits(before, wanted);
-  return edits.length === 0 ? before : storeNextVersion(write, before, wanted, edits);
+  if (edits.length === 0) return before;
+  const added = await addedPhotoIds(write, before, wanted);
+  wanted.photoIds = [...before.photoIds, ...added];
+  const report = await storeNextVersion(write, before, wanted, edits);
+  return (await claimPhotos(write, 'report', id, added)) ? getReport(write, id) : report;
+}
+
+/** Anyone may do it. It changes no finding, so it is no amendment and takes no new version. */
+export async function linkProblem(
+  write: Write,
+  id: string,
+  link: ProblemLinkInput,
+): Promise<Report> {
+  const before = await getReport(write, id);
+  const item = found(itemsById(before).get(link.itemId), 'checklist item');
+  if (item.repairId === link.repairId) return before;
+  if ((await getRepair(write, link.repairId)).propertyId !== before.propertyId) {
+    throw invalidField('repairId', 'belongs to another property');
+  }
+  const report = withProblemLinked(before, link);
+  const checklist = toJson(report.checklist);
+  await write.db.updateTable('reports').set({ checklist }).where('id', '=', id).execute();
+  publishReport(write, 'report.updated', report);
+  return report;
 }
 
 export async function voidReport(
