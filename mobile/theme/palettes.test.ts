@@ -29,3 +29,9 @@ it.each([
   ];
   expect(pairs.filter(([ink, surface]) => contrast(ink, surface) < 4.5)).toEqual([]);
 });
+
+it('outlines a choice clearly on a card and on the ground', () => {
+  for (const { outline, card, ground } of [lightPalette, darkPalette]) {
+    expect(Math.min(contrast(outline, card), contrast(outline, ground))).toBeGreaterThanOrEqual(3);
+  }
+});

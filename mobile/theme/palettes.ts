@@ -9,6 +9,8 @@ export interface Palette extends Record<Tone, string> {
   /** Inputs and tracks inside a card. */
   well: string;
   line: string;
+  /** The edge of a choice that is not chosen. */
+  outline: string;
   text: string;
   textSoft: string;
   textFaint: string;
@@ -36,6 +38,7 @@ export const lightPalette: Palette = {
   card: '#FFFFFF',
   well: '#F0F0F5',
   line: '#DADAE3',
+  outline: '#85859A',
   text: '#1A1A2E',
   textSoft: '#4A4A5E',
   textFaint: '#68687E',
@@ -62,6 +65,7 @@ export const darkPalette: Palette = {
   card: '#1F1F2C',
   well: '#2C2C3B',
   line: '#3C3C4E',
+  outline: '#77778C',
   text: '#F3F3F8',
   textSoft: '#C3C3D2',
   textFaint: '#A2A2B5',

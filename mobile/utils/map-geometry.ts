@@ -61,8 +61,8 @@ export function dragged(camera: Camera, from: Point, to: Point, levels: number):
   return { ...unproject(moved, zoom), zoom };
 }
 
-/** Keeps pins clear of the edges, and of the scale and buttons above and below. */
-const FIT_MARGIN = { x: 52, y: 88 };
+/** Keeps pins clear of the edges, and of the scale above and the credit below. */
+const FIT_MARGIN = { x: 52, y: 76 };
 
 /** The closest camera, up to `mostZoom`, that shows all of at least one place. */
 export function cameraAround(places: readonly Coordinates[], size: Size, mostZoom: number): Camera {

@@ -6,9 +6,10 @@ import { OutboxCount } from '@/components/outbox/OutboxCount';
 import { PropertyResults, PropertySearch, SortChoice } from '@/components/properties/Browsing';
 import { useQueryStore } from '@/hooks/properties/browse';
 import { useTextRoom, useTextScale } from '@/hooks/text-scale';
+import { space } from '@/theme';
 
 const views = ['list', 'map'] as const;
-const TOGGLE_WIDTH = 96;
+const TOGGLE_WIDTH = 104;
 /** Below it, the title's line has no room for both segments and the outbox's count. */
 const ROOMY_WIDTH = 390;
 
@@ -20,7 +21,7 @@ export function PropertiesScreen(): ReactNode {
   const width = TOGGLE_WIDTH * useTextScale();
   const other = view === 'list' ? 'map' : 'list';
   const toggle = isRoomy ? (
-    <View style={{ width }}>
+    <View style={{ width, paddingBottom: space.xs }}>
       <Segmented
         label={t('properties.view')}
         options={views.map((value) => ({ value, label: t(`properties.views.${value}`) }))}

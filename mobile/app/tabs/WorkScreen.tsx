@@ -2,8 +2,8 @@ import { useNavigation, useRoute, type RouteProp } from '@react-navigation/nativ
 import type { BottomTabNavigationProp } from '@react-navigation/bottom-tabs';
 import { memo, useState, type ComponentType, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Chip, ChoiceSheet, Page, Segmented, type SegmentedProps } from '@/components/base';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { Chip, ChoiceSheet, Page, TabStrip, type SegmentedProps } from '@/components/base';
 import { MoveInPanel, MoveOutPanel } from '@/components/cases/CasePanels';
 import { MeterPanel } from '@/components/meters/MeterPanel';
 import { OutboxCount } from '@/components/outbox/OutboxCount';
@@ -12,7 +12,7 @@ import { ReportPanel } from '@/components/reports/ReportPanel';
 import { RequestPanel } from '@/components/requests/RequestPanel';
 import { usePropertyIndex } from '@/hooks/data/directory';
 import type { ScreenProps } from '@/hooks/navigation';
-import { useIsCramped, useTextScale } from '@/hooks/text-scale';
+import { useTextRoom } from '@/hooks/text-scale';
 import { workLists, type TabParams, type WorkListName, type WorkListScope } from '@/utils/routes';
 import { placeName } from '@/utils/formats';
 
@@ -76,15 +76,14 @@ function ListChip({ label, options, value, onChange }: SegmentedProps<WorkListNa
   );
 }
 
-/** Below it, two rows of segments would leave the list half the screen. */
-const ROOMY_HEIGHT = 600;
+/** With less room than this, six tabs do not fit in one line, and a sheet offers them. */
+const ROOM_FOR_TABS = 360;
 
 export function WorkScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation<BottomTabNavigationProp<TabParams, 'Work'>>();
   const list = known(useRoute<RouteProp<TabParams, 'Work'>>().params?.list);
-  const isShort = useWindowDimensions().height / useTextScale() < ROOMY_HEIGHT;
-  const isRoomy = !useIsCramped() && !isShort;
+  const isRoomy = useTextRoom() >= ROOM_FOR_TABS;
   const choice: SegmentedProps<WorkListName> = {
     label: t('common.tabs.Work'),
     options: workLists.map((value) => ({ value, label: t(`common.workLists.${value}`) })),
@@ -104,7 +103,7 @@ export function WorkScreen(): ReactNode {
           {!isRoomy && <ListChip {...choice} />}
         </>
       }
-      controls={isRoomy && <Segmented {...choice} columns={3} />}
+      controls={isRoomy && <TabStrip {...choice} />}
     >
       <Lists shown={list} />
     </Page>

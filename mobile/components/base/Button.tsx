@@ -77,6 +77,22 @@ export function IconButton({ icon, label, onPress, color, disabled }: IconButton
   );
 }
 
+/** A header's action whose icon alone would not say what it does, such as opening a document. */
+export function CaptionedButton({
+  icon,
+  label,
+  onPress,
+}: Pick<IconButtonProps, 'icon' | 'label' | 'onPress'>): ReactNode {
+  return (
+    <Touchable onPress={onPress} style={styles.captioned}>
+      <Icon name={icon} size={22} />
+      <Label variant="caption" bold centered color="primary" maxFontSizeMultiplier={1.2}>
+        {label}
+      </Label>
+    </Touchable>
+  );
+}
+
 const frameOf = styleMaker((borderColor: string, backgroundColor: string) => ({
   minHeight: 50,
   paddingHorizontal: space.md,
@@ -89,6 +105,7 @@ const frameOf = styleMaker((borderColor: string, backgroundColor: string) => ({
 
 const styles = StyleSheet.create({
   button: { flexDirection: 'row', alignItems: 'center', gap: space.xs + 2 },
+  captioned: { alignItems: 'center', maxWidth: '45%' },
   grow: { flex: 1 },
   tight: { paddingHorizontal: space.xs },
   label: { flexShrink: 1 },

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { createContext, use, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsCramped } from '@/hooks/text-scale';
 import { space, type Tone } from '@/theme';
@@ -6,12 +6,17 @@ import { Icon, IconCircle, type IconName } from './Icon';
 import { Label, linesFor } from './Label';
 import { Touchable } from './Touchable';
 
+/** Whether the row is a card of its own in a list, where it needs no chevron to look tappable. */
+export const IsListCard = createContext(false);
+
 export interface IconRowProps {
   icon?: IconName;
   tone?: Tone;
   /** In place of the icon, such as a thumbnail. */
   leading?: ReactNode;
   title: string;
+  /** The title is free text, of which a list shows one line. */
+  excerpt?: boolean;
   subtitle?: string | null;
   /** In place of the chevron. */
   trailing?: ReactNode;
@@ -25,17 +30,20 @@ export function IconRow({
   tone,
   leading,
   title,
+  excerpt,
   subtitle,
   trailing,
   children,
   onPress,
 }: IconRowProps): ReactNode {
   const isCramped = useIsCramped();
+  const isListCard = use(IsListCard);
+  const isOneLine = excerpt && isListCard && !isCramped;
   const content = (
     <>
       {leading ?? (icon && !isCramped && <IconCircle name={icon} tone={tone} />)}
       <View style={styles.text}>
-        <Label variant="strong" numberOfLines={linesFor(title)}>
+        <Label variant="strong" numberOfLines={isOneLine ? 1 : linesFor(title)}>
           {title}
         </Label>
         {subtitle ? (
@@ -45,7 +53,7 @@ export function IconRow({
         ) : null}
         {children}
       </View>
-      {trailing ?? (onPress && <Icon name="chevron-forward" color="textFaint" />)}
+      {trailing ?? (onPress && !isListCard && <Icon name="chevron-forward" color="textFaint" />)}
     </>
   );
   return onPress ? (

@@ -21,6 +21,8 @@ import { InTab } from './TabBar';
 export interface PageProps {
   title: string;
   subtitle?: string;
+  /** A word on the header's top edge. It takes no room, so nothing moves when it comes or goes. */
+  status?: string;
   /** The back chevron shows on every screen but a tab, unless this is false. */
   back?: boolean;
   /** Right of the title. */
@@ -91,6 +93,7 @@ const hideFailureOnLeaving = (): (() => void) => hideFailure;
 export function Page({
   title,
   subtitle,
+  status,
   back,
   accessories,
   controls,
@@ -146,6 +149,16 @@ export function Page({
             </Row>
             {controls && <View style={styles.controls}>{controls}</View>}
           </Card>
+          {status ? (
+            <Label
+              variant="caption"
+              color="success"
+              maxFontSizeMultiplier={1.2}
+              style={styles.status}
+            >
+              {status}
+            </Label>
+          ) : null}
           <OfflineBanner />
         </View>
         {body === 'scroll' && <Scrolling footerHeight={footerHeight}>{children}</Scrolling>}
@@ -175,18 +188,26 @@ const useStyles = themedStyles((palette) => ({
     paddingTop: space.md,
     paddingBottom: space.xs,
   },
-  header: { gap: space.xs, paddingVertical: space.sm, paddingHorizontal: space.md },
+  header: { gap: 0, paddingVertical: space.xs, paddingHorizontal: space.md },
   titleLine: { minHeight: TOUCH_SIZE, paddingLeft: space.xs },
-  // Tall enough for a subtitle, so that a form does not jump when "Draft saved" appears.
+  // Tall enough for a subtitle, which may arrive with the record.
   withBack: { minHeight: TOUCH_SIZE + space.md, marginLeft: -space.md },
   titles: { flex: 1 },
-  controls: { gap: space.sm, paddingBottom: space.xs },
+  controls: { gap: space.xs, paddingBottom: space.xs },
+  status: {
+    position: 'absolute',
+    top: space.xs,
+    right: space.xxl,
+    paddingHorizontal: space.sm,
+    borderRadius: radius.sm,
+    backgroundColor: palette.tint.success,
+  },
   cards: {
     gap: space.md,
     paddingHorizontal: space.lg,
     paddingTop: space.sm,
   },
-  footer: { paddingHorizontal: space.lg, paddingVertical: space.sm },
+  footer: { paddingHorizontal: space.lg, paddingTop: space.xs, paddingBottom: space.sm },
   rounded: { borderTopLeftRadius: radius.md, borderTopRightRadius: radius.md },
   bar: {
     paddingTop: space.md,

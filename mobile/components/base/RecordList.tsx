@@ -9,6 +9,7 @@ import { describeFailure } from '@/services/feedback';
 import { space } from '@/theme';
 import { Banner } from './Banner';
 import { Card } from './Card';
+import { IsListCard } from './IconRow';
 import { LongList } from './LongList';
 import { useBottomClearance } from './Page';
 import { useRefreshControl } from './Refreshable';
@@ -32,8 +33,10 @@ const cards = new WeakMap<object, unknown>();
 function onCard<Item>(Row: ComponentType<{ item: Item }>): ComponentType<{ item: Item }> {
   function RowCard({ item }: { item: Item }): ReactNode {
     return (
-      <Card snug style={styles.row}>
-        <Row item={item} />
+      <Card style={[styles.row, styles.card]}>
+        <IsListCard value>
+          <Row item={item} />
+        </IsListCard>
       </Card>
     );
   }
@@ -81,6 +84,7 @@ export function RecordList<Item extends { id: string }>(props: RecordListProps<I
 }
 
 const styles = StyleSheet.create({
-  header: { gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.xs },
-  row: { marginHorizontal: space.lg, marginVertical: space.xs },
+  header: { gap: 2, paddingHorizontal: space.lg, paddingBottom: 2 },
+  row: { marginHorizontal: space.lg, marginVertical: 3 },
+  card: { paddingHorizontal: space.md, paddingVertical: space.xs },
 });

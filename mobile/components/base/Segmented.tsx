@@ -1,15 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useIsCramped } from '@/hooks/text-scale';
 import { tapFeedback } from '@/services/device/haptics';
-import {
-  filledWith,
-  radius,
-  space,
-  styleMaker,
-  themedStyles,
-  usePalette,
-  type Tone,
-} from '@/theme';
+import { radius, space, styleMaker, themedStyles, usePalette, type Tone } from '@/theme';
 import { Label } from './Label';
 import { Touchable } from './Touchable';
 
@@ -30,13 +23,17 @@ export interface SegmentedProps<Value> {
   columns?: number;
 }
 
+/** Just too wide for one more to fit, which leaves room for the gaps. The segments grow to fill it. */
 const shareOfRow = styleMaker((columns: number) => ({
-  flexBasis: `${Math.floor(100 / columns)}%`,
+  flexBasis: `${Math.ceil(100 / (columns + 1))}%`,
 }));
+
+const filledIn = styleMaker((color: string) => ({ borderColor: color, backgroundColor: color }));
 
 export function Segmented<Value extends string | boolean>(props: SegmentedProps<Value>): ReactNode {
   const { label, options, value, onChange, columns = options.length } = props;
   const styles = useStyles();
+  const isCramped = useIsCramped();
   const palette = usePalette();
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
@@ -53,8 +50,9 @@ export function Segmented<Value extends string | boolean>(props: SegmentedProps<
             }}
             style={[
               styles.segment,
-              shareOfRow(columns),
-              chosen && filledWith(palette[option.tone ?? 'primary']),
+              // Under large text each takes what its word needs.
+              !isCramped && shareOfRow(columns),
+              chosen && filledIn(palette[option.tone ?? 'primary']),
             ]}
           >
             <Label
@@ -74,11 +72,13 @@ export function Segmented<Value extends string | boolean>(props: SegmentedProps<
 }
 
 const useStyles = themedStyles((palette) => ({
-  track: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
+  track: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
+  segment: {
+    flexGrow: 1,
+    padding: 2,
     borderRadius: radius.md,
-    backgroundColor: palette.well,
+    borderWidth: 1,
+    borderColor: palette.outline,
+    backgroundColor: palette.card,
   },
-  segment: { flexGrow: 1, padding: space.xs, borderRadius: radius.md },
 }));

@@ -8,7 +8,7 @@ import { IconButton } from './Button';
 import { Feedback } from './Feedback';
 import { FieldScroller } from './FieldScroller';
 import { Icon } from './Icon';
-import { IconRow } from './IconRow';
+import { IconRow, IsListCard } from './IconRow';
 import { Label } from './Label';
 import { ModalLayer } from './ModalLayer';
 import type { Option } from './Segmented';
@@ -27,6 +27,8 @@ export function Sheet({ title, onClose, tall, children }: SheetProps): ReactNode
   const { t } = useTranslation();
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
+  // A list's row may be what opens the sheet.
+  const content = <IsListCard value={false}>{children}</IsListCard>;
   return (
     <ModalLayer animation="fade" label={title} onClose={onClose}>
       <KeyboardAvoidingView
@@ -44,9 +46,9 @@ export function Sheet({ title, onClose, tall, children }: SheetProps): ReactNode
             <IconButton icon="close" color="textSoft" label={t('common.close')} onPress={onClose} />
           </Row>
           {tall ? (
-            <View style={[styles.content, styles.tall]}>{children}</View>
+            <View style={[styles.content, styles.tall]}>{content}</View>
           ) : (
-            <FieldScroller contentStyle={styles.content}>{children}</FieldScroller>
+            <FieldScroller contentStyle={styles.content}>{content}</FieldScroller>
           )}
         </View>
       </KeyboardAvoidingView>

@@ -84,5 +84,5 @@ const useStyles = themedStyles((palette) => ({
     backgroundColor: palette.card,
   },
   tabs: { flexDirection: 'row', width: '100%', maxWidth: PAGE_WIDTH },
-  tab: { flex: 1, alignItems: 'center', gap: 2, minHeight: 57 },
+  tab: { flex: 1, alignItems: 'center', gap: 2, minHeight: 50 },
 }));

@@ -23,4 +23,5 @@ export * from './Segmented';
 export * from './Sheet';
 export * from './Stack';
 export * from './States';
+export * from './TabStrip';
 export * from './Touchable';

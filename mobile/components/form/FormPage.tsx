@@ -1,17 +1,14 @@
 import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Button, IconButton, Page, type PageProps } from '@/components/base';
 import type { DraftedForm } from '@/hooks/forms/drafted-form';
 import type { OpenConflict } from '@/hooks/forms/edit-form';
-import { useTextRoom } from '@/hooks/text-scale';
 import { useWorkspace } from '@/hooks/workspace';
-import { dotted } from '@/utils/formats';
+import { TOUCH_SIZE } from '@/theme';
 import { ConflictSheet } from './ConflictSheet';
-
-/** What a subtitle and "Draft saved" need to share a line. */
-const ROOM_FOR_BOTH = 380;
 
 interface FormPageProps extends Pick<PageProps, 'title' | 'subtitle' | 'accessories' | 'children'> {
   state: Pick<
@@ -28,7 +25,6 @@ export function FormPage({
   state,
   submitLabel,
   secondary,
-  subtitle,
   accessories,
   children,
   ...page
@@ -37,23 +33,24 @@ export function FormPage({
   const { draftName, saving, unkept } = state;
   const isDrafted = useStore(useWorkspace().drafts.state, ({ drafts }) => draftName in drafts);
   const hasDraft = isDrafted && !unkept;
-  // A second line in the header would move every field from under the thumb.
-  const hasRoom = useTextRoom() >= ROOM_FOR_BOTH || !subtitle;
   return (
     <Page
       {...page}
-      subtitle={dotted(subtitle, hasDraft && hasRoom && t('common.draftSaved'))}
+      status={hasDraft ? t('common.draftSaved') : undefined}
       accessories={
         <>
           {accessories}
-          {hasDraft && (
-            <IconButton
-              icon="trash-outline"
-              color="textSoft"
-              label={t('common.discardDraft')}
-              onPress={state.discard}
-            />
-          )}
+          {/* Its room is kept, or the title could wrap and move every field from under the thumb. */}
+          <View style={styles.discard}>
+            {hasDraft && (
+              <IconButton
+                icon="trash-outline"
+                color="textSoft"
+                label={t('common.discardDraft')}
+                onPress={state.discard}
+              />
+            )}
+          </View>
         </>
       }
       footer={
@@ -68,3 +65,5 @@ export function FormPage({
     </Page>
   );
 }
+
+const styles = StyleSheet.create({ discard: { width: TOUCH_SIZE } });

@@ -1,7 +1,7 @@
 import type { Home } from '@genba/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Badge, Card, Label, Touchable } from '@/components/base';
 import { useFormats } from '@/hooks/formats';
 import { useHomeCounts } from '@/hooks/home/counts';
@@ -28,10 +28,12 @@ function Count({ label, total, onPress, children }: CountProps): ReactNode {
       >
         {format.number(total)}
       </Label>
-      <Label variant="detail" centered>
-        {label}
-      </Label>
-      {children}
+      <View style={isCramped ? styles.beside : styles.below}>
+        <Label variant="detail" centered={!isCramped}>
+          {label}
+        </Label>
+        {children}
+      </View>
     </Touchable>
   );
 }
@@ -69,9 +71,10 @@ export function CountsCard({ answer }: { answer: Cached<Home> }): ReactNode {
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', gap: 0, paddingHorizontal: space.xs, paddingVertical: space.md },
   count: { flex: 1, alignItems: 'center', justifyContent: 'flex-start', gap: 2 },
+  below: { alignItems: 'center', gap: 2 },
+  beside: { flex: 1, alignItems: 'flex-start' },
   line: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'flex-start',
     columnGap: space.sm,

@@ -5,37 +5,29 @@ import { ScrollView, View } from 'react-native';
 import { Card, IconButton, Label } from '@/components/base';
 import type { PositionState } from '@/hooks/forms/places';
 import type { PropertyMapState } from '@/hooks/properties/map';
-import { showFailure } from '@/services/feedback';
 import { CARD_SHADOW, radius, space, themedStyles } from '@/theme';
-import { scaleBarOf, STREET_ZOOM, zoomed } from '@/utils/map-geometry';
+import { scaleBarOf } from '@/utils/map-geometry';
 import { DistanceOrigin, PropertyRow } from './PropertyRow';
 
 const SCALE_WIDTH = 96;
 /** An office may give hundreds of properties the same stand-in coordinates. */
 const MOST_PREVIEWED = 30;
 
-interface MapControlsProps extends Pick<PositionState, 'position' | 'locate'> {
+interface MapControlsProps extends Pick<PositionState, 'position'> {
   map: PropertyMapState;
   /** What the map does not show. */
   note: string;
   /** Leaves room for Mapbox's logo and credit. */
   streets: boolean;
-  onShowAll: () => void;
 }
 
-/** What floats over the map: its scale, its buttons and the tapped pin's preview. */
+/** What floats over the map: its scale and the tapped pin's preview. */
 export function MapControls(props: MapControlsProps): ReactNode {
-  const { map, note, streets, position, locate, onShowAll } = props;
+  const { map, note, streets, position } = props;
   const { t } = useTranslation();
   const styles = useStyles();
-  const { camera, moveTo, previewed } = map;
+  const { camera, previewed } = map;
   const scale = scaleBarOf(camera, SCALE_WIDTH);
-
-  async function goToPosition(): Promise<void> {
-    const found = await locate();
-    if (typeof found === 'string') showFailure(t('properties.map.noPosition'));
-    else moveTo({ lat: found.lat, lng: found.lng, zoom: Math.max(camera.zoom, STREET_ZOOM - 1) });
-  }
 
   return (
     <View style={[styles.layer, streets && styles.aboveCredit]}>
@@ -44,9 +36,9 @@ export function MapControls(props: MapControlsProps): ReactNode {
         <View style={[styles.scale, { width: scale.width }]} />
         {note !== '' && <Label variant="caption">{note}</Label>}
       </View>
-      {previewed.length > 0 ? (
+      {previewed.length > 0 && (
         <View style={styles.previewed}>
-          <View style={styles.buttons}>
+          <View style={styles.close}>
             <IconButton icon="close" label={t('common.close')} onPress={map.closePreview} />
           </View>
           <Card snug role="group" aria-label={t('properties.map.preview')} style={styles.preview}>
@@ -63,25 +55,6 @@ export function MapControls(props: MapControlsProps): ReactNode {
               )}
             </ScrollView>
           </Card>
-        </View>
-      ) : (
-        <View style={styles.buttons}>
-          <IconButton
-            icon="add"
-            label={t('properties.map.zoomIn')}
-            onPress={() => moveTo(zoomed(camera, 1))}
-          />
-          <IconButton
-            icon="remove"
-            label={t('properties.map.zoomOut')}
-            onPress={() => moveTo(zoomed(camera, -1))}
-          />
-          <IconButton icon="scan" label={t('properties.map.showAll')} onPress={onShowAll} />
-          <IconButton
-            icon="locate"
-            label={t('properties.map.locate')}
-            onPress={() => void goToPosition()}
-          />
         </View>
       )}
     </View>
@@ -107,8 +80,7 @@ const useStyles = themedStyles((palette) => ({
     pointerEvents: 'none',
   },
   scale: { height: 5, borderWidth: 1.5, borderTopWidth: 0, borderColor: palette.textSoft },
-  buttons: {
-    flexDirection: 'row',
+  close: {
     alignSelf: 'flex-end',
     borderRadius: radius.md,
     backgroundColor: palette.card,

@@ -13,6 +13,7 @@ import { dotted } from '@/utils/formats';
 import { cameraAround, roomForNames, STREET_ZOOM, type Size } from '@/utils/map-geometry';
 import { MapControls } from './MapControls';
 import { Pin, YouAreHere } from './MapPins';
+import { MapToolbar, TOOLBAR_HEIGHT } from './MapToolbar';
 import { PlainGround } from './PlainGround';
 import { ScopeBar, useEmptyProperties } from './ScopeBar';
 
@@ -25,6 +26,7 @@ interface PinnedProps {
 
 function Pinned({ places, unplaced, size, subject }: PinnedProps): ReactNode {
   const { t } = useTranslation();
+  const styles = useStyles();
   const map = usePropertyMap(places, size, subject);
   const { position, locate } = usePosition();
   const streets = useOnline() && mapboxToken !== null;
@@ -51,13 +53,21 @@ function Pinned({ places, unplaced, size, subject }: PinnedProps): ReactNode {
 
   return (
     <>
-      <MapEngine {...surface} streets={streets} fallback={<PlainGround {...surface} />} />
-      <MapControls
-        {...{ map, streets, position, locate }}
-        note={dotted(
-          !streets && t('properties.map.plain'),
-          unplaced > 0 && t('properties.map.unplaced', { total: unplaced }),
-        )}
+      <View style={styles.surface}>
+        <MapEngine {...surface} streets={streets} fallback={<PlainGround {...surface} />} />
+        <MapControls
+          map={map}
+          streets={streets}
+          position={position}
+          note={dotted(
+            !streets && t('properties.map.plain'),
+            unplaced > 0 && t('properties.map.unplaced', { total: unplaced }),
+          )}
+        />
+      </View>
+      <MapToolbar
+        map={map}
+        locate={locate}
         onShowAll={() => map.moveTo(cameraAround(places, size, STREET_ZOOM))}
       />
     </>
@@ -81,8 +91,11 @@ export const PropertyMap = memo(function PropertyMap({
       <View
         testID="map"
         style={styles.ground}
-        // A hidden tab measures nothing.
-        onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setSize(layout)}
+        // A hidden tab may measure nothing.
+        onLayout={({ nativeEvent: { layout } }) =>
+          layout.height > 0 &&
+          setSize({ width: layout.width, height: layout.height - TOOLBAR_HEIGHT })
+        }
       >
         <Loaded from={browsed}>
           {({ length }) => {
@@ -103,6 +116,7 @@ export const PropertyMap = memo(function PropertyMap({
 
 const useStyles = themedStyles((palette) => ({
   page: { flex: 1, gap: space.xs, paddingHorizontal: space.lg, paddingBottom: space.md },
+  surface: { flex: 1, overflow: 'hidden' },
   ground: {
     flex: 1,
     overflow: 'hidden',

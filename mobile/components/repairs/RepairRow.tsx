@@ -90,6 +90,7 @@ export const RepairRow = memo(function RepairRow({ item, onOpen }: RepairRowProp
         />
       }
       title={item.description}
+      excerpt
       subtitle={dotted(item.number > 0 && `#${item.number}`, placeName(item), item.assigneeName)}
       onPress={() => {
         onOpen?.();

@@ -1,7 +1,7 @@
 import type { Repair } from '@genba/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner, Button, CheckRow, Label, Sheet } from '@/components/base';
+import { Banner, Button, CaptionedButton, CheckRow, Label, Sheet } from '@/components/base';
 import { useLanguage } from '@/hooks/formats';
 import { useAppNavigation } from '@/hooks/navigation';
 import { useChangeDelivery } from '@/hooks/repairs/changes';
@@ -54,8 +54,7 @@ export function WorkRequestButton({ repair, isOpen, onToggle }: WorkRequestButto
   const { t } = useTranslation();
   return (
     <>
-      <Button
-        variant="plain"
+      <CaptionedButton
         icon="document-text-outline"
         label={t('repairs.workRequest')}
         onPress={() => onToggle(true)}

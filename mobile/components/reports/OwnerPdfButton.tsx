@@ -1,7 +1,7 @@
 import type { Report } from '@genba/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconButton } from '@/components/base';
+import { CaptionedButton } from '@/components/base';
 import { useFormats } from '@/hooks/formats';
 import { useReportPhotos } from '@/hooks/reports/report-item';
 import { OwnerPdfSheet } from './OwnerPdfSheet';
@@ -13,8 +13,8 @@ export function OwnerPdfButton({ report }: { report: Report }): ReactNode {
   const photos = useReportPhotos(choosing ? report.id : undefined).data ?? [];
   return (
     <>
-      <IconButton
-        icon="share-outline"
+      <CaptionedButton
+        icon="document-text-outline"
         label={t('reports.ownerPdf')}
         onPress={() => setChoosing(true)}
       />

@@ -8,8 +8,13 @@ import { DateEntry, FaultLine, Field } from '@/components/form';
 import { SwitchRow } from '@/components/settings/SwitchRow';
 import type { EventFields } from '@/services/edits/event';
 import { faultOf, withStart, type WallTimes } from '@/utils/event-times';
+import { useTextScale } from '@/hooks/text-scale';
 import { useAccount } from '@/hooks/workspace';
 import { space } from '@/theme';
+
+const onIos = Platform.OS === 'ios';
+/** What each entry needs at the usual text size. With less, the time goes under the day. */
+const ENTRY_WIDTHS = { Day: 140, Clock: 80 };
 
 interface MomentProps {
   edge: 'start' | 'end';
@@ -19,8 +24,16 @@ interface MomentProps {
 
 function Moment({ edge, times, onChange }: MomentProps): ReactNode {
   const { t } = useTranslation();
+  const scale = useTextScale();
+  // On iOS the picker unfolds under its entry, and needs the card's whole width.
   const entry = (part: 'Day' | 'Clock'): ReactNode => (
-    <View style={styles[part]}>
+    <View
+      style={{
+        flexGrow: 1,
+        flexShrink: 1,
+        flexBasis: onIos && part === 'Day' ? '100%' : ENTRY_WIDTHS[part] * scale,
+      }}
+    >
       <DateEntry
         mode={part === 'Day' ? 'date' : 'time'}
         label={t(`schedule.${edge}${part}`)}
@@ -64,7 +77,4 @@ export function TimesField({
 
 const styles = StyleSheet.create({
   moment: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  // On iOS the picker unfolds under its entry, and needs the card's whole width.
-  Day: { flexGrow: 1, flexBasis: Platform.OS === 'ios' ? '100%' : 140 },
-  Clock: { flexGrow: 1, flexBasis: 80 },
 });
