@@ -17,6 +17,16 @@ export const edits = wording(
       discard: 'Discard the correction',
       holdsBack: 'Not sent until you save or discard your correction',
     },
+    draftOf: {
+      markup: 'Photo mark-up',
+      photos: 'Chosen photos',
+      decision: 'Comment on a request',
+      void: 'Voiding a report',
+      'reading-edit': 'Correction of a reading',
+    },
+    correctionOf: '{{form}}: correction, holding it back',
+    marks: 'Marks: {{total}}',
+    withdrawnWithIt: 'What you added to it goes too. Comments, photos and changes: {{total}}.',
   },
   {
     conflict: {
@@ -34,5 +44,15 @@ export const edits = wording(
       discard: '修正を破棄',
       holdsBack: '修正を保存するか破棄するまで送信されません',
     },
+    draftOf: {
+      markup: '写真への書き込み',
+      photos: '選んだ写真',
+      decision: '申請へのコメント',
+      void: '報告を無効にする理由',
+      'reading-edit': '検針の訂正',
+    },
+    correctionOf: '{{form}}の修正（送信を保留中）',
+    marks: '書き込み{{total}}か所',
+    withdrawnWithIt: 'あとから追加したコメント・写真・変更（{{total}}件）も一緒に取り下げます。',
   },
 );

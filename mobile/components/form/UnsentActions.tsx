@@ -2,28 +2,24 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, Button, Row } from '@/components/base';
 import { useOutboxEntry } from '@/hooks/data/outbox';
+import { useIsBeingCorrected } from '@/hooks/forms/drafts';
 import { useGoBack } from '@/hooks/navigation';
-import { useWorkspace } from '@/hooks/workspace';
-import { confirm, describeFailure, showFailure } from '@/services/feedback';
+import { useWithdrawal } from '@/hooks/outbox/withdrawal';
+import { describeFailure } from '@/services/feedback';
 import { isRevocable } from '@/services/outbox/entries';
 
 /** On the screen of a record that has not arrived: why not, and what can still be done about it. */
 export function UnsentActions({ id, onCorrect }: { id: string; onCorrect: () => void }): ReactNode {
   const { t } = useTranslation();
-  const { ledger } = useWorkspace();
+  const withdrawEntry = useWithdrawal();
+  const isHeld = useIsBeingCorrected(id);
   const goBack = useGoBack();
   const step = useOutboxEntry(id)?.steps[0];
   if (!step || step.state === 'delivered') return null;
 
   async function withdraw(): Promise<void> {
-    const question = {
-      title: t('common.withdrawQuestion'),
-      action: t('common.withdraw'),
-      destructive: true,
-    };
-    if (!(await confirm(question))) return;
-    await ledger.discard(id);
-    goBack();
+    const question = { title: t('common.withdrawQuestion'), action: t('common.withdraw') };
+    if (await withdrawEntry(id, question)) goBack();
   }
 
   return (
@@ -31,7 +27,10 @@ export function UnsentActions({ id, onCorrect }: { id: string; onCorrect: () => 
       {step.refusal ? (
         <Banner tone="danger" icon="alert-circle" text={describeFailure(step.refusal)} />
       ) : (
-        <Banner icon="time" text={t('common.sendsByItself')} />
+        <Banner
+          icon="time"
+          text={t(isHeld ? 'edits.unfinished.holdsBack' : 'common.sendsByItself')}
+        />
       )}
       {isRevocable(step) && (
         <Row>
@@ -41,7 +40,7 @@ export function UnsentActions({ id, onCorrect }: { id: string; onCorrect: () => 
             variant="outline"
             tone="danger"
             label={t('common.withdraw')}
-            onPress={() => void withdraw().catch(showFailure)}
+            onPress={() => void withdraw()}
           />
         </Row>
       )}

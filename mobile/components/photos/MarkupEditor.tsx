@@ -5,8 +5,11 @@ import { View, type GestureResponderEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, Column, Entry, Row, Segmented } from '@/components/base';
 import { OwnerReads } from '@/components/form/OwnerReads';
-import type { MarkupSession } from '@/hooks/photos/markup';
+import { ConflictSheet } from '@/components/form';
+import type { PhotoEditing } from '@/hooks/photos/editing';
+import { useMarkupForm, type MarkupSession } from '@/hooks/photos/markup';
 import { fitWithin } from '@/hooks/photos/zoom';
+import type { Shown } from '@/services/cache/overlay';
 import { markOf, pointAt, type Point } from '@/services/photos/strokes';
 import { PAGE_WIDTH, radius, space, themedStyles } from '@/theme';
 import { LightButton, LightLabel } from './Darkroom';
@@ -70,13 +73,15 @@ function Canvas({ photo, size, tool, onMark }: CanvasProps): ReactNode {
   );
 }
 
-export function MarkupEditor({
-  session,
-  photo,
-}: {
+interface MarkupEditorProps {
   session: MarkupSession;
-  photo: Photo;
-}): ReactNode {
+  photo: Shown<'photos'>;
+  editing: PhotoEditing;
+}
+
+export function MarkupEditor({ session, photo: saved, editing }: MarkupEditorProps): ReactNode {
+  const form = useMarkupForm(saved, editing, session.end);
+  const photo = { ...saved, ...form.markup };
   const { t } = useTranslation();
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
@@ -91,7 +96,7 @@ export function MarkupEditor({
       </Row>
       <Frame>
         {(frame) => (
-          <Canvas photo={photo} size={fitWithin(photo, frame)} tool={tool} onMark={session.add} />
+          <Canvas photo={photo} size={fitWithin(photo, frame)} tool={tool} onMark={form.add} />
         )}
       </Frame>
       <Column style={[styles.tools, { paddingBottom: bottom + space.md }]}>
@@ -105,7 +110,7 @@ export function MarkupEditor({
           label={t('photos.caption')}
           placeholder={t('photos.caption')}
           value={photo.caption ?? ''}
-          onChangeText={session.setCaption}
+          onChangeText={form.setCaption}
           enterKeyHint="done"
         />
         {photo.parentType === 'report' && <OwnerReads />}
@@ -116,11 +121,12 @@ export function MarkupEditor({
             icon="arrow-undo"
             label={t('photos.undo')}
             disabled={photo.marks.length === 0}
-            onPress={session.undo}
+            onPress={form.undo}
           />
-          <Button grow label={t('common.save')} busy={session.saving} onPress={session.save} />
+          <Button grow label={t('common.save')} busy={form.saving} onPress={form.submit} />
         </Row>
       </Column>
+      {form.conflict && <ConflictSheet {...form.conflict} />}
     </>
   );
 }

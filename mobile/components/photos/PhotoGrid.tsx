@@ -1,5 +1,7 @@
 import { useEffect, useState, type ReactNode } from 'react';
+import { useIsInFront } from '@/hooks/navigation';
 import type { PhotoEditing } from '@/hooks/photos/editing';
+import { useUnfinishedMarkup } from '@/hooks/photos/markup';
 import { useOnDemand } from '@/hooks/photos/on-demand';
 import type { Shown } from '@/services/cache/overlay';
 import { showFailure } from '@/services/feedback';
@@ -31,6 +33,13 @@ export function PhotoGrid(props: PhotoGridProps): ReactNode {
   const { photos, editing, withUploaders = false, children } = props;
   const [openedId, setOpenedId] = useState<string | null>(null);
   if (openedId !== null && photos.length === 0) setOpenedId(null);
+  // Left out of sight, unfinished mark-up would be missing from what is sent.
+  const unfinishedId = useUnfinishedMarkup(editing ? photos : []);
+  const [resumedId, setResumedId] = useState<string>();
+  if (useIsInFront() && unfinishedId !== undefined && unfinishedId !== resumedId) {
+    setResumedId(unfinishedId);
+    setOpenedId(openedId ?? unfinishedId);
+  }
   return (
     <>
       <TileGrid>

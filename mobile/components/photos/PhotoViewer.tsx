@@ -29,17 +29,18 @@ export function PhotoViewer({ photos, firstId, editing, onClose }: PhotoViewerPr
   const photo = photos[index];
   if (photo && (photo.id !== viewed.id || index !== viewed.index))
     setViewed({ id: photo.id, index });
-  const markup = useMarkupSession(editing);
+  const markup = useMarkupSession(firstId);
   if (!photo) return null;
 
+  const isMarking = editing !== undefined && markup.photoId === photo.id;
   const turnTo = (next: number): void => setViewed({ id: photos[next]?.id ?? '', index: next });
   const pageAt = (at: number): ReactNode =>
     photos[at] && <WholePhoto photo={photos[at]} label={t('photos.one', { index: at + 1 })} />;
 
   return (
-    <Darkroom label={t('photos.viewer')} onClose={markup.photo ? markup.cancel : onClose}>
-      {markup.photo ? (
-        <MarkupEditor session={markup} photo={markup.photo} />
+    <Darkroom label={t('photos.viewer')} onClose={isMarking ? markup.cancel : onClose}>
+      {isMarking ? (
+        <MarkupEditor session={markup} photo={photo} editing={editing} />
       ) : (
         <>
           <Row gap="xs" style={styles.bar}>
@@ -77,7 +78,7 @@ export function PhotoViewer({ photos, firstId, editing, onClose }: PhotoViewerPr
               </ZoomPager>
             )}
           </Frame>
-          <PhotoDetails photo={photo} editing={editing} onMarkUp={() => markup.start(photo)} />
+          <PhotoDetails photo={photo} editing={editing} onMarkUp={() => markup.start(photo.id)} />
         </>
       )}
     </Darkroom>

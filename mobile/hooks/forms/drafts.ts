@@ -1,8 +1,11 @@
 import { StackActions, useRoute } from '@react-navigation/native';
 import { useCallback, useSyncExternalStore } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 import { useAppNavigation, useIsInFront } from '@/hooks/navigation';
 import { useWorkspace } from '@/hooks/workspace';
-import type { Draft } from '@/services/outbox/drafts';
+import { confirm, showFailure } from '@/services/feedback';
+import { correctionDraftName, type Draft } from '@/services/outbox/drafts';
 
 /** Every draft, by name. A screen under a form catches up when it shows again, not at each keystroke. */
 export function useDrafts(): Record<string, Draft> {
@@ -26,4 +29,22 @@ export function useResumeDraft(): (draft: Draft) => void {
   const navigation = useAppNavigation();
   return ({ name, route }) =>
     navigation.dispatch(StackActions.push(route.name, { ...route.params, draft: name }));
+}
+
+/** Whether an outbox entry waits for a correction that was left unfinished. */
+export function useIsBeingCorrected(entryId: string): boolean {
+  const { state } = useWorkspace().drafts;
+  return useStore(state, ({ drafts }) => correctionDraftName(entryId) in drafts);
+}
+
+/** Asks first, and resolves to whether the draft was discarded. `shown` tells what it holds. */
+export function useDiscardDraft(): (name: string, shown?: string) => Promise<boolean> {
+  const { t } = useTranslation();
+  const { drafts } = useWorkspace();
+  return async (name, shown) => {
+    const question = { title: t('common.discardDraftQuestion'), action: t('common.discard') };
+    if (!(await confirm({ ...question, message: shown, destructive: true }))) return false;
+    drafts.remove(name).catch(showFailure);
+    return true;
+  };
 }

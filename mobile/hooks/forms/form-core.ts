@@ -13,9 +13,10 @@ import type { z } from 'zod';
 import { useWorkspace } from '@/hooks/workspace';
 import { i18n } from '@/locales';
 import { savedFeedback } from '@/services/device/haptics';
-import { confirm, pointAtFault, shieldFromTaps, showFailure } from '@/services/feedback';
+import { pointAtFault, shieldFromTaps, showFailure } from '@/services/feedback';
 import type { DraftContent } from '@/services/outbox/drafts';
 import { photosSettled } from '@/services/photos/under-way';
+import { useDiscardDraft } from './drafts';
 import { useAskBeforeLeaving } from './leaving';
 
 export interface SavingOptions<Values, Output> {
@@ -64,6 +65,7 @@ export function useFormCore<Values extends FieldValues, Output>(
   const { draftName, opened, draftOf, schema, save, onSaved, onDiscarded } = options;
   const { drafts } = useWorkspace();
   const { t } = useTranslation();
+  const discardDraft = useDiscardDraft();
   const { name: routeName, params } = useRoute();
   const form = useForm<Values, unknown, Output>({
     shouldFocusError: false,
@@ -135,8 +137,7 @@ export function useFormCore<Values extends FieldValues, Output>(
   }
 
   async function discard(): Promise<void> {
-    const question = { title: t('common.discardDraftQuestion'), action: t('common.discard') };
-    if (!(await confirm({ ...question, destructive: true }))) return;
+    if (!(await discardDraft(draftName))) return;
     finish();
     onDiscarded();
   }

@@ -8,9 +8,16 @@ import { useEditForm, type EditForm } from '@/hooks/forms/edit-form';
 import { useOnlineEdit } from '@/hooks/forms/online-edit';
 import { readingFieldsOf, readingTarget, type ReadingFields } from '@/services/edits/reading';
 import { showNotice } from '@/services/feedback';
+import type { Draft } from '@/services/outbox/drafts';
 import { useAskReplaced } from './replaced';
 
 export const readingEditDraftName = (readingId: string): string => `reading-edit/${readingId}`;
+
+/** The id of the reading that a draft mends, if it is such a draft. */
+export function readingEditedIn({ name }: Draft): string | undefined {
+  const [, id = ''] = name.split('/');
+  return name === readingEditDraftName(id) ? id : undefined;
+}
 
 /** Mends the value of a reading that has been sent. */
 export function useCorrectionForm(

@@ -6,6 +6,7 @@ import { confirm, showFailure } from '@/services/feedback';
 import { isRevocable, type OutboxEntry, type Step } from '@/services/outbox/entries';
 import { kindOf } from '@/services/outbox/kinds';
 import { isDiscardable } from '@/services/outbox/revisions';
+import { useWithdrawal } from './withdrawal';
 
 /** An action is undefined while it is not allowed. */
 export interface EntryActions {
@@ -22,6 +23,7 @@ export function useEntryActions({ id, steps }: OutboxEntry): EntryActions {
   const { t } = useTranslation();
   const { ledger, sender } = useWorkspace();
   const navigation = useAppNavigation();
+  const withdraw = useWithdrawal();
   const [first] = steps;
   const kind = first && kindOf(first);
   const screen = first && kind?.opens(first.payload);
@@ -30,19 +32,20 @@ export function useEntryActions({ id, steps }: OutboxEntry): EntryActions {
   const thenSend = (change: Promise<void>): void =>
     void change.then(() => sender.wake(), showFailure);
 
-  async function discard(title: string, photoId?: string): Promise<void> {
-    if (!(await confirm({ title, action: t('common.discard'), destructive: true }))) return;
+  const question = { title: t('outbox.discardQuestion'), action: t('common.discard') };
+
+  async function discardPhoto(photoId: string): Promise<void> {
+    const title = t('outbox.discardPhotoQuestion');
+    if (!(await confirm({ ...question, title, destructive: true }))) return;
     await ledger.discard(id, photoId).catch(showFailure);
   }
 
   return {
     open: screen ? () => navigation.dispatch(StackActions.push(screen[0], screen[1])) : undefined,
     correct: form ? () => navigation.dispatch(CommonActions.navigate(form[0], form[1])) : undefined,
-    discard: isDiscardable(steps) ? () => void discard(t('outbox.discardQuestion')) : undefined,
+    discard: isDiscardable(steps) ? () => void withdraw(id, question) : undefined,
     retry: (step) => thenSend(ledger.reopen(id, step.payload.id)),
     confirmReplaced: () => thenSend(ledger.confirmMeterReplaced(id)),
-    discardPhoto: kind?.needsItsPhoto
-      ? undefined
-      : (photo) => void discard(t('outbox.discardPhotoQuestion'), photo.payload.id),
+    discardPhoto: kind?.needsItsPhoto ? undefined : (photo) => void discardPhoto(photo.payload.id),
   };
 }

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useFormats } from '@/hooks/formats';
+import { useIsBeingCorrected } from '@/hooks/forms/drafts';
 import { useWorkspace } from '@/hooks/workspace';
 import { describeFailure } from '@/services/feedback';
 import { isUnsent, type OutboxEntry, type Step } from '@/services/outbox/entries';
@@ -15,9 +16,10 @@ export interface EntryStatus {
 
 export const isRefused = (step: Step): boolean => step.state === 'refused';
 
-export function useEntryStatus({ steps, savedAt }: OutboxEntry): EntryStatus {
+export function useEntryStatus({ id, steps, savedAt }: OutboxEntry): EntryStatus {
   const { t } = useTranslation();
   const { ledger, sender } = useWorkspace();
+  const isBeingCorrected = useIsBeingCorrected(id);
   const time = useFormats().moment(savedAt);
   // A number, so that one entry's progress does not draw the others again.
   const underWay = useStore(sender.progress, (progress) => {
@@ -44,6 +46,7 @@ export function useEntryStatus({ steps, savedAt }: OutboxEntry): EntryStatus {
     const text = total > 0 ? t('outbox.sendingPhotos', { current, total }) : t('outbox.sending');
     return { state: 'sending', text, fraction: (arrived + underWay) / steps.length };
   }
+  if (isBeingCorrected) return { state: 'refused', text: t('edits.unfinished.holdsBack') };
   if (isHeldBack) return { state: 'refused', text: t('outbox.heldBack') };
   if (steps.filter(isUnsent).every(isRefused)) {
     const someArrived = !steps.every(isUnsent);

@@ -1,11 +1,13 @@
-import { photoSchema, type Markup, type Photo, type PhotoPhase } from '@genba/contract';
+import type { FieldConflict, FieldEdit, Markup, Photo, PhotoPhase } from '@genba/contract';
 import { useStore } from 'zustand';
 import { useOnlineAction } from '@/hooks/data/online-action';
 import { useEnqueue } from '@/hooks/data/outbox';
+import { useOnlineEdit } from '@/hooks/forms/online-edit';
 import { useAccount, useWorkspace } from '@/hooks/workspace';
 import { noContent } from '@/services/api/client';
 import type { Shown } from '@/services/cache/overlay';
 import { newId } from '@/services/device/ids';
+import { markupTarget } from '@/services/edits/markup';
 import { showFailure } from '@/services/feedback';
 import { isUnsent, type OutboxEntry, type StepRefusal } from '@/services/outbox/entries';
 
@@ -13,7 +15,12 @@ import { isUnsent, type OutboxEntry, type StepRefusal } from '@/services/outbox/
 export interface PhotoEditing {
   mayMarkUp(photo: Shown<'photos'>): boolean;
   mayRemove(photo: Shown<'photos'>): boolean;
-  markUp(photo: Shown<'photos'>, markup: Markup): Promise<boolean>;
+  /** `edit` is the part of `markup` that was changed. Someone else's change may conflict with it. */
+  markUp(
+    photo: Shown<'photos'>,
+    markup: Markup,
+    edit: FieldEdit<Markup>,
+  ): Promise<boolean | FieldConflict[]>;
   remove(photo: Shown<'photos'>): Promise<boolean>;
   /** Only a saved repair's photos are before or after the work. */
   relabel?(photo: Shown<'photos'>, phase: PhotoPhase): void;
@@ -40,6 +47,7 @@ export function useSavedPhotoEditing(): PhotoEditing {
   const { user } = useAccount();
   const { run } = useOnlineAction();
   const enqueue = useEnqueue();
+  const saveOnline = useOnlineEdit('photos');
   const hasSay = (photo: Photo): boolean =>
     photo.uploaderUserId === user.id || user.role === 'approver';
   return {
@@ -50,12 +58,11 @@ export function useSavedPhotoEditing(): PhotoEditing {
     },
     // A reading cannot be without its photo.
     mayRemove: (photo) => hasSay(photo) && photo.parentType !== 'meter' && !!photo.parentType,
-    markUp: ({ id }, markup) =>
-      run(async ({ api, written }) => {
-        const entry = entryOfPhoto(ledger.entries, id);
-        if (entry) await ledger.markUp(entry.id, id, markup);
-        else written('photos', await api.send('put', `/photos/${id}/markup`, photoSchema, markup));
-      }),
+    markUp({ id }, markup, edit) {
+      const entry = entryOfPhoto(ledger.entries, id);
+      if (entry) return run(() => ledger.markUp(entry.id, id, markup));
+      return saveOnline((api) => markupTarget(api, id), edit);
+    },
     remove: ({ delivery, ...photo }) =>
       run(async ({ api, written }) => {
         const entry = entryOfPhoto(ledger.entries, photo.id);

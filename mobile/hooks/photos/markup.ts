@@ -1,70 +1,101 @@
-import { markupInput, type Mark } from '@genba/contract';
+import { markupInput, type Mark, type Markup } from '@genba/contract';
 import { useEffect, useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useAskBeforeLeaving } from '@/hooks/forms/leaving';
+import { useStore } from 'zustand';
+import { useEditForm, type EditForm } from '@/hooks/forms/edit-form';
 import { useWorkspace } from '@/hooks/workspace';
 import type { Shown } from '@/services/cache/overlay';
-import { confirmLeaving, describeFault, showFailure } from '@/services/feedback';
+import { markupOf } from '@/services/edits/markup';
+import { confirmLeaving, showFailure } from '@/services/feedback';
 import { MOST_MARKS } from '@/services/photos/strokes';
 import { entryOfPhoto, type PhotoEditing } from './editing';
 
+const draftNameOf = (photoId: string): string => `markup/${photoId}`;
+
+/** The first of these photos whose mark-up was cut short, as by a kill. */
+export function useUnfinishedMarkup(photos: { id: string }[]): string | undefined {
+  return useStore(
+    useWorkspace().drafts.state,
+    ({ drafts }) => photos.find(({ id }) => draftNameOf(id) in drafts)?.id,
+  );
+}
+
 export interface MarkupSession {
-  /** The photo that is being marked up, as it now looks. Null between edits. */
-  photo: Shown<'photos'> | null;
-  start: (photo: Shown<'photos'>) => void;
-  add: (mark: Mark) => void;
-  undo: () => void;
-  setCaption: (caption: string) => void;
-  save: () => void;
-  saving: boolean;
+  /** The photo that is being marked up. Null between edits. */
+  photoId: string | null;
+  start: (photoId: string) => void;
+  end: () => void;
   /** Asks first if anything was changed. */
   cancel: () => void;
 }
 
-export function useMarkupSession(editing: PhotoEditing | undefined): MarkupSession {
-  const { t } = useTranslation();
-  const { ledger, sender } = useWorkspace();
-  const [original, setOriginal] = useState<Shown<'photos'> | null>(null);
-  const [marks, setMarks] = useState<Mark[]>([]);
-  const [caption, setCaption] = useState('');
-  const [saving, setSaving] = useState(false);
-  const isEdited =
-    original !== null && (marks !== original.marks || caption !== (original.caption ?? ''));
-  useAskBeforeLeaving(isEdited);
-
-  // Once a photo has set out, its mark-up could not be saved until it had arrived.
-  useEffect(() => {
-    const entry = original && entryOfPhoto(ledger.entries, original.id);
-    return entry ? sender.hold(entry.id) : undefined;
-  }, [original, ledger, sender]);
-
-  async function save(): Promise<void> {
-    const { data, error } = markupInput.safeParse({ caption, marks });
-    if (!data) return showFailure(describeFault(error.issues[0]?.message));
-    setSaving(true);
-    if (original && (await editing?.markUp(original, data))) setOriginal(null);
-    setSaving(false);
-  }
+/** It starts with the viewer's first photo if that has a draft. */
+export function useMarkupSession(firstId: string): MarkupSession {
+  const { drafts } = useWorkspace();
+  const [photoId, setPhotoId] = useState(() => (drafts.get(draftNameOf(firstId)) ? firstId : null));
 
   async function cancel(): Promise<void> {
-    if (!isEdited || (await confirmLeaving())) setOriginal(null);
+    const name = draftNameOf(photoId ?? '');
+    if (drafts.get(name) && !(await confirmLeaving())) return;
+    setPhotoId(null);
+    await drafts.remove(name);
   }
 
   return {
-    photo: original && { ...original, marks, caption },
-    start(photo) {
-      setOriginal(photo);
-      setMarks(photo.marks);
-      setCaption(photo.caption ?? '');
-    },
+    photoId,
+    start: setPhotoId,
+    end: () => setPhotoId(null),
+    cancel: () => void cancel().catch(showFailure),
+  };
+}
+
+export interface MarkupForm extends EditForm<Markup, Markup> {
+  markup: Markup;
+  add: (mark: Mark) => void;
+  undo: () => void;
+  setCaption: (caption: string) => void;
+}
+
+export function useMarkupForm(
+  photo: Shown<'photos'>,
+  editing: PhotoEditing,
+  onEnd: () => void,
+): MarkupForm {
+  const { t } = useTranslation();
+  const { ledger, sender } = useWorkspace();
+  const state = useEditForm<Markup, Markup>({
+    draftName: draftNameOf(photo.id),
+    schema: markupInput,
+    current: markupOf(photo),
+    wordField: (field) =>
+      field === 'caption'
+        ? { label: t('photos.caption'), isText: true }
+        : {
+            label: t('photos.markUp'),
+            show: ({ length }: Mark[]) => t('edits.marks', { total: length }),
+          },
+    save: (edit, markup) => editing.markUp(photo, markup, edit),
+    onSaved: onEnd,
+    onDiscarded: onEnd,
+  });
+  const { control, setValue } = state.form;
+  const [caption, marks] = useWatch({ control, name: ['caption', 'marks'] });
+
+  // Once a photo has set out, its mark-up could not be saved until it had arrived.
+  useEffect(() => {
+    const entry = entryOfPhoto(ledger.entries, photo.id);
+    return entry ? sender.hold(entry.id) : undefined;
+  }, [photo.id, ledger, sender]);
+
+  return {
+    ...state,
+    markup: { caption, marks },
     add(mark) {
-      if (marks.length < MOST_MARKS) setMarks([...marks, mark]);
+      if (marks.length < MOST_MARKS) setValue('marks', [...marks, mark]);
       else showFailure(t('photos.tooManyMarks', { limit: MOST_MARKS }));
     },
-    undo: () => setMarks(marks.slice(0, -1)),
-    setCaption,
-    saving,
-    save: () => void save(),
-    cancel: () => void cancel(),
+    undo: () => setValue('marks', marks.slice(0, -1)),
+    setCaption: (typed) => setValue('caption', typed),
   };
 }

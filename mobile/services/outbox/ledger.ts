@@ -6,6 +6,14 @@ import type { Siblings } from '@/services/device/siblings';
 import { AppError } from '@/utils/app-error';
 import { createSerial } from '@/utils/serial';
 import {
+  buildingOf,
+  dependentsOf,
+  followersOf,
+  movedTo,
+  standsAlone,
+  withoutReport,
+} from './dependents';
+import {
   isRevocable,
   isUnsent,
   OUTBOX_FORMAT,
@@ -14,15 +22,7 @@ import {
   type OutboxEntry,
   type Step,
 } from './entries';
-import { needOf } from './kinds';
-import {
-  corrected,
-  waiting,
-  withMeterReplaced,
-  withoutLinkTo,
-  withoutPhoto,
-  withoutUnsent,
-} from './revisions';
+import { corrected, waiting, withMeterReplaced, withoutPhoto, withoutUnsent } from './revisions';
 import { VersionedRows } from './versioned-rows';
 
 export interface LedgerOptions {
@@ -136,12 +136,31 @@ export class Ledger {
     });
   }
 
-  /** Replaces an entry whose record has surely not arrived. */
+  /** Replaces an entry whose record has surely not arrived. What waits for it moves with it. */
   async correct(intents: [Intent, ...Intent[]], place: EntryPlace | null): Promise<void> {
-    await this.change(intents[0].payload.id, (stored) => {
+    const { id } = intents[0].payload;
+    let isMoved = false;
+    const entry = await this.change(id, (stored) => {
       if (!stored) throw new AppError('may_have_arrived');
-      return { ...stored, place: namesOf(place), steps: corrected(stored.steps, intents) };
+      const steps = corrected(stored.steps, intents);
+      isMoved = buildingOf(steps) !== buildingOf(stored.steps);
+      // A repair at another building is no longer the problem that its report found.
+      return { ...stored, place: namesOf(place), steps: isMoved ? withoutReport(steps) : steps };
     });
+    if (entry && isMoved) await this.bringAlong(entry);
+  }
+
+  private async bringAlong(record: OutboxEntry): Promise<void> {
+    const propertyId = buildingOf(record.steps);
+    if (propertyId === undefined) return;
+    for (const { id } of followersOf(this.entries, record)) {
+      const moved = await this.change(
+        id,
+        (stored) =>
+          stored && { ...stored, place: record.place, steps: movedTo(stored.steps, propertyId) },
+      );
+      if (moved) await this.bringAlong(moved);
+    }
   }
 
   /** Changes the mark-up of a photo that has surely not arrived. */
@@ -177,10 +196,9 @@ export class Ledger {
       recordIsGone = isRevocable(steps[0]);
       return withoutUnsent(steps);
     });
-    const linked = this.entries.filter(({ steps }) => steps.some((step) => needOf(step) === id));
-    for (const entry of recordIsGone ? linked : []) {
-      // Left linked, it is refused with a reason, so a failure here loses nothing.
-      await this.revise(entry.id, (steps) => withoutLinkTo(steps, id)).catch(() => {});
+    for (const entry of recordIsGone ? dependentsOf(this.entries, id) : []) {
+      // Left behind, it is refused with a reason, so a failure here loses nothing.
+      await this.revise(entry.id, standsAlone(entry) ? withoutReport : () => []).catch(() => {});
     }
   }
 

@@ -76,15 +76,6 @@ export function withoutUnsent(steps: Step[]): Step[] {
     .reduce((left, photo) => withoutPhoto(left, photo.payload.id), kept);
 }
 
-/** A repair outlives the report that it was started from. */
-export function withoutLinkTo(steps: Step[], reportId: string): Step[] {
-  return steps.map((step) =>
-    step.kind === 'repair' && step.payload.reportId === reportId && isRevocable(step)
-      ? waiting({ ...step, payload: { ...step.payload, reportId: null, reportItemId: null } })
-      : step,
-  );
-}
-
 /** The answer "yes" to "Meter replaced?". */
 export function withMeterReplaced(steps: Step[]): Step[] {
   const [reading, ...rest] = steps;

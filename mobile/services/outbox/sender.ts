@@ -36,7 +36,7 @@ export class Sender {
   readonly progress = createStore<Record<string, number>>(() => ({}));
   /** Why the last round left something to try again, or null. */
   readonly obstacle = createStore<{ error: unknown }>(() => ({ error: null }));
-  private readonly held = new Set<string>();
+  private readonly holds = new Set<{ entryId: string }>();
   private running: Promise<void> | null = null;
   private wokenMeanwhile = false;
   private failedRounds = 0;
@@ -69,13 +69,18 @@ export class Sender {
     this.cancelRetry();
   }
 
-  /** Keeps an entry back while the user corrects it. Returns the function that lets it go. */
+  /** Keeps an entry back while the user corrects it. Returns the function that ends this hold. */
   hold(entryId: string): () => void {
-    this.held.add(entryId);
+    const hold = { entryId };
+    this.holds.add(hold);
     return () => {
-      this.held.delete(entryId);
+      this.holds.delete(hold);
       void this.wake();
     };
+  }
+
+  private isHeld({ id }: OutboxEntry): boolean {
+    return [...this.holds].some(({ entryId }) => entryId === id);
   }
 
   private async run(): Promise<void> {
@@ -122,7 +127,7 @@ export class Sender {
     const tried = new Set<string>();
     const untried = (): Due[] =>
       dueSteps(this.ledger.entries).filter(
-        ({ entry, step }) => !tried.has(step.payload.id) && !this.held.has(entry.id),
+        ({ entry, step }) => !tried.has(step.payload.id) && !this.isHeld(entry),
       );
     if (untried().length === 0) return true;
 

@@ -8,6 +8,7 @@ import { homeSource } from '@/services/cache/sources';
 import type { FileShelf } from '@/services/device/file-shelf';
 import type { KeyValueStore } from '@/services/device/key-value-store';
 import type { Siblings } from '@/services/device/siblings';
+import { holdCorrectedEntries } from '@/services/outbox/corrections';
 import { Drafts } from '@/services/outbox/drafts';
 import type { OutboxEntry } from '@/services/outbox/entries';
 import { sweepShelf } from '@/services/outbox/kept-photos';
@@ -134,6 +135,7 @@ export async function openWorkspace(
   await Promise.all([cache.load(), cache.readAhead(homeSource(today())), ledger.load()]);
   downloader.resume();
   await drafts.load(new Set(ledger.entries.map((entry) => entry.id)));
+  holdCorrectedEntries(drafts, sender);
   sweepShelf(files, ledger, drafts).catch(() => {});
 
   const buildOverlay = (): { current: Overlay } => ({

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { repairInput, reportInput } from '@genba/contract';
+import { dependentsOf, standsAlone } from '@/services/outbox/dependents';
 import { photoIntent } from '@/services/outbox/kept-photos';
 
 const nth = (items, pick) => items[pick % items.length];
@@ -156,8 +157,13 @@ export class Users {
 
   async discard(phone, { pick }) {
     const entry = nth(phone.workspace.ledger.entries, pick);
-    if (entry)
-      this.noteDiscard(entry.steps, await phone.attempt(({ ledger }) => ledger.discard(entry.id)));
+    if (!entry) return;
+    const { entries } = phone.workspace.ledger;
+    const added = dependentsOf(entries, entry.id).filter((one) => !standsAlone(one));
+    const outcome = await phone.attempt(({ ledger }) => ledger.discard(entry.id));
+    this.noteDiscard(entry.steps, outcome);
+    // What was added to it goes with it, unless a full disk or a kill comes between.
+    for (const { steps } of outcome === 'failed' ? [] : added) this.noteDiscard(steps, 'killed');
   }
 
   async discardPhoto(phone, { pick }) {

@@ -7,9 +7,12 @@ import { requireParent } from '../parents';
 // two are linked when the second of them arrives. Only a UUID is sure to mean one item.
 const isUuid = (itemId: string | null): itemId is string => idSchema.safeParse(itemId).success;
 
-/** The report that a new repair came from, if it has arrived. */
+/** The report that a new repair came from, if it has arrived. One of another building is not it. */
 export async function sourceReportOf(write: Write, repair: RepairInput): Promise<string | null> {
-  if (repair.reportId) return (await requireParent(write, 'report', repair.reportId)).id;
+  if (repair.reportId) {
+    const { id, propertyId } = await requireParent(write, 'report', repair.reportId);
+    return propertyId === repair.propertyId ? id : null;
+  }
   if (!isUuid(repair.reportItemId)) return null;
   const report = await write.db
     .selectFrom('reports')
