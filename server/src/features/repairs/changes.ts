@@ -33,6 +33,9 @@ async function withNames(write: Write, before: Repair, wanted: Repair): Promise<
     const { place, nameKana } = (await lookUpPlaces(write, [wanted]))(wanted);
     Object.assign(named, place, { propertyNameKana: nameKana });
   }
+  // Still linked, it would be printed in the other building's report.
+  if (wanted.propertyId !== before.propertyId)
+    return { ...named, reportId: null, reportItemId: null };
   return named;
 }
 
