@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Button, IconButton, Page, type PageProps } from '@/components/base';
 import type { DraftedForm } from '@/hooks/forms/drafted-form';
+import { DraftNameContext } from '@/hooks/forms/drafts';
 import type { OpenConflict } from '@/hooks/forms/edit-form';
 import { useWorkspace } from '@/hooks/workspace';
 import { TOUCH_SIZE } from '@/theme';
@@ -60,7 +61,7 @@ export function FormPage({
         </>
       }
     >
-      {children}
+      <DraftNameContext value={draftName}>{children}</DraftNameContext>
       {state.conflict && <ConflictSheet {...state.conflict} />}
     </Page>
   );

@@ -9,7 +9,8 @@ import { NewerFormatNotice } from './NewerFormatNotice';
 /** The forms that were left unfinished, latest first. A tap takes one up again. */
 export function DraftReminders(): ReactNode {
   const { t } = useTranslation();
-  const drafts = Object.values(useDrafts());
+  const byName = useDrafts();
+  const drafts = Object.values(byName).filter(({ partOf }) => !partOf || !byName[partOf]);
   return (
     <>
       <NewerFormatNotice />

@@ -19,6 +19,8 @@ import { i18n } from '@/locales';
 import { ApiError } from '@/services/api/errors';
 import { openShelf } from '@/services/device/files';
 import { clearMediaCache } from '@/services/device/media-cache';
+import { workStorage } from '@/services/device/storage';
+import { Drafts } from '@/services/outbox/drafts';
 import { keptUrl } from '@/services/outbox/kept-url';
 import { reusePhoto } from '@/services/photos/reuse';
 import { sharePhoto } from '@/services/photos/share';
@@ -128,6 +130,7 @@ beforeEach(async () => {
   workspace = {
     owner,
     files: openShelf(owner),
+    drafts: new Drafts(workStorage, owner),
     account: createStore(() => ({ user: { id: 'u1' }, company: { timeZone: 'Asia/Tokyo' } })),
     connection: createStore(() => ({ online: false })),
     api: { download: () => Promise.reject(new ApiError('network')) },
@@ -224,6 +227,37 @@ test('a photo that is ready only after its form was left is there on return', as
   await act(photosSettled);
   await openForm();
   await waitFor(() => expect(trays.lights).toHaveLength(1));
+});
+
+test('photos that were still being prepared at a kill are in their tray at the next start', async () => {
+  let finish;
+  Compressor.compress.mockImplementationOnce(() => new Promise((resolve) => (finish = resolve)));
+  Picker.launchImageLibraryAsync.mockResolvedValueOnce(picked('jpeg 800x600', 'jpeg 640x480'));
+  await tapLast('Choose photos');
+  await waitFor(() =>
+    expect(JSON.stringify(workspace.drafts.state.getState())).toMatch(/(original.*){2}/),
+  );
+  await waitFor(() => expect(finish).toBeDefined());
+  await workspace.drafts.settled();
+
+  // The first life's work never gets past the compressor, and touches nothing of the second's.
+  const drafts = new Drafts(workStorage, workspace.owner);
+  await drafts.load(new Set());
+  await screen.unmount();
+  workspace.drafts.state.setState({ drafts: {} });
+  const files = workspace.files;
+  files.remove = async () => {};
+  workspace = { ...workspace, drafts, files: openShelf(workspace.owner) };
+  finish('');
+  await photosSettled();
+
+  await startApp();
+  await openForm();
+  await waitFor(() => expect(trays.lights).toHaveLength(2));
+  await act(photosSettled);
+  expect(trays.lights.map(({ width }) => width)).toEqual([800, 640]);
+  expect(await workspace.files.names()).toEqual(trays.lights.map(({ file }) => file));
+  expect(drafts.state.getState().drafts).toEqual({});
 });
 
 test('a delivered photo can be reused without signal, until the user signs out', async () => {

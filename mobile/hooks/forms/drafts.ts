@@ -1,11 +1,14 @@
 import { StackActions, useRoute } from '@react-navigation/native';
-import { useCallback, useSyncExternalStore } from 'react';
+import { createContext, useCallback, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useAppNavigation, useIsInFront } from '@/hooks/navigation';
 import { useWorkspace } from '@/hooks/workspace';
 import { confirm, showFailure } from '@/services/feedback';
 import { correctionDraftName, type Draft } from '@/services/outbox/drafts';
+
+/** The name of the draft of the form that a component is in. */
+export const DraftNameContext = createContext<string | undefined>(undefined);
 
 /** Every draft, by name. A screen under a form catches up when it shows again, not at each keystroke. */
 export function useDrafts(): Record<string, Draft> {
@@ -27,8 +30,8 @@ export function useResumedDraftName(): string | undefined {
 /** Opens the screen of a draft, with that very draft in it. */
 export function useResumeDraft(): (draft: Draft) => void {
   const navigation = useAppNavigation();
-  return ({ name, route }) =>
-    navigation.dispatch(StackActions.push(route.name, { ...route.params, draft: name }));
+  return ({ name, partOf = name, route }) =>
+    navigation.dispatch(StackActions.push(route.name, { ...route.params, draft: partOf }));
 }
 
 /** Whether an outbox entry waits for a correction that was left unfinished. */
@@ -44,7 +47,7 @@ export function useDiscardDraft(): (name: string, shown?: string) => Promise<boo
   return async (name, shown) => {
     const question = { title: t('common.discardDraftQuestion'), action: t('common.discard') };
     if (!(await confirm({ ...question, message: shown, destructive: true }))) return false;
-    drafts.remove(name).catch(showFailure);
+    drafts.discard(name).catch(showFailure);
     return true;
   };
 }

@@ -33,7 +33,7 @@ export function useAskAboutCorrection(draftName: string | null): void {
       decline: t('edits.unfinished.keep'),
       destructive: true,
     });
-    if (discards) await drafts.remove(draftName).catch(showFailure);
+    if (discards) await drafts.discard(draftName).catch(showFailure);
   }
 
   usePreventRemove(isBegun, ({ data: { action } }) => {

@@ -17,7 +17,7 @@ export function useWithdrawal(): (
     if (!(await confirm({ ...question, message, destructive: true }))) return false;
     try {
       await ledger.discard(entryId);
-      await drafts.remove(correctionDraftName(entryId));
+      await drafts.discard(correctionDraftName(entryId));
       return true;
     } catch (error) {
       showFailure(error);

@@ -1,22 +1,22 @@
 import type { PhotoPhase } from '@genba/contract';
 import { useRoute } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
+import { use, useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
 import { useStore } from 'zustand';
-import { useAccount, useWorkspace } from '@/hooks/workspace';
+import { DraftNameContext } from '@/hooks/forms/drafts';
+import { useWorkspace } from '@/hooks/workspace';
 import { cameraClosed, pickImages, type PhotoSource } from '@/services/device/image-picker';
-import { removeTemporaryFile } from '@/services/device/temporary-files';
 import { showFailure } from '@/services/feedback';
 import type { KeptPhoto } from '@/services/outbox/kept-photos';
-import {
-  addressOf,
-  collectFor,
-  leaveFor,
-  waitingRoom,
-  whilePicking,
-  type Arrival,
-} from '@/services/photos/interruption';
-import { keepImage } from '@/services/photos/keep';
+import { whilePicking } from '@/services/photos/interruption';
 import { inPhotoTurn, notePhotoLeftOut } from '@/services/photos/under-way';
+import {
+  prepare,
+  receiveImages,
+  stopWaiting,
+  waitingDraftName,
+  waitingIn,
+  type WaitingPhoto,
+} from '@/services/photos/waiting';
 import { AppError } from '@/utils/app-error';
 
 export interface CaptureOptions {
@@ -25,7 +25,7 @@ export interface CaptureOptions {
   phase?: PhotoPhase;
   /** How many more photos it takes. */
   room: number;
-  /** Called for each photo once it is durable. It is always the latest render's. */
+  /** Called for each photo once it is durable, and after a kill perhaps again. It is always the latest render's. */
   onKept: (photo: KeptPhoto, phase?: PhotoPhase) => void | Promise<void>;
   /** `onKept` still works when the screen has been left. Otherwise the photo waits for its return. */
   outlivesScreen?: boolean;
@@ -52,11 +52,13 @@ export interface PhotoCapture {
 const NO_TROUBLE = { refused: [] as RefusedFile[], surplus: 0, cameraDenied: false };
 
 export function usePhotoCapture(options: CaptureOptions): PhotoCapture {
-  const { owner, files } = useWorkspace();
-  const { timeZone } = useAccount().company;
+  const workspace = useWorkspace();
+  const { owner, drafts } = workspace;
   const { name, params } = useRoute();
-  const destination = { route: { name, params }, slot: options.slot, phase: options.phase };
-  const address = addressOf(owner, destination);
+  const form = use(DraftNameContext);
+  const destination = { route: { name, params }, form, slot: options.slot, phase: options.phase };
+  const draftName = waitingDraftName(destination);
+  const queuedIds = useRef(new Set<string>());
   const [preparing, setPreparing] = useState(0);
   const [trouble, setTrouble] = useState(NO_TROUBLE);
 
@@ -68,43 +70,58 @@ export function usePhotoCapture(options: CaptureOptions): PhotoCapture {
     };
   });
 
-  async function admit({ image, phase }: Arrival, pickedAt: string): Promise<void> {
+  const findWaiting = (id: string): WaitingPhoto | undefined =>
+    waitingIn(drafts.get(draftName)).find((photo) => photo.id === id);
+
+  /** Resolves to whether the photo is dealt with. Otherwise it waits for its screen to return. */
+  async function admit(waiting: WaitingPhoto): Promise<boolean> {
     if (latest.current.room <= 0) {
       notePhotoLeftOut();
-      return setTrouble((earlier) => ({ ...earlier, surplus: earlier.surplus + 1 }));
+      setTrouble((earlier) => ({ ...earlier, surplus: earlier.surplus + 1 }));
+      return true;
     }
-    const photo = 'uri' in image ? await keepImage(files, image, { timeZone, pickedAt }) : image;
+    const photo = waiting.prepared ?? (await prepare(workspace, destination, waiting));
     const { onKept, onScreen, outlivesScreen } = latest.current;
     // Until the next render says so itself.
     latest.current.room--;
-    if (onScreen || outlivesScreen) await onKept(photo, phase);
-    else leaveFor(address, [{ image: photo, phase }]);
+    if (!onScreen && !outlivesScreen) return false;
+    await onKept(photo, waiting.phase);
+    return true;
   }
 
-  function receive(arrivals: Arrival[]): void {
-    setPreparing((count) => count + arrivals.length);
-    const now = Date.now();
-    arrivals.forEach((arrival, index) => {
-      const { image } = arrival;
-      // A millisecond apart, so that photos with no time of their own stay in the order picked.
-      const pickedAt = new Date(now - arrivals.length + index).toISOString();
-      void inPhotoTurn(async () => {
-        await admit(arrival, pickedAt).catch((reason: unknown) => {
-          notePhotoLeftOut();
-          const file = { name: 'uri' in image ? image.name : null, reason };
-          setTrouble((earlier) => ({ ...earlier, refused: [...earlier.refused, file] }));
-          if (!latest.current.onScreen) showFailure(reason);
-        });
-        if ('uri' in image) removeTemporaryFile(image.uri);
-        setPreparing((count) => count - 1);
-      });
+  function refuse(fileName: string | null, reason: unknown): void {
+    notePhotoLeftOut();
+    const file = { name: fileName, reason };
+    setTrouble((earlier) => ({ ...earlier, refused: [...earlier.refused, file] }));
+    if (!latest.current.onScreen) showFailure(reason);
+  }
+
+  async function takeIn(id: string): Promise<void> {
+    // It may have been discarded, or taken in by this screen's last opening.
+    const waiting = findWaiting(id);
+    if (!waiting) return;
+    const isDealtWith = await admit(waiting).catch((reason: unknown) => {
+      refuse(waiting.name, reason);
+      return true;
+    });
+    if (isDealtWith) await stopWaiting(workspace, destination, waiting);
+  }
+
+  function queue(id: string, stored?: Promise<void>): void {
+    if (queuedIds.current.has(id)) return;
+    queuedIds.current.add(id);
+    setPreparing((count) => count + 1);
+    void inPhotoTurn(async () => {
+      await stored;
+      await takeIn(id);
+      setPreparing((count) => count - 1);
     });
   }
 
-  const waiting = useStore(waitingRoom, (all) => all[address]);
-  const collect = useEffectEvent(() => receive(collectFor(address)));
+  const waiting = useStore(drafts.state, (state) => waitingIn(state.drafts[draftName]));
+  const queueWaiting = useEffectEvent(() => waiting.forEach(({ id }) => queue(id)));
   useEffect(() => {
-    if (waiting) void Promise.resolve().then(collect);
+    if (waiting.length > 0) void Promise.resolve().then(queueWaiting);
   }, [waiting]);
 
   async function capture(source: PhotoSource | 'series'): Promise<void> {
@@ -115,7 +132,12 @@ export function usePhotoCapture(options: CaptureOptions): PhotoCapture {
     for (;;) {
       const pick = pickImages.bind(null, source === 'library' ? source : 'camera', room);
       const images = await whilePicking(owner, { ...destination, openedAt }, pick);
-      receive(images.map((image) => ({ image, phase: options.phase })));
+      for (const { id, name: fileName, stored } of receiveImages(workspace, destination, images)) {
+        queue(
+          id,
+          stored.catch((reason: unknown) => refuse(fileName, reason)),
+        );
+      }
       room -= images.length;
       if (source !== 'series' || images.length === 0 || room <= 0) return;
       await cameraClosed();

@@ -4,7 +4,9 @@ import { navigationRef } from '@/hooks/navigation';
 import { useWorkspace } from '@/hooks/workspace';
 import { i18n } from '@/locales';
 import { showFailure } from '@/services/feedback';
-import { addressOf, leaveFor, takeInterruption } from '@/services/photos/interruption';
+import { takeInterruption } from '@/services/photos/interruption';
+import { receiveImages } from '@/services/photos/waiting';
+import type { Workspace } from '@/services/session/workspace';
 
 function navigationReady(): Promise<void> {
   return new Promise((resolve) => {
@@ -13,21 +15,23 @@ function navigationReady(): Promise<void> {
   });
 }
 
-async function resume(owner: string): Promise<void> {
-  const interruption = await takeInterruption(owner);
+async function resume(workspace: Workspace): Promise<void> {
+  const interruption = await takeInterruption(workspace.owner);
   if (!interruption) return;
   const { destination, images } = interruption;
+  const received = receiveImages(workspace, destination, images);
+  for (const { stored } of received) stored.catch(showFailure);
   await navigationReady();
-  navigationRef.dispatch(CommonActions.navigate(destination.route.name, destination.route.params));
-  const arrivals = images.map((image) => ({ image, phase: destination.phase }));
-  if (arrivals.length > 0) leaveFor(addressOf(owner, destination), arrivals);
-  else showFailure(i18n.t('photos.interrupted'));
+  const { route, form } = destination;
+  const params = form === undefined ? route.params : { ...route.params, draft: form };
+  navigationRef.dispatch(CommonActions.navigate(route.name, params));
+  if (images.length === 0) showFailure(i18n.t('photos.interrupted'));
 }
 
 /** After a kill behind the camera, reopens the form or record and hands it the photo. */
 export function useResumeAfterCamera(): void {
-  const { owner } = useWorkspace();
+  const workspace = useWorkspace();
   useEffect(() => {
-    resume(owner).catch(showFailure);
-  }, [owner]);
+    resume(workspace).catch(showFailure);
+  }, [workspace]);
 }

@@ -41,7 +41,7 @@ export function useTray(options: TrayOptions): Tray {
   const capture = usePhotoCapture({
     slot,
     room: limit - photos.length,
-    onKept: (photo) => void change([...current.current, photo]),
+    onKept: (photo) => void change([...current.current.filter(({ id }) => id !== photo.id), photo]),
   });
   return {
     capture,

@@ -16,6 +16,8 @@ export interface Draft {
   base?: object;
   /** It corrects the outbox entry with its id, which waits until the draft is saved or discarded. */
   corrects?: true;
+  /** For picked photos that their form has not taken in yet: the name of that form's draft. */
+  partOf?: string;
   /** The screen that shows it. */
   route: { name: string; params?: object };
   savedAt: string;
@@ -67,6 +69,12 @@ export class Drafts {
   remove(name: string): Promise<void> {
     this.state.setState(({ drafts: { [name]: removed, ...drafts } }) => ({ drafts }));
     return this.inTurn(() => this.rows.remove(name));
+  }
+
+  /** Removes a draft and the photos that wait for its form. */
+  async discard(name: string): Promise<void> {
+    const parts = Object.values(this.state.getState().drafts).filter((one) => one.partOf === name);
+    await Promise.all([name, ...parts.map((part) => part.name)].map((one) => this.remove(one)));
   }
 
   /** Resolves once everything put so far is in storage. */

@@ -1,24 +1,24 @@
-import { HOUR_MS, photoPhases, type PhotoPhase } from '@genba/contract';
+import { HOUR_MS, photoPhases } from '@genba/contract';
 import { z } from 'zod';
-import { createStore } from 'zustand/vanilla';
 import {
   reloadIfPickerIsStuck,
   takePendingImages,
   type PickedImage,
 } from '@/services/device/image-picker';
 import { workStorage } from '@/services/device/storage';
-import type { KeptPhoto } from '@/services/outbox/kept-photos';
 
 const noteSchema = z.object({
   format: z.literal(1),
   openedAt: z.number(),
   route: z.object({ name: z.string(), params: z.custom<object>().optional() }),
+  /** The name of the form's draft, where the grid is in a form. */
+  form: z.string().optional(),
   slot: z.string(),
   phase: z.enum(photoPhases).optional(),
 });
 
 /** Where picked photos are to go: a screen, and which of its grids. */
-export type Destination = Pick<z.infer<typeof noteSchema>, 'route' | 'slot' | 'phase'>;
+export type Destination = Pick<z.infer<typeof noteSchema>, 'route' | 'form' | 'slot' | 'phase'>;
 
 const noteKey = (owner: string): string => `picker/${owner}`;
 
@@ -51,28 +51,4 @@ export async function takeInterruption(
   const images = await takePendingImages(note.openedAt);
   if (images.length === 0 && Date.now() - note.openedAt > HOUR_MS) return null;
   return { destination: note, images };
-}
-
-export interface Arrival {
-  /** A picked file, or a photo that was ready only after its form had been left. */
-  image: PickedImage | KeptPhoto;
-  /** As it was chosen when the picker opened. */
-  phase?: PhotoPhase;
-}
-
-/** What waits for its grid to be on screen, by address. */
-export const waitingRoom = createStore<Record<string, Arrival[] | undefined>>(() => ({}));
-
-export function addressOf(owner: string, { route, slot }: Destination): string {
-  return JSON.stringify([owner, route.name, route.params ?? {}, slot]);
-}
-
-export function leaveFor(address: string, arrivals: Arrival[]): void {
-  waitingRoom.setState((waiting) => ({ [address]: [...(waiting[address] ?? []), ...arrivals] }));
-}
-
-export function collectFor(address: string): Arrival[] {
-  const { [address]: arrivals = [], ...others } = waitingRoom.getState();
-  if (arrivals.length > 0) waitingRoom.setState(others, true);
-  return arrivals;
 }

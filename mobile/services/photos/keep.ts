@@ -1,11 +1,10 @@
 import { compressImage } from '@/services/device/compress-image';
 import type { FileShelf } from '@/services/device/file-shelf';
 import { newId } from '@/services/device/ids';
-import type { PickedImage } from '@/services/device/image-picker';
 import { readLocalFile, removeTemporaryFile } from '@/services/device/temporary-files';
 import { keptFileName, type KeptPhoto } from '@/services/outbox/kept-photos';
 import { AppError } from '@/utils/app-error';
-import { captureTime, isCutOff, isHeic } from './inspect';
+import { isCutOff, isHeic } from './inspect';
 import { rememberPhoto } from './media';
 
 /** Copies a finished JPEG to the shelf, as a new photo. */
@@ -26,16 +25,15 @@ export async function shelve(
 /** Checks, compresses and stores a picked file. It is durable when this resolves. */
 export async function keepImage(
   files: FileShelf,
-  image: PickedImage,
-  { timeZone, pickedAt }: { timeZone: string; pickedAt: string },
+  pickedUri: string,
+  takenAt: string,
 ): Promise<KeptPhoto> {
-  const bytes = await readLocalFile(image.uri);
+  const bytes = await readLocalFile(pickedUri);
   if (isCutOff(bytes)) throw new AppError('cut_off');
-  const { uri, width, height } = await compressImage(image.uri).catch((cause: unknown) => {
+  const { uri, width, height } = await compressImage(pickedUri).catch((cause: unknown) => {
     throw new AppError(isHeic(bytes) ? 'heic_image' : 'not_a_photo', cause);
   });
   try {
-    const takenAt = captureTime(await image.readTags().catch(() => undefined), timeZone, pickedAt);
     return { ...(await shelve(files, uri)), width, height, takenAt, caption: null, marks: [] };
   } finally {
     removeTemporaryFile(uri);
