@@ -1,12 +1,16 @@
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
-import { buffer } from 'node:stream/consumers';
-import { fileURLToPath } from 'node:url';
 import { describe, expect, it } from 'vitest';
-import yauzl from 'yauzl';
-import yazl from 'yazl';
 import { runGenba } from './support/command';
-import { companyWithRooms, cp932, filesOf, folderOf, workbook } from './support/files';
+import {
+  companyWithRooms,
+  cp932,
+  edited,
+  filesOf,
+  folderOf,
+  samples,
+  workbook,
+} from './support/files';
 import { worldForFile } from './support/suite';
 
 const world = await worldForFile();
@@ -15,18 +19,6 @@ const check = (kind, content, options = {}) =>
   shared.put(kind, content, { dryRun: true, ...options });
 const HEAD = '物件コード,部屋番号,賃料,入居状況,契約者,更新日';
 const ROLL = `${HEAD}\r\nP1,0201,"85,000",入居中,髙橋 ①,R9.4.1\r\n`;
-
-/** The workbook with its XML passed through `edit`. */
-async function edited(bytes, edit) {
-  const [source, copy] = [await yauzl.fromBufferPromise(bytes), new yazl.ZipFile()];
-  for await (const entry of source.eachEntry()) {
-    if (entry.fileName.endsWith('/')) continue;
-    const xml = (await buffer(await source.openReadStreamPromise(entry))).toString();
-    copy.addBuffer(Buffer.from(edit(xml)), entry.fileName);
-  }
-  copy.end();
-  return buffer(copy.outputStream);
-}
 
 describe('reading files', () => {
   it('keeps the text, zeros, yen and era dates of a CP932 file, and a second run changes nothing', async () => {
@@ -108,7 +100,7 @@ describe('reading files', () => {
       'code,x\n1,2\n',
       1,
       'propertyCode',
-      "Headers found: code, x. If one of them holds it, add --map 'THAT HEADER=propertyCode'",
+      'Headers found: code, x. If "code" holds it, add --map \'code=propertyCode\'',
     ],
     ['units', '物件コード,号室\nP1,9\n', 1, 'status', 'no such column'],
     ['units', '物件コード,号室,賃料,家賃\nP1,102,1,2\n', 1, '家賃', 'both mean rentYen'],
@@ -157,6 +149,29 @@ describe('reading files', () => {
     expect((await check('units', broken, { sheet: '1' })).errors).toMatchObject([
       { row: 2, value: '#REF!' },
     ]);
+  });
+
+  it('refuses a formula without a result, and reads the 1904 calendar', async () => {
+    const { load, rows } = await companyWithRooms(world);
+    const book = await workbook({
+      data: [
+        ['物件コード', '号室', '賃料', '次回更新日'],
+        ['P1', 102, 70001, new Date('2023-03-30')],
+      ],
+    });
+    const formula = (attributes, value) =>
+      edited(book, (xml) => xml.replace('><v>70001</v>', `${attributes}><f>A1</f>${value}`));
+    for (const value of ['', '<v></v>', '<v/>']) {
+      expect((await check('units', await formula('', value))).errors).toMatchObject([
+        { row: 2, column: '賃料', message: expect.stringContaining('cell C2 holds a formula') },
+      ]);
+    }
+    expect((await check('units', await formula(' t="str"', '<v></v>'))).errors).toEqual([]);
+    await load(
+      'units',
+      await edited(book, (xml) => xml.replace('<workbookPr', '<workbookPr date1904="true"')),
+    );
+    expect((await rows('units'))[1].renewalDate).toBe('2027-03-31');
   });
 
   it('refuses what is past a limit before reading it', async () => {
@@ -235,7 +250,6 @@ describe('the import command', () => {
     ]);
   });
 
-  const samples = fileURLToPath(new URL('../../../shared/samples', import.meta.url));
   it.skipIf(!existsSync(samples))("reads real cities' lists and a rent roll", async () => {
     const [takamatsu, yaizu] = [await world.addCompany(), await world.addCompany()];
     const run = async ({ code }, kind, file, ...flags) =>

@@ -106,7 +106,7 @@ describe('lists that were laid out for people', () => {
     ['units', '物件コード,号室,更新日\nP1,102,2026/12/28 14:03:11\n', '更新日='],
   ])('asks about a column of %s that may mean something else', async (kind, file, entry) => {
     expect((await check(kind, file)).errors).toMatchObject([
-      { row: 1, message: expect.stringContaining('confirm it with --map') },
+      { row: 1, message: expect.stringContaining(`--map '${entry}'`) },
     ]);
     expect((await shared.put(kind, file, { dryRun: true, map: [entry] })).errors).toEqual([]);
   });

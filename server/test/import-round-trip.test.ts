@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { blankFile } from '../src/back-office/exports/export';
-import { importKinds } from '../src/back-office/kinds';
+import { importKinds, recordKinds } from '../src/back-office/kinds';
 import { seedDemo } from '../src/demo';
 import { openOffice } from '../src/features/accounts/companies';
 import { companyWithRooms, filesOf } from './support/files';
@@ -39,6 +39,7 @@ const awkward = [
   '_x000D_',
   '\x07',
   '="1"',
+  '同上',
 ];
 const words = fc
   .array(fc.oneof(fc.constantFrom(...awkward), fc.string({ unit: 'grapheme', maxLength: 3 })), {
@@ -64,7 +65,15 @@ const rowsByKind = {
     role: one('staff', 'approver'),
     isActive: fc.boolean(),
   },
+  vendors: {
+    name: fc.tuple(words, fc.uuid()).map((parts) => parts.join('')),
+    trade: words,
+    phone: words,
+  },
   properties: {
+    owner: words,
+    patrolPlan: one('月2回', '第2・4水曜', null),
+    cleaningVendor: words,
     code,
     name: text,
     nameKana: words,
@@ -88,6 +97,8 @@ const rowsByKind = {
   templates: {
     kind: one('patrol', 'move_in'),
     propertyCode: one('P1', null),
+    section: one('共用部', '外構', null),
+    photoRequired: fc.boolean(),
     title: fc.tuple(words, fc.uuid()).map((parts) => parts.join('')),
   },
   applications: {
@@ -115,7 +126,9 @@ const rowsByKind = {
     date: day,
     note: words,
     itemTitle: text,
-    result: one('ok', 'problem', 'na'),
+    vendor: one('練馬クリーン', null),
+    result: one('ok', 'problem', 'na', '未実施'),
+    fixedOnSpot: maybe(fc.boolean()),
     itemNote: words,
   },
   repairs: {
@@ -123,7 +136,13 @@ const rowsByKind = {
     ...place,
     description: text,
     urgency: one('low', 'urgent'),
-    status: one('received', 'cancelled'),
+    status: one('received', 'completed', 'cancelled'),
+    createdAt: fc.oneof(day, instant),
+    mayEnter: maybe(fc.boolean()),
+    estimateYen: maybe(fc.nat(999_999_999)),
+    payer: one('owner', 'insurance', null),
+    ownerDecision: one('asked', 'declined', null),
+    ownerSummary: words,
     contractor: words,
     visitDate: maybe(day),
     assignee,
@@ -145,7 +164,7 @@ describe('an export', () => {
         fc.sample(fc.record(fields), { seed: 20270106, numRuns: 40, unbiased: true }),
       );
     }
-    for (const kind of Object.keys(importKinds)) {
+    for (const kind of Object.keys(recordKinds)) {
       for (const form of forms) {
         const summary = await put(kind, await get(kind, form));
         expect(summary, `${kind} ${JSON.stringify(form)}`).toMatchObject(untouched);
@@ -182,7 +201,7 @@ describe('an export', () => {
   it("of a working company's records imports again unchanged, and holds no draft", async () => {
     const scope = await openOffice(world.runtime, (await seedDemo(world.runtime)).companyCode);
     const { put, get, rows } = filesOf({ scope });
-    for (const kind of Object.keys(importKinds)) {
+    for (const kind of Object.keys(recordKinds)) {
       for (const form of [forms[0], forms[3]])
         expect(await put(kind, await get(kind, form)), kind).toMatchObject(untouched);
     }

@@ -91,8 +91,8 @@ describe.runIf(existsSync(samples))('photos from real cameras', () => {
     expect(Math.max(...differences)).toBeLessThan(12);
   });
 
-  it('are refused by the name of their format when they are HEIC', async () => {
+  it('are converted when they are HEIC', async () => {
     const { body } = await upload('iphone-arrow.heic');
-    expect(body).toMatchObject({ code: 'heic_image', detail: expect.stringContaining('HEIC') });
+    expect(body).toMatchObject({ width: 1536, height: 2048 });
   });
 });

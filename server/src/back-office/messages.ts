@@ -1,24 +1,5 @@
-import { limits, type Language } from '@genba/contract';
-
-export type Wording = Record<Language, string>;
-
-export const wording = (en: string, ja: string): Wording => ({ en, ja });
-
-/** Reads a POSIX locale or an Accept-Language header. Clients list their first choice first. */
-export function languageOf(locale = ''): Language {
-  return /(?:^|,)\s*(ja|en)(?![a-z])/i.exec(locale)?.[1]?.toLowerCase() === 'ja' ? 'ja' : 'en';
-}
-
-/** Thrown for a cell or a file that cannot be read. */
-export class Unreadable extends Error {
-  constructor(readonly wording: Wording) {
-    super(wording.en);
-  }
-}
-
-export function refuse(cause: Wording): never {
-  throw new Unreadable(cause);
-}
+import { limits } from '@genba/contract';
+import { wording, type Cause, type Wording } from './wording';
 
 const list = (names: readonly string[]): string => names.join(', ');
 
@@ -54,8 +35,8 @@ export const fileMessages = {
   ),
   notText: (encoding: string) =>
     wording(
-      `The file is cut off, or is not ${encoding} text. Save it as UTF-8, or name its --encoding`,
-      `ファイルが途中で切れているか、文字コードが ${encoding} ではありません。UTF-8 で保存するか --encoding を指定してください`,
+      `The file is cut off, or is not ${encoding} text. Save it as UTF-8 or .xlsx, or name its --encoding`,
+      `ファイルが途中で切れているか、文字コードが ${encoding} ではありません。UTF-8 か .xlsx で保存してください（コマンドでは --encoding も使えます）`,
     ),
   unknownEncoding: (name: string) =>
     wording(
@@ -69,28 +50,43 @@ export const fileMessages = {
     ),
   severalSheets: (sheets: string[]) =>
     wording(
-      `Several sheets could be meant: ${list(sheets)}. Choose one with --sheet`,
-      `該当するシートが複数あります: ${list(sheets)}。--sheet で選んでください`,
+      `Several sheets could be meant: ${list(sheets)}. Choose one with --sheet, or save a copy with only that sheet`,
+      `該当するシートが複数あります: ${list(sheets)}。取り込むシートだけを残して保存してください（コマンドでは --sheet でも選べます）`,
     ),
-  missingColumn: (field: string, label: string, found: string[]) =>
-    wording(
-      `no such column. Headers found: ${list(found) || 'none'}. If one of them holds it, add --map 'THAT HEADER=${field}'`,
-      `「${label}」の列がありません。見つかった見出し: ${list(found) || 'なし'}。該当する列があれば --map '見出し=${field}' を付けてください`,
+  missingColumn: (field: string, label: string, found: string[], guess?: string): Cause => ({
+    ...wording(
+      `no such column. Headers found: ${list(found) || 'none'}`,
+      `「${label}」の列がありません。見つかった見出し: ${list(found) || 'なし'}`,
     ),
-  twoColumns: (field: string, first: string, second: string) =>
-    wording(
-      `"${first}" and "${second}" both mean ${field}. Remove one, or choose with --map '${first}=${field}'`,
-      `「${first}」と「${second}」がどちらも ${field} に当たります。片方を消すか --map '${first}=${field}' で選んでください`,
+    advice: guess
+      ? [
+          {
+            when: wording(`If "${guess}" holds it`, `「${guess}」の列がそうなら`),
+            entry: { theirs: guess, field },
+          },
+        ]
+      : [],
+  }),
+  twoColumns: (field: string, label: string, first: string, second: string): Cause => ({
+    ...wording(
+      `"${first}" and "${second}" both mean ${field}`,
+      `「${first}」と「${second}」がどちらも「${label}」に当たります`,
     ),
+    advice: [
+      { when: wording('To read the first', '前者を使うなら'), entry: { theirs: first, field } },
+    ],
+  }),
   rowNumbers: wording(
     'counts 1, 2, 3, so it may only number the rows',
     '1, 2, 3 の連番のため、行番号の可能性があります',
   ),
-  unsure: (doubt: Wording, header: string, field: string) =>
-    wording(
-      `${doubt.en}. Ignore it with --map '${header}=', or confirm it with --map '${header}=${field}'`,
-      `${doubt.ja}。使わないなら --map '${header}='、使うなら --map '${header}=${field}' を付けてください`,
-    ),
+  unsure: (doubt: Wording, header: string, field: string): Cause => ({
+    ...doubt,
+    advice: [
+      { when: wording('To ignore it', '使わないなら'), entry: { theirs: header, field: null } },
+      { when: wording('To confirm it', '使うなら'), entry: { theirs: header, field } },
+    ],
+  }),
   mappedHeaderMissing: (found: string[]) =>
     wording(
       `--map names a header that the file lacks. Headers found: ${list(found) || 'none'}`,
@@ -118,6 +114,11 @@ export const rowMessages = {
   ),
   totalSkipped: wording('a row of totals was skipped', '合計の行を読み飛ばしました'),
   noteSkipped: wording('a note was skipped', '注記の行を読み飛ばしました'),
+  uncalculated: (cell: string) =>
+    wording(
+      `cell ${cell} holds a formula without a saved result. Open the workbook in Excel and save it again`,
+      `セル ${cell} の数式に計算結果が保存されていません。Excel で開いて保存し直してください`,
+    ),
   required: wording('is required', '必須です'),
   duplicate: (row: number) =>
     wording(`names the same record as row ${row}`, `${row} 行目と重複しています`),
@@ -131,21 +132,37 @@ export const rowMessages = {
       `同じ記録の ${row} 行目と値が違います`,
     ),
   unknownProperty: wording(
-    'no property has this code. Import properties first',
-    'この物件コードは登録されていません。先に物件を取り込んでください',
+    'no property has this code or name. Import properties first',
+    'この物件は登録されていません。先に物件を取り込むか、コード・名前を確かめてください',
   ),
+  sharedPropertyName: (codes: string[]) =>
+    wording(
+      `several properties have this name: ${list(codes)}. Give the code`,
+      `同じ名前の物件が複数あります（${list(codes)}）。物件コードで指定してください`,
+    ),
+  sameBuilding: (code: string) =>
+    wording(
+      `is new, but property ${code} has the same name and address. If its code changed, first import a properties file with the columns code and formerCode. If this is another building, list both or give it another name`,
+      `新しいコードですが、物件 ${code} と名前・住所が同じです。コードを変えたのなら、先に「物件コード」と「旧物件コード」の2列の物件ファイルを取り込んでください。別の建物なら、両方の行を入れるか名前を変えてください`,
+    ),
   unknownUnit: wording(
     'the property has no such unit. Import units first',
     'この物件にその部屋はありません。先に部屋を取り込んでください',
   ),
   unknownUser: wording(
-    'no account has this login ID or name. Import users first',
-    'このログインID・氏名のユーザーはいません。先にユーザーを取り込んでください',
+    'no account has this login ID, name or surname. Check its spelling, or add the account',
+    'このログインID・氏名・姓の社員はいません。表記を確かめるか、社員を登録してください',
   ),
-  sharedName: wording(
-    'several people have this name. Give the login ID',
-    '同じ氏名のユーザーが複数います。ログインIDで指定してください',
-  ),
+  sharedName: (people: string[]) =>
+    wording(
+      `several people have this name: ${list(people)}. Give the full name or the login ID`,
+      `該当する社員が複数います: ${list(people)}。フルネームかログインIDで指定してください`,
+    ),
+  severalRecords: (count: number) =>
+    wording(
+      `${count} records fit this row. Add a column with the code that an export shows`,
+      `この行に当てはまる記録が ${count} 件あります。出力ファイルにあるコードの列を付けてください`,
+    ),
   disabledAssignee: wording('this account is disabled', 'このユーザーは無効になっています'),
   lostZeros: (stored: string) =>
     wording(
@@ -159,8 +176,21 @@ export const rowMessages = {
       `このファイルの出力後に変更されています（現在の版: ${current}）。出力し直してください`,
     ),
   fieldWork: wording(
-    'staff recorded this, and an import never undoes their work',
-    '現場で記録された内容は取り込みでは変更できません',
+    'staff recorded this, and an import never undoes their work. Correct it in the app',
+    '現場で記録された内容は取り込みでは変更できません。アプリで訂正してください',
+  ),
+  bothChanged: (field: string, label: string, stored: string, overrule: Wording) =>
+    wording(
+      `${field} was changed in Genba too, and stays ${stored ? `"${stored}"` : 'blank'}. ${overrule.en}`,
+      `「${label}」は Genba でも変更されているため、${stored ? `「${stored}」` : '空欄'}のままです。${overrule.ja}`,
+    ),
+  overruleInTwoSteps: wording(
+    "To overrule that, import the row once with Genba's value, then with yours",
+    '上書きするには、いったん Genba の値に合わせて取り込んでから、直した値で取り込んでください',
+  ),
+  newerFile: wording(
+    'is left as a newer file set it',
+    'より新しいファイルで取り込んだ値をそのままにしました',
   ),
   stopped: (count: number) =>
     wording(`stopped after ${count} errors`, `エラーが ${count} 件に達したため中断しました`),

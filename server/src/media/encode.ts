@@ -19,9 +19,19 @@ function jpegWithin(image: Sharp, side: number, fit: 'inside' | 'outside'): Shar
     .jpeg({ quality: limits.photoQuality * 100 });
 }
 
+/** sharp reads a HEIC file's header, but not its pixels. */
+async function opened(bytes: Buffer): Promise<Sharp> {
+  const image = sharp(bytes, { limitInputPixels: limits.photoPixels, autoOrient: true });
+  if ((await image.metadata()).compression !== 'hevc') return image;
+  const { default: decodeHeic } = await import('heic-decode');
+  const { width, height, data } = await decodeHeic({ buffer: bytes });
+  return sharp(data, { raw: { width, height, channels: 4 } });
+}
+
 /** Null when the image does not decode to its end. */
 export async function encode(bytes: Buffer): Promise<PreparedImage | null> {
-  const upright = sharp(bytes, { limitInputPixels: limits.photoPixels, autoOrient: true });
+  const upright = await opened(bytes).catch(() => null);
+  if (!upright) return null;
   const full = await jpegWithin(
     upright.flatten({ background: 'white' }),
     limits.photoLongSide,

@@ -18,7 +18,7 @@ const turnsHere = new Budget(3);
 const memoryApart = new Budget(MOST_WORKING_MB * 1e6);
 
 function unreadable(): never {
-  throw new Refusal('unreadable_image', 'file: is not a whole JPEG, PNG or WebP image');
+  throw new Refusal('unreadable_image', 'file: is not a whole JPEG, PNG, WebP or HEIC image');
 }
 
 /** What the decoder holds of the whole image. Most images are read a few lines at a time. */
@@ -35,12 +35,11 @@ function workingBytes(image: Metadata): number {
   return decodedBytes(image) + lineBytes * LINES_HELD;
 }
 
+const isHeic = ({ compression }: Metadata): boolean => compression === 'hevc';
+
 function checkHeader(header: Metadata): void {
-  const { format, compression, width, height } = header;
-  if (format === 'heif' && compression === 'hevc') {
-    throw new Refusal('heic_image', 'file: is a HEIC image, which must be converted to JPEG first');
-  }
-  if (!ACCEPTED_FORMATS.has(format)) unreadable();
+  const { format, width, height } = header;
+  if (!ACCEPTED_FORMATS.has(format) && !isHeic(header)) unreadable();
   if (width * height > limits.photoPixels) {
     throw new Refusal('too_large', `file: has more than ${limits.photoPixels / 1e6} megapixels`);
   }
@@ -61,9 +60,9 @@ export async function prepareImage(bytes: Buffer): Promise<PreparedImage> {
   const header = await sharp(bytes, { limitInputPixels: false }).metadata().catch(unreadable);
   checkHeader(header);
 
-  const isPhoneSized = Math.max(header.width, header.height) <= limits.photoLongSide;
-  const release = await (isPhoneSized
-    ? turnsHere.take(1)
-    : memoryApart.take(FIXED_BYTES + workingBytes(header)));
-  return (await (isPhoneSized ? encode : encodeApart)(bytes).finally(release)) ?? unreadable();
+  // HEIC's decoder holds its thread and the whole image, so it runs apart, and alone there.
+  const isLight = !isHeic(header) && Math.max(header.width, header.height) <= limits.photoLongSide;
+  const memory = isHeic(header) ? MOST_WORKING_MB * 1e6 : FIXED_BYTES + workingBytes(header);
+  const release = await (isLight ? turnsHere.take(1) : memoryApart.take(memory));
+  return (await (isLight ? encode : encodeApart)(bytes).finally(release)) ?? unreadable();
 }

@@ -1,10 +1,14 @@
 import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
+import { buffer } from 'node:stream/consumers';
+import { fileURLToPath } from 'node:url';
 import Encoding from 'encoding-japanese';
 import Papa from 'papaparse';
 import { onTestFinished } from 'vitest';
 import writeXlsxFile from 'write-excel-file/node';
+import yauzl from 'yauzl';
+import yazl from 'yazl';
 import { exportFile } from '../../src/back-office/exports/export';
 import { runImport } from '../../src/back-office/imports/run';
 
@@ -13,6 +17,32 @@ export const cp932 = (text) =>
 
 export const workbook = (...sheets) =>
   writeXlsxFile(sheets.map((sheet) => ({ ...sheet, dateFormat: 'yyyy/m/d' }))).toBuffer();
+
+/** The workbook with its XML passed through `edit`. */
+export async function edited(bytes, edit) {
+  const source = await yauzl.fromBufferPromise(bytes);
+  const copy = new yazl.ZipFile();
+  for await (const entry of source.eachEntry()) {
+    if (entry.fileName.endsWith('/')) continue;
+    const xml = (await buffer(await source.openReadStreamPromise(entry))).toString();
+    copy.addBuffer(Buffer.from(edit(xml)), entry.fileName);
+  }
+  copy.end();
+  return buffer(copy.outputStream);
+}
+
+/** A workbook from sheets of lines, whose cells are split by `|`. Whole numbers become numbers. */
+export function sheetsOf(linesBySheet) {
+  const cellOf = (text) => (/^(0|[1-9]\d*)$/.test(text) ? Number(text) : text || null);
+  const sheets = Object.entries(linesBySheet).map(([sheet, lines]) => ({
+    sheet,
+    data: lines.map((line) => line.split('|').map(cellOf)),
+  }));
+  return workbook(...sheets);
+}
+
+/** Files from outside the project. The tests on them are skipped where the folder is absent. */
+export const samples = fileURLToPath(new URL('../../../../shared/samples', import.meta.url));
 
 export const csvOf = (rows) => `${Papa.unparse(rows)}\r\n`;
 
@@ -33,11 +63,11 @@ export function folderOf(files = {}) {
 /** A company's importer and exporter, without the command or the API in between. */
 export function filesOf({ scope }) {
   /** `content` is a file's text or bytes, or JSON rows. */
-  function put(kind, content, { sheet, encoding, ...options } = {}) {
+  function put(kind, content, { sheet, encoding, fileName = null, ...options } = {}) {
     const input = Array.isArray(content)
       ? { rows: content }
       : { bytes: Buffer.from(content), sheet, encoding };
-    const origin = { source: 'command', actor: 'test', fileName: null };
+    const origin = { source: 'command', actor: 'test', fileName };
     return runImport(scope, { kind, input, origin, language: 'en', ...options });
   }
   const get = (kind, options = {}) => exportFile(scope, kind, { format: 'csv', ...options });

@@ -25,11 +25,22 @@ export interface CellType {
   inWorkbook?: 'number' | 'day' | 'time';
   /** The stored values of a choice. */
   choices?: readonly string[];
+  /** The stored value of each word of a choice, by its folded form. */
+  meanings?: ReadonlyMap<string, string>;
+  /** Finds, in a folded header such as 賃料(万円), the unit that its bare numbers have. */
+  unitInHeader?: RegExp;
+  /** Whether two stored values say the same, where equality is too strict. */
+  same?(one: string | number, other: string | number): boolean;
 }
+
+/** What the workbook reader puts in a cell whose formula has no saved result. */
+export const UNCALCULATED = '#UNCALCULATED!';
 
 export function isBlank(cell: Cell | undefined): boolean {
   return cell == null || (typeof cell === 'string' && cell.trim() === '');
 }
+
+export const isFilled = (cell: Cell | undefined): cell is NonNullable<Cell> => !isBlank(cell);
 
 export function shownCell(cell: Cell | undefined): string {
   if (!(cell instanceof Date)) return String(cell ?? '').trim();

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import { languageOf } from '../messages';
-import { day, instant } from './dates';
+import { languageOf } from '../wording';
+import { day, dayOrInstant } from './dates';
 import { degrees, meterNumber, yen } from './numbers';
 import { code, flag, text } from './text';
 
@@ -73,13 +73,13 @@ describe('cells', () => {
     '2027-04-01T14:30:00+0900',
     new Date('2027-04-01T14:29:59.999Z'),
   ])("reads %s on the company's clock", (cell) =>
-    expect(read(instant, cell)).toBe('2027-04-01T05:30:00.000Z'),
+    expect(read(dayOrInstant, cell)).toBe('2027-04-01T05:30:00.000Z'),
   );
 
   it('writes an instant that reads back exactly, also in the hour that a clock change repeats', () => {
     const timeZone = 'America/New_York';
     for (const moment of ['2027-11-07T05:30:00.120Z', '2027-11-07T06:30:00.000Z']) {
-      expect(read(instant, instant.write(moment, { timeZone }), timeZone)).toBe(moment);
+      expect(read(dayOrInstant, dayOrInstant.write(moment, { timeZone }), timeZone)).toBe(moment);
     }
   });
 

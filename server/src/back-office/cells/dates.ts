@@ -1,5 +1,5 @@
 import { dayAt, instantAt, wallTimeAt } from '@genba/contract';
-import { refuse, wording } from '../messages';
+import { refuse, wording } from '../wording';
 import {
   isBlank,
   plainCell,
@@ -140,29 +140,36 @@ export const day: CellType = {
   inWorkbook: 'day',
   read(cell, timeZone) {
     const moment = readMoment(cell, timeZone);
-    return moment === null || isDay(moment) ? moment : dayAt(moment, timeZone);
+    return moment && dayOf(moment, timeZone);
   },
 };
 
 export const dayOrInstant: CellType = {
   description: 'a date, with or without a time',
+  inWorkbook: 'time',
   read: readMoment,
   write: writeMoment,
+  // A workbook's date cell holds no fraction of a second.
+  same: (one, other) => String(one).slice(0, 19) === String(other).slice(0, 19),
 };
 
-export const instant: CellType = {
-  ...dayOrInstant,
-  read(cell, timeZone) {
-    const moment = readMoment(cell, timeZone);
-    return moment !== null && isDay(moment) ? instantAt(moment, '00:00', timeZone) : moment;
-  },
-};
-
-/** An instant that is only exported, so it need not read back exactly. */
+/** An instant that need not read back exactly. */
 export const timestamp: CellType = {
-  ...instant,
+  ...dayOrInstant,
   description: 'a time',
-  inWorkbook: 'time',
   write: (value, locale) =>
     locale.language ? plainTime(String(value), locale.timeZone) : writeMoment(value, locale),
 };
+
+export const dayOf = (moment: string, timeZone: string): string =>
+  isDay(moment) ? moment : dayAt(moment, timeZone);
+
+export const instantOf = (moment: string, timeZone: string): string =>
+  isDay(moment) ? instantAt(moment, '00:00', timeZone) : moment;
+
+/** The company's wall time, for a date cell. Undefined in the hour that a clock change repeats. */
+export function unambiguousWallTime(moment: string, timeZone: string): string | undefined {
+  const wall = wallTimeAt(moment, timeZone);
+  const readBack = instantAt(wall.slice(0, 10), wall.slice(11), timeZone);
+  return readBack.slice(0, 19) === moment.slice(0, 19) ? wall : undefined;
+}

@@ -1,4 +1,7 @@
-const LOOKS_LIKE_FORMULA = /^'*[=+\-@＝＋－＠]/;
+/** A text that is only a ditto mark needs the same guard, or an import would repeat the cell above. */
+const LOOKS_LIKE_FORMULA = /^'*(?:[=+\-@＝＋－＠]|(?:〃|同上|仝|″|ditto)$)/i;
+
+export const DITTO = /^(?:〃|同上|仝|″|ditto)$/i;
 
 /** Keeps a spreadsheet from running a user's text. */
 export function guardFormula(text: string): string {

@@ -1,5 +1,5 @@
 import { meterValue, parseTypedNumber } from '@genba/contract';
-import { refuse, wording, type Wording } from '../messages';
+import { refuse, wording, type Wording } from '../wording';
 import { plainCell, saysNothing, type Cell, type CellType } from './cell';
 
 const MOST_YEN = 999_999_999_999;
@@ -45,7 +45,7 @@ function yenIn(plain: string): number {
   return part(tenThousands) * 10_000 + part(thousands) * 1000 + part(ones);
 }
 
-export const yen = numberType(
+const wholeYen = numberType(
   'whole yen',
   wording(
     'must be a whole amount of yen, such as 85000, 85,000円 or 8.5万円',
@@ -57,6 +57,24 @@ export const yen = numberType(
     return Math.abs(amount - whole) < 1e-6 && whole >= 0 && whole <= MOST_YEN ? whole : NaN;
   },
 );
+
+export const yen: CellType = { ...wholeYen, unitInHeader: /[万千](?=円)/ };
+
+const MONTHS =
+  /^(?:(?:賃料|家賃)の?)?(\d{1,2}(?:\.\d+)?) ?(?:[ヶケヵカかが箇]?月分?|months?(?:'? rent)?)$/i;
+
+/** Months stay a text, such as `1.5 months`, until the row's rent is known. */
+export const yenOrMonths: CellType = {
+  ...yen,
+  description: 'whole yen, or months of rent such as `1ヶ月`',
+  unitInHeader: /[万千](?=円)|[ゖけゕか]月|月(?=数)|months/,
+  write: (value, { language }) =>
+    typeof value === 'string' && language === 'ja' ? `${parseFloat(value)}ヶ月` : value,
+  read(cell, timeZone) {
+    const months = MONTHS.exec(plainCell(cell).replace(/[ゖけゕ]/, 'ヶ'))?.[1];
+    return months ? `${months} months` : yen.read(cell, timeZone);
+  },
+};
 
 /** `unit` matches what may stand round the number. */
 export function wholeNumber(least: number, most: number, unit = /^$/): CellType {

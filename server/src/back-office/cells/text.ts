@@ -1,12 +1,12 @@
 import { foldForSearch, foldIdentifier, limits } from '@genba/contract';
 import { wordings } from '../../features/documents/wording';
-import { refuse, wording } from '../messages';
+import { refuse, wording } from '../wording';
 import { shownCell, type Cell, type CellType } from './cell';
 
 // Control characters, zero-width spaces and broken pairs: no sheet shows them, or can hold them all.
 const UNSEEN =
   /[^\P{Cc}\t\n]|[\u200b\ufeff\ufffe\uffff\ud800-\udfff]|\p{Noncharacter_Code_Point}/gu;
-export const SHEET_ERROR = /^#(N\/A|REF!|VALUE!|DIV\/0!|NAME\?|NUM!|NULL!|SPILL!)$/;
+export const SHEET_ERROR = /^#(N\/A|REF!|VALUE!|DIV\/0!|NAME\?|NUM!|NULL!|SPILL!|UNCALCULATED!)$/;
 const LONGEST_CODE = 200;
 
 /** Text as it survives a trip through a spreadsheet. */
@@ -100,13 +100,12 @@ export function choice<Name extends string>(words: Record<Name, string>): CellTy
     ),
   );
   const offered = choices.map((name) => `${name} (${wordsOf(name)[0]})`).join(', ');
-  const unknown = wording(
-    `must be one of ${offered}. To teach another word, add --map 'WORD=${choices[0]}'`,
-    `${offered} のいずれかにしてください。別の語は --map '語=${choices[0]}' で対応づけできます`,
-  );
+  const inJapanese = choices.map((name) => wordsOf(name)[0]).join('、');
+  const unknown = wording(`must be one of ${offered}`, `${inJapanese} のいずれかにしてください`);
   return {
     description: choices.map((name) => `\`${name}\` (${wordsOf(name).join(', ')})`).join('; '),
     choices,
+    meanings,
     read: (cell) => meanings.get(foldWord(shownCell(cell))) ?? refuse(unknown),
     write: (value, { language }) => (language === 'ja' && wordsOf(value as Name)[0]) || value,
   };
@@ -115,7 +114,7 @@ export function choice<Name extends string>(words: Record<Name, string>): CellTy
 /** Yes or no, with the further words that mean so in this column. */
 export function flag(yes?: string, no?: string): CellType {
   const words = choice({
-    true: ['はい|yes|y|1|○|〇|✓|有|あり', yes].filter(Boolean).join('|'),
+    true: ['はい|yes|y|1|○|〇|●|✓|有|あり', yes].filter(Boolean).join('|'),
     false: ['いいえ|no|n|0|×|無|なし|-', no].filter(Boolean).join('|'),
   });
   return {

@@ -10,7 +10,7 @@ import { foldWord } from '../cells/text';
 import { readImportFile } from '../imports/files';
 import { importKinds } from '../kinds';
 import { firstOf } from '../kinds/kind';
-import { wording, type Wording } from '../messages';
+import { wording, type Wording } from '../wording';
 import { refusedSummary } from '../imports/run';
 import { describeSummary, type Summary } from '../imports/summary';
 import { runJob } from '../jobs';

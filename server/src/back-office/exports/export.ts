@@ -35,6 +35,7 @@ export interface Grid {
   title: string;
   headers: string[];
   fields: Field[];
+  timeZone: string;
   rows: (string | number | null)[][];
 }
 
@@ -57,6 +58,7 @@ function gridOf(
     title: japanese ? firstOf(kind.titles) : name,
     headers: columns.map(([header, field]) => (japanese ? firstOf(field.headers) : header)),
     fields: columns.map(([, field]) => field),
+    timeZone: locale.timeZone,
     rows: entries.flatMap((entry) =>
       (entry.items?.length ? entry.items : [{}]).map((item) =>
         columns.map(([own, field]) =>
@@ -85,7 +87,7 @@ export function fileOfEntries(
   const locale = { language: language ?? null, timeZone };
   const kind = kindNamed(exportKinds, name);
   return toFile(
-    gridOf(name, kind, ({ secret }) => !secret, entries, locale),
+    gridOf(name, kind, ({ unexported }) => !unexported, entries, locale),
     format,
   );
 }
@@ -104,7 +106,7 @@ export async function exportFile(
 
 /** A file of just the headers that an import reads. */
 export function blankFile(name: string, format: Format, language: Language): Promise<Buffer> {
-  const isRead = ({ use }: Field): boolean => use !== 'exported';
+  const isRead = ({ use }: Field): boolean => use !== 'exported' && use !== 'naming';
   return toFile(
     gridOf(name, kindNamed(importKinds, name), isRead, [], { language, timeZone: 'UTC' }),
     format,

@@ -14,7 +14,7 @@ import { fromJson, type Json } from '../../db/tables/columns';
 import { propertyFolder, safeFileName, tagOf } from '../../features/documents/file-names';
 import { wordings } from '../../features/documents/wording';
 import type { Reader } from '../../scope/scope';
-import { duringDays } from '../kinds/common';
+import { duringDays } from '../kinds/selecting';
 import { recordName, selectParents } from './parent-records';
 
 /** `from` and `to` are days of capture. */

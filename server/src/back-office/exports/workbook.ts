@@ -1,5 +1,6 @@
 import writeXlsxFile, { type Cell } from 'write-excel-file/node';
-import { guardFormula } from '../cells/formulas';
+import { isDay, unambiguousWallTime } from '../cells/dates';
+import { DITTO, guardFormula } from '../cells/formulas';
 import type { Field } from '../kinds/kind';
 import type { Grid } from './export';
 
@@ -10,17 +11,25 @@ const ROWS_TO_FILL = 500;
 /** Excel's calendar is wrong before this day. */
 const FIRST_SAFE_DAY = '1900-03-01';
 
-function cellOf({ type: { inWorkbook } }: Field, value: string | number | null): Cell {
+/** A time is written with an offset or as the company's wall time. A date cell holds the latter. */
+function wallTimeOf(written: string, timeZone: string): string | undefined {
+  if (!/(Z|[+-]\d\d:\d\d)$/.test(written)) return written.replace(' ', 'T');
+  return unambiguousWallTime(new Date(written).toISOString(), timeZone);
+}
+
+function cellOf(
+  { type: { inWorkbook } }: Field,
+  value: string | number | null,
+  timeZone: string,
+): Cell {
   if (typeof value !== 'string') return value;
-  if (inWorkbook === 'day' && value >= FIRST_SAFE_DAY)
-    return { value: new Date(value), format: 'yyyy/mm/dd' };
-  if (inWorkbook === 'time')
-    return {
-      value: new Date(`${value.slice(0, 10)}T${value.slice(11, 19)}Z`),
-      format: 'yyyy/mm/dd hh:mm',
-    };
+  if ((inWorkbook === 'day' || inWorkbook === 'time') && value >= FIRST_SAFE_DAY) {
+    if (isDay(value)) return { value: new Date(value), format: 'yyyy/mm/dd' };
+    const wall = wallTimeOf(value, timeZone);
+    if (wall) return { value: new Date(`${wall}Z`), format: 'yyyy/mm/dd hh:mm' };
+  }
   // A text cell never runs as a formula. Only what an import would take for a guard needs one.
-  const text = /^('|=")/.test(value) ? guardFormula(value) : value;
+  const text = /^('|=")/.test(value) || DITTO.test(value) ? guardFormula(value) : value;
   return { type: String, value: text.replace(/_(?=x[\da-f]{4}_)/gi, '_x005F_'), format: TEXT };
 }
 
@@ -29,7 +38,7 @@ function widthOf(cells: (string | number | null | undefined)[]): number {
   return Math.min(50, Math.max(10, ...widths) + 2);
 }
 
-export function toWorkbook({ title, headers, fields, rows }: Grid): Promise<Buffer> {
+export function toWorkbook({ title, headers, fields, rows, timeZone }: Grid): Promise<Buffer> {
   const head = headers.map((value): Cell => ({
     value,
     fontWeight: 'bold',
@@ -40,7 +49,7 @@ export function toWorkbook({ title, headers, fields, rows }: Grid): Promise<Buff
   );
   const body =
     rows.length > 0
-      ? rows.map((row) => fields.map((field, index) => cellOf(field, row[index] ?? null)))
+      ? rows.map((row) => fields.map((field, index) => cellOf(field, row[index] ?? null, timeZone)))
       : Array.from({ length: ROWS_TO_FILL }, () => toFill);
   const measured = [headers, ...rows.slice(0, ROWS_MEASURED)];
   const columns = headers.map((_, index) => ({

@@ -1,20 +1,29 @@
-import { limits } from '@genba/contract';
+import { parse } from 'node:path';
 import type { Reader } from '../../scope/scope';
-import { shownCell } from '../cells/cell';
-import { readSheets } from './files';
-import { PastLimit } from './files/sheet';
-import { checkGuesses, findTable, ignoredColumns, settleColumns } from './tidy/headers';
 import { importKinds, kindNamed } from '../kinds';
-import { readMapping, savedMappings } from './tidy/mapping';
-import { fileMessages } from '../messages';
-import type { ReadFile } from './plan/plan';
+import type { Kind } from '../kinds/kind';
+import { PhotoFolder } from '../kinds/photo-folder';
+import { loadBuildings } from './buildings';
+import { readSheets } from './files';
+import type { Findings } from './findings';
+import { readMapping, savedMappings } from './mapping';
+import type { ImportRequest, OnProgress } from './request';
 import { readRows, type Row } from './rows/rows';
-import type { ImportRequest, OnProgress } from './run';
-import type { Findings, Spot } from './summary';
+import { tidySheets } from './tidy';
+import { ignoredColumns } from './tidy/column-checks';
 
 const ROWS_PER_PROGRESS = 10_000;
 
-const noRows = (): never[] => [];
+/** A file, read but not yet compared with anything. */
+export interface ReadFile {
+  kindName: string;
+  kind: Kind;
+  rows: Row[];
+  /** The fields that it has a column for. */
+  columns: string[];
+  ignoredColumns: string[];
+  folder?: PhotoFolder;
+}
 
 /** From bytes to rows of values. It takes no lock. Throws `Unreadable` for a fault of the whole file. */
 export async function readFile(
@@ -22,49 +31,31 @@ export async function readFile(
   request: ImportRequest,
   findings: Findings,
   onProgress: OnProgress,
-): Promise<ReadFile & { ignoredColumns: string[] }> {
-  const { kind: kindName, input } = request;
+): Promise<ReadFile> {
+  const { kind: kindName, input, language, origin } = request;
   const kind = kindNamed(importKinds, kindName);
   const saved = (await savedMappings(reader)).get(kindName) ?? [];
   const mapping = readMapping(kind, saved, request.map ?? []);
-  const found = findTable(kindName, kind, await readSheets(input), mapping);
-  const isEmptyList = 'rows' in input && input.rows.length === 0;
-  const table = isEmptyList ? found : settleColumns(kind, found, mapping, findings);
-  const sheetRows = table.sheet.rows().filter(({ number }) => number > table.headerRow.number);
-  const total = sheetRows.length;
-  if (total > limits.importRows) throw new PastLimit(fileMessages.tooManyRows);
-  checkGuesses(table, sheetRows, findings);
+  if ('rows' in input && input.rows.length === 0)
+    return { kindName, kind, rows: [], columns: [], ignoredColumns: [] };
 
-  const rows = findings.failed
-    ? []
-    : readRows(kind, table, sheetRows, {
-        ...{ mapping, findings, timeZone: reader.company.timeZone },
-        onRow: (done) =>
-          done % ROWS_PER_PROGRESS === 0 && onProgress({ stage: 'reading', done, total }),
-      });
-  const ignored = ignoredColumns(kind, table, sheetRows);
-  // The sheet itself is let go here: it is most of a large import's memory.
-  const lean = { ...table, sheet: { ...table.sheet, rows: noRows } };
-  return {
-    kindName,
-    kind,
-    table: lean,
-    rows,
-    ignoredColumns: ignored,
-    spotOf: spotFinder(lean.columns, reader.company.timeZone),
-  };
-}
+  const sheets = await readSheets(input);
+  const buildings = await loadBuildings(reader);
+  const fileName = parse(origin.fileName ?? '').name;
+  const tidying = { kind, mapping, buildings, language, fileName };
+  const { tables, isReadable } = tidySheets(kindName, sheets, tidying, findings);
 
-function spotFinder(
-  columns: ReadFile['table']['columns'],
-  timeZone: string,
-): (row: Row, field: string) => Spot {
-  return ({ number, given }, name) => {
-    const column = columns.find((candidate) => candidate.name === name);
-    const stored = given[name];
-    const written =
-      stored == null ? stored : column?.field.type.write?.(stored, { timeZone, language: null });
-    const value = column?.field.secret ? null : shownCell(written ?? stored);
-    return { row: number, column: column?.header ?? name, value };
-  };
+  const total = tables.reduce((sum, { rows }) => sum + rows.length, 0);
+  let done = 0;
+  function onRow(): void {
+    if (done++ % ROWS_PER_PROGRESS === 0) onProgress({ stage: 'reading', done, total });
+  }
+  const reading = { kind, mapping, timeZone: reader.company.timeZone, findings, onRow };
+  const rows = (isReadable ? tables : []).flatMap((table) =>
+    readRows(table, tables.length > 1 ? table.sheet.name : undefined, reading),
+  );
+  const ignored = new Set(tables.flatMap((table) => ignoredColumns(kind, table)));
+  const columns = tables.flatMap((table) => table.columns.map(({ name }) => name));
+  const folder = request.folder === undefined ? undefined : new PhotoFolder(request.folder);
+  return { kindName, kind, rows, columns, ignoredColumns: [...ignored], folder };
 }

@@ -8,8 +8,8 @@ import { parseInput } from '../../validation';
 import { runJob } from '../jobs';
 import { importKinds, kindNamed } from '../kinds';
 import { listImports, logEntrySchema } from './log';
-import { languageOf } from '../messages';
-import type { ImportRequest } from './run';
+import { languageOf } from '../wording';
+import type { ImportRequest } from './request';
 import { describeFailure, summarySchema } from './summary';
 
 const tags = ['files'];

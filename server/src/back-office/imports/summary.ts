@@ -1,13 +1,16 @@
 import { excerpt, type Language } from '@genba/contract';
 import { z } from 'zod';
-import { rowMessages, type Wording } from '../messages';
+import { wording } from '../wording';
 
 /** `row` is the number that a spreadsheet shows. A fault of the whole file has none. */
 const findingSchema = z.object({
+  sheet: z.string().optional().describe('Given when several sheets were read'),
   row: z.number().nullable(),
   column: z.string().nullable(),
   value: z.string().nullable(),
   message: z.string(),
+  count: z.number().optional().describe('In how many rows it was found, if in several'),
+  rows: z.array(z.number()).optional().describe('The first 1,000 of those rows'),
 });
 export type Finding = z.infer<typeof findingSchema>;
 
@@ -19,73 +22,54 @@ export const summarySchema = z.object({
   conflicts: z.array(findingSchema),
   ignoredColumns: z.array(z.string()),
   warnings: z.array(findingSchema).optional(),
+  inferred: z.array(findingSchema).optional().describe('What the file did not spell out'),
+  unlisted: z.array(findingSchema).optional().describe('Let units that a full rent roll lacks'),
 });
 export type Summary = z.infer<typeof summarySchema>;
 
-export type Spot = Partial<Omit<Finding, 'message'>>;
+const MOST_PLACES_NAMED = 50;
 
-const MOST_LISTED = 1000;
-const SHOWN_CHARACTERS = 200;
-
-/** Collects what an import has to say, in its reader's language. */
-export class Findings {
-  readonly errors: Finding[] = [];
-  readonly conflicts: Finding[] = [];
-  readonly warnings: Finding[] = [];
-
-  constructor(readonly language: Language) {}
-
-  get failed(): boolean {
-    return this.errors.length > 0;
-  }
-
-  /** More errors would tell nobody anything new. */
-  get full(): boolean {
-    return this.errors.length > MOST_LISTED;
-  }
-
-  error(spot: Spot, cause: Wording): void {
-    if (this.full) return;
-    this.errors.push(this.finding(spot, cause));
-    if (this.errors.length === MOST_LISTED) {
-      this.errors.push(this.finding({}, rowMessages.stopped(MOST_LISTED)));
-    }
-  }
-
-  conflict(spot: Spot, cause: Wording): void {
-    this.conflicts.push(this.finding(spot, cause));
-  }
-
-  warn(spot: Spot, cause: Wording): void {
-    if (this.warnings.length < MOST_LISTED) this.warnings.push(this.finding(spot, cause));
-  }
-
-  copy(): Findings {
-    const copy = new Findings(this.language);
-    copy.errors.push(...this.errors);
-    copy.warnings.push(...this.warnings);
-    return copy;
-  }
-
-  private finding({ row = null, column = null, value = null }: Spot, cause: Wording): Finding {
-    const shown = value && excerpt(value.slice(0, 2 * SHOWN_CHARACTERS), SHOWN_CHARACTERS);
-    return { row, column, value: shown, message: cause[this.language] };
-  }
-}
-
-export function describeFinding(finding: Finding, language: Language): string {
-  const { row, column, value, message } = finding;
-  const place = [
+function placeOf({ sheet, row, column, value }: Finding, language: Language): string {
+  return [
+    sheet && `[${sheet}]`,
     row !== null && (language === 'ja' ? `${row} 行目` : `row ${row}`),
     column && excerpt(column, 60),
     value && JSON.stringify(value),
-  ].filter(Boolean);
-  return place.length > 0 ? `${place.join(', ')}: ${message}` : message;
+  ]
+    .filter(Boolean)
+    .join(', ');
+}
+
+/** One line for findings that say the same of one column. */
+function lineOf([first, ...others]: Finding[], language: Language): string {
+  if (!first) return '';
+  const line = [placeOf(first, language), first.message].filter(Boolean).join(': ');
+  const count = others.reduce((sum, other) => sum + (other.count ?? 1), first.count ?? 1);
+  if (count === 1) return line;
+  const places = others
+    .slice(0, MOST_PLACES_NAMED)
+    .map((other) => placeOf({ ...other, column: null }, language));
+  if (others.length > MOST_PLACES_NAMED) places.push('…');
+  const also = places.join(' / ');
+  return language === 'ja'
+    ? `${line}（計 ${count} 件${also && `。ほかに ${also}`}）`
+    : `${line} (${count} times${also && `; also ${also}`})`;
+}
+
+function linesOf(findings: Finding[], language: Language): string[] {
+  const alike = new Map<string, Finding[]>();
+  for (const finding of findings) {
+    const key = `${finding.column}\0${finding.message}`;
+    const group = alike.get(key);
+    if (group) group.push(finding);
+    else alike.set(key, [finding]);
+  }
+  return [...alike.values()].map((group) => lineOf(group, language));
 }
 
 /** The one line that says why a file was refused. */
 export function describeFailure({ errors }: Summary, language: Language): string {
-  const first = errors[0] ? describeFinding(errors[0], language) : '';
+  const first = lineOf(errors.slice(0, 1), language);
   const more = errors.length - 1;
   return language === 'ja'
     ? `何も取り込んでいません。${first}${more > 0 ? `（ほか ${more} 件）` : ''}`
@@ -93,33 +77,27 @@ export function describeFailure({ errors }: Summary, language: Language): string
 }
 
 const labels = {
-  en: {
-    errors: 'Error',
-    conflicts: 'Conflict, skipped',
-    warnings: 'Note',
-    ignored: 'Ignored columns',
-  },
-  ja: {
-    errors: 'エラー',
-    conflicts: '競合のため未反映',
-    warnings: '注意',
-    ignored: '使わなかった列',
-  },
+  errors: wording('Error', 'エラー'),
+  conflicts: wording('Conflict, skipped', '競合のため未反映'),
+  warnings: wording('Note', '注意'),
+  unlisted: wording('Not in the file', 'ファイルにない部屋'),
+  inferred: wording('Inferred', '読み替え'),
 };
+const ignoredLabel = wording('Ignored columns', '使わなかった列');
 
 /** The summary as lines for people. */
 export function describeSummary(summary: Summary, language: Language): string[] {
   const { created, updated, unchanged, conflicts, errors, ignoredColumns } = summary;
-  const label = labels[language];
   const counts =
     language === 'ja'
       ? `追加 ${created} 件、更新 ${updated} 件、変更なし ${unchanged} 件、競合 ${conflicts.length} 件`
       : `${created} created, ${updated} updated, ${unchanged} unchanged, ${conflicts.length} in conflict`;
-  return [
-    ...(errors.length > 0 ? [] : [counts]),
-    ...(['errors', 'conflicts', 'warnings'] as const).flatMap((group) =>
-      (summary[group] ?? []).map((found) => `${label[group]}: ${describeFinding(found, language)}`),
-    ),
-    ...(ignoredColumns.length > 0 ? [`${label.ignored}: ${ignoredColumns.join(', ')}`] : []),
-  ];
+  const lines = errors.length > 0 ? [] : [counts];
+  for (const group of Object.keys(labels) as (keyof typeof labels)[]) {
+    const label = labels[group][language];
+    for (const line of linesOf(summary[group] ?? [], language)) lines.push(`${label}: ${line}`);
+  }
+  if (ignoredColumns.length > 0)
+    lines.push(`${ignoredLabel[language]}: ${ignoredColumns.join(', ')}`);
+  return lines;
 }

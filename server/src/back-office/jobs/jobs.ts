@@ -2,7 +2,8 @@ import type { Problem, ProblemCode } from '@genba/contract';
 import type { CompanyRecord, Scope } from '../../scope/scope';
 import type { Storage } from '../../settings';
 import { exportFile, type ExportOptions } from '../exports/export';
-import { runImport, type ImportRequest } from '../imports/run';
+import type { ImportRequest } from '../imports/request';
+import { runImport } from '../imports/run';
 import { refreshOut, type OutRequest } from '../drop-folder/out';
 
 /** Work that would hold up phones if the server's own thread did it. All of it takes plain data. */

@@ -1,21 +1,24 @@
 import {
+  openApplicationStatuses,
   titlesFor,
   type ApplicationStatus,
   type CaseType,
   type MoveOutStatus,
 } from '@genba/contract';
+import { sql, type Expression, type SqlBool } from 'kysely';
 import { storeRows } from '../../db/store-rows';
 import { placeLabel } from '../../features/properties/places';
 import { allTemplates } from '../../features/templates/queries';
 import type { Reader, Write } from '../../scope/scope';
 import { day } from '../cells/dates';
+import { wholeNumber } from '../cells/numbers';
 import { choice, code, text } from '../cells/text';
 import { idSeries } from './ids';
 import {
-  assignee,
   assigneeColumns,
   field,
-  onDays,
+  handedOverAssignee,
+  noteHandover,
   pick,
   propertyCode,
   propertyColumns,
@@ -24,7 +27,9 @@ import {
   unitNumber,
   type Loaded,
 } from './common';
+import { keyOf, withoutOwnCode, type Identity, type Named } from './identity';
 import { defineKind, type Selection, type Step } from './kind';
+import { namedByRows, onDays } from './selecting';
 
 const caseColumns = ['id', 'code', 'propertyId', 'unitId', 'assigneeId', 'status'] as const;
 const namingColumns = [
@@ -33,28 +38,55 @@ const namingColumns = [
   ...assigneeColumns,
 ] as const;
 
-function selectApplications({ db }: Reader, selection: Selection) {
+type CaseTable = 'applications' | 'moveOuts';
+
+function isWanted(table: CaseTable, selection: Selection): Expression<SqlBool> {
+  const { propertyIds } = selection;
+  return namedByRows(sql.ref(`${table}.code`), selection, () =>
+    propertyIds ? sql`${sql.ref(`${table}.propertyId`)} in (${sql.join(propertyIds)})` : sql`1 = 1`,
+  );
+}
+
+function selectTaskCount({ db }: Reader, table: CaseTable, column: 'id' | 'doneAt') {
   return db
+    .selectFrom('tasks')
+    .select((eb) => eb.fn.count<number>(`tasks.${column}`).as('count'))
+    .where('tasks.parentId', '=', sql.ref<string>(`${table}.id`));
+}
+
+function selectProgress(reader: Reader, table: CaseTable) {
+  return [
+    selectTaskCount(reader, table, 'doneAt').as('tasksDone'),
+    selectTaskCount(reader, table, 'id').as('taskCount'),
+  ] as const;
+}
+
+function selectApplications(reader: Reader, selection: Selection) {
+  return reader.db
     .selectFrom('applications')
     .innerJoin('properties', 'properties.id', 'applications.propertyId')
     .innerJoin('units', 'units.id', 'applications.unitId')
     .leftJoin('users', 'users.id', 'applications.assigneeId')
     .selectAll('applications')
     .select(namingColumns)
+    .select(selectProgress(reader, 'applications'))
     .where(onDays('moveInDate', selection))
+    .where(isWanted('applications', selection))
     .orderBy('moveInDate')
     .orderBy('applications.code');
 }
 
-function selectMoveOuts({ db }: Reader, selection: Selection) {
-  return db
+function selectMoveOuts(reader: Reader, selection: Selection) {
+  return reader.db
     .selectFrom('moveOuts')
     .innerJoin('properties', 'properties.id', 'moveOuts.propertyId')
     .innerJoin('units', 'units.id', 'moveOuts.unitId')
     .leftJoin('users', 'users.id', 'moveOuts.assigneeId')
     .selectAll('moveOuts')
     .select(namingColumns)
+    .select(selectProgress(reader, 'moveOuts'))
     .where(onDays('moveOutDate', selection))
+    .where(isWanted('moveOuts', selection))
     .orderBy('moveOutDate')
     .orderBy('moveOuts.code');
 }
@@ -87,6 +119,30 @@ const place = {
   unitNumber: unitNumber('required'),
 };
 
+const progress = {
+  tasksDone: field('exported', wholeNumber(0, Infinity), '完了タスク数'),
+  taskCount: field('exported', wholeNumber(0, Infinity), 'タスク数'),
+};
+
+const identifiedBy = ['propertyCode', 'unitNumber'];
+
+/** Without a code, a row is its unit's open case, or the closed one that it describes in full. */
+function caseIdentity(details: string[], isOpen: (record: Named) => boolean): Identity {
+  const naturalKey = (cells: Named): string => keyOf(cells, [...identifiedBy, ...details]);
+  return {
+    naturalKey,
+    likenesses: [
+      withoutOwnCode(naturalKey, isOpen),
+      withoutOwnCode(naturalKey),
+      withoutOwnCode((cells) => keyOf(cells, identifiedBy), isOpen),
+    ],
+  };
+}
+
+const isOpenApplication = ({ status }: Named): boolean =>
+  openApplicationStatuses.includes(status as ApplicationStatus);
+const isOpenMoveOut = ({ status }: Named): boolean => status !== 'closed';
+
 const applicationStatus = choice<ApplicationStatus>({
   received: '申込受付|受付|受付済|申込|申込中|新規',
   screening: '審査中|審査',
@@ -97,11 +153,16 @@ const applicationStatus = choice<ApplicationStatus>({
 
 export const applications = defineKind<Loaded<typeof selectApplications>>({
   titles: '入居申込|申込|入居',
-  about: 'A row per move-in. A new one gets its tasks from the `move_in` list.',
+  about:
+    "A row per move-in. A new one gets its tasks from the `move_in` list. Without a `code`, a row is its unit's open case.",
+  alsoCalled: '入居予定|入居予定者|申込者|move-ins',
   datedBy: 'moveInDate',
+  identifiedBy,
+  identity: () => caseIdentity(['moveInDate', 'applicantLabel'], isOpenApplication),
+  isOpen: isOpenApplication,
   fields: {
     code: field(
-      'key',
+      'optionalKey',
       code,
       '申込番号|申込コード|申込ID|案件コード|案件番号|application code|application id|application no',
       { vagueHeaders },
@@ -114,8 +175,10 @@ export const applications = defineKind<Loaded<typeof selectApplications>>({
     moveInDate: field('required', day, '入居日|入居予定日|move in', {
       vagueHeaders: '入居希望日|契約開始日',
     }),
-    assignee: assignee(),
+    assignee: handedOverAssignee,
+    ...progress,
   },
+  rules: () => noteHandover,
   load: (reader, selection) => selectApplications(reader, selection).execute(),
   async save(write, steps) {
     await storeRows(write, 'applications', steps, ({ after }) =>
@@ -134,22 +197,29 @@ const moveOutStatus = choice<MoveOutStatus>({
 
 export const moveOuts = defineKind<Loaded<typeof selectMoveOuts>>({
   titles: '退去|解約',
-  about: 'A row per move-out. A new one gets its tasks from the `move_out` list.',
+  about:
+    "A row per move-out. A new one gets its tasks from the `move_out` list. Without a `code`, a row is its unit's open case.",
+  alsoCalled: '退居|明渡|退去予定|解約予定',
   datedBy: 'moveOutDate',
+  identifiedBy,
+  identity: () => caseIdentity(['moveOutDate'], isOpenMoveOut),
+  isOpen: isOpenMoveOut,
   fields: {
     code: field(
-      'key',
+      'optionalKey',
       code,
       '退去番号|退去コード|退去ID|解約番号|案件コード|案件番号|move out code|move out id',
       { vagueHeaders },
     ),
     ...place,
-    moveOutDate: field('required', day, '退去日|退去予定日|明渡日|move out', {
+    moveOutDate: field('required', day, '退去日|退去予定日|退居日|退居予定日|明渡日|move out', {
       vagueHeaders: '解約日|解約予定日',
     }),
     status: field('kept', moveOutStatus, `${STATUS_HEADERS}|退去状況`, { initial: 'scheduled' }),
-    assignee: assignee(),
+    assignee: handedOverAssignee,
+    ...progress,
   },
+  rules: () => noteHandover,
   load: (reader, selection) => selectMoveOuts(reader, selection).execute(),
   async save(write, steps) {
     await storeRows(write, 'moveOuts', steps, ({ after }) =>

@@ -1,4 +1,4 @@
-import { exportKinds } from '.';
+import { exportKinds, importKinds } from '.';
 import type { Entry, Field, Listing, Use } from './kind';
 
 const uses: Record<Use, string> = {
@@ -7,6 +7,7 @@ const uses: Record<Use, string> = {
   required: 'required',
   optional: 'blank clears it',
   kept: 'blank leaves it',
+  naming: 'finds the property',
   exported: 'exported only',
 };
 
@@ -18,21 +19,30 @@ A column answers to its field's name and to the headers listed, in any case or w
 
 This page is generated from the importer's declarations. After changing one, run \`npx vitest run --project units column-reference --update\`.`;
 
-function valuesOf({ type, initial, note, fixed }: Field): string {
+function valuesOf({ type, initial, note, fixed, unexported }: Field): string {
   const shown = initial ?? '';
   const start =
     shown !== '' &&
     `Starts as \`${type.write?.(shown, { language: null, timeZone: 'UTC' }) ?? shown}\`.`;
-  return [`${type.description}.`, start, fixed && 'Cannot change once set.', note]
+  return [
+    `${type.description}.`,
+    start,
+    fixed && 'Cannot change once set.',
+    note,
+    unexported && 'Not exported.',
+  ]
     .filter(Boolean)
     .join(' ');
 }
 
-function sectionOf(name: string, { titles, about, fields, datedBy }: Listing<Entry>): string {
+function sectionOf(name: string, kind: Listing<Entry> & { alsoCalled?: string }): string {
+  const { about, fields, datedBy } = kind;
+  const titles = [kind.titles, kind.alsoCalled].filter(Boolean).join('|');
   const rows = Object.entries(fields).map(([own, field]) => {
     const vague = field.vagueHeaders ? ` (${field.vagueHeaders})` : '';
     const time = field.timeHeaders ? `. Its time may stand under ${field.timeHeaders}` : '';
-    const headers = (field.headers + vague + time).replaceAll('|', ', ');
+    const period = field.period ? `. With its end, as \`A～B\`, under ${field.period.headers}` : '';
+    const headers = (field.headers + vague + time + period).replaceAll('|', ', ');
     return `| \`${own}\` | ${uses[field.use]} | ${valuesOf(field)} | ${headers} |`;
   });
   const dates = datedBy ? ` \`--from\` and \`--to\` select by ${datedBy}.` : '';
@@ -49,6 +59,8 @@ function sectionOf(name: string, { titles, about, fields, datedBy }: Listing<Ent
 export function columnReference(): string {
   return [
     INTRODUCTION,
-    ...Object.entries(exportKinds).map(([name, kind]) => sectionOf(name, kind)),
+    ...Object.entries({ ...importKinds, ...exportKinds }).map(([name, kind]) =>
+      sectionOf(name, kind),
+    ),
   ].join('\n\n');
 }

@@ -2,8 +2,9 @@ import { sortedBy } from '@genba/contract';
 import { recordName, selectParents } from '../exports/parent-records';
 import { timestamp } from '../cells/dates';
 import { code, text } from '../cells/text';
-import { duringDays, field, parentFields } from './common';
+import { field, parentFields } from './common';
 import type { Listing } from './kind';
+import { duringDays } from './selecting';
 
 export const comments: Listing = {
   titles: 'コメント',

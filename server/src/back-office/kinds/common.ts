@@ -1,10 +1,10 @@
-import { addDays, startOfDay, type DayRange, type HistoryEntry } from '@genba/contract';
-import { sql, type Expression, type SqlBool } from 'kysely';
+import type { HistoryEntry } from '@genba/contract';
 import { recordHistories } from '../../features/history/history';
-import type { Reader, Write } from '../../scope/scope';
+import type { Write } from '../../scope/scope';
 import type { CellType } from '../cells/cell';
-import { code, flag, foldCode, roomNumber, text } from '../cells/text';
-import type { Entry, Field, Selection, Step, Use } from './kind';
+import { code, flag, roomNumber, text } from '../cells/text';
+import { wording } from '../wording';
+import type { Draft, Entry, Field, Step, Use } from './kind';
 
 export function field(use: Use, type: CellType, headers: string, more: Partial<Field> = {}): Field {
   return { use, type, headers, ...more };
@@ -18,7 +18,8 @@ export const UNIT_NUMBER_HEADERS =
 export const propertyCode = (use: Use, more: Partial<Field> = {}): Field =>
   field(use, code, PROPERTY_CODE_HEADERS, {
     refers: 'property',
-    vagueHeaders: 'property|物件',
+    vagueHeaders: 'property|building|物件|建物|現場',
+    inCaption: true,
     ...more,
   });
 
@@ -29,12 +30,23 @@ export const unitNumber = (use: Use, more: Partial<Field> = {}): Field =>
     ...more,
   });
 
-export const propertyName = field('exported', text, '物件名');
+export const PROPERTY_NAME_HEADERS =
+  '物件名|物件名称|建物名|建物名称|マンション名|アパート名|現場名|property name|building name';
+
+export const propertyName = field('naming', text, PROPERTY_NAME_HEADERS, {
+  inCaption: true,
+  note: 'Stands for the code, where only one managed property has this name.',
+});
+
+/** For a list that is only exported. */
+export const exportedPlace = {
+  propertyCode: propertyCode('exported'),
+  propertyName: field('exported', text, '物件名'),
+};
 
 /** The record that a photo or a comment belongs to. */
 export const parentFields = {
-  propertyCode: propertyCode('exported'),
-  propertyName,
+  ...exportedPlace,
   record: field('exported', text, '記録'),
   recordId: field('exported', code, '記録ID'),
 };
@@ -42,14 +54,31 @@ export const parentFields = {
 export const assignee = (more: Partial<Field> = {}): Field =>
   field('kept', code, '担当者ID|担当者コード|担当者ログインID|assignee id|assignee login', {
     refers: 'user',
-    vagueHeaders: '担当者|担当|担当者名|管理担当|管理担当者|物件担当|assigned to|staff|manager',
-    note: 'A login ID, or a name that only one person has.',
+    vagueHeaders:
+      '担当者|担当|担当者名|管理担当|管理担当者|物件担当|担当社員|立会担当|対応者|assigned to|staff|manager',
+    note: 'A login ID, or a name or surname that only one active person has.',
     ...more,
   });
 
+/** A handover moves work whatever the office's file says, until that cell changes. */
+export const handedOverAssignee = assignee({ shared: true, fileWins: () => true });
+
+const handedOver = wording(
+  'is as in the last import, so the handover since then stands',
+  '前回の取り込みと同じ値のため、その後の引継ぎをそのままにしました',
+);
+
+export function noteHandover({
+  given,
+  after,
+  warn,
+}: Draft<Entry & { assignee: string | null }>): void {
+  if (given.assignee && given.assignee !== after.assignee) warn('assignee', handedOver);
+}
+
 export const archived = field(
-  'optional',
-  flag('管理終了', '管理中'),
+  'kept',
+  flag('管理終了|解約|廃止', '管理中'),
   '管理終了|アーカイブ|廃止|retired',
   {
     initial: 0,
@@ -65,27 +94,6 @@ export const propertyColumns = [
 ] as const;
 export const assigneeColumns = ['users.loginId as assignee'] as const;
 
-function between(column: string, least?: string, before?: string): Expression<SqlBool> {
-  return sql`${sql.ref(column)} >= ${least ?? ''} and ${sql.ref(column)} < ${before ?? '9'}`;
-}
-
-export function onDays(column: string, { from, to }: Partial<DayRange>): Expression<SqlBool> {
-  return between(column, from, to && addDays(to, 1));
-}
-
-/** For a column of instants: during these of the company's days. */
-export function duringDays(
-  { company: { timeZone } }: Reader,
-  column: string,
-  { from, to }: Partial<DayRange>,
-): Expression<SqlBool> {
-  return between(
-    column,
-    from && startOfDay(from, timeZone),
-    to && startOfDay(addDays(to, 1), timeZone),
-  );
-}
-
 export function pick<Source, Name extends keyof Source>(
   source: Source,
   names: readonly Name[],
@@ -100,31 +108,23 @@ export type Loaded<Load extends (...given: never[]) => { execute(): Promise<unkn
   ReturnType<ReturnType<Load>['execute']>
 >[number];
 
-const FEW_CODES = 500;
-
-/** Spares a short file from loading years of records. One that staff made goes by its id. */
-export function namedByRows(table: 'reports' | 'events', { rows }: Selection): Expression<SqlBool> {
-  const codes = [...new Set(rows?.map((row) => String(row.code)))];
-  if (codes.length === 0 || codes.length > FEW_CODES) return sql`1 = 1`;
-  const stored = sql`coalesce(${sql.ref(`${table}.code`)}, ${sql.ref(`${table}.id`)})`;
-  const loose = codes.map((given) => foldCode(given).replace(/^0+/, ''));
-  return sql`(${stored} in (${sql.join(codes)}) or ltrim(lower(${stored}), '0') in (${sql.join(loose)}))`;
-}
-
 /** Of a checklist. */
 export const MOST_ITEMS = 500;
 
 /** A history step per record. One whose tracked fields are as they were gets none. */
-export function recordSteps<Record extends Entry>(
+export function recordSteps<Record extends Entry & { createdAt?: string }>(
   write: Write,
   recordType: string,
   steps: Step<Record>[],
   editsOf: (before: Record, after: Record) => HistoryEntry['edits'],
 ): Promise<void> {
-  const entries = steps.flatMap(({ before, after }) => {
-    const edits = before ? editsOf(before, after) : [];
-    if (before && edits.length === 0) return [];
-    return { id: after.id, action: before ? ('changed' as const) : ('created' as const), edits };
-  });
+  const entries = steps.flatMap<Parameters<typeof recordHistories>[2][number]>(
+    ({ before, after }) => {
+      const edits = before ? editsOf(before, after) : [];
+      if (before && edits.length === 0) return [];
+      if (before) return { id: after.id, action: 'changed', edits };
+      return { id: after.id, action: 'created', edits, at: after.createdAt };
+    },
+  );
   return recordHistories(write, recordType, entries);
 }

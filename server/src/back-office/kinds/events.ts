@@ -1,22 +1,24 @@
 import { addDays, dayAt, daysBetween, daysOfEvent, startOfDay } from '@genba/contract';
+import { inBatches } from '../../db/batches';
 import { storeRows } from '../../db/store-rows';
 import type { Reader } from '../../scope/scope';
 import { dayOrInstant, isDay } from '../cells/dates';
 import { code, flag, text } from '../cells/text';
-import { rowMessages, wording } from '../messages';
+import { rowMessages } from '../messages';
+import { wording } from '../wording';
 import {
   assignee,
   assigneeColumns,
-  duringDays,
   field,
-  namedByRows,
   pick,
   propertyCode,
   propertyColumns,
   propertyName,
   type Loaded,
 } from './common';
+import { keyOf, withoutOwnCode, type Named } from './identity';
 import { defineKind, type Draft, type Rule, type Selection } from './kind';
+import { codeOrId, daysOfRows, duringDays, namedByRows, valuesOf } from './selecting';
 
 function selectEntries(reader: Reader, selection: Selection) {
   return reader.db
@@ -26,7 +28,11 @@ function selectEntries(reader: Reader, selection: Selection) {
     .selectAll('events')
     .select([...propertyColumns, ...assigneeColumns])
     .where(duringDays(reader, 'start', selection))
-    .where(namedByRows('events', selection))
+    .where(
+      namedByRows(codeOrId('events'), selection, (rows) =>
+        duringDays(reader, 'start', daysOfRows(reader, rows, 'start')),
+      ),
+    )
     .orderBy('start')
     .orderBy('events.id');
 }
@@ -71,13 +77,17 @@ function settleTimes({ before, after, given, error }: Draft<EventEntry>, timeZon
   } else error('end', rowMessages.required);
 }
 
-async function rules({ db, company }: Reader): Promise<Rule<EventEntry>> {
-  const receipts = await db
-    .selectFrom('receipts')
-    .select('id')
-    .where('kind', '=', 'event')
-    .execute();
-  const madeByStaff = new Set(receipts.map(({ id }) => id));
+async function rules({ db, company }: Reader, { rows = [] }: Selection): Promise<Rule<EventEntry>> {
+  const madeByStaff = new Set<string>();
+  for (const codes of inBatches(valuesOf(rows, 'code'))) {
+    const receipts = await db
+      .selectFrom('receipts')
+      .select('id')
+      .where('kind', '=', 'event')
+      .where('id', 'in', codes)
+      .execute();
+    for (const { id } of receipts) madeByStaff.add(id);
+  }
   return (draft) => {
     settleTimes(draft, company.timeZone);
     // An older export must not bring back an event that its author has deleted.
@@ -87,35 +97,45 @@ async function rules({ db, company }: Reader): Promise<Rule<EventEntry>> {
 }
 
 const shared = true;
+const group = 'times';
+const naturalKey = (cells: Named): string => keyOf(cells, ['title', 'start', 'propertyCode']);
 
 export const events = defineKind<EventEntry>({
   titles: '予定|スケジュール|schedule',
   about:
-    'A row per event. One that staff made is exported under its id, and cannot be changed here.',
+    'A row per event. Without a `code`, a row is its title, start and building. One that staff made is exported under its id, and cannot be changed here.',
   datedBy: 'start',
   deletable: true,
+  identifiedBy: ['title', 'start'],
+  identity: () => ({ naturalKey, likenesses: [withoutOwnCode(naturalKey)] }),
   fields: {
-    code: field('key', code, '予定コード|予定ID|予定番号|event code|event id', {
+    code: field('optionalKey', code, '予定コード|予定ID|予定番号|event code|event id', {
       vagueHeaders: 'コード|管理番号|番号|ID',
     }),
-    title: field('required', text, '件名|タイトル|予定|予定名|subject', { shared }),
-    start: field('required', dayOrInstant, '開始|開始日時|starts|start at', {
-      vagueHeaders: '開始日|日時|日付|date|start date',
-      timeHeaders: '開始時刻|開始時間|start time',
+    title: field('required', text, '件名|タイトル|予定|予定名|予定内容|用件|行事|subject', {
       shared,
+    }),
+    start: field('required', dayOrInstant, '開始|開始日時|starts|start at', {
+      vagueHeaders: '開始日|日時|日付|予定日|日程|date|start date',
+      timeHeaders: '開始時刻|開始時間|時間|時刻|時間帯|start time|time',
+      period: { headers: '期間', end: 'end', mayBeOneDay: true },
+      shared,
+      group,
     }),
     end: field('kept', dayOrInstant, '終了|終了日時|ends|end at', {
       vagueHeaders: '終了日|end date',
       timeHeaders: '終了時刻|終了時間|end time',
       sameDayAs: 'start',
+      group,
       shared,
       note: 'For an all-day event, its last day; left blank, a new one lasts a day and a moved one keeps its length.',
     }),
     allDay: field('kept', flag('終日'), '終日', {
       shared,
+      group,
       note: 'Blank: yes if no time is given.',
     }),
-    propertyCode: propertyCode('optional', { shared }),
+    propertyCode: propertyCode('optional', { shared, inCaption: false }),
     propertyName,
     assignee: assignee({ shared }),
     description: field('optional', text, '詳細|内容|説明|details', {

@@ -2,8 +2,10 @@ import { Refusal } from '../../refusal';
 import { applications, moveOuts } from './cases';
 import { comments } from './comments';
 import { events } from './events';
+import { handovers } from './handovers';
 import type { Entry, Kind, Listing } from './kind';
 import { meterReadings } from './meter-readings';
+import { passwords } from './passwords';
 import { photos } from './photos';
 import { properties } from './properties';
 import { repairs } from './repairs';
@@ -13,11 +15,13 @@ import { tasks } from './tasks';
 import { templates } from './templates';
 import { units } from './units';
 import { users } from './users';
+import { vendors } from './vendors';
 import { visits } from './visits';
 
-/** Each kind comes after those that it refers to. */
-export const importKinds: Record<string, Kind> = {
+/** The kinds that go both ways. Each comes after those that it refers to. */
+export const recordKinds: Record<string, Kind> = {
   users,
+  vendors,
   properties,
   units,
   templates,
@@ -30,8 +34,10 @@ export const importKinds: Record<string, Kind> = {
   'meter-readings': meterReadings,
 };
 
+export const importKinds: Record<string, Kind> = { ...recordKinds, passwords, handovers };
+
 export const exportKinds: Record<string, Listing<Entry>> = {
-  ...importKinds,
+  ...recordKinds,
   requests,
   photos,
   comments,

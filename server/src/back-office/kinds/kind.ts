@@ -2,49 +2,13 @@ import type { DayRange, Resource } from '@genba/contract';
 import type { FollowedType } from '../../features/notifications/followers';
 import type { News } from '../../features/notifications/notify';
 import type { Reader, Write } from '../../scope/scope';
-import type { Cell, CellType, Value } from '../cells/cell';
-import type { Wording } from '../messages';
+import type { Value } from '../cells/cell';
+import type { Cause, Wording } from '../wording';
+import type { Field } from './field';
+import type { Identity } from './identity';
+import type { PhotoFolder } from './photo-folder';
 
-/**
- * - `key`: identifies a row.
- * - `optionalKey`: identifies a row, and may be blank.
- * - `required`: a new record needs it, and a blank is an error.
- * - `optional`: a blank clears it.
- * - `kept`: a blank leaves it alone.
- * - `exported`: exports show it, and imports ignore it.
- */
-export type Use = 'key' | 'optionalKey' | 'required' | 'optional' | 'kept' | 'exported';
-
-export interface Field {
-  use: Use;
-  type: CellType;
-  /** Headers besides the field's name, split by `|`. Japanese exports use the first. */
-  headers: string;
-  /** Headers that count only when no column has a clearer one. */
-  vagueHeaders?: string;
-  /** Why these cells, under a vague header, may well hold something else. */
-  doubt?(cells: (Cell | undefined)[]): Wording | undefined;
-  /** Headers of columns that hold the text's beginning, and of those that hold its end. */
-  partHeaders?: [before: string, after: string];
-  /** Headers of a second column that holds the time of day. */
-  timeHeaders?: string;
-  /** The field whose day it takes when a file gives only its time. */
-  sameDayAs?: string;
-  /** What a new record, or a cleared cell, holds instead of null. */
-  initial?: Value;
-  /** The record that it names. The importer adds that record's id and name to the entry. */
-  refers?: 'property' | 'unit' | 'user';
-  /** A record has a row per item, and this field belongs to the item. */
-  perItem?: boolean;
-  /** Staff can change it too, so a cell applies only if it differs from the last import. */
-  shared?: boolean;
-  /** It cannot change once it is set. */
-  fixed?: boolean;
-  /** Never shown, logged or exported. */
-  secret?: boolean;
-  /** For the column reference. */
-  note?: string;
-}
+export { firstOf, isKey, labelOf, type Field, type Use } from './field';
 
 export type Cells = Record<string, Value>;
 
@@ -65,6 +29,16 @@ export interface Selection extends Partial<DayRange> {
   /** An import's rows, and the properties that they name if each names one and they are few. */
   rows?: Partial<Cells>[];
   propertyIds?: string[];
+  /** The one vendor whose reports an import may reach. */
+  vendor?: string;
+  /** The folder that the file lies in. An upload has none. */
+  folder?: PhotoFolder;
+}
+
+/** The records that an import loaded, and those of them that its rows name. */
+export interface Comparison<Record> extends Selection {
+  stored: Record[];
+  listed: Set<Record | undefined>;
 }
 
 export interface Step<Record> {
@@ -80,14 +54,17 @@ export interface Draft<Record> extends Step<Record> {
   /** `item` is an index into the row's items. */
   error(field: string, cause: Wording, item?: number): void;
   warn(field: string, cause: Wording): void;
+  /** Says what was read into the row that it does not spell out. */
+  infer(field: string, cause: Wording): void;
   /** Skips the row. */
   conflict(field: string, cause: Wording): void;
+  /** Adds to what the next import finds in `previous`. */
+  remember(cells: Partial<Cells>): void;
 }
 
 export interface Preparation {
   dryRun: boolean;
-  /** The folder that the file lies in. An upload has none. */
-  folder: string | undefined;
+  folder: PhotoFolder | undefined;
   /** Adds an error to the row of a step's item. */
   error(entryId: string, field: string, cause: Wording, value: string): void;
 }
@@ -106,8 +83,39 @@ export interface Listing<Record extends Entry = AnyEntry> {
 export interface Kind<Record extends Entry = AnyEntry, Prepared = unknown> extends Listing<Record> {
   /** What the API calls its records, where that is not the kind's own name. */
   resource?: Resource;
-  /** Any one key field identifies a row, rather than all of them together. */
-  eitherKey?: boolean;
+  /** Further words, split by `|`, that tell this kind in a file's name or title. */
+  alsoCalled?: string;
+  /** The columns that a row needs when it has no code of its own. */
+  identifiedBy?: string[];
+  identity?(timeZone: string): Identity;
+  /** Its rows are things to do, not records, so the same file does them again each time. */
+  isAction?: boolean;
+  /** Columns that a file must have, although their cells may be blank. */
+  needsColumns?: string[];
+  /** Its rows are buildings. */
+  listsBuildings?: boolean;
+  /** Explains a layout that cannot be read, from the headers that were not understood. */
+  wrongLayout?(headers: string[]): Cause | undefined;
+  /** Fills in what a row takes from other rows or from its sender, before rows are matched. */
+  completeRows?<Row extends { given: Partial<Cells> }>(
+    rows: Row[],
+    context: { vendor?: string; error(row: Row, field: string, cause: Wording): void },
+  ): Row[];
+  /** The cells that a row's words come to, once its record is known. `after` is not there yet. */
+  interpret?(draft: Draft<Record>): Partial<Cells>;
+  /** Whether the row comes from an export, so that its author had seen the record. */
+  hasSeen?(given: Partial<Cells>): boolean;
+  /** How the office overrules a conflict. */
+  overrule?: Wording;
+  /** Its rules use `previous`, though it has no shared field. */
+  remembers?: boolean;
+  /** A closed record keeps its assignee when that name passes to someone else. */
+  isOpen?(record: Record): boolean;
+  /** The records that a full list no longer has. */
+  unlisted?(
+    reader: Reader,
+    comparison: Comparison<Record>,
+  ): Promise<{ value: string; cause: Wording }[]>;
   /** Staff search its records, also by the reading of their property's name. */
   isSearched?: boolean;
   /** Staff can delete a record, and the same row must not bring it back. */
@@ -115,7 +123,7 @@ export interface Kind<Record extends Entry = AnyEntry, Prepared = unknown> exten
   /** A record that staff made and that no import may alter. */
   isFieldWork?(record: Record): boolean;
   /** Loads what the kind's own rules need, and returns the function that applies them to a row. */
-  rules?(reader: Reader, selection: Selection): Promise<Rule<Record>> | Rule<Record>;
+  rules?(reader: Reader, comparison: Comparison<Record>): Promise<Rule<Record>> | Rule<Record>;
   /** Slow work, done before the write lock is taken. */
   prepare?(reader: Reader, steps: Step<Record>[], context: Preparation): Promise<Prepared>;
   /** Undoes `prepare` when the import is refused after all. */
@@ -141,8 +149,6 @@ export function defineKind<Record extends Entry, Prepared = undefined>(
   return kind as unknown as Kind;
 }
 
-export const isKey = ({ use }: Field): boolean => use === 'key' || use === 'optionalKey';
-
 export function fieldNames(
   kind: Pick<Listing, 'fields'>,
   test: (field: Field) => unknown,
@@ -150,4 +156,6 @@ export function fieldNames(
   return Object.entries(kind.fields).flatMap(([name, field]) => (test(field) ? [name] : []));
 }
 
-export const firstOf = (names: string): string => names.split('|', 1)[0] ?? '';
+export function needsBuilding({ fields: { propertyCode } }: Pick<Listing, 'fields'>): boolean {
+  return propertyCode?.use === 'key' || propertyCode?.use === 'required';
+}

@@ -1,21 +1,26 @@
-import { naturalSortKey } from '@genba/contract';
+import { naturalSortKey, readVisitPlan } from '@genba/contract';
 import { storeRows } from '../../db/store-rows';
 import { keepPropertyTerms } from '../../features/properties/terms';
 import { refreshRepairSearch } from '../../features/repairs/service';
 import type { Reader } from '../../scope/scope';
+import type { CellType } from '../cells/cell';
 import { degrees, wholeNumber } from '../cells/numbers';
-import { code, text } from '../cells/text';
-import { wording } from '../messages';
+import { code, foldWord, text } from '../cells/text';
+import { rowMessages } from '../messages';
+import { refuse, wording, type Wording } from '../wording';
 import {
   archived,
-  assignee,
   assigneeColumns,
   field,
+  handedOverAssignee,
+  noteHandover,
+  PROPERTY_NAME_HEADERS,
   pick,
   PROPERTY_CODE_HEADERS,
   type Loaded,
 } from './common';
-import { defineKind, type Draft } from './kind';
+import { keyPart } from './identity';
+import { defineKind, type Comparison, type Draft, type Rule } from './kind';
 
 const columns = [
   'code',
@@ -28,6 +33,12 @@ const columns = [
   'accessNotes',
   'patrolEveryDays',
   'cleaningEveryDays',
+  'owner',
+  'ownerCode',
+  'patrolPlan',
+  'cleaningPlan',
+  'patrolVendor',
+  'cleaningVendor',
   'archived',
 ] as const;
 
@@ -59,14 +70,92 @@ function checkCoordinates({ before, after, error, warn }: Draft<PropertyEntry>):
   }
 }
 
+const unreadablePlan = wording(
+  'must be a plan such as "twice a month", "every Tuesday" or "every 14 days"',
+  '「月2回」「週2回(月・木)」「第2・4水曜」「毎月20日」「14日ごと」のように書いてください',
+);
+
+const plan: CellType = {
+  description: 'a plan as offices write it, such as `月2回` or `週2回(月・木)`',
+  read(cell, timeZone) {
+    const written = text.read(cell, timeZone);
+    return written === null || readVisitPlan(String(written)) ? written : refuse(unreadablePlan);
+  },
+};
+
+/** A written plan outranks an interval, so a row that changes only the interval drops the plan. */
+function settlePlans({ before, after, given }: Draft<PropertyEntry>): void {
+  for (const kind of ['patrol', 'cleaning'] as const) {
+    const isChanged = after[`${kind}EveryDays`] !== before?.[`${kind}EveryDays`];
+    if (isChanged && given[`${kind}EveryDays`] && !(`${kind}Plan` in given))
+      after[`${kind}Plan`] = null;
+  }
+}
+
+const groupedByName = wording(
+  'has several properties, which are grouped by this name alone. If they are different owners, give each an ownerCode',
+  '名前だけで同じオーナーの物件としてまとめます。別の方ならオーナーコードを付けてください',
+);
+const renamedFrom = (former: string): Wording =>
+  wording(`is the new code of property ${former}`, `物件 ${former} のコードを変更しました`);
+
+function rules(
+  _reader: Reader,
+  { stored, listed, rows = [] }: Comparison<PropertyEntry>,
+): Rule<PropertyEntry> {
+  const placeOf = ({ name, address }: PropertyEntry): string =>
+    `${foldWord(name ?? '')}\0${foldWord(address ?? '')}`;
+  const unlisted = stored.filter((entry) => !listed.has(entry));
+  const places = new Map(
+    unlisted.filter((entry) => !entry.archived).map((entry) => [placeOf(entry), entry.code]),
+  );
+  const ownerOf = (owner: unknown): string => keyPart(owner).replace(/\s|様/g, '');
+  const holdings = new Map<string, number>();
+  for (const { owner, ownerCode } of [...unlisted, ...rows]) {
+    if (owner && !ownerCode) holdings.set(ownerOf(owner), (holdings.get(ownerOf(owner)) ?? 0) + 1);
+  }
+
+  return (draft) => {
+    const { before, after, given } = draft;
+    after.propertyId = after.id;
+    checkCoordinates(draft);
+    settlePlans(draft);
+    noteHandover(draft);
+    const twin = before ? undefined : places.get(placeOf(after));
+    if (twin) draft.error('code', rowMessages.sameBuilding(twin));
+    if (!before && given.formerCode) draft.error('formerCode', rowMessages.unknownProperty);
+    if (before && before.code !== after.code) draft.infer('code', renamedFrom(before.code));
+    const sharesOwner =
+      given.owner && !after.ownerCode && (holdings.get(ownerOf(given.owner)) ?? 0) > 1;
+    if (sharesOwner) draft.infer('owner', groupedByName);
+  };
+}
+
+/** Staff can move a pin, and only coordinates that changed in the file move it back. */
+const pin = { shared: true, group: 'position', fileWins: () => true };
+
 const everyDays = wholeNumber(1, 3650, / ?(日(ごと|毎)?|days?)$/i);
 
 export const properties = defineKind<PropertyEntry>({
   titles: '物件|建物',
+  alsoCalled: 'マンション一覧|アパート一覧|buildings',
   about: 'A row per building.',
+  listsBuildings: true,
+  identity: () => ({
+    likenesses: [
+      {
+        ofRow: (row) => keyPart(row.formerCode) || false,
+        ofRecord: (record) => keyPart(record.code),
+      },
+    ],
+  }),
   fields: {
     code: field('key', code, PROPERTY_CODE_HEADERS, { vagueHeaders: 'コード|管理番号' }),
-    name: field('required', text, '物件名|物件名称|建物名|建物名称|property name|building name', {
+    formerCode: field('naming', code, '旧物件コード|旧コード|旧物件番号|旧物件No|old code', {
+      unexported: true,
+      note: 'The property with this code takes the new `code`.',
+    }),
+    name: field('required', text, PROPERTY_NAME_HEADERS, {
       vagueHeaders: '名称|名前|施設名',
     }),
     nameKana: field('optional', text, '物件名カナ|物件名フリガナ|物件カナ|建物名カナ|名称カナ', {
@@ -77,10 +166,42 @@ export const properties = defineKind<PropertyEntry>({
       partHeaders: ['都道府県|市区町村|町名|町域', '町名番地|町域番地|番地|番地以下|住所2|所在地2'],
       note: 'Parts under 都道府県, 市区町村, 町名 or 町域, and under 町名番地, 町域番地, 番地, 番地以下, 住所2 or 所在地2, are joined to it. Parts of both sorts also do without it.',
     }),
-    lat: field('kept', degrees, '緯度|latitude'),
-    lng: field('kept', degrees, '経度|longitude|lon|long'),
-    assignee: assignee(),
-    accessNotes: field('optional', text, '現地メモ|入館方法|アクセスメモ|現地情報|access'),
+    lat: field('kept', degrees, '緯度|latitude', pin),
+    lng: field('kept', degrees, '経度|longitude|lon|long', pin),
+    assignee: handedOverAssignee,
+    accessNotes: field('optional', text, '現地メモ|入館方法|アクセスメモ|現地情報|access', {
+      gathers:
+        /キ[ーイ](ボックス|box)|オートロック|暗証|鍵|解錠|ダイヤル|メーター(の?(位置|場所)|ボックス)|key ?box|lock|(door|gate) code/i,
+      note: 'Columns such as キーボックス, オートロック and 暗証番号 each add a line, under their header.',
+    }),
+    owner: field(
+      'optional',
+      text,
+      'オーナー名|オーナー|オーナー氏名|家主|家主名|所有者|所有者名|貸主|貸主名|大家|owner name|landlord',
+    ),
+    ownerCode: field(
+      'optional',
+      code,
+      'オーナーコード|オーナー番号|オーナーID|家主コード|家主番号|所有者コード|貸主コード|owner id|owner no',
+    ),
+    patrolPlan: field(
+      'optional',
+      plan,
+      '巡回頻度|巡回予定|巡回計画|巡回回数|巡回曜日|patrol frequency',
+      { vagueHeaders: '巡回|定期巡回|巡回日' },
+    ),
+    cleaningPlan: field(
+      'optional',
+      plan,
+      '清掃頻度|清掃予定|清掃計画|清掃回数|清掃曜日|cleaning frequency',
+      { vagueHeaders: '清掃|日常清掃|清掃日' },
+    ),
+    patrolVendor: field('optional', text, '巡回業者|巡回会社|巡回委託先|patrol company'),
+    cleaningVendor: field(
+      'optional',
+      text,
+      '清掃業者|清掃会社|清掃委託先|cleaning company|cleaner',
+    ),
     patrolEveryDays: field('optional', everyDays, '巡回間隔|巡回周期|巡回間隔(日)|patrol interval'),
     cleaningEveryDays: field(
       'optional',
@@ -90,10 +211,7 @@ export const properties = defineKind<PropertyEntry>({
     archived,
   },
   load: (reader) => selectEntries(reader).execute(),
-  rules: () => (draft) => {
-    draft.after.propertyId = draft.after.id;
-    checkCoordinates(draft);
-  },
+  rules,
   async save(write, steps) {
     await storeRows(write, 'properties', steps, ({ after }) => ({
       ...pick(after, ['id', ...columns]),

@@ -1,14 +1,16 @@
 import {
-  blankFollowUp,
-  type Repair,
+  isOpenRepair,
+  terms,
+  type OwnerDecision,
+  type Payer,
   type RepairCategory,
   type RepairStatus,
   type Urgency,
 } from '@genba/contract';
+import { sql } from 'kysely';
 import { storeRows } from '../../db/store-rows';
-import { fromJson } from '../../db/tables/columns';
 import { approverIds } from '../../features/accounts/users';
-import { nextRepairNumber, selectRepairs, toRepair } from '../../features/repairs/queries';
+import { selectRepairs, toRepair } from '../../features/repairs/queries';
 import {
   becameUrgent,
   repairEdits,
@@ -16,13 +18,13 @@ import {
   repairSubject,
 } from '../../features/repairs/service';
 import type { Reader } from '../../scope/scope';
-import { day, timestamp } from '../cells/dates';
-import { wholeNumber } from '../cells/numbers';
-import { choice, code, flag, text } from '../cells/text';
-import { rowMessages, wording } from '../messages';
+import { isFilled } from '../cells/cell';
+import { day, dayOf, timestamp } from '../cells/dates';
+import { wholeNumber, yen } from '../cells/numbers';
+import { choice, code, flag, foldWord, text } from '../cells/text';
+import { wording, type Cause } from '../wording';
 import {
   assignee,
-  duringDays,
   field,
   propertyCode,
   propertyName,
@@ -30,83 +32,69 @@ import {
   STATUS_HEADERS,
   unitNumber,
 } from './common';
-import { defineKind, type Rule, type Selection } from './kind';
-
-type RepairEntry = Repair & { assignee: string | null };
+import type { Guess } from './field';
+import { keyOf, keyPart, withoutOwnCode, type Identity, type Named } from './identity';
+import { defineKind, type Selection } from './kind';
+import {
+  interpretRepair,
+  isLaterStatus,
+  repairRules,
+  WAITING,
+  type RepairEntry,
+} from './repair-rules';
+import { daysOfRows, duringDays, namedByRows, valuesOf } from './selecting';
 
 const FEW_ROWS = 500;
 const LARGEST_NUMBER = 2 ** 31 - 1;
 
-const unknownNumber = wording(
-  'no repair has this number. To open one, leave the number blank and give a code of your own',
-  'この番号の修繕はありません。新規に登録するには番号を空欄にして、管理コードを付けてください',
-);
-
 async function load(reader: Reader, selection: Selection): Promise<RepairEntry[]> {
-  const { rows } = selection;
-  let query = selectRepairs(reader)
+  const numbers = valuesOf(selection.rows ?? [], 'number').map(Number);
+  const byCode = namedByRows(sql.ref('repairs.code'), selection, (rows) =>
+    duringDays(reader, 'repairs.createdAt', daysOfRows(reader, rows, 'createdAt')),
+  );
+  const rows = await selectRepairs(reader)
     .select('assignee.loginId as assignee')
     .where(duringDays(reader, 'repairs.createdAt', selection))
-    .orderBy('repairs.number');
-  if (rows?.length && rows.length <= FEW_ROWS && rows.every((row) => row.number && !row.code)) {
-    query = query.where(
-      'repairs.number',
-      'in',
-      rows.map((row) => Number(row.number)),
-    );
-  }
-  return (await query.execute()).map((row) => ({
-    ...toRepair(reader, row),
-    assignee: row.assignee,
-  }));
-}
-
-const editOf = (id: string, name: string, value: string | null): string =>
-  [id, name, value].join('\0');
-
-/** Every value that staff have changed a repair away from. */
-async function valuesLeftByStaff({ db }: Reader): Promise<Set<string>> {
-  const steps = await db
-    .selectFrom('history')
-    .select(['recordId', 'edits'])
-    .where('recordType', '=', 'repair')
-    .where('action', '=', 'changed')
-    .where('actorId', 'is not', null)
+    .$if(numbers.length <= FEW_ROWS, (query) =>
+      query.where((eb) => eb.or([byCode, eb('repairs.number', 'in', [0, ...numbers])])),
+    )
+    .orderBy('repairs.number')
     .execute();
-  return new Set(
-    steps.flatMap(({ recordId, edits }) =>
-      fromJson(edits).map((edit) => editOf(recordId, edit.field, edit.from)),
-    ),
-  );
+  return rows.map((row) => ({ ...toRepair(reader, row), assignee: row.assignee }));
 }
 
-const columnOfEdit: Record<string, string> = { assigneeId: 'assignee', unitId: 'unitNumber' };
+function identity(timeZone: string): Identity {
+  const naturalKey = (cells: Named): string =>
+    `${keyOf(cells, ['propertyCode', 'unitNumber', 'description'])}\0${dayOf(String(cells.createdAt), timeZone)}`;
+  return {
+    keysOf: (cells) =>
+      ['number', 'code'].flatMap((name) =>
+        cells[name] == null ? [] : `${name}\0${keyPart(cells[name])}`,
+      ),
+    naturalKey,
+    likenesses: [withoutOwnCode(naturalKey)],
+  };
+}
 
-async function rules(reader: Reader, { rows = [] }: Selection): Promise<Rule<RepairEntry>> {
-  const left = rows.every((row) => row.version) ? new Set() : await valuesLeftByStaff(reader);
-  let nextNumber = await nextRepairNumber(reader);
-  return ({ before, after, given, previous, error, conflict }) => {
-    if (!before) {
-      if (given.number) error('number', unknownNumber);
-      const blanks = {
-        ...blankFollowUp,
-        unitId: null,
-        assigneeId: null,
-        reportId: null,
-        reportItemId: null,
-        createdBy: null,
-      };
-      const opened = { number: nextNumber++, version: 1, photoIds: [], createdAt: reader.now() };
-      Object.assign(after, { ...blanks, ...after, ...opened });
-    } else if (!given.version) {
-      // With neither a version nor an earlier import to go by, the history shows a stale cell.
-      for (const edit of repairEdits(before, after)) {
-        const column = columnOfEdit[edit.field] ?? edit.field;
-        if (!(column in previous) && left.has(editOf(before.id, edit.field, edit.to))) {
-          conflict(column, rowMessages.fieldWork);
-        }
-      }
-    }
+/** An office numbers its own ledger too. Taken for Genba's, its row 1 would overwrite repair 1. */
+function whoseNumber({ header, cells, has }: Guess): Cause | undefined {
+  const isLedger = !has('version') && (has('description') || has('propertyCode'));
+  if (!isLedger || foldWord(header) === 'number' || !cells.some(isFilled)) return undefined;
+  return {
+    ...wording(
+      "may be the office's own number or the one that Genba gives. The answer is kept",
+      '事務所の台帳の番号か、Genba の受付番号かが分かりません（答えは保存されます）',
+    ),
+    advice: [
+      {
+        when: wording("If it is the office's", '事務所の番号なら'),
+        entry: { theirs: header, field: 'code' },
+      },
+      {
+        when: wording("If it is Genba's", 'Genba の番号なら'),
+        entry: { theirs: header, field: 'number' },
+      },
+    ],
   };
 }
 
@@ -123,12 +111,25 @@ const urgency = choice<Urgency>({
   normal: '通常|普通|中|medium',
   urgent: '緊急|至急|高|high',
 });
-const status = choice<RepairStatus>({
+const status = choice<RepairStatus | typeof WAITING>({
   received: '受付済み|受付|受付済|未対応|新規|new',
   arranged: '手配済み|手配済|手配|発注済|発注済み',
   in_progress: '対応中|作業中|工事中|進行中',
   completed: '完了|対応済|対応済み|完了済|済|done|complete',
   cancelled: '対応中止|キャンセル|取消|取消し|取り消し|中止|canceled',
+  [WAITING]:
+    'オーナー確認中|オーナー承認待ち|オーナー確認待ち|オーナー回答待ち|承認待ち|家主確認中',
+});
+const payer = choice<Payer>({
+  owner: `${terms.ja.payer.owner}|オーナー負担|貸主|貸主負担|家主|家主負担|landlord`,
+  tenant: `${terms.ja.payer.tenant}|入居者負担|借主|借主負担|契約者`,
+  company: `${terms.ja.payer.company}|自社負担|当社|当社負担|管理会社|管理会社負担`,
+  insurance: `${terms.ja.payer.insurance}|保険対応|保険適用|火災保険`,
+});
+const ownerDecision = choice<OwnerDecision>({
+  asked: `${terms.ja.ownerDecision.asked}|確認中|承認待ち|回答待ち|waiting`,
+  approved: `${terms.ja.ownerDecision.approved}|承認済|承認済み|了承|了承済|済|○|〇|OK`,
+  declined: `${terms.ja.ownerDecision.declined}|否認|却下|不承認|×|NG`,
 });
 
 const shared = true;
@@ -136,8 +137,17 @@ const shared = true;
 export const repairs = defineKind<RepairEntry>({
   titles: '修繕',
   about:
-    'A row per repair. Give the `number` of one that exists, or a `code` of your own to open one.',
-  eitherKey: true,
+    'A row per repair. Give the `number` of one that exists, or a `code` of your own to open one. With neither, a row is its building, unit, day and description.',
+  alsoCalled: '修理|クレーム|工事台帳|工事一覧|不具合',
+  identifiedBy: ['propertyCode', 'description', 'createdAt'],
+  identity,
+  interpret: interpretRepair,
+  hasSeen: (given) => Boolean(given.version),
+  overrule: wording(
+    'To overrule that, change the cell in a new export and import that',
+    '上書きするには、最新の出力ファイル（out の 修繕.xlsx）でそのセルを直して取り込んでください',
+  ),
+  isOpen: (repair) => isOpenRepair(repair.status),
   isSearched: true,
   datedBy: 'createdAt',
   fields: {
@@ -145,42 +155,93 @@ export const repairs = defineKind<RepairEntry>({
       'optionalKey',
       wholeNumber(1, LARGEST_NUMBER, /^#/),
       '受付番号|修繕番号|repair number|repair no',
-      { vagueHeaders: '番号' },
+      { vagueHeaders: '番号', doubt: whoseNumber, otherwise: 'code' },
     ),
     code: field('optionalKey', code, '管理コード|修繕コード|案件コード|repair code', {
-      vagueHeaders: 'コード|管理番号',
+      vagueHeaders: 'コード|管理番号|案件番号|整理番号',
       fixed: true,
     }),
-    propertyCode: propertyCode('required', { fixed: true }),
+    // Staff can move a repair, and the ledger's old cell must then not refuse the file.
+    propertyCode: propertyCode('required', { fixed: true, shared, fileWins: () => true }),
     propertyName,
     unitNumber: unitNumber('optional', { shared }),
-    place: field('exported', text, '場所'),
+    place: field('optional', text, '場所|箇所|発生場所|修繕箇所|故障箇所|location', { shared }),
     category: field('kept', category, '分類|種別|区分|カテゴリ|カテゴリー|修繕区分', {
       initial: 'other',
       shared,
     }),
     urgency: field('kept', urgency, '緊急度|優先度|priority', { initial: 'normal', shared }),
-    description: field('required', text, '内容|修繕内容|依頼内容|症状|詳細|details', { shared }),
-    status: field('kept', status, `${STATUS_HEADERS}|対応状況`, { initial: 'received', shared }),
+    description: field(
+      'required',
+      text,
+      '内容|修繕内容|依頼内容|受付内容|工事内容|修理内容|不具合内容|クレーム内容|症状|詳細|details',
+      { shared },
+    ),
+    status: field('kept', status, `${STATUS_HEADERS}|対応状況`, {
+      initial: 'received',
+      shared,
+      fileWins: isLaterStatus,
+    }),
     assignee: assignee({ shared }),
     assigneeName: field('exported', text, '担当者氏名'),
     contractor: field('optional', text, '業者|業者名|施工業者|手配業者|協力会社|vendor', {
       shared,
     }),
     visitDate: field('optional', day, '訪問日|訪問予定日|作業日|作業予定日|工事日', { shared }),
-    reporterName: field('exported', text, '連絡者'),
-    reporterPhone: field('exported', text, '連絡先'),
-    mayEnter: field('exported', flag(), '入室許可'),
+    estimateYen: field('optional', yen, '見積金額|見積額|見積|見積り|見積もり|estimate', {
+      shared,
+    }),
+    costYen: field('optional', yen, '確定金額|請求金額|請求額|工事金額|工事費|修繕費|cost', {
+      shared,
+      vagueHeaders: '金額|費用|amount',
+    }),
+    payer: field('optional', payer, '費用負担|負担区分|負担者|負担|負担先|paid by', { shared }),
+    ownerDecision: field(
+      'optional',
+      ownerDecision,
+      'オーナー確認|オーナー承認|オーナー回答|owner approval',
+      { shared, group: 'owner' },
+    ),
+    ownerAskedOn: field('kept', day, 'オーナー確認依頼日|オーナー連絡日', { shared }),
+    ownerDecidedOn: field('optional', day, 'オーナー回答日|オーナー承認日|承認日|approved on', {
+      shared,
+      group: 'owner',
+      note: 'Without `ownerDecision`, it means approved.',
+    }),
+    completedOn: field('optional', day, '完了日|工事完了日|対応完了日|完工日|completion date', {
+      shared,
+      note: 'Without `status`, it means completed.',
+    }),
+    ownerSummary: field('optional', text, 'オーナー向け説明|オーナー報告|オーナー向け報告', {
+      shared,
+      note: 'The owner reads it.',
+    }),
+    reporterName: field(
+      'optional',
+      text,
+      '連絡者|連絡者名|依頼者|通報者|申出者|caller|reported by',
+      { shared },
+    ),
+    reporterPhone: field('optional', text, '連絡先|連絡先電話番号|caller phone', {
+      shared,
+      vagueHeaders: '電話|電話番号|TEL|phone',
+    }),
+    mayEnter: field('optional', flag('可|許可', '不可'), '入室許可|不在時入室|入室可否', {
+      shared,
+    }),
     photoCount: field('exported', wholeNumber(0, 30), '写真枚数'),
     createdByName: field('exported', text, '受付者'),
-    createdAt: field('exported', timestamp, '受付日時'),
+    createdAt: field('kept', timestamp, '受付日時|受付日|発生日|依頼日|連絡日|received on', {
+      vagueHeaders: '日付|date',
+      note: 'A day or a time. Read for a new repair only.',
+    }),
     updatedAt: field('exported', timestamp, '更新日時'),
     version: field('kept', wholeNumber(1, LARGEST_NUMBER), '版|バージョン', {
       note: 'Leave it as exported. A changed row with an older version is a conflict.',
     }),
   },
   load,
-  rules,
+  rules: repairRules,
   async save(write, steps) {
     const updatedAt = write.now();
     await storeRows(write, 'repairs', steps, ({ before, after: { assignee, ...repair } }) =>

@@ -5,13 +5,21 @@ import { selectReports, toReport } from '../../features/reports/queries';
 import type { Reader } from '../../scope/scope';
 import { visibleText } from '../cells/text';
 import { rowMessages } from '../messages';
-import { MOST_ITEMS, namedByRows, onDays } from './common';
+import { MOST_ITEMS } from './common';
+import { foldVendor } from './identity';
 import type { Draft, Rule, Selection } from './kind';
-import { photoFaults, photosNamed, type NamedPhoto } from './report-photos';
+import { namesIn, photoFaults, photoFinder, type NamedPhoto } from './report-photos';
+import { codeOrId, daysOfRows, namedByRows, onDays } from './selecting';
+
+/** What a result column says of cleaning that was left out. It is `na` with a mark. */
+export const NOT_DONE = 'not_done';
 
 type Item = Partial<{
   itemTitle: string;
-  result: CheckResult;
+  section: string;
+  result: CheckResult | typeof NOT_DONE;
+  notDone: number;
+  fixedOnSpot: number;
   itemNote: string | null;
   photoFiles: string;
 }>;
@@ -30,16 +38,23 @@ function itemsOf({
   checklist,
   shownPhotoIds,
 }: Pick<ReportEntry, 'checklist' | 'shownPhotoIds'>): Item[] {
-  const items: Item[] = checklist.map(({ title, result, note, photoIds }) => ({
-    ...{ itemTitle: title, result, itemNote: note },
-    photoFiles: photoIds.filter((id) => shownPhotoIds.includes(id)).join(';'),
-  }));
+  const items: Item[] = checklist.map(
+    ({ title, section, result, notDone, fixedOnSpot, note, photoIds }) => ({
+      itemTitle: title,
+      section,
+      result,
+      notDone: notDone ? 1 : undefined,
+      fixedOnSpot: fixedOnSpot ? 1 : undefined,
+      itemNote: note,
+      photoFiles: photoIds.filter((id) => shownPhotoIds.includes(id)).join(';'),
+    }),
+  );
   const loose = shownPhotoIds.filter((id) => !checklist.some((item) => item.photoIds.includes(id)));
   return loose.length > 0 ? [...items, { photoFiles: loose.join(';') }] : items;
 }
 
 export async function loadReports(reader: Reader, selection: Selection): Promise<ReportEntry[]> {
-  const rows = await selectReports(reader)
+  const all = await selectReports(reader)
     .select((eb) =>
       eb
         .selectFrom('history')
@@ -52,19 +67,29 @@ export async function loadReports(reader: Reader, selection: Selection): Promise
         .as('amendment'),
     )
     .where(onDays('reports.date', selection))
-    .where(namedByRows('reports', selection))
+    .where(
+      namedByRows(codeOrId('reports'), selection, (rows) =>
+        onDays('reports.date', daysOfRows(reader, rows, 'date')),
+      ),
+    )
     .orderBy('reports.date')
     .orderBy('reports.createdAt')
     .orderBy('reports.id')
     .execute();
+  const { vendor } = selection;
+  const rows = vendor ? all.filter((row) => foldVendor(row.vendor) === foldVendor(vendor)) : all;
   const entries = new Map<string | null, ReportEntry>(
     rows.map(({ amendment, ...row }) => [
       row.id,
       {
         ...toReport(reader, row),
-        ...{ code: row.code ?? row.id, author: row.authorName },
+        code: row.code ?? row.id,
+        author: row.authorName,
         amendedByStaff: amendment !== null,
-        ...{ items: [], shownPhotoIds: [], removedPhotoIds: [], newPhotos: [] },
+        items: [],
+        shownPhotoIds: [],
+        removedPhotoIds: [],
+        newPhotos: [],
       },
     ]),
   );
@@ -88,6 +113,15 @@ export async function loadReports(reader: Reader, selection: Selection): Promise
   return [...entries.values()].map((entry) => ({ ...entry, items: itemsOf(entry) }));
 }
 
+/** A mark goes with its result, and stays where a row leaves it blank. */
+function setResult(item: ChecklistItem, { result, notDone, fixedOnSpot }: Item): void {
+  if (result) item.result = result === NOT_DONE ? 'na' : result;
+  const isNotDone = item.result === 'na' && (result === NOT_DONE || (notDone ?? item.notDone));
+  const isFixed = item.result === 'problem' && (fixedOnSpot ?? item.fixedOnSpot);
+  item.notDone = isNotDone ? true : undefined;
+  item.fixedOnSpot = isFixed ? true : undefined;
+}
+
 /** Lays the rows over the checklist by title. Returns each row's item, if it has one. */
 function mergeChecklist({
   before,
@@ -101,30 +135,46 @@ function mergeChecklist({
   }
   const unmatched = new Set(after.checklist);
   const titles = new Set<string>();
-  return after.items.map(({ itemTitle: title, result, itemNote: note }, index) => {
+  return after.items.map((row, index) => {
+    const { itemTitle: title, section, result, itemNote: note } = row;
     if (!title) {
       if (result ?? note) error('itemTitle', rowMessages.required, index);
       return undefined;
     }
-    let item = [...unmatched].find((stored) => visibleText(stored.title) === title);
+    const namesakes = [...unmatched].filter((stored) => visibleText(stored.title) === title);
+    let item =
+      namesakes.find((stored) => stored.section === section) ??
+      namesakes.find((stored) => !section || !stored.section);
+    const key = `${section}\0${title}`;
     if (item) unmatched.delete(item);
     else {
-      if (titles.has(title)) error('itemTitle', rowMessages.listedTwice, index);
+      if (titles.has(key)) error('itemTitle', rowMessages.listedTwice, index);
       if (!result) error('result', rowMessages.required, index);
       if (after.checklist.length === MOST_ITEMS)
         error('itemTitle', rowMessages.tooManyItems(MOST_ITEMS), index);
       item = { id: randomUUID(), title, result: 'na', note: null, photoIds: [] };
       after.checklist.push(item);
     }
-    titles.add(title);
-    if (result) item.result = result;
+    titles.add(key);
+    if (section) item.section = section;
+    setResult(item, row);
     if (note !== undefined && (note ?? '') !== visibleText(item.note ?? '')) item.note = note;
     return item;
   });
 }
 
-/** Rows add items and photos, and change items. They remove nothing. */
-export async function reportRules({ db }: Reader): Promise<Rule<ReportEntry>> {
+function takeOff(report: ReportEntry, photoId: string): void {
+  const isOther = (id: string): boolean => id !== photoId;
+  report.shownPhotoIds = report.shownPhotoIds.filter(isOther);
+  report.photoIds = report.photoIds.filter(isOther);
+  for (const item of report.checklist) item.photoIds = item.photoIds.filter(isOther);
+}
+
+/** Rows add and change items and photos. They remove nothing but a photo that was replaced. */
+export async function reportRules(
+  { db }: Reader,
+  selection: Selection,
+): Promise<Rule<ReportEntry>> {
   const uploads = await db
     .selectFrom('photos')
     .select('id')
@@ -133,14 +183,17 @@ export async function reportRules({ db }: Reader): Promise<Rule<ReportEntry>> {
     .where('removedAt', 'is', null)
     .execute();
   const unclaimed = new Set(uploads.map(({ id }) => id));
+  const photoNamed = await photoFinder(selection);
 
   return (draft) => {
     const { before, after, error } = draft;
     after.shownPhotoIds = [...(before?.shownPhotoIds ?? [])];
     after.newPhotos = [];
     for (const [index, item] of mergeChecklist(draft).entries()) {
-      for (const photo of photosNamed(after.code ?? '', after.items[index]?.photoFiles)) {
+      for (const name of namesIn(after.items[index]?.photoFiles)) {
+        const photo = photoNamed(draft, name);
         if (before?.removedPhotoIds.includes(photo.id)) continue;
+        if (photo.replaces) takeOff(after, photo.replaces);
         if (!after.shownPhotoIds.includes(photo.id)) {
           if (!photo.fileName && !unclaimed.delete(photo.id))
             error('photoFiles', photoFaults.unavailable, index);

@@ -7,16 +7,18 @@ import {
 } from '@genba/contract';
 import { storeRows } from '../../db/store-rows';
 import { toJson } from '../../db/tables/columns';
+import { recordHistory } from '../../features/history/history';
 import { newsOfReports } from '../../features/reports/news';
 import { reportEdits, reportRow } from '../../features/reports/service';
 import type { Write } from '../../scope/scope';
 import { day, timestamp } from '../cells/dates';
-import { choice, code, nameOrVendor, text } from '../cells/text';
+import { choice, code, flag, nameOrVendor, text } from '../cells/text';
 import { field, propertyCode, propertyName, recordSteps } from './common';
 import { defineKind, type Step } from './kind';
-import { loadReports, reportRules, type ReportEntry } from './report-entries';
+import { loadReports, NOT_DONE, reportRules, type ReportEntry } from './report-entries';
+import { completeReportRows, reportIdentity } from './report-identity';
 import { discardFiles, stageFiles, type StagedFiles } from './report-photos';
-import { visitWords } from './templates';
+import { VISIT_TITLE_WORDS, visitWords } from './templates';
 
 function nextVersion({ before, after }: Step<ReportEntry>, now: string): Report {
   const { author, amendedByStaff, items, shownPhotoIds, removedPhotoIds, newPhotos, ...report } =
@@ -25,7 +27,7 @@ function nextVersion({ before, after }: Step<ReportEntry>, now: string): Report 
     ...report,
     version: (before?.version ?? 0) + 1,
     authorUserId: null,
-    photoIds: [...(before?.photoIds ?? []), ...newPhotos.map(({ id }) => id)],
+    photoIds: [...(before ? after.photoIds : []), ...newPhotos.map(({ id }) => id)],
     createdAt: before?.createdAt ?? now,
   };
 }
@@ -42,6 +44,21 @@ async function attachPhotos(
     const uploadIds = newPhotos.filter(({ fileName }) => !fileName).map(({ id }) => id);
     if (uploadIds.length > 0) {
       await write.db.updateTable('photos').set(parent).where('id', 'in', uploadIds).execute();
+    }
+    const replacedIds = newPhotos.flatMap(({ replaces }) => replaces ?? []);
+    if (replacedIds.length > 0) {
+      await write.db
+        .updateTable('photos')
+        .set({ removedAt: now })
+        .where('id', 'in', replacedIds)
+        .where('removedAt', 'is', null)
+        .execute();
+      const edits = replacedIds.map((id) => ({ field: 'photo', from: id, to: null }));
+      await recordHistory(
+        write,
+        { type: 'report', id: parentId },
+        { action: 'photo_removed', edits },
+      );
     }
     for (const [index, { id }] of newPhotos.entries()) {
       const file = staged.get(id);
@@ -64,10 +81,11 @@ async function attachPhotos(
   }));
 }
 
-const result = choice<CheckResult>({
-  ok: '良好|異常なし|問題なし|良|正常|済|実施|完了|○|〇|good',
+const result = choice<CheckResult | typeof NOT_DONE>({
+  ok: '良好|異常なし|問題なし|良|正常|済|実施|完了|実施済|異常無し|○|〇|◎|✓|レ|good|done',
   problem: '問題あり|異常あり|異常|要対応|不良|×|NG',
-  na: '対象外|該当なし|-|not applicable',
+  na: '対象外|該当なし|-|／|not applicable',
+  [NOT_DONE]: '未実施|未|skipped',
 });
 
 const perItem = true;
@@ -75,28 +93,56 @@ const perItem = true;
 export const reports = defineKind<ReportEntry, StagedFiles>({
   titles: '報告|巡回清掃報告|巡回報告|清掃報告',
   about:
-    "A row per checklist item of a vendor's report; rows with one `code` are one report. A report that staff made is exported under its id. It cannot be changed here, nor can one that staff amended or voided.",
+    "A row per checklist item of a vendor's report; rows with one `code` and `vendor`, or without a vendor one `code` and building, are one report. Without a code, a report is its building, day, kind and vendor. The items may also be columns, with a row per visit. A report that staff made is exported under its id. It cannot be changed here, nor can one that staff amended or voided.",
+  alsoCalled:
+    '日報|作業実績|清掃実績|巡回実績|実施記録|作業記録|巡回記録|清掃記録|点検記録|チェック表|チェックシート|点検表|report',
   datedBy: 'date',
+  identifiedBy: ['propertyCode', 'date', 'kind'],
+  identity: () => reportIdentity,
+  completeRows: completeReportRows,
+  remembers: true,
   fields: {
     code: field(
-      'key',
+      'optionalKey',
       code,
       '報告番号|報告コード|報告ID|報告書番号|report code|report id|report no',
       { vagueHeaders: 'コード|管理番号|番号' },
     ),
-    propertyCode: propertyCode('required'),
+    propertyCode: propertyCode('required', { fixed: true }),
     propertyName,
-    kind: field('required', choice<ReportKind>(visitWords), '種別|種類|区分|作業種別|type'),
-    date: field('required', day, '実施日|作業日|点検日|巡回日|清掃日', {
-      vagueHeaders: '日付|報告日',
+    kind: field('required', choice<ReportKind>(visitWords), '種別|種類|区分|作業種別|type', {
+      inTitle: VISIT_TITLE_WORDS,
+      otherwise: 'section',
     }),
+    date: field('required', day, '実施日|作業日|点検日|巡回日|清掃日', {
+      vagueHeaders: '日付|報告日|訪問日',
+      inCaption: true,
+    }),
+    vendor: field(
+      'kept',
+      text,
+      '業者名|業者|協力会社|協力会社名|会社名|実施業者|作業業者|清掃業者|巡回業者|contractor|company',
+      {
+        inCaption: true,
+        note: 'For the office. The app always shows "Vendor".',
+      },
+    ),
     author: field('exported', nameOrVendor, '報告者'),
     note: field('optional', text, '所見|報告内容|特記事項|notes', {
       vagueHeaders: '備考|メモ|コメント|remarks',
       initial: '',
     }),
+    section: field('kept', text, 'セクション|大項目|エリア', { perItem }),
     itemTitle: field('kept', text, '項目|項目名|点検項目|作業項目|チェック項目|item', { perItem }),
     result: field('kept', result, '結果|判定|点検結果', { perItem, note: 'A new item needs it.' }),
+    notDone: field('kept', flag('未実施'), '未実施', {
+      perItem,
+      note: 'Beside `na`: cleaning that was left out.',
+    }),
+    fixedOnSpot: field('kept', flag('対応済|済'), 'その場で対応|現地対応済', {
+      perItem,
+      note: 'Beside `problem`: it needs no action.',
+    }),
     itemNote: field('optional', text, '項目メモ|項目備考|項目コメント|指摘事項', { perItem }),
     photoFiles: field('kept', text, '写真|写真ファイル|写真ファイル名|画像|photos|photo', {
       perItem,

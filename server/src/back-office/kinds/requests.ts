@@ -3,8 +3,9 @@ import { selectRequests } from '../../features/requests/queries';
 import { day, timestamp } from '../cells/dates';
 import { yen } from '../cells/numbers';
 import { choice, code, text } from '../cells/text';
-import { duringDays, field } from './common';
+import { field } from './common';
 import type { Listing } from './kind';
+import { duringDays } from './selecting';
 
 const type = choice<RequestType>({
   expense: '経費',

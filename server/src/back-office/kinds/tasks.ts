@@ -1,18 +1,24 @@
 import type { CaseType } from '@genba/contract';
+import { sql, type Expression, type SqlBool } from 'kysely';
 import { storeRows } from '../../db/store-rows';
 import type { Reader } from '../../scope/scope';
-import { timestamp } from '../cells/dates';
+import { day, timestamp } from '../cells/dates';
 import { wholeNumber } from '../cells/numbers';
 import { choice, code, foldCode, text } from '../cells/text';
-import { wording } from '../messages';
-import { field, onDays, pick, type Loaded } from './common';
+import { wording } from '../wording';
+import { exportedPlace, field, pick, propertyColumns, type Loaded } from './common';
 import { defineKind, type Rule, type Selection } from './kind';
+import { hasCodeLike, onDays, valuesOf } from './selecting';
 
 const cases = {
   application: { table: 'applications', date: 'moveInDate' },
   moveout: { table: 'moveOuts', date: 'moveOutDate' },
 } as const;
 const caseTypes = Object.keys(cases) as CaseType[];
+
+function isNamedCase({ rows }: Selection): Expression<SqlBool> {
+  return rows ? hasCodeLike(sql.ref('parent.code'), valuesOf(rows, 'caseCode')) : sql`1 = 1`;
+}
 
 function selectEntries({ db }: Reader, parentType: CaseType, selection: Selection) {
   const { table, date } = cases[parentType];
@@ -21,11 +27,16 @@ function selectEntries({ db }: Reader, parentType: CaseType, selection: Selectio
       // Kysely cannot type a join on one of several tables, so one of them stands for both.
       .selectFrom(`${table as 'applications'} as parent`)
       .innerJoin('tasks', 'tasks.parentId', 'parent.id')
+      .innerJoin('properties', 'properties.id', 'parent.propertyId')
+      .innerJoin('units', 'units.id', 'parent.unitId')
       .leftJoin('users', 'users.id', 'tasks.doneBy')
-      .select(['tasks.id', 'parentType', 'parentId', 'title', 'order', 'doneAt', 'propertyId'])
+      .select(['tasks.id', 'parentType', 'parentId', 'title', 'order', 'doneAt'])
+      .select(['parent.propertyId', ...propertyColumns, 'units.number as unitNumber'])
+      .select(sql.ref<string>(`parent.${date}`).as('caseDate'))
       .select(['parent.code as caseCode', 'users.loginId as doneBy', 'displayName as doneByName'])
       .where('parentType', '=', parentType)
       .where(onDays(date, selection))
+      .where(isNamedCase(selection))
       .orderBy('parent.code')
       .orderBy('order')
       .orderBy('tasks.id')
@@ -38,7 +49,7 @@ const unknownCase = wording(
   'この種別にその案件コードはありません。先に入居申込・退去を取り込んでください',
 );
 
-async function rules({ db }: Reader): Promise<Rule<TaskEntry>> {
+async function rules({ db }: Reader, selection: Selection): Promise<Rule<TaskEntry>> {
   const parents = new Map<string, { id: string; propertyId: string; lastOrder: number | null }>();
   for (const type of caseTypes) {
     const rows = await db
@@ -51,6 +62,7 @@ async function rules({ db }: Reader): Promise<Rule<TaskEntry>> {
           .whereRef('parentId', '=', 'parent.id')
           .as('lastOrder'),
       )
+      .where(isNamedCase(selection))
       .execute();
     for (const row of rows) parents.set(`${type} ${foldCode(row.code)}`, row);
   }
@@ -78,6 +90,9 @@ export const tasks = defineKind<TaskEntry>({
     caseCode: field('key', code, '案件コード|案件番号|case', {
       vagueHeaders: '申込番号|退去番号|コード|code',
     }),
+    ...exportedPlace,
+    unitNumber: field('exported', code, '部屋番号'),
+    caseDate: field('exported', day, '入退去日'),
     title: field('key', text, 'タスク|タスク名|項目|項目名|task', {
       vagueHeaders: '内容|タイトル',
     }),

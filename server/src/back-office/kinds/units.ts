@@ -2,22 +2,26 @@ import { naturalSortKey, type UnitStatus } from '@genba/contract';
 import { sql } from 'kysely';
 import { storeRows } from '../../db/store-rows';
 import { recountUnits } from '../../features/properties/queries';
+import { keepPropertyTerms } from '../../features/properties/terms';
 import type { Reader } from '../../scope/scope';
 import { shownCell } from '../cells/cell';
 import { day } from '../cells/dates';
-import { yen } from '../cells/numbers';
+import { yen, yenOrMonths } from '../cells/numbers';
 import { choice, flag, roomNumber, text } from '../cells/text';
-import { wording } from '../messages';
+import { fileMessages } from '../messages';
+import { wording, type Wording } from '../wording';
 import {
   archived,
   field,
   pick,
   propertyCode,
+  propertyName,
   STATUS_HEADERS,
   UNIT_NUMBER_HEADERS,
   type Loaded,
 } from './common';
-import { defineKind, type Draft, type Selection, type Step } from './kind';
+import { defineKind, type Comparison, type Selection, type Step } from './kind';
+import { clearTenancy, interpretUnit, settleRenewal, VACANT_WORDS } from './unit-rules';
 
 const columns = [
   'propertyId',
@@ -45,7 +49,58 @@ function selectEntries({ db }: Reader, { propertyIds }: Selection) {
     .orderBy('properties.sortKey')
     .orderBy('units.sortKey');
 }
-type UnitEntry = Loaded<typeof selectEntries>;
+type UnitEntry = Loaded<typeof selectEntries> & { newBuilding?: NewBuilding };
+
+interface NewBuilding {
+  id: string;
+  code: string;
+  name: string;
+  address: string;
+}
+
+/** An export shows the due date of a renewal only while that one is recorded. */
+async function load(reader: Reader, selection: Selection): Promise<UnitEntry[]> {
+  const entries = await selectEntries(reader, selection).execute();
+  for (const entry of entries) if (!entry.renewed) entry.renewedFor = null;
+  return entries;
+}
+
+const stillLet = wording(
+  'is not in this file, and stays as it was. If it is now empty or no longer managed, say so in a row',
+  'ファイルにないため、入居中などの状態のままです。空室や管理終了なら、その行を入れてください',
+);
+
+/** A file is a full rent roll of a building, or of the company, if it lists half of its units. */
+async function unlisted(
+  reader: Reader,
+  { rows = [], stored, listed, propertyIds }: Comparison<UnitEntry>,
+): Promise<{ value: string; cause: Wording }[]> {
+  if (!rows.some((row) => 'status' in row || 'tenantLabel' in row)) return [];
+  const managed = await reader.db
+    .selectFrom('properties')
+    .select(['id', 'unitCount'])
+    .where('archived', '=', 0)
+    .execute();
+  const listedIds = new Set<string>();
+  const counts = new Map<string, number>();
+  for (const unit of listed) {
+    if (!unit) continue;
+    listedIds.add(unit.id);
+    counts.set(unit.propertyId, (counts.get(unit.propertyId) ?? 0) + 1);
+  }
+  const total = managed.reduce((sum, { unitCount }) => sum + unitCount, 0);
+  const isOfCompany = 2 * listedIds.size >= total;
+  const covered = new Set(
+    managed
+      .filter(({ id, unitCount }) => isOfCompany || 2 * (counts.get(id) ?? 0) >= unitCount)
+      .map(({ id }) => id),
+  );
+  const units = isOfCompany && propertyIds ? await load(reader, {}) : stored;
+  return units
+    .filter((unit) => covered.has(unit.propertyId) && !listedIds.has(unit.id))
+    .filter((unit) => !unit.archived && unit.status !== 'vacant')
+    .map((unit) => ({ value: `${unit.propertyCode} ${unit.number}`, cause: stillLet }));
+}
 
 const endsBeforeStart = wording(
   'is before the start of the contract',
@@ -56,43 +111,26 @@ const lastEdited = wording(
   'has times of day, so it may be when each row was last edited',
   '時刻が入っているため、データの最終更新日時の可能性があります',
 );
-const inMonths = wording(
-  "looks like months of rent, but must be yen. Give the amount, or skip the column with --map 'HEADER='",
-  "月数のようです。円の金額にするか、--map '見出し=' でこの列を除いてください",
-);
-const MOST_MONTHS = 12;
-
-/** Rent rolls often give a deposit as so many months of rent. */
-function checkDeposit({ given, error }: Draft<UnitEntry>): void {
-  const deposit = Number(given.depositYen);
-  if (deposit > 0 && deposit <= MOST_MONTHS) {
-    error('depositYen', inMonths);
-  }
-}
-
-/** A renewal is recorded against its due date, so it does not carry over to the next one. */
-function settleRenewal({ before, after, given, previous }: Draft<UnitEntry>): void {
-  const recordedFor = before?.renewedFor ?? null;
-  const recorded = recordedFor !== null && recordedFor === after.renewalDate;
-  // Only a renewal that an import recorded can be taken back by one.
-  const withdrawn = given.renewed === 0 && previous.renewed === 1;
-  const renewed = after.renewalDate !== null && (given.renewed === 1 || (recorded && !withdrawn));
-  after.renewed = renewed ? 1 : 0;
-  if (renewed || recorded) after.renewedFor = renewed ? after.renewalDate : null;
-}
-
 const status = choice<UnitStatus>({
   occupied: '入居中|入居|入居済|入居済み|契約中|賃貸中|稼働中|稼働|leased|rented|let',
-  vacant: '空室|空き|空|空き室|空室中|空家|空き家|募集中|empty|available',
+  vacant: VACANT_WORDS,
   moving_in: '入居予定|入居待ち|申込中|申込|申込あり|申込済|move in',
   moving_out: '退去予定|解約予定|解約予告|退去予告|空室予定|move out|notice given',
 });
 
 export const units = defineKind<UnitEntry>({
   titles: '部屋|住戸|レントロール|rent-roll',
-  about: 'A row per unit, as in a rent roll.',
+  alsoCalled:
+    '入居者|契約者|賃借人|入居状況|賃貸状況|稼働状況|空室|賃料表|家賃表|賃料一覧|家賃一覧|契約一覧|契約台帳|tenants|rooms',
+  about:
+    'A row per unit, as in a rent roll. A row with an unknown `propertyCode`, a `propertyName` and an `address` makes that building too.',
   fields: {
     propertyCode: propertyCode('key'),
+    propertyName: { ...propertyName, unexported: true },
+    address: field('naming', text, '物件住所|物件所在地|住所|所在地', {
+      unexported: true,
+      inCaption: true,
+    }),
     number: field('key', roomNumber, UNIT_NUMBER_HEADERS, { vagueHeaders: '部屋|unit|room' }),
     layout: field('optional', text, '間取り|間取|間取りタイプ|floor plan', {
       vagueHeaders: 'タイプ',
@@ -103,35 +141,52 @@ export const units = defineKind<UnitEntry>({
       yen,
       '共益費|管理費・共益費|共益費・管理費|管理費|common fee|service charge|maintenance fee',
     ),
-    depositYen: field('optional', yen, '敷金|敷金額|敷金・保証金|deposit|security deposit', {
-      vagueHeaders: '保証金',
-    }),
+    depositYen: field(
+      'optional',
+      yenOrMonths,
+      '敷金|敷金額|敷金・保証金|deposit|security deposit',
+      {
+        vagueHeaders: '保証金',
+      },
+    ),
     status: field('required', status, '入居状況|入居状態|現況|契約状況|空室状況|occupancy', {
       vagueHeaders: STATUS_HEADERS,
+      group: 'tenancy',
+      note: 'Without this column, it follows from the tenant.',
     }),
     tenantLabel: field(
       'optional',
       text,
       '契約者|契約者名|契約者氏名|賃借人|借主|tenant|tenant name',
-      { vagueHeaders: '入居者|入居者名|入居者氏名|テナント|テナント名|氏名' },
+      {
+        vagueHeaders: '入居者|入居者名|入居者氏名|テナント|テナント名|氏名',
+        group: 'tenancy',
+        note: '`空室` means none.',
+      },
     ),
     contractStart: field(
       'optional',
       day,
-      '契約開始日|契約開始|契約始期|契約期間(自)|lease start|contract start date',
-      { vagueHeaders: '開始日|start date' },
+      '契約開始日|契約開始|契約始期|契約期間(自)|契約期間開始|契約期間開始日|契約期間始期|契約期間from|lease start|contract start date',
+      {
+        vagueHeaders: '開始日|始期|start date',
+        period: {
+          headers: '契約期間|賃貸借期間|期間|lease term|lease period|contract period',
+          end: 'contractEnd',
+        },
+      },
     ),
     contractEnd: field(
       'optional',
       day,
-      '契約終了日|契約終了|契約満了日|契約終期|契約期間(至)|lease end|contract end date',
-      { vagueHeaders: '終了日|満了日|end date' },
+      '契約終了日|契約終了|契約満了日|契約終期|契約期間(至)|契約期間終了|契約期間終了日|契約期間満了|契約期間終期|契約期間to|lease end|contract end date',
+      { vagueHeaders: '終了日|満了日|終期|end date' },
     ),
     renewalDate: field('optional', day, '次回更新日|契約更新日|更新予定日|renewal', {
       vagueHeaders: '更新日',
-      doubt: (cells) =>
-        cells.some((cell) => /[ T](?!0?0:00)\d\d?:\d\d(:\d\d)?$/.test(shownCell(cell)))
-          ? lastEdited
+      doubt: ({ header, cells, isVague }) =>
+        isVague && cells.some((cell) => /[ T](?!0?0:00)\d\d?:\d\d(:\d\d)?$/.test(shownCell(cell)))
+          ? fileMessages.unsure(lastEdited, header, 'renewalDate')
           : undefined,
     }),
     renewed: field(
@@ -139,23 +194,46 @@ export const units = defineKind<UnitEntry>({
       flag('済|済み|更新済|更新済み', '未|未更新'),
       '更新済|更新済み|更新手続き',
       {
-        initial: 0,
         shared: true,
-        note: 'Whether the renewal that is due on `renewalDate` is done.',
+        fileWins: (given, before) =>
+          'renewalDate' in given && given.renewalDate !== before.renewalDate,
+        note: 'Whether the renewal that is due on `renewalDate` is done. In a row that moves that date, it speaks of the old one.',
       },
     ),
+    renewedFor: field('kept', day, '更新済の期日', {
+      note: 'The due date that `renewed` speaks of. With it, the row overrules what staff recorded.',
+    }),
     archived,
   },
-  load: (reader, selection) => selectEntries(reader, selection).execute(),
+  load,
+  interpret: interpretUnit,
+  hasSeen: (given) => Boolean(given.renewedFor),
+  overrule: wording(
+    'To overrule that, give its due date in a column renewedFor, as an export does',
+    '上書きするには、出力ファイルと同じように「更新済の期日」の列にその期日を入れてください',
+  ),
+  unlisted,
   rules: () => (draft) => {
+    clearTenancy(draft);
     settleRenewal(draft);
-    checkDeposit(draft);
     const { contractStart, contractEnd } = draft.after;
     if (contractStart && contractEnd && contractEnd < contractStart) {
       draft.warn('contractEnd', endsBeforeStart);
     }
   },
   async save(write, steps) {
+    const buildings = steps.flatMap(({ after }) => after.newBuilding ?? []);
+    await storeRows(write, 'properties', buildings, ({ id, code, name, address }) => ({
+      id,
+      code,
+      name,
+      address,
+      sortKey: naturalSortKey(code),
+    }));
+    await keepPropertyTerms(
+      write,
+      buildings.map(({ id }) => id),
+    );
     const overwritten = storedColumns.filter((name) =>
       steps.some(({ before, after }) => before && before[name] !== after[name]),
     );

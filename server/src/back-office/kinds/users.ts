@@ -1,12 +1,16 @@
-import { foldIdentifier, limits, newPassword, type Role } from '@genba/contract';
+import { foldIdentifier, type Role } from '@genba/contract';
+import { sql } from 'kysely';
 import { storeRows } from '../../db/store-rows';
-import { hashPassword } from '../../features/accounts/secrets';
+import { workHeldBy } from '../../features/accounts/held-work';
 import { endSessions, publishSessionEnd } from '../../features/accounts/users';
 import type { Reader } from '../../scope/scope';
 import { choice, code, flag, password, text } from '../cells/text';
-import { wording } from '../messages';
+import { wording } from '../wording';
 import { field, pick, type Loaded } from './common';
-import { defineKind, type Draft } from './kind';
+import { stillHeld } from './handovers';
+import { keyPart } from './identity';
+import { defineKind, type Cells, type Comparison, type Draft, type Rule } from './kind';
+import { checkPassword, hashPasswords, LOGIN_HEADERS, LOGIN_VAGUE_HEADERS } from './passwords';
 
 const columns = ['id', 'loginId', 'displayName', 'displayNameKana', 'role', 'isActive'] as const;
 
@@ -14,18 +18,19 @@ function selectEntries({ db }: Reader) {
   return db
     .selectFrom('users')
     .select([...columns, 'disabledByCommand'])
+    .select(sql<number>`case when "passwordHash" is null then 0 else 1 end`.as('hasPassword'))
     .orderBy('loginKey');
 }
 type UserEntry = Loaded<typeof selectEntries> & { password?: string | null };
 
 const faults = {
-  shortPassword: wording(
-    `must be at least ${limits.passwordLength} characters`,
-    `${limits.passwordLength} 文字以上にしてください`,
-  ),
   noPassword: wording(
-    'the account cannot sign in until "genba user password" gives it one',
-    '「genba user password」で設定するまでログインできません',
+    'the account cannot sign in until a passwords file or "genba user password" gives it one',
+    'パスワードのファイルで設定するまでログインできません',
+  ),
+  hasPassword: wording(
+    'was not read, since the account has a password. A passwords file resets it',
+    '設定済みのため変更していません。再設定はパスワードのファイルで行います',
   ),
   staysDisabled: wording(
     'the account stays disabled: only "genba user enable" undoes "genba user disable"',
@@ -33,14 +38,36 @@ const faults = {
   ),
 };
 
-function checkAccount({ before, after, error, warn }: Draft<UserEntry>): void {
-  if (before?.disabledByCommand && after.isActive) {
-    after.isActive = 0;
-    warn('isActive', faults.staysDisabled);
-  }
-  if (before) return;
-  if (!after.password) warn('password', faults.noPassword);
-  else if (!newPassword.safeParse(after.password).success) error('password', faults.shortPassword);
+function withoutOldPassword({ before, given, warn }: Draft<UserEntry>): Partial<Cells> {
+  if (!before?.hasPassword || !given.password) return given;
+  warn('password', faults.hasPassword);
+  const { password, ...rest } = given;
+  return rest;
+}
+
+async function rules(
+  reader: Reader,
+  { rows = [], stored }: Comparison<UserEntry>,
+): Promise<Rule<UserEntry>> {
+  const leaving = new Set(
+    rows.filter((row) => row.isActive === 0).map((row) => keyPart(row.loginId)),
+  );
+  const leavers = stored.filter(({ loginId }) => leaving.has(keyPart(loginId)));
+  const held = await workHeldBy(
+    reader,
+    leavers.map(({ id }) => id),
+  );
+  return (draft) => {
+    const { before, after, warn } = draft;
+    if (before?.disabledByCommand && after.isActive) {
+      after.isActive = 0;
+      warn('isActive', faults.staysDisabled);
+    }
+    const work = held.get(after.id);
+    if (work) warn('loginId', stillHeld(work));
+    if (!before && !after.password && after.isActive) warn('password', faults.noPassword);
+    checkPassword(draft);
+  };
 }
 
 const role = choice<Role>({
@@ -50,14 +77,10 @@ const role = choice<Role>({
 
 export const users = defineKind<UserEntry, Map<string, string>>({
   titles: 'ユーザー|社員|担当者',
+  alsoCalled: '従業員|スタッフ|職員|アカウント|staff|employees',
   about: 'A row per account.',
   fields: {
-    loginId: field(
-      'key',
-      code,
-      'ログインID|ログイン名|ユーザーID|ユーザID|login|username|user id',
-      { vagueHeaders: '社員番号|社員コード|担当者コード|担当者ID|ID' },
-    ),
+    loginId: field('key', code, LOGIN_HEADERS, { vagueHeaders: LOGIN_VAGUE_HEADERS }),
     displayName: field('required', text, '氏名|表示名|社員名|担当者名|full name', {
       vagueHeaders: '名前|ユーザー名|name',
     }),
@@ -73,30 +96,23 @@ export const users = defineKind<UserEntry, Map<string, string>>({
     ),
     password: field('kept', password, 'パスワード|初期パスワード|initial password', {
       secret: true,
-      note: 'For new accounts only.',
+      unexported: true,
+      note: 'Read only for an account that has none.',
     }),
   },
   resource: 'members',
   load: (reader) => selectEntries(reader).execute(),
-  rules: () => checkAccount,
-  async prepare(_reader, steps, { dryRun }) {
-    const hashes = new Map<string, string>();
-    // One at a time, which leaves the hashing threads to people who are signing in.
-    for (const { after } of dryRun ? [] : steps) {
-      if (after.password) hashes.set(after.loginId, await hashPassword(after.password));
-    }
-    return hashes;
-  },
+  interpret: withoutOldPassword,
+  rules,
+  prepare: hashPasswords,
   async save(write, steps, hashes) {
     const rowOf = (user: UserEntry) => ({
       ...pick(user, columns),
       loginKey: foldIdentifier(user.loginId),
     });
-    const [added, changed] = [
-      steps.filter(({ before }) => !before),
-      steps.filter(({ before }) => before),
-    ];
-    await storeRows(write, 'users', added, ({ after }) => ({
+    const firstPasswords = steps.filter(({ before, after }) => !before || after.password);
+    const changed = steps.filter(({ before }) => before);
+    await storeRows(write, 'users', firstPasswords, ({ after }) => ({
       ...rowOf(after),
       passwordHash: hashes.get(after.loginId) ?? null,
     }));

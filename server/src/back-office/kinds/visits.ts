@@ -3,7 +3,7 @@ import { visitRows } from '../../features/visits/rows';
 import { todayOf } from '../../scope/scope';
 import { wholeNumber } from '../cells/numbers';
 import { choice, code, text } from '../cells/text';
-import { field, propertyCode, propertyName } from './common';
+import { exportedPlace, field } from './common';
 import type { Listing } from './kind';
 import { visitWords } from './templates';
 
@@ -16,8 +16,7 @@ export const visits: Listing = {
   datedBy: 'month',
   fields: {
     month: field('exported', text, '年月'),
-    propertyCode: propertyCode('exported'),
-    propertyName,
+    ...exportedPlace,
     kind: field('exported', choice<ReportKind>(visitWords), '種別'),
     plan: field('exported', text, '予定'),
     assignee: field('exported', code, '担当者ID'),

@@ -178,6 +178,7 @@ export interface CoreTables {
     toggledAt: string | null;
   };
   reports: CompanyRow & {
+    /** Unique for its vendor or, without one, its building. */
     code: string | null;
     version: number;
     propertyId: string;

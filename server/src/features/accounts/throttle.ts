@@ -1,6 +1,9 @@
 import { foldIdentifier } from '@genba/contract';
+import type { Kysely } from 'kysely';
+import type { Tables } from '../../db/tables';
 import { Refusal } from '../../refusal';
 import type { Runtime } from '../../runtime';
+import type { Write } from '../../scope/scope';
 import { hashSecret } from './secrets';
 
 const WINDOW_MINUTES = 15;
@@ -54,4 +57,13 @@ export async function forgetAttempts(
         .where('account', '=', accountKey(companyCode, loginId))
         .execute(),
     );
+}
+
+/** The same, inside a write. Attempts belong to no company, so this steps outside its scope. */
+export async function liftThrottle({ db, company }: Write, loginId: string): Promise<void> {
+  const unscoped = db.withoutPlugins() as unknown as Kysely<Tables>;
+  await unscoped
+    .deleteFrom('signInAttempts')
+    .where('account', '=', accountKey(company.code, loginId))
+    .execute();
 }

@@ -1,7 +1,8 @@
 import Encoding from 'encoding-japanese';
 import Papa from 'papaparse';
 import { isBlank } from '../../cells/cell';
-import { fileMessages, refuse, rowMessages } from '../../messages';
+import { fileMessages, rowMessages } from '../../messages';
+import { refuse } from '../../wording';
 import { MOST_ROWS, PastLimit, type Sheet, type SheetRow } from './sheet';
 
 const SEPARATORS = [',', '\t', ';', '|'];
@@ -42,6 +43,8 @@ function split(text: string, delimiter: string): SheetRow[] {
       else if (!cells.every(isBlank)) rows.push({ number, cells });
     },
   });
+  const last = rows.at(-1);
+  if (last && !text.endsWith('\n')) last.lacksLineEnd = true;
   return rows;
 }
 
@@ -53,7 +56,6 @@ export function readDelimited(bytes: Buffer, encoding?: string): Sheet[] {
   return SEPARATORS.map((separator) => ({
     format: 'text',
     name: separator,
-    endsMidLine: !text.endsWith('\n'),
     rows: (most) => split(most ? text.slice(0, HEAD_CHARACTERS) : text, separator),
   }));
 }

@@ -1,6 +1,7 @@
 import { createReadStream } from 'node:fs';
 import { limits } from '@genba/contract';
-import { fileMessages, refuse } from '../../messages';
+import { fileMessages } from '../../messages';
+import { refuse } from '../../wording';
 import { readDelimited } from './delimited';
 import { PastLimit, type Sheet } from './sheet';
 

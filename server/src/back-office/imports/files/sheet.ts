@@ -1,6 +1,6 @@
 import { limits } from '@genba/contract';
 import type { Cell } from '../../cells/cell';
-import { Unreadable, type Wording } from '../../messages';
+import { Unreadable, type Wording } from '../../wording';
 
 /** With room for a title and the header. */
 export const MOST_ROWS = limits.importRows + 100;
@@ -11,6 +11,8 @@ export interface SheetRow {
   /** An undefined cell is absent, which is not the same as blank. */
   cells: (Cell | undefined)[];
   fault?: Wording;
+  /** A text file whose last line has no line break may have been cut off. */
+  lacksLineEnd?: boolean;
 }
 
 /** One reading of a file: a workbook's sheet, or a text file split at one separator. */
@@ -19,8 +21,6 @@ export interface Sheet {
   name: string;
   /** Rows that are not blank. With `most`, at least that many of the first ones. */
   rows(most?: number): SheetRow[];
-  /** A text file whose last line has no line break may have been cut off. */
-  endsMidLine?: boolean;
 }
 
 export class PastLimit extends Unreadable {}

@@ -4,8 +4,9 @@ import { finished } from 'node:stream/promises';
 import readXlsxFile from 'read-excel-file/node';
 import yauzl from 'yauzl';
 import yazl from 'yazl';
-import { isBlank, type Cell } from '../../cells/cell';
-import { fileMessages, refuse, Unreadable } from '../../messages';
+import { isBlank, UNCALCULATED, type Cell } from '../../cells/cell';
+import { fileMessages } from '../../messages';
+import { refuse, Unreadable } from '../../wording';
 import {
   columnNumber,
   fillMerged,
@@ -59,9 +60,24 @@ async function* piecesOf(xml: Readable): AsyncGenerator<string> {
   yield rest;
 }
 
-/** The reader takes `#N/A` for a blank, which would clear a field, and an era date for a number. */
+/** A formula that no spreadsheet has calculated. One whose result is an empty text says `t="str"`. */
+const UNCALCULATED_CELL =
+  /<((?:\w+:)?)c( [^<>]*)>\s*<\1f\b[^<>]*(?:\/>|>[^<]*<\/\1f>)\s*(<\1v\s*\/>|<\1v><\/\1v>)?\s*<\/\1c>/g;
+
+function markUncalculated(cell: string, prefix: string, attributes: string, value = ''): string {
+  if (value && attributes.includes(' t="str"')) return cell;
+  const untyped = attributes.replace(/ t="\w+"/, '');
+  return `<${prefix}c${untyped} t="str"><${prefix}v>${UNCALCULATED}</${prefix}v></${prefix}c>`;
+}
+
+/**
+ * The reader takes `#N/A` and a formula without a result for blanks, which would clear a field. It
+ * takes an era date for a number, and knows only one spelling of the 1904 calendar's flag.
+ */
 function mended(xml: string): string {
   return xml
+    .replace(UNCALCULATED_CELL, markUncalculated)
+    .replace(/\bdate1904=["']true["']/, 'date1904="1"')
     .replaceAll(' t="e"', ' t="str"')
     .replace(/formatCode="[^"]{0,200}"/g, (format) => format.replace(/\bg+e+\b/g, 'yyyy'));
 }

@@ -1,94 +1,189 @@
-import { foldForSearch } from '@genba/contract';
+import { randomUUID } from 'node:crypto';
+import { inBatches } from '../../../db/batches';
 import type { Reader } from '../../../scope/scope';
-import { foldCode, withoutLeadingZeros } from '../../cells/text';
-import { fieldNames, type AnyEntry, type Draft, type Kind, type Selection } from '../../kinds/kind';
-import { rowMessages, type Wording } from '../../messages';
-import type { Row } from '../rows/rows';
+import { foldCode, foldWord, withoutLeadingZeros } from '../../cells/text';
+import { fieldNames, type AnyEntry, type Cells, type Draft, type Kind } from '../../kinds/kind';
+import { rowMessages } from '../../messages';
+import { wording, type Wording } from '../../wording';
+import type { Building, Buildings } from '../buildings';
+import type { Match } from './matching';
+import { activeFirst, loadPeople, type Person } from './people';
 
-const FEW_PROPERTIES = 500;
 const COMMON_AREA = /^(共[用有](部分?)?|common( areas?)?|[-ー―])$/i;
 
-/** Records by code, and for a code that is not there, the reason to give. */
-class CodeIndex<Record> {
-  private readonly records = new Map<string, Record>();
-  private lookalikes?: Map<string, Record>;
-
-  constructor(records: Record[], keyOf: (record: Record) => string) {
-    for (const record of records) this.records.set(keyOf(record), record);
-  }
-
-  get(key: string): Record | undefined {
-    return this.records.get(key);
-  }
-
-  /** The record whose code differs only in leading zeros. */
-  lookalike(key: string): Record | undefined {
-    this.lookalikes ??= new Map(
-      [...this.records].map(([own, record]) => [withoutLeadingZeros(own), record]),
-    );
-    return this.lookalikes.get(withoutLeadingZeros(key));
-  }
-}
-
-export interface Directory {
-  selection: Selection;
-  /** Gives the entry the ids, names and stored spelling of the records that it names. */
-  resolve(draft: Draft<AnyEntry>): void;
-}
+const readAsPerson = ({ loginId, displayName }: Person): Wording =>
+  wording(
+    `was read as ${displayName} (${loginId})`,
+    `${displayName}（${loginId}）として読みました`,
+  );
+const buildingMade = ({ name }: Building): Wording =>
+  wording(`was added as a property: ${name}`, `物件「${name}」を新しく登録しました`);
 
 const notFound = (lookalike: string | undefined, unknown: Wording): Wording =>
   lookalike ? rowMessages.lostZeros(lookalike) : unknown;
 
-/** Loads the properties, units and people that these rows can name. */
-export async function openDirectory({ db }: Reader, kind: Kind, rows: Row[]): Promise<Directory> {
-  const refersTo = (target: string): boolean =>
-    fieldNames(kind, ({ refers }) => refers === target).length > 0;
-  const [hasProperty, hasUnit, hasUser] = ['property', 'unit', 'user'].map(refersTo);
-  const mayLackUnit = kind.fields.unitNumber?.use === 'optional';
-  const properties = new CodeIndex(
-    hasProperty
-      ? await db.selectFrom('properties').select(['id', 'code', 'name', 'nameKana']).execute()
-      : [],
-    ({ code }) => foldCode(code),
-  );
-  const codes = [...new Set(rows.map(({ given }) => given.propertyCode))];
-  const propertyIds =
-    codes.length > 0 && codes.length <= FEW_PROPERTIES && codes.every(Boolean)
-      ? codes.map((code) => properties.get(foldCode(String(code)))?.id ?? '')
-      : undefined;
+const unitKey = (propertyId: unknown, number: string): string =>
+  `${String(propertyId)}\0${foldCode(number)}`;
 
-  const unitKey = (propertyId: unknown, number: string): string =>
-    `${String(propertyId)}\0${foldCode(number)}`;
-  const needsUnits = hasUnit && rows.some(({ given }) => given.unitNumber ?? given.propertyCode);
-  let unitQuery = db.selectFrom('units').select(['id', 'propertyId', 'number']);
-  if (propertyIds) unitQuery = unitQuery.where('propertyId', 'in', propertyIds);
-  const units = new CodeIndex(needsUnits ? await unitQuery.execute() : [], (unit) =>
-    unitKey(unit.propertyId, unit.number),
+interface Unit {
+  id: string;
+  propertyId: string;
+  number: string;
+}
+
+async function unitsOf({ db }: Reader, propertyIds: Set<string>): Promise<Unit[]> {
+  const batches = [...inBatches([...propertyIds])].map((ids) =>
+    db
+      .selectFrom('units')
+      .select(['id', 'propertyId', 'number'])
+      .where('propertyId', 'in', ids)
+      .execute(),
   );
-  const users = await db
-    .selectFrom('users')
-    .select(['id', 'loginId', 'displayName', 'isActive'])
-    .execute();
-  const logins = new CodeIndex(users, ({ loginId }) => foldCode(loginId));
-  const namesakes = new Map<string, typeof users>();
-  for (const user of users) {
-    const name = foldForSearch(user.displayName);
-    namesakes.set(name, [...(namesakes.get(name) ?? []), user]);
+  return (await Promise.all(batches)).flat();
+}
+
+export interface Directory {
+  /**
+   * The cells with each record that they name in its stored spelling, so that they can be compared.
+   * `known` is what the last import said.
+   */
+  spelt(
+    cells: Partial<Cells>,
+    before: AnyEntry | undefined,
+    known: Partial<Cells>,
+    infer?: Draft<AnyEntry>['infer'],
+  ): Partial<Cells>;
+  /** Gives the entry the ids and names of the records that it names, or reports those unknown. */
+  resolve(draft: Draft<AnyEntry>): void;
+}
+
+/** Loads the units and people that these rows can name. */
+export async function openDirectory(
+  reader: Reader,
+  kind: Kind,
+  buildings: Buildings,
+  matches: Match[],
+): Promise<Directory> {
+  const personFields = fieldNames(kind, ({ refers }) => refers === 'user');
+  const hasProperty = (kind.fields.propertyCode?.use ?? 'exported') !== 'exported';
+  const hasUnit = kind.fields.unitNumber?.refers === 'unit';
+  const mayLackUnit = kind.fields.unitNumber?.use === 'optional';
+  const people = await loadPeople(reader);
+
+  /** A record's own code is still plain to see once Excel has dropped its zeros. */
+  function propertyNamed(code: string, before: AnyEntry | undefined): Building | undefined {
+    const exact = buildings.withCode(code);
+    if (exact) return exact;
+    const lookalike = buildings.withLikeCode(code);
+    return lookalike?.id === before?.propertyId ? lookalike : undefined;
+  }
+  function propertyIdOf(cells: Partial<Cells>, before: AnyEntry | undefined): string | undefined {
+    const { propertyCode: code } = cells;
+    return typeof code === 'string'
+      ? propertyNamed(code, before)?.id
+      : (before?.propertyId ?? undefined);
   }
 
-  function resolveProperty({ before, after, error }: Draft<AnyEntry>): void {
-    if (typeof after.propertyCode !== 'string') {
+  const propertyIds = hasUnit
+    ? matches.flatMap(({ given, before }) => [
+        propertyIdOf(given, before) ?? '',
+        before?.propertyId ?? '',
+      ])
+    : [];
+  const allUnits = await unitsOf(reader, new Set(propertyIds));
+  const units = new Map(allUnits.map((unit) => [unitKey(unit.propertyId, unit.number), unit]));
+  const bareUnits = new Map([...units].map(([key, unit]) => [withoutLeadingZeros(key), unit]));
+  function unitNamed(
+    propertyId: unknown,
+    number: string,
+    before: AnyEntry | undefined,
+  ): Unit | undefined {
+    const key = unitKey(propertyId, number);
+    const lookalike = bareUnits.get(withoutLeadingZeros(key));
+    return units.get(key) ?? (lookalike?.id === before?.unitId ? lookalike : undefined);
+  }
+
+  function candidatesFor(name: string, typed: string): Person[] {
+    const named = people.named(typed);
+    return kind.fields[name]?.namesLeavers ? named : activeFirst(named);
+  }
+
+  /** A name that has come to fit several people goes on meaning the one that it meant. */
+  function personNamed(
+    name: string,
+    typed: string,
+    before: AnyEntry | undefined,
+    known: unknown,
+  ): Person | undefined {
+    const present = people.named(typed).find(({ id }) => id === before?.assigneeId);
+    if (present && before && kind.isOpen?.(before) === false) return present;
+    const candidates = candidatesFor(name, typed);
+    if (candidates.length === 1) return candidates[0];
+    return (
+      candidates.find(({ loginId }) => loginId === known) ??
+      candidates.find((one) => one === present)
+    );
+  }
+
+  const spelt: Directory['spelt'] = (cells, before, known, infer) => {
+    let result = cells;
+    function respell(name: string, value: string | null | undefined): void {
+      if (value !== undefined && value !== cells[name]) result = { ...result, [name]: value };
+    }
+    const { propertyCode, unitNumber } = cells;
+    if (typeof propertyCode === 'string')
+      respell('propertyCode', propertyNamed(propertyCode, before)?.code);
+    if (hasUnit && typeof unitNumber === 'string') {
+      const unit = unitNamed(propertyIdOf(cells, before), unitNumber, before);
+      respell(
+        'unitNumber',
+        unit?.number ?? (mayLackUnit && COMMON_AREA.test(unitNumber) ? null : undefined),
+      );
+    }
+    for (const name of personFields) {
+      const typed = cells[name];
+      const person =
+        typeof typed === 'string' ? personNamed(name, typed, before, known[name]) : undefined;
+      if (!person) continue;
+      respell(name, person.loginId);
+      const isInFull = [person.loginId, person.displayName]
+        .map(foldWord)
+        .includes(foldWord(String(typed)));
+      if (!isInFull) infer?.(name, readAsPerson(person));
+    }
+    return result;
+  };
+
+  /** A list of buildings with their units makes the buildings that it describes in full. */
+  function makeBuilding(
+    { after, given, error, infer }: Draft<AnyEntry>,
+    code: string,
+  ): Building | undefined {
+    const { propertyName: name, address } = given;
+    if (typeof name !== 'string' || typeof address !== 'string') return undefined;
+    const twin = buildings.twinOf(name, address);
+    const isListed = (match: Match): boolean => match.given.propertyCode === twin?.code;
+    if (twin && !matches.some(isListed)) error('propertyCode', rowMessages.sameBuilding(twin.code));
+    const building = { id: randomUUID(), code, name, nameKana: null, address, archived: 0 };
+    buildings.add(building);
+    after.newBuilding = building;
+    infer('propertyCode', buildingMade(building));
+    return building;
+  }
+
+  function resolveProperty(draft: Draft<AnyEntry>): void {
+    const { after, error } = draft;
+    const { propertyCode: code } = after;
+    if (typeof code !== 'string') {
       after.propertyId = null;
       return;
     }
-    const key = foldCode(after.propertyCode);
-    const lookalike = properties.get(key) ? undefined : properties.lookalike(key);
-    // A record's own code is still plain to see once Excel has dropped its zeros.
+    const lookalike = buildings.withLikeCode(code);
     const property =
-      lookalike && lookalike.id === before?.propertyId ? lookalike : properties.get(key);
+      buildings.withCode(code) ?? (lookalike ? undefined : makeBuilding(draft, code));
     if (!property) error('propertyCode', notFound(lookalike?.code, rowMessages.unknownProperty));
     after.propertyId = property?.id ?? null;
-    after.propertyCode = property?.code ?? after.propertyCode;
+    after.propertyCode = property?.code ?? code;
     if ('propertyName' in after) after.propertyName = property?.name;
     if (kind.isSearched) after.propertyNameKana = property?.nameKana ?? null;
   }
@@ -98,38 +193,38 @@ export async function openDirectory({ db }: Reader, kind: Kind, rows: Row[]): Pr
     after.unitId = null;
     if (typeof after.unitNumber !== 'string' || !after.propertyId) return;
     const key = unitKey(after.propertyId, after.unitNumber);
-    const lookalike = units.get(key) ? undefined : units.lookalike(key);
-    const unit = lookalike && lookalike.id === before?.unitId ? lookalike : units.get(key);
-    if (unit) Object.assign(after, { unitId: unit.id, unitNumber: unit.number });
-    else if (mayLackUnit && COMMON_AREA.test(after.unitNumber)) after.unitNumber = null;
-    else error('unitNumber', notFound(lookalike?.number, rowMessages.unknownUnit));
+    const unit = units.get(key);
+    if (unit) after.unitId = unit.id;
+    else
+      error(
+        'unitNumber',
+        notFound(bareUnits.get(withoutLeadingZeros(key))?.number, rowMessages.unknownUnit),
+      );
   }
 
-  function resolveAssignee({ before, after, error, warn }: Draft<AnyEntry>): void {
-    after.assigneeId ??= null;
-    if (typeof after.assignee !== 'string' || after.assignee === before?.assignee) return;
-    const key = foldCode(after.assignee);
-    const named = namesakes.get(foldForSearch(after.assignee)) ?? [];
-    const user = logins.get(key) ?? (named.length === 1 ? named[0] : undefined);
-    if (!user) {
-      const unknown = named.length > 1 ? rowMessages.sharedName : rowMessages.unknownUser;
-      return error('assignee', notFound(logins.lookalike(key)?.loginId, unknown));
+  function resolvePerson({ before, after, error, warn }: Draft<AnyEntry>, name: string): void {
+    after[`${name}Id`] ??= null;
+    const typed = after[name];
+    if (typeof typed !== 'string' || typed === before?.[name]) return;
+    const candidates = candidatesFor(name, typed);
+    const [person, other] = candidates;
+    if (!person)
+      return error(name, notFound(people.lookalike(typed)?.loginId, rowMessages.unknownUser));
+    if (other) {
+      const all = candidates.map((one) => `${one.displayName} (${one.loginId})`);
+      return error(name, rowMessages.sharedName(all));
     }
-    if (!user.isActive && user.id !== before?.assigneeId)
-      warn('assignee', rowMessages.disabledAssignee);
-    Object.assign(after, {
-      assignee: user.loginId,
-      assigneeId: user.id,
-      assigneeName: user.displayName,
-    });
+    if (name === 'assignee' && !person.isActive) warn(name, rowMessages.disabledAssignee);
+    after[`${name}Id`] = person.id;
+    after[`${name}Name`] = person.displayName;
   }
 
   return {
-    selection: { rows: rows.map(({ given }) => given), propertyIds },
+    spelt,
     resolve(draft) {
       if (hasProperty) resolveProperty(draft);
       if (hasUnit) resolveUnit(draft);
-      if (hasUser) resolveAssignee(draft);
+      for (const name of personFields) resolvePerson(draft, name);
     },
   };
 }

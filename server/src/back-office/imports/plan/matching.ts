@@ -1,6 +1,8 @@
-import { foldCode, withoutLeadingZeros } from '../../cells/text';
+import { withoutLeadingZeros } from '../../cells/text';
+import { keyOf, keyPart, madeCode, type Identity } from '../../kinds/identity';
 import { fieldNames, isKey, type AnyEntry, type Cells, type Kind } from '../../kinds/kind';
-import { rowMessages, type Wording } from '../../messages';
+import { rowMessages } from '../../messages';
+import type { Wording } from '../../wording';
 import type { Row } from '../rows/rows';
 
 /** What a file says of one record: a row or, for a kind with items, a row per item. */
@@ -12,15 +14,30 @@ export interface Match extends Row {
 
 export type RowError = (row: Row, field: string, cause: Wording) => void;
 
-export const keyPart = (value: unknown): string =>
-  typeof value === 'string' ? foldCode(value) : typeof value === 'number' ? String(value) : '';
+/** Gives a code to each row that has none. The same row gets the same code each time. */
+export function withCodes(kind: Kind, { naturalKey }: Identity, rows: Row[]): Row[] {
+  if (!naturalKey) return rows;
+  const keyNames = fieldNames(kind, isKey);
+  return rows.map((row) =>
+    keyNames.some((name) => name in row.given)
+      ? row
+      : { ...row, given: { ...row.given, code: madeCode(naturalKey(row.given)) } },
+  );
+}
 
-/** The keys that a record or a row answers to. */
-function keyMaker(kind: Kind): (cells: Record<string, unknown>) => string[] {
-  const names = fieldNames(kind, isKey);
-  if (!kind.eitherKey) return (cells) => [names.map((name) => keyPart(cells[name])).join('\0')];
-  return (cells) =>
-    names.flatMap((name) => (cells[name] == null ? [] : `${name}\0${keyPart(cells[name])}`));
+function groupedBy(
+  entries: AnyEntry[],
+  keysOf: (entry: AnyEntry) => string[],
+): Map<string, AnyEntry[]> {
+  const groups = new Map<string, AnyEntry[]>();
+  for (const entry of entries) {
+    for (const key of keysOf(entry)) {
+      const sharers = groups.get(key);
+      if (sharers) sharers.push(entry);
+      else groups.set(key, [entry]);
+    }
+  }
+  return groups;
 }
 
 /** Adds a further row of a record. Cells outside the item may repeat the first row's, or be blank. */
@@ -28,29 +45,33 @@ function addItemRow(kind: Kind, match: Match, row: Row, error: RowError): void {
   match.itemRows?.push(row);
   for (const [name, value] of Object.entries(row.given)) {
     const field = kind.fields[name];
-    if (!field || field.perItem || isKey(field) || !value) continue;
+    if (!field || field.perItem || field.use === 'naming' || isKey(field) || !value) continue;
     match.given[name] ||= value;
     if (match.given[name] !== value) error(row, name, rowMessages.disagrees(match.number));
   }
 }
 
-/** Pairs rows with the records that they name, and reports those that name one twice. */
-export function matchRows(kind: Kind, rows: Row[], stored: AnyEntry[], error: RowError): Match[] {
-  const keysOf = keyMaker(kind);
-  const keyNames = fieldNames(kind, isKey);
-  const keyField = (given: Partial<Cells>): string =>
-    keyNames.findLast((name) => name in given) ?? '';
-  const hasItems = fieldNames(kind, ({ perItem }) => perItem).length > 0;
+interface Matching {
+  kind: Kind;
+  identity: Identity;
+  stored: AnyEntry[];
+  error: RowError;
+}
 
+/** The column that best stands for a row as a whole. */
+function keyField(kind: Kind, { source }: Row): string {
+  const present = source.table.columns.map(({ name }) => name);
+  const keys = [...(kind.identifiedBy ?? []), ...fieldNames(kind, isKey)];
+  return keys.findLast((name) => present.includes(name)) ?? '';
+}
+
+function matchByKey(rows: Row[], { kind, identity, stored, error }: Matching): Match[] {
+  const keyNames = fieldNames(kind, isKey);
+  const keysOf =
+    identity.keysOf ?? ((cells: Partial<Cells> | AnyEntry) => [keyOf(cells, keyNames)]);
+  const hasItems = fieldNames(kind, ({ perItem }) => perItem).length > 0;
   // Staff can make records that share a key, such as two tasks of one title. Rows take them in turn.
-  const unclaimed = new Map<string, AnyEntry[]>();
-  for (const entry of stored) {
-    for (const key of keysOf(entry)) {
-      const sharers = unclaimed.get(key);
-      if (sharers) sharers.push(entry);
-      else unclaimed.set(key, [entry]);
-    }
-  }
+  const unclaimed = groupedBy(stored, keysOf);
 
   const matches: Match[] = [];
   const seen = new Map<string, Match>();
@@ -63,38 +84,84 @@ export function matchRows(kind: Kind, rows: Row[], stored: AnyEntry[], error: Ro
       continue;
     }
     const before = unclaimed.get(key)?.shift();
-    if (first && (!before || kind.eitherKey)) {
-      error(row, keyField(row.given), rowMessages.duplicate(first.number));
+    if (first && (!before || kind.identifiedBy)) {
+      error(row, keyField(kind, row), rowMessages.duplicate(first.number));
       continue;
     }
     if (keys.slice(1).some((other) => unclaimed.get(other)?.some((entry) => entry !== before))) {
-      error(row, keyField(row.given), rowMessages.otherRecord);
+      error(row, keyField(kind, row), rowMessages.otherRecord);
       continue;
     }
-    const match: Match = { number: row.number, given: row.given, key, before };
+    const match: Match = { source: row.source, number: row.number, given: row.given, key, before };
     if (hasItems) Object.assign(match, { given: { ...row.given }, itemRows: [row] });
     matches.push(match);
-    for (const own of before && kind.eitherKey ? [...keys, ...keysOf(before)] : keys)
+    for (const own of before && identity.keysOf ? [...keys, ...keysOf(before)] : keys)
       seen.set(own, match);
   }
+  return matches;
+}
 
-  // Room 101 beside an unlisted room 0101 is far more often Excel's doing than a new room.
-  const fresh = matches.filter(({ before }) => !before);
-  const unlisted = new Map<string, AnyEntry>();
-  for (const [key, [entry]] of fresh.length > 0 ? unclaimed : []) {
-    if (entry && key !== withoutLeadingZeros(key)) unlisted.set(withoutLeadingZeros(key), entry);
-  }
+/** Tries a kind's further ways on the rows that have no record yet. Returns those that fit several. */
+function matchByLikeness(
+  matches: Match[],
+  { kind, identity, stored, error }: Matching,
+): Set<Match> {
   const doubtful = new Set<Match>();
-  for (const match of unlisted.size > 0 ? fresh : []) {
-    const twin = unlisted.get(match.key);
-    const name =
-      twin &&
-      keyNames.find(
-        (own) => own in match.given && keyPart(twin[own]) !== keyPart(match.given[own]),
-      );
-    if (!name) continue;
-    error(match, name, rowMessages.lostZeros(String(twin[name])));
-    doubtful.add(match);
+  for (const { ofRow, ofRecord } of identity.likenesses ?? []) {
+    const open = matches.filter(
+      (match) => !match.before && !doubtful.has(match) && ofRow(match.given),
+    );
+    if (open.length === 0) continue;
+    const claimed = new Set(matches.map(({ before }) => before));
+    const free = stored.filter((entry) => !claimed.has(entry));
+    const groups = groupedBy(free, (entry) => [ofRecord(entry) || ''].filter(Boolean));
+    const takers = new Map<AnyEntry, Match>();
+    for (const match of open) {
+      const candidates = groups.get(ofRow(match.given) || '') ?? [];
+      const [only] = candidates;
+      if (!only) continue;
+      const taker = takers.get(only);
+      if (candidates.length === 1 && !taker) {
+        match.before = only;
+        takers.set(only, match);
+        continue;
+      }
+      const cause = taker
+        ? rowMessages.duplicate(taker.number)
+        : rowMessages.severalRecords(candidates.length);
+      error(match, keyField(kind, match), cause);
+      doubtful.add(match);
+    }
   }
-  return matches.filter((match) => !doubtful.has(match));
+  return doubtful;
+}
+
+/** Room 101 beside an unlisted room 0101 is far more often Excel's doing than a new room. */
+function findLostZeros(matches: Match[], { kind, identity, stored, error }: Matching): Match[] {
+  const fresh = matches.filter(({ before }) => !before);
+  if (fresh.length === 0) return [];
+  const keyNames = fieldNames(kind, isKey);
+  const listed = new Set(matches.map(({ before }) => before));
+  const unlisted = new Map<string, AnyEntry>();
+  for (const entry of stored.filter((own) => !listed.has(own))) {
+    for (const key of identity.keysOf?.(entry) ?? [keyOf(entry, keyNames)]) {
+      if (key !== withoutLeadingZeros(key)) unlisted.set(withoutLeadingZeros(key), entry);
+    }
+  }
+  return fresh.filter((match) => {
+    const twin = unlisted.get(match.key);
+    const differs = (own: string): boolean =>
+      own in match.given && keyPart(twin?.[own]) !== keyPart(match.given[own]);
+    const name = twin && keyNames.find(differs);
+    if (name) error(match, name, rowMessages.lostZeros(String(twin[name])));
+    return name;
+  });
+}
+
+/** Pairs rows with the records that they name. Those in doubt are reported and left out. */
+export function matchRows(rows: Row[], matching: Matching): Match[] {
+  const matches = matchByKey(rows, matching);
+  const doubtful = matchByLikeness(matches, matching);
+  for (const match of findLostZeros(matches, matching)) doubtful.add(match);
+  return doubtful.size > 0 ? matches.filter((match) => !doubtful.has(match)) : matches;
 }

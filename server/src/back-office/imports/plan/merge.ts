@@ -1,58 +1,121 @@
+import { mergeFields } from '@genba/contract';
+import type { Value } from '../../cells/cell';
 import { visibleText } from '../../cells/text';
-import { idSeries } from '../../kinds/ids';
-import { fieldNames, isKey, type AnyEntry, type Cells, type Kind } from '../../kinds/kind';
-import { keyPart, type Match } from './matching';
+import { fieldNames, type AnyEntry, type Cells, type Field, type Kind } from '../../kinds/kind';
+import type { Memory } from './memory';
 
-/** Equal as far as a spreadsheet can tell. */
-function same(stored: unknown, wanted: unknown): boolean {
-  if ((stored ?? null) === (wanted ?? null)) return true;
-  if (typeof stored === 'number' && typeof wanted === 'number')
-    return Math.abs(stored - wanted) < 1e-9;
-  return typeof stored === 'string' && visibleText(stored) === (wanted ?? '');
+/** A record's value as a cell holds it. */
+export function asCell(stored: unknown): Value {
+  if (typeof stored === 'boolean') return Number(stored);
+  return typeof stored === 'string' || typeof stored === 'number' ? stored : null;
 }
 
-/** Lays a file's cells over a record, and tells which field of the result differs from it. */
-export function merger(kind: Kind): {
-  merge(match: Match, previous: Partial<Cells>): AnyEntry;
-  changedFields(before: AnyEntry, after: AnyEntry): string[];
-} {
-  const fields = Object.entries(kind.fields).filter(([, { perItem }]) => !perItem);
-  // Adding a key to a copy is slow, so the keys that every entry comes to have are here already.
-  const blank = Object.fromEntries([
-    ...['id', 'propertyId'].map((name) => [name, null] as const),
-    ...fields.map(([name, { initial }]) => [name, initial ?? null] as const),
-  ]);
-  const nextId = idSeries();
-  const imported = fields.filter(([name, { use }]) => use !== 'exported' && name !== 'version');
-  const itemNames = fieldNames(kind, ({ perItem }) => perItem);
+/** Equal as far as a spreadsheet can tell. */
+export function sameCell(field: Field | undefined, stored: unknown, wanted: unknown): boolean {
+  const one = asCell(stored) ?? '';
+  const other = asCell(wanted) ?? '';
+  if (one === other) return true;
+  if (typeof one === 'number' && typeof other === 'number') return Math.abs(one - other) < 1e-9;
+  if (field?.type.same) return field.type.same(one, other);
+  return (
+    typeof one === 'string' && typeof other === 'string' && visibleText(one) === visibleText(other)
+  );
+}
 
-  function merge({ before, given, itemRows }: Match, previous: Partial<Cells>): AnyEntry {
-    const after: AnyEntry = before ? { ...before } : { ...blank, id: nextId() };
-    for (const [name, field] of imported) {
-      const value = given[name];
-      if (value === undefined) continue;
-      if (before) {
-        const repeated = field.shared && !given.version && previous[name] === value;
-        // A key keeps the spelling that it was stored with.
-        const names = isKey(field) && keyPart(before[name]) === keyPart(value);
-        if (repeated || names || field.secret || same(before[name], value)) continue;
-      }
-      after[name] = value;
-    }
-    if (itemRows) {
-      after.items = itemRows.map((row) =>
-        Object.fromEntries(itemNames.map((name) => [name, row.given[name]])),
-      );
-    }
-    return after;
+export interface Merge {
+  /** The shared fields whose cells apply. */
+  applied: string[];
+  /** Those that staff changed differently. They stay as they are, and so does their base. */
+  conflicts: string[];
+  /** Those held back with a conflict, because they only make sense together. */
+  heldBack: string[];
+}
+
+type Groups = Record<string, Partial<Cells>>;
+
+/** Judges the cells of a row without a version by the one merge rule. Its base is the last import. */
+export function mergeRow(
+  kind: Kind,
+  before: AnyEntry,
+  given: Partial<Cells>,
+  memory: Memory,
+): Merge {
+  const same = (name: string, one: unknown, other: unknown): boolean =>
+    sameCell(kind.fields[name], one, other);
+  function baseOf(name: string): Value {
+    const remembered = { ...memory.cells, ...memory.results }[name];
+    if (remembered !== undefined) return remembered;
+    // Whatever else a record holds, someone entered it.
+    const initial = kind.fields[name]?.initial ?? null;
+    return same(name, before[name], initial) ? initial : null;
   }
 
-  function changedFields(before: AnyEntry, after: AnyEntry): string[] {
-    const changed = imported.filter(([name]) => before[name] !== after[name]).map(([name]) => name);
-    const differs = (name: string): boolean =>
-      before.items?.length !== after.items?.length ||
-      (before.items ?? []).some((item, index) => !same(item[name], after.items?.[index]?.[name]));
-    return [...changed, ...itemNames.filter(differs)];
+  const base: Groups = {};
+  const mine: Groups = {};
+  const theirs: Groups = {};
+  for (const name of fieldNames(kind, ({ shared }) => shared)) {
+    const group = kind.fields[name]?.group ?? name;
+    (base[group] ??= {})[name] = baseOf(name);
+    (theirs[group] ??= {})[name] = asCell(before[name]);
+    if (name in given) (mine[group] ??= {})[name] = given[name];
   }
-  return { merge, changedFields };
+  const namesOf = (group: string): string[] => Object.keys(mine[group] ?? {});
+  for (const [group, cells] of Object.entries(mine)) {
+    const isRepeated = (name: string): boolean =>
+      name in memory.cells && same(name, memory.cells[name], cells[name]);
+    if (namesOf(group).every(isRepeated)) delete mine[group];
+  }
+
+  const merge = mergeFields(base, mine, theirs, {
+    same: (one, other) =>
+      Object.entries(other as Cells).every(([name, value]) =>
+        same(name, (one as Cells)[name], value),
+      ),
+    mineWins: ({ field: group }) =>
+      namesOf(group).every((name) => kind.fields[name]?.fileWins?.(given, before)),
+  });
+  const disputed = merge.conflicts.flatMap(({ field: group }) => namesOf(group));
+  const conflicts = disputed.filter((name) => !same(name, before[name], given[name]));
+  return {
+    applied: Object.keys(merge.applied).flatMap(namesOf),
+    conflicts,
+    heldBack: disputed.filter((name) => !conflicts.includes(name)),
+  };
+}
+
+interface Outcome {
+  before: AnyEntry | undefined;
+  after: AnyEntry;
+  given: Partial<Cells>;
+  /** Undefined for a new record, and for a row whose author had seen the record. */
+  merge: Merge | undefined;
+}
+
+/** What the next import is judged against. It is the same object if nothing is new. */
+export function rememberRow(
+  kind: Kind,
+  { before, after, given, merge }: Outcome,
+  memory: Memory,
+): Memory {
+  const cells = { ...memory.cells };
+  const results = { ...memory.results };
+  for (const [name, field] of Object.entries(kind.fields)) {
+    if (!field.shared || merge?.conflicts.includes(name) || merge?.heldBack.includes(name))
+      continue;
+    const isChanged = !sameCell(field, before ? before[name] : field.initial, after[name]);
+    // An edited export is not the nightly file: it must not make that file's old cell look new.
+    if (before && !merge && (!isChanged || name in cells)) continue;
+    if (name in given && !(name in cells && sameCell(field, cells[name], given[name]))) {
+      cells[name] = given[name];
+      delete results[name];
+    }
+    if (!isChanged && before && !merge?.applied.includes(name)) continue;
+    if (sameCell(field, after[name], name in cells ? cells[name] : field.initial))
+      delete results[name];
+    else results[name] = asCell(after[name]);
+  }
+  const next = { ...memory, cells, results: Object.keys(results).length > 0 ? results : undefined };
+  const isSame =
+    JSON.stringify([next.cells, next.results]) === JSON.stringify([memory.cells, memory.results]);
+  return isSame ? memory : next;
 }

@@ -1,8 +1,9 @@
-import { isBlank, plainCell, shownCell, type Cell } from '../../cells/cell';
+import { isBlank, isFilled, plainCell, shownCell, UNCALCULATED } from '../../cells/cell';
 import { text } from '../../cells/text';
 import type { SheetRow } from '../files/sheet';
-import type { Column } from './headers';
-import { rowMessages, type Wording } from '../../messages';
+import type { Column, TidyStep } from './table';
+import { rowMessages } from '../../messages';
+import { type Wording } from '../../wording';
 
 const TOTAL =
   /^[【[<＜(（]?(?:[合小総]\s*計|総合計|計|(?:sub|grand )?totals?|sum)[】\]>＞)）:：]?$/i;
@@ -13,12 +14,14 @@ const FIGURE = /^[¥\\]?-?[\d,. ]+[万円戸室件棟名%]*$/;
 const NOTE =
   /^(?:[※*]|\(?注\d?[):.]|以上。?$|以下余白|(?:備考|件数|合計|notes?) ?:|(?:出力|作成|印刷)日|全? ?\d+ ?件$|\d+ ?(?:\/ ?\d+ ?)?(?:ペ-ジ|頁)$|page \d)/i;
 
-const isFilled = (cell: Cell | undefined): cell is NonNullable<Cell> => !isBlank(cell);
-
 /** Tells the rows that a printed list has besides its records, and gives the reason to skip one. */
-export function asideFinder(columns: Column[]): (row: SheetRow) => Wording | undefined {
+function asideFinder(columns: Column[]): (row: SheetRow) => Wording | undefined {
   const codeIndexes = columns
-    .filter(({ field }) => field.use === 'key' && field.type !== text)
+    .filter(
+      ({ field }) =>
+        (field.use === 'key' && field.type !== text) ||
+        (field.use === 'required' && field.refers === 'property'),
+    )
     .map(({ index }) => index);
 
   return ({ cells }) => {
@@ -35,8 +38,27 @@ export function asideFinder(columns: Column[]): (row: SheetRow) => Wording | und
     });
     if (label < 0) return undefined;
     const figures = cells.slice(label + 1).filter(isFilled);
-    return figures.every((cell) => FIGURE.test(plainCell(cell)))
+    return figures.every((cell) => cell === UNCALCULATED || FIGURE.test(plainCell(cell)))
       ? rowMessages.totalSkipped
       : undefined;
   };
 }
+
+/** Drops totals, notes, and the titles and headers that a printed list repeats on each page. */
+export const skipAsides: TidyStep = (table, { findings }) => {
+  const { sheet, above, columns } = table;
+  if (sheet.format === 'json' || columns.length === 0) return table;
+  const asideIn = asideFinder(columns);
+  const isLike = (row: SheetRow, other: SheetRow): boolean =>
+    row.cells.every((cell, index) => shownCell(cell) === shownCell(other.cells[index]));
+
+  const rows = table.rows.filter((row) => {
+    if (columns.every(({ index, header }) => shownCell(row.cells[index]) === header)) return false;
+    if (table.headerLines.some((line) => isLike(row, line))) return false;
+    if (above.some((title) => isLike(row, title))) return false;
+    const aside = asideIn(row);
+    if (aside) findings.warn({ row: row.number }, aside);
+    return !aside;
+  });
+  return { ...table, rows };
+};

@@ -1,9 +1,10 @@
-import { storeRows } from '../../../db/store-rows';
-import { fromJson, toJson } from '../../../db/tables/columns';
-import type { Reader, Write } from '../../../scope/scope';
-import { foldWord } from '../../cells/text';
-import { fieldNames, type Kind } from '../../kinds/kind';
-import { fileMessages, refuse } from '../../messages';
+import { storeRows } from '../../db/store-rows';
+import { fromJson, toJson } from '../../db/tables/columns';
+import type { Reader, Write } from '../../scope/scope';
+import { foldWord } from '../cells/text';
+import { fieldNames, type Kind } from '../kinds/kind';
+import { fileMessages } from '../messages';
+import { refuse, type MappingEntry } from '../wording';
 
 export interface Mapping {
   /** By folded header. A null field is a column to ignore. */
@@ -53,11 +54,18 @@ export async function savedMappings({ db }: Reader): Promise<Map<string, string[
   return new Map(rows.map(({ id, entries }) => [id, fromJson(entries)]));
 }
 
-export async function saveMapping(write: Write, kindName: string, given: string[]): Promise<void> {
-  const entries = [...((await savedMappings(write)).get(kindName) ?? []), ...given];
-  const latest = new Map(
-    entries.map((entry) => [foldWord(entry.replace(/[=＝][^=＝]*$/, '')), entry]),
-  );
+/** What an entry is about. A later entry about the same takes its place. */
+const subjectOf = (entry: string): string => foldWord(entry.replace(/[=＝][^=＝]*$/, ''));
+
+export async function saveMapping(
+  write: Write,
+  kindName: string,
+  given: string[],
+  dropped: string[] = [],
+): Promise<void> {
+  const saved = (await savedMappings(write)).get(kindName) ?? [];
+  const entries = [...saved.filter((entry) => !dropped.includes(entry)), ...given];
+  const latest = new Map(entries.map((entry) => [subjectOf(entry), entry]));
   await storeRows(write, 'importMappings', [kindName], (id) => ({
     id,
     entries: toJson([...latest.values()]),
@@ -66,4 +74,16 @@ export async function saveMapping(write: Write, kindName: string, given: string[
 
 export async function clearMapping({ db }: Write, kindName: string): Promise<void> {
   await db.deleteFrom('importMappings').where('id', '=', kindName).execute();
+}
+
+export function entryText({ theirs, field, value }: MappingEntry): string {
+  return value === undefined ? `${theirs}=${field ?? ''}` : `${field}:${theirs}=${value}`;
+}
+
+/** The entries that answer a question which must not be asked each night. */
+export function lastingAnswers(kind: Kind, given: string[]): string[] {
+  const asked = Object.values(kind.fields).flatMap(({ otherwise, doubt, headers, vagueHeaders }) =>
+    otherwise && doubt ? `${headers}|${vagueHeaders}`.split('|').map(foldWord) : [],
+  );
+  return given.filter((entry) => asked.includes(subjectOf(entry)));
 }

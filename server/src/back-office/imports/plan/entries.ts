@@ -1,0 +1,65 @@
+import { isMadeCode, keyPart } from '../../kinds/identity';
+import { idSeries } from '../../kinds/ids';
+import { fieldNames, isKey, type AnyEntry, type Cells, type Kind } from '../../kinds/kind';
+import type { Match } from './matching';
+import { sameCell } from './merge';
+
+export interface Entries {
+  /** The record with a row's cells laid over it. Of the shared fields, only those in `applied`, if given. */
+  laidOver(match: Match, given: Partial<Cells>, applied?: string[]): AnyEntry;
+  changedFields(before: AnyEntry, after: AnyEntry): string[];
+}
+
+export function entriesOf(kind: Kind): Entries {
+  const fields = Object.entries(kind.fields).filter(
+    ([, field]) => !field.perItem && !(field.use === 'naming' && field.unexported),
+  );
+  // Adding a key to a copy is slow, so the keys that every entry comes to have are here already.
+  const blank = Object.fromEntries([
+    ...['id', 'propertyId'].map((name) => [name, null] as const),
+    ...fields.map(([name, { initial }]) => [name, initial ?? null] as const),
+  ]);
+  const nextId = idSeries();
+  const imported = fields.filter(
+    ([name, { use }]) => use !== 'exported' && use !== 'naming' && name !== 'version',
+  );
+  const itemNames = fieldNames(kind, ({ perItem }) => perItem);
+
+  function laidOver(
+    { before, itemRows }: Match,
+    given: Partial<Cells>,
+    applied?: string[],
+  ): AnyEntry {
+    const after: AnyEntry = before ? { ...before } : { ...blank, id: nextId() };
+    for (const [name, field] of imported) {
+      const value = given[name];
+      if (value === undefined) continue;
+      if (before) {
+        if (field.shared && applied && !applied.includes(name)) continue;
+        // A key keeps the spelling that it was stored with, and a record the code that it has.
+        const namesIt =
+          isKey(field) &&
+          (keyPart(before[name]) === keyPart(value) || (before[name] && isMadeCode(value)));
+        if (namesIt || sameCell(field, before[name], value)) continue;
+      }
+      after[name] = value;
+    }
+    if (itemRows) {
+      after.items = itemRows.map((row) =>
+        Object.fromEntries(itemNames.map((name) => [name, row.given[name]])),
+      );
+    }
+    return after;
+  }
+
+  function changedFields(before: AnyEntry, after: AnyEntry): string[] {
+    const changed = imported.filter(([name]) => before[name] !== after[name]).map(([name]) => name);
+    const differs = (name: string): boolean =>
+      before.items?.length !== after.items?.length ||
+      (before.items ?? []).some(
+        (item, index) => !sameCell(kind.fields[name], item[name], after.items?.[index]?.[name]),
+      );
+    return [...changed, ...itemNames.filter(differs)];
+  }
+  return { laidOver, changedFields };
+}

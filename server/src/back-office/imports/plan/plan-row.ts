@@ -1,0 +1,200 @@
+import { shownCell, type Locale } from '../../cells/cell';
+import {
+  isKey,
+  labelOf,
+  type AnyEntry,
+  type Cells,
+  type Draft,
+  type Kind,
+  type Rule,
+} from '../../kinds/kind';
+import { rowMessages } from '../../messages';
+import type { Cause } from '../../wording';
+import { shortened, type Findings, type Spot } from '../findings';
+import { spotOf, type Source } from '../rows/rows';
+import { columnOf } from '../tidy/table';
+import { fieldsOfNewerFiles, withAge } from './ages';
+import type { Directory } from './directory';
+import type { Entries } from './entries';
+import type { Match } from './matching';
+import { NO_MEMORY, type Memory } from './memory';
+import { asCell, mergeRow, rememberRow, sameCell, type Merge } from './merge';
+
+export interface RowPlanning {
+  kind: Kind;
+  findings: Findings;
+  locale: Locale;
+  entries: Entries;
+  directory: Directory;
+  rule: Rule<AnyEntry> | undefined;
+  requiredNames: string[];
+  /** When the file arrived. */
+  age: string;
+  keepsAges: boolean;
+  /** Whether earlier imports matter to this one, and it to later ones. */
+  remembers: boolean;
+  /** The columns that a new record turned out to need. Each is reported once. */
+  missingColumns: Map<Source, Set<string>>;
+}
+
+interface Outcome {
+  /** The record to store. */
+  after?: AnyEntry;
+  isUnchanged?: boolean;
+  /** What to keep for the next import, if that is new. */
+  memory?: Memory;
+}
+
+/** A draft, with the faults that count only if its row would change something. */
+interface Held extends Draft<AnyEntry> {
+  errors: { field: string; spot: Spot; cause: Cause }[];
+  /** What the kind wants kept for the next import. */
+  noted?: Partial<Cells>;
+  /** Why the whole row is skipped. */
+  skipped?: { spot: Spot; cause: Cause };
+}
+
+function draftOf(match: Match, previous: Partial<Cells>, { findings, locale }: RowPlanning): Held {
+  const at = (field: string, item = 0): Spot =>
+    spotOf(match.itemRows?.[item] ?? match, field, locale);
+  const draft: Held = {
+    before: match.before,
+    after: match.before ?? { id: '' },
+    given: match.given,
+    previous,
+    errors: [],
+    error: (field, cause, item) => void draft.errors.push({ field, spot: at(field, item), cause }),
+    warn: (field, cause) => findings.warn(at(field), cause),
+    infer: (field, cause) => findings.infer(at(field), cause),
+    conflict: (field, cause) => void (draft.skipped ??= { spot: at(field), cause }),
+    remember: (cells) => void (draft.noted = { ...draft.noted, ...cells }),
+  };
+  return draft;
+}
+
+function reportConflicts(match: Match, draft: Held, merge: Merge, planning: RowPlanning): void {
+  const { kind, findings, locale } = planning;
+  for (const name of merge.conflicts) {
+    const field = kind.fields[name];
+    if (!field) continue;
+    const stored = asCell(match.before?.[name]);
+    const shown = shownCell(
+      stored === null ? null : (field.type.write?.(stored, locale) ?? stored),
+    );
+    const overrule = kind.overrule ?? rowMessages.overruleInTwoSteps;
+    const cause = rowMessages.bothChanged(name, labelOf(field), shortened(shown), overrule);
+    findings.conflict(spotOf({ ...match, given: draft.given }, name, locale), cause);
+  }
+}
+
+/** Adds the errors of a row that would change something. Says whether a whole column is missing. */
+function checkChanges(
+  match: Match,
+  draft: Held,
+  changed: string[],
+  planning: RowPlanning,
+): boolean {
+  const { kind, requiredNames, missingColumns } = planning;
+  const { before, after } = draft;
+  for (const name of changed) {
+    if (kind.fields[name]?.fixed && before?.[name] !== null) draft.error(name, rowMessages.fixed);
+  }
+  // A row that names no record may be a slip in its key, which its own error then says best.
+  const isKeyWrong = draft.errors.some(
+    ({ field }) => kind.fields[field] && isKey(kind.fields[field]),
+  );
+  const { source } = match;
+  const isJson = source.table.sheet.format === 'json';
+  let lacksColumn = false;
+  for (const name of isKeyWrong ? [] : requiredNames) {
+    const hasColumn = columnOf(source.table, name) !== undefined;
+    // No row of a record with items has it, though each by itself may leave it blank.
+    const isBlank = before
+      ? match.itemRows && hasColumn && !isJson && !(name in match.given)
+      : after[name] === null;
+    if (isBlank && (hasColumn || isJson)) draft.error(name, rowMessages.required);
+    else if (isBlank) {
+      missingColumns.set(source, (missingColumns.get(source) ?? new Set<string>()).add(name));
+      lacksColumn = true;
+    }
+  }
+  return lacksColumn;
+}
+
+/** An older file leaves what a newer one gave. Null if that is the record's whole list of items. */
+function withoutNewerFields(
+  draft: Held,
+  memory: Memory,
+  { kind, age }: RowPlanning,
+): Partial<Cells> | null {
+  const newer = fieldsOfNewerFiles(kind, memory, age).filter((name) => name in draft.given);
+  if (newer.length === 0) return draft.given;
+  const given = { ...draft.given };
+  for (const name of newer) {
+    const field = kind.fields[name];
+    if (!sameCell(field, draft.before?.[name], given[name]))
+      draft.warn(name, rowMessages.newerFile);
+    if (field?.perItem) return null;
+    delete given[name];
+  }
+  return given;
+}
+
+/** Works out what one row does to its record. */
+export function planRow(
+  match: Match,
+  remembered: Memory | undefined,
+  planning: RowPlanning,
+): Outcome {
+  const { kind, findings, entries, directory } = planning;
+  const { before } = match;
+  const memory = remembered
+    ? { ...remembered, cells: directory.spelt(remembered.cells, before, {}) }
+    : NO_MEMORY;
+  const draft = draftOf(match, memory.cells, planning);
+  const ownCells = withoutNewerFields(draft, memory, planning);
+  if (!ownCells) return { isUnchanged: true };
+  draft.given = directory.spelt(ownCells, before, memory.cells, draft.infer);
+  draft.given = kind.interpret?.(draft) ?? draft.given;
+  const { given } = draft;
+
+  // Staff deleted this record, and the row says nothing new of it.
+  const isRepeated = (name: string): boolean =>
+    !kind.fields[name]?.shared || sameCell(kind.fields[name], memory.cells[name], given[name]);
+  if (!before && remembered && Object.keys(given).every(isRepeated)) return { isUnchanged: true };
+
+  const isJudged =
+    before && planning.remembers && !kind.hasSeen?.(given) && !kind.isFieldWork?.(before);
+  const merge = isJudged ? mergeRow(kind, before, given, memory) : undefined;
+  const after = (draft.after = entries.laidOver(match, given, merge?.applied));
+  directory.resolve(draft);
+  planning.rule?.(draft);
+
+  const changed = before ? entries.changedFields(before, after) : [];
+  const isChanged = !before || changed.length > 0;
+  if (isChanged) {
+    if (before?.version && given.version && given.version !== before.version)
+      draft.conflict('version', rowMessages.staleVersion(before.version));
+    if (before && kind.isFieldWork?.(before))
+      draft.conflict(changed[0] ?? '', rowMessages.fieldWork);
+    if (draft.skipped) {
+      findings.conflict(draft.skipped.spot, draft.skipped.cause);
+      return {};
+    }
+    const lacksColumn = checkChanges(match, draft, changed, planning);
+    for (const { spot, cause } of draft.errors) findings.error(spot, cause);
+    if (lacksColumn || draft.errors.length > 0) return {};
+  }
+  if (merge) reportConflicts(match, draft, merge, planning);
+
+  let next = planning.remembers
+    ? rememberRow(kind, { before, after, given, merge }, memory)
+    : memory;
+  if (draft.noted) next = { ...next, cells: { ...next.cells, ...draft.noted } };
+  if (planning.keepsAges) next = withAge(kind, next, given, planning.age);
+  return {
+    after: isChanged ? after : undefined,
+    isUnchanged: !isChanged && !merge?.conflicts.length,
+    memory: next === memory ? undefined : next,
+  };
+}

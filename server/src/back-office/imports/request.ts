@@ -1,0 +1,28 @@
+import type { Language } from '@genba/contract';
+import type { Input } from './files';
+import type { Origin } from './log';
+
+/** Plain data, so that it can be handed to a worker. */
+export interface ImportRequest {
+  kind: string;
+  input: Input;
+  origin: Origin;
+  language: Language;
+  dryRun?: boolean;
+  map?: string[];
+  /** Keeps `map` for the company's later imports of this kind, if this one succeeds. */
+  saveMap?: boolean;
+  /** The folder whose photos the file may name. */
+  folder?: string;
+  /** Every row of a reports file is this vendor's, and reaches no report of another or of none. */
+  vendor?: string;
+  /** When a dropped file arrived. It leaves what newer files have set. */
+  arrivedAt?: string;
+}
+
+export interface Progress {
+  stage: 'reading' | 'comparing' | 'saving';
+  done?: number;
+  total: number;
+}
+export type OnProgress = (progress: Progress) => void;

@@ -1,0 +1,55 @@
+import { createHash } from 'node:crypto';
+import { foldCode } from '../cells/text';
+
+/** A row's cells, or a record under the same names. */
+export type Named = Record<string, unknown>;
+
+/** How a kind's rows find their records, beyond being equal in every key field. */
+export interface Identity {
+  /** The keys that a row or a record answers to. A row is matched by its first. */
+  keysOf?(cells: Named): string[];
+  /** What a row without a code of its own is known by. Its code is made from this. */
+  naturalKey?(cells: Named): string;
+  /** Tried in order on a row whose key names no record. False leaves a row or a record out. */
+  likenesses?: Likeness[];
+}
+
+export interface Likeness {
+  ofRow(cells: Named): string | false;
+  ofRecord(record: Named): string | false;
+}
+
+export function keyPart(value: unknown): string {
+  if (typeof value === 'string') return foldCode(value);
+  return typeof value === 'number' ? String(value) : '';
+}
+
+export function keyOf(cells: Named, names: readonly string[]): string {
+  return names.map((name) => keyPart(cells[name])).join('\0');
+}
+
+const MADE_CODE = /^auto-[\da-f]{12}$/;
+
+/** With it, a row still finds its record after staff have changed what the row was known by. */
+export function madeCode(naturalKey: string): string {
+  return `auto-${createHash('sha256').update(naturalKey).digest('hex').slice(0, 12)}`;
+}
+
+export const isMadeCode = (code: unknown): boolean =>
+  typeof code === 'string' && MADE_CODE.test(code);
+
+/** For rows without a code of their own: the record that has the same key, if `isEligible`. */
+export function withoutOwnCode(
+  key: (cells: Named) => string,
+  isEligible: (record: Named) => boolean = () => true,
+): Likeness {
+  return {
+    ofRow: (cells) => isMadeCode(cells.code) && key(cells),
+    ofRecord: (record) => isEligible(record) && key(record),
+  };
+}
+
+/** One vendor writes its name with and without spaces, and (株) for 株式会社. */
+export function foldVendor(name: unknown): string {
+  return keyPart(name).replace(/\s/g, '').replace('(株)', '株式会社').replace('(有)', '有限会社');
+}

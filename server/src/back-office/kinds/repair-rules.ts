@@ -1,0 +1,138 @@
+import {
+  blankFollowUp,
+  dayAt,
+  limits,
+  notAfter,
+  repairStatuses,
+  withRepairDays,
+  type Repair,
+} from '@genba/contract';
+import { nextRepairNumber } from '../../features/repairs/queries';
+import { todayOf, type Reader } from '../../scope/scope';
+import { instantOf } from '../cells/dates';
+import { wording } from '../wording';
+import type { Named } from './identity';
+import type { Cells, Draft, Rule } from './kind';
+
+export type RepairEntry = Repair & { assignee: string | null };
+
+/** What a ledger's status column says when the owner has been asked. It is no status of Genba's. */
+export const WAITING = 'waiting_for_owner';
+
+const notes = {
+  unknownNumber: wording(
+    'no repair has this number. To open one, leave the number blank and give a code of your own',
+    'この番号の修繕はありません。新規に登録するには番号を空欄にして、管理コードを付けてください',
+  ),
+  waiting: wording('was read as waiting for the owner', '「オーナー確認中」の印として読みました'),
+  approved: wording(
+    "a day of the owner's answer was read as approval",
+    '日付があるものは「承認」として読みました',
+  ),
+  completed: wording(
+    'a day of completion was read as completed',
+    '完了日があるものは「完了」として読みました',
+  ),
+  notCompleted: wording(
+    'was left out, since the repair is not completed',
+    '状況が完了でないため、取り込んでいません',
+  ),
+  inTheFuture: wording('lies in the future', '未来の日付です'),
+  tooMuch: wording(
+    `must be at most ${limits.repairYen.toLocaleString('en')}`,
+    `${limits.repairYen.toLocaleString('en')} 円以内にしてください`,
+  ),
+};
+
+const progress: unknown[] = repairStatuses.filter((status) => status !== 'cancelled');
+
+/** A file that is ahead of staff moves the repair on. Cancelling and reviving are not steps on that way. */
+export function isLaterStatus(given: Named, before: Named): boolean {
+  const reached = progress.indexOf(before.status);
+  return reached >= 0 && progress.indexOf(given.status) > reached;
+}
+
+/** Ledgers fold the owner's answer and the completion into other columns. */
+export function interpretRepair({
+  before,
+  given: cells,
+  previous,
+  infer,
+}: Draft<RepairEntry>): Partial<Cells> {
+  const given = { ...cells };
+  if (before) delete given.createdAt;
+  if (given.status === WAITING) {
+    infer('status', notes.waiting);
+    delete given.status;
+    given.ownerDecision ??= given.ownerDecidedOn ? undefined : 'asked';
+  } else if (given.status && !('ownerDecision' in given) && previous.ownerDecision === 'asked') {
+    given.ownerDecision = null;
+  }
+  if (
+    given.ownerDecidedOn &&
+    !cells.ownerDecision &&
+    !cells.version &&
+    before?.ownerDecision !== 'declined'
+  ) {
+    infer('ownerDecidedOn', notes.approved);
+    given.ownerDecision = 'approved';
+  }
+  if (given.ownerDecision === undefined) delete given.ownerDecision;
+  if (given.completedOn && !cells.status) {
+    infer('completedOn', notes.completed);
+    given.status = 'completed';
+  }
+  return given;
+}
+
+/** A ledger's old rows say nothing of days that they leave blank, so those are not made today. */
+function settleDays({ before, after, given, warn }: Draft<RepairEntry>, today: string): void {
+  const isJustCompleted = after.status === 'completed' && before?.status !== 'completed';
+  if (isJustCompleted && given.completedOn) after.completedOn = String(given.completedOn);
+  if (given.completedOn && given.status === after.status && after.status !== 'completed')
+    warn('completedOn', notes.notCompleted);
+
+  const dated = withRepairDays(before, after, today);
+  const isNewAnswer = before !== undefined && before.ownerDecision !== after.ownerDecision;
+  if (after.completedOn || (before && isJustCompleted)) after.completedOn = dated.completedOn;
+  if (after.ownerDecidedOn || isNewAnswer) after.ownerDecidedOn = dated.ownerDecidedOn;
+  after.ownerAskedOn = dated.ownerAskedOn;
+}
+
+export async function repairRules(reader: Reader): Promise<Rule<RepairEntry>> {
+  const { timeZone } = reader.company;
+  const now = reader.now();
+  const today = todayOf(reader);
+  let nextNumber = await nextRepairNumber(reader);
+
+  function open({ after, given, error }: Draft<RepairEntry>): void {
+    if (given.number) error('number', notes.unknownNumber);
+    const createdAt = after.createdAt && instantOf(after.createdAt, timeZone);
+    if (createdAt && dayAt(createdAt, timeZone) > today) error('createdAt', notes.inTheFuture);
+    const blanks = {
+      ...blankFollowUp,
+      unitId: null,
+      reportId: null,
+      reportItemId: null,
+      createdBy: null,
+    };
+    const opened = {
+      number: nextNumber++,
+      version: 1,
+      photoIds: [],
+      createdAt: notAfter(createdAt, now),
+    };
+    Object.assign(after, { ...blanks, ...after, ...opened });
+  }
+
+  return (draft) => {
+    const { before, after, error } = draft;
+    if (!before) open(draft);
+    // A cell holds a flag as a number.
+    if (after.mayEnter !== null) after.mayEnter = Boolean(after.mayEnter);
+    for (const name of ['estimateYen', 'costYen'] as const) {
+      if ((after[name] ?? 0) > limits.repairYen) error(name, notes.tooMuch);
+    }
+    settleDays(draft, today);
+  };
+}

@@ -1,0 +1,76 @@
+import { addDays, startOfDay, type DayRange } from '@genba/contract';
+import { sql, type Expression, type SqlBool } from 'kysely';
+import type { Reader } from '../../scope/scope';
+import { dayOf } from '../cells/dates';
+import { foldCode } from '../cells/text';
+import { isMadeCode } from './identity';
+import type { Cells, Selection } from './kind';
+
+function between(column: string, least?: string, before?: string): Expression<SqlBool> {
+  return sql`${sql.ref(column)} >= ${least ?? ''} and ${sql.ref(column)} < ${before ?? '9'}`;
+}
+
+export function onDays(column: string, { from, to }: Partial<DayRange>): Expression<SqlBool> {
+  return between(column, from, to && addDays(to, 1));
+}
+
+/** For a column of instants: during these of the company's days. */
+export function duringDays(
+  { company: { timeZone } }: Reader,
+  column: string,
+  { from, to }: Partial<DayRange>,
+): Expression<SqlBool> {
+  return between(
+    column,
+    from && startOfDay(from, timeZone),
+    to && startOfDay(addDays(to, 1), timeZone),
+  );
+}
+
+const FEW_CODES = 500;
+
+/** Whether a code column holds one of these, give or take case and leading zeros. */
+export function hasCodeLike(stored: Expression<unknown>, codes: string[]): Expression<SqlBool> {
+  if (codes.length === 0) return sql`1 = 0`;
+  // Only these letters fold alike in both databases and here.
+  if (codes.length > FEW_CODES || codes.some((given) => /[^ -~\p{Script=Han}]/u.test(given)))
+    return sql`1 = 1`;
+  const loose = codes.map((given) => foldCode(given).replace(/^0+/, ''));
+  return sql`ltrim(lower(${stored}), '0') in (${sql.join(loose)})`;
+}
+
+export function valuesOf(rows: Partial<Cells>[], name: string): string[] {
+  return [...new Set(rows.flatMap((row) => row[name]?.toString() ?? []))];
+}
+
+/** The first and last of the company's days that these rows give in a field. */
+export function daysOfRows(
+  { company }: Reader,
+  rows: Partial<Cells>[],
+  name: string,
+): Partial<DayRange> {
+  const days = valuesOf(rows, name)
+    .map((moment) => dayOf(moment, company.timeZone))
+    .sort();
+  return { from: days[0], to: days.at(-1) };
+}
+
+/**
+ * Spares a short file from loading years of records. `nearby` selects those that the rows without
+ * a code of their own may mean. An export has no rows, and selects all.
+ */
+export function namedByRows(
+  stored: Expression<unknown>,
+  { rows }: Selection,
+  nearby: (codeless: Partial<Cells>[]) => Expression<SqlBool>,
+): Expression<SqlBool> {
+  if (!rows) return sql`1 = 1`;
+  const codeless = rows.filter((row) => isMadeCode(row.code));
+  const coded = hasCodeLike(stored, valuesOf(rows, 'code'));
+  return codeless.length > 0 ? sql`(${coded} or (${nearby(codeless)}))` : coded;
+}
+
+/** A record that staff made goes by its id. */
+export function codeOrId(table: 'reports' | 'events'): Expression<string> {
+  return sql`coalesce(${sql.ref(`${table}.code`)}, ${sql.ref(`${table}.id`)})`;
+}
