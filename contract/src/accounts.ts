@@ -47,8 +47,13 @@ export type Session = z.infer<typeof sessionSchema>;
 
 export const newPassword = rawText.min(limits.passwordLength, 'password_too_short');
 
-export const passwordChangeInput = z.object({
-  currentPassword: rawText.min(1, 'required'),
-  newPassword,
-});
+export const passwordChangeInput = z
+  .object({
+    currentPassword: rawText.min(1, 'required'),
+    newPassword,
+  })
+  .refine((input) => input.newPassword !== input.currentPassword, {
+    path: ['newPassword'],
+    error: 'same_password',
+  });
 export type PasswordChangeInput = z.infer<typeof passwordChangeInput>;

@@ -15,6 +15,8 @@ export const taskSchema = z.object({
   doneAt: z.string().nullable(),
   doneBy: z.string().nullable(),
   doneByName: z.string().nullable(),
+  /** When it was last ticked or unticked. A tap that knows of this must be dated after it. */
+  toggledAt: z.string().nullable(),
 });
 export type Task = z.infer<typeof taskSchema>;
 
@@ -24,8 +26,14 @@ export const taskFilter = z.object({
 });
 
 /** The wanted state and the time of the tap, so that a late delivery means the same. */
-/** `id` names the tap, so that sending it again has no second effect. */
-export const taskDoneInput = z.object({ id: id.optional(), done: z.boolean(), at: instant });
+export const taskDoneInput = z.object({
+  /** Names the tap, so that sending it again has no second effect. */
+  id: id.optional(),
+  done: z.boolean(),
+  at: instant,
+  /** The completion that the user saw, or nulls. With it, a tap that is overtaken is refused with the reason. */
+  seen: z.object({ doneBy: id.nullable(), doneAt: instant.nullable() }).optional(),
+});
 export type TaskDoneInput = z.output<typeof taskDoneInput>;
 
 /** One's own completion can be undone for 24 h. Anything else needs an approver. */

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { seenInput } from './edits';
 import { choice, id, instant, requiredText } from './fields';
 
 export const commentParentTypes = ['report', 'post', 'repair'] as const;
@@ -13,6 +14,7 @@ export const commentSchema = z.object({
   body: z.string(),
   mentions: z.array(z.string()),
   createdAt: z.string(),
+  editedAt: z.string().nullable(),
 });
 export type Comment = z.infer<typeof commentSchema>;
 
@@ -26,3 +28,11 @@ export const commentInput = commentFilter.extend({
   createdAt: instant.optional(),
 });
 export type CommentInput = z.output<typeof commentInput>;
+
+/** Its author's correction of a post or comment. Those whom it newly mentions are told. */
+export const messageEditInput = z.object({
+  body: requiredText,
+  mentions: z.array(id).max(200).optional(),
+  ...seenInput.shape,
+});
+export type MessageEditInput = z.output<typeof messageEditInput>;

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { User } from './accounts';
-import { choice, id, instant, propertyFields, unitFields } from './fields';
+import { DAY_MS } from './calendar';
+import { choice, id, instant, optionalText, propertyFields, unitFields } from './fields';
 import { markedSchema } from './photos';
 import { parseTypedNumber } from './text';
 
@@ -32,6 +33,30 @@ export function usageOf(reading: {
   return fromScaledValue(toScaledValue(value) - toScaledValue(previousValue));
 }
 
+/** Whether `replaced` only answered a drop that the reading before it, once mended, no longer makes. */
+export function isNoLongerLower(value: number, was: number | null, now: number | null): boolean {
+  return was !== null && value < was && (now === null || value >= now);
+}
+
+/** More than nearly any household uses in a month. */
+const MONTHLY_CEILINGS: Record<MeterType, number> = { water: 80, electric: 1500, gas: 150 };
+
+/** Whether a new value is so far above the one before that it is more likely a slip. */
+export function isImplausibleReading(
+  reading: Pick<MeterReading, 'meterType' | 'value' | 'readAt'>,
+  previous: Pick<MeterReading, 'value' | 'usage' | 'readAt'>,
+): boolean {
+  const usage = reading.value - previous.value;
+  const elapsedMs = Date.parse(reading.readAt) - Date.parse(previous.readAt);
+  const months = Math.max(1, elapsedMs / (31 * DAY_MS));
+  const ceiling = MONTHLY_CEILINGS[reading.meterType] * months;
+  const usual = (previous.usage ?? 0) * months;
+  // A shop that always uses much is judged by itself.
+  if (usage > Math.max(ceiling, 3 * usual)) return true;
+  const lacksItsPoint = previous.value > 0 && reading.value / 10 >= previous.value;
+  return usage > ceiling / 4 && (lacksItsPoint || (usual > 0 && usage > 10 * usual));
+}
+
 export const meterReadingSchema = z.object({
   id: z.string(),
   ...propertyFields,
@@ -48,6 +73,8 @@ export const meterReadingSchema = z.object({
   thumbnailMarks: markedSchema.optional(),
   readBy: z.string().nullable(),
   readByName: z.string().nullable(),
+  /** A voided reading is in no list and no usage. */
+  voidedAt: z.string().nullable(),
 });
 export type MeterReading = z.infer<typeof meterReadingSchema>;
 
@@ -65,6 +92,8 @@ export const meterReadingInput = z.object({
   readAt: instant,
   photoId: id,
   replaced: z.boolean().default(false),
+  /** The reading that the phone had before this one. It may turn out to have been a typo. */
+  previousValue: z.number().nullish(),
 });
 export type MeterReadingInput = z.output<typeof meterReadingInput>;
 
@@ -74,6 +103,8 @@ export const meterCorrectionInput = z.object({
   replaced: z.boolean().optional(),
 });
 export type MeterCorrectionInput = z.output<typeof meterCorrectionInput>;
+
+export const meterVoidInput = z.object({ reason: optionalText });
 
 /** The back office corrects the readings that it imported, by importing them again. */
 export function mayCorrectReading(

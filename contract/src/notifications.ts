@@ -45,6 +45,7 @@ export const noticeChanges = [
   'problem',
   'vendor_problem',
   'more',
+  'withdrawn',
 ] as const;
 export type NoticeChange = (typeof noticeChanges)[number];
 
@@ -163,6 +164,10 @@ const changeWordings: Record<NoticeChange, Record<Language, Wording>> = {
   vendor_problem: {
     ja: (_, subject) => `協力会社が問題を報告しました: ${subject}`,
     en: (_, subject) => `Vendor reported a problem: ${subject}`,
+  },
+  withdrawn: {
+    ja: (actor, subject) => `${actor}が申請を取り下げました: ${subject}`,
+    en: (actor, subject) => `${actor} withdrew a request: ${subject}`,
   },
   more: {
     ja: (actor, count, sort) => `${actor}があなたに関係する${sort}をほかに${count}件更新しました`,

@@ -38,6 +38,7 @@ export const postSchema = z.object({
   commentCount: z.number(),
   reactions: z.array(reactionSchema),
   createdAt: z.string(),
+  editedAt: z.string().nullable(),
 });
 export type Post = z.infer<typeof postSchema>;
 

@@ -44,7 +44,7 @@ export type ApprovalRequest = z.infer<typeof approvalRequestSchema>;
 
 export const requestFilter = z.object({
   /** Without it, every request that the user may see. */
-  box: z.enum(['mine', 'to_approve']).optional(),
+  box: z.enum(['mine', 'to_approve', 'decided']).optional(),
   status: z.enum(requestStatuses).optional(),
   repairId: id.optional(),
 });

@@ -27,6 +27,7 @@ const SHARED_WORK = [
   'POST /repairs/:id/reported-again',
   'POST /reports/:id/link-repair',
   'POST /units/:id/renewal',
+  'POST /units/:id/renewal/undo',
   'PUT /posts/:id/done',
   'PUT /posts/:id/reactions',
   'PUT /properties/:id/position',

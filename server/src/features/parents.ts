@@ -26,6 +26,7 @@ export async function requireParent(
     .selectFrom(parentTables[type])
     .select('propertyId')
     .where('id', '=', id)
+    .$if(type === 'post', (posts) => posts.where('removedAt', 'is', null))
     .executeTakeFirst();
   return { type, id, propertyId: found(row, type).propertyId };
 }

@@ -21,6 +21,7 @@ export const comments: Listing = {
     const lists = (['report', 'repair'] as const).map(async (type) => {
       const rows = await selectParents(reader, type)
         .innerJoin('comments', 'comments.parentId', 'parent.id')
+        .where('comments.removedAt', 'is', null)
         .innerJoin('users', 'users.id', 'comments.authorId')
         .select(['comments.id', 'comments.body', 'comments.createdAt'])
         .select('users.displayName as authorName')

@@ -258,6 +258,8 @@ export interface CoreTables {
     body: string;
     mentions: Generated<Json<string[]>>;
     createdAt: string;
+    editedAt: string | null;
+    removedAt: string | null;
   };
   meterReadings: CompanyRow & {
     propertyId: string;
@@ -268,6 +270,7 @@ export interface CoreTables {
     readAt: string;
     photoId: string | null;
     readBy: string | null;
+    voidedAt: string | null;
   };
   requests: CompanyRow & {
     type: RequestType;
@@ -303,6 +306,8 @@ export interface CoreTables {
     doneAt: string | null;
     doneBy: string | null;
     createdAt: string;
+    editedAt: string | null;
+    removedAt: string | null;
   };
   /** Finds the posts that mention someone. `id` and `createdAt` are the post's. */
   mentions: CompanyRow & { userId: string; createdAt: string };

@@ -156,9 +156,11 @@ export async function changePassword(
     .select('passwordHash')
     .where('id', '=', user.id)
     .executeTakeFirstOrThrow();
-  if (!(await passwordMatches(passwordHash, input.currentPassword))) {
+  const isCurrent = await passwordMatches(passwordHash, input.currentPassword);
+  // A change whose reply was lost is sent again when the new password already holds.
+  if (!isCurrent && !(await passwordMatches(passwordHash, input.newPassword))) {
     throw new Refusal('wrong_password', 'currentPassword: is wrong');
   }
   await forgetAttempts(runtime, company.code, user.loginId);
-  await setPassword(scope, user.id, input.newPassword, sessionId);
+  if (isCurrent) await setPassword(scope, user.id, input.newPassword, sessionId);
 }

@@ -21,7 +21,7 @@ function selectTasks({ db }: Reader) {
     .selectFrom('tasks')
     .leftJoin('users', 'users.id', 'tasks.doneBy')
     .select(['tasks.id', 'parentType', 'parentId', 'title', 'order', 'doneAt', 'doneBy'])
-    .select('users.displayName as doneByName');
+    .select(['toggledAt', 'users.displayName as doneByName']);
 }
 
 export function listTasks(
@@ -57,50 +57,49 @@ export async function withTasks<Case extends { id: string }>(
 }
 
 /** An undo wins a tie, so that a completion which is sent again cannot bring itself back. */
-async function isOvertaken({ db }: Reader, id: string, tap: TaskDoneInput): Promise<boolean> {
-  const { toggledAt } = await db
-    .selectFrom('tasks')
-    .select('toggledAt')
-    .where('id', '=', id)
-    .executeTakeFirstOrThrow();
+function isOvertaken({ toggledAt }: Task, tap: TaskDoneInput): boolean {
   return toggledAt !== null && (tap.done ? tap.at <= toggledAt : tap.at < toggledAt);
 }
 
-async function publishTask(write: Write, task: Task): Promise<void> {
-  const { code } = await write.db
+/** One's own completion may be seen before it is sent, when the server has yet to date it. */
+function isAsSeen(task: Task, seen: NonNullable<TaskDoneInput['seen']>, user: User): boolean {
+  return task.doneBy === seen.doneBy && (task.doneBy === user.id || task.doneAt === seen.doneAt);
+}
+
+function getCaseOf({ db }: Reader, task: Task): Promise<{ code: string; status: string }> {
+  return db
     .selectFrom(caseTables[task.parentType])
-    .select('code')
+    .select(['code', 'status'])
     .where('id', '=', task.parentId)
     .executeTakeFirstOrThrow();
-  write.publish({
-    type: 'task.updated',
-    id: task.id,
-    // The back office knows a case by its code.
-    data: { ...task, caseCode: code },
-  });
 }
 
 /** The first completion stands, and a tap older than the present state changes nothing. */
 async function applyTap(write: Write<User>, id: string, tap: TaskDoneInput): Promise<Task> {
   const { user } = write;
-  const { done } = tap;
+  const { done, seen } = tap;
   const at = notAfter(tap.at, write.now());
   const before = await getTask(write, id);
   if (done === (before.doneAt !== null)) return before;
-  if (await isOvertaken(write, id, { done, at })) return before;
+  const { code, status } = await getCaseOf(write, before);
+  if (status === 'cancelled') throw new Refusal('case_cancelled', 'This application is cancelled');
+  if (seen && !done) {
+    const detail = 'Someone has completed this task since it was seen';
+    if (!isAsSeen(before, seen, user)) throw new Refusal('done_by_another', detail);
+  } else if (isOvertaken(before, { done, at })) {
+    if (!seen) return before;
+    throw new Refusal('undone_since', 'Someone undid this task after the tap');
+  }
   if (!done && !mayUndoTask(before, user, at)) {
     const detail = "Only an approver may undo someone else's completion, or one older than 24 h";
     throw new Refusal('undo_needs_approver', detail);
   }
 
-  const state = done ? { doneAt: at, doneBy: user.id } : { doneAt: null, doneBy: null };
-  await write.db
-    .updateTable('tasks')
-    .set({ ...state, toggledAt: at })
-    .where('id', '=', id)
-    .execute();
+  const state = { doneAt: done ? at : null, doneBy: done ? user.id : null, toggledAt: at };
+  await write.db.updateTable('tasks').set(state).where('id', '=', id).execute();
   const task = { ...before, ...state, doneByName: done ? user.displayName : null };
-  await publishTask(write, task);
+  // The back office knows a case by its code.
+  write.publish({ type: 'task.updated', id, data: { ...task, caseCode: code } });
   return task;
 }
 

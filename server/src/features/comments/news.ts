@@ -1,7 +1,7 @@
 import { excerpt, type Comment } from '@genba/contract';
 import type { Reader, Write } from '../../scope/scope';
 import { followersOf } from '../notifications/followers';
-import { deliver, newsFor } from '../notifications/notify';
+import { deliver, newsFor, notify, type Occasion } from '../notifications/notify';
 
 /** What tells the reader which record was commented on. */
 async function parentLabel({ db }: Reader, { parentType, parentId }: Comment): Promise<string> {
@@ -19,13 +19,25 @@ async function parentLabel({ db }: Reader, { parentType, parentId }: Comment): P
   return `${name} · `;
 }
 
+async function occasionOf(reader: Reader, comment: Comment): Promise<Omit<Occasion, 'reason'>> {
+  const subject = (await parentLabel(reader, comment)) + excerpt(comment.body, 60);
+  return { subject, targetType: comment.parentType, targetId: comment.parentId };
+}
+
+export async function tellOfMentions(
+  write: Write,
+  comment: Comment,
+  userIds: string[],
+): Promise<void> {
+  await notify(write, userIds, { reason: 'mentioned', ...(await occasionOf(write, comment)) });
+}
+
 export async function tellOfComment(write: Write, comment: Comment): Promise<void> {
-  const { parentType: targetType, parentId: targetId } = comment;
-  const subject = (await parentLabel(write, comment)) + excerpt(comment.body, 60);
-  const occasion = { subject, targetType, targetId };
+  const occasion = await occasionOf(write, comment);
+  const { parentType, parentId } = comment;
   await deliver(write, [
     ...newsFor(comment.mentions, { reason: 'mentioned', ...occasion }),
-    ...newsFor(await followersOf(write, targetType, targetId), {
+    ...newsFor(await followersOf(write, parentType, parentId), {
       reason: 'commented',
       ...occasion,
     }),

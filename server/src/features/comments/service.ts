@@ -16,13 +16,17 @@ import { requireMembers } from '../accounts/users';
 import { requireParent } from '../parents';
 import { tellOfComment } from './news';
 
-export function selectComments({ db }: Reader) {
+export function selectEveryComment({ db }: Reader) {
   return db
     .selectFrom('comments')
     .innerJoin('users', 'users.id', 'comments.authorId')
     .select(['comments.id', 'parentType', 'parentId', 'authorId', 'body', 'createdAt'])
-    .select('comments.mentions')
+    .select(['comments.mentions', 'editedAt'])
     .select('users.displayName as authorName');
+}
+
+export function selectComments(reader: Reader) {
+  return selectEveryComment(reader).where('comments.removedAt', 'is', null);
 }
 
 export function toComment(row: Omit<Comment, 'mentions'> & { mentions: Json<string[]> }): Comment {
@@ -41,19 +45,24 @@ export async function listComments(
   return fetchPage(query, ordering, page, toComment);
 }
 
-export async function getComment(reader: Reader, id: string): Promise<Comment> {
-  const row = await selectComments(reader).where('comments.id', '=', id).executeTakeFirst();
+export async function getComment(
+  reader: Reader,
+  id: string,
+  { evenIfRemoved = false } = {},
+): Promise<Comment> {
+  const comments = evenIfRemoved ? selectEveryComment(reader) : selectComments(reader);
+  const row = await comments.where('comments.id', '=', id).executeTakeFirst();
   return toComment(found(row, 'comment'));
 }
 
 export function addComment(write: Write<User>, input: CommentInput): Promise<Created<Comment>> {
   return createOnce(write, 'comment', input, {
-    load: () => getComment(write, input.id),
+    load: () => getComment(write, input.id, { evenIfRemoved: true }),
     async create() {
       await requireParent(write, input.parentType, input.parentId);
       const createdAt = notAfter(input.createdAt, write.now());
       const mentions = await requireMembers(write, input.mentions ?? []);
-      const row = { ...input, mentions, authorId: write.user.id, createdAt };
+      const row = { ...input, mentions, authorId: write.user.id, createdAt, editedAt: null };
       await write.db
         .insertInto('comments')
         .values({ ...row, mentions: toJson(mentions) })

@@ -18,7 +18,7 @@ import { coverJson, thumbnailMarksOf, thumbnailUrlOf } from '../photos/queries';
 import { selectPropertyOf } from '../unit-property';
 
 /** The previous value is looked up, not stored, so a late reading corrects the one after it. */
-export function selectReadings({ db }: Reader) {
+function selectEveryReading({ db }: Reader) {
   return db
     .selectFrom('meterReadings')
     .innerJoin('properties', 'properties.id', 'meterReadings.propertyId')
@@ -36,6 +36,7 @@ export function selectReadings({ db }: Reader) {
         .whereRef('earlier.unitId', '=', 'meterReadings.unitId')
         .whereRef('earlier.meterType', '=', 'meterReadings.meterType')
         .whereRef('earlier.readAt', '<', 'meterReadings.readAt')
+        .where('earlier.voidedAt', 'is', null)
         .orderBy('earlier.readAt', 'desc')
         .limit(1)
         .as('previousScaled'),
@@ -45,6 +46,10 @@ export function selectReadings({ db }: Reader) {
         .whereRef('photos.id', '=', 'meterReadings.photoId')
         .as('cover'),
     ]);
+}
+
+export function selectReadings(reader: Reader) {
+  return selectEveryReading(reader).where('meterReadings.voidedAt', 'is', null);
 }
 
 type ReadingRow = InferResult<ReturnType<typeof selectReadings>>[number];
@@ -63,11 +68,12 @@ export function toReading(reader: Reader, row: ReadingRow): MeterReading {
     meterType: row.meterType,
     value,
     previousValue,
-    usage: usageOf({ value, previousValue, replaced }),
+    usage: row.voidedAt ? null : usageOf({ value, previousValue, replaced }),
     replaced,
     readAt: row.readAt,
     readBy: row.readBy,
     readByName: row.readByName,
+    voidedAt: row.voidedAt,
     photoId: row.photoId,
     thumbnailUrl: row.photoId && thumbnailUrlOf(reader, row.photoId),
     ...thumbnailMarksOf(row.cover),
@@ -91,7 +97,9 @@ export function listReadings(
 }
 
 export async function getReading(reader: Reader, id: string): Promise<MeterReading> {
-  const row = await selectReadings(reader).where('meterReadings.id', '=', id).executeTakeFirst();
+  const row = await selectEveryReading(reader)
+    .where('meterReadings.id', '=', id)
+    .executeTakeFirst();
   return toReading(reader, found(row, 'meter reading'));
 }
 
@@ -104,6 +112,7 @@ function selectLatestIds(count: number) {
         .select('latest.id')
         .whereRef('latest.unitId', '=', 'units.id')
         .where('latest.meterType', '=', meterType)
+        .where('latest.voidedAt', 'is', null)
         .orderBy('latest.readAt', 'desc')
         .limit(1)
         .offset(age)

@@ -3,6 +3,7 @@ import {
   meterCorrectionInput,
   meterReadingInput,
   meterReadingSchema,
+  meterVoidInput,
   seenInput,
 } from '@genba/contract';
 import type { Routes } from '../../http/api';
@@ -10,7 +11,7 @@ import { createRoute, readRoutes } from '../../http/resource-routes';
 import { requireAsSeen } from '../../scope/as-seen';
 import { historyRoute } from '../history/history';
 import { getReading, listReadings } from './queries';
-import { correctReading, recordReading } from './service';
+import { correctReading, recordReading, voidReading } from './service';
 
 export const meterRoutes: Routes = (api) => {
   readRoutes(api, 'meter-readings', { list: listReadings, get: getReading });
@@ -27,5 +28,11 @@ export const meterRoutes: Routes = (api) => {
         requireAsSeen(await getReading(write, params.id), seen);
         return correctReading(write, params.id, correction);
       }),
+  );
+  api.post(
+    '/meter-readings/:id/void',
+    { schema: { ...schema, body: meterVoidInput, response: { 200: meterReadingSchema } } },
+    ({ scope, params, body: { reason } }) =>
+      scope.write((write) => voidReading(write, params.id, reason)),
   );
 };

@@ -1,4 +1,5 @@
 import {
+  isNoLongerLower,
   mayCorrectReading,
   notAfter,
   toScaledValue,
@@ -23,10 +24,10 @@ function readingsFrom(
   { db }: Reader,
   { unitId, meterType }: Pick<MeterReading, 'unitId' | 'meterType'>,
   time: string,
-): Promise<{ id: string; readAt: string }[]> {
+): Promise<{ id: string; readAt: string; voidedAt: string | null }[]> {
   return db
     .selectFrom('meterReadings')
-    .select(['id', 'readAt'])
+    .select(['id', 'readAt', 'voidedAt'])
     .where('unitId', '=', unitId)
     .where('meterType', '=', meterType)
     .where('readAt', '>=', time)
@@ -51,27 +52,56 @@ function publishReading(write: Write, type: `meter_reading.${string}`, data: Met
   write.publish({ type, id: data.id, data });
 }
 
-async function checkAndPublish(
+async function storeValues(
   write: Write,
-  type: `meter_reading.${string}`,
-  id: string,
-): Promise<MeterReading> {
-  const reading = await getReading(write, id);
+  before: MeterReading,
+  after: Pick<MeterReading, 'value' | 'replaced'>,
+): Promise<boolean> {
+  const edits = (['value', 'replaced'] as const)
+    .filter((field) => after[field] !== before[field])
+    .map((field) => ({ field, from: String(before[field]), to: String(after[field]) }));
+  if (edits.length === 0) return false;
+  await write.db
+    .updateTable('meterReadings')
+    .set({ scaledValue: toScaledValue(after.value), replaced: bit(after.replaced) })
+    .where('id', '=', before.id)
+    .execute();
+  await recordHistory(write, { type: 'meter', id: before.id }, { action: 'changed', edits });
+  return true;
+}
+
+/**
+ * The back office bills by usage, which has just changed for the reading after this one. If that was
+ * saved as a new meter only for being lower than `oldValue`, it no longer is one.
+ */
+async function updateNext(
+  write: Write,
+  reading: MeterReading,
+  oldValue: number | null,
+): Promise<void> {
+  const [, ...later] = await readingsFrom(write, reading, reading.readAt);
+  const nextId = later.find(({ voidedAt }) => voidedAt === null)?.id;
+  if (!nextId) return;
+  const next = await getReading(write, nextId);
+  if (isNoLongerLower(next.value, oldValue, next.previousValue)) {
+    await storeValues(write, next, { value: next.value, replaced: false });
+  }
+  publishReading(write, 'meter_reading.updated', await getReading(write, nextId));
+}
+
+async function getUnlessLower(reader: Reader, id: string): Promise<MeterReading> {
+  const reading = await getReading(reader, id);
   const { value, previousValue, replaced } = reading;
   if (!replaced && previousValue !== null && value < previousValue) {
     const message = `is lower than the previous reading, ${previousValue}`;
     throw new Refusal('meter_lower', `value: ${message}`, [{ field: 'value', message }]);
   }
-  publishReading(write, type, reading);
-  // The back office bills by usage, which has just changed for the reading after this one.
-  const [, next] = await readingsFrom(write, reading, reading.readAt);
-  if (next) publishReading(write, 'meter_reading.updated', await getReading(write, next.id));
   return reading;
 }
 
 export function recordReading(
   write: Write<User>,
-  input: MeterReadingInput,
+  { previousValue: seenValue = null, ...input }: MeterReadingInput,
 ): Promise<Created<MeterReading>> {
   const { id, unitId, meterType, value, photoId, replaced } = input;
   return createOnce(write, 'meter reading', input, {
@@ -84,18 +114,45 @@ export function recordReading(
       await write.db
         .insertInto('meterReadings')
         .values({
-          ...{ id, propertyId, unitId, meterType, readAt, photoId },
+          id,
+          propertyId,
+          unitId,
+          meterType,
+          readAt,
+          photoId,
           scaledValue: toScaledValue(value),
           replaced: bit(replaced),
           readBy: write.user.id,
         })
         .execute();
 
-      const reading = await checkAndPublish(write, 'meter_reading.created', id);
+      // The typo that it was lower than may have been mended or discarded while it waited.
+      if (
+        replaced &&
+        isNoLongerLower(value, seenValue, (await getReading(write, id)).previousValue)
+      ) {
+        await write.db
+          .updateTable('meterReadings')
+          .set({ replaced: 0 })
+          .where('id', '=', id)
+          .execute();
+      }
+      const reading = await getUnlessLower(write, id);
+      publishReading(write, 'meter_reading.created', reading);
+      await updateNext(write, reading, null);
       await claimPhotos(write, 'meter', id, [photoId]);
       return reading;
     },
   });
+}
+
+async function getOwnReading(write: Write<User>, id: string): Promise<MeterReading> {
+  const reading = await getReading(write, id);
+  if (!mayCorrectReading(reading, write.user)) {
+    const detail = 'Only its reader or an approver may change a reading, unless it was imported';
+    throw new Refusal('not_allowed', detail);
+  }
+  return reading;
 }
 
 export async function correctReading(
@@ -103,21 +160,32 @@ export async function correctReading(
   id: string,
   correction: MeterCorrectionInput,
 ): Promise<MeterReading> {
-  const before = await getReading(write, id);
-  if (!mayCorrectReading(before, write.user)) {
-    const detail = 'Only its reader or an approver may correct a reading, unless it was imported';
-    throw new Refusal('not_allowed', detail);
-  }
+  const before = await getOwnReading(write, id);
+  if (before.voidedAt) throw new Refusal('wrong_state', 'This reading is voided');
   const after = { value: correction.value, replaced: correction.replaced ?? before.replaced };
-  const edits = (['value', 'replaced'] as const)
-    .filter((field) => after[field] !== before[field])
-    .map((field) => ({ field, from: String(before[field]), to: String(after[field]) }));
-  if (edits.length === 0) return before;
+  if (!(await storeValues(write, before, after))) return before;
+  const reading = await getUnlessLower(write, id);
+  publishReading(write, 'meter_reading.updated', reading);
+  await updateNext(write, reading, before.value);
+  return reading;
+}
+
+export async function voidReading(
+  write: Write<User>,
+  id: string,
+  reason: string | null,
+): Promise<MeterReading> {
+  const before = await getOwnReading(write, id);
+  if (before.voidedAt) return before;
   await write.db
     .updateTable('meterReadings')
-    .set({ scaledValue: toScaledValue(after.value), replaced: bit(after.replaced) })
+    .set({ voidedAt: write.now() })
     .where('id', '=', id)
     .execute();
-  await recordHistory(write, { type: 'meter', id }, { action: 'changed', edits });
-  return checkAndPublish(write, 'meter_reading.updated', id);
+  const edits = reason ? [{ field: 'reason', from: null, to: reason }] : [];
+  await recordHistory(write, { type: 'meter', id }, { action: 'voided', edits });
+  const reading = await getReading(write, id);
+  publishReading(write, 'meter_reading.voided', reading);
+  await updateNext(write, reading, before.value);
+  return reading;
 }

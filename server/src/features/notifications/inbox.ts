@@ -2,6 +2,7 @@ import {
   notificationKinds,
   type FilterOf,
   type InboxItem,
+  type Notice,
   type Page,
   type PageQuery,
   type PushPreferences,
@@ -83,6 +84,39 @@ export async function markSettled(
     .returning(['id', 'userId'])
     .execute();
   for (const notice of settled) publishRead(write, notice.userId, [notice]);
+}
+
+/** Rewords the notices about a record that no longer hold. Those for which `revise` gives null go. */
+export async function reviseNotices(
+  write: Write,
+  targetId: string,
+  revise: (notice: Notice) => Notice | null,
+): Promise<void> {
+  const { db } = write;
+  const rows = await db
+    .selectFrom('notifications')
+    .select(['id', 'userId', 'notice'])
+    .where('targetId', '=', targetId)
+    .execute();
+  for (const { id, userId, notice } of rows) {
+    const before = fromJson(notice);
+    const after = revise(before);
+    if (after === before) continue;
+    const statement = after
+      ? db
+          .updateTable('notifications')
+          .set({ notice: toJson(after) })
+          .where('id', '=', id)
+      : db.deleteFrom('notifications').where('id', '=', id);
+    await statement.execute();
+    write.publish({
+      type: 'notification.updated',
+      id,
+      data: null,
+      audience: { userId },
+      forOffice: false,
+    });
+  }
 }
 
 export async function getPushPreferences({ db, user }: Reader<User>): Promise<PushPreferences> {

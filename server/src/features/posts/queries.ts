@@ -27,6 +27,7 @@ export function selectPosts({ db }: Reader) {
     .leftJoin('units', 'units.id', 'posts.unitId')
     .leftJoin('users as author', 'author.id', 'posts.authorId')
     .leftJoin('users as finisher', 'finisher.id', 'posts.doneBy')
+    .where('posts.removedAt', 'is', null)
     .selectAll('posts')
     .select((eb) => [
       'properties.code as propertyCode',
@@ -40,6 +41,7 @@ export function selectPosts({ db }: Reader) {
         .select(eb.fn.countAll<number>().as('count'))
         .whereRef('comments.parentId', '=', 'posts.id')
         .where('comments.parentType', '=', 'post')
+        .where('comments.removedAt', 'is', null)
         .as('commentCount'),
     ]);
 }
@@ -63,6 +65,7 @@ function toPost(reader: Reader, row: PostRow): Post {
     doneBy: row.doneBy,
     doneByName: row.doneByName,
     createdAt: row.createdAt,
+    editedAt: row.editedAt,
     commentCount: row.commentCount ?? 0,
     reactions: [],
     ...photoSummaryOf(reader, row),
@@ -115,6 +118,7 @@ const latestIds = Array.from({ length: POSTS_KEPT_OFFLINE }, (_, age) =>
     .selectFrom('posts')
     .select('posts.id')
     .whereRef('posts.propertyId', '=', 'properties.id')
+    .where('posts.removedAt', 'is', null)
     .orderBy('posts.createdAt', 'desc')
     .orderBy('posts.id', 'desc')
     .limit(1)

@@ -10,7 +10,7 @@ import { requirePlace } from '../properties/places';
 import { getUnit } from '../properties/units';
 import { getPost } from './queries';
 
-async function publishPost(
+export async function publishPost(
   write: Write,
   type: `post.${string}`,
   id: string,
@@ -21,6 +21,16 @@ async function publishPost(
   return post;
 }
 
+/** Files a post under the people it mentions, and tells those who are not in `told`. */
+export async function mentionIn(write: Write, post: Post, told: string[] = []): Promise<void> {
+  const { id, createdAt, mentions, body } = post;
+  const rows = mentions.map((userId) => ({ id, userId, createdAt }));
+  if (rows.length > 0) await write.db.insertInto('mentions').values(rows).execute();
+  const untold = mentions.filter((userId) => !told.includes(userId));
+  const subject = excerpt(body, 60);
+  await notify(write, untold, { reason: 'mentioned', subject, targetType: 'post', targetId: id });
+}
+
 export function writePost(write: Write<User>, input: PostInput): Promise<Created<Post>> {
   const { id, body, unitId, photoIds } = input;
   return createOnce(write, 'post', input, {
@@ -29,26 +39,22 @@ export function writePost(write: Write<User>, input: PostInput): Promise<Created
       const propertyId = input.propertyId ?? (unitId && (await getUnit(write, unitId)).propertyId);
       if (propertyId) await requirePlace(write, propertyId, unitId);
       const mentions = await requireMembers(write, input.mentions);
-      const createdAt = write.now();
       await write.db
         .insertInto('posts')
         .values({
-          ...{ id, body, propertyId, unitId, createdAt },
+          id,
+          body,
+          propertyId,
+          unitId,
+          createdAt: write.now(),
           authorId: write.user.id,
           mentions: toJson(mentions),
           photoIds: toJson(photoIds),
         })
         .execute();
-      const mentioned = mentions.map((userId) => ({ id, userId, createdAt }));
-      if (mentioned.length > 0) await write.db.insertInto('mentions').values(mentioned).execute();
 
       const post = await publishPost(write, 'post.created', id);
-      await notify(write, mentions, {
-        reason: 'mentioned',
-        subject: excerpt(body, 60),
-        targetType: 'post',
-        targetId: id,
-      });
+      await mentionIn(write, post);
       const claimed = await claimPhotos(write, 'post', id, photoIds);
       return claimed ? getPost(write, id) : post;
     },

@@ -57,29 +57,31 @@ export function listRenewals(
 }
 
 /** Naming the due date keeps a late tap from settling the next renewal as well. */
-export async function recordRenewal(
+export async function setRenewed(
   write: Write<User>,
   unitId: string,
   dueDate: string,
+  renewed: boolean,
 ): Promise<Unit> {
   const unit = await getUnit(write, unitId);
   if (unit.renewalDate !== dueDate) {
     const detail = `dueDate: this unit's renewal date is now ${unit.renewalDate ?? 'blank'}`;
     throw new Refusal('stale_version', detail);
   }
-  if (unit.renewed) return unit;
+  if (unit.renewed === renewed) return unit;
   const place = await requirePlace(write, unit.propertyId, unitId);
 
   const { db, user } = write;
-  await db.updateTable('units').set({ renewedFor: dueDate }).where('id', '=', unitId).execute();
+  const renewedFor = renewed ? dueDate : null;
+  await db.updateTable('units').set({ renewedFor }).where('id', '=', unitId).execute();
   const at = write.now();
-  const edits = [{ field: 'renewedFor', from: null, to: dueDate }];
+  const edits = [{ field: 'renewedFor', from: renewed ? null : dueDate, to: renewedFor }];
   await recordHistory(write, { type: 'unit', id: unitId }, { action: 'changed', edits, at });
   const recorded = { recordedBy: user.id, recordedByName: user.displayName, recordedAt: at };
   write.publish({
-    type: 'renewal.recorded',
+    type: renewed ? 'renewal.recorded' : 'renewal.undone',
     id: unitId,
     data: { ...place, dueDate, ...recorded },
   });
-  return { ...unit, renewed: true };
+  return { ...unit, renewed };
 }

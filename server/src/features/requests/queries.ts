@@ -52,13 +52,14 @@ export async function withAttachments(
   return [...byId.values()];
 }
 
-/** The newest first. `to_approve` holds other people's pending requests, unless given a status. */
+/** The newest first. `to_approve` holds other people's pending requests, and `decided` their decided ones. */
 export async function listRequests(
   reader: Reader<User>,
   { box, status = box === 'to_approve' ? 'pending' : undefined, ...page }: RequestQuery,
 ): Promise<Page<ApprovalRequest>> {
   let query = selectRequests(reader);
   if (box) query = query.where('applicantId', box === 'mine' ? '=' : '!=', reader.user.id);
+  if (box === 'decided') query = query.where('status', 'in', ['approved', 'rejected']);
   if (status) query = query.where('status', '=', status);
   if (page.repairId) query = query.where('repairId', '=', page.repairId);
   const ordering = { table: 'requests', by: ['createdAt', 'id'], direction: 'desc' } as const;

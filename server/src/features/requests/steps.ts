@@ -4,7 +4,7 @@ import type { CompanyTables } from '../../db/tables';
 import { Refusal } from '../../refusal';
 import type { Write } from '../../scope/scope';
 import { approverIds } from '../accounts/users';
-import { markSettled } from '../notifications/inbox';
+import { markSettled, reviseNotices } from '../notifications/inbox';
 import { notify } from '../notifications/notify';
 import { publishRequest } from './drafts';
 import { getRequest } from './queries';
@@ -68,6 +68,7 @@ export async function withdrawRequest(write: Write<User>, id: string): Promise<A
   const before = await getOwnRequest(write, id);
   if (before.status === 'withdrawn') return before;
   if (before.status !== 'pending') throw wrongState(before);
+  await reviseNotices(write, id, (notice) => ({ ...notice, change: 'withdrawn' }));
   return moveOn(write, id, 'withdrawn', { status: 'withdrawn' });
 }
 

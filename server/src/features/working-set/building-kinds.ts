@@ -70,6 +70,7 @@ async function readingRivalries({ db }: SetReader, ids: string[]): Promise<Rival
         .select('id')
         .where('unitId', '=', sample.unitId)
         .where('meterType', '=', sample.meterType)
+        .where('voidedAt', 'is', null)
         .orderBy('readAt', 'desc')
         .limit(limit)
         .execute(),

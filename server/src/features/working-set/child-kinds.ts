@@ -1,7 +1,7 @@
 import type { ChildKind, Kept } from '@genba/contract';
 import { rowsNamed } from '../../db/batches';
 import type { Reader } from '../../scope/scope';
-import { selectComments, toComment } from '../comments/service';
+import { selectEveryComment, toComment } from '../comments/service';
 import { selectPhotos, toPhoto } from '../photos/queries';
 
 export interface Children<Kind extends ChildKind = ChildKind> {
@@ -16,9 +16,12 @@ export const childSources: {
 } = {
   async comments(reader, parentIds) {
     const rows = await rowsNamed(parentIds, (ids) =>
-      selectComments(reader).where('parentId', 'in', ids),
+      selectEveryComment(reader).select('comments.removedAt').where('parentId', 'in', ids),
     );
-    return { present: rows.map(toComment), removed: [] };
+    const comments: Children<'comments'> = { present: [], removed: [] };
+    for (const { removedAt, ...row } of rows)
+      comments[removedAt ? 'removed' : 'present'].push(toComment(row));
+    return comments;
   },
   async photos(reader, parentIds) {
     const rows = await rowsNamed(parentIds, (ids) =>

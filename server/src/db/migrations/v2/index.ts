@@ -1,4 +1,5 @@
 import type { MigrationStep } from '../ddl';
+import { correctionChanges } from './corrections';
 import { documentChanges } from './documents';
 import { importChanges } from './imports';
 import { repairChanges } from './repairs';
@@ -7,6 +8,7 @@ import { visitChanges } from './visits';
 
 export const version2: MigrationStep[] = [
   ...repairChanges,
+  ...correctionChanges,
   ...visitChanges,
   ...documentChanges,
   ...importChanges,
