@@ -189,15 +189,21 @@ function requestLabel(request: NonNullable<Notice['request']>, language: Languag
     amountYen === null
       ? days.join(language === 'ja' ? '〜' : '–')
       : `¥${amountYen.toLocaleString('en-US')}`;
-  return `${terms[language].requestType[type]} ${detail}`;
+  return `${terms[language].requestType[type] ?? type} ${detail}`;
 }
+
+/** For a reason that a newer server has added. */
+const plainWording: Record<Language, Wording> = {
+  ja: (actor, subject) => `${actor}からのお知らせ: ${subject}`,
+  en: (actor, subject) => `${actor} sent an update: ${subject}`,
+};
 
 export function noticeText(notice: Notice, language: Language): string {
   const { reason, change, actorName, subject, about, request } = notice;
   const actor =
     language === 'ja' ? (actorName ? `${actorName}さん` : '事務所') : (actorName ?? 'The office');
   const shown = request ? `${requestLabel(request, language)} · ${subject}` : subject;
-  const wordings = change ? changeWordings[change] : notices[reason];
+  const wordings = (change && changeWordings[change]) ?? notices[reason] ?? plainWording;
   return wordings[language](actor, shown, about && sorts[about]?.[language]);
 }
 

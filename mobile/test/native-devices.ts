@@ -6,11 +6,14 @@ for (const picker of ['Date', 'Time', 'MaterialDate', 'MaterialTime']) {
 }
 
 jest.mock('expo/src/environment/ExpoGo', () => ({ isRunningInExpoGo: () => false }));
-jest.mock('expo-notifications/build/NotificationsEmitterModule', () => ({
-  addListener: () => ({ remove() {} }),
-  removeListeners() {},
-  getLastNotificationResponse: () => null,
-}));
+jest.mock(
+  'expo-notifications/build/NotificationsEmitterModule',
+  () => require('./native-notifications').emitter,
+);
+jest.mock(
+  'expo-notifications/build/NotificationScheduler',
+  () => require('./native-notifications').scheduler,
+);
 jest.mock('expo-notifications/build/NotificationPermissionsModule', () => ({
   getPermissionsAsync: async () => ({ granted: true }),
 }));
@@ -18,9 +21,22 @@ jest.mock('expo-notifications/build/NotificationChannelManager', () => ({
   setNotificationChannelAsync() {},
 }));
 jest.mock('expo-notifications/build/NotificationChannelGroupManager', () => ({}));
-jest.mock('expo-task-manager', () => ({ defineTask() {} }));
-jest.mock('expo-background-task', () => ({ registerTaskAsync: async () => {} }));
+jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
+jest.mock('expo-background-task', () => ({
+  BackgroundTaskResult: { Success: 1, Failed: 2 },
+  registerTaskAsync: async () => {},
+}));
 jest.mock('expo-image-picker');
+jest.mock('expo-document-picker');
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('expo-location', () => ({
+  Accuracy: { High: 4 },
+  PermissionStatus: { GRANTED: 'granted' },
+  getForegroundPermissionsAsync: async () => ({ status: 'undetermined' }),
+  requestForegroundPermissionsAsync: jest.fn(async () => ({ status: 'denied' })),
+  hasServicesEnabledAsync: async () => true,
+  getCurrentPositionAsync: jest.fn(),
+}));
 jest.mock('expo-image-manipulator', () => ({
   SaveFormat: {},
   ImageManipulator: {
@@ -35,9 +51,13 @@ jest.mock('expo-image-manipulator', () => ({
 jest.mock('react-native-pdf', () => ({ source, onLoadComplete, onError }) => {
   const { File } = require('expo-file-system');
   require('react').useEffect(() => {
-    if (new File(source.uri).textSync().startsWith('%PDF')) onLoadComplete(1);
-    else onError(new Error('Not a PDF'));
-  });
+    const text = new File(source.uri).textSync();
+    if (text.includes('/Encrypt')) onError(new Error('Password required or incorrect password.'));
+    else if (text.startsWith('%PDF')) onLoadComplete(1);
+    else onError(new Error('Load pdf failed'));
+    // The viewer loads when its file changes, not at every render.
+    // eslint-disable-next-line react-hooks/exhaustive-deps
+  }, [source.uri]);
   return null;
 });
 jest.mock('react-native-blob-util', () => ({

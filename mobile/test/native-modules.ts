@@ -22,15 +22,7 @@ jest.mock('@sentry/react-native', () => ({
   setTag: jest.fn(),
 }));
 
-jest.mock('expo-secure-store', () => {
-  const keychain = new Map();
-  return {
-    AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'after-first-unlock',
-    getItemAsync: jest.fn(async (key) => keychain.get(key) ?? null),
-    setItemAsync: jest.fn(async (key, value) => void keychain.set(key, value)),
-    deleteItemAsync: jest.fn(async (key) => void keychain.delete(key)),
-  };
-});
+jest.mock('expo-secure-store', () => require('./native-keychain'));
 
 // FlashList draws only the rows that fit, so it needs sizes.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {

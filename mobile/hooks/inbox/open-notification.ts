@@ -49,7 +49,9 @@ export function openNotification(
   { id, targetType, targetId, about }: Push,
 ): void {
   whenNavigable(() => {
-    if (targetType !== 'import') return openers[targetType](targetId, workspace);
+    // A newer server may name a sort of record that has no screen here.
+    const open = targetType === 'import' ? undefined : openers[targetType];
+    if (open) return open(targetId, workspace);
     const list = (about && listsOf[about]) ?? { screen: 'Home' };
     navigationRef.navigate('Tabs', list, { pop: true });
   });

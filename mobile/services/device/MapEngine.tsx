@@ -1,5 +1,6 @@
 import { lazy, Suspense, type ReactNode } from 'react';
-import { mapboxToken, type EngineProps } from './map-surface';
+import { mapboxToken } from './hosting';
+import type { EngineProps } from './map-surface';
 
 const MapboxSurface = lazy(async () => {
   const { MapboxSurface: Surface, startMapbox } = await import('./MapboxSurface');

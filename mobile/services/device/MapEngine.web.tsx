@@ -4,13 +4,8 @@ import { createPortal } from 'react-dom';
 import { useColorScheme } from 'react-native';
 import { i18n } from '@/locales';
 import { MAX_ZOOM, MIN_ZOOM } from '@/utils/map-geometry';
-import {
-  CAMERA_GLIDE_MS,
-  mapboxStyleFor,
-  mapboxToken,
-  type EngineProps,
-  type MapMarker,
-} from './map-surface';
+import { mapboxToken } from './hosting';
+import { CAMERA_GLIDE_MS, mapboxStyleFor, type EngineProps, type MapMarker } from './map-surface';
 
 /** The build copies MapLibre here, since its worker does not survive bundling. */
 const VENDOR = '/app/vendor/maplibre-gl/maplibre-gl';

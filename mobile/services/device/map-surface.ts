@@ -28,8 +28,6 @@ export interface EngineProps extends MapSurfaceProps {
   fallback: ReactElement;
 }
 
-export const mapboxToken: string | null = process.env.EXPO_PUBLIC_MAPBOX_TOKEN || null;
-
 export const CAMERA_GLIDE_MS = 350;
 
 export const mapboxStyleFor = (scheme: string | null | undefined): string =>

@@ -9,6 +9,7 @@ async function screenPaths(api) {
   const unit = await first(`/units?propertyId=${property.id}`);
   const report = await first('/reports?hasProblems=true&authorType=staff');
   const request = (await api.list('/requests')).find(({ attachments }) => attachments.length > 0);
+  const repair = `repairs/${(await first(`/repairs?propertyId=${property.id}`)).id}`;
   const place = `propertyId=${property.id}&unitId=${unit.id}`;
   return {
     Home: '',
@@ -27,7 +28,11 @@ async function screenPaths(api) {
     Unit: `properties/${property.id}/units/${unit.id}`,
     Renewals: 'renewals',
     Outbox: 'outbox',
-    Repair: `repairs/${(await first(`/repairs?propertyId=${property.id}`)).id}`,
+    Repair: repair,
+    RepairEdit: `${repair}/edit`,
+    RepairArrange: `${repair}/arrange`,
+    RepairMoney: `${repair}/money`,
+    RepairComplete: `${repair}/complete`,
     RepairIntake: `new-repair?propertyId=${property.id}`,
     Report: `reports/${report.id}`,
     ReportForm: `new-report?propertyId=${property.id}&kind=patrol`,
