@@ -56,7 +56,6 @@ jest.mock('react-native-pdf', () => ({ source, onLoadComplete, onError }) => {
     else if (text.startsWith('%PDF')) onLoadComplete(1);
     else onError(new Error('Load pdf failed'));
     // The viewer loads when its file changes, not at every render.
-    // eslint-disable-next-line react-hooks/exhaustive-deps
   }, [source.uri]);
   return null;
 });
