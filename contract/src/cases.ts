@@ -42,6 +42,10 @@ export function mayUndoTask(task: Task, user: Pick<User, 'id' | 'role'>, at: str
   return task.doneBy === user.id && Date.parse(at) - Date.parse(task.doneAt) <= DAY_MS;
 }
 
+export function areTasksDone({ tasks }: { tasks: Task[] }): boolean {
+  return tasks.length > 0 && tasks.every((task) => task.doneAt !== null);
+}
+
 const caseFields = {
   id: z.string(),
   code: z.string(),

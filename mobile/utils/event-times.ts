@@ -27,12 +27,22 @@ type Span = Pick<ScheduleEvent, 'start' | 'end'>;
 
 const USUAL_HOURS = { startClock: '09:00', endClock: '10:00' };
 
-/** The hour that a new event starts out with: for today, the next one. */
-export function hoursFor(startDay: string, timeZone: string): typeof USUAL_HOURS {
-  const [start, end] = [Date.now() + HOUR_MS, Date.now() + 2 * HOUR_MS];
-  if ([start, end].some((instant) => dayAt(instant, timeZone) !== startDay)) return USUAL_HOURS;
-  const hourOf = (instant: number): string => `${clockAt(instant, timeZone).slice(0, 2)}:00`;
-  return { startClock: hourOf(start), endClock: hourOf(end) };
+/** The times that a new event starts out with: for today the next hour, and tomorrow's if none is left. */
+export function firstTimes(chosenDay: string, now: number, timeZone: string): WallTimes {
+  const usual = { allDay: false, startDay: chosenDay, endDay: chosenDay, ...USUAL_HOURS };
+  if (chosenDay !== dayAt(now, timeZone)) return usual;
+  const nextHour = now + HOUR_MS;
+  const startDay = dayAt(nextHour, timeZone);
+  if (startDay !== chosenDay) return withStart(usual, { startDay });
+  return withStart(usual, { startClock: `${clockAt(nextHour, timeZone).slice(0, 2)}:00` });
+}
+
+/** An event that ends at midnight has nothing of the day that then begins. */
+export function withAllDay(times: WallTimes, allDay: boolean): WallTimes {
+  const { startDay, endDay, endClock } = times;
+  const isToMidnight = endClock === '00:00' && wallTimes.safeParse(times).success;
+  if (!isToMidnight || (allDay && endDay <= startDay)) return { ...times, allDay };
+  return { ...times, allDay, endDay: addDays(endDay, allDay ? -1 : 1) };
 }
 
 export function spanOf(times: WallTimes, timeZone: string): Span {

@@ -72,6 +72,7 @@ export type StackParams = {
     { id?: string; repairId?: string; amountYen?: number | string; reason?: string } | undefined;
   Posts: PlaceParams;
   Post: { id: string };
+  MessageEdit: { resource: 'posts' | 'comments'; id: string };
   PostForm: PlaceParams | undefined;
   EventForm: { id?: string; day?: string } | undefined;
   Inbox: undefined;
@@ -110,6 +111,7 @@ export const stackPaths: Record<Exclude<keyof StackParams, 'SignIn' | 'Tabs'>, s
   Posts: 'posts',
   Post: 'posts/:id',
   PostForm: 'new-post',
+  MessageEdit: 'edit/:resource/:id',
   EventForm: 'event-form',
   Inbox: 'notifications',
   Settings: 'settings',

@@ -1,4 +1,5 @@
 import type { ScreenTable } from '@/app/screen-table';
+import { MessageEditScreen } from './MessageEditScreen';
 import { PostFormScreen } from './PostFormScreen';
 import { PostScreen } from './PostScreen';
 import { PostsScreen } from './PostsScreen';
@@ -6,5 +7,6 @@ import { PostsScreen } from './PostsScreen';
 export const boardScreens: ScreenTable = {
   Posts: PostsScreen,
   Post: PostScreen,
+  MessageEdit: MessageEditScreen,
   PostForm: PostFormScreen,
 };

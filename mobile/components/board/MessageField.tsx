@@ -1,24 +1,21 @@
-import type { PostInput } from '@genba/contract';
 import { useRef, useState, type ReactNode } from 'react';
-import { useController, type UseFormReturn } from 'react-hook-form';
+import { useController, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 import { Chip, Entry, Row } from '@/components/base';
 import { FaultLine, Field } from '@/components/form';
 import { useMentionEntry } from '@/hooks/board/mention-entry';
-import type { PostValues } from '@/hooks/board/post-form';
+import type { Message } from '@/hooks/board/mentions';
 import { CandidateChips, MentionChips } from './MentionChips';
 import { TeammateSheet } from './TeammateSheet';
 
 /** A post's text. Those who will be told stand under it, and a tap takes one off. */
-export function MessageField({
-  form,
-}: {
-  form: UseFormReturn<PostValues, unknown, PostInput>;
+export function MessageField<Values extends Message & FieldValues, Output>(props: {
+  form: UseFormReturn<Values, unknown, Output>;
 }): ReactNode {
   const { t } = useTranslation();
   const input = useRef<TextInput>(null);
-  const { control, getValues } = form;
+  const { control, getValues } = props.form as unknown as UseFormReturn<Message>;
   const { field: body, fieldState } = useController({ control, name: 'body' });
   const { value: mentions, onChange: setMentions } = useController({
     control,

@@ -6,12 +6,15 @@ import { useMemberNames } from '@/hooks/board/members';
 import { usePostActions } from '@/hooks/board/post';
 import { useFormats } from '@/hooks/formats';
 import { useAppNavigation } from '@/hooks/navigation';
-import { placeName } from '@/utils/formats';
+import { dotted, placeName } from '@/utils/formats';
+import { EditMessageButton } from './EditMessageButton';
 import { Reactions } from './Reactions';
 
 export function PostCard({ post }: { post: Post }): ReactNode {
   const { t } = useTranslation();
-  const [format, nameOf, navigation] = [useFormats(), useMemberNames(), useAppNavigation()];
+  const format = useFormats();
+  const nameOf = useMemberNames();
+  const navigation = useAppNavigation();
   const { setDone, busy } = usePostActions(post.id);
   const { done, doneAt, doneByName, mentions, propertyId, unitId } = post;
   return (
@@ -19,7 +22,8 @@ export function PostCard({ post }: { post: Post }): ReactNode {
       <IconRow
         icon="person"
         title={post.authorName}
-        subtitle={format.dayAndClock(post.createdAt)}
+        subtitle={dotted(format.dayAndClock(post.createdAt), post.editedAt && t('board.edited'))}
+        trailing={<EditMessageButton resource="posts" message={post} />}
       />
       <Label selectable>{post.body}</Label>
       {mentions.length > 0 && (

@@ -1,6 +1,7 @@
 import type { FilterOf } from '@genba/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 import {
   Button,
   Chip,
@@ -11,6 +12,7 @@ import {
   type PageProps,
 } from '@/components/base';
 import { PropertyChip } from '@/components/form';
+import { lastPosted } from '@/hooks/board/post-form';
 import { usePack } from '@/hooks/data/packs';
 import { useFormats } from '@/hooks/formats';
 import { usePagedRecords } from '@/hooks/data/records';
@@ -33,7 +35,16 @@ export function PostFeed({
   const [{ propertyId, unitId }, setPlace] = useState({ ...place });
   const [state, setState] = useState<(typeof states)[number]>('all');
   const [mentionsMe, setMentionsMe] = useState<true>();
+  const postedId = useStore(lastPosted, ({ id }) => id);
+  const [revealedId, setRevealedId] = useState(postedId);
+  // A new post must not hide behind a filter.
+  if (revealedId !== postedId) {
+    setRevealedId(postedId);
+    setMentionsMe(undefined);
+    if (state === 'done') setState('all');
+  }
   const filter: FilterOf<'posts'> = { propertyId, unitId, mentionsMe, done: doneOf[state] };
+  const posts = usePagedRecords('posts', filter);
   const unit = usePack(unitId && propertyId).data?.units.find(({ id }) => id === unitId);
   return (
     <Page
@@ -58,7 +69,8 @@ export function PostFeed({
       }
     >
       <RecordList
-        list={usePagedRecords('posts', filter)}
+        list={posts}
+        subject={posts.subject + postedId}
         Row={PostRow}
         empty={
           mentionsMe || state !== 'all'

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { Button, CheckRow, EmptyState, SearchBox, Sheet } from '@/components/base';
 import { useTeammates } from '@/hooks/board/members';
+import { useAllRecords } from '@/hooks/data/records';
 import { membersMatching } from '@/hooks/board/mentions';
 
 /** Up to this many fit on a small phone, and need no search. */
@@ -18,7 +19,12 @@ interface TeammateSheetProps {
 /** Picks any number of the other members. */
 export function TeammateSheet({ value, onChange, ...sheet }: TeammateSheetProps): ReactNode {
   const { t } = useTranslation();
-  const teammates = useTeammates();
+  const active = useTeammates();
+  const members = useAllRecords('members', {}).data ?? [];
+  const [chosenAtFirst] = useState(value);
+  // Someone who was chosen and has since left must still be there to take off.
+  const leavers = members.filter(({ id, isActive }) => !isActive && chosenAtFirst.includes(id));
+  const teammates = [...leavers, ...active];
   const [typed, setTyped] = useState('');
   const many = teammates.length > FEW;
   const rows = membersMatching(teammates, typed).map(({ id, displayName }) => (

@@ -1,4 +1,4 @@
-import type { Application, MoveOut } from '@genba/contract';
+import { areTasksDone, type Application, type MoveOut } from '@genba/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -18,6 +18,7 @@ import { usePack } from '@/hooks/data/packs';
 import { useFormats } from '@/hooks/formats';
 import { useAppNavigation } from '@/hooks/navigation';
 import type { Shown } from '@/services/cache/overlay';
+import { showFailure } from '@/services/feedback';
 import { dotted, placeName } from '@/utils/formats';
 
 interface CaseProps {
@@ -34,6 +35,7 @@ export function CaseSummary({ record }: CaseProps): ReactNode {
     (record.status === 'inspected' && unit?.status === 'moving_out')
       ? unit?.tenantLabel
       : null;
+  const isAllDone = record.status !== 'closed' && areTasksDone(record);
   const facts: Fact[] =
     'moveInDate' in record
       ? [
@@ -44,7 +46,10 @@ export function CaseSummary({ record }: CaseProps): ReactNode {
       : [
           [t('cases.dates.moveout'), format.day(record.moveOutDate)],
           leaver ? [t('cases.tenant'), leaver] : null,
-          [t('cases.status'), t(`terms.moveOutStatus.${record.status}`)],
+          [
+            t('cases.status'),
+            dotted(t(`terms.moveOutStatus.${record.status}`), isAllDone && t('cases.allDone')),
+          ],
         ];
   return (
     <Card>
@@ -67,6 +72,7 @@ export function TaskChecklist({ record }: CaseProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormats();
   const toggle = useTaskToggle(record);
+  const isCancelled = record.status === 'cancelled';
   const tasks: Shown<'tasks'>[] = record.tasks;
   const done = tasks.filter((task) => task.doneAt !== null).length;
   return (
@@ -84,7 +90,9 @@ export function TaskChecklist({ record }: CaseProps): ReactNode {
           key={task.id}
           label={task.title}
           checked={task.doneAt !== null}
-          onChange={(checked) => toggle(task, checked)}
+          onChange={(checked) =>
+            isCancelled ? showFailure({ code: 'case_cancelled' }) : toggle(task, checked)
+          }
         >
           {(task.doneAt ?? delivery) && (
             <Row wrap>

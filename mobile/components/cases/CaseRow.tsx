@@ -1,4 +1,5 @@
 import {
+  areTasksDone,
   openApplicationStatuses,
   type Application,
   type MoveOut,
@@ -34,6 +35,7 @@ export const CaseRow = memo(function CaseRow({ item }: { item: Application | Mov
   const ending = isMoveIn
     ? !openApplicationStatuses.includes(item.status) && t(`terms.applicationStatus.${item.status}`)
     : item.status === 'closed' && t('terms.moveOutStatus.closed');
+  const isAllDone = !ending && areTasksDone(item);
   return (
     <IconRow
       icon={isMoveIn ? 'enter' : 'exit'}
@@ -49,9 +51,10 @@ export const CaseRow = memo(function CaseRow({ item }: { item: Application | Mov
         navigation.push('Case', { type: isMoveIn ? 'application' : 'moveout', id: item.id })
       }
     >
-      {(ending || delivery) && (
+      {(ending || isAllDone || delivery) && (
         <Row wrap gap="xs">
           {ending && <Badge label={ending} />}
+          {isAllDone && <Badge tone="success" label={t('cases.allDone')} />}
           <DeliveryBadge delivery={delivery} />
         </Row>
       )}

@@ -11,17 +11,20 @@ import {
   ScrolledTo,
   SectionCard,
 } from '@/components/base';
+import { EditMessageButton } from '@/components/board/EditMessageButton';
 import { useComments, type CommentParent } from '@/hooks/data/comments';
 import { useFormats } from '@/hooks/formats';
 import { useAccount } from '@/hooks/workspace';
 import type { Shown } from '@/services/cache/overlay';
 import { space } from '@/theme';
+import { dotted } from '@/utils/formats';
 
 /** A comment this new, when it is first drawn, is one that the user has just sent. */
 const JUST_SENT_MS = 3000;
 
 const Comment = memo(function Comment({ comment }: { comment: Shown<'comments'> }): ReactNode {
   const { authorName, body, createdAt, delivery } = comment;
+  const { t } = useTranslation();
   const format = useFormats();
   const isOwn = useAccount().user.id === comment.authorId;
   const [isJustSent] = useState(() => isOwn && Date.now() - Date.parse(createdAt) < JUST_SENT_MS);
@@ -34,11 +37,14 @@ const Comment = memo(function Comment({ comment }: { comment: Shown<'comments'> 
             <Label variant="strong" style={styles.author}>
               {authorName}
             </Label>
-            <Label variant="caption">{format.moment(createdAt)}</Label>
+            <Label variant="caption">
+              {dotted(format.moment(createdAt), comment.editedAt && t('board.edited'))}
+            </Label>
             <DeliveryBadge delivery={delivery} />
           </Row>
           <Label selectable>{body}</Label>
         </Column>
+        <EditMessageButton resource="comments" message={comment} />
       </Row>
     </ScrolledTo>
   );

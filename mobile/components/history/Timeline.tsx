@@ -9,7 +9,7 @@ import { radius, space, themedStyles } from '@/theme';
 import { dotted } from '@/utils/formats';
 
 interface TimelineProps {
-  resource: 'repairs' | 'reports';
+  resource: 'repairs' | 'reports' | 'meter-readings';
   id: string;
   /** Words one edit of a `changed` or `voided` entry. */
   describeEdit: (edit: HistoryEntry['edits'][number]) => string;

@@ -1,12 +1,14 @@
-import { mayCorrectReading } from '@genba/contract';
+import { mayCorrectReading, type HistoryEntry } from '@genba/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Facts, Sheet } from '@/components/base';
+import { Button, Facts, Row, Sheet } from '@/components/base';
+import { Timeline } from '@/components/history/Timeline';
 import { PhotoStrip } from '@/components/photos/PhotoStrip';
 import { useRecord } from '@/hooks/data/records';
 import { useFormats } from '@/hooks/formats';
 import { readingEditDraftName } from '@/hooks/meters/correction-form';
 import { readingTime } from '@/hooks/meters/format';
+import { useVoidReading } from '@/hooks/meters/void';
 import { useAccount, useWorkspace } from '@/hooks/workspace';
 import type { Shown } from '@/services/cache/overlay';
 import { placeName } from '@/utils/formats';
@@ -28,6 +30,11 @@ export function ReadingSheet({ reading, onClose }: ReadingSheetProps): ReactNode
   // One that is still unsent is corrected in the outbox.
   const correctable = mayCorrectReading(reading, useAccount().user) && !reading.delivery;
   const type = reading.meterType;
+  const voidReading = useVoidReading(reading, onClose);
+  function describeEdit({ field, from, to }: HistoryEntry['edits'][number]): string {
+    if (field === 'replaced') return t(to === 'true' ? 'meters.wasReplaced' : 'meters.notReplaced');
+    return `${t('meters.value')}: ${format.meter(Number(from), type)} → ${format.meter(Number(to), type)}`;
+  }
   return (
     <Sheet title={placeName(reading)} onClose={onClose}>
       {/* The photo is what a correction is read from, and the keyboard leaves room for little else. */}
@@ -49,12 +56,24 @@ export function ReadingSheet({ reading, onClose }: ReadingSheetProps): ReactNode
       {photo && <PhotoStrip photos={[photo]} />}
       {correcting && <ValueCorrection reading={reading} onEnd={() => setCorrecting(false)} />}
       {correctable && !correcting && (
-        <Button
-          variant="outline"
-          icon="create-outline"
-          label={t('meters.correct')}
-          onPress={() => setCorrecting(true)}
-        />
+        <Row>
+          <Button
+            grow
+            variant="outline"
+            tone="danger"
+            label={t('meters.void')}
+            onPress={voidReading}
+          />
+          <Button
+            grow
+            variant="outline"
+            label={t('meters.correct')}
+            onPress={() => setCorrecting(true)}
+          />
+        </Row>
+      )}
+      {!correcting && (
+        <Timeline resource="meter-readings" id={reading.id} describeEdit={describeEdit} />
       )}
     </Sheet>
   );

@@ -1,23 +1,29 @@
-import { meterValue, usageOf } from '@genba/contract';
-import type { ReactNode } from 'react';
+import { isImplausibleReading, meterValue, usageOf } from '@genba/contract';
+import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Banner, Facts, Label } from '@/components/base';
 import { useFormats } from '@/hooks/formats';
 import { readingTime } from '@/hooks/meters/format';
 import type { ReadingForm } from '@/hooks/meters/reading-form';
+import { ReplacedField } from './ReplacedField';
 
 export function UsagePreview({ reading: { form, previous } }: { reading: ReadingForm }): ReactNode {
   const { t } = useTranslation();
   const format = useFormats();
-  const [typed, unitId] = useWatch({ control: form.control, name: ['value', 'unitId'] });
+  const [typed, unitId, replaced] = useWatch({
+    control: form.control,
+    name: ['value', 'unitId', 'replaced'],
+  });
+  const [readAt] = useState(() => new Date().toISOString());
   if (!previous) return unitId && <Label variant="detail">{t('meters.first')}</Label>;
   const value = meterValue.safeParse(typed).data;
   const usage =
-    value === undefined ? null : usageOf({ value, previousValue: previous.value, replaced: false });
-  // Most often a missed decimal point.
+    value === undefined ? null : usageOf({ value, previousValue: previous.value, replaced });
   const isImplausible =
-    usage !== null && usage > (previous.usage || previous.value || Infinity) * 10;
+    value !== undefined &&
+    !replaced &&
+    isImplausibleReading({ meterType: previous.meterType, value, readAt }, previous);
   return (
     <>
       <Facts
@@ -28,6 +34,7 @@ export function UsagePreview({ reading: { form, previous } }: { reading: Reading
         ]}
       />
       {isImplausible && <Banner text={t('meters.implausible')} />}
+      <ReplacedField control={form.control} name="replaced" />
     </>
   );
 }

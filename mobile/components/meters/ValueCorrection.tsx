@@ -1,10 +1,13 @@
 import type { MeterReading } from '@genba/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Row } from '@/components/base';
+import { Button, Facts, Row, type Fact } from '@/components/base';
 import { ConflictSheet, TextField } from '@/components/form';
-import { useCorrectionForm } from '@/hooks/meters/correction-form';
-import { meterUnits } from '@/utils/formats';
+import { useFormats } from '@/hooks/formats';
+import { useCorrectionForm, useNeighbours } from '@/hooks/meters/correction-form';
+import { readingTime } from '@/hooks/meters/format';
+import { dotted, meterUnits } from '@/utils/formats';
+import { ReplacedField } from './ReplacedField';
 
 interface ValueCorrectionProps {
   reading: MeterReading;
@@ -13,13 +16,26 @@ interface ValueCorrectionProps {
 
 export function ValueCorrection({ reading, onEnd }: ValueCorrectionProps): ReactNode {
   const { t } = useTranslation();
-  const { form, submit, saving, finish, conflict } = useCorrectionForm(reading, onEnd);
+  const format = useFormats();
+  const neighbours = useNeighbours(reading);
+  const { form, submit, saving, finish, conflict } = useCorrectionForm(reading, neighbours, onEnd);
+  const factOf = (label: string, other: MeterReading | undefined): Fact =>
+    other && [
+      label,
+      dotted(format.meter(other.value, other.meterType), readingTime(other, format)),
+    ];
   function cancel(): void {
     finish();
     onEnd();
   }
   return (
     <>
+      <Facts
+        facts={[
+          factOf(t('meters.previous'), neighbours?.previous),
+          factOf(t('meters.next'), neighbours?.next),
+        ]}
+      />
       <TextField
         bare
         autoFocus
@@ -28,6 +44,7 @@ export function ValueCorrection({ reading, onEnd }: ValueCorrectionProps): React
         label={t('meters.valueIn', { unit: meterUnits[reading.meterType] })}
         inputMode="decimal"
       />
+      <ReplacedField control={form.control} name="replaced" />
       <Row>
         <Button grow variant="outline" label={t('common.cancel')} onPress={cancel} />
         <Button grow label={t('common.save')} busy={saving} onPress={submit} />

@@ -1,9 +1,19 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Button, Card, Label, PageFooter, RecordList, Segmented } from '@/components/base';
+import {
+  Button,
+  Card,
+  Chip,
+  ChipBar,
+  Label,
+  PageFooter,
+  RecordList,
+  Segmented,
+} from '@/components/base';
 import { usePagedRecords } from '@/hooks/data/records';
 import { useAppNavigation } from '@/hooks/navigation';
+import { useRequestsToApprove } from '@/hooks/requests/waiting';
 import { useAccount } from '@/hooks/workspace';
 import { space } from '@/theme';
 import { RequestRow } from './RequestRow';
@@ -15,7 +25,19 @@ export function RequestPanel(): ReactNode {
   const navigation = useAppNavigation();
   const isApprover = useAccount().user.role === 'approver';
   const [chosen, setChosen] = useState<(typeof boxes)[number]>('to_approve');
-  const box = isApprover ? chosen : 'mine';
+  const [showsDecided, setShowsDecided] = useState(false);
+  const tab = isApprover ? chosen : 'mine';
+  const box = tab === 'to_approve' && showsDecided ? 'decided' : tab;
+  const waiting = useRequestsToApprove();
+  const labelOf = (value: (typeof boxes)[number]): string =>
+    t(`requests.boxes.${value}`) + (value === 'to_approve' && waiting > 0 ? ` (${waiting})` : '');
+
+  function startRequest(): void {
+    // The form returns to the list that holds what it made.
+    setChosen('mine');
+    navigation.navigate('RequestForm');
+  }
+
   return (
     <>
       <RecordList
@@ -28,14 +50,25 @@ export function RequestPanel(): ReactNode {
         }}
         header={
           isApprover ? (
-            <Card style={styles.boxes}>
-              <Segmented
-                label={t('common.workLists.approvals')}
-                options={boxes.map((value) => ({ value, label: t(`requests.boxes.${value}`) }))}
-                value={box}
-                onChange={setChosen}
-              />
-            </Card>
+            <>
+              <Card style={styles.boxes}>
+                <Segmented
+                  label={t('common.workLists.approvals')}
+                  options={boxes.map((value) => ({ value, label: labelOf(value) }))}
+                  value={tab}
+                  onChange={setChosen}
+                />
+              </Card>
+              {tab === 'to_approve' && (
+                <ChipBar>
+                  <Chip
+                    label={t('requests.boxes.decided')}
+                    selected={showsDecided}
+                    onPress={() => setShowsDecided(!showsDecided)}
+                  />
+                </ChipBar>
+              )}
+            </>
           ) : (
             <Label role="heading" aria-level={2} variant="detail" bold style={styles.boxes}>
               {t('requests.boxes.mine')}
@@ -44,12 +77,7 @@ export function RequestPanel(): ReactNode {
         }
       />
       <PageFooter>
-        <Button
-          grow
-          icon="add"
-          label={t('requests.new')}
-          onPress={() => navigation.navigate('RequestForm')}
-        />
+        <Button grow icon="add" label={t('requests.new')} onPress={startRequest} />
       </PageFooter>
     </>
   );

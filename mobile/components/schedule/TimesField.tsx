@@ -7,7 +7,7 @@ import { Card } from '@/components/base';
 import { DateEntry, FaultLine, Field } from '@/components/form';
 import { SwitchRow } from '@/components/settings/SwitchRow';
 import type { EventFields } from '@/services/edits/event';
-import { faultOf, withStart, type WallTimes } from '@/utils/event-times';
+import { faultOf, withAllDay, withStart, type WallTimes } from '@/utils/event-times';
 import { useTextScale } from '@/hooks/text-scale';
 import { useAccount } from '@/hooks/workspace';
 import { space } from '@/theme';
@@ -66,7 +66,7 @@ export function TimesField({
       <SwitchRow
         title={t('schedule.allDay')}
         value={times.allDay}
-        onChange={(allDay) => set({ allDay })}
+        onChange={(allDay) => set(withAllDay(times, allDay))}
       />
       <Moment edge="start" times={times} onChange={(change) => set(withStart(times, change))} />
       <Moment edge="end" times={times} onChange={set} />

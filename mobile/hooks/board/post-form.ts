@@ -1,5 +1,6 @@
 import { postInput, postSchema, type Post, type PostInput } from '@genba/contract';
 import { useTranslation } from 'react-i18next';
+import { createStore } from 'zustand';
 import { useOnlineAction } from '@/hooks/data/online-action';
 import { useEnqueue } from '@/hooks/data/outbox';
 import { useDraftedForm, type DraftedForm } from '@/hooks/forms/drafted-form';
@@ -20,6 +21,9 @@ export interface PostValues {
   unitId: string | null;
   photos: KeptPhoto[];
 }
+
+/** The post that this phone made last, which the board then brings into view. */
+export const lastPosted = createStore(() => ({ id: '' }));
 
 /** `earlier` means that a try whose reply was lost had arrived, and the form was changed since. */
 async function sendPost(
@@ -43,7 +47,9 @@ export function usePostForm(
 ): DraftedForm<PostValues, PostInput> {
   const { t } = useTranslation();
   const { propertyId = null, unitId = null } = params;
-  const [{ run }, enqueue, goBack] = [useOnlineAction(), useEnqueue(), useGoBack()];
+  const { run } = useOnlineAction();
+  const enqueue = useEnqueue();
+  const goBack = useGoBack();
   return useDraftedForm<PostValues, PostInput>({
     draftName: ['post', propertyId, unitId].join('/'),
     schema: postInput,
@@ -53,6 +59,7 @@ export function usePostForm(
         const photoIds = photos.map(({ id }) => id);
         const { post, earlier } = await sendPost(api, { ...input, photoIds });
         written('posts', post);
+        lastPosted.setState({ id: post.id });
         const parent = { parentType: 'post', parentId: post.id } as const;
         const place = placeOfPost(post);
         for (const photo of photos) await enqueue([photoIntent(photo, parent)], place);

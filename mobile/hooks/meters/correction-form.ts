@@ -3,13 +3,15 @@ import {
   type MeterCorrectionInput,
   type MeterReading,
 } from '@genba/contract';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { usePagedRecords } from '@/hooks/data/records';
 import { useEditForm, type EditForm } from '@/hooks/forms/edit-form';
 import { useOnlineEdit } from '@/hooks/forms/online-edit';
 import { readingFieldsOf, readingTarget, type ReadingFields } from '@/services/edits/reading';
-import { showNotice } from '@/services/feedback';
+import { showFailure, showNotice } from '@/services/feedback';
 import type { Draft } from '@/services/outbox/drafts';
-import { useAskReplaced } from './replaced';
+import { useReadingQuestions, type Neighbours } from './questions';
 
 export const readingEditDraftName = (readingId: string): string => `reading-edit/${readingId}`;
 
@@ -19,24 +21,60 @@ export function readingEditedIn({ name }: Draft): string | undefined {
   return name === readingEditDraftName(id) ? id : undefined;
 }
 
+/** The same meter's readings on either side of this one. Undefined until they are known. */
+export function useNeighbours({ id, unitId, meterType }: MeterReading): Neighbours | undefined {
+  const { data = [], hasMore, loadMore } = usePagedRecords('meter-readings', { unitId, meterType });
+  const readings = data.filter(({ delivery }) => delivery !== 'failed');
+  const index = readings.findIndex((reading) => reading.id === id);
+  const isFurtherBack = hasMore && (index < 0 || index === readings.length - 1);
+  useEffect(() => {
+    if (isFurtherBack) loadMore();
+  }, [isFurtherBack, loadMore]);
+  if (index < 0 || isFurtherBack) return undefined;
+  return { previous: readings[index + 1], next: readings[index - 1] };
+}
+
 /** Mends the value of a reading that has been sent. */
 export function useCorrectionForm(
   reading: MeterReading,
+  neighbours: Neighbours | undefined,
   onEnd: () => void,
 ): EditForm<ReadingFields, MeterCorrectionInput> {
   const { t } = useTranslation();
   const saveOnline = useOnlineEdit('meter-readings');
-  const askReplaced = useAskReplaced();
-  const { id, meterType, previousValue } = reading;
+  const askAbout = useReadingQuestions();
+  const { id, previousValue } = reading;
   return useEditForm<ReadingFields, MeterCorrectionInput>({
     draftName: readingEditDraftName(id),
     schema: meterCorrectionInput,
     current: readingFieldsOf(reading),
-    wordField: () => ({ label: t('meters.value') }),
-    async save(edit, { value }) {
-      const replaced = previousValue !== null && value < previousValue;
-      if (replaced && !(await askReplaced({ value, meterType }, previousValue))) return false;
-      return saveOnline((api) => readingTarget(api, id, replaced), edit);
+    wordField: (field) =>
+      field === 'replaced'
+        ? {
+            label: t('meters.wasReplaced'),
+            show: (yes: boolean) => t(yes ? 'meters.replaced' : 'common.none'),
+          }
+        : { label: t('meters.value') },
+    async save({ base, changes }, { value, replaced = false }) {
+      if (!neighbours) {
+        showFailure(t('common.needsConnection'));
+        return false;
+      }
+      // A typo that was too low was saved as a new meter only to get past the question.
+      const wasOnlyLower =
+        !('replaced' in changes) &&
+        previousValue !== null &&
+        reading.value < previousValue &&
+        value >= previousValue;
+      const answer = await askAbout(
+        { ...reading, value, replaced: replaced && !wasOnlyLower },
+        neighbours,
+      );
+      if (!answer) return false;
+      return saveOnline((api) => readingTarget(api, id), {
+        base: { replaced: reading.replaced, ...base },
+        changes: { ...changes, ...answer },
+      });
     },
     onSaved() {
       showNotice(t('meters.corrected'));

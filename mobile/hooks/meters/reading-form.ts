@@ -11,14 +11,14 @@ import { useToday } from '@/hooks/formats';
 import { useAppNavigation, useGoBack } from '@/hooks/navigation';
 import { useAccount } from '@/hooks/workspace';
 import { newId } from '@/services/device/ids';
-import { showNotice } from '@/services/feedback';
+import { confirm, showNotice } from '@/services/feedback';
 import { photosOf, type OutboxEntry } from '@/services/outbox/entries';
 import { photoIntent, type KeptPhoto } from '@/services/outbox/kept-photos';
 import type { StackParams } from '@/utils/routes';
-import { useAskReplaced } from './replaced';
+import { useReadingQuestions } from './questions';
 
 const schema = meterReadingInput
-  .pick({ id: true, unitId: true, meterType: true, value: true })
+  .pick({ id: true, unitId: true, meterType: true, value: true, replaced: true })
   .extend({
     propertyId: id,
     photos: z.array(z.custom<KeptPhoto>()).min(1, 'required'),
@@ -31,6 +31,7 @@ export interface ReadingValues {
   unitId: string | null;
   meterType: MeterType;
   value: string;
+  replaced: boolean;
   photos: KeptPhoto[];
 }
 
@@ -46,13 +47,15 @@ export interface ReadingForm extends DraftedForm<ReadingValues, Checked> {
 function valuesOf({ steps, place }: OutboxEntry): Partial<ReadingValues> {
   const [reading] = steps;
   if (reading?.kind !== 'reading') return {};
-  const { id: readingId, unitId, meterType, value } = reading.payload;
+  const { id: readingId, unitId, meterType, value, replaced, previousValue } = reading.payload;
   return {
     id: readingId,
     propertyId: place?.propertyId ?? null,
     unitId,
     meterType,
     value: String(value),
+    // The answer to a drop is asked for again, since the value may be what is wrong.
+    replaced: replaced && value >= (previousValue ?? 0),
     photos: photosOf(steps),
   };
 }
@@ -60,20 +63,32 @@ function valuesOf({ steps, place }: OutboxEntry): Partial<ReadingValues> {
 export function useReadingForm(params: NonNullable<StackParams['MeterForm']>): ReadingForm {
   const { propertyId = null, unitId = null, meterType = 'water', correct } = params;
   const { t } = useTranslation();
-  const [enqueue, placeOf, askReplaced] = [useEnqueue(), useEntryPlace(), useAskReplaced()];
-  const [navigation, goBack] = [useAppNavigation(), useGoBack()];
-  const [today, { timeZone }] = [useToday(), useAccount().company];
+  const enqueue = useEnqueue();
+  const placeOf = useEntryPlace();
+  const askAbout = useReadingQuestions();
+  const navigation = useAppNavigation();
+  const goBack = useGoBack();
+  const today = useToday();
+  const { timeZone } = useAccount().company;
   const entry = useHeldEntry(correct);
   const goingOn = useRef(false);
 
   async function save(checked: Checked): Promise<boolean> {
     const { propertyId: building, photos, ...reading } = checked;
     const [photo] = photos;
-    const previousValue = previous?.value ?? null;
-    const replaced = previousValue !== null && reading.value < previousValue;
-    if (!photo || (replaced && !(await askReplaced(reading, previousValue)))) return false;
     const readAt = entry?.savedAt ?? new Date().toISOString();
-    const payload = { ...reading, readAt, photoId: photo.id, replaced, previousValue };
+    const isSecond = previous && dayAt(previous.readAt, timeZone) === dayAt(readAt, timeZone);
+    const second = {
+      title: t('meters.secondQuestion'),
+      message: t('meters.secondMessage'),
+      action: t('meters.secondAnswer'),
+      decline: t('meters.checkAgain'),
+    };
+    if (!photo || (isSecond && !(await confirm(second)))) return false;
+    const answer = await askAbout({ ...reading, readAt }, { previous });
+    if (!answer) return false;
+    const previousValue = previous?.value ?? null;
+    const payload = { ...reading, ...answer, readAt, photoId: photo.id, previousValue };
     const place = await placeOf(building, reading.unitId);
     await enqueue([{ kind: 'reading', payload }, photoIntent(photo)], place, {
       correcting: correct !== undefined,
@@ -86,7 +101,13 @@ export function useReadingForm(params: NonNullable<StackParams['MeterForm']>): R
     correcting: correct !== undefined,
     schema,
     initial: () => ({
-      ...{ id: newId(), propertyId, unitId, meterType, value: '', photos: [] },
+      id: newId(),
+      propertyId,
+      unitId,
+      meterType,
+      value: '',
+      replaced: false,
+      photos: [],
       ...(entry && valuesOf(entry)),
     }),
     save,

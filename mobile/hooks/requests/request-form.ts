@@ -29,6 +29,7 @@ import { showFailure, showNotice } from '@/services/feedback';
 import { editDraft } from '@/services/outbox/drafts';
 import type { StackParams } from '@/utils/routes';
 import { useFilePicking } from './files';
+import { useOverlapQuestion } from './overlap';
 import { completeDraft, type Unattached } from './sending';
 
 export type RequestValues = RequestFields & Unattached;
@@ -99,6 +100,7 @@ export function useNewRequestForm(params: NonNullable<StackParams['RequestForm']
   const workspace = useWorkspace();
   const navigation = useAppNavigation();
   const { run } = useOnlineAction();
+  const askAboutOverlap = useOverlapQuestion();
   const submitting = useRef(true);
 
   /** Once the server lists the request, what is still missing from it is an edit of that request. */
@@ -115,6 +117,7 @@ export function useNewRequestForm(params: NonNullable<StackParams['RequestForm']
   }
 
   async function save(input: RequestInput, values: RequestValues): Promise<boolean> {
+    if (submitting.current && !(await askAboutOverlap(input))) return false;
     let unfinished: ApprovalRequest | undefined;
     const isSent = await run(async ({ api, written }) => {
       try {
@@ -180,13 +183,15 @@ function useRequestWording(): (field: string) => FieldWording {
 export function useRequestEditForm(request: ApprovalRequest): RequestForm {
   const workspace = useWorkspace();
   const { run } = useOnlineAction();
+  const askAboutOverlap = useOverlapQuestion();
   const submitting = useRef(true);
 
   async function save(
     { base, changes: { files, photos, ...changes } }: FieldEdit<RequestValues>,
-    _input: RequestInput,
+    input: RequestInput,
     values: RequestValues,
   ): Promise<boolean | FieldConflict[]> {
+    if (submitting.current && !(await askAboutOverlap(input))) return false;
     let found: FieldConflict[] = [];
     const isSent = await run(async ({ api, written }) => {
       const { record, conflicts } = await sendEdit(requestTarget(api, request.id), {

@@ -1,5 +1,7 @@
 import { approvalRequestSchema, attachmentSchema, type ApprovalRequest } from '@genba/contract';
 import { i18n } from '@/locales';
+import { ApiError } from '@/services/api/errors';
+import { describeFailure } from '@/services/feedback';
 import type { KeptPhoto } from '@/services/outbox/kept-photos';
 import type { Workspace } from '@/services/session/workspace';
 import { AppError } from '@/utils/app-error';
@@ -19,6 +21,11 @@ export interface Unattached {
 
 type Reach = Pick<Workspace, 'api' | 'files'>;
 
+/** Its `detail` is shown as it is, and says which of the files was refused. */
+class RefusedAttachment extends Error {
+  readonly detail = this.message;
+}
+
 async function attach(
   { api, files }: Reach,
   requestId: string,
@@ -31,7 +38,12 @@ async function attach(
   // React Native percent-encodes a part's own file name.
   form.append('fileName', name);
   form.append('file', part);
-  await api.upload(`/requests/${requestId}/attachments`, attachmentSchema, form);
+  try {
+    await api.upload(`/requests/${requestId}/attachments`, attachmentSchema, form);
+  } catch (error) {
+    if (!(error instanceof ApiError && error.kind === 'refused')) throw error;
+    throw new RefusedAttachment(`${name}: ${describeFailure(error)}`);
+  }
 }
 
 /** Uploads what an earlier try has not, and submits the draft only once all of it has arrived. */

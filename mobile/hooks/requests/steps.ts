@@ -14,6 +14,7 @@ import { useAppNavigation, useGoBack } from '@/hooks/navigation';
 import { useAccount, useWorkspace } from '@/hooks/workspace';
 import { noContent } from '@/services/api/client';
 import { confirm, showNotice } from '@/services/feedback';
+import { useOverlapQuestion } from './overlap';
 import { requestDraftName } from './request-form';
 
 export interface RequestSteps {
@@ -37,6 +38,7 @@ export function useRequestSteps(request: ApprovalRequest): RequestSteps {
   const navigation = useAppNavigation();
   const goBack = useGoBack();
   const resumeDraft = useResumeDraft();
+  const askAboutOverlap = useOverlapQuestion();
   const { run, busy } = useOnlineAction();
   // A new request whose reply was lost still has the draft of its form.
   const unsent = Object.values(useDrafts()).find(
@@ -56,6 +58,7 @@ export function useRequestSteps(request: ApprovalRequest): RequestSteps {
       action: t('requests.steps.withdraw'),
     };
     if (step === 'withdraw' && !(await confirm({ ...question, destructive: true }))) return;
+    if (step === 'submit' && !(await askAboutOverlap(request))) return;
     await run(async ({ api, written }) => {
       written('requests', await api.send('post', `${path}/${step}`, approvalRequestSchema, data));
       setComment('');

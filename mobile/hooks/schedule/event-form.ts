@@ -5,6 +5,7 @@ import {
   type EventInput,
   type ScheduleEvent,
 } from '@genba/contract';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { usePropertyIndex, useActiveMembers } from '@/hooks/data/directory';
@@ -20,7 +21,7 @@ import { newId } from '@/services/device/ids';
 import { eventFieldsOf, eventTarget, type EventFields } from '@/services/edits/event';
 import { showFailure, showNotice } from '@/services/feedback';
 import { editDraft } from '@/services/outbox/drafts';
-import { hoursFor, spanOf, wallTimes, type WallTimes } from '@/utils/event-times';
+import { firstTimes, spanOf, wallTimes, type WallTimes } from '@/utils/event-times';
 import { revealEvent } from './focus';
 
 const draftNameOf = (eventId: string): string => `event/${eventId}`;
@@ -54,7 +55,7 @@ export function useNewEventForm(day: string | undefined): DraftedForm<EventField
   const { run } = useOnlineAction();
   const navigation = useAppNavigation();
   const today = useToday();
-  const startDay = day ?? today;
+  const [times] = useState(() => firstTimes(day ?? today, Date.now(), timeZone));
 
   /** A try whose reply was lost had arrived. A teammate may have changed it since, as the user has. */
   async function goOnAsEdit(event: ScheduleEvent, values: EventFields): Promise<void> {
@@ -89,14 +90,14 @@ export function useNewEventForm(day: string | undefined): DraftedForm<EventField
     initial: () => ({
       id: newId(),
       title: '',
-      times: { allDay: false, startDay, endDay: startDay, ...hoursFor(startDay, timeZone) },
+      times,
       propertyId: null,
       assigneeId: user.id,
       description: '',
     }),
     // A draft with no words in it is not worth more than the day that was chosen.
-    isAsAsked: ({ title, description, times }) =>
-      Boolean(title.trim() || description.trim()) || times.startDay === startDay,
+    isAsAsked: ({ title, description, times: { startDay } }) =>
+      Boolean(title.trim() || description.trim()) || startDay === times.startDay,
     save,
     onSaved: useLeaveSaved(),
     onDiscarded: useGoBack(),

@@ -4,27 +4,23 @@ import type { EditTarget } from './send-edit';
 
 export interface ReadingFields {
   value: string;
+  replaced: boolean;
 }
 
-export const readingFieldsOf = ({ value }: Pick<MeterReading, 'value'>): ReadingFields => ({
-  value: String(value),
-});
+export function readingFieldsOf({ value, replaced }: MeterReading): ReadingFields {
+  return { value: String(value), replaced };
+}
 
-/** `replaced` is the user's answer to "Meter replaced?". */
-export function readingTarget(
-  api: ApiClient,
-  id: string,
-  replaced: boolean,
-): EditTarget<MeterReading, ReadingFields> {
+export function readingTarget(api: ApiClient, id: string): EditTarget<MeterReading, ReadingFields> {
   const path = `/meter-readings/${id}`;
   return {
     read: () => api.get(path, meterReadingSchema),
     fieldsOf: readingFieldsOf,
-    write: ({ value }, latest) =>
+    write: ({ value, replaced }, latest) =>
       api.send('patch', path, meterReadingSchema, {
         value,
         replaced,
-        seen: { value: latest.value },
+        seen: { value: latest.value, replaced: latest.replaced },
       }),
   };
 }

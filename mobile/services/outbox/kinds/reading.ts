@@ -1,12 +1,11 @@
 import { usageOf, type MeterReadingInput } from '@genba/contract';
 import { postRecord, type KindDefinition } from './definition';
 
-/** `previousValue` is only for showing the usage until the server has answered. */
 type Payload = MeterReadingInput & { previousValue: number | null };
 
 export const reading: KindDefinition<Payload, 'meter-readings'> = {
   resource: 'meter-readings',
-  send: ({ previousValue, ...input }, { api }) => postRecord(api, 'meter-readings', input),
+  send: (input, { api }) => postRecord(api, 'meter-readings', input),
   needs: ({ photoId }) => photoId,
   lane: ({ unitId, meterType }) => `${unitId} ${meterType}`,
   creates: (payload, { user, place }) => ({

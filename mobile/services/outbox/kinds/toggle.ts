@@ -4,22 +4,34 @@ import type { KindDefinition } from './definition';
 
 type Payload = TaskDoneInput & { id: string; task: Task };
 
+/** A tap came after the state that its user saw, whatever a slow clock says. */
+function timeAfterSeen(task: Task, at: string): string {
+  const seenAt = task.toggledAt ?? task.doneAt;
+  return seenAt && seenAt >= at ? new Date(Date.parse(seenAt) + 1).toISOString() : at;
+}
+
 export const toggle: KindDefinition<Payload, 'tasks'> = {
   resource: 'tasks',
   send({ id, task, done, at }, { api }) {
-    // An undo came after the completion that the user saw, whatever a slow clock says.
-    const tap = { id, done, at: !done && task.doneAt && task.doneAt > at ? task.doneAt : at };
+    const tap = {
+      id,
+      done,
+      at: timeAfterSeen(task, at),
+      seen: { doneBy: task.doneBy, doneAt: task.doneAt },
+    };
     const receipt = receiptFor(recordSchemaOf('tasks'), task.id);
     return api.send('put', `/tasks/${task.id}/done`, receipt, tap);
   },
   needs: () => null,
   lane: ({ task }) => task.id,
   creates: null,
-  changes({ task: { id, parentType, parentId }, done, at }, { user, delivery }) {
+  changes({ task: seen, done, at }, { user, delivery }) {
+    const { id, parentType, parentId } = seen;
     const tapped = {
       doneAt: done ? at : null,
       doneBy: done ? user.id : null,
       doneByName: done ? user.displayName : null,
+      toggledAt: timeAfterSeen(seen, at),
       delivery,
     };
     return [

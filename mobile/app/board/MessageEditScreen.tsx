@@ -1,0 +1,51 @@
+import type { RecordOf } from '@genba/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Awaiting, Button, Page } from '@/components/base';
+import { MessageField } from '@/components/board/MessageField';
+import { FormPage } from '@/components/form';
+import { useMessageEditForm } from '@/hooks/board/message-edit-form';
+import { useRecord } from '@/hooks/data/records';
+import type { ScreenProps } from '@/hooks/navigation';
+import type { MessageResource } from '@/services/edits/message';
+
+interface MessageEditorProps {
+  resource: MessageResource;
+  message: RecordOf<MessageResource>;
+}
+
+function MessageEditor({ resource, message }: MessageEditorProps): ReactNode {
+  const { t } = useTranslation();
+  const state = useMessageEditForm(resource, message);
+  return (
+    <FormPage
+      state={state}
+      title={t(`board.edit.${resource}`)}
+      submitLabel={t('common.save')}
+      secondary={
+        <Button
+          grow
+          variant="outline"
+          tone="danger"
+          label={t('common.delete')}
+          onPress={state.remove}
+        />
+      }
+    >
+      <MessageField form={state.form} />
+    </FormPage>
+  );
+}
+
+export function MessageEditScreen({ route }: ScreenProps<'MessageEdit'>): ReactNode {
+  const { t } = useTranslation();
+  // A link can name anything.
+  const resource = route.params.resource === 'posts' ? 'posts' : 'comments';
+  const loaded = useRecord(resource, route.params.id);
+  if (loaded.data) return <MessageEditor resource={resource} message={loaded.data} />;
+  return (
+    <Page title={t(`board.edit.${resource}`)}>
+      <Awaiting {...loaded} />
+    </Page>
+  );
+}
