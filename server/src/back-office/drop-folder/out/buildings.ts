@@ -1,0 +1,89 @@
+import { addDays, sortedBy, startOfDay } from '@genba/contract';
+import { completionPdf, loadCompletionContents } from '../../../features/documents/completion-report';
+import {
+  completionFileName,
+  propertyFolder,
+  reportFileName,
+} from '../../../features/documents/file-names';
+import type { Mask } from '../../../features/documents/owner-view/mask';
+import { loadMask } from '../../../features/documents/owner-view/people';
+import { loadVisitContents, reportPdf } from '../../../features/documents/single-report';
+import { selectRepairs, toRepair } from '../../../features/repairs/queries';
+import { selectReports, toReport } from '../../../features/reports/queries';
+import { todayOf, type Reader } from '../../../scope/scope';
+import { filesOfPhoto, listOfficePhotos, type OfficePhoto } from '../../exports/photo-files';
+import { stampOf, type OutFile, type Turn } from './turn';
+
+/** Photos and PDFs are kept current this far back. Older files stay, and are the office's to tidy. */
+const CURRENT_DAYS = 90;
+
+export const firstCurrentDay = (reader: Reader): string => addDays(todayOf(reader), -CURRENT_DAYS);
+
+const currentSince = (reader: Reader): string =>
+  startOfDay(firstCurrentDay(reader), reader.company.timeZone);
+
+export function currentPhotos(reader: Reader, propertyId?: string): Promise<OfficePhoto[]> {
+  const types = ['report', 'repair', 'moveout', 'meter'] as const;
+  return listOfficePhotos(reader, { types, propertyId, arrivedSince: currentSince(reader) });
+}
+
+async function reportPdfs(reader: Reader, propertyId: string, mask: Mask): Promise<OutFile[]> {
+  const rows = await selectReports(reader)
+    .where('reports.propertyId', '=', propertyId)
+    .where('reports.createdAt', '>=', currentSince(reader))
+    .where('reports.voidedAt', 'is', null)
+    .execute();
+  const files: OutFile[] = [];
+  for (const report of rows.map((row) => toReport(reader, row))) {
+    files.push({
+      path: `${propertyFolder(report)}/${reportFileName(report, reader.company.language)}`,
+      stamp: stampOf(await loadVisitContents(reader, report, mask)),
+      since: report.createdAt,
+      content: async () => (await reportPdf(reader, report.id)).bytes,
+    });
+  }
+  return files;
+}
+
+async function completionPdfs(reader: Reader, propertyId: string, mask: Mask): Promise<OutFile[]> {
+  const { language, timeZone } = reader.company;
+  const rows = await selectRepairs(reader)
+    .where('repairs.propertyId', '=', propertyId)
+    .where('repairs.completedOn', '>=', firstCurrentDay(reader))
+    .execute();
+  const files: OutFile[] = [];
+  for (const repair of rows.map((row) => toRepair(reader, row))) {
+    files.push({
+      path: `${propertyFolder(repair)}/${completionFileName(repair, language)}`,
+      stamp: stampOf(await loadCompletionContents(reader, repair, mask)),
+      since: startOfDay(repair.completedOn ?? todayOf(reader), timeZone),
+      content: async () => (await completionPdf(reader, repair.id)).bytes,
+    });
+  }
+  return files;
+}
+
+/** A building's PDFs and photos, the newest first. False if the turn ended first. */
+export async function refreshBuilding(turn: Turn, propertyId: string): Promise<boolean> {
+  const { reader } = turn;
+  const mask = await loadMask(reader, propertyId);
+  const photos = (await currentPhotos(reader, propertyId)).flatMap((photo) =>
+    filesOfPhoto(reader, photo).map((file) => ({ ...file, since: photo.createdAt })),
+  );
+  const files = [
+    ...photos,
+    ...(await reportPdfs(reader, propertyId, mask)),
+    ...(await completionPdfs(reader, propertyId, mask)),
+  ];
+
+  const list = await turn.list(`building-${propertyId}.json`);
+  const wanted = new Set(files.map(({ path }) => path));
+  const oldest = currentSince(reader);
+  for (const [path, { since = '' }] of Object.entries(list)) {
+    if (wanted.has(path)) continue;
+    if (since < oldest) delete list[path];
+    else await turn.withdraw(list, path);
+  }
+  const newestFirst = sortedBy(files, ({ since = '' }) => since).reverse();
+  return turn.write(list, `building ${propertyId}`, newestFirst);
+}

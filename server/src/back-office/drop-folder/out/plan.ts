@@ -1,0 +1,143 @@
+import { monthOf, sortedBy, type Photo } from '@genba/contract';
+import { inBatches } from '../../../db/batches';
+import { fromJson } from '../../../db/tables/columns';
+import { requireParent } from '../../../features/parents';
+import { todayOf, type Reader } from '../../../scope/scope';
+import { firstCurrentDay } from './buildings';
+import { monthListName } from './months';
+import { ahead, markOf, type OutProgress, type Task } from './tasks';
+import { listNames, saveList } from './written';
+
+/** Past this, checking everything is less work than reading what changed. */
+const MOST_CHANGES = 5000;
+
+async function lastPosition({ db }: Reader): Promise<number> {
+  const { last } = await db
+    .selectFrom('changes')
+    .select((eb) => eb.fn.max<number | null>('position').as('last'))
+    .executeTakeFirstOrThrow();
+  return last ?? 0;
+}
+
+/** Every building, from the one visited last. */
+async function buildingsByLatestVisit(reader: Reader): Promise<string[]> {
+  const visited = await reader.db
+    .selectFrom('reports')
+    .select((eb) => ['propertyId', eb.fn.max<string>('createdAt').as('at')])
+    .where('date', '>=', firstCurrentDay(reader))
+    .groupBy('propertyId')
+    .execute();
+  const all = await reader.db.selectFrom('properties').select('id').orderBy('sortKey').execute();
+  const latestFirst = sortedBy(visited, ({ at }) => at).reverse();
+  return [...new Set([...latestFirst.map((row) => row.propertyId), ...all.map(({ id }) => id)])];
+}
+
+const buildingTask = (id: string): Task => `building ${id}`;
+
+/** The files of a month that is no longer kept current are the office's. */
+async function forgetOldMonths(folder: string, current: string[]): Promise<void> {
+  for (const name of await listNames(folder)) {
+    const isOld = name.startsWith('month-') && !current.map(monthListName).includes(name);
+    if (isOld) await saveList(folder, name, {});
+  }
+}
+
+async function planEverything(reader: Reader, folder: string, months: string[]): Promise<OutProgress> {
+  const today = todayOf(reader);
+  const position = await lastPosition(reader);
+  await forgetOldMonths(folder, [monthOf(today), ...months]);
+  const buildings = (await buildingsByLatestVisit(reader)).map(buildingTask);
+  const monthly = months.map((month): Task => `month ${month}`);
+  return {
+    mark: markOf(reader.company.epoch, today),
+    position,
+    fresh: [],
+    workbooks: [],
+    backlog: [...monthly.slice(0, 1), ...buildings, ...monthly.slice(1)],
+    failed: [],
+    retryAt: 0,
+    workbooksStale: true,
+    workbooksAt: 0,
+  };
+}
+
+/** The buildings that these repairs were once in, whose files must let go of them. */
+async function formerBuildingsOf({ db }: Reader, repairIds: string[]): Promise<string[]> {
+  const ids: string[] = [];
+  for (const batch of inBatches(repairIds)) {
+    const steps = await db
+      .selectFrom('history')
+      .select('edits')
+      .where('recordType', '=', 'repair')
+      .where('recordId', 'in', batch)
+      .execute();
+    const moves = steps.flatMap(({ edits }) => fromJson(edits)).filter(({ field }) => field === 'property');
+    for (const { from } of moves) {
+      const named = await db.selectFrom('properties').select('id').where('name', '=', from).execute();
+      ids.push(...named.map(({ id }) => id));
+    }
+  }
+  return ids;
+}
+
+/** A photo's change names its record, and not its building. */
+async function buildingOfPhoto(reader: Reader, position: number): Promise<string[]> {
+  const { data } = await reader.db
+    .selectFrom('changes')
+    .select('data')
+    .where('position', '=', position)
+    .executeTakeFirstOrThrow();
+  const { parentType, parentId } = fromJson(data) as Partial<Photo>;
+  const parent = parentType && parentId ? await requireParent(reader, parentType, parentId) : null;
+  return parent?.propertyId ? [parent.propertyId] : [];
+}
+
+/** Adds what the feed says has changed, or starts again with a check of everything. */
+export async function planWork(
+  reader: Reader,
+  folder: string,
+  months: string[],
+  before: OutProgress | undefined,
+): Promise<OutProgress> {
+  if (before?.mark !== markOf(reader.company.epoch, todayOf(reader))) {
+    return planEverything(reader, folder, months);
+  }
+  const changes = await reader.db
+    .selectFrom('changes')
+    .select(['position', 'type', 'recordId', 'propertyIds'])
+    .where('position', '>', before.position)
+    .orderBy('position', 'desc')
+    .limit(MOST_CHANGES + 1)
+    .execute();
+  if (changes.length > MOST_CHANGES) return planEverything(reader, folder, months);
+
+  const byStaff = new Set<string>();
+  const imported = new Set<string>();
+  for (const { position, type, propertyIds } of changes) {
+    const ids = type.startsWith('photo.') ? await buildingOfPhoto(reader, position) : fromJson(propertyIds);
+    for (const id of ids) (type.startsWith('import.') ? imported : byStaff).add(id);
+  }
+  const repairIds = changes.filter(({ type }) => type === 'repair.updated').map((one) => one.recordId);
+  for (const id of await formerBuildingsOf(reader, repairIds)) byStaff.add(id);
+
+  // An import may be a month's first work, and a letterhead heads every report.
+  const isWide = changes.some(({ type }) => type.startsWith('letterhead.'));
+  const ownersOf = (ids: Set<string>): Task[] =>
+    months.flatMap((month) => [...ids].map((id): Task => `month ${month} ${id}`));
+  const unseen = months.filter((month) => isWide || !before.months.includes(month));
+  return {
+    ...before,
+    months,
+    position: changes[0]?.position ?? before.position,
+    fresh: ahead([...[...byStaff].map(buildingTask), ...ownersOf(byStaff)], before.fresh),
+    backlog: ahead(
+      [
+        ...unseen.map((month): Task => `month ${month}`),
+        ...ownersOf(imported),
+        ...[...imported].map(buildingTask),
+      ],
+      before.backlog,
+    ),
+    workbooksStale: before.workbooksStale || changes.length > 0,
+  };
+}

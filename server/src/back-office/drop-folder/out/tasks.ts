@@ -1,0 +1,36 @@
+/**
+ * A piece of work on `out`, as text so that a list of them is plain data and has each once.
+ * `month` stands for all its owners' reports, or for those that a building is or was in.
+ */
+export type Task =
+  | `building ${string}`
+  | `month ${string}`
+  | `owner ${string} ${string}`
+  | `visits ${string}`
+  | `workbook ${string}`;
+
+/** What is left to do. The server keeps it between turns, and without it everything is checked. */
+export interface OutProgress {
+  /** The database's epoch and the day. When either changes, everything is checked again. */
+  mark: string;
+  /** How far the feed has been read. */
+  position: number;
+  /** What staff have just done, the newest first. */
+  fresh: Task[];
+  workbooks: Task[];
+  /** Imports, and checks of everything. */
+  backlog: Task[];
+  failed: Task[];
+  retryAt: number;
+  workbooksStale: boolean;
+  /** Workbooks take long and change with every record, so they rest until then. */
+  workbooksAt: number;
+}
+
+export const markOf = (epoch: string, today: string): string => `${epoch} ${today}`;
+
+/** Puts tasks at the head of a queue, from wherever in it they stood. */
+export const ahead = (tasks: Task[], queue: Task[]): Task[] => [...new Set([...tasks, ...queue])];
+
+/** Milliseconds that all threads count alike, and that go on when the clock is set back. */
+export const steadyNow = (): number => Number(process.hrtime.bigint() / 1_000_000n);

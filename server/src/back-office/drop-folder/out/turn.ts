@@ -1,0 +1,101 @@
+import { createHash } from 'node:crypto';
+import { rm, rmdir } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
+import type { Reader } from '../../../scope/scope';
+import { replaceFile } from '../folders';
+import { steadyNow, type Task } from './tasks';
+import { exists, readList, saveList, type Entry, type FileList } from './written';
+
+/** After this long a turn ends, so that newer work and other companies get ahead. */
+const TURN_MS = 4000;
+
+export interface OutFile extends Pick<Entry, 'stamp' | 'since' | 'propertyIds'> {
+  path: string;
+  /** Null when storage has lost it. */
+  content(): Promise<Buffer | null>;
+}
+
+/** A stamp that changes whenever any of what a file is made from does. */
+export function stampOf(...sources: unknown[]): string {
+  return createHash('sha256').update(JSON.stringify(sources)).digest('base64url').slice(0, 16);
+}
+
+/** A few seconds of work on one folder. */
+export class Turn {
+  /** Such as a workbook that someone has open in Excel. */
+  readonly failures: string[] = [];
+  private readonly endsAt = steadyNow() + TURN_MS;
+  private readonly lists = new Map<string, { list: FileList; asRead: string }>();
+  private hasWritten = false;
+
+  constructor(
+    readonly reader: Reader,
+    readonly folder: string,
+    private readonly position: number,
+  ) {}
+
+  get isOver(): boolean {
+    return steadyNow() > this.endsAt;
+  }
+
+  async list(name: string): Promise<FileList> {
+    const known = this.lists.get(name);
+    if (known) return known.list;
+    const list = await readList(this.folder, name);
+    this.lists.set(name, { list, asRead: JSON.stringify(list) });
+    return list;
+  }
+
+  private async attempt(path: string, work: (target: string) => Promise<void>): Promise<void> {
+    await work(join(this.folder, path)).catch((error: Error) => {
+      this.failures.push(`${path}: ${error.message}`);
+    });
+  }
+
+  /** Writes those that are missing or out of date. False if the turn ended first. */
+  async write(list: FileList, task: Task, files: OutFile[]): Promise<boolean> {
+    const { epoch } = this.reader.company;
+    for (const { path, content, ...described } of files) {
+      const entry = list[path];
+      const wanted = { ...described, task, epoch, position: this.position };
+      if (entry?.stamp === wanted.stamp && (entry.absent || (await exists(this.folder, path)))) {
+        if (entry.epoch !== epoch) list[path] = { ...entry, ...wanted };
+        continue;
+      }
+      if (this.isOver && this.hasWritten) return false;
+      await this.attempt(path, async (target) => {
+        const bytes = await content();
+        if (bytes) await replaceFile(target, bytes);
+        list[path] = bytes ? wanted : { ...wanted, absent: true };
+        this.hasWritten = true;
+      });
+    }
+    return true;
+  }
+
+  /**
+   * Takes back a file that is no longer wanted, such as the PDF of a voided report. A database that
+   * was restored has only forgotten the file, which may be the last copy of that work, so it stays.
+   */
+  async withdraw(list: FileList, path: string): Promise<void> {
+    const entry = list[path];
+    if (!entry) return;
+    // A feed that has gone back is a database that was put back by hand.
+    if (entry.position > this.position) entry.epoch = '';
+    if (entry.epoch !== this.reader.company.epoch) {
+      if (!(await exists(this.folder, path))) delete list[path];
+      return;
+    }
+    await this.attempt(path, async (target) => {
+      await rm(target, { force: true });
+      await rmdir(dirname(target)).catch(() => {});
+      delete list[path];
+    });
+  }
+
+  async end(): Promise<void> {
+    for (const [name, { list, asRead }] of this.lists) {
+      if (JSON.stringify(list) !== asRead) await saveList(this.folder, name, list);
+    }
+  }
+}

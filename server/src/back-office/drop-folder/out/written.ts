@@ -1,0 +1,71 @@
+import { access, readdir, readFile, rm } from 'node:fs/promises';
+import { join } from 'node:path';
+import { z } from 'zod';
+import { replaceFile } from '../folders';
+import type { Task } from './tasks';
+
+/** Holds a list of the files written for each building and month, so a change rewrites one small list. */
+const LISTS = '.genba';
+
+// Anyone in the office can edit a list, and its paths are ones that get deleted.
+const insideFolder = z
+  .string()
+  .regex(/^(?:[^./\\:][^/\\:]*\/){1,2}[^./\\:][^/\\:]*\.(?:jpg|pdf|xlsx)$|^[^./\\:]+\.xlsx$/);
+const TASK = /^(building [\w-]+|owner \d{4}-\d\d .+|visits \d{4}-\d\d|workbook \w+)$/s;
+
+const entrySchema = z.object({
+  stamp: z.string(),
+  /** What writes it again. */
+  task: z.custom<Task>((task) => typeof task === 'string' && TASK.test(task)),
+  /** The database that last wanted it, and how far its feed had got. */
+  epoch: z.string(),
+  position: z.number(),
+  /** When its record arrived, if it is kept current for a while only. */
+  since: z.string().optional(),
+  propertyIds: z.array(z.string()).optional(),
+  /** Storage had lost its content, so there is no file. */
+  absent: z.boolean().optional(),
+});
+export type Entry = z.infer<typeof entrySchema>;
+
+/** By path, which is relative and has `/` between its parts. */
+export type FileList = Record<string, Entry>;
+
+const listSchema = z.record(insideFolder, entrySchema);
+
+/** A list that is missing or damaged is empty, which only has its files written again. */
+export function readList(folder: string, name: string): Promise<FileList> {
+  return readFile(join(folder, LISTS, name), 'utf8')
+    .then((json) => listSchema.parse(JSON.parse(json)))
+    .catch(() => ({}));
+}
+
+export function saveList(folder: string, name: string, list: FileList): Promise<void> {
+  const path = join(folder, LISTS, name);
+  if (Object.keys(list).length === 0) return rm(path, { force: true });
+  return replaceFile(path, JSON.stringify(list));
+}
+
+export function listNames(folder: string): Promise<string[]> {
+  return readdir(join(folder, LISTS)).catch(() => []);
+}
+
+export function exists(folder: string, path: string): Promise<boolean> {
+  return access(join(folder, path)).then(
+    () => true,
+    () => false,
+  );
+}
+
+/** The tasks whose files someone deleted. Null if the lists went too. It needs no database. */
+export async function tasksOfLostFiles(folder: string): Promise<Task[] | null> {
+  const names = await listNames(folder);
+  if (names.length === 0) return null;
+  const tasks = new Set<Task>();
+  for (const name of names) {
+    for (const [path, { task, absent }] of Object.entries(await readList(folder, name))) {
+      if (!absent && !tasks.has(task) && !(await exists(folder, path))) tasks.add(task);
+    }
+  }
+  return [...tasks];
+}
