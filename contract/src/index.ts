@@ -36,4 +36,5 @@ export * from './visit-days';
 export * from './visit-plans';
 export * from './working-set';
 export * from './visit-standing';
+export * from './visit-totals';
 export * from './visits';

@@ -16,13 +16,14 @@ function shownHost(bound: string, interfaces: ReturnType<typeof networkInterface
 
 export function serveBanner(
   { address, port }: AddressInfo,
-  signIn?: DemoSignIn & { officeKey?: string },
+  signIn?: DemoSignIn & { officeKey?: string; dropFolder?: string },
   interfaces = networkInterfaces(),
 ): string {
   const host = shownHost(address, interfaces);
   const origin = `http://${host.includes(':') ? `[${host}]` : host}:${port}`;
   const lines = [`Genba is running at ${origin}/app/`, `API reference: ${origin}/docs`];
   if (!isLoopback(host)) lines.push(renderUnicodeCompact(`${origin}/app/`, { border: 2 }));
+  if (signIn?.dropFolder) lines.push(`The office's folder: ${signIn.dropFolder}`);
   if (signIn?.officeKey) lines.push(`Back-office key: ${signIn.officeKey}`);
   if (signIn) {
     lines.push(

@@ -1,6 +1,9 @@
 import { mkdir, mkdtemp, readdir, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import { join, resolve } from 'node:path';
+import { addDropFolder } from '../back-office/drop-folder/folders';
+import { openOffice } from '../features/accounts/companies';
+import type { Runtime } from '../runtime';
 import { storageInFolder, type Storage } from '../settings';
 
 const DEMO_MARK = 'genba-demo.lock';
@@ -25,8 +28,8 @@ async function lockFile(path: string, whenHeld: string): Promise<() => void> {
 }
 
 /**
- * The demo is dated from today, so it is made anew at each start. Only the database and media of an
- * earlier demo are removed, in a folder that bears the demo's mark and that no demo is running from.
+ * The demo is dated from today, so it is made anew at each start. Only the database, media and `out`
+ * of an earlier demo are removed, in a folder that bears the demo's mark and that no demo is running from.
  */
 export async function demoStorage(dataDir: string): Promise<HeldStorage> {
   const folder = join(dataDir, 'demo');
@@ -39,10 +42,23 @@ export async function demoStorage(dataDir: string): Promise<HeldStorage> {
     join(folder, DEMO_MARK),
     `A demo is already running from ${folder}`,
   );
-  for (const name of ['genba.sqlite', 'genba.sqlite-wal', 'genba.sqlite-shm', 'media']) {
+  for (const name of [
+    'genba.sqlite',
+    'genba.sqlite-wal',
+    'genba.sqlite-shm',
+    'media',
+    'office/out',
+  ]) {
     await rm(join(folder, name), { recursive: true, force: true });
   }
   return { storage: storageInFolder(folder), release: () => Promise.resolve(unlock()) };
+}
+
+/** Gives the demo company a drop folder, so that its documents can be seen to appear. */
+export async function watchDemoFolder(runtime: Runtime, companyCode: string): Promise<string> {
+  const path = resolve(runtime.storage.dataDir, 'office');
+  await addDropFolder(await openOffice(runtime, companyCode), path);
+  return path;
 }
 
 /** Records and media live in memory. The folder is for passing files, such as an upload to import. */

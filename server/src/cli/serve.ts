@@ -5,7 +5,7 @@ import { findWebRoot } from '../paths';
 import { openRuntime, type Runtime } from '../runtime';
 import { readSettings, type Settings } from '../settings';
 import { print } from './context';
-import { demoStorage, standInStorage, type HeldStorage } from './serve-storage';
+import { demoStorage, standInStorage, watchDemoFolder, type HeldStorage } from './serve-storage';
 
 interface ServeOptions {
   demo?: boolean;
@@ -32,11 +32,13 @@ async function serveUntilStopped(
     standIn && signIn
       ? await (await import('../stand-in')).prepareStandIn(runtime, signIn.companyCode)
       : undefined;
+  const dropFolder =
+    demo && signIn ? await watchDemoFolder(runtime, signIn.companyCode) : undefined;
   const log = pino({ level: settings.logLevel }, process.stderr);
   const options = { ...settings, log, webRoot: findWebRoot(), extend: extras?.routes };
   const server = await startServer(runtime, options);
   const address = server.app.server.address() as AddressInfo;
-  print(serveBanner(address, signIn && { ...signIn, officeKey: extras?.officeKey }));
+  print(serveBanner(address, signIn && { ...signIn, officeKey: extras?.officeKey, dropFolder }));
   await Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
   await server.stop();
 }

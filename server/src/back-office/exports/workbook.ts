@@ -1,4 +1,4 @@
-import writeXlsxFile, { type Cell } from 'write-excel-file/node';
+import writeXlsxFile, { type Cell, type CellObject } from 'write-excel-file/node';
 import { isDay, unambiguousWallTime } from '../cells/dates';
 import { DITTO, guardFormula } from '../cells/formulas';
 import type { Field } from '../kinds/kind';
@@ -17,6 +17,12 @@ function wallTimeOf(written: string, timeZone: string): string | undefined {
   return unambiguousWallTime(new Date(written).toISOString(), timeZone);
 }
 
+export function textCell(value: string): CellObject {
+  // A text cell never runs as a formula. Only what an import would take for a guard needs one.
+  const text = /^('|=")/.test(value) || DITTO.test(value) ? guardFormula(value) : value;
+  return { type: String, value: text.replace(/_(?=x[\da-f]{4}_)/gi, '_x005F_'), format: TEXT };
+}
+
 function cellOf(
   { type: { inWorkbook } }: Field,
   value: string | number | null,
@@ -28,12 +34,10 @@ function cellOf(
     const wall = wallTimeOf(value, timeZone);
     if (wall) return { value: new Date(`${wall}Z`), format: 'yyyy/mm/dd hh:mm' };
   }
-  // A text cell never runs as a formula. Only what an import would take for a guard needs one.
-  const text = /^('|=")/.test(value) || DITTO.test(value) ? guardFormula(value) : value;
-  return { type: String, value: text.replace(/_(?=x[\da-f]{4}_)/gi, '_x005F_'), format: TEXT };
+  return textCell(value);
 }
 
-function widthOf(cells: (string | number | null | undefined)[]): number {
+export function widthOf(cells: (string | number | null | undefined)[]): number {
   const widths = cells.map((cell) => String(cell ?? '').replace(/[^ -~]/g, '..').length);
   return Math.min(50, Math.max(10, ...widths) + 2);
 }

@@ -1,6 +1,8 @@
 import { createHash } from 'node:crypto';
 import type { Language, Repair, Report } from '@genba/contract';
+import type { Owner } from './owner-report/owners';
 import { wordings } from './wording';
+import { withoutHonorific } from './wording/formats';
 
 const UNSAFE = /[\\/:*?"<>|.\s\p{Cc}\p{Cf}]+/gu;
 const LONGEST_PART = 24;
@@ -30,4 +32,18 @@ export function reportFileName(report: Report, language: Language): string {
 export function completionFileName(repair: Repair, language: Language): string {
   const title = wordings[language].completionTitle;
   return `${safeFileName(repair.propertyName, title, repair.number, tagOf(repair.id))}.pdf`;
+}
+
+const LONGEST_OWNER_NAME = 60;
+const DEVICE_NAME = /^(con|prn|aux|nul|com\d|lpt\d)$/i;
+
+/** `CODE_OWNER` without an extension. The name keeps its spaces, since the office looks for it. */
+export function ownerFileName({ code, name, holdings: [building] }: Owner): string {
+  if (!code && !name && building) return safeFileName(building.code, building.name);
+  const safeName = withoutHonorific(name ?? '').replace(UNSAFE, (unsafe) =>
+    unsafe.trim() ? '-' : ' ',
+  );
+  const shortName = Array.from(safeName).slice(0, LONGEST_OWNER_NAME).join('').trim();
+  const joined = [code && safeFileName(code), shortName].filter(Boolean).join('_');
+  return joined === '' || DEVICE_NAME.test(joined) ? `_${joined}` : joined;
 }

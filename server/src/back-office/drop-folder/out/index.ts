@@ -10,6 +10,8 @@ import { refreshWorkbook, workbookKinds } from './workbooks';
 const RETRY_AFTER_MS = 30_000;
 /** Workbooks rest this many times as long as they took, so they use 5% of a core at most. */
 const WORKBOOK_REST_FACTOR = 19;
+/** Rest that was not needed counts towards the next, up to this much, so quick workbooks never wait. */
+const SAVED_REST_MS = 3 * 60_000;
 const LONGEST_WORKBOOK_REST_MS = 15 * 60_000;
 
 export interface OutRequest {
@@ -72,7 +74,7 @@ export async function refreshOut(reader: Reader, request: OutRequest): Promise<O
   const months = new Months(turn);
 
   for (const queue of ['fresh', 'workbooks', 'backlog'] as const) {
-    for (let task; !turn.isOver && (task = progress[queue].shift()); ) {
+    for (let task; !turn.isOver && (task = progress[queue].shift());) {
       const started = steadyNow();
       const failuresBefore = turn.failures.length;
       try {
@@ -87,7 +89,9 @@ export async function refreshOut(reader: Reader, request: OutRequest): Promise<O
         progress.retryAt = now + RETRY_AFTER_MS;
       }
       if (queue === 'workbooks') {
-        const restEnd = Math.max(progress.workbooksAt, now) + (now - started) * WORKBOOK_REST_FACTOR;
+        const restEnd =
+          Math.max(progress.workbooksAt, now - SAVED_REST_MS) +
+          (now - started) * WORKBOOK_REST_FACTOR;
         progress.workbooksAt = Math.min(restEnd, now + LONGEST_WORKBOOK_REST_MS);
       }
     }

@@ -2,7 +2,12 @@ import { addDays, addMonths, daysOfMonth, monthOf, startOfDay } from '@genba/con
 import { getLetterhead } from '../../../features/accounts/letterhead';
 import { ownerFileName, tagOf } from '../../../features/documents/file-names';
 import { writeOwnerReport } from '../../../features/documents/owner-report';
-import { isManaged, loadContents } from '../../../features/documents/owner-report/contents';
+import {
+  isManaged,
+  knownBy,
+  loadContents,
+  type ReportContents,
+} from '../../../features/documents/owner-report/contents';
 import { listOwners, type Owner } from '../../../features/documents/owner-report/owners';
 import { wordings } from '../../../features/documents/wording';
 import { visitRows } from '../../../features/visits/rows';
@@ -14,14 +19,22 @@ import { workbookName } from './workbooks';
 const CLOSED_MONTHS = 3;
 
 /** An owner's report on a month when the company had nothing in Genba would say that nothing was done. */
-async function hasWorkBy({ db, company }: Reader, lastDay: string): Promise<boolean> {
-  const reports = db.selectFrom('reports').select('id').where('date', '<=', lastDay);
-  const repairs = db
+async function hasWorkBy(reader: Reader, lastDay: string): Promise<boolean> {
+  if ((await knownBy(reader, lastDay)).visits) return true;
+  const repair = await reader.db
     .selectFrom('repairs')
     .select('id')
-    .where('createdAt', '<', startOfDay(addDays(lastDay, 1), company.timeZone));
-  const report = await reports.where('voidedAt', 'is', null).limit(1).executeTakeFirst();
-  return (report ?? (await repairs.limit(1).executeTakeFirst())) !== undefined;
+    .where('createdAt', '<', startOfDay(addDays(lastDay, 1), reader.company.timeZone))
+    .limit(1)
+    .executeTakeFirst();
+  return repair !== undefined;
+}
+
+/** A ledger of old repairs is no reason to write to the owners who are not in it. */
+function hasAnythingToSay({ knows, buildings }: ReportContents): boolean {
+  return buildings
+    .filter(isManaged)
+    .some(({ repairs, occupancy }) => knows.visits || repairs.length > 0 || occupancy !== null);
 }
 
 /** The closed months that are kept current, the latest first. */
@@ -95,7 +108,7 @@ export class Months {
     const list = await turn.list(monthListName(month));
     const owner = (await this.ownersOf(month)).get(ownerId);
     const contents = owner && (await loadContents(reader, owner, daysOfMonth(month)));
-    const isWanted = owner && contents?.buildings.some(isManaged);
+    const isWanted = owner && contents && hasAnythingToSay(contents);
     const path = isWanted ? `${folderOf(reader, month)}/${owner.fileName}` : null;
     for (const [other, entry] of Object.entries(list)) {
       if (entry.task === task && other !== path) await turn.withdraw(list, other);

@@ -42,18 +42,22 @@ async function forgetOldMonths(folder: string, current: string[]): Promise<void>
   }
 }
 
-async function planEverything(reader: Reader, folder: string, months: string[]): Promise<OutProgress> {
+async function planEverything(
+  reader: Reader,
+  folder: string,
+  months: string[],
+): Promise<OutProgress> {
   const today = todayOf(reader);
   const position = await lastPosition(reader);
   await forgetOldMonths(folder, [monthOf(today), ...months]);
   const buildings = (await buildingsByLatestVisit(reader)).map(buildingTask);
-  const monthly = months.map((month): Task => `month ${month}`);
   return {
     mark: markOf(reader.company.epoch, today),
     position,
-    fresh: [],
+    months,
+    fresh: months.slice(0, 1).flatMap((month): Task[] => [`visits ${month}`, `month ${month}`]),
     workbooks: [],
-    backlog: [...monthly.slice(0, 1), ...buildings, ...monthly.slice(1)],
+    backlog: [...months.slice(1).map((month): Task => `month ${month}`), ...buildings],
     failed: [],
     retryAt: 0,
     workbooksStale: true,
@@ -71,9 +75,16 @@ async function formerBuildingsOf({ db }: Reader, repairIds: string[]): Promise<s
       .where('recordType', '=', 'repair')
       .where('recordId', 'in', batch)
       .execute();
-    const moves = steps.flatMap(({ edits }) => fromJson(edits)).filter(({ field }) => field === 'property');
+    const moves = steps
+      .flatMap(({ edits }) => fromJson(edits))
+      .filter(({ field }) => field === 'propertyId');
+    // A history knows a building by its name.
     for (const { from } of moves) {
-      const named = await db.selectFrom('properties').select('id').where('name', '=', from).execute();
+      const named = await db
+        .selectFrom('properties')
+        .select('id')
+        .where('name', '=', from)
+        .execute();
       ids.push(...named.map(({ id }) => id));
     }
   }
@@ -88,8 +99,9 @@ async function buildingOfPhoto(reader: Reader, position: number): Promise<string
     .where('position', '=', position)
     .executeTakeFirstOrThrow();
   const { parentType, parentId } = fromJson(data) as Partial<Photo>;
-  const parent = parentType && parentId ? await requireParent(reader, parentType, parentId) : null;
-  return parent?.propertyId ? [parent.propertyId] : [];
+  if (!parentType || !parentId || parentType === 'post') return [];
+  const { propertyId } = await requireParent(reader, parentType, parentId);
+  return propertyId ? [propertyId] : [];
 }
 
 /** Adds what the feed says has changed, or starts again with a check of everything. */
@@ -114,13 +126,17 @@ export async function planWork(
   const byStaff = new Set<string>();
   const imported = new Set<string>();
   for (const { position, type, propertyIds } of changes) {
-    const ids = type.startsWith('photo.') ? await buildingOfPhoto(reader, position) : fromJson(propertyIds);
+    const ids = type.startsWith('photo.')
+      ? await buildingOfPhoto(reader, position)
+      : fromJson(propertyIds);
     for (const id of ids) (type.startsWith('import.') ? imported : byStaff).add(id);
   }
-  const repairIds = changes.filter(({ type }) => type === 'repair.updated').map((one) => one.recordId);
+  const repairIds = changes
+    .filter(({ type }) => type === 'repair.updated')
+    .map((one) => one.recordId);
   for (const id of await formerBuildingsOf(reader, repairIds)) byStaff.add(id);
 
-  // An import may be a month's first work, and a letterhead heads every report.
+  // A change may be a month's first work, and a letterhead heads every report.
   const isWide = changes.some(({ type }) => type.startsWith('letterhead.'));
   const ownersOf = (ids: Set<string>): Task[] =>
     months.flatMap((month) => [...ids].map((id): Task => `month ${month} ${id}`));

@@ -15,7 +15,9 @@ export interface OutProgress {
   mark: string;
   /** How far the feed has been read. */
   position: number;
-  /** What staff have just done, the newest first. */
+  /** The closed months that are kept current. */
+  months: string[];
+  /** What staff have just done, the newest first, and then last month's documents. */
   fresh: Task[];
   workbooks: Task[];
   /** Imports, and checks of everything. */

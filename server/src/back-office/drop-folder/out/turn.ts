@@ -59,7 +59,7 @@ export class Turn {
       const entry = list[path];
       const wanted = { ...described, task, epoch, position: this.position };
       if (entry?.stamp === wanted.stamp && (entry.absent || (await exists(this.folder, path)))) {
-        if (entry.epoch !== epoch) list[path] = { ...entry, ...wanted };
+        if (entry.epoch !== epoch || entry.task !== task) list[path] = { ...entry, ...wanted };
         continue;
       }
       if (this.isOver && this.hasWritten) return false;

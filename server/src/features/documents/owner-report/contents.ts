@@ -47,8 +47,8 @@ export interface ReportContents {
   period: DayRange;
   /** Today, while the period has not ended. */
   runningOn: string | null;
-  /** False for a company that keeps no such cases in Genba, where "none" would be a guess. */
-  knowsMoves: Record<Move['kind'], boolean>;
+  /** False where the company had no such record in Genba by then, so that "none" would be a guess. */
+  knows: Record<'visits' | Move['kind'], boolean>;
   buildings: BuildingContents[];
 }
 
@@ -146,8 +146,21 @@ async function loadMoves({ db }: Reader, propertyId: string, days: DayRange): Pr
   ];
 }
 
-async function keepsAny({ db }: Reader, table: 'applications' | 'moveOuts'): Promise<boolean> {
-  return (await db.selectFrom(table).select('id').limit(1).executeTakeFirst()) !== undefined;
+/** Which kinds of record the company was keeping in Genba by that day. */
+export async function knownBy({ db }: Reader, day: string): Promise<ReportContents['knows']> {
+  const visits = db.selectFrom('reports').where('date', '<=', day).where('voidedAt', 'is', null);
+  const ins = db.selectFrom('applications').where('moveInDate', '<=', day);
+  const outs = db.selectFrom('moveOuts').where('moveOutDate', '<=', day);
+  return {
+    visits: Boolean(await visits.select('id').limit(1).executeTakeFirst()),
+    in: Boolean(await ins.select('id').limit(1).executeTakeFirst()),
+    out: Boolean(await outs.select('id').limit(1).executeTakeFirst()),
+  };
+}
+
+/** A retired building is reported on only while there is still work to tell of. */
+export function isManaged({ retired, visits, repairs }: BuildingContents): boolean {
+  return !retired || visits.length + repairs.length > 0;
 }
 
 export async function loadContents(
@@ -175,17 +188,12 @@ export async function loadContents(
     buildings.push({ ...holding, visits, repairs, occupancy, moves });
     await nextTurn();
   }
-  const managed = buildings.filter(
-    ({ retired, visits, repairs }) => !retired || visits.length + repairs.length > 0,
-  );
+  const managed = buildings.filter(isManaged);
   return {
     ownerName: owner.name,
     period,
     runningOn: period.to >= today ? today : null,
-    knowsMoves: {
-      in: await keepsAny(reader, 'applications'),
-      out: await keepsAny(reader, 'moveOuts'),
-    },
+    knows: await knownBy(reader, period.to),
     buildings: managed.length > 0 ? managed : buildings,
   };
 }

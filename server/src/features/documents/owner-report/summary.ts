@@ -10,12 +10,20 @@ import { figuresOf, type Figures } from './figures';
 const TILE = { height: 62, gap: 8 };
 
 /** The four figures that an owner looks for first. */
-async function writeTiles(sheet: Sheet, figures: Figures): Promise<void> {
+async function writeTiles(sheet: Sheet, figures: Figures, knowsVisits: boolean): Promise<void> {
   const { words } = sheet;
   const { visits, problems, dealtWith, repairs, completed, costYen, unsettled } = figures;
   const tiles = [
-    [words.visits, words.times(visits.patrol + visits.cleaning), words.visitCounts(visits)],
-    [words.problems, words.cases(problems), problems > 0 && words.dealtWithCount(dealtWith)],
+    [
+      words.visits,
+      knowsVisits ? words.times(visits.patrol + visits.cleaning) : NONE.text,
+      knowsVisits && words.visitCounts(visits),
+    ],
+    [
+      words.problems,
+      knowsVisits ? words.cases(problems) : NONE.text,
+      problems > 0 && words.dealtWithCount(dealtWith),
+    ],
     [words.repairs, words.cases(repairs), repairs > 0 && words.completedCount(completed)],
     [words.ownerPays, words.yen(costYen), unsettled > 0 && words.unsettledCount(unsettled)],
   ] as const;
@@ -52,7 +60,7 @@ function occupancyCell(buildings: BuildingContents[]): Cell {
 
 function rowOf(
   words: Wording,
-  { knowsMoves }: ReportContents,
+  { knows }: ReportContents,
   title: string,
   buildings: BuildingContents[],
 ): Cell[] {
@@ -61,14 +69,14 @@ function rowOf(
   const count = (value: number): Cell => ({ text: String(value), ...(!value && tones.quiet) });
   return [
     { text: title, lines: 3 },
-    count(visits.patrol),
-    count(visits.cleaning),
-    partCell(figures.problems, figures.dealtWith),
+    knows.visits ? count(visits.patrol) : NONE,
+    knows.visits ? count(visits.cleaning) : NONE,
+    knows.visits ? partCell(figures.problems, figures.dealtWith) : NONE,
     partCell(figures.repairs, figures.completed),
     { text: words.yen(costYen) + (unsettled ? '*' : ''), ...(!costYen && tones.quiet) },
     occupancyCell(buildings),
-    knowsMoves.in ? count(moves.in) : NONE,
-    knowsMoves.out ? count(moves.out) : NONE,
+    knows.in ? count(moves.in) : NONE,
+    knows.out ? count(moves.out) : NONE,
   ];
 }
 
@@ -85,9 +93,9 @@ export function titleOf(
 /** What an owner can read in a minute. */
 export async function writeSummary(sheet: Sheet, contents: ReportContents): Promise<void> {
   const { words } = sheet;
-  const { buildings, knowsMoves, runningOn } = contents;
+  const { buildings, knows, runningOn } = contents;
   const figures = figuresOf(buildings);
-  await writeTiles(sheet, figures);
+  await writeTiles(sheet, figures, knows.visits);
 
   const rows = buildings.map((one) => rowOf(words, contents, titleOf(words, contents, one), [one]));
   if (buildings.length > 1) {
@@ -113,7 +121,8 @@ export async function writeSummary(sheet: Sheet, contents: ReportContents): Prom
     8.5,
   );
 
-  const hasUnknown = !knowsMoves.in || !knowsMoves.out || buildings.some((one) => !one.occupancy);
+  const hasUnknown =
+    Object.values(knows).includes(false) || buildings.some((one) => !one.occupancy);
   const notes = [
     runningOn ? words.notes.running(words.longDay(runningOn)) : words.notes.closed,
     figures.unsettled > 0 && words.notes.unsettled,

@@ -29,6 +29,10 @@ const CREDIT_HEIGHT = 13;
 
 const frameWidthOf = (perRow: number): number => (page.width - GAP * (perRow - 1)) / perRow;
 
+export function columnLeftOf({ perRow }: Grid, column: number): number {
+  return page.left + column * (frameWidthOf(perRow) + GAP);
+}
+
 /** Frames of a camera's shape, as wide as the row allows. */
 export function fullGrid(perRow: number, captionLines = 12): Grid {
   return { perRow, frameHeight: frameWidthOf(perRow) * 0.75, captionLines };
@@ -78,7 +82,7 @@ function creditOf({ reader, words }: Sheet, photo: PrintedPhoto): string {
 }
 
 /** The height of a row whose captions take two lines. */
-export function rowHeightOf({ frameHeight }: Grid): number {
+function rowHeightOf({ frameHeight }: Grid): number {
   return frameHeight + 2 * CAPTION.lineHeight + CREDIT_HEIGHT + GAP;
 }
 
@@ -120,7 +124,7 @@ export async function writePhotos(
     await (heading && rowIndex === 0 ? sheet.heading(heading, height) : sheet.makeRoom(height));
     for (const [column, { photo, caption, image }] of cells.entries()) {
       if (!photo) continue;
-      const x = page.left + column * (width + GAP);
+      const x = columnLeftOf(grid, column);
       drawPhoto(sheet, photo, image, { x, width, height: grid.frameHeight });
       let y = sheet.y + grid.frameHeight + 2;
       if (caption) y = sheet.text(caption, x, y, width, style);

@@ -19,6 +19,8 @@ const ALIGNED = { left: 0, center: 0.5, right: 1 };
 export class Sheet {
   /** Where the next block starts. */
   y = page.top;
+  /** The title of the part being written, for the head of each further page. */
+  private part: string | null = null;
   private readonly fonts = new Fonts();
 
   constructor(
@@ -86,6 +88,10 @@ export class Sheet {
     if (height <= this.roomLeft) return false;
     this.pdf.addPage();
     this.y = page.top;
+    if (this.part) {
+      const style = { size: 7.5, color: colors.muted, lines: 1 };
+      this.text(this.words.continued(this.part), page.left, page.top - 20, page.width, style);
+    }
     return true;
   }
 
@@ -104,7 +110,9 @@ export class Sheet {
     const asideStyle = { color: 'white', size: 8, lines: 2 };
     const height =
       this.heightOf(title, width, titleStyle) + this.heightOf(aside, width, asideStyle) + 11;
+    this.part = null;
     if (!(await this.makeRoom(26 + height + keptWith))) this.y += 26;
+    this.part = title;
     this.fill(page.left, this.y, page.width, height, colors.accent);
     const titleEnd = this.text(title, page.left + 10, this.y + 4.5, width, titleStyle);
     this.text(aside, page.left + 10, titleEnd, width, asideStyle);

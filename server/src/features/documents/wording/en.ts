@@ -50,8 +50,15 @@ export const en = {
   mayNotEnter: 'Only with the occupant present',
   phone: 'Phone on site',
   accessNotes: 'Access notes',
-  folders: { repair: 'Repair', moveout: 'Move-out', meter: 'Meter', post: 'Board' },
+  folders: {
+    repair: 'Repair',
+    moveout: 'Move-out',
+    meter: 'Meter',
+    post: 'Board',
+    months: 'Monthly',
+  },
 
+  continued: (title: string) => `${title} (continued)`,
   comma: ', ',
   aside: (text: string) => `(${text})`,
   labelled: (label: string, text: string) => `${label}: ${text}`,

@@ -30,9 +30,8 @@ export function datesIn(locale: string, between: string): DateFormats {
 
 export const grouped = (amount: number): string => amount.toLocaleString('en-US');
 
-/** Rounded down, so that a building with a vacancy never reads 100%. */
 export function occupancyRate({ unitCount, occupiedCount }: Occupancy): string {
-  return `${Math.floor((occupiedCount * 1000) / unitCount) / 10}%`;
+  return `${Math.round((occupiedCount * 1000) / unitCount) / 10}%`;
 }
 
 export const withoutHonorific = (name: string): string => name.replace(/\s*(様|さん|御中)$/, '');

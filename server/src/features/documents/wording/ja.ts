@@ -53,8 +53,9 @@ export const ja: Wording = {
   mayNotEnter: '立会いが必要',
   phone: '現地連絡先',
   accessNotes: '現地案内',
-  folders: { repair: '修繕', moveout: '退去', meter: '検針', post: '掲示板' },
+  folders: { repair: '修繕', moveout: '退去', meter: '検針', post: '掲示板', months: '月次' },
 
+  continued: (title) => `${title}（続き）`,
   comma: '、',
   aside: (text) => `（${text}）`,
   labelled: (label, text) => `${label}：${text}`,
