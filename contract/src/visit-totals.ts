@@ -1,6 +1,9 @@
+import { z } from 'zod';
 import { reportKinds, type ReportKind } from './reports';
 import { sortedBy } from './text';
-import type { VisitRow } from './visits';
+import { visitRowSchema, type VisitRow } from './visits';
+
+export const visitListSchema = z.object({ items: z.array(visitRowSchema) });
 
 type Counts = Pick<VisitRow, 'planned' | 'done' | 'missed'>;
 

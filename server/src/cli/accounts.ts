@@ -131,16 +131,17 @@ function addUserCommands(user: Command): void {
 function addKeyCommands(key: Command): void {
   companyCommand(key, 'add', 'make a back-office key and print it, once')
     .option('--name <name>', 'what the key is for')
-    .action((options: CompanyOption & { name?: string }) =>
+    .option('--vendor <name>', "a key that only files this vendor's reports, and reads nothing")
+    .action((options: CompanyOption & { name?: string; vendor?: string }) =>
       withOffice(options, async (office) => {
-        print(await office.write((write) => addKey(write, options.name)));
+        print(await office.write((write) => addKey(write, options)));
       }),
     );
 
   companyCommand(key, 'list', "list the keys' ids").action((options: CompanyOption) =>
     withOffice(options, async (office) => {
-      for (const { id, createdAt, name } of await listKeys(office)) {
-        print([id, createdAt, name ?? ''].join('\t'));
+      for (const { id, createdAt, name, vendor } of await listKeys(office)) {
+        print([id, createdAt, name ?? '', ...(vendor ? [`vendor: ${vendor}`] : [])].join('\t'));
       }
     }),
   );

@@ -7,6 +7,7 @@ import type {
   RawServerDefault,
 } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
+import type { KeyInUse } from '../features/accounts/keys';
 import type { Runtime } from '../runtime';
 import type { Scope } from '../scope/scope';
 
@@ -28,5 +29,11 @@ declare module 'fastify' {
     sessionId: string;
     /** The key's company. Set on the back office's routes only. */
     office: Scope<null>;
+    key: KeyInUse | null;
+  }
+
+  interface FastifyContextConfig {
+    /** A vendor's key is refused on every route without this. */
+    forVendors?: boolean;
   }
 }

@@ -80,6 +80,7 @@ export async function buildApp(runtime: Runtime, options: AppOptions): Promise<A
   );
   app.decorateRequest('scope');
   app.decorateRequest('office');
+  app.decorateRequest('key', null);
   app.decorateRequest('sessionId', '');
   app.addHook('onRequest', (_request, reply, done) => {
     reply.headers(STANDING_HEADERS);

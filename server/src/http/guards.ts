@@ -1,5 +1,5 @@
 import type { FastifyRequest } from 'fastify';
-import { authenticateKey } from '../features/accounts/keys';
+import { authenticateKey, notForVendors } from '../features/accounts/keys';
 import { authenticateSession } from '../features/accounts/sessions';
 import type { Runtime } from '../runtime';
 import { openScope } from '../scope/scope';
@@ -28,6 +28,9 @@ export function requireSession(api: Api, runtime: Runtime): void {
 export function requireKey(api: Api, runtime: Runtime): void {
   documentGuard(api, 'key');
   api.addHook('onRequest', async (request) => {
-    request.office = openScope(runtime, await authenticateKey(runtime, bearerOf(request)), null);
+    const { company, key } = await authenticateKey(runtime, bearerOf(request));
+    if (key.vendor !== null && !request.routeOptions.config.forVendors) throw notForVendors();
+    request.office = openScope(runtime, company, null);
+    request.key = key;
   });
 }

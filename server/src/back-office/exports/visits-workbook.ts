@@ -6,7 +6,7 @@ import {
   type VisitRow,
   type VisitTotal,
 } from '@genba/contract';
-import writeXlsxFile, { type CellObject, type Row } from 'write-excel-file/node';
+import writeXlsxFile, { type CellObject, type Row, type Sheet } from 'write-excel-file/node';
 import type { Owner } from '../../features/documents/owner-report/owners';
 import { textCell, widthOf } from './workbook';
 
@@ -71,7 +71,7 @@ interface Line {
   style?: Partial<CellObject>;
 }
 
-function sheetOf(name: string, head: string[], body: Line[]) {
+function sheetOf(name: string, head: string[], body: Line[]): Sheet<never> {
   const lines: Line[] = [{ values: head, style: HEAD }, ...body];
   const data = lines.map(({ values, style }): Row =>
     values.map((value) => ({
@@ -106,13 +106,25 @@ function visitLine(words: Words, language: Language, row: VisitRow): Line {
   };
 }
 
-function totalLines(words: Words, language: Language, rows: VisitRow[], by: 'vendor' | 'assignee'): Line[] {
+function totalLines(
+  words: Words,
+  language: Language,
+  rows: VisitRow[],
+  by: 'vendor' | 'assignee',
+): Line[] {
   const totals = visitTotals(rows, by);
   const sum = (field: keyof VisitTotal & ('planned' | 'done' | 'missed')): number =>
     totals.reduce((all, total) => all + total[field], 0);
   return [
     ...totals.map(({ name, kind, buildings, planned, done, missed }) => ({
-      values: [name ?? words.nobody[by], terms[language].reportKind[kind], buildings, planned, done, missed],
+      values: [
+        name ?? words.nobody[by],
+        terms[language].reportKind[kind],
+        buildings,
+        planned,
+        done,
+        missed,
+      ],
       style: missed > 0 ? MISSED : undefined,
     })),
     { values: [words.total, null, null, sum('planned'), sum('done'), sum('missed')], style: HEAD },
@@ -158,7 +170,9 @@ export function visitsWorkbook(
     owners.flatMap((owner) =>
       owner.holdings
         .filter(({ retired }) => !retired)
-        .map(({ code, name }) => ({ values: [owner.code, owner.name, code, name, owner.fileName] })),
+        .map(({ code, name }) => ({
+          values: [owner.code, owner.name, code, name, owner.fileName],
+        })),
     ),
   );
   return writeXlsxFile([visits, ...totals, holdings]).toBuffer();

@@ -1,7 +1,6 @@
 import { limits, pageOf, pageQuery, rawText } from '@genba/contract';
-import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
-import { hashSecret } from '../../features/accounts/secrets';
+import { notForVendors } from '../../features/accounts/keys';
 import type { Routes } from '../../http/api';
 import { readUpload } from '../../http/uploads';
 import { parseInput } from '../../validation';
@@ -40,25 +39,22 @@ const refusedSchema = summarySchema.extend({
 const description =
   'A multipart `file` (CSV, TSV or xlsx), or JSON `{rows}` of objects keyed by field name, whose first is row 2. A file with any error changes nothing. Messages follow `Accept-Language`.';
 
-async function keyName({ office, headers }: FastifyRequest): Promise<string> {
-  const { id, name } = await office.db
-    .selectFrom('apiKeys')
-    .select(['id', 'name'])
-    .where('keyHash', '=', hashSecret(headers.authorization?.split(' ').at(-1) ?? ''))
-    .executeTakeFirstOrThrow();
-  return name ? `${name} (${id})` : id;
-}
-
 export const importRoutes: Routes = (api, runtime) => {
   const params = kindParams(importKinds);
   const response = { 200: summarySchema, 422: refusedSchema };
   api.post(
     '/imports/:kind',
-    { schema: { tags, description, params, querystring: importQuery, response } },
+    {
+      config: { forVendors: true },
+      schema: { tags, description, params, querystring: importQuery, response },
+    },
     async (request, reply) => {
       const { kind } = request.params;
+      const { id = '', name, vendor } = request.key ?? {};
+      if (vendor && kind !== 'reports') throw notForVendors();
       kindNamed(importKinds, kind);
-      const actor = await keyName(request);
+      const holder = name ?? vendor;
+      const actor = holder ? `${holder} (${id})` : id;
       const upload = request.isMultipart()
         ? await readUpload(request, limits.importBytes)
         : undefined;
@@ -66,9 +62,14 @@ export const importRoutes: Routes = (api, runtime) => {
         ...request.query,
         ...parseInput(importQuery, upload?.fields ?? {}),
       };
+      // A saved mapping would change how the office's own files are read.
+      if (vendor && options.saveMap) throw notForVendors();
       const language = languageOf(request.headers['accept-language']);
       const wanted: ImportRequest = {
-        ...{ kind, language, ...options },
+        ...options,
+        kind,
+        language,
+        vendor: vendor ?? undefined,
         input: upload
           ? { bytes: upload.bytes, sheet, encoding }
           : parseInput(jsonBody, request.body),

@@ -1,5 +1,6 @@
 import { naturalSortKey, readVisitPlan } from '@genba/contract';
 import { storeRows } from '../../db/store-rows';
+import { foldOwnerName } from '../../features/documents/owner-report/owners';
 import { keepPropertyTerms } from '../../features/properties/terms';
 import { refreshRepairSearch } from '../../features/repairs/service';
 import type { Reader } from '../../scope/scope';
@@ -109,7 +110,7 @@ function rules(
   const places = new Map(
     unlisted.filter((entry) => !entry.archived).map((entry) => [placeOf(entry), entry.code]),
   );
-  const ownerOf = (owner: unknown): string => keyPart(owner).replace(/\s|様/g, '');
+  const ownerOf = (owner: unknown): string => foldOwnerName(keyPart(owner));
   const holdings = new Map<string, number>();
   for (const { owner, ownerCode } of [...unlisted, ...rows]) {
     if (owner && !ownerCode) holdings.set(ownerOf(owner), (holdings.get(ownerOf(owner)) ?? 0) + 1);

@@ -1,6 +1,7 @@
 import { naturalSortKey, type UnitStatus } from '@genba/contract';
 import { sql } from 'kysely';
 import { storeRows } from '../../db/store-rows';
+import { keepFormerTenants } from '../../features/documents/owner-view/people';
 import { recountUnits } from '../../features/properties/queries';
 import { keepPropertyTerms } from '../../features/properties/terms';
 import type { Reader } from '../../scope/scope';
@@ -243,6 +244,12 @@ export const units = defineKind<UnitEntry>({
         renewedFor: after.renewedFor ?? null,
       });
     await storeRows(write, 'units', steps, rowOf, { overwritten });
+    const left = steps.flatMap(({ before, after }) =>
+      before?.tenantLabel && before.tenantLabel !== after.tenantLabel
+        ? { propertyId: before.propertyId, tenantLabel: before.tenantLabel }
+        : [],
+    );
+    await keepFormerTenants(write, left);
     const counted = steps.filter(
       ({ before, after }) => before?.status !== after.status || before.archived !== after.archived,
     );

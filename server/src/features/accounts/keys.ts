@@ -1,6 +1,9 @@
+import { optionalText, requiredText } from '@genba/contract';
+import { z } from 'zod';
 import { found, Refusal } from '../../refusal';
 import type { Runtime } from '../../runtime';
 import type { CompanyRecord, Reader, Write } from '../../scope/scope';
+import { parseInput } from '../../validation';
 import { companyColumns } from './companies';
 import { hashSecret, newSecret } from './secrets';
 
@@ -10,15 +13,20 @@ const KEY_ID_LENGTH = 11;
 export interface KeyEntry {
   id: string;
   name: string | null;
+  /** Set for a key that only files this vendor's reports and photos. */
+  vendor: string | null;
   createdAt: string;
 }
 
-export async function addKey(write: Write, name: string | null = null): Promise<string> {
+const keyInput = z.object({ name: optionalText, vendor: requiredText.nullable().default(null) });
+
+export async function addKey(write: Write, given: z.input<typeof keyInput> = {}): Promise<string> {
+  const { name, vendor } = parseInput(keyInput, given);
   const key = newSecret('gk');
   const id = key.slice(0, KEY_ID_LENGTH);
   await write.db
     .insertInto('apiKeys')
-    .values({ id, name, keyHash: hashSecret(key), createdAt: write.now() })
+    .values({ id, name, vendor, keyHash: hashSecret(key), createdAt: write.now() })
     .execute();
   return key;
 }
@@ -26,7 +34,7 @@ export async function addKey(write: Write, name: string | null = null): Promise<
 export function listKeys({ db }: Reader): Promise<KeyEntry[]> {
   return db
     .selectFrom('apiKeys')
-    .select(['id', 'name', 'createdAt'])
+    .select(['id', 'name', 'vendor', 'createdAt'])
     .orderBy('createdAt')
     .execute();
 }
@@ -41,14 +49,23 @@ export async function revokeKey({ db }: Write, idOrKey: string): Promise<void> {
   found(revoked, `key: "${id}"`);
 }
 
-export async function authenticateKey(runtime: Runtime, key: string): Promise<CompanyRecord> {
-  const company = await runtime.database.reader
+export type KeyInUse = Omit<KeyEntry, 'createdAt'>;
+
+export async function authenticateKey(
+  runtime: Runtime,
+  secret: string,
+): Promise<{ company: CompanyRecord; key: KeyInUse }> {
+  const row = await runtime.database.reader
     .selectFrom('apiKeys')
     .innerJoin('companies', 'companies.id', 'apiKeys.companyId')
-    .select(companyColumns)
-    .where('keyHash', '=', hashSecret(key))
+    .select([...companyColumns, 'apiKeys.id as keyId', 'apiKeys.name as keyName', 'apiKeys.vendor'])
+    .where('keyHash', '=', hashSecret(secret))
     .executeTakeFirst();
-  if (!company)
-    throw new Refusal('invalid_key', 'Send a key from "genba key add" as a bearer token');
-  return company;
+  if (!row) throw new Refusal('invalid_key', 'Send a key from "genba key add" as a bearer token');
+  const { keyId, keyName, vendor, ...company } = row;
+  return { company, key: { id: keyId, name: keyName, vendor } };
+}
+
+export function notForVendors(): Refusal {
+  return new Refusal('not_allowed', "A vendor's key only uploads photos and imports reports");
 }

@@ -1,24 +1,13 @@
-import {
-  daysOfMonth,
-  monthPdfOptions,
-  monthQuery,
-  ownerListSchema,
-  ownerPdfOptions,
-  periodOf,
-  pdfOptions,
-  rawText,
-  workRequestOptions,
-} from '@genba/contract';
+import { monthPdfOptions, pdfOptions, rawText, workRequestOptions } from '@genba/contract';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import type { Api, Routes } from '../../http/api';
 import { sendFile } from '../../http/send-file';
-import { Refusal } from '../../refusal';
 import type { Reader } from '../../scope/scope';
 import { completionPdf } from './completion-report';
 import { findId } from './look-ups';
-import { monthPdf, ownerPdf } from './owner-report';
-import { listOwners } from './owner-report/owners';
+import { monthEndRoutes } from './month-end-routes';
+import { monthPdf } from './owner-report';
 import type { Pdf } from './pdf/frame';
 import { reportPdf } from './single-report';
 import { workRequestPdf } from './work-request';
@@ -71,48 +60,12 @@ function pdfRoutes(api: Api, readerOf: (request: FastifyRequest) => Reader): voi
   );
 }
 
-/** What concerns all of an owner's buildings is for the office and for approvers. */
-export function requireManager(reader: Reader): Reader {
-  if (reader.user?.role === 'staff')
-    throw new Refusal('not_allowed', 'Only an approver may see this');
-  return reader;
-}
-
-function ownerRoutes(api: Api, readerOf: (request: FastifyRequest) => Reader): void {
-  const response = { 200: ownerListSchema };
-  api.get(
-    '/owners',
-    { schema: { tags, summary: 'The owners of a month', querystring: monthQuery, response } },
-    async (request) => {
-      const reader = requireManager(readerOf(request));
-      const owners = await listOwners(reader, daysOfMonth(request.query.month));
-      const items = owners.map(({ id, code, name, holdings }) => ({
-        id,
-        code,
-        name,
-        propertyNames: holdings.filter(({ retired }) => !retired).map((holding) => holding.name),
-      }));
-      return { items: items.filter(({ propertyNames }) => propertyNames.length > 0) };
-    },
-  );
-
-  api.get(
-    '/owners/pdf',
-    { schema: { tags, summary: "An owner's report", querystring: ownerPdfOptions } },
-    async (request, reply) => {
-      const { query } = request;
-      const reader = requireManager(readerOf(request));
-      return sendFile(reply, await ownerPdf(reader, { ...query, period: periodOf(query) }));
-    },
-  );
-}
-
 export const documentRoutes: Routes = (api) => {
   pdfRoutes(api, (request) => request.scope);
-  ownerRoutes(api, (request) => request.scope);
+  monthEndRoutes(api, (request) => request.scope);
 };
 
 export const officeDocumentRoutes: Routes = (api) => {
   pdfRoutes(api, (request) => request.office);
-  ownerRoutes(api, (request) => request.office);
+  monthEndRoutes(api, (request) => request.office);
 };

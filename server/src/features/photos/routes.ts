@@ -35,12 +35,20 @@ export function mediaRoutes(api: Api, scopeOf: (request: FastifyRequest) => Scop
   const description =
     'Multipart: `id`; optional `parentType`, `parentId`, `takenAt`, `phase`, `caption` and `marks` (JSON); then `file`.';
   const response = { 200: photoSchema, 201: photoSchema };
-  api.post('/media', { schema: { tags, description, response } }, async (request, reply) => {
-    const { fields, bytes } = await readUpload(request, limits.photoBytes);
-    const input = parseInput(photoInput, { ...fields, marks: parseMarks(fields.marks) });
-    const { record, isNew } = await uploadPhoto(scopeOf(request), input, bytes);
-    return reply.code(isNew ? 201 : 200).send(record);
-  });
+  const config = { forVendors: true };
+  api.post(
+    '/media',
+    { config, schema: { tags, description, response } },
+    async (request, reply) => {
+      const { fields, bytes } = await readUpload(request, limits.photoBytes);
+      const input = parseInput(photoInput, { ...fields, marks: parseMarks(fields.marks) });
+      if (request.key?.vendor && input.parentId) {
+        throw invalidField('parentId', "a vendor's photo is attached by naming its id in a report");
+      }
+      const { record, isNew } = await uploadPhoto(scopeOf(request), input, bytes);
+      return reply.code(isNew ? 201 : 200).send(record);
+    },
+  );
 
   const sizes = { '/media/:id': 'full', '/media/:id/thumbnail': 'thumbnail' } as const;
   for (const [path, size] of Object.entries(sizes)) {

@@ -1,5 +1,8 @@
 import { addDays, sortedBy, startOfDay } from '@genba/contract';
-import { completionPdf, loadCompletionContents } from '../../../features/documents/completion-report';
+import {
+  completionPdf,
+  loadCompletionContents,
+} from '../../../features/documents/completion-report';
 import {
   completionFileName,
   propertyFolder,

@@ -6,9 +6,19 @@ import { firstOf } from '../../kinds/kind';
 import { currentPhotos } from './buildings';
 import { stampOf, type OutFile, type Turn } from './turn';
 
-export const workbookKinds = ['repairs', 'reports', 'comments', 'photos'];
+export const workbookKinds = [
+  'repairs',
+  'reports',
+  'comments',
+  'photos',
+  'meter-readings',
+  'applications',
+  'move-outs',
+  'tasks',
+  'requests',
+];
 
-/** The reports workbook has a row per checklist item, so it cannot hold every year. */
+/** Only the ledger of repairs holds every year. The others would soon be too long to open. */
 const WORKBOOK_DAYS = 366;
 
 export function workbookName({ company }: Reader, kind: string): string {

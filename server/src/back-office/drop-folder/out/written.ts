@@ -11,7 +11,7 @@ const LISTS = '.genba';
 const insideFolder = z
   .string()
   .regex(/^(?:[^./\\:][^/\\:]*\/){1,2}[^./\\:][^/\\:]*\.(?:jpg|pdf|xlsx)$|^[^./\\:]+\.xlsx$/);
-const TASK = /^(building [\w-]+|owner \d{4}-\d\d .+|visits \d{4}-\d\d|workbook \w+)$/s;
+const TASK = /^(building [\w-]+|owner \d{4}-\d\d .+|visits \d{4}-\d\d|workbook [\w-]+)$/s;
 
 const entrySchema = z.object({
   stamp: z.string(),

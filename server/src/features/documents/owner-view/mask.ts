@@ -11,7 +11,7 @@ const BETWEEN_DIGITS = `(?:${DASH}|[ ()・]){0,3}`;
 const PHONE_NUMBER = new RegExp(
   [
     String.raw`\+\d(?:${BETWEEN_DIGITS}\d){7,14}`,
-    String.raw`(?:\((?=\d{2,5}\)))?(?<![\d:/])0\d(?:${BETWEEN_DIGITS}\d){8,9}(?!\d)`,
+    String.raw`(?:\((?=\d{2,5}\)))?(?<!\d|\d[:/](?=0\d ))0\d(?:${BETWEEN_DIGITS}\d){8,9}(?!\d)`,
     // Without its area code, or as other countries write it. A postal code and a span of years stay.
     String.raw`(?<![\d〒]|〒 )(?!20\d\d.20\d\d)(?:\d{2,4}${DASH})?\d{3,4}${DASH}\d{4}(?!\d)`,
   ].join('|'),
@@ -91,7 +91,7 @@ const isLatin = (word: string): boolean => /^\p{sc=Latin}/u.test(word);
 
 /** Matches a name with or without spaces, and one in Latin letters only as a whole word. */
 function patternOf(name: string): string {
-  const spaced = Array.from(name).join(' *');
+  const spaced = Array.from(name).join('[ ,]*');
   return isLatin(name) ? `(?<!\\p{sc=Latin})${spaced}(?!\\p{sc=Latin})` : spaced;
 }
 
@@ -99,7 +99,8 @@ function fullNamesOf(words: string[]): string[] {
   const names = [words.join('')];
   if (words.length > 1) {
     // A name from abroad is written in either order, and often without its middle.
-    names.push(words.toReversed().join(''), `${words[0]}${words.at(-1)}`);
+    const ends = [words[0], words.at(-1)];
+    names.push(words.toReversed().join(''), ends.join(''), ends.toReversed().join(''));
   }
   return names.filter((name) => name.length > 1);
 }
