@@ -1,5 +1,6 @@
 import { tolerant, versionHeaders, versionMismatch, type VersionMismatch } from '@genba/contract';
 import axios, {
+  isAxiosError,
   type AxiosRequestConfig,
   type AxiosResponse,
   type AxiosResponseHeaders,
@@ -84,19 +85,34 @@ export function createApiClient({ serverUrl, token, onOutcome }: ApiOptions): Ap
   const versions: ApiClient['versions'] = createStore(() => ({ mismatch: null }));
   let closed = false;
 
+  function noteVersions({ status, headers }: AxiosResponse): VersionMismatch | null {
+    // 0.1.0 states no version. It answers in JSON, to a route that it lacks too, where a captive
+    // portal or a proxy answers with a page.
+    const isUnstated =
+      (status < 300 || status === 404) && String(headers['content-type']).includes('json');
+    if (!(versionHeaders.current in headers) && !isUnstated) return null;
+    const mismatch = versionMismatch(headers);
+    if (mismatch !== versions.getState().mismatch) versions.setState({ mismatch });
+    return mismatch;
+  }
+
+  /** A refusal by a server of the wrong age says nothing about the work that it refused. */
+  function explain(cause: unknown): ApiError {
+    const error = toApiError(cause);
+    const mismatch = isAxiosError(cause) && cause.response && noteVersions(cause.response);
+    return mismatch && error.kind !== 'session' ? new ApiError('version', mismatch) : error;
+  }
+
   /** Trusts only an answer of the expected shape, from a server that this app can work with. */
   function read<Value>(response: AxiosResponse<unknown>, answer: Answer<Value>): Value {
-    const statesVersion = versionHeaders.current in response.headers;
-    // 0.1.0 states no version, and neither does a captive portal, which answers with a page.
-    const isGenba = statesVersion || String(response.headers['content-type']).includes('json');
-    const mismatch = isGenba ? versionMismatch(response.headers) : null;
-    if (isGenba && mismatch !== versions.getState().mismatch) versions.setState({ mismatch });
+    const mismatch = noteVersions(response);
     // A write that has been stored counts, whatever the server's age.
     if (mismatch && response.config.method === 'get') throw new ApiError('version', mismatch);
     const parsed = tolerant(answer).safeParse(response.data ?? '');
     if (parsed.success) return parsed.data;
     if (mismatch) throw new ApiError('version', mismatch);
-    throw statesVersion ? new ApiError('version', 'unreadable_answer') : new ApiError('stranger');
+    const isGenba = versionHeaders.current in response.headers;
+    throw isGenba ? new ApiError('version', 'unreadable_answer') : new ApiError('stranger');
   }
 
   async function call<Value>(
@@ -123,7 +139,7 @@ export function createApiClient({ serverUrl, token, onOutcome }: ApiOptions): Ap
       onOutcome?.(null);
       return value;
     } catch (cause) {
-      const error = toApiError(cause);
+      const error = explain(cause);
       onOutcome?.(error);
       throw error;
     } finally {
