@@ -158,10 +158,10 @@ test('without signal after midnight, Home moves on to the new day', async ({
   await phone.restart();
   await expect(phone.heading('Today · Sun, Apr 4')).toBeVisible();
   await expect(phone.button(/[土日月]曜|メゾン青葉/)).toHaveText([/日曜/, /月曜/, /102/]);
-  await phone.role('button', 'Move-in', true).click();
+  await phone.tap('Move-ins 1');
   await expect(phone.button(/メゾン青葉/)).toHaveText([/102/]);
   await phone.tap('Back');
-  await phone.role('button', 'Move-out', true).click();
+  await phone.tap('Move-outs 0');
   await expect(phone.text('No cases')).toBeVisible();
   await phone.tap('Back');
   await expectCount(phone, 'Applications', 1);

@@ -48,14 +48,13 @@ test('a page that did not come is offered again, and another filter starts at th
     await company.suzuki.create('/posts', { body: `連絡${at}。`, mentions: [] });
   await phone.signIn(company);
   await phone.openTab('Board');
-  await phone.choose('Open');
-  await phone.page.route(/cursor=.*done=|done=.*cursor=/, (route) => route.abort(), { times: 1 });
+  await phone.page.route(/\/posts\?.*cursor=/, (route) => route.abort(), { times: 1 });
   await phone.button('連絡54。').hover();
   await phone.page.mouse.wheel(0, 100_000);
   await phone.button('Retry').nth(1).click();
   await expect(phone.button('連絡4。')).toBeVisible();
 
-  await phone.choose('All');
+  await phone.choose('Open');
   await expect(phone.button('連絡54。')).toBeInViewport();
 });
 

@@ -2,16 +2,6 @@ import { addApplication, addMoveOut } from '../server/test/support/records';
 import { notify } from '../server/src/features/notifications/notify';
 import { expect, test } from './support/fixtures';
 
-/** Signs in, and waits until the phone has looked at what was in the inbox before. */
-async function signInListening(phone, company, loginId) {
-  let looked = false;
-  phone.context.on('response', (response) => {
-    looked ||= response.url().endsWith('/notifications?limit=20');
-  });
-  await phone.signIn(company, loginId);
-  await expect.poll(() => looked).toBe(true);
-}
-
 /** A test cannot see the system's tray, so the browser's notifications are collected instead. */
 async function allowNotifications(phone) {
   await phone.context.addInitScript(() => {
@@ -39,7 +29,7 @@ test('a mention reaches the teammate as a push and an inbox item, and both open 
 }) => {
   const theirs = await newPhone();
   const pushes = await allowNotifications(theirs);
-  await signInListening(theirs, company, 'suzuki');
+  await theirs.signIn(company, 'suzuki');
   await phone.signIn(company);
   await phone.openTab('Board');
   await phone.tap('New post');
@@ -70,7 +60,7 @@ test('a toggle silences the push but not the inbox, and sign-out clears the tray
 }) => {
   const { sato, suzuki } = company;
   const pushes = await allowNotifications(phone);
-  await signInListening(phone, company, 'sato');
+  await phone.signIn(company, 'sato');
   await phone.tap('Settings');
   await phone.role('switch', 'Mentions').click();
   await expect(phone.role('switch', 'Mentions')).not.toBeChecked();
@@ -130,7 +120,7 @@ test('without permission a push is a toast, and the inbox still fills and opens 
     );
   for (const [targetType, [, { id }]] of Object.entries(targets)) await tell(targetType, id);
   await tell('import', propertyId, 'moveout');
-  await signInListening(phone, company, 'sato');
+  await phone.signIn(company, 'sato');
 
   await suzuki.create('/events', { ...hours, title: '内見', assigneeId: sato.id });
   await phone.text('鈴木 健 assigned you: 内見').click();

@@ -21,6 +21,8 @@ test('a grid fetches each thumbnail once, and the viewer swipes, zooms and remov
     Array(3).fill(await testPhoto({ width: 1200, height: 1600 })),
   );
   const photos = await repair.photos();
+  // An open repair's thumbnails would be fetched ahead.
+  await company.sato.patch(`/${repair.path}`, { version: 1, status: 'completed' });
   await phone.signIn(company, 'tanaka');
   const fetched = [];
   phone.context.on(
@@ -191,6 +193,8 @@ test('a record says how many of its photos are on their way, and when they canno
   const upload = async (id) =>
     company.suzuki.uploadPhoto(await testPhoto(), { id, parentType: 'repair', parentId });
   await upload(photoIds[0]);
+  // An open repair's photos are always on the phone.
+  await company.suzuki.patch(`/repairs/${parentId}`, { version: 1, status: 'completed' });
   await phone.context.route('**/photos?*', (route) => route.fulfill({ status: 503 }));
   await phone.signIn(company);
   await phone.open(`repairs/${parentId}`);

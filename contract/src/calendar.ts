@@ -100,6 +100,11 @@ export interface DayRange {
   to: string;
 }
 
+export function weekOf(day: string): DayRange {
+  const from = startOfWeek(day);
+  return { from, to: addDays(from, 6) };
+}
+
 export function daysOfMonth(month: string): DayRange {
   return { from: `${month}-01`, to: addDays(`${addMonths(month, 1)}-01`, -1) };
 }

@@ -78,7 +78,10 @@ export const applicationSchema = z.object({
 });
 export type Application = z.infer<typeof applicationSchema>;
 
-export function applicationNeedsAction(application: Application): boolean {
+export function applicationNeedsAction(application: {
+  status: ApplicationStatus;
+  tasks: Pick<Task, 'doneAt'>[];
+}): boolean {
   return (
     openApplicationStatuses.includes(application.status) &&
     application.tasks.some((task) => task.doneAt === null)

@@ -36,8 +36,8 @@ export async function readyOffline(phone: Phone) {
   const [token] = Object.values(await storedRows(phone, 'work', 'session-token'));
   const server = apiClient(phone.serverUrl, token);
   async function missing() {
-    const [freshness] = Object.values(await storedRows(phone, 'cache', 'freshness'));
-    const cursor = freshness && JSON.parse(freshness).value.downloadedTo;
+    const [state] = Object.values(await storedRows(phone, 'cache', '/state'));
+    const cursor = state && JSON.parse(state).downloadedTo;
     return cursor ? (await server.get(`/sync?cursor=${cursor}`)).body.stale : 'everything';
   }
   await expect.poll(missing, { intervals: [100], timeout: 60_000 }).toEqual([]);

@@ -16,7 +16,7 @@ export function WorkspaceProvider({
   useEffect(() => watchDayChange(workspace.account), [workspace]);
   return (
     <WorkspaceContext value={workspace}>
-      <QueryClientProvider client={workspace.cache.queries}>{children}</QueryClientProvider>
+      <QueryClientProvider client={workspace.history}>{children}</QueryClientProvider>
     </WorkspaceContext>
   );
 }

@@ -1,20 +1,21 @@
 import { historyEntrySchema, limits, pageOf, type HistoryEntry } from '@genba/contract';
-import { useCached, useOverlay, type Loadable } from '@/hooks/data/cached';
+import { useQuery } from '@tanstack/react-query';
+import { useOrigin } from '@/hooks/data/records';
+import type { Loadable } from '@/hooks/data/selection';
+import { useWorkspace } from '@/hooks/workspace';
 
 /** Who did what to a record, oldest first. A record that is still in the outbox has no history. */
 export function useHistory(
   resource: 'repairs' | 'reports' | 'meter-readings',
   id: string,
 ): Loadable<HistoryEntry[]> {
-  const isUnsent = useOverlay().isUnsent(resource, id);
+  const { api } = useWorkspace();
+  const origin = useOrigin(resource, id);
   const path = `/${resource}/${encodeURIComponent(id)}/history`;
-  const { data, error, retry } = useCached(
-    {
-      key: ['history', resource, id],
-      topics: [resource],
-      fetch: (api) => api.get(path, pageOf(historyEntrySchema), { limit: limits.pageSize }),
-    },
-    !isUnsent,
-  );
-  return { data: isUnsent ? [] : data?.items, error, retry };
+  const { data, error, refetch } = useQuery({
+    queryKey: [resource, 'history', id],
+    queryFn: () => api.get(path, pageOf(historyEntrySchema), { limit: limits.pageSize }),
+    enabled: origin !== undefined && origin !== 'phone',
+  });
+  return { data: origin === 'phone' ? [] : data?.items, error, retry: () => void refetch() };
 }

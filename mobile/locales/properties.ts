@@ -65,7 +65,10 @@ export const properties = wording(
       dueToday: 'Due today',
       dueIn: 'Due in {{days}} d',
       none: 'No renewals due within 30 days',
-      window: 'Due within 30 days, or overdue',
+      window: 'Due within 30 days, or up to 30 days overdue',
+      longOverdueWindow: 'More than 30 days overdue',
+      current: 'Within 30 days',
+      longOverdue: 'Long overdue {{total}}',
     },
     map: {
       label: 'Map of properties',
@@ -147,7 +150,10 @@ export const properties = wording(
       dueToday: '本日期限',
       dueIn: 'あと{{days}}日',
       none: '30日以内に更新を迎える契約はありません',
-      window: '30日以内・期限超過',
+      window: '更新日の前後30日以内',
+      longOverdueWindow: '更新日から30日を超えたもの',
+      current: '30日以内',
+      longOverdue: '30日超過 {{total}}',
     },
     map: {
       label: '物件の地図',

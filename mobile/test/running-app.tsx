@@ -33,7 +33,7 @@ export async function follow(path) {
   await act(() => navigationRef.reset({ routes: [{ name: 'Tabs' }] }));
   await act(() => hear({ url: `genba://app/${path}` }));
   await waitFor(() => {
-    expect(workspace().cache.queries.isFetching()).toBe(0);
+    expect(workspace().history.isFetching()).toBe(0);
     expect(screen.queryAllByLabelText('Loading')).toHaveLength(0);
   }, PATIENTLY);
 }
@@ -43,7 +43,7 @@ export const launch = () => render(<Root />);
 /** Leaves only what is stored, once the screens are gone. */
 export async function endProcess() {
   await workspace()?.close();
-  workspace()?.cache.queries.clear();
+  workspace()?.history.clear();
   session.setState({ ready: false, workspace: null });
 }
 

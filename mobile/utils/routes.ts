@@ -49,7 +49,7 @@ export type StackParams = {
   WorkList: WorkListScope & { list: WorkListName };
   Property: { id: string };
   Unit: { propertyId: string; id: string };
-  Renewals: undefined;
+  Renewals: { list?: 'long-overdue' } | undefined;
   Outbox: undefined;
   /** `workRequest` opens the sheet that makes its PDF. */
   Repair: { id: string; workRequest?: 'open' };

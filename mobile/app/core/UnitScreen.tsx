@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Column, EmptyState, Loaded, Page, Row } from '@/components/base';
+import { Banner, Button, Column, EmptyState, Loaded, Page, Row } from '@/components/base';
 import { CaseRow } from '@/components/cases/CaseRow';
 import { LastReadingRow } from '@/components/properties/LastReadingRow';
 import { RowsCard } from '@/components/properties/RowsCard';
@@ -45,12 +45,13 @@ export function UnitScreen({ route, navigation }: ScreenProps<'Unit'>): ReactNod
       body="refresh"
       title={unit ? format.unit(unit.number) : t('common.unit')}
       subtitle={loaded.data && placeName({ propertyName: loaded.data.property.name })}
-      footer={unit && actions}
+      footer={unit && !loaded.data?.property.archived && actions}
     >
       <Loaded from={loaded}>
         {({ property, lastReadings, openRepairs, cases }) =>
           unit ? (
             <>
+              {property.archived && <Banner text={t('properties.archived')} />}
               <UnitFacts property={property} unit={unit} />
               <RowsCard title={t('properties.moves')} items={cases} Row={CaseRow} />
               <RowsCard

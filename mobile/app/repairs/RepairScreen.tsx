@@ -21,7 +21,7 @@ import { placeName } from '@/utils/formats';
 
 const Sections = memo(function Sections({ repair }: { repair: Shown<'repairs'> }): ReactNode {
   const navigation = useAppNavigation();
-  const { id, reportId, propertyId, unitId } = repair;
+  const { id, reportId, unitId } = repair;
   return (
     <>
       <UnsentActions
@@ -41,7 +41,7 @@ const Sections = memo(function Sections({ repair }: { repair: Shown<'repairs'> }
         <RepairMoney repair={repair} />
         <RepairDetails repair={repair} />
         <CommentThread parentType="repair" parentId={id} />
-        {reportId && <SourceReport reportId={reportId} propertyId={propertyId} />}
+        {reportId && <SourceReport reportId={reportId} />}
         <RepairTimeline id={id} />
         {unitId && <UnitRepairs repair={repair} unitId={unitId} />}
       </BelowFold>

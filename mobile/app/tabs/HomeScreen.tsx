@@ -9,7 +9,7 @@ import { DraftReminders } from '@/components/outbox/DraftReminders';
 import { OfflineReadiness } from '@/components/outbox/OfflineReadiness';
 import { OutboxCount } from '@/components/outbox/OutboxCount';
 import { StartButtons } from '@/components/properties/StartButtons';
-import { useHomeAnswer } from '@/hooks/home/agenda';
+import { useHomeSummary } from '@/hooks/home/summary';
 import { useAppNavigation } from '@/hooks/navigation';
 
 export function HomeScreen(): ReactNode {
@@ -36,12 +36,12 @@ export function HomeScreen(): ReactNode {
       </Row>
       <OfflineReadiness only="trouble" />
       <DraftReminders />
-      <Loaded from={useHomeAnswer()}>
-        {(answer) => (
+      <Loaded from={useHomeSummary()}>
+        {(home) => (
           <>
-            <CountsCard answer={answer} />
-            <AgendaCard answer={answer} />
-            <MovesCard answer={answer} />
+            <CountsCard home={home} />
+            <AgendaCard home={home} />
+            <MovesCard home={home} />
           </>
         )}
       </Loaded>

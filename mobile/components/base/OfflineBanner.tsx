@@ -7,20 +7,22 @@ import { Banner } from './Banner';
 
 function SignedInBanner(): ReactNode {
   const { t } = useTranslation();
-  const { api, cache, refresher } = useWorkspace();
-  const syncedAt = useStore(cache.freshness.state, (state) => state.syncedAt);
+  const { api, records, refresher } = useWorkspace();
   const format = useFormats();
   const mismatch = useStore(api.versions, (versions) => versions.mismatch);
+  const hasFailed = useStore(refresher.failure, ({ error }) => error !== null);
   const online = useOnline();
+  const isBehind = !online || hasFailed || Boolean(mismatch);
+  const syncedAt = useStore(records.store.state, (state) => (isBehind ? state.syncedAt : null));
+  if (!isBehind) return null;
   const retry = { label: t('common.retry'), onPress: () => void refresher.now() };
-  if (online && mismatch) {
-    const reason = t(`failures.${mismatch}`);
+  if (online) {
+    const reason = mismatch ? t(`failures.${mismatch}`) : t('common.notRefreshed');
     const text = syncedAt
       ? t('common.withLastUpdate', { reason, time: format.moment(syncedAt) })
       : reason;
     return <Banner icon="sync-circle" text={text} action={retry} />;
   }
-  if (online) return null;
   return (
     <Banner
       icon="cloud-offline"

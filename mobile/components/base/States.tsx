@@ -69,9 +69,14 @@ export function Awaiting({ error, retry }: Omit<Loadable<unknown>, 'data'>): Rea
   );
 }
 
-/** Says that what is shown could not be refreshed.  */
-export function RefreshFailure({ error, retry }: Omit<Loadable<unknown>, 'data'>): ReactNode {
+/** Says that what is shown is only a part, or could not be refreshed. */
+export function RefreshFailure({
+  error,
+  retry,
+  partial,
+}: Omit<Loadable<unknown>, 'data'>): ReactNode {
   const { t } = useTranslation();
+  if (partial) return <Banner tone="primary" text={t('common.partlyKept')} />;
   if (!error || isToldByBanner(error)) return null;
   return (
     <Banner text={describeFailure(error)} action={{ label: t('common.retry'), onPress: retry }} />

@@ -1,14 +1,13 @@
-import { addDays, type Home, type ScheduleEvent } from '@genba/contract';
+import { addDays, type ScheduleEvent } from '@genba/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Label, SectionCard } from '@/components/base';
 import { EventRow } from '@/components/schedule/EventRow';
-import { useFormats, useToday } from '@/hooks/formats';
-import { useOwnEvents } from '@/hooks/home/agenda';
+import { useFormats } from '@/hooks/formats';
 import { useAppNavigation } from '@/hooks/navigation';
 import { focusOf } from '@/hooks/schedule/focus';
 import { useWorkspace } from '@/hooks/workspace';
-import type { Cached } from '@/services/cache/entry-store';
+import type { HomeSummary } from '@/services/selectors/home';
 
 function DayEvents({ events }: { events: ScheduleEvent[] }): ReactNode {
   const { t } = useTranslation();
@@ -16,10 +15,12 @@ function DayEvents({ events }: { events: ScheduleEvent[] }): ReactNode {
   return <Label variant="detail">{t('home.noEvents')}</Label>;
 }
 
-/** The user's own events, today and tomorrow. */
-export function AgendaCard({ answer }: { answer: Cached<Home> }): ReactNode {
+/** The user's own events and those with no assignee, today and tomorrow. */
+export function AgendaCard({ home }: { home: HomeSummary }): ReactNode {
   const { t } = useTranslation();
-  const [navigation, format, today] = [useAppNavigation(), useFormats(), useToday()];
+  const navigation = useAppNavigation();
+  const format = useFormats();
+  const { today } = home;
   const workspace = useWorkspace();
   const tomorrow = addDays(today, 1);
   function openThisWeek(): void {
@@ -28,11 +29,11 @@ export function AgendaCard({ answer }: { answer: Cached<Home> }): ReactNode {
   }
   return (
     <SectionCard title={t('home.today', { day: format.day(today) })} onViewAll={openThisWeek}>
-      <DayEvents events={useOwnEvents(answer, today)} />
+      <DayEvents events={home.todaysEvents} />
       <Label role="heading" aria-level={2} variant="strong">
         {t('home.tomorrow', { day: format.day(tomorrow) })}
       </Label>
-      <DayEvents events={useOwnEvents(answer, tomorrow)} />
+      <DayEvents events={home.tomorrowsEvents} />
     </SectionCard>
   );
 }

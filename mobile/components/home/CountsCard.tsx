@@ -1,13 +1,11 @@
-import type { Home } from '@genba/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Badge, Card, Label, Touchable } from '@/components/base';
+import { Badge, Banner, Card, Label, Touchable } from '@/components/base';
 import { useFormats } from '@/hooks/formats';
-import { useHomeCounts } from '@/hooks/home/counts';
 import { useAppNavigation } from '@/hooks/navigation';
 import { useIsCramped } from '@/hooks/text-scale';
-import type { Cached } from '@/services/cache/entry-store';
+import type { HomeSummary } from '@/services/selectors/home';
 import { space } from '@/theme';
 
 interface CountProps {
@@ -38,33 +36,49 @@ function Count({ label, total, onPress, children }: CountProps): ReactNode {
   );
 }
 
-export function CountsCard({ answer }: { answer: Cached<Home> }): ReactNode {
+export function CountsCard({ home }: { home: HomeSummary }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const isCramped = useIsCramped();
-  const counts = useHomeCounts(answer);
+  const { counts } = home;
   return (
-    <Card snug={isCramped} style={!isCramped && styles.card}>
-      <Count
-        label={t('home.openRepairs')}
-        total={counts.openRepairs}
-        onPress={() => navigation.navigate('WorkList', { list: 'repairs', preset: 'needs-action' })}
-      >
-        {counts.urgentRepairs > 0 && (
-          <Badge tone="danger" label={t('home.urgent', { total: counts.urgentRepairs })} />
-        )}
-      </Count>
-      <Count
-        label={t('home.applications')}
-        total={counts.applications}
-        onPress={() => navigation.navigate('WorkList', { list: 'move-in', preset: 'needs-action' })}
-      />
-      <Count
-        label={t('home.renewals')}
-        total={counts.renewals}
-        onPress={() => navigation.navigate('Renewals')}
-      />
-    </Card>
+    <>
+      <Card snug={isCramped} style={!isCramped && styles.card}>
+        <Count
+          label={t('home.openRepairs')}
+          total={counts.openRepairs}
+          onPress={() =>
+            navigation.navigate('WorkList', { list: 'repairs', preset: 'needs-action' })
+          }
+        >
+          {counts.urgentRepairs > 0 && (
+            <Badge tone="danger" label={t('home.urgent', { total: counts.urgentRepairs })} />
+          )}
+        </Count>
+        <Count
+          label={t('home.applications')}
+          total={counts.applications}
+          onPress={() =>
+            navigation.navigate('WorkList', { list: 'move-in', preset: 'needs-action' })
+          }
+        />
+        <Count
+          label={t('home.renewals')}
+          total={counts.renewals}
+          onPress={() => navigation.navigate('Renewals')}
+        />
+      </Card>
+      {counts.longOverdueRenewals > 0 && (
+        <Banner
+          icon="alert-circle"
+          text={t('home.longOverdue', { total: counts.longOverdueRenewals })}
+          action={{
+            label: t('common.viewAll'),
+            onPress: () => navigation.navigate('Renewals', { list: 'long-overdue' }),
+          }}
+        />
+      )}
+    </>
   );
 }
 

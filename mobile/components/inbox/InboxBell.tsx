@@ -2,17 +2,16 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon, Label, Touchable } from '@/components/base';
-import { useInbox } from '@/hooks/inbox/inbox';
+import { useUnreadCount } from '@/hooks/inbox/inbox';
 import { useAppNavigation } from '@/hooks/navigation';
 import { radius, space, themedStyles } from '@/theme';
 
-/** Only the inbox's first page is counted, so a larger figure would not be exact. */
-const MOST_SHOWN = 9;
+const MOST_SHOWN = 99;
 
 export function InboxBell(): ReactNode {
   const { t } = useTranslation();
   const [navigation, styles] = [useAppNavigation(), useStyles()];
-  const unread = useInbox().data?.filter(({ read }) => !read).length ?? 0;
+  const unread = useUnreadCount();
   const total = unread > MOST_SHOWN ? `${MOST_SHOWN}+` : unread;
   return (
     <Touchable

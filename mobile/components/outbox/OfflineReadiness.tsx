@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { Banner, Card, Icon, Label, ProgressBar, Row } from '@/components/base';
-import { useOnline, useWorkspace } from '@/hooks/workspace';
+import { useWorkspace } from '@/hooks/workspace';
 
 /**
  * Whether the phone holds what a day without signal needs. Home asks twice: trouble goes at its
@@ -12,16 +12,20 @@ import { useOnline, useWorkspace } from '@/hooks/workspace';
 export function OfflineReadiness({ only }: { only: 'trouble' | 'progress' }): ReactNode {
   const { t } = useTranslation();
   const { downloader, refresher } = useWorkspace();
-  const { phase, done, total } = useStore(downloader.readiness);
-  const online = useOnline();
+  const { phase, done, wanted, total, error } = useStore(downloader.readiness);
+  const hasFailed = useStore(refresher.failure, (failure) => failure.error !== null);
 
-  const isTrouble = phase === 'full' || (phase === 'waiting' && !online);
+  const isTrouble = phase === 'full' || (phase === 'waiting' && (hasFailed || error !== null));
   if (isTrouble !== (only === 'trouble')) return null;
   if (phase === 'ready') {
     return (
       <Row role="status" gap="xs" style={styles.ready}>
         <Icon name="checkmark-circle" size={16} color="success" />
-        <Label variant="detail">{t('outbox.readiness.ready')}</Label>
+        <Label variant="detail">
+          {wanted < total
+            ? t('outbox.readiness.readyInPart', { done, total })
+            : t('outbox.readiness.ready')}
+        </Label>
       </Row>
     );
   }
@@ -39,9 +43,9 @@ export function OfflineReadiness({ only }: { only: 'trouble' | 'progress' }): Re
   return (
     <Card snug>
       <Label variant="detail">
-        {total > 0 ? t('outbox.readiness.counted', { done, total }) : label}
+        {wanted > 0 ? t('outbox.readiness.counted', { done, total: wanted }) : label}
       </Label>
-      <ProgressBar fraction={done / total} label={label} />
+      <ProgressBar fraction={done / wanted} label={label} />
     </Card>
   );
 }

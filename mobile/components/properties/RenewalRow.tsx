@@ -1,4 +1,10 @@
-import { daysBetween, needsRenewal, type Renewal, type Unit } from '@genba/contract';
+import {
+  awaitedRenewal,
+  daysBetween,
+  renewalWindow,
+  type Renewal,
+  type Unit,
+} from '@genba/contract';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge, IconRow, Row } from '@/components/base';
@@ -13,8 +19,9 @@ export function RenewalBadge({ unit }: { unit: Unit }): ReactNode {
   if (unit.renewed) {
     return <Badge icon="checkmark" tone="success" label={t('properties.renewal.renewed')} />;
   }
-  if (!unit.renewalDate || !needsRenewal(unit, today)) return null;
-  const days = daysBetween(today, unit.renewalDate);
+  const due = awaitedRenewal(unit);
+  if (due === null || due > renewalWindow(today).to) return null;
+  const days = daysBetween(today, due);
   if (days < 0) {
     const label = t('properties.renewal.overdue', { days: -days });
     return <Badge icon="alert-circle" tone="danger" label={label} />;

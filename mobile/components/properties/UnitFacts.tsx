@@ -49,7 +49,7 @@ export function UnitFacts({ property, unit }: { property: Property; unit: Unit }
             [t('properties.unit.renewalDate'), renewal || blank('notSet')],
           ]}
         />
-        {renewalDate && status === 'occupied' && !unit.renewed && (
+        {renewalDate && status === 'occupied' && !unit.renewed && !property.archived && (
           <Button
             variant="outline"
             icon="checkmark-done"

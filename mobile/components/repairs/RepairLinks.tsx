@@ -3,22 +3,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionCard } from '@/components/base';
 import { ReportRow } from '@/components/reports/ReportRow';
-import { usePack } from '@/hooks/data/packs';
 import { usePagedRecords, useRecord } from '@/hooks/data/records';
 import { RepairRow } from './RepairRow';
 
 const SHOWN_REPAIRS = 5;
 
-export function SourceReport({
-  reportId,
-  propertyId,
-}: {
-  reportId: string;
-  propertyId: string;
-}): ReactNode {
+export function SourceReport({ reportId }: { reportId: string }): ReactNode {
   const { t } = useTranslation();
-  const kept = usePack(propertyId).data?.latestReports.find(({ id }) => id === reportId);
-  const report = useRecord('reports', reportId).data ?? kept;
+  const report = useRecord('reports', reportId).data;
   return (
     report && (
       <SectionCard title={t('repairs.source')}>

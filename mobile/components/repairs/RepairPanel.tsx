@@ -2,7 +2,6 @@ import { repairStatuses, urgencies, type RepairFilter } from '@genba/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
-  Banner,
   Button,
   Chip,
   ChipBar,
@@ -104,14 +103,11 @@ export function RepairPanel({ propertyId, unitId, repairStatus }: WorkListScope)
         Row={RepairRow}
         empty={{ icon: 'construct', text: t(isNarrowed ? 'common.noMatches' : 'repairs.none') }}
         header={
-          <>
-            <Filters
-              filter={filter}
-              scoped={propertyId !== undefined}
-              onChange={(change) => setFilter({ ...filter, ...change })}
-            />
-            {repairs.partial && <Banner tone="primary" text={t('repairs.partial')} />}
-          </>
+          <Filters
+            filter={filter}
+            scoped={propertyId !== undefined}
+            onChange={(change) => setFilter({ ...filter, ...change })}
+          />
         }
       />
       <PageFooter>

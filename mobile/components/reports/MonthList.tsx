@@ -1,12 +1,12 @@
-import { addMonths } from '@genba/contract';
+import { addMonths, daysOfMonth } from '@genba/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner, Button, Pager, RecordList } from '@/components/base';
+import { Button, Pager, RecordList } from '@/components/base';
 import { usePropertyIndex } from '@/hooks/data/directory';
+import { usePagedRecords } from '@/hooks/data/records';
 import { useFormats, useToday } from '@/hooks/formats';
-import { useReportList, type ReportNarrowing } from '@/hooks/reports/report-list';
 import { OwnerPdfSheet } from './OwnerPdfSheet';
-import { ReportFilters } from './ReportFilters';
+import { ReportFilters, type ReportNarrowing } from './ReportFilters';
 import { ReportRow, VisitRow } from './ReportRow';
 
 export interface MonthListProps {
@@ -29,7 +29,7 @@ export function MonthList({
   const [monthsAway, setMonthsAway] = useState(0);
   const [choosingPdf, setChoosingPdf] = useState(false);
   const month = addMonths(useToday().slice(0, 7), monthsAway);
-  const reports = useReportList(month, narrowing);
+  const reports = usePagedRecords('reports', { ...narrowing, ...daysOfMonth(month) });
   const { propertyId, ...filters } = narrowing;
   const property = usePropertyIndex().data?.byId.get(propertyId ?? '');
   const isFiltered = Object.values(filters).some(Boolean);
@@ -45,7 +45,6 @@ export function MonthList({
               <Pager title={format.month(month)} onStep={(by) => setMonthsAway(monthsAway + by)} />,
             )}
             <ReportFilters value={narrowing} onChange={onNarrow} withProperty={!fixedProperty} />
-            {reports.partial && <Banner text={t('reports.onlyKept')} />}
             {property && Boolean(reports.data?.length) && (
               <Button
                 variant="plain"

@@ -1,10 +1,11 @@
-import { reportKinds } from '@genba/contract';
+import { reportKinds, type ReportFilter } from '@genba/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip, ChipBar, ChoiceChip } from '@/components/base';
 import { PropertyChip } from '@/components/form';
 import { useAllRecords } from '@/hooks/data/records';
-import type { ReportNarrowing } from '@/hooks/reports/report-list';
+
+export type ReportNarrowing = Omit<ReportFilter, 'from' | 'to'>;
 
 interface FilterProps {
   value: ReportNarrowing;

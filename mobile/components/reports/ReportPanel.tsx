@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, PageFooter } from '@/components/base';
 import { useAppNavigation } from '@/hooks/navigation';
-import type { ReportNarrowing } from '@/hooks/reports/report-list';
+import type { ReportNarrowing } from './ReportFilters';
 import type { WorkListScope } from '@/utils/routes';
 import { DraftRows } from './DraftRows';
 import { DueList } from './DueList';

@@ -1,7 +1,7 @@
 import type { CommentParentType } from '@genba/contract';
 import type { Shown } from '@/services/cache/overlay';
-import { useOverlay, type Loadable } from './cached';
 import { useAllRecords } from './records';
+import type { Loadable } from './selection';
 
 export interface CommentParent {
   parentType: CommentParentType;
@@ -12,6 +12,5 @@ export function useComments({
   parentType,
   parentId,
 }: CommentParent): Loadable<Shown<'comments'>[]> {
-  const parentIsUnsent = useOverlay([`${parentType}s`]).isUnsent(`${parentType}s`, parentId);
-  return useAllRecords('comments', { parentType, parentId }, !parentIsUnsent);
+  return useAllRecords('comments', { parentType, parentId });
 }

@@ -27,14 +27,14 @@ export interface OnlineAction {
 
 /** For the changes that do not go through the outbox, because they need the server's say. */
 export function useOnlineAction(): OnlineAction {
-  const { api, cache, refresher } = useWorkspace();
+  const { api, records, refresher } = useWorkspace();
   const { t } = useTranslation();
   const [busy, setBusy] = useState(false);
   const running = useRef(false);
   const [inTurn] = useState(createSerial);
 
   const written: OnlineTools['written'] = (resource, record, options) => {
-    void cache.noteWritten(resource, record, options);
+    void records.noteWritten({ resource, record, ...options });
     return record;
   };
 

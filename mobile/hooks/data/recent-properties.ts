@@ -1,14 +1,8 @@
-import { useMemo } from 'react';
+import { useState } from 'react';
 import { useWorkspace } from '@/hooks/workspace';
-import { lastOpenedFirst } from '@/services/sync/kept-properties';
-import { usePropertyIndex } from './directory';
 
-/** The properties that screens have shown on this phone, the latest first. */
+/** The properties that screens had shown on this phone when this one opened, the latest first. */
 export function useRecentPropertyIds(): string[] {
-  const { cache } = useWorkspace();
-  const properties = usePropertyIndex().data?.byCode;
-  return useMemo(
-    () => lastOpenedFirst(properties ?? [], cache).map(({ id }) => id),
-    [cache, properties],
-  );
+  const { downloader } = useWorkspace();
+  return useState(downloader.recentIds)[0];
 }

@@ -1,38 +1,27 @@
-import type { FilterOf, Page, RecordOf, Resource } from '@genba/contract';
-import { hashKey } from '@tanstack/react-query';
-import { useMemo, useRef, useState } from 'react';
+import {
+  limits,
+  recordSchemaOf,
+  type FilterOf,
+  type RecordOf,
+  type Resource,
+} from '@genba/contract';
+import { hashKey, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import { useWorkspace } from '@/hooks/workspace';
-import type { Source } from '@/services/cache/cache';
-import type { Shown } from '@/services/cache/overlay';
-import { fetchPage, pagedSource, recordSource, wholeSource } from '@/services/cache/sources';
-import { useCached, useOverlay, type Loadable } from './cached';
+import { ApiError } from '@/services/api/errors';
+import { fetchPage } from '@/services/api/history';
+import type { Shown } from '@/services/records/changes';
+import { isBuildingKind } from '@/services/records/parts';
+import type { View } from '@/services/records/view';
+import {
+  isListKept,
+  selectList,
+  selectRecord,
+  selectWithHistory,
+} from '@/services/selectors/lists';
+import { useSelector, type Loadable } from './selection';
 
-function useListSource<Name extends Resource>(
-  source: Source<Page<RecordOf<Name>>>,
-  resource: Name,
-  filter: FilterOf<Name>,
-  enabled: boolean,
-): Loadable<Shown<Name>[]> & { nextCursor: string | null } {
-  const overlay = useOverlay([resource]);
-  const { data, tick, error, retry } = useCached(source, enabled);
-  const filterKey = hashKey([filter]);
-  const items = useMemo(() => {
-    const [sameFilter] = JSON.parse(filterKey) as [FilterOf<Name>];
-    const shown = overlay.list(resource, sameFilter, data?.items ?? [], tick);
-    // Pending work shows even when the list itself was never fetched.
-    return data || shown.length > 0 || !enabled ? shown : undefined;
-  }, [overlay, resource, filterKey, data, tick, enabled]);
-  return { data: items, error, retry, nextCursor: data?.nextCursor ?? null };
-}
-
-/** A whole list, for those that are short or searched on the phone. Disabled, it is just the pending work. */
-export function useAllRecords<Name extends Resource>(
-  resource: Name,
-  filter: FilterOf<Name>,
-  enabled = true,
-): Loadable<Shown<Name>[]> {
-  return useListSource(wholeSource(resource, filter), resource, filter, enabled);
-}
+const PAGE_SIZE = 50;
 
 export interface PagedList<Item> extends Loadable<Item[]> {
   hasMore: boolean;
@@ -43,56 +32,133 @@ export interface PagedList<Item> extends Loadable<Item[]> {
   subject: string;
 }
 
-/** A list that grows as it is scrolled. */
-export function usePagedRecords<Name extends Resource>(
+/** The last value that there was for this subject. It bridges a record's move into history. */
+function useLastKnown<Value>(value: Value | undefined, subject: unknown): Value | undefined {
+  const [last, setLast] = useState({ value, subject });
+  const isSameSubject = subject === last.subject;
+  if (!isSameSubject || (value !== undefined && value !== last.value)) setLast({ value, subject });
+  return value ?? (isSameSubject ? last.value : undefined);
+}
+
+function useList<Name extends Resource>(
   resource: Name,
-  filter: FilterOf<Name>,
-  enabled = true,
+  given: FilterOf<Name>,
+  { asksServer, limit }: { asksServer: boolean; limit: number },
 ): PagedList<Shown<Name>> {
-  const { api, cache } = useWorkspace();
-  const source = pagedSource(resource, filter);
-  const { nextCursor, ...list } = useListSource(source, resource, filter, enabled);
-  const requested = useRef<string | null>(null);
-  const [failed, setFailed] = useState<{ cursor: string; error: unknown }>();
+  const { api, downloader } = useWorkspace();
+  const subject = hashKey([resource, given]);
+  const filter = useMemo(() => (JSON.parse(subject) as [Name, FilterOf<Name>])[1], [subject]);
+  const isKept = useSelector(
+    useCallback((view: View) => isListKept(view, resource, filter), [resource, filter]),
+  ).draft;
+  const needsHistory = asksServer && isKept === false;
+  const history = useInfiniteQuery({
+    queryKey: [resource, 'list', filter, limit],
+    queryFn: ({ pageParam }) => fetchPage(api, resource, { ...filter, limit, cursor: pageParam }),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: (page) => page.nextCursor,
+    enabled: needsHistory,
+  });
+  const pages = needsHistory ? history.data?.pages : undefined;
+  const selected = useSelector(
+    useCallback(
+      (view: View) =>
+        pages
+          ? selectWithHistory(view, resource, filter, pages)
+          : selectList(view, resource, filter),
+      [resource, filter, pages],
+    ),
+  );
 
-  async function appendPage(cursor: string): Promise<void> {
-    const page = await fetchPage(api, resource, { ...filter, cursor });
-    const current = cache.inMemory(source);
-    if (current?.value.nextCursor !== cursor) return;
-    const known = new Set(current.value.items.map((item) => item.id));
-    const items = [...current.value.items, ...page.items.filter((item) => !known.has(item.id))];
-    cache.queries.setQueryData(source.key, { ...current, value: { ...page, items } });
-  }
-
-  function loadMore(): void {
-    if (!nextCursor || requested.current === nextCursor) return;
-    requested.current = nextCursor;
-    setFailed(undefined);
-    appendPage(nextCursor)
-      .catch((error: unknown) => setFailed({ cursor: nextCursor, error }))
-      .finally(() => (requested.current = null));
-  }
-
+  const error = needsHistory && !history.isFetchNextPageError ? history.error : selected.error;
+  const whole = needsHistory ? pages && selected.draft : selected.data;
+  const earlier = useLastKnown(whole, subject);
+  const some = selected.draft?.length ? selected.draft : undefined;
+  const partial = !whole && error !== null;
+  const spansBuildings = partial && isBuildingKind(resource) && !('propertyId' in filter);
+  useEffect(() => {
+    if (spansBuildings) void downloader.loadLikeliest();
+  }, [spansBuildings, downloader]);
+  const data = whole ?? (partial ? some : (earlier ?? some));
   return {
-    ...list,
-    hasMore: nextCursor !== null,
-    loadMore,
-    moreError: failed?.cursor === nextCursor ? failed.error : undefined,
-    subject: hashKey([filter]),
+    data,
+    error,
+    partial,
+    retry: needsHistory ? () => void history.refetch() : selected.retry,
+    hasMore: whole ? needsHistory && history.hasNextPage : data !== undefined && !partial,
+    loadMore() {
+      if (pages && history.hasNextPage) void history.fetchNextPage({ cancelRefetch: false });
+    },
+    moreError: history.isFetchNextPageError ? history.error : undefined,
+    subject,
   };
 }
 
-/** One record, whether it is pending, fetched, or only known from a list. */
+/**
+ * A list that grows as it is scrolled. One within the working set is whole at once, with signal or
+ * without. Without `asksServer`, any list is just what the phone holds.
+ */
+export function usePagedRecords<Name extends Resource>(
+  resource: Name,
+  filter: FilterOf<Name>,
+  asksServer = true,
+): PagedList<Shown<Name>> {
+  return useList(resource, filter, { asksServer, limit: PAGE_SIZE });
+}
+
+/** A whole list. Where it reaches into history, it should be a short one. */
+export function useAllRecords<Name extends Resource>(
+  resource: Name,
+  filter: FilterOf<Name>,
+  asksServer = true,
+): Loadable<Shown<Name>[]> {
+  const list = useList(resource, filter, { asksServer, limit: limits.pageSize });
+  const { data, error, partial, retry, hasMore, loadMore, moreError } = list;
+  useEffect(() => {
+    if (hasMore && !moreError) loadMore();
+  });
+  return { data, error, partial, retry };
+}
+
+/** Where a record comes from: null for history, and undefined until that is known. */
+export function useOrigin(resource: Resource, id = ''): ReturnType<View['origin']> | undefined {
+  return useSelector(useCallback((view: View) => view.origin(resource, id), [resource, id])).data;
+}
+
+/** One record, whether it is in the working set, in the outbox, or in the server's history. */
 export function useRecord<Name extends Resource>(
   resource: Name,
   id: string | undefined,
 ): Loadable<Shown<Name>> {
-  const overlay = useOverlay([resource]);
-  const enabled = id !== undefined && !overlay.isUnsent(resource, id);
-  const { data, tick, error, retry } = useCached(recordSource(resource, id ?? ''), enabled);
-  const record = useMemo(
-    () => (id === undefined ? undefined : overlay.record(resource, id, data, tick)),
-    [overlay, resource, id, data, tick],
+  const { api, records } = useWorkspace();
+  const isElsewhere = useOrigin(resource, id) === null && id !== undefined;
+  const history = useQuery<RecordOf<Name>>({
+    queryKey: [resource, 'one', id],
+    queryFn: () =>
+      api.get(`/${resource}/${encodeURIComponent(id ?? '')}`, recordSchemaOf(resource)),
+    enabled: isElsewhere,
+  });
+  const fetched = isElsewhere ? history.data : undefined;
+  // A report opened by its link may be on the phone, in a building that is not in memory.
+  const search = useQuery({
+    queryKey: ['storage', id],
+    queryFn: ({ signal }) => records.store.loadBuildingOf(id ?? '', signal),
+    enabled: isElsewhere && isBuildingKind(resource) && !fetched,
+    gcTime: 0,
+  });
+  const selected = useSelector(
+    useCallback(
+      (view: View) => (id === undefined ? undefined : selectRecord(view, resource, id, fetched)),
+      [resource, id, fetched],
+    ),
   );
-  return { data: record, error, retry };
+
+  const error = isElsewhere ? (search.isFetching ? null : history.error) : selected.error;
+  const record = useLastKnown(selected.data, id);
+  const isGone = error instanceof ApiError && error.kind === 'refused';
+  return {
+    data: isGone ? undefined : record,
+    error,
+    retry: isElsewhere ? () => void history.refetch() : selected.retry,
+  };
 }

@@ -25,7 +25,9 @@ export function useOfferedProperties(): OfferedProperties {
     if (!index) return { likely: [], all: [], recentIds, position };
     const ordered = position ? nearestFirst(index.byName(), position) : index.byName();
     const nearest = position ? ordered.slice(0, NEAREST).filter(({ lat }) => lat !== null) : [];
-    const recent = recentIds.flatMap((id) => index.byId.get(id) ?? []);
+    const recent = recentIds
+      .flatMap((id) => index.byId.get(id) ?? [])
+      .filter(({ archived }) => !archived);
     const likely = [...new Set([...nearest, ...recent])].slice(0, LIKELY);
     return { likely, all: [...new Set([...likely, ...ordered])], recentIds, position };
   }, [index, position, everRecent]);

@@ -1,9 +1,8 @@
 import { buildingAt, metresTo, sortedBy, type Position, type Property } from '@genba/contract';
-import { useCallback, useEffect, useMemo } from 'react';
+import { useCallback, useEffect } from 'react';
 import { createStore, useStore } from 'zustand';
 import { usePropertyIndex } from '@/hooks/data/directory';
 import { useWorkspace } from '@/hooks/workspace';
-import { packSource } from '@/services/cache/sources';
 import { readPosition, type PositionResult } from '@/services/device/position';
 import type { EntryPlace } from '@/services/outbox/entries';
 
@@ -70,19 +69,21 @@ export function useEntryPlace(): (
   propertyId: string,
   unitId?: string | null,
 ) => Promise<EntryPlace> {
-  const { cache } = useWorkspace();
-  const byId = usePropertyIndex().data?.byId;
-  return useMemo(
-    () => async (propertyId, unitId) => {
-      const pack = (await cache.peek(packSource(propertyId)))?.value;
-      const property = byId?.get(propertyId) ?? pack?.property;
-      return {
-        propertyId,
-        propertyCode: property?.code ?? '',
-        propertyName: property?.name ?? '',
-        unitNumber: pack?.units.find((unit) => unit.id === unitId)?.number ?? null,
-      };
+  const { records } = useWorkspace();
+  return useCallback(
+    async (propertyId, unitId) => {
+      const { value } = await records.select((view) => {
+        const property = view.one('properties', propertyId);
+        const units = unitId ? view.at(propertyId, 'units') : [];
+        return {
+          propertyId,
+          propertyCode: property?.code ?? '',
+          propertyName: property?.name ?? '',
+          unitNumber: units.find((unit) => unit.id === unitId)?.number ?? null,
+        };
+      });
+      return value;
     },
-    [cache, byId],
+    [records],
   );
 }

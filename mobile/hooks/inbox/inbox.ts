@@ -2,7 +2,7 @@ import type { InboxItem } from '@genba/contract';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useOnlineAction } from '@/hooks/data/online-action';
-import { usePagedRecords, type PagedList } from '@/hooks/data/records';
+import { useAllRecords, usePagedRecords, type PagedList } from '@/hooks/data/records';
 import { useWorkspace } from '@/hooks/workspace';
 import { noContent } from '@/services/api/client';
 import { readHere } from '@/services/push/read-marks';
@@ -17,6 +17,12 @@ export function useInbox(): PagedList<InboxItem> {
     [fetched, readIds],
   );
   return { ...list, data };
+}
+
+export function useUnreadCount(): number {
+  const unread = useAllRecords('notifications', { unread: true }).data ?? [];
+  const readIds = useStore(readHere);
+  return unread.filter(({ id }) => !readIds.has(id)).length;
 }
 
 export function useMarkAllRead(): { markAllRead: () => void; busy: boolean } {

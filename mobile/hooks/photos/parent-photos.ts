@@ -1,6 +1,6 @@
 import { sortedBy, type PhotoParentType } from '@genba/contract';
-import { useOverlay, type Loadable } from '@/hooks/data/cached';
 import { useAllRecords } from '@/hooks/data/records';
+import type { Loadable } from '@/hooks/data/selection';
 import type { Shown } from '@/services/cache/overlay';
 
 export interface PhotoParent {
@@ -27,12 +27,10 @@ function inListedOrder(photos: Shown<'photos'>[], listed: string[] = []): Shown<
 
 /** A record's photos, those in the outbox among them. */
 export function useParentPhotos(parentType: PhotoParentType, parent: PhotoParent): ParentPhotos {
-  const list = useAllRecords('photos', { parentType, parentId: parent.id }, !parent.delivery);
-  // These include the photos just removed here, which the record lists until it is fetched again.
-  const touched = useOverlay().newerThan('photos', 0);
+  const list = useAllRecords('photos', { parentType, parentId: parent.id });
   const photos = list.data ?? [];
-  const known = new Set([...photos, ...touched.map((one) => one.record)].map(({ id }) => id));
-  const isCurrent = list.data !== undefined && !list.error;
+  const known = new Set(photos.map(({ id }) => id));
+  const isCurrent = list.data !== undefined && !list.partial;
   const shown = photos.filter((photo) => photo.delivery !== 'failed').length;
   const count = isCurrent ? shown : Math.max(shown, parent.photoCount ?? 0);
   return {

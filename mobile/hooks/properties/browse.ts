@@ -45,7 +45,6 @@ function useRetryOnReturn(enabled: boolean, locate: PositionState['locate']): vo
 /** Filters and sorts on the phone, so it works without signal. */
 export function useBrowsedProperties({ typed, sort, mineOnly }: PropertyQuery): BrowsedProperties {
   const { data: index, error, retry } = usePropertyIndex();
-  useEffect(() => index?.prepareSearch(), [index]);
   const userId = useAccount().user.id;
   const byDistance = sort === 'distance';
   const { position, failure, locate } = usePosition({ enabled: byDistance, ask: true });

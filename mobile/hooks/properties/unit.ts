@@ -1,10 +1,11 @@
 import { meterTypes, type Application, type MoveOut } from '@genba/contract';
 import { useMemo } from 'react';
 import type { Loadable } from '@/hooks/data/cached';
-import { usePack, type ShownPack } from '@/hooks/data/packs';
+import { usePack } from '@/hooks/data/packs';
 import type { Shown } from '@/services/cache/overlay';
+import type { Building } from '@/services/selectors/building';
 
-export interface UnitView extends Pick<ShownPack, 'property' | 'openRepairs'> {
+export interface UnitView extends Pick<Building, 'property' | 'openRepairs'> {
   /** Undefined once it is archived. */
   unit: Shown<'units'> | undefined;
   cases: (Application | MoveOut)[];

@@ -1,12 +1,8 @@
 import { sortedBy, type Repair, type RepairCategory, type RepairFilter } from '@genba/contract';
 import { useEffect, useMemo, useState } from 'react';
-import { useCached } from '@/hooks/data/cached';
-import { usePack } from '@/hooks/data/packs';
-import { usePagedRecords, type PagedList } from '@/hooks/data/records';
-import { useAccount } from '@/hooks/workspace';
-import { belongsInList } from '@/services/cache/list-rules';
-import type { Shown } from '@/services/cache/overlay';
-import { pagedSource } from '@/services/cache/sources';
+import { useAllRecords, usePagedRecords, type PagedList } from '@/hooks/data/records';
+import type { Shown } from '@/services/records/changes';
+import { prepareRepairSearch } from '@/services/selectors/repair-search';
 
 const TYPING_PAUSE_MS = 300;
 
@@ -19,26 +15,14 @@ function useAfterPause(text: string | undefined): string | undefined {
   return settled;
 }
 
-/**
- * Any filter of the repairs. Until the server has answered it, and without signal, the open repairs
- * that the phone keeps are filtered here instead; `partial` says when that is all there will be.
- */
-export function useRepairList(
-  filter: RepairFilter,
-): PagedList<Shown<'repairs'>> & { partial: boolean } {
-  const account = useAccount();
-  const search = useAfterPause(filter.search);
-  const asked = usePagedRecords('repairs', { ...filter, search });
-  const answered = useCached(pagedSource('repairs', { ...filter, search })).data !== undefined;
-  const allOpen = usePagedRecords('repairs', { status: 'open' }).data;
-  const openHere = usePack(filter.propertyId).data?.openRepairs;
-  const kept = openHere ?? allOpen;
-  if ((answered && search === filter.search) || !kept) return { ...asked, partial: false };
-
-  const matching = kept.filter((repair) => belongsInList('repairs', repair, filter, account));
-  const partial = asked.error !== null;
-  const data = matching.length > 0 || partial ? matching : undefined;
-  return { ...asked, data, hasMore: false, partial };
+/** The phone's own repairs follow every keystroke. The server is asked for closed ones after a pause. */
+export function useRepairList(filter: RepairFilter): PagedList<Shown<'repairs'>> {
+  const isTyping = useAfterPause(filter.search) !== filter.search;
+  const list = usePagedRecords('repairs', filter, !isTyping);
+  const { data } = list;
+  useEffect(() => void prepareRepairSearch(data ?? []), [data]);
+  // "Nothing matches" waits until it is known.
+  return isTyping && data?.length === 0 ? { ...list, data: undefined } : list;
 }
 
 interface Likeness {
@@ -55,7 +39,7 @@ export function useLikelyDuplicates({
   unitId,
   category,
 }: Likeness): Shown<'repairs'>[] {
-  const open = usePack(propertyId).data?.openRepairs;
+  const open = useAllRecords('repairs', { propertyId: propertyId ?? '', status: 'open' }).data;
   return useMemo(
     () =>
       sortedBy(

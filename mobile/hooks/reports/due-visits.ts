@@ -1,5 +1,6 @@
 import {
   isVisitWanted,
+  lastVisitOf,
   metresTo,
   sortedBy,
   visitSortKey,
@@ -10,10 +11,10 @@ import {
   type VisitStanding,
 } from '@genba/contract';
 import { useMemo } from 'react';
-import { useCached, useOverlay, type Loadable } from '@/hooks/data/cached';
 import { usePropertyIndex } from '@/hooks/data/directory';
+import { useAllRecords } from '@/hooks/data/records';
+import type { Loadable } from '@/hooks/data/selection';
 import { useToday } from '@/hooks/formats';
-import { wholeSource } from '@/services/cache/sources';
 
 export interface DueVisit {
   id: string;
@@ -28,17 +29,12 @@ export const isDueNow = ({ standing }: DueVisit): boolean => isVisitWanted(stand
 
 /** The day of each building's last visit, counting the reports that this phone has only just saved. */
 function useLastDays(kind: ReportKind): Loadable<Map<string, string | null>> {
-  const [overlay, today] = [useOverlay(), useToday()];
-  const { data: fetched, tick, error, retry } = useCached(wholeSource('last-visits', {}));
-  const data = useMemo(() => {
-    if (!fetched) return undefined;
-    const days = new Map(fetched.items.map((visit) => [visit.id, visit[kind]]));
-    const saved = overlay.list('reports', { kind, to: today }, [], tick);
-    for (const { propertyId, date, delivery } of saved) {
-      if (delivery !== 'failed' && date > (days.get(propertyId) ?? '')) days.set(propertyId, date);
-    }
-    return days;
-  }, [fetched, overlay, tick, kind, today]);
+  const today = useToday();
+  const { data: visits, error, retry } = useAllRecords('visit-days', {});
+  const data = useMemo(
+    () => visits && new Map(visits.map((days) => [days.id, lastVisitOf(days, today)[kind]])),
+    [visits, kind, today],
+  );
   return { data, error, retry };
 }
 

@@ -1,5 +1,5 @@
 import { useMemo, useState } from 'react';
-import { useOverlay, type Loadable } from '@/hooks/data/cached';
+import { type Loadable } from '@/hooks/data/cached';
 import { useAllRecords, useRecord } from '@/hooks/data/records';
 import { useWorkspace } from '@/hooks/workspace';
 import type { Shown } from '@/services/cache/overlay';
@@ -8,9 +8,8 @@ import { reportDraftsAmong } from './report-values';
 
 /** All photos of a saved or pending report. */
 export function useReportPhotos(reportId: string | undefined): Loadable<Shown<'photos'>[]> {
-  const isUnsent = useOverlay().isUnsent('reports', reportId ?? '');
   const filter = { parentType: 'report', parentId: reportId ?? '' } as const;
-  return useAllRecords('photos', filter, reportId !== undefined && !isUnsent);
+  return useAllRecords('photos', filter, reportId !== undefined);
 }
 
 export interface ReportItem {

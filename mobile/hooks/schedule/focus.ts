@@ -21,8 +21,8 @@ export function focusOf(workspace: Workspace): StoreApi<Focus> {
   if (known) return known;
   const focus = createStore<Focus>(() => ({ day: null, teammateIds: [], openEventId: null }));
   focuses.set(workspace, focus);
-  void workspace.cache.entries.read<string[]>(TEAMMATES_KEY).then((kept) => {
-    if (kept?.value.length) showTeammates(focus, kept.value);
+  void workspace.rows.read<string[]>(TEAMMATES_KEY).then((kept) => {
+    if (kept?.length) showTeammates(focus, kept);
   });
   return focus;
 }
@@ -34,7 +34,7 @@ function showTeammates(focus: StoreApi<Focus>, ids: string[]): void {
 /** The user's own choice, which is kept until sign-out. */
 export function chooseTeammates(workspace: Workspace, teammateIds: string[]): void {
   focusOf(workspace).setState({ teammateIds });
-  void workspace.cache.entries.writeUnindexed(TEAMMATES_KEY, { value: teammateIds, tick: 0 });
+  void workspace.rows.write(TEAMMATES_KEY, teammateIds);
 }
 
 /** Turns to the event's day and shows its assignee, so that it is in view. */

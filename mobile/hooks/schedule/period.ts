@@ -1,6 +1,5 @@
-import { addDays, addMonths, daysOfMonth, type DayRange } from '@genba/contract';
+import { addDays, addMonths, daysOfMonth, weekOf, type DayRange } from '@genba/contract';
 import { useFormats, useToday } from '@/hooks/formats';
-import { weekOf } from '@/services/sync/opening-lists';
 import { useScheduleFocus } from './focus';
 
 export interface Period {

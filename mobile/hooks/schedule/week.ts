@@ -1,10 +1,9 @@
-import { addDays, daysOfEvent, type ScheduleEvent } from '@genba/contract';
+import { addDays, daysOfEvent, weekOf, type ScheduleEvent } from '@genba/contract';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import type { Loadable } from '@/hooks/data/cached';
 import { useAllRecords } from '@/hooks/data/records';
 import { useAccount, useWorkspace } from '@/hooks/workspace';
-import { weekOf } from '@/services/sync/opening-lists';
 import { focusOf } from './focus';
 
 export interface ScheduleDay {
@@ -19,7 +18,7 @@ export function daysOfWeek(day: string): string[] {
 
 /**
  * The seven days around `day`, with the events of the user, the chosen teammates and nobody in
- * particular. Everyone's are fetched, since that is the list that the phone keeps.
+ * particular.
  */
 export function useWeek(day: string): Loadable<ScheduleDay[]> {
   const { user, company } = useAccount();

@@ -1,14 +1,17 @@
 import { pushPreferencesSchema, type PushPreferences } from '@genba/contract';
+import { useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
-import { useCached, type Loadable } from '@/hooks/data/cached';
 import { useOnlineAction } from '@/hooks/data/online-action';
+import type { Loadable } from '@/hooks/data/selection';
 import { useWorkspace } from '@/hooks/workspace';
 import { openPermissionSettings } from '@/services/device/other-apps';
 import { tray } from '@/services/device/tray';
 import { showFailure } from '@/services/feedback';
-import { PUSH_PREFERENCES_PATH, pushPreferencesSource } from '@/services/push/preferences';
+import { fetchPushPreferences, PUSH_PREFERENCES_PATH } from '@/services/push/preferences';
+
+const queryKey = ['members', 'push-preferences'];
 
 interface PushSwitches extends Loadable<PushPreferences> {
   setKind: (kind: keyof PushPreferences, on: boolean) => void;
@@ -16,23 +19,24 @@ interface PushSwitches extends Loadable<PushPreferences> {
 
 /** A tap shows at once, and the taps are sent in order. One that fails springs back. */
 export function usePushPreferences(): PushSwitches {
-  const { cache } = useWorkspace();
+  const { api, history } = useWorkspace();
   const { runInTurn } = useOnlineAction();
-  const stored = useCached(pushPreferencesSource);
+  const stored = useQuery({ queryKey, queryFn: () => fetchPushPreferences(api) });
   const [taps, setTaps] = useState<Partial<PushPreferences>[]>([]);
 
   async function send(tap: Partial<PushPreferences>): Promise<void> {
     setTaps((earlier) => [...earlier, tap]);
-    await runInTurn(async ({ api }) => {
-      const wanted = { ...(await api.get(PUSH_PREFERENCES_PATH, pushPreferencesSchema)), ...tap };
+    await runInTurn(async () => {
+      const wanted = { ...(await fetchPushPreferences(api)), ...tap };
       const value = await api.send('put', PUSH_PREFERENCES_PATH, pushPreferencesSchema, wanted);
-      await cache.keep([[pushPreferencesSource, { value, tick: cache.freshness.tick() }]]);
+      history.setQueryData(queryKey, value);
     });
     setTaps((all) => all.filter((one) => one !== tap));
   }
 
   return {
-    ...stored,
+    error: stored.error,
+    retry: () => void stored.refetch(),
     data:
       stored.data &&
       taps.reduce<PushPreferences>((shown, tap) => ({ ...shown, ...tap }), stored.data),

@@ -2,8 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import { i18n } from '@/locales';
-import { Cache } from '@/services/cache/cache';
 import { cacheStorage } from '@/services/device/storage';
+import { CacheRows } from '@/services/records/rows';
 import { session } from '@/services/session/session';
 import { createDeviceGateway } from './device-gateway';
 import { announceNews } from './news';
@@ -34,26 +34,20 @@ const displayed = () =>
   Notifications.scheduleNotificationAsync.mock.calls.map(([{ content }]) => content.body);
 
 let inbox, wanted, workspace;
-const api = {
-  get: jest.fn(async (path) => (path === '/notifications' ? { items: inbox } : wanted)),
-};
+const api = { get: jest.fn(async () => wanted) };
+const records = { select: async () => ({ value: inbox, absent: [] }) };
 
 /** Starts the app, or its background run, on what storage holds. */
 async function start() {
-  await workspace?.cache.close();
-  // No real start falls in the same millisecond as the run before it.
-  jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 1000);
-  const cache = new Cache(cacheStorage, 'owner', api);
-  await cache.load();
+  const rows = new CacheRows(cacheStorage, 'owner');
   const account = { getState: () => ({ user: { id: 'sato' } }) };
-  workspace = { api, cache, account, refresher: { onRefreshed: () => () => {} } };
+  workspace = { api, records, rows, account, refresher: { onRefreshed: () => () => {} } };
   session.setState({ workspace });
   return createDeviceGateway(workspace);
 }
 
-function arrive(...items) {
+async function arrive(...items) {
   inbox = [...items.reverse(), ...inbox];
-  return workspace.cache.freshness.note(['notifications']);
 }
 
 let gateway;
@@ -66,7 +60,6 @@ beforeEach(async () => {
   gateway = await start();
   await gateway.registerDevice();
 });
-afterEach(() => workspace.cache.close());
 
 test('Android gets its channel before the prompt, and a final refusal is not asked again', async () => {
   Notifications.getPermissionsAsync.mockResolvedValue({ granted: false, canAskAgain: true });

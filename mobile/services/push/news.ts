@@ -1,13 +1,13 @@
 import { noticeText, type InboxItem } from '@genba/contract';
 import { i18n } from '@/locales';
-import { fetchPage } from '@/services/cache/sources';
 import { siblings } from '@/services/device/siblings';
 import { tray } from '@/services/device/tray';
+import { selectList } from '@/services/selectors/lists';
 import { session } from '@/services/session/session';
 import type { Workspace } from '@/services/session/workspace';
 import { createSerial } from '@/utils/serial';
 import { pushSchema, type PushHandler } from './gateway';
-import { pushPreferencesSource } from './preferences';
+import { fetchPushPreferences } from './preferences';
 
 const SEEN_KEY = 'seen-notifications';
 /** After a long absence only the newest are pushed. The inbox has the rest. */
@@ -22,16 +22,20 @@ session.subscribe(({ workspace }, before) => {
 });
 
 /** The unread and unsilenced notifications that this phone has not seen yet, oldest first. */
-async function takeNews({ api, cache }: Workspace): Promise<InboxItem[]> {
-  const seen = await cache.entries.read<string[]>(SEEN_KEY);
-  if (seen && !cache.freshness.isStale(['notifications'], seen.tick)) return [];
-  const tick = cache.freshness.tick();
-  const { items } = await fetchPage(api, 'notifications', { limit: MOST_AT_ONCE });
+async function takeNews({ api, records, rows, openedAt }: Workspace): Promise<InboxItem[]> {
+  const inbox = await records.select((view) => selectList(view, 'notifications', {}));
+  if (inbox.absent.length > 0) return [];
+  const items = inbox.value.slice(0, MOST_AT_ONCE);
+  const seen = await rows.read<string[]>(SEEN_KEY);
+  const unseen = items.filter(({ id }) => !seen?.includes(id));
+  if (seen && unseen.length === 0) return [];
   // What was already there at sign-in is no news.
-  const news = seen ? items.filter(({ id, read }) => !read && !seen.value.includes(id)) : [];
-  const wanted = news.length > 0 ? await pushPreferencesSource.fetch(api) : undefined;
-  const value = items.map(({ id }) => id);
-  const remembered = await cache.entries.write([[SEEN_KEY, { value, tick }]], { pinned: true });
+  const news = unseen.filter(({ read, createdAt }) => !read && (seen ?? createdAt > openedAt));
+  const wanted = news.length > 0 ? await fetchPushPreferences(api) : undefined;
+  const remembered = await rows.write(
+    SEEN_KEY,
+    items.map(({ id }) => id),
+  );
   return remembered ? news.filter(({ kind }) => wanted?.[kind]).reverse() : [];
 }
 

@@ -1,10 +1,8 @@
 import { pushPreferencesSchema, type PushPreferences } from '@genba/contract';
-import type { Source } from '@/services/cache/cache';
+import type { ApiClient } from '@/services/api/client';
 
 export const PUSH_PREFERENCES_PATH = '/me/push-preferences';
 
-export const pushPreferencesSource: Source<PushPreferences> = {
-  key: ['push-preferences'],
-  topics: ['members'],
-  fetch: (api) => api.get(PUSH_PREFERENCES_PATH, pushPreferencesSchema),
-};
+export function fetchPushPreferences(api: ApiClient): Promise<PushPreferences> {
+  return api.get(PUSH_PREFERENCES_PATH, pushPreferencesSchema);
+}

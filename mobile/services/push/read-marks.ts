@@ -14,14 +14,14 @@ function showAsRead(ids: string[]): void {
   if (ids.some((id) => !known.has(id))) readHere.setState(new Set([...known, ...ids]), true);
 }
 
-async function unsentOf({ cache }: Workspace): Promise<string[]> {
-  return (await cache.entries.read<string[]>(UNSENT_KEY))?.value ?? [];
+async function unsentOf({ rows }: Workspace): Promise<string[]> {
+  return (await rows.read<string[]>(UNSENT_KEY)) ?? [];
 }
 
 function changeUnsent(workspace: Workspace, change: (ids: string[]) => string[]): Promise<unknown> {
   return inTurn(async () => {
     const value = change(await unsentOf(workspace));
-    await workspace.cache.entries.writeUnindexed(UNSENT_KEY, { value, tick: 0 });
+    await workspace.rows.write(UNSENT_KEY, value);
   });
 }
 

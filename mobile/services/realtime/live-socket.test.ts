@@ -26,7 +26,7 @@ afterEach(() => {
 it('sends the token in its first frame, and passes on all but pings and noise', () => {
   links[0].onopen();
   expect(links[0].url).toBe('wss://genba.test/ws');
-  expect(links[0].send).toHaveBeenCalledWith('{"type":"auth","token":"secret"}');
+  expect(links[0].send).toHaveBeenCalledWith('{"type":"auth","token":"secret","records":true}');
   links[0].onmessage({ data: '<html>' });
   for (const type of ['ready', 'ping', 'notification.created']) tell(type);
   expect(heard).toEqual(['ready', 'notification.created']);

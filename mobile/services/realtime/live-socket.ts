@@ -52,7 +52,7 @@ export class LiveSocket {
     const { serverUrl, token } = this.options;
     const socket = new WebSocket(`${serverUrl.replace(/^http/i, 'ws')}/ws`);
     this.socket = socket;
-    socket.onopen = () => socket.send(JSON.stringify({ type: 'auth', token }));
+    socket.onopen = () => socket.send(JSON.stringify({ type: 'auth', token, records: true }));
     socket.onmessage = ({ data }) => this.hear(parseFrame(data));
     socket.onclose = ({ code }) => this.closed(code);
     this.expectFrameWithin(READY_WITHIN_MS);

@@ -9,6 +9,7 @@ import { createStore } from 'zustand/vanilla';
 import { createApiClient, noContent } from '@/services/api/client';
 import { openShelf } from '@/services/device/files';
 import { clearMediaCache } from '@/services/device/media-cache';
+import { readPosition } from '@/services/device/position';
 import { siblings } from '@/services/device/siblings';
 import { cacheStorage, workStorage } from '@/services/device/storage';
 import { tokenVault } from '@/services/device/token-vault';
@@ -42,19 +43,24 @@ function saveAccount({ user, company }: Account): Promise<void> {
 }
 
 /** Keeps the name, role and time zone as the back office last set them. */
-function followAccount({ api, account, cache, refresher }: Workspace): void {
-  let checkedAt = 0;
-  refresher.onRefreshed(() => {
-    if (checkedAt && !cache.freshness.isStale(['members'], checkedAt)) return;
-    const tick = cache.freshness.tick();
+function followAccount({ api, account, refresher }: Workspace): void {
+  let isCurrent = false;
+  refresher.onRefreshed(({ reset, stale }) => {
+    if (reset || stale.includes('members')) isCurrent = false;
+    if (isCurrent) return;
     api
       .get('/me', accountSchema)
       .then((current) => {
-        checkedAt = tick;
-        if (JSON.stringify(current) === JSON.stringify(account.getState())) return;
+        isCurrent = true;
+        const before = account.getState();
+        if (JSON.stringify(current) === JSON.stringify(before)) return;
         account.setState(current);
         return inTurn(async () => {
-          if (session.getState().workspace?.account === account) await saveAccount(current);
+          if (session.getState().workspace?.account !== account) return;
+          await saveAccount(current);
+          // A former approver must not keep the receipts of colleagues' requests.
+          if (before.user.role === 'approver' && current.user.role !== 'approver')
+            await clearMediaCache();
         });
       })
       .catch(() => {});
@@ -62,7 +68,14 @@ function followAccount({ api, account, cache, refresher }: Workspace): void {
 }
 
 const device: Device = {
-  ...{ cacheStorage, workStorage, openShelf, siblings },
+  cacheStorage,
+  workStorage,
+  openShelf,
+  siblings,
+  async position() {
+    const result = await readPosition({ ask: false });
+    return typeof result === 'string' ? null : result;
+  },
   keepPicture: localUriOf,
   schedule(work, delayMs) {
     const timer = setTimeout(work, delayMs);
@@ -128,8 +141,7 @@ export async function signIn(serverUrl: string, input: SignInInput): Promise<voi
     await saveAccount(granted);
     await tokenVault.write(granted.token);
     const workspace = await open({ ...granted, serverUrl });
-    // With a cursor in hand first, nothing fetched from here on needs fetching twice.
-    await workspace.refresher.now();
+    void workspace.refresher.now();
     session.setState({ workspace, endedBy: null });
     siblings.announce(SESSION_TOPIC);
   });

@@ -1,23 +1,28 @@
-import { dayAt, type Account, type Session } from '@genba/contract';
+import type { Account, Session } from '@genba/contract';
+import type { QueryClient } from '@tanstack/react-query';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { createApiClient, type ApiClient } from '@/services/api/client';
 import type { ApiError } from '@/services/api/errors';
-import { Cache } from '@/services/cache/cache';
-import { Overlay } from '@/services/cache/overlay';
-import { homeSource } from '@/services/cache/sources';
+import { createHistory } from '@/services/api/history';
 import type { FileShelf } from '@/services/device/file-shelf';
 import type { KeyValueStore } from '@/services/device/key-value-store';
 import type { Siblings } from '@/services/device/siblings';
 import { holdCorrectedEntries } from '@/services/outbox/corrections';
 import { Drafts } from '@/services/outbox/drafts';
-import type { OutboxEntry } from '@/services/outbox/entries';
 import { sweepShelf } from '@/services/outbox/kept-photos';
 import { kindOf } from '@/services/outbox/kinds';
 import { Ledger } from '@/services/outbox/ledger';
 import { Sender, type SenderOptions } from '@/services/outbox/sender';
 import { LiveSocket } from '@/services/realtime/live-socket';
-import { Downloader } from '@/services/sync/downloader';
+import { Records } from '@/services/records/records';
+import { CacheRows } from '@/services/records/rows';
+import { RecordStore } from '@/services/records/store';
+import { prepareProperties } from '@/services/selectors/directory';
+import type { HomeSummary } from '@/services/selectors/home';
+import { Downloader, type DownloaderOptions } from '@/services/sync/downloader';
 import { Refresher } from '@/services/sync/refresher';
+
+export const HOME_ROW = 'home';
 
 /** Everything that belongs to one signed-in user. */
 export interface Workspace {
@@ -25,11 +30,18 @@ export interface Workspace {
   token: string;
   /** The company and user under whom the outbox and drafts are stored. */
   owner: string;
+  openedAt: string;
   account: StoreApi<Account>;
   /** Whether the last call reached the server. */
   connection: StoreApi<{ online: boolean }>;
   api: ApiClient;
-  cache: Cache;
+  records: Records;
+  /** The server's answers beyond the working set. */
+  history: QueryClient;
+  /** Storage that is cleared at sign-out. */
+  rows: CacheRows;
+  /** What Home last showed before this start. */
+  homeAtStart: HomeSummary | undefined;
   refresher: Refresher;
   downloader: Downloader;
   socket: LiveSocket;
@@ -37,7 +49,6 @@ export interface Workspace {
   ledger: Ledger;
   sender: Sender;
   drafts: Drafts;
-  overlay: StoreApi<{ current: Overlay }>;
   close(): Promise<void>;
 }
 
@@ -50,6 +61,9 @@ export interface Device {
   schedule: SenderOptions['schedule'];
   /** Brings a photo into the phone's own cache. */
   keepPicture: (reach: Pick<Workspace, 'api' | 'files'>, url: string) => Promise<unknown>;
+  position: DownloaderOptions['position'];
+  /** How many buildings to keep, if not the working set's number. */
+  mostBuildings?: number;
 }
 
 /** What can be fetched again gives way to what cannot, once between two writes that succeed. */
@@ -69,30 +83,12 @@ function withRoomFrom(downloader: Downloader, storage: KeyValueStore): KeyValueS
   };
 }
 
-const looks = new WeakMap<OutboxEntry, string>();
-
-/** A step that is being attempted looks like one that waits, so trying it redraws no list. */
-function lookOf(entry: OutboxEntry): string {
-  const look =
-    looks.get(entry) ??
-    JSON.stringify(entry).replaceAll('"state":"attempted"', '"state":"waiting"');
-  looks.set(entry, look);
-  return look;
-}
-
-function lookAlike(entries: OutboxEntry[], others: OutboxEntry[]): boolean {
-  const isAlike = (entry: OutboxEntry, other: OutboxEntry | undefined): boolean =>
-    other !== undefined && (entry === other || lookOf(entry) === lookOf(other));
-  return (
-    entries.length === others.length && entries.every((entry, at) => isAlike(entry, others[at]))
-  );
-}
-
 export async function openWorkspace(
   { serverUrl, token, user, company }: Session & { serverUrl: string },
-  { cacheStorage, workStorage, openShelf, siblings, schedule, keepPicture }: Device,
+  device: Device,
   onSessionDead: (error: ApiError) => void,
 ): Promise<Workspace> {
+  const { cacheStorage, workStorage, openShelf, siblings, schedule } = device;
   const owner = `${company.id}_${user.id}`;
   const account = createStore<Account>(() => ({ user, company }));
   const connection = createStore(() => ({ online: true }));
@@ -105,18 +101,21 @@ export async function openWorkspace(
       if (error?.kind === 'session') onSessionDead(error);
     },
   });
-  const cache = new Cache(cacheStorage, owner, api, account.getState);
-  const refresher = new Refresher(api, cache);
+  const rows = new CacheRows(cacheStorage, owner);
+  const store = new RecordStore(rows, siblings, `records/${owner}`, prepareProperties);
+  const records = new Records(store, account.getState);
+  const history = createHistory();
+  const refresher = new Refresher(api, records, history);
   const socket = new LiveSocket({ serverUrl, token, onSessionDead });
   const files = openShelf(owner);
-  const today = (): string => dayAt(Date.now(), account.getState().company.timeZone);
   const downloader = new Downloader({
     api,
-    cache,
-    userId: user.id,
-    today,
-    keepPicture: (url) => keepPicture({ api, files }, url),
+    records,
+    keepPicture: (url) => device.keepPicture({ api, files }, url),
+    position: device.position,
+    mostBuildings: device.mostBuildings,
   });
+  refresher.onRefreshed((sync) => downloader.noteSync(sync));
   const now = (): string => new Date().toISOString();
   const storage = withRoomFrom(downloader, workStorage);
   const ledger = new Ledger({ owner, storage, files, siblings, now });
@@ -126,40 +125,54 @@ export async function openWorkspace(
     files,
     siblings,
     schedule,
-    async onDelivered(step, record) {
-      if (record) await cache.noteWritten(kindOf(step).resource, record);
+    async onDelivered(step, record, entry) {
+      const { resource } = kindOf(step);
+      await records.noteWritten({ resource, record, entry: { ...entry, steps: [step] } });
       refresher.soon();
     },
   });
 
-  await Promise.all([cache.load(), cache.readAhead(homeSource(today())), ledger.load()]);
-  downloader.resume();
+  ledger.state.subscribe(({ entries }, before) => {
+    if (entries !== before.entries) records.showOutbox(entries);
+  });
+  const [homeAtStart] = await Promise.all([
+    rows.read<HomeSummary>(HOME_ROW),
+    records.open(),
+    ledger.load(),
+  ]);
+  records.showOutbox(ledger.entries);
+  await downloader.resume();
   await drafts.load(new Set(ledger.entries.map((entry) => entry.id)));
   holdCorrectedEntries(drafts, sender);
   sweepShelf(files, ledger, drafts).catch(() => {});
 
-  const buildOverlay = (): { current: Overlay } => ({
-    current: new Overlay(
-      account.getState(),
-      ledger.entries,
-      cache.freshness.state.getState().written,
-    ),
-  });
-  const overlay = createStore(buildOverlay);
-  const rebuild = (): void => overlay.setState(buildOverlay());
-  ledger.state.subscribe((state, before) => !lookAlike(state.entries, before.entries) && rebuild());
-  cache.freshness.state.subscribe((state, before) => state.written !== before.written && rebuild());
-
   return {
-    ...{ serverUrl, token, owner, account, connection, api, cache, refresher },
-    ...{ downloader, socket, files, ledger, sender, drafts, overlay },
+    serverUrl,
+    token,
+    owner,
+    openedAt: now(),
+    account,
+    connection,
+    api,
+    records,
+    history,
+    rows,
+    homeAtStart,
+    refresher,
+    downloader,
+    socket,
+    files,
+    ledger,
+    sender,
+    drafts,
     async close() {
       sender.stop();
       refresher.stop();
       downloader.stop();
       socket.disconnect();
       api.close();
-      await Promise.all([cache.close(), drafts.settled()]);
+      history.clear();
+      await Promise.all([rows.close(), drafts.settled()]);
     },
   };
 }

@@ -1,33 +1,42 @@
-import { dayAt, resourceNames, syncSchema, type Resource } from '@genba/contract';
+import {
+  companyKinds,
+  kindPageSchema,
+  syncSchema,
+  type CompanyKind,
+  type Sync,
+  type SyncFrame,
+  type Tables,
+} from '@genba/contract';
+import type { QueryClient } from '@tanstack/react-query';
+import { createStore } from 'zustand/vanilla';
 import type { ApiClient } from '@/services/api/client';
-import type { Cache } from '@/services/cache/cache';
-import type { Topic } from '@/services/cache/freshness';
+import { refreshHistory } from '@/services/api/history';
+import type { Records } from '@/services/records/records';
+import { fetchSideBySide } from './side-by-side';
 
-/** Changes that come in a burst, such as a report's photos, are fetched together. */
+/** Writes that come in a burst are followed by one sync. */
 const SETTLE_MS = 150;
-/** Each photo that arrives is a change. Refreshing for every one would hold up the rest. */
+/** Each photo that arrives is a write. A sync after every one would hold up the rest. */
 const SETTLE_WHILE_SENDING_MS = 10_000;
 
-/** Lists that change at midnight, though no record does. */
-const DAILY: Topic[] = ['renewals', 'last-visits'];
-
-const isResource = (name: string): name is Resource => resourceNames.includes(name as Resource);
-
-/** Asks the server what has changed, and fetches again those answers that are on screen. */
+/** Keeps the record store at the server's state, and downloads the company's kinds. */
 export class Refresher {
+  /** Why the last refresh failed, or null. */
+  readonly failure = createStore<{ error: Error | null }>(() => ({ error: null }));
   private running: Promise<void> | null = null;
   private askedMeanwhile = false;
   private timer: ReturnType<typeof setTimeout> | undefined;
-  private readonly listeners = new Set<() => void>();
+  private readonly listeners = new Set<(sync: Sync) => void>();
   private isSending = false;
   private stopped = false;
 
   constructor(
     private readonly api: ApiClient,
-    private readonly cache: Cache,
+    private readonly records: Records,
+    private readonly history: QueryClient,
   ) {}
 
-  /** Never rejects: without signal, the cache simply stays as it is. */
+  /** Never rejects: without signal, the records simply stay as they are. */
   now(): Promise<void> {
     this.askedMeanwhile = true;
     return (this.running ??= this.run());
@@ -51,8 +60,20 @@ export class Refresher {
     this.soon();
   }
 
-  /** Calls back after each refresh that reached the server. Returns the function that stops it. */
-  onRefreshed(listener: () => void): () => void {
+  /** Takes the changes that the socket brought, or asks for them if they leave a gap. */
+  async hear(frame: SyncFrame): Promise<void> {
+    const { store } = this.records;
+    const isNext = await store.inTurn(async () => {
+      const fits = frame.from === store.state.getState().cursor;
+      if (fits) await store.applySync(frame);
+      return fits;
+    });
+    if (isNext) await this.attempt(() => this.follow(frame));
+    else if (frame.cursor !== store.state.getState().cursor) this.soon();
+  }
+
+  /** Calls back after each sync. Returns the function that stops it. */
+  onRefreshed(listener: (sync: Sync) => void): () => void {
     this.listeners.add(listener);
     return () => this.listeners.delete(listener);
   }
@@ -65,30 +86,56 @@ export class Refresher {
   private async run(): Promise<void> {
     do {
       this.askedMeanwhile = false;
-      await this.refresh().catch(() => {});
+      await this.attempt(() => this.refresh());
     } while (this.askedMeanwhile && !this.stopped);
     this.running = null;
   }
 
-  private async refresh(): Promise<void> {
+  private async attempt(work: () => Promise<void>): Promise<void> {
     if (this.stopped) return;
-    const { freshness } = this.cache;
-    const { cursor: since, syncedAt } = freshness.state.getState();
-    const { cursor, reset, stale, propertyIds } = await this.api.get('/sync', syncSchema, {
-      cursor: since ?? undefined,
+    const error = await work().then(
+      () => null,
+      (failure: unknown) => failure as Error,
+    );
+    if (error !== this.failure.getState().error) this.failure.setState({ error });
+  }
+
+  private async refresh(): Promise<void> {
+    const { store } = this.records;
+    const forgetWritten = this.records.writtenSoFar();
+    const sync = await store.inTurn(async () => {
+      const cursor = store.state.getState().cursor ?? undefined;
+      const answer = await this.api.get('/sync', syncSchema, { cursor });
+      await store.applySync(answer);
+      return answer;
     });
-    const changed: Topic[] = [
-      ...stale.filter(isResource),
-      ...propertyIds.map((id): Topic => `pack/${id}`),
-    ];
-    const { timeZone } = this.cache.account().company;
-    if (syncedAt && dayAt(syncedAt, timeZone) !== dayAt(Date.now(), timeZone))
-      changed.push(...DAILY);
-    await freshness.note(reset ? 'everything' : changed, {
-      cursor,
-      syncedAt: new Date().toISOString(),
+    await this.follow(sync);
+    await forgetWritten();
+  }
+
+  private async follow(sync: Sync): Promise<void> {
+    const { store } = this.records;
+    const refreshed = refreshHistory(this.history, sync);
+    await store.inTurn(async () => {
+      const { kinds, outdated } = store.state.getState();
+      const needed = companyKinds.filter(
+        (kind) => !kinds.includes(kind) || outdated.includes(kind),
+      );
+      if (needed.length > 0) await store.rows.removeOtherFormats();
+      await fetchSideBySide(needed, (kind) => this.download(kind));
     });
-    for (const listener of this.listeners) listener();
-    await this.cache.refetchStale({ failedToo: true });
+    for (const listener of this.listeners) listener(sync);
+    await refreshed;
+  }
+
+  private async download(kind: CompanyKind): Promise<void> {
+    const pages: Tables[] = [];
+    let cursor: string | undefined;
+    do {
+      const page = await this.api.get(`/working-set/${kind}`, kindPageSchema, { cursor });
+      pages.push(page.tables);
+      cursor = page.nextCursor ?? undefined;
+    } while (cursor);
+    await this.records.store.replaceKind(kind, pages);
   }
 }

@@ -1,4 +1,6 @@
 /** Three at a time leaves the link free enough for the screen that the user is on. */
+export const LANES = 3;
+
 export async function fetchSideBySide<Item>(
   queue: Item[],
   fetchOne: (item: Item) => Promise<void>,
@@ -11,7 +13,7 @@ export async function fetchSideBySide<Item>(
       queue.length = 0;
     }
   }
-  const lanes = [lane(), lane(), lane()];
+  const lanes = Array.from({ length: LANES }, lane);
   await Promise.allSettled(lanes);
   await Promise.all(lanes);
 }

@@ -1,3 +1,4 @@
+import { syncFrameSchema, tolerant } from '@genba/contract';
 import { AppState } from 'react-native';
 import { onConnectivityHint } from '@/services/device/connectivity';
 import { siblings } from '@/services/device/siblings';
@@ -19,7 +20,7 @@ export function keepInTouch({
 }: Workspace): () => void {
   function tryNow(): void {
     void sender.wake();
-    void refresher.now();
+    void refresher.now().then(() => downloader.soon());
     socket.connect();
   }
 
@@ -40,8 +41,12 @@ export function keepInTouch({
     onConnectivityHint(serverUrl, tryNow),
     connection.subscribe(schedulePoll),
     () => socket.disconnect(),
-    // `ready` too: it follows a gap, in which anything may have changed.
-    socket.onFrame(() => refresher.soon()),
+    socket.onFrame(({ type, data }) => {
+      const frame = type === 'sync' ? tolerant(syncFrameSchema).safeParse(data).data : undefined;
+      if (frame) void refresher.hear(frame);
+      // `ready` follows a gap, in which anything may have changed.
+      else if (type === 'ready' || type === 'sync') refresher.soon();
+    }),
     sender.progress.subscribe((underWay) =>
       refresher.noteSending(Object.keys(underWay).length > 0),
     ),

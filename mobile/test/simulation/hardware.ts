@@ -60,6 +60,7 @@ export class Hardware {
       }),
       siblings: { exclusive: createLocalLocks(), announce() {}, listen: () => () => {} },
       keepPicture: async () => {},
+      position: async () => null,
       schedule: (work) => {
         this.timers.add(work);
         return () => void this.timers.delete(work);

@@ -20,9 +20,10 @@ export const report: KindDefinition<ReportInput, 'reports'> = {
     createdAt: savedAt,
   }),
   changes: ({ propertyId, kind, date }) => [
-    upsert('last-visits', propertyId, (last = { id: propertyId, patrol: null, cleaning: null }) =>
-      date > (last[kind] ?? '') ? { ...last, [kind]: date } : last,
-    ),
+    upsert('visit-days', propertyId, (days = { id: propertyId, patrol: [], cleaning: [] }) => ({
+      ...days,
+      [kind]: [...new Set([...days[kind], date])].sort(),
+    })),
   ],
   label(payload, { t, format }) {
     const total = problemCountOf(payload);

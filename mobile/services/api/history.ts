@@ -1,0 +1,44 @@
+import {
+  pageOf,
+  recordSchemaOf,
+  type FilterOf,
+  type Page,
+  type RecordOf,
+  type Resource,
+  type Sync,
+} from '@genba/contract';
+import { QueryClient, type Query } from '@tanstack/react-query';
+import type { ApiClient } from './client';
+
+/**
+ * Holds, in memory only, what the server answers beyond the working set. A key starts with the
+ * resource that the answer depends on, and the answer stands until a sync names that resource.
+ */
+export function createHistory(): QueryClient {
+  return new QueryClient({
+    defaultOptions: {
+      queries: { networkMode: 'always', retry: false, staleTime: Infinity, gcTime: 30 * 60_000 },
+    },
+  });
+}
+
+/** Fetches again what is on screen and has changed or failed. The rest follows when it is shown. */
+export async function refreshHistory(history: QueryClient, sync: Sync): Promise<void> {
+  // What this user may see can have changed, as with a new role, so these answers are dropped at once.
+  const isVoid = ({ queryKey }: Query): boolean =>
+    sync.reset || sync.fetchAgain.kinds.includes(queryKey[0] as string);
+  const isStale = ({ queryKey, state }: Query): boolean =>
+    sync.stale.includes(queryKey[0] as string) || state.status === 'error';
+  await Promise.all([
+    history.resetQueries({ predicate: isVoid }),
+    history.invalidateQueries({ predicate: (query) => isStale(query) && !isVoid(query) }),
+  ]);
+}
+
+export function fetchPage<Name extends Resource>(
+  api: ApiClient,
+  resource: Name,
+  query: FilterOf<Name> & { limit?: number; cursor?: string },
+): Promise<Page<RecordOf<Name>>> {
+  return api.get(`/${resource}`, pageOf(recordSchemaOf(resource)), query);
+}

@@ -1,0 +1,58 @@
+import { addDays, sortedBy, upcomingMoveWindow } from '@genba/contract';
+import type { Shown } from '@/services/records/changes';
+import type { View } from '@/services/records/view';
+import { selectList, selectMatching } from './lists';
+
+const MOVES_SHOWN = 5;
+
+export type Move = Shown<'applications'> | Shown<'move-outs'>;
+
+/** Each count is the length of the list that it opens. */
+export interface HomeSummary {
+  today: string;
+  counts: {
+    openRepairs: number;
+    urgentRepairs: number;
+    applications: number;
+    renewals: number;
+    longOverdueRenewals: number;
+    moveIns: number;
+    moveOuts: number;
+  };
+  /** The user's own and those with no assignee, as on the schedule. */
+  todaysEvents: Shown<'events'>[];
+  tomorrowsEvents: Shown<'events'>[];
+  soonestMoves: Move[];
+}
+
+function ownEvents(view: View, day: string): Shown<'events'>[] {
+  return selectList(view, 'events', { from: day, to: day }).filter(
+    ({ assigneeId }) => assigneeId === null || assigneeId === view.account.user.id,
+  );
+}
+
+export function selectHome(view: View): HomeSummary {
+  const { today } = view;
+  const repairs = selectMatching(view, 'repairs', { status: 'open' });
+  const upcoming = { open: true, ...upcomingMoveWindow(today) };
+  const moveIns = selectList(view, 'applications', upcoming);
+  const moveOuts = selectList(view, 'move-outs', upcoming);
+  const moves = sortedBy<Move>([...moveIns, ...moveOuts], (move) =>
+    'moveInDate' in move ? move.moveInDate : move.moveOutDate,
+  );
+  return {
+    today,
+    counts: {
+      openRepairs: repairs.length,
+      urgentRepairs: repairs.filter(({ urgency }) => urgency === 'urgent').length,
+      applications: selectMatching(view, 'applications', { needsAction: true }).length,
+      renewals: selectMatching(view, 'renewals', {}).length,
+      longOverdueRenewals: selectMatching(view, 'renewals', { longOverdue: true }).length,
+      moveIns: moveIns.length,
+      moveOuts: moveOuts.length,
+    },
+    todaysEvents: ownEvents(view, today),
+    tomorrowsEvents: ownEvents(view, addDays(today, 1)),
+    soonestMoves: moves.slice(0, MOVES_SHOWN),
+  };
+}

@@ -1,0 +1,33 @@
+/** Remembers a function's result for as long as its argument lives. The argument must not change. */
+export function memoized<Key extends object, Value>(
+  compute: (key: Key) => Value,
+): (key: Key) => Value {
+  const known = new WeakMap<Key, Value>();
+  return (key) => {
+    let value = known.get(key);
+    if (value === undefined) known.set(key, (value = compute(key)));
+    return value;
+  };
+}
+
+/** `next`, with each part that equals the same part of `previous` taken from there, `depth` levels down. */
+export function sharedWith<Value>(previous: unknown, next: Value, depth: number): Value {
+  if (previous === next || depth === 0 || !isPlain(previous) || !isPlain(next)) return next;
+  const keys = Object.keys(next);
+  if (Array.isArray(next) || Array.isArray(previous)) {
+    // A list's items keep their identity, by which its rows know whether to draw again.
+    const isSame = previous.length === next.length && keys.every((at) => previous[at] === next[at]);
+    return isSame ? (previous as Value) : next;
+  }
+  const shared = keys.map((key) => [key, sharedWith(previous[key], next[key], depth - 1)] as const);
+  const isSame =
+    keys.length === Object.keys(previous).length &&
+    shared.every(([key, part]) => part === previous[key]);
+  return (isSame ? previous : Object.fromEntries(shared)) as Value;
+}
+
+/** A list or a plain object, but not a record, which is whole or new. */
+function isPlain(value: unknown): value is Record<string, unknown> {
+  if (Array.isArray(value)) return true;
+  return value instanceof Object && value.constructor === Object && !('id' in value);
+}
