@@ -1,7 +1,6 @@
 import {
   fromScaledValue,
   meterTypes,
-  sortedBy,
   usageOf,
   type FilterOf,
   type MeterReading,
@@ -121,7 +120,7 @@ function selectLatestIds(count: number) {
   );
 }
 
-/** One index probe per meter, however many years of readings it has. */
+/** One index probe per reading, however many years of them a meter has. They come in no order. */
 export async function latestReadingsOf(
   reader: Reader,
   propertyIds: readonly string[],
@@ -143,6 +142,5 @@ export async function latestReadingsOf(
   const rows = await rowsNamedBy(metered.select(selectLatestIds(count)), (ids) =>
     selectReadings(reader).where('meterReadings.id', 'in', ids),
   );
-  const readings = rows.map((row) => toReading(reader, row));
-  return sortedBy(readings, ({ meterType, unitId }) => meterTypes.indexOf(meterType) + unitId);
+  return rows.map((row) => toReading(reader, row));
 }

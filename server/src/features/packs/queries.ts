@@ -1,4 +1,11 @@
-import { repairPriorities, type PropertyPack, type Repair, type Unit } from '@genba/contract';
+import {
+  meterTypes,
+  repairPriorities,
+  sortedBy,
+  type PropertyPack,
+  type Repair,
+  type Unit,
+} from '@genba/contract';
 import type { Reader } from '../../scope/scope';
 import { openApplicationsOf } from '../cases/applications';
 import { openMoveOutsOf } from '../cases/move-outs';
@@ -60,7 +67,10 @@ export async function readPacks(reader: Reader, ids: string[]): Promise<Property
     applications: applications(property.id),
     moveOuts: moveOuts(property.id),
     latestReports: reports(property.id),
-    latestReadings: readings(property.id),
+    latestReadings: sortedBy(
+      readings(property.id),
+      ({ meterType, unitId }) => meterTypes.indexOf(meterType) + unitId,
+    ),
     latestPosts: posts(property.id),
   }));
 }

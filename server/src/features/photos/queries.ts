@@ -26,9 +26,17 @@ export function thumbnailUrlOf({ media }: Reader, photoId: string): string {
 type PhotoRow = Selectable<CompanyTables['photos']> & { uploaderName: string | null };
 
 export function toPhoto(reader: Reader, row: PhotoRow): Photo {
-  const { companyId, fileKey, createdAt, removedAt, removedBy, ...photo } = row;
   return {
-    ...photo,
+    id: row.id,
+    parentType: row.parentType,
+    parentId: row.parentId,
+    uploaderUserId: row.uploaderUserId,
+    uploaderName: row.uploaderName,
+    takenAt: row.takenAt,
+    width: row.width,
+    height: row.height,
+    phase: row.phase,
+    caption: row.caption,
     url: `${reader.media.urlPrefix}media/${row.id}`,
     thumbnailUrl: thumbnailUrlOf(reader, row.id),
     uploaderType: row.uploaderUserId ? 'staff' : 'vendor',

@@ -1,0 +1,231 @@
+import { DAY_MS } from '@genba/contract';
+import fc from 'fast-check';
+import { afterAll, expect, inject, it, onTestFinished, vi } from 'vitest';
+import { importKinds } from '../../../server/src/back-office/kinds';
+import {
+  acts,
+  addBuildings,
+  importRows,
+  routeActs,
+  routesWithoutRecords,
+} from '../../../server/test/support/company-life';
+import { Play } from '../../../server/test/support/play';
+import { openSocket } from '../../../server/test/support/socket';
+import { startWorld } from '../../../server/test/support/world';
+import { everythingShown, expectServersAnswers } from './agreement';
+import { Hardware } from './hardware';
+import { startPhone } from './real-phone';
+
+const RUNS = Number(process.env.SYNC_RUNS ?? 3);
+const SEED = Number(process.env.SYNC_SEED ?? 15);
+const ROUNDS_PER_RUN = 3;
+const STEPS_PER_CHECK = 25;
+
+const writeRoutes = [];
+/** By token: how many more of a phone's answers arrive before one is lost on the way. */
+const answersUntilLoss = new Map();
+const world = await startWorld({
+  postgresUrl: inject('postgresUrl'),
+  extend(api) {
+    api.addHook('onRoute', ({ method, url }) => {
+      if (method !== 'GET' && method !== 'HEAD') writeRoutes.push(`${method} ${url}`);
+    });
+    api.addHook('onSend', async ({ headers, raw }) => {
+      const token = headers.authorization?.slice('Bearer '.length);
+      const left = answersUntilLoss.get(token);
+      if (left === 0) raw.socket.destroy();
+      if (left !== undefined) answersUntilLoss.set(token, left - 1);
+    });
+  },
+});
+afterAll(() => world.stop());
+
+/** One member's phone through its restarts. Its session is its own, so only its calls are lost. */
+class Pocket {
+  phone;
+  private hardware = new Hardware();
+  private link;
+  private work = [];
+
+  constructor(readonly member) {}
+
+  async restart() {
+    this.phone?.loseSignal();
+    this.link?.socket.terminate();
+    this.link = undefined;
+    this.work = [];
+    this.hardware.repair();
+    answersUntilLoss.delete(this.member.token);
+    this.phone = await startPhone(world.url, this.member, { hardware: this.hardware });
+  }
+
+  /** It is not waited for, so the next writes race with it. */
+  startSync() {
+    this.work.push(this.phone.download());
+  }
+
+  async dieDuringSync(writes, takesEffect) {
+    const { process } = this.hardware;
+    this.hardware.killAt(writes, takesEffect);
+    let hasEnded = false;
+    void this.phone.download().then(() => (hasEnded = true));
+    await vi.waitUntil(() => hasEnded || !process.alive, { interval: 2, timeout: 30_000 });
+    await this.restart();
+  }
+
+  async toggleSocket() {
+    this.link?.socket.terminate();
+    this.link = this.link ? undefined : await openSocket(world.url);
+    const { phone, work } = this;
+    this.link?.socket.send(
+      JSON.stringify({ type: 'auth', token: this.member.token, records: true }),
+    );
+    this.link?.socket.on('message', (text) => {
+      const { type, data } = JSON.parse(text);
+      if (type === 'sync') work.push(phone.refresher.hear(data));
+    });
+  }
+
+  async expectInStep(today) {
+    answersUntilLoss.delete(this.member.token);
+    await Promise.all(this.work.splice(0));
+    expect(await this.phone.download()).toBe('ready');
+    expect(this.phone.refresher.failure.getState().error).toBeNull();
+    const fresh = await startPhone(world.url, this.member);
+    expect(await fresh.download()).toBe('ready');
+    expect(await everythingShown(this.phone, today)).toEqual(await everythingShown(fresh, today));
+    await fresh.close();
+    await expectServersAnswers(this.phone, this.member, today);
+  }
+
+  close() {
+    this.link?.socket.terminate();
+    return this.phone.close();
+  }
+}
+
+async function passDays({ company }, pockets, days) {
+  world.setClock(new Date(Date.parse(company.scope.now()) + days * DAY_MS).toISOString());
+  // A session ends after 30 idle days.
+  const members = [
+    company.sato,
+    company.suzuki,
+    company.tanaka,
+    ...pockets.map(({ member }) => member),
+  ];
+  for (const member of members) {
+    answersUntilLoss.delete(member.token);
+    await member.get('/me');
+  }
+}
+
+const mishaps = {
+  midnight: (play, pockets) => passDays(play, pockets, 1),
+  weeks: (play, pockets) => passDays(play, pockets, play.number(15, 28)),
+  sync: (play, pockets) => play.pick(pockets).startSync(),
+  socket: (play, pockets) => play.pick(pockets).toggleSocket(),
+  restart: (play, pockets) => play.pick(pockets).restart(),
+  kill: (play, pockets) => play.pick(pockets).dieDuringSync(play.number(0, 6), play.chance(2)),
+  lostAnswer(play, pockets) {
+    const pocket = play.pick(pockets);
+    answersUntilLoss.set(pocket.member.token, play.number(0, 2));
+    pocket.startSync();
+  },
+};
+
+/** Records must be made more often than changed, or most acts would find none. */
+const creations = [
+  'repairs',
+  'reports',
+  'posts',
+  'requests',
+  'requests',
+  'requests',
+  'media',
+  'meter-readings',
+];
+const round = [
+  ...Object.keys(acts),
+  ...creations.map((name) => `POST /${name}`),
+  'POST /requests/:id/submit',
+  'POST /requests/:id/submit',
+  ...Object.keys(mishaps),
+  ...Object.keys(mishaps),
+];
+const steps = Array(ROUNDS_PER_RUN).fill(round).flat();
+
+/** Every act comes up in every run. The order is random, and so is each act's own seed. */
+const schedules = fc
+  .tuple(fc.shuffledSubarray(steps, { minLength: steps.length }), fc.noBias(fc.nat()))
+  .map(([names, seed]) => names.map((name, index) => ({ name, seed: seed + index })));
+
+async function live(schedule, succeeded = new Set()) {
+  world.setClock('2027-01-29T03:00:00Z');
+  const company = await world.addCompany();
+  await addBuildings(company);
+  const play = new Play(company);
+  const pockets = [];
+  for (const loginId of ['sato', 'tanaka']) {
+    const pocket = new Pocket(await company.signIn(loginId));
+    await pocket.restart();
+    pockets.push(pocket);
+  }
+  try {
+    for (const [index, { name, seed }] of schedule.entries()) {
+      const reply = await play.perform(acts[name] ?? (() => mishaps[name](play, pockets)), seed);
+      if (reply?.status < 300) succeeded.add(name);
+      expect(reply?.status ?? 200, name).toBeLessThan(500);
+      if (index % STEPS_PER_CHECK === 0)
+        await pockets[(index / STEPS_PER_CHECK) % 2].expectInStep(play.today());
+    }
+    for (const pocket of pockets) await pocket.expectInStep(play.today());
+  } finally {
+    for (const pocket of pockets) await pocket.close();
+  }
+}
+
+const settings = { seed: SEED, numRuns: RUNS, endOnFailure: true };
+const PATIENCE_MS = 60_000 * RUNS;
+
+it('has an act for every route that writes, and for every import', () => {
+  expect([...Object.keys(routeActs), ...routesWithoutRecords].sort()).toEqual(writeRoutes.sort());
+  expect(Object.keys(importRows).sort()).toEqual(Object.keys(importKinds).sort());
+});
+
+it(
+  "gives every selector of a synced phone the server's answer, and a fresh download's",
+  async () => {
+    const succeeded = new Set();
+    await fc.assert(
+      fc.asyncProperty(schedules, (schedule) => live(schedule, succeeded)),
+      settings,
+    );
+    expect(Object.keys(acts).filter((name) => !succeeded.has(name))).toEqual([]);
+  },
+  PATIENCE_MS,
+);
+
+it.each((process.env.SYNC_UNPUBLISHED ?? 'post.created').split(','))(
+  'fails when %s is not published',
+  async (unpublished) => {
+    const { committer } = world.runtime;
+    const run = committer.run.bind(committer);
+    const forgetful = vi
+      .spyOn(committer, 'run')
+      .mockImplementation((companyId, work) =>
+        run(companyId, (db, publish) =>
+          work(db, (change) => change.type === unpublished || publish(change)),
+        ),
+      );
+    onTestFinished(() => forgetful.mockRestore());
+    const outcome = await fc.check(
+      fc.asyncProperty(schedules, (schedule) => live(schedule)),
+      settings,
+    );
+    expect(outcome.errorInstance).toMatchObject({
+      name: 'AssertionError',
+      message: expect.stringContaining('to deeply equal'),
+    });
+  },
+  PATIENCE_MS,
+);
