@@ -103,7 +103,7 @@ describe('sync', () => {
   });
 
   it('keeps every unread notice, and the latest hundred', async () => {
-    const { sato, scope } = await world.addCompany();
+    const { sato, suzuki, scope } = await world.addCompany();
     const occasion = { reason: 'assigned', subject: '', targetType: 'property', targetId: 'p' };
     const tell = (count) =>
       scope.write(async (write) => {
@@ -116,6 +116,12 @@ describe('sync', () => {
     succeeded(await sato.post('/notifications/read', {}));
     await expectInStep(mirror, sato);
     await tell(3);
+    await expectInStep(mirror, sato);
+    expect(mirror.all('notifications')).toHaveLength(100);
+
+    const post = await suzuki.create('/posts', { body: '鍵', mentions: [sato.id] });
+    await mirror.sync();
+    succeeded(await suzuki.delete(`/posts/${post.id}`));
     await expectInStep(mirror, sato);
     expect(mirror.all('notifications')).toHaveLength(100);
   });

@@ -62,6 +62,12 @@ function decide(step) {
   };
 }
 
+function editMessage(table) {
+  return asOwner(table, 'authorId', (member, { id }, play) =>
+    member.patch(`/${table}/${id}`, { body: play.pick(words), mentions: [play.member().id] }),
+  );
+}
+
 const draft = { status: 'draft' };
 const present = { removedAt: null };
 
@@ -111,6 +117,20 @@ export const routeActs = {
   ),
   'POST /reports/:id/void': asOwner('reports', 'authorUserId', (member, { id, version }) =>
     member.post(`/reports/${id}/void`, { version }),
+  ),
+  'POST /reports/:id/link-repair': asOwner(
+    'reports',
+    'authorUserId',
+    async (member, report, play) => {
+      const { id: repairId } = await play.row('repairs', { propertyId: report.propertyId });
+      const [{ id: itemId }] = JSON.parse(report.checklist);
+      return member.post(`/reports/${report.id}/link-repair`, { itemId, repairId });
+    },
+    { problemCount: 1 },
+  ),
+  'PATCH /comments/:id': editMessage('comments'),
+  'DELETE /comments/:id': asOwner('comments', 'authorId', (member, { id }) =>
+    member.delete(`/comments/${id}`),
   ),
   'POST /comments': async (play) =>
     play.member().post('/comments', {
@@ -183,6 +203,14 @@ export const routeActs = {
   'PATCH /meter-readings/:id': asOwner('meterReadings', 'readBy', (member, { id }, play) =>
     member.patch(`/meter-readings/${id}`, { value: play.number(0, 500), replaced: play.chance(2) }),
   ),
+  'POST /meter-readings/:id/void': asOwner('meterReadings', 'readBy', (member, { id }) =>
+    member.post(`/meter-readings/${id}/void`, {}),
+  ),
+  'POST /units/:id/renewal/undo': async (play) => {
+    const { recordId, actorId } = await play.row('history', { recordType: 'unit' });
+    const { renewalDate } = await play.row('units', { id: recordId });
+    return play.member(actorId).post(`/units/${recordId}/renewal/undo`, { dueDate: renewalDate });
+  },
   'POST /units/:id/renewal': asAnyone('units', (member, { id, renewalDate }) =>
     member.post(`/units/${id}/renewal`, { dueDate: renewalDate }),
   ),
@@ -201,6 +229,10 @@ export const routeActs = {
       mentions: [play.member().id],
       photoIds: photoIds(play),
     }),
+  'PATCH /posts/:id': editMessage('posts'),
+  'DELETE /posts/:id': asOwner('posts', 'authorId', (member, { id }) =>
+    member.delete(`/posts/${id}`),
+  ),
   'PUT /posts/:id/done': asAnyone('posts', (member, { id, doneAt }) =>
     member.put(`/posts/${id}/done`, { done: doneAt === null }),
   ),
@@ -350,6 +382,9 @@ export const importRows = {
       assignee: play.pick(logins),
     };
   },
+  vendors: (play) => ({ name: someCode(play, '青葉設備'), trade: play.pick(['水道', '電気']) }),
+  passwords: () => ({ loginId: 'leaver' }),
+  handovers: (play) => ({ from: play.pick(logins), to: play.pick(['', ...logins]) }),
   'meter-readings': (play) => {
     const age = play.number(0, 400);
     const readAt = `${addDays('2026-01-01', -age)} 09:00`;
@@ -371,7 +406,7 @@ const commandActs = {
     return { status: 200, body: await addUser(play.company.scope, user) };
   },
   async 'user disable'(play) {
-    const { isActive, ...user } = await play.row('users', { displayName: '新人' });
+    const { isActive, ...user } = await play.row('users', { loginId: 'leaver' });
     await play.company.scope.write((write) => setEnabled(write, user, !isActive));
     return { status: 200 };
   },
@@ -383,9 +418,10 @@ export const acts = {
   ...Object.fromEntries(Object.keys(importRows).map((kind) => [`import ${kind}`, importAct(kind)])),
 };
 
-/** Three buildings of two units, for the acts to begin with. */
+/** Three buildings of two units, and one more member, for the acts to begin with. */
 export async function addBuildings(company) {
   const { load } = filesOf(company);
+  await load('users', [{ loginId: 'leaver', displayName: '退職 予定' }]);
   await load(
     'properties',
     buildingCodes.map((code) => ({ code, name: code, address: '練馬区' })),

@@ -129,7 +129,11 @@ export const companySources: { [Kind in CompanyKind]: CompanySource<Kind> } = {
     toRecords: ({ company }, rows) => rows.map((row) => toInboxItem(row, company.language)),
     isPersonal: true,
     async displaced(reader, count) {
-      const query = selectNewestNotices(reader).limit(reachOf(reader, count)).offset(NOTICES_KEPT);
+      const reach = reachOf(reader, count);
+      const first = sql<number>`case when ${reach} < ${sql.lit(NOTICES_KEPT)} then ${sql.lit(NOTICES_KEPT)} - ${reach} else 0 end`;
+      const query = selectNewestNotices(reader)
+        .limit(sql<number>`${sql.lit(NOTICES_KEPT)} + ${reach} - ${first}`)
+        .offset(first);
       return (await query.execute()).map(({ id }) => id);
     },
   }),

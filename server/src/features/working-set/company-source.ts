@@ -28,7 +28,7 @@ interface Definition<Kind extends Resource, Schema, From extends keyof Schema, R
   period?(today: string): string;
   /** A new period changes the records themselves, and not only which of them are kept. */
   isRewrittenEachPeriod?: boolean;
-  /** The ids that a number of changed records may have pushed out of the set. */
+  /** The ids that a number of changed records may have pushed out of the set, or let in. */
   displaced?(reader: SetReader, count: number): Promise<string[]>;
 }
 

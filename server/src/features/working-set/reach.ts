@@ -10,5 +10,5 @@ export function reachOf({ db, position }: SetReader, count: number): Expression<
     .selectFrom('changes')
     .select((eb) => eb.fn.countAll().as('count'))
     .where('position', '>', position);
-  return sql<number>`${sql.lit(count)} + ${later}`;
+  return sql<number>`(${sql.lit(count)} + ${later})`;
 }
