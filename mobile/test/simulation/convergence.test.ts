@@ -1,6 +1,6 @@
 import { DAY_MS } from '@genba/contract';
 import fc from 'fast-check';
-import { afterAll, expect, inject, it, onTestFinished, vi } from 'vitest';
+import { afterAll, expect, it, onTestFinished, vi } from 'vitest';
 import { importKinds } from '../../../server/src/back-office/kinds';
 import {
   acts,
@@ -25,7 +25,7 @@ const writeRoutes = [];
 /** By token: how many more of a phone's answers arrive before one is lost on the way. */
 const answersUntilLoss = new Map();
 const world = await startWorld({
-  postgresUrl: inject('postgresUrl'),
+  postgresUrl: process.env.SYNC_POSTGRES_URL,
   extend(api) {
     api.addHook('onRoute', ({ method, url }) => {
       if (method !== 'GET' && method !== 'HEAD') writeRoutes.push(`${method} ${url}`);
@@ -154,17 +154,24 @@ const round = [
 ];
 const steps = Array(ROUNDS_PER_RUN).fill(round).flat();
 
+const opening = [...creations.map((name) => `POST /${name}`), 'import reports', 'import move-outs'];
+
 /** Every act comes up in every run. The order is random, and so is each act's own seed. */
 const schedules = fc
   .tuple(fc.shuffledSubarray(steps, { minLength: steps.length }), fc.noBias(fc.nat()))
-  .map(([names, seed]) => names.map((name, index) => ({ name, seed: seed + index })));
+  .map(([names, seed]) =>
+    [...opening, ...names].map((name, index) => ({ name, seed: seed + index })),
+  );
 
-async function live(schedule, succeeded = new Set()) {
+/** `outcomes` notes that each act has succeeded, or else how it was last refused. */
+async function live(schedule, outcomes = {}) {
   world.setClock('2027-01-29T03:00:00Z');
   const company = await world.addCompany();
   await addBuildings(company);
-  const play = new Play(company);
   const pockets = [];
+  const play = new Play(company, async () => {
+    for (const pocket of pockets) await pocket.phone.refresher.now();
+  });
   for (const loginId of ['sato', 'tanaka']) {
     const pocket = new Pocket(await company.signIn(loginId));
     await pocket.restart();
@@ -172,9 +179,11 @@ async function live(schedule, succeeded = new Set()) {
   }
   try {
     for (const [index, { name, seed }] of schedule.entries()) {
-      const reply = await play.perform(acts[name] ?? (() => mishaps[name](play, pockets)), seed);
-      if (reply?.status < 300) succeeded.add(name);
-      expect(reply?.status ?? 200, name).toBeLessThan(500);
+      const replies = await play.perform(acts[name] ?? (() => mishaps[name](play, pockets)), seed);
+      for (const { status, body } of replies) {
+        expect(status, name).toBeLessThan(500);
+        if (outcomes[name] !== 'succeeded') outcomes[name] = status < 300 ? 'succeeded' : body;
+      }
       if (index % STEPS_PER_CHECK === 0)
         await pockets[(index / STEPS_PER_CHECK) % 2].expectInStep(play.today());
     }
@@ -195,12 +204,12 @@ it('has an act for every route that writes, and for every import', () => {
 it(
   "gives every selector of a synced phone the server's answer, and a fresh download's",
   async () => {
-    const succeeded = new Set();
+    const outcomes = {};
     await fc.assert(
-      fc.asyncProperty(schedules, (schedule) => live(schedule, succeeded)),
+      fc.asyncProperty(schedules, (schedule) => live(schedule, outcomes)),
       settings,
     );
-    expect(Object.keys(acts).filter((name) => !succeeded.has(name))).toEqual([]);
+    for (const name of Object.keys(acts)) expect(outcomes[name], name).toBe('succeeded');
   },
   PATIENCE_MS,
 );

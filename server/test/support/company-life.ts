@@ -268,11 +268,17 @@ export const routeActs = {
       member.upload(`/requests/${id}/attachments`, { id: play.id() }, SMALL_PHOTO),
     draft,
   ),
-  'DELETE /attachments/:id': async (play) => {
-    const { id, requestId } = await play.row('attachments');
-    const { applicantId } = await play.row('requests', { id: requestId });
-    return play.member(applicantId).delete(`/attachments/${id}`);
-  },
+  'DELETE /attachments/:id': asOwner(
+    'requests',
+    'applicantId',
+    async (member, request, play) => {
+      const id = play.id();
+      await member.upload(`/requests/${request.id}/attachments`, { id }, SMALL_PHOTO);
+      await play.meanwhile();
+      return member.delete(`/attachments/${id}`);
+    },
+    draft,
+  ),
   'POST /requests/:id/submit': asOwner(
     'requests',
     'applicantId',
@@ -306,6 +312,7 @@ const unitCells = (play) => ({
   propertyCode: play.pick(buildingCodes),
   unitNumber: play.pick(unitNumbers),
 });
+const oneHourOn = (day) => ({ start: `${day} 10:00`, end: `${day} 11:00` });
 const someCode = (play, prefix) => `${prefix}${play.number(1, 3)}`;
 
 /** By the kind's name: one row of a file. */
@@ -360,7 +367,7 @@ export const importRows = {
   events: (play) => ({
     code: someCode(play, 'E'),
     title: play.pick(words),
-    start: `${someDay(play)} 10:00`,
+    ...oneHourOn(someDay(play)),
     propertyCode: play.pick(['', ...buildingCodes]),
     assignee: play.pick(['', ...logins]),
   }),

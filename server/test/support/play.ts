@@ -1,6 +1,8 @@
 import { createHash } from 'node:crypto';
 import { todayOf } from '../../src/scope/scope';
 
+const MOST_TRIES = 4;
+
 class NothingToActOn extends Error {}
 
 /** The seeded choices of the acts in `company-life.ts`. */
@@ -11,20 +13,27 @@ export class Play {
   private draws = 0;
   private idsMade = 0;
 
-  constructor(readonly company) {
+  /** `meanwhile` is what may happen between two writes of one act, such as a sync. */
+  constructor(
+    readonly company,
+    readonly meanwhile,
+  ) {
     this.nextItemId = this.id();
   }
 
-  /** Resolves to the act's reply, or to null when the company has no record for it yet. */
+  /** Tries an act a few times, until it is not refused. Resolves to its replies. */
   async perform(act, seed) {
     this.seed = seed;
     this.draws = 0;
-    try {
-      return await act(this);
-    } catch (error) {
-      if (error instanceof NothingToActOn) return null;
-      throw error;
+    const replies = [];
+    for (let tries = 0; tries < MOST_TRIES && !(replies.at(-1)?.status < 300); tries++) {
+      try {
+        replies.push((await act(this)) ?? { status: 200 });
+      } catch (error) {
+        if (!(error instanceof NothingToActOn)) throw error;
+      }
     }
+    return replies;
   }
 
   number(least, most) {
