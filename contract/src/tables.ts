@@ -94,7 +94,7 @@ function pack(records: Fields[], mayHoldLists: boolean): Table {
 
 /** Leaves out the names of people and buildings. */
 export function packTable<Kind extends Resource>(records: (RecordOf<Kind> | Kept<Kind>)[]): Table {
-  return pack(records as Fields[], true);
+  return pack(records, true);
 }
 
 function unpack(table: FlatTable, start?: number, end?: number): Fields[] {
