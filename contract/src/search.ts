@@ -41,6 +41,11 @@ function withDashes(folded: string): string {
   return folded.replace(KANJI_NUMBER, fromKanji).replace(BLOCK_WORD, '$1-');
 }
 
+/** One form for the ways to write an address. */
+export function foldAddress(address: string): string {
+  return withDashes(fold(address)).replace(/-$/, '');
+}
+
 export function propertySearchText(
   property: Pick<Property, 'name' | 'nameKana' | 'code' | 'address'>,
 ): string {

@@ -3,6 +3,9 @@ import { createInterface } from 'node:readline';
 import { languages, limits, roles, type Language, type Role, type User } from '@genba/contract';
 import { Option, type Command } from 'commander';
 import { read } from 'read';
+import { runImport } from '../back-office/imports/run';
+import { stillHeld } from '../back-office/kinds/handovers';
+import { workHeldBy } from '../features/accounts/held-work';
 import { addCompany, listCompanies } from '../features/accounts/companies';
 import { addKey, listKeys, revokeKey } from '../features/accounts/keys';
 import { getLetterhead, prepareLogo, setLetterhead } from '../features/accounts/letterhead';
@@ -16,6 +19,7 @@ import {
 } from '../features/accounts/users';
 import type { Write } from '../scope/scope';
 import { companyCommand, print, withOffice, withRuntime, type CompanyOption } from './context';
+import { commandOrigin } from './imports';
 
 async function readPassword(): Promise<string> {
   if (process.stdin.isTTY) {
@@ -117,9 +121,32 @@ function addUserCommands(user: Command): void {
       }),
     );
   };
-  addSwitch('disable', ['stop an account at once', 'Disabled'], (write, account) =>
-    setEnabled(write, account, false),
+  userCommand('disable', 'stop an account at once, and list the work that it holds').action(
+    (options: UserOptions) =>
+      withOffice(options, async (office) => {
+        const account = await getByLogin(office, options.login);
+        await office.write((write) => setEnabled(write, account, false));
+        print(`Disabled ${options.login}`);
+        const work = (await workHeldBy(office, [account.id])).get(account.id);
+        if (work) print(`${options.login} ${stillHeld(work).en}: genba user hand-over`);
+      }),
   );
+  userCommand(
+    'hand-over',
+    "give a user's buildings, open repairs and cases, and future events to another",
+  )
+    .requiredOption('--to <id>', 'the login ID of who takes them')
+    .action((options: UserOptions & { to: string }) =>
+      withOffice(options, async (office) => {
+        const from = await getByLogin(office, options.login);
+        const to = await getByLogin(office, options.to);
+        const input = { rows: [{ from: from.loginId, to: to.loginId }] };
+        const request = { kind: 'handovers', input, origin: commandOrigin(null) };
+        const { errors, warnings = [] } = await runImport(office, { ...request, language: 'en' });
+        if (errors[0]) throw new Error(`${options.to}: ${errors[0].message}`);
+        for (const { message } of warnings) print(`${options.login} ${message}`);
+      }),
+    );
   addSwitch('enable', ['let a disabled account sign in again', 'Enabled'], (write, account) =>
     setEnabled(write, account, true),
   );

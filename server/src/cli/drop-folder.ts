@@ -5,6 +5,7 @@ import {
   listDropFolders,
   removeDropFolder,
 } from '../back-office/drop-folder/folders';
+import { furnishFolder } from '../back-office/drop-folder/settings/watcher';
 import { Refusal } from '../refusal';
 import { companyCommand, print, withOffice, withRuntime, type CompanyOption } from './context';
 
@@ -20,6 +21,7 @@ export function addFolderCommands(folder: Command): void {
         if (owner)
           throw new Refusal('already_exists', `That is the folder of company ${owner.code}`);
         await addDropFolder(office, path);
+        await furnishFolder(office, path);
         print(path);
       }),
   );

@@ -4,7 +4,7 @@ import type { Language } from '@genba/contract';
 import type { Command } from 'commander';
 import { readImportFile } from '../back-office/imports/files';
 import { importKinds, kindNamed } from '../back-office/kinds';
-import { listImports } from '../back-office/imports/log';
+import { listImports, type Origin } from '../back-office/imports/log';
 import { clearMapping, savedMappings } from '../back-office/imports/mapping';
 import { languageOf, wording } from '../back-office/wording';
 import type { Progress } from '../back-office/imports/request';
@@ -21,6 +21,11 @@ export function userLanguage(): Language {
   return languageOf(
     LC_ALL || LC_MESSAGES || LANG || Intl.DateTimeFormat().resolvedOptions().locale,
   );
+}
+
+export function commandOrigin(fileName: string | null): Origin {
+  const actor = process.env.USER ?? process.env.USERNAME ?? `uid ${process.getuid?.()}`;
+  return { source: 'command', actor, fileName };
 }
 
 const stages = {
@@ -55,13 +60,17 @@ function importFile(kind: string, file: string, options: ImportOptions): Promise
     kindNamed(importKinds, kind);
     if ((await stat(file)).isDirectory()) throw new Error(`${file} is a folder. Name a file in it`);
     const language = userLanguage();
-    const actor = process.env.USER ?? process.env.USERNAME ?? `uid ${process.getuid?.()}`;
     const summary = await runImport(
       office,
       {
-        ...{ kind, language, dryRun, map, saveMap, folder: dirname(resolve(file)) },
+        kind,
+        language,
+        dryRun,
+        map,
+        saveMap,
+        folder: dirname(resolve(file)),
         input: { bytes: await readImportFile(file), sheet, encoding },
-        origin: { source: 'command', actor, fileName: basename(file) },
+        origin: commandOrigin(basename(file)),
       },
       showProgress,
     ).finally(showProgress);

@@ -90,6 +90,13 @@ export function foldWord(typed: string): string {
   return markShapes.get(word) ?? word;
 }
 
+/** What may follow a word without changing it: 受付済, 解約予告有, 完了（12/5）. */
+const WORD_ENDING = /(?<=..)(済み?|有り?|あり)$|\s*[(（][\d０-９/／.月日\s]+[)）]$/;
+
+export function meaningOf(word: string, meanings: ReadonlyMap<string, string>): string | undefined {
+  return meanings.get(foldWord(word)) ?? meanings.get(foldWord(word.replace(WORD_ENDING, '')));
+}
+
 /** Each value with its words, split by `|`. The first word is the one that Japanese exports use. */
 export function choice<Name extends string>(words: Record<Name, string>): CellType {
   const choices = Object.keys(words) as Name[];
@@ -106,7 +113,7 @@ export function choice<Name extends string>(words: Record<Name, string>): CellTy
     description: choices.map((name) => `\`${name}\` (${wordsOf(name).join(', ')})`).join('; '),
     choices,
     meanings,
-    read: (cell) => meanings.get(foldWord(shownCell(cell))) ?? refuse(unknown),
+    read: (cell) => meaningOf(shownCell(cell), meanings) ?? refuse(unknown),
     write: (value, { language }) => (language === 'ja' && wordsOf(value as Name)[0]) || value,
   };
 }

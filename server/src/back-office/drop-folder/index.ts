@@ -8,6 +8,7 @@ import { listDropFolders } from './folders';
 import { Inbox } from './inbox';
 import { OutKeeper } from './out/keeper';
 import { steadyNow } from './out/tasks';
+import { SettingsWatcher } from './settings/watcher';
 
 // Polling, because a network share sends no notice of a change.
 const LOOK_EVERY_MS = 1000;
@@ -48,7 +49,16 @@ export const startDropFolders: BackgroundJob = (runtime, log) => {
   const serving = Promise.all([
     serveFolders(runtime, shift, (path) => {
       const inbox = new Inbox(runtime, join(path, 'in'));
-      return (company) => inbox.check(company, stop.signal).then(() => false);
+      const settings = new SettingsWatcher(runtime, path);
+      return async (company) => {
+        // The files are served even where the folder itself cannot be written to.
+        const isNew = await settings.check(company).catch((error: unknown) => {
+          log.warn({ err: error, folder: path }, 'the settings workbook could not be served');
+        });
+        if (isNew) inbox.retry();
+        await inbox.check(company, stop.signal);
+        return false;
+      };
     }),
     serveFolders(runtime, shift, (path) => {
       const keeper = new OutKeeper(runtime, join(path, 'out'), log);

@@ -1,3 +1,4 @@
+import { foldAddress } from '@genba/contract';
 import type { Reader } from '../../scope/scope';
 import { foldCode, foldWord, withoutLeadingZeros } from '../cells/text';
 
@@ -65,7 +66,7 @@ export class Buildings {
   /** The managed building that a new code may only be another code for. */
   twinOf(name: string, address: string): Building | undefined {
     return this.withName(name).find(
-      (building) => !building.archived && foldWord(building.address) === foldWord(address),
+      (building) => !building.archived && foldAddress(building.address) === foldAddress(address),
     );
   }
 }

@@ -14,32 +14,40 @@ export interface Mapping {
 }
 
 /**
- * Reads entries such as `家賃等=rentYen`, `備考=` (ignore the column), `status:1=occupied`, and
- * `満室=occupied` for whichever field has that choice. A later entry wins.
+ * Reads `家賃等=rentYen`, `備考=` (ignore the column), `status:1=occupied`, or `満室=occupied` for
+ * whichever fields have that choice.
  */
-export function readMapping(kind: Kind, saved: string[], given: string[]): Mapping {
+export function readEntry(kind: Kind, text: string): MappingEntry[] {
   const fields = fieldNames(kind, ({ use }) => use !== 'exported');
   const fieldNamed = (name: string): string | undefined =>
     fields.find((field) => foldWord(field) === foldWord(name));
-  const mapping: Mapping = { headers: new Map(), words: new Map() };
-  const teach = (field: string, word: string, value: string): void => {
-    const words = mapping.words.get(field) ?? new Map<string, string>();
-    mapping.words.set(field, words.set(foldWord(word), value));
-  };
+  const [, theirs = '', ours = ''] = /^(.+)[=＝]([^=＝]*)$/s.exec(text.trim()) ?? [];
+  const [, prefix = '', word = ''] = /^(\w+):(.+)$/s.exec(theirs) ?? [];
+  const taught = fieldNamed(prefix);
+  if (taught) return [{ theirs: word, field: taught, value: ours }];
+  const field = fieldNamed(ours) ?? null;
+  if (theirs && (field || ours === '')) return [{ theirs, field }];
+  const choosers = fields.filter((name) => kind.fields[name]?.type.choices?.includes(ours.trim()));
+  if (choosers.length === 0) refuse(fileMessages.badMapping(text, fields));
+  return choosers.map((name) => ({ theirs, field: name, value: ours }));
+}
 
-  for (const [index, entry] of [...saved, ...given].entries()) {
-    const [, theirs = '', ours = ''] = /^(.+)[=＝]([^=＝]*)$/s.exec(entry.trim()) ?? [];
-    const [, prefix = '', word = ''] = /^(\w+):(.+)$/s.exec(theirs) ?? [];
-    const taught = fieldNamed(prefix);
-    const field = fieldNamed(ours) ?? null;
-    const choosers = fields.filter((name) =>
-      kind.fields[name]?.type.choices?.includes(ours.trim()),
-    );
-    if (taught) teach(taught, word, ours);
-    else if (theirs && (field || ours === '')) {
-      mapping.headers.set(foldWord(theirs), { header: theirs, field, saved: index < saved.length });
-    } else if (choosers.length > 0) for (const name of choosers) teach(name, theirs, ours);
-    else refuse(fileMessages.badMapping(entry, fields));
+/** A later entry wins. */
+export function readMapping(kind: Kind, saved: string[], given: string[]): Mapping {
+  const mapping: Mapping = { headers: new Map(), words: new Map() };
+  for (const [index, text] of [...saved, ...given].entries()) {
+    for (const { theirs, field, value } of readEntry(kind, text)) {
+      if (field === null || value === undefined) {
+        mapping.headers.set(foldWord(theirs), {
+          header: theirs,
+          field,
+          saved: index < saved.length,
+        });
+      } else {
+        const words = mapping.words.get(field) ?? new Map<string, string>();
+        mapping.words.set(field, words.set(foldWord(theirs), value));
+      }
+    }
   }
   return mapping;
 }

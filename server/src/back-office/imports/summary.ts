@@ -85,6 +85,10 @@ const labels = {
 };
 const ignoredLabel = wording('Ignored columns', '使わなかった列');
 
+export function describeErrors(errors: Finding[], language: Language): string[] {
+  return linesOf(errors, language).map((line) => `${labels.errors[language]}: ${line}`);
+}
+
 /** The summary as lines for people. */
 export function describeSummary(summary: Summary, language: Language): string[] {
   const { created, updated, unchanged, conflicts, errors, ignoredColumns } = summary;

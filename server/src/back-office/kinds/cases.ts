@@ -145,8 +145,8 @@ const isOpenMoveOut = ({ status }: Named): boolean => status !== 'closed';
 
 const applicationStatus = choice<ApplicationStatus>({
   received: '申込受付|受付|受付済|申込|申込中|新規',
-  screening: '審査中|審査',
-  contracted: '契約済|契約済み|契約|成約',
+  screening: '審査中|審査|審査待ち',
+  contracted: '契約済|契約済み|契約|成約|契約完了|入居待ち',
   moved_in: '入居済|入居済み|入居完了|入居中',
   cancelled: 'キャンセル|取消|取り消し|辞退|canceled',
 });
@@ -169,11 +169,14 @@ export const applications = defineKind<Loaded<typeof selectApplications>>({
     ),
     ...place,
     applicantLabel: field('required', text, '申込者|申込者名|申込者氏名|applicant|applicant name', {
-      vagueHeaders: '契約者|契約者名|入居者|氏名',
+      vagueHeaders: '契約者|契約者名|入居者|氏名|名前|入居予定者|お客様|顧客|借主',
     }),
-    status: field('kept', applicationStatus, `${STATUS_HEADERS}|申込状況`, { initial: 'received' }),
+    status: field('kept', applicationStatus, `${STATUS_HEADERS}|申込状況|審査状況`, {
+      initial: 'received',
+      vagueHeaders: '審査',
+    }),
     moveInDate: field('required', day, '入居日|入居予定日|move in', {
-      vagueHeaders: '入居希望日|契約開始日',
+      vagueHeaders: '入居希望日|契約開始日|鍵渡し日|鍵渡日|引渡日|賃発日',
     }),
     assignee: handedOverAssignee,
     ...progress,
@@ -190,8 +193,8 @@ export const applications = defineKind<Loaded<typeof selectApplications>>({
 });
 
 const moveOutStatus = choice<MoveOutStatus>({
-  scheduled: '退去予定|予定|解約受付|受付',
-  inspected: '立会済|立会済み|立会い済|立会い済み|立会完了',
+  scheduled: '退去予定|予定|解約受付|受付|立会前|立会待ち|立会予定|解約予定',
+  inspected: '立会済|立会済み|立会い済|立会い済み|立会完了|精算中|精算待ち',
   closed: '完了|精算済|精算済み|精算完了|done',
 });
 
@@ -213,7 +216,7 @@ export const moveOuts = defineKind<Loaded<typeof selectMoveOuts>>({
     ),
     ...place,
     moveOutDate: field('required', day, '退去日|退去予定日|退居日|退居予定日|明渡日|move out', {
-      vagueHeaders: '解約日|解約予定日',
+      vagueHeaders: '解約日|解約予定日|契約終了日|明渡予定日|明け渡し日',
     }),
     status: field('kept', moveOutStatus, `${STATUS_HEADERS}|退去状況`, { initial: 'scheduled' }),
     assignee: handedOverAssignee,

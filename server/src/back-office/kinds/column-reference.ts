@@ -7,7 +7,7 @@ const uses: Record<Use, string> = {
   required: 'required',
   optional: 'blank clears it',
   kept: 'blank leaves it',
-  naming: 'finds the property',
+  naming: 'helps to read the row',
   exported: 'exported only',
 };
 

@@ -13,7 +13,7 @@ export function field(use: Use, type: CellType, headers: string, more: Partial<F
 export const PROPERTY_CODE_HEADERS =
   '物件コード|物件番号|物件ID|物件No|物件CD|建物コード|建物番号|建物ID|property code|property id|property no|property number|building code|building id';
 export const UNIT_NUMBER_HEADERS =
-  '部屋番号|号室|部屋No|室番号|部屋名|区画番号|unit number|unit no|room number|room no';
+  '部屋番号|号室|部屋No|室番号|号室番号|住戸番号|ルームNo|居室番号|部屋名|区画番号|unit number|unit no|room number|room no';
 
 export const propertyCode = (use: Use, more: Partial<Field> = {}): Field =>
   field(use, code, PROPERTY_CODE_HEADERS, {
@@ -26,7 +26,7 @@ export const propertyCode = (use: Use, more: Partial<Field> = {}): Field =>
 export const unitNumber = (use: Use, more: Partial<Field> = {}): Field =>
   field(use, roomNumber, UNIT_NUMBER_HEADERS, {
     refers: 'unit',
-    vagueHeaders: '部屋|unit|room',
+    vagueHeaders: '部屋|unit|room|住戸|室|居室|号',
     ...more,
   });
 
@@ -55,7 +55,7 @@ export const assignee = (more: Partial<Field> = {}): Field =>
   field('kept', code, '担当者ID|担当者コード|担当者ログインID|assignee id|assignee login', {
     refers: 'user',
     vagueHeaders:
-      '担当者|担当|担当者名|管理担当|管理担当者|物件担当|担当社員|立会担当|対応者|assigned to|staff|manager',
+      '担当者|担当|担当者名|管理担当|管理担当者|物件担当|担当社員|弊社担当|当社担当|社内担当|営業担当|主担当|立会者|立会担当|対応者|assigned to|staff|manager',
     note: 'A login ID, or a name or surname that only one active person has.',
     ...more,
   });
@@ -85,7 +85,7 @@ export const archived = field(
   },
 );
 
-export const STATUS_HEADERS = '状況|状態|ステータス|進捗|state';
+export const STATUS_HEADERS = '状況|状態|ステータス|進捗|進捗状況|進行状況|state';
 
 /** The columns by which an entry names its property and its assignee. */
 export const propertyColumns = [

@@ -140,6 +140,7 @@ export const events = defineKind<EventEntry>({
     assignee: assignee({ shared }),
     description: field('optional', text, '詳細|内容|説明|details', {
       vagueHeaders: 'メモ|備考|note|notes',
+      standsFor: 'title',
       initial: '',
       shared,
     }),

@@ -8,7 +8,7 @@ import type { Named } from './identity';
  * - `required`: a new record needs it, and a blank is an error.
  * - `optional`: a blank clears it.
  * - `kept`: a blank leaves it alone.
- * - `naming`: helps to find a building, and is not stored on the record.
+ * - `naming`: helps to read the row, as a building's name does, and is not stored.
  * - `exported`: exports show it, and imports ignore it.
  */
 export type Use = 'key' | 'optionalKey' | 'required' | 'optional' | 'kept' | 'naming' | 'exported';
@@ -32,6 +32,8 @@ interface Layout {
   doubt?(guess: Guess): Cause | undefined;
   /** The field that such a column holds when none of its cells can be this one. */
   otherwise?: string;
+  /** The field that its column holds in a file that has neither that field nor codes. */
+  standsFor?: string;
   /** Headers of columns that hold the text's beginning, and of those that hold its end. */
   partHeaders?: [before: string, after: string];
   /** Matches the headers of further columns, each of which adds a line to the text. */

@@ -48,7 +48,7 @@ function listed(work: HeldWork, language: Language): string {
 export function stillHeld(work: HeldWork): Wording {
   return wording(
     `still holds ${listed(work, 'en')}. That work shows as unassigned until a handover moves it`,
-    `担当が残っています: ${listed(work, 'ja')}。引継ぎのファイルで移すまで「担当なし」と表示されます`,
+    `担当が残っています: ${listed(work, 'ja')}。引継ぎのファイルで移すまで「担当未定」と表示されます`,
   );
 }
 

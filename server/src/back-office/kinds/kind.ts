@@ -62,6 +62,13 @@ export interface Draft<Record> extends Step<Record> {
   remember(cells: Partial<Cells>): void;
 }
 
+/** How a file was sent. */
+export interface Sending<Row> {
+  vendor?: string;
+  onlyPhotos?: boolean;
+  error(row: Row, field: string, cause: Wording): void;
+}
+
 export interface Preparation {
   dryRun: boolean;
   folder: PhotoFolder | undefined;
@@ -97,10 +104,7 @@ export interface Kind<Record extends Entry = AnyEntry, Prepared = unknown> exten
   /** Explains a layout that cannot be read, from the headers that were not understood. */
   wrongLayout?(headers: string[]): Cause | undefined;
   /** Fills in what a row takes from other rows or from its sender, before rows are matched. */
-  completeRows?<Row extends { given: Partial<Cells> }>(
-    rows: Row[],
-    context: { vendor?: string; error(row: Row, field: string, cause: Wording): void },
-  ): Row[];
+  completeRows?<Row extends { given: Partial<Cells> }>(rows: Row[], context: Sending<Row>): Row[];
   /** The cells that a row's words come to, once its record is known. `after` is not there yet. */
   interpret?(draft: Draft<Record>): Partial<Cells>;
   /** Whether the row comes from an export, so that its author had seen the record. */

@@ -87,9 +87,9 @@ export const meterReadings = defineKind<MeterReading>({
     value: field(
       'required',
       meterNumber,
-      '指針|指針値|検針値|今回指針|今回指針値|今回検針値|当月指針|メーター値|reading',
+      '指針|指針値|検針値|今回指針|今回指針値|今回検針値|当月指針|今月指針|当月指針値|メーター値|reading',
       {
-        vagueHeaders: '値|今回',
+        vagueHeaders: '値|今回|当月|今月',
       },
     ),
     previousValue: field('exported', meterNumber, '前回指針'),

@@ -59,7 +59,7 @@ export const passwords = defineKind<Account, Map<string, string>>({
       'kept',
       password,
       'パスワード|新パスワード|新しいパスワード|仮パスワード|初期パスワード|new password',
-      { secret: true },
+      { secret: true, vagueHeaders: 'PW|pass|パス' },
     ),
   },
   load: ({ db }) => db.selectFrom('users').select(['id', 'loginId']).execute(),

@@ -1,4 +1,4 @@
-import { naturalSortKey, readVisitPlan } from '@genba/contract';
+import { foldAddress, naturalSortKey, readVisitPlan } from '@genba/contract';
 import { storeRows } from '../../db/store-rows';
 import { foldOwnerName } from '../../features/documents/owner-report/owners';
 import { keepPropertyTerms } from '../../features/properties/terms';
@@ -105,7 +105,7 @@ function rules(
   { stored, listed, rows = [] }: Comparison<PropertyEntry>,
 ): Rule<PropertyEntry> {
   const placeOf = ({ name, address }: PropertyEntry): string =>
-    `${foldWord(name ?? '')}\0${foldWord(address ?? '')}`;
+    `${foldWord(name ?? '')}\0${foldAddress(address ?? '')}`;
   const unlisted = stored.filter((entry) => !listed.has(entry));
   const places = new Map(
     unlisted.filter((entry) => !entry.archived).map((entry) => [placeOf(entry), entry.code]),
@@ -157,28 +157,33 @@ export const properties = defineKind<PropertyEntry>({
       note: 'The property with this code takes the new `code`.',
     }),
     name: field('required', text, PROPERTY_NAME_HEADERS, {
-      vagueHeaders: '名称|名前|施設名',
+      vagueHeaders: '名称|名前|施設名|物件|建物',
     }),
     nameKana: field('optional', text, '物件名カナ|物件名フリガナ|物件カナ|建物名カナ|名称カナ', {
       vagueHeaders: 'フリガナ|カナ|よみ|よみがな|読み|kana|reading',
     }),
     address: field('required', text, '住所|所在地|物件住所|物件所在地|street address', {
-      vagueHeaders: '住居表示|住所1|所在地1|location',
+      vagueHeaders: '住居表示|住所1|所在地1|所在|建物住所|建物所在地|location',
       partHeaders: ['都道府県|市区町村|町名|町域', '町名番地|町域番地|番地|番地以下|住所2|所在地2'],
       note: 'Parts under 都道府県, 市区町村, 町名 or 町域, and under 町名番地, 町域番地, 番地, 番地以下, 住所2 or 所在地2, are joined to it. Parts of both sorts also do without it.',
     }),
     lat: field('kept', degrees, '緯度|latitude', pin),
     lng: field('kept', degrees, '経度|longitude|lon|long', pin),
     assignee: handedOverAssignee,
-    accessNotes: field('optional', text, '現地メモ|入館方法|アクセスメモ|現地情報|access', {
-      gathers:
-        /キ[ーイ](ボックス|box)|オートロック|暗証|鍵|解錠|ダイヤル|メーター(の?(位置|場所)|ボックス)|key ?box|lock|(door|gate) code/i,
-      note: 'Columns such as キーボックス, オートロック and 暗証番号 each add a line, under their header.',
-    }),
+    accessNotes: field(
+      'optional',
+      text,
+      '現地メモ|入館方法|入館メモ|現地備考|アクセスメモ|現地情報|access',
+      {
+        gathers:
+          /キ[ーイ](ボックス|box)|オートロック|暗証|鍵|解錠|ダイヤル|メーター(の?(位置|場所)|ボックス)|key ?box|lock|(door|gate) code/i,
+        note: 'Columns such as キーボックス, オートロック and 暗証番号 each add a line, under their header.',
+      },
+    ),
     owner: field(
       'optional',
       text,
-      'オーナー名|オーナー|オーナー氏名|家主|家主名|所有者|所有者名|貸主|貸主名|大家|owner name|landlord',
+      'オーナー名|オーナー|オーナー氏名|家主|家主名|所有者|所有者名|貸主|貸主名|大家|賃貸人|物件オーナー|owner name|landlord',
     ),
     ownerCode: field(
       'optional',
@@ -189,19 +194,23 @@ export const properties = defineKind<PropertyEntry>({
       'optional',
       plan,
       '巡回頻度|巡回予定|巡回計画|巡回回数|巡回曜日|patrol frequency',
-      { vagueHeaders: '巡回|定期巡回|巡回日' },
+      { vagueHeaders: '巡回|定期巡回|巡回日|巡回点検|点検頻度' },
     ),
     cleaningPlan: field(
       'optional',
       plan,
       '清掃頻度|清掃予定|清掃計画|清掃回数|清掃曜日|cleaning frequency',
-      { vagueHeaders: '清掃|日常清掃|清掃日' },
+      { vagueHeaders: '清掃|日常清掃|清掃日|定期清掃|共用部清掃' },
     ),
-    patrolVendor: field('optional', text, '巡回業者|巡回会社|巡回委託先|patrol company'),
+    patrolVendor: field(
+      'optional',
+      text,
+      '巡回業者|巡回会社|巡回委託先|巡回担当業者|巡回依頼先|patrol company',
+    ),
     cleaningVendor: field(
       'optional',
       text,
-      '清掃業者|清掃会社|清掃委託先|cleaning company|cleaner',
+      '清掃業者|清掃会社|清掃委託先|清掃担当業者|清掃担当会社|清掃依頼先|cleaning company|cleaner',
     ),
     patrolEveryDays: field('optional', everyDays, '巡回間隔|巡回周期|巡回間隔(日)|patrol interval'),
     cleaningEveryDays: field(

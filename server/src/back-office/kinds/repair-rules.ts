@@ -61,6 +61,7 @@ export function interpretRepair({
 }: Draft<RepairEntry>): Partial<Cells> {
   const given = { ...cells };
   if (before) delete given.createdAt;
+  if (given.isUrgent) given.urgency ??= 'urgent';
   if (given.status === WAITING) {
     infer('status', notes.waiting);
     delete given.status;

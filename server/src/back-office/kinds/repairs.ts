@@ -99,9 +99,9 @@ function whoseNumber({ header, cells, has }: Guess): Cause | undefined {
 }
 
 const category = choice<RepairCategory>({
-  water: '水回り|水まわり|水廻り|水道|水漏れ|漏水|給排水|plumbing',
+  water: '水回り|水まわり|水廻り|水道|水漏れ|漏水|給排水|排水|トイレ|浴室|キッチン|plumbing',
   electric: '電気|電気設備|照明|electrical|electricity',
-  equipment: '設備|機器|住宅設備',
+  equipment: '設備|機器|住宅設備|エアコン|給湯器|空調',
   interior: '内装|室内',
   exterior: '外装|外構|外壁|外装・外構',
   other: 'その他|他',
@@ -112,10 +112,10 @@ const urgency = choice<Urgency>({
   urgent: '緊急|至急|高|high',
 });
 const status = choice<RepairStatus | typeof WAITING>({
-  received: '受付済み|受付|受付済|未対応|新規|new',
-  arranged: '手配済み|手配済|手配|発注済|発注済み',
-  in_progress: '対応中|作業中|工事中|進行中',
-  completed: '完了|対応済|対応済み|完了済|済|done|complete',
+  received: '受付済み|受付|受付済|未対応|新規|未着手|未手配|見積中|見積待ち|見積依頼中|new',
+  arranged: '手配済み|手配済|手配|発注済|発注済み|業者手配済|業者依頼済|依頼済|日程調整中',
+  in_progress: '対応中|作業中|工事中|進行中|施工中|修理中|部品待ち',
+  completed: '完了|対応済|対応済み|完了済|済|工事完了|対応完了|修理完了|終了|解決|done|complete',
   cancelled: '対応中止|キャンセル|取消|取消し|取り消し|中止|canceled',
   [WAITING]:
     'オーナー確認中|オーナー承認待ち|オーナー確認待ち|オーナー回答待ち|承認待ち|家主確認中',
@@ -158,23 +158,32 @@ export const repairs = defineKind<RepairEntry>({
       { vagueHeaders: '番号', doubt: whoseNumber, otherwise: 'code' },
     ),
     code: field('optionalKey', code, '管理コード|修繕コード|案件コード|repair code', {
-      vagueHeaders: 'コード|管理番号|案件番号|整理番号',
+      vagueHeaders: 'コード|管理番号|案件番号|整理番号|依頼番号|工事番号|伝票番号',
       fixed: true,
     }),
     // Staff can move a repair, and the ledger's old cell must then not refuse the file.
     propertyCode: propertyCode('required', { fixed: true, shared, fileWins: () => true }),
     propertyName,
     unitNumber: unitNumber('optional', { shared }),
-    place: field('optional', text, '場所|箇所|発生場所|修繕箇所|故障箇所|location', { shared }),
+    place: field(
+      'optional',
+      text,
+      '場所|箇所|発生場所|修繕箇所|故障箇所|不具合箇所|修理箇所|工事箇所|location',
+      { shared },
+    ),
     category: field('kept', category, '分類|種別|区分|カテゴリ|カテゴリー|修繕区分', {
       initial: 'other',
       shared,
     }),
     urgency: field('kept', urgency, '緊急度|優先度|priority', { initial: 'normal', shared }),
+    isUrgent: field('naming', flag('緊急|至急'), '緊急|至急|緊急対応', {
+      unexported: true,
+      note: 'A mark here makes `urgency` urgent.',
+    }),
     description: field(
       'required',
       text,
-      '内容|修繕内容|依頼内容|受付内容|工事内容|修理内容|不具合内容|クレーム内容|症状|詳細|details',
+      '内容|修繕内容|依頼内容|受付内容|工事内容|修理内容|不具合内容|クレーム内容|症状|故障内容|申出内容|相談内容|苦情内容|連絡内容|状況詳細|事象|故障状況|詳細|details',
       { shared },
     ),
     status: field('kept', status, `${STATUS_HEADERS}|対応状況`, {
@@ -184,17 +193,32 @@ export const repairs = defineKind<RepairEntry>({
     }),
     assignee: assignee({ shared }),
     assigneeName: field('exported', text, '担当者氏名'),
-    contractor: field('optional', text, '業者|業者名|施工業者|手配業者|協力会社|vendor', {
-      shared,
-    }),
-    visitDate: field('optional', day, '訪問日|訪問予定日|作業日|作業予定日|工事日', { shared }),
+    contractor: field(
+      'optional',
+      text,
+      '業者|業者名|施工業者|手配業者|協力会社|手配先|依頼先|発注先|対応業者|修理業者|工事業者|担当業者|vendor',
+      {
+        shared,
+      },
+    ),
+    visitDate: field(
+      'optional',
+      day,
+      '訪問日|訪問予定日|作業日|作業予定日|工事日|工事予定日|施工日|施工予定日|対応予定日',
+      { shared },
+    ),
     estimateYen: field('optional', yen, '見積金額|見積額|見積|見積り|見積もり|estimate', {
       shared,
     }),
-    costYen: field('optional', yen, '確定金額|請求金額|請求額|工事金額|工事費|修繕費|cost', {
-      shared,
-      vagueHeaders: '金額|費用|amount',
-    }),
+    costYen: field(
+      'optional',
+      yen,
+      '確定金額|請求金額|請求額|工事金額|工事費|修繕費|修理費|修理代|工事代金|実費|cost',
+      {
+        shared,
+        vagueHeaders: '金額|費用|amount',
+      },
+    ),
     payer: field('optional', payer, '費用負担|負担区分|負担者|負担|負担先|paid by', { shared }),
     ownerDecision: field(
       'optional',
@@ -219,7 +243,7 @@ export const repairs = defineKind<RepairEntry>({
     reporterName: field(
       'optional',
       text,
-      '連絡者|連絡者名|依頼者|通報者|申出者|caller|reported by',
+      '連絡者|連絡者名|依頼者|通報者|申出者|申出人|申告者|依頼人|依頼元|連絡元|caller|reported by',
       { shared },
     ),
     reporterPhone: field('optional', text, '連絡先|連絡先電話番号|caller phone', {
@@ -231,10 +255,15 @@ export const repairs = defineKind<RepairEntry>({
     }),
     photoCount: field('exported', wholeNumber(0, 30), '写真枚数'),
     createdByName: field('exported', text, '受付者'),
-    createdAt: field('kept', timestamp, '受付日時|受付日|発生日|依頼日|連絡日|received on', {
-      vagueHeaders: '日付|date',
-      note: 'A day or a time. Read for a new repair only.',
-    }),
+    createdAt: field(
+      'kept',
+      timestamp,
+      '受付日時|受付日|発生日|依頼日|連絡日|受信日|入電日|申出日|通報日|received on',
+      {
+        vagueHeaders: '日付|date',
+        note: 'A day or a time. Read for a new repair only.',
+      },
+    ),
     updatedAt: field('exported', timestamp, '更新日時'),
     version: field('kept', wholeNumber(1, LARGEST_NUMBER), '版|バージョン', {
       note: 'Leave it as exported. A changed row with an older version is a conflict.',

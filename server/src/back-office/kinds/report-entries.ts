@@ -8,7 +8,8 @@ import { rowMessages } from '../messages';
 import { MOST_ITEMS } from './common';
 import { foldVendor } from './identity';
 import type { Draft, Rule, Selection } from './kind';
-import { namesIn, photoFaults, photoFinder, type NamedPhoto } from './report-photos';
+import { namesIn, photoFinder, type NamedPhoto } from './report-photo-names';
+import { photoFaults } from './report-photos';
 import { codeOrId, daysOfRows, namedByRows, onDays } from './selecting';
 
 /** What a result column says of cleaning that was left out. It is `na` with a mark. */
@@ -172,10 +173,10 @@ function takeOff(report: ReportEntry, photoId: string): void {
 
 /** Rows add and change items and photos. They remove nothing but a photo that was replaced. */
 export async function reportRules(
-  { db }: Reader,
+  reader: Reader,
   selection: Selection,
 ): Promise<Rule<ReportEntry>> {
-  const uploads = await db
+  const uploads = await reader.db
     .selectFrom('photos')
     .select('id')
     .where('parentId', 'is', null)
@@ -183,7 +184,7 @@ export async function reportRules(
     .where('removedAt', 'is', null)
     .execute();
   const unclaimed = new Set(uploads.map(({ id }) => id));
-  const photoNamed = await photoFinder(selection);
+  const photoNamed = await photoFinder(reader, selection);
 
   return (draft) => {
     const { before, after, error } = draft;

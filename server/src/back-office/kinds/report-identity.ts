@@ -9,7 +9,7 @@ import {
   type Identity,
   type Named,
 } from './identity';
-import type { Cells } from './kind';
+import type { Cells, Sending } from './kind';
 
 const buildingOf = (cells: Named): string => withoutLeadingZeros(keyPart(cells.propertyCode));
 const codeAndBuilding = (cells: Named): string => `${keyPart(cells.code)}\0\0${buildingOf(cells)}`;
@@ -49,13 +49,19 @@ const otherVendor = (vendor: string): Wording =>
     `このキーで登録できるのは ${vendor} の報告だけです`,
   );
 
+function onlyWhatFindsPhotos(given: Partial<Cells>): Partial<Cells> {
+  const visit = given.code ? [] : ['date', 'kind'];
+  const kept = ['code', 'propertyCode', 'vendor', ...visit, 'section', 'itemTitle', 'photoFiles'];
+  return Object.fromEntries(Object.entries(given).filter(([name]) => kept.includes(name)));
+}
+
 /** A report's later rows may leave its building and vendor blank, and a vendor's key supplies its name. */
 export function completeReportRows<Row extends { given: Partial<Cells> }>(
   rows: Row[],
-  { vendor, error }: { vendor?: string; error(row: Row, field: string, cause: Wording): void },
+  { vendor, onlyPhotos, error }: Sending<Row>,
 ): Row[] {
   const lastOfCode = new Map<string, Partial<Cells>>();
-  return rows.map((row) => {
+  const completed = rows.map((row) => {
     const given = { ...row.given };
     if (vendor) {
       if (given.vendor && foldVendor(given.vendor) !== foldVendor(vendor))
@@ -70,4 +76,8 @@ export function completeReportRows<Row extends { given: Partial<Cells> }>(
     lastOfCode.set(keyPart(given.code), given);
     return { ...row, given };
   });
+  if (!onlyPhotos) return completed;
+  return completed
+    .filter(({ given }) => given.photoFiles)
+    .map((row) => ({ ...row, given: onlyWhatFindsPhotos(row.given) }));
 }

@@ -1,12 +1,11 @@
-import { createHash } from 'node:crypto';
 import { day, instantAt, limits } from '@genba/contract';
 import { removePhotoFiles, stagePhoto, type StagedPhoto } from '../../features/photos/service';
 import { prepareImage } from '../../media/images';
 import { Refusal } from '../../refusal';
 import type { Reader } from '../../scope/scope';
-import { foldCode } from '../cells/text';
 import { refuse, Unreadable, wording } from '../wording';
-import type { Draft, Preparation, Selection } from './kind';
+import type { Preparation } from './kind';
+import type { NamedPhoto } from './report-photo-names';
 
 export const photoFaults = {
   noFolder: wording(
@@ -30,76 +29,6 @@ export const photoFaults = {
     `写真は1件の報告につき ${limits.photosPerParent} 枚までです`,
   ),
 };
-
-/** A photo that a row names: an uploaded one, or a file. */
-export interface NamedPhoto {
-  id: string;
-  fileName?: string;
-  /** The photo that this file's earlier content became. */
-  replaces?: string;
-}
-
-const UUID = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/i;
-
-export function namesIn(cell: unknown): string[] {
-  const names = typeof cell === 'string' ? cell.split(/[;；|\n、,]/) : [];
-  return names.map((name) => name.trim()).filter(Boolean);
-}
-
-function idFrom(parts: unknown[]): string {
-  const hash = createHash('sha256').update(parts.join('\0')).digest('hex');
-  return hash.replace(/^(.{8})(.{4}).(.{3}).(.{3})(.{12}).*/, '$1-$2-8$3-8$4-$5');
-}
-
-interface Naming {
-  id: string;
-  code: string | null;
-  vendor: string | null;
-  propertyCode: string;
-  date: string;
-  shownPhotoIds: string[];
-  removedPhotoIds: string[];
-}
-
-/**
- * Returns the function that tells which photo a name stands for. A report remembers the content of
- * each of its files, so a second run adds nothing, and a file that was replaced replaces its photo.
- */
-export async function photoFinder({
-  rows = [],
-  folder,
-}: Selection): Promise<(draft: Draft<Naming>, name: string) => NamedPhoto> {
-  const digests = new Map<string, string | undefined>();
-  const lastDays = new Map<string, string>();
-  const days = new Map<unknown, string>();
-  for (const { code, date, photoFiles } of rows) {
-    if (date) days.set(code, String(date));
-    for (const name of namesIn(photoFiles).filter((own) => !UUID.test(own))) {
-      if (!digests.has(name)) digests.set(name, await folder?.digestOf(name));
-      lastDays.set(name, [lastDays.get(name) ?? '', days.get(code) ?? ''].sort()[1] ?? '');
-    }
-  }
-
-  return ({ before, after, previous, remember }, fileName) => {
-    if (UUID.test(fileName)) return { id: fileName.toLowerCase() };
-    const digest = digests.get(fileName);
-    const key = `photo ${fileName}`;
-    // Version 1 of the database knew a file's photo by its report's code and its name alone.
-    const [knownId = idFrom([foldCode(after.code ?? ''), fileName]), knownDigest = digest] =
-      previous[key]?.toString().split(' ') ?? [];
-    const isKnown =
-      before?.shownPhotoIds.includes(knownId) || before?.removedPhotoIds.includes(knownId);
-    // Cameras reuse names, so a file that a later visit names is that visit's.
-    const isOfLaterVisit = (lastDays.get(fileName) ?? '') > after.date;
-    if (isKnown && (!digest || digest === knownDigest || isOfLaterVisit)) {
-      if (digest && !(key in previous)) remember({ [key]: `${knownId} ${digest}` });
-      return { id: knownId, fileName };
-    }
-    const id = idFrom([after.code, after.vendor, after.propertyCode, fileName, digest, knownId]);
-    remember({ [key]: `${id} ${digest}` });
-    return { id, fileName, replaces: isKnown ? knownId : undefined };
-  };
-}
 
 /** EXIF keeps its times as text near the start of a file. The earliest is that of the capture. */
 function captureTime(bytes: Buffer, timeZone: string): string | undefined {

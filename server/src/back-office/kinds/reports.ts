@@ -17,6 +17,7 @@ import { field, propertyCode, propertyName, recordSteps } from './common';
 import { defineKind, type Step } from './kind';
 import { loadReports, NOT_DONE, reportRules, type ReportEntry } from './report-entries';
 import { completeReportRows, reportIdentity } from './report-identity';
+import { rememberHomes } from './report-photo-names';
 import { discardFiles, stageFiles, type StagedFiles } from './report-photos';
 import { VISIT_TITLE_WORDS, visitWords } from './templates';
 
@@ -74,6 +75,7 @@ async function attachPhotos(
       });
     }
   }
+  await rememberHomes(write, reports);
   await storeRows(write, 'photos', files, (file) => ({
     ...file,
     marks: toJson([]),
@@ -82,9 +84,10 @@ async function attachPhotos(
 }
 
 const result = choice<CheckResult | typeof NOT_DONE>({
-  ok: '良好|異常なし|問題なし|良|正常|済|実施|完了|実施済|異常無し|○|〇|◎|✓|レ|good|done',
-  problem: '問題あり|異常あり|異常|要対応|不良|×|NG',
-  na: '対象外|該当なし|-|／|not applicable',
+  ok: '良好|異常なし|問題なし|良|正常|済|実施|完了|実施済|異常無し|異常無|問題無|問題無し|可|適|○|〇|◎|✓|レ|good|done',
+  problem:
+    '問題あり|異常あり|異常|要対応|不良|問題|要修理|要修繕|要交換|要補修|要確認|要注意|不可|否|破損|不具合|×|NG',
+  na: '対象外|該当なし|該当無|該当無し|非該当|設備なし|-|／|not applicable',
   [NOT_DONE]: '未実施|未|skipped',
 });
 
@@ -95,7 +98,7 @@ export const reports = defineKind<ReportEntry, StagedFiles>({
   about:
     "A row per checklist item of a vendor's report; rows with one `code` and `vendor`, or without a vendor one `code` and building, are one report. Without a code, a report is its building, day, kind and vendor. The items may also be columns, with a row per visit. A report that staff made is exported under its id. It cannot be changed here, nor can one that staff amended or voided.",
   alsoCalled:
-    '日報|作業実績|清掃実績|巡回実績|実施記録|作業記録|巡回記録|清掃記録|点検記録|チェック表|チェックシート|点検表|report',
+    '日報|点検結果|巡回結果|作業結果|月報|作業実績|清掃実績|巡回実績|実施記録|作業記録|巡回記録|清掃記録|点検記録|チェック表|チェックシート|点検表|report',
   datedBy: 'date',
   identifiedBy: ['propertyCode', 'date', 'kind'],
   identity: () => reportIdentity,
@@ -114,27 +117,36 @@ export const reports = defineKind<ReportEntry, StagedFiles>({
       inTitle: VISIT_TITLE_WORDS,
       otherwise: 'section',
     }),
-    date: field('required', day, '実施日|作業日|点検日|巡回日|清掃日', {
+    date: field('required', day, '実施日|作業日|点検日|巡回日|清掃日|作業実施日|点検実施日', {
       vagueHeaders: '日付|報告日|訪問日',
       inCaption: true,
     }),
     vendor: field(
       'kept',
       text,
-      '業者名|業者|協力会社|協力会社名|会社名|実施業者|作業業者|清掃業者|巡回業者|contractor|company',
+      '業者名|業者|協力会社|協力会社名|会社名|実施業者|作業業者|実施会社|作業会社|点検業者|点検会社|清掃会社|施工会社|報告会社|清掃業者|巡回業者|contractor|company',
       {
         inCaption: true,
         note: 'For the office. The app always shows "Vendor".',
       },
     ),
     author: field('exported', nameOrVendor, '報告者'),
-    note: field('optional', text, '所見|報告内容|特記事項|notes', {
-      vagueHeaders: '備考|メモ|コメント|remarks',
-      initial: '',
-    }),
+    note: field(
+      'optional',
+      text,
+      '所見|報告内容|特記事項|特記|報告事項|連絡事項|気付いた点|申し送り|notes',
+      {
+        vagueHeaders: '備考|メモ|コメント|remarks',
+        initial: '',
+      },
+    ),
     section: field('kept', text, 'セクション|大項目|エリア', { perItem }),
     itemTitle: field('kept', text, '項目|項目名|点検項目|作業項目|チェック項目|item', { perItem }),
-    result: field('kept', result, '結果|判定|点検結果', { perItem, note: 'A new item needs it.' }),
+    result: field('kept', result, '結果|判定|点検結果|作業結果', {
+      perItem,
+      vagueHeaders: '実施|実施状況|確認|チェック|評価|状態|良否',
+      note: 'A new item needs it.',
+    }),
     notDone: field('kept', flag('未実施'), '未実施', {
       perItem,
       note: 'Beside `na`: cleaning that was left out.',

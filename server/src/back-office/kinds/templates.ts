@@ -94,7 +94,8 @@ const kind = choice<TemplateKind>({ ...visitWords, move_in: '入居', move_out: 
 
 export const templates = defineKind<TemplateEntry>({
   titles: 'チェックリスト|テンプレート|checklists',
-  alsoCalled: 'チェック表|チェックシート|チェック項目|点検表|点検項目|清掃項目|作業項目|checklist',
+  alsoCalled:
+    'チェック表|チェックシート|チェック項目|点検表|点検項目|清掃項目|作業項目|作業仕様|清掃仕様|checklist',
   about:
     'A row per item of a checklist or task list. The rows replace each list that they name, in their order.',
   fields: {
@@ -108,7 +109,8 @@ export const templates = defineKind<TemplateEntry>({
     section: field('optional', text, 'セクション|大項目|エリア|area', {
       perItem: true,
       continues: true,
-      vagueHeaders: '分類|場所|箇所|点検箇所|部位|カテゴリ|category',
+      vagueHeaders:
+        '分類|場所|箇所|点検箇所|作業場所|作業箇所|清掃箇所|清掃場所|点検場所|区域|大分類|部位|カテゴリ|category',
     }),
     title: field(
       'required',
@@ -116,7 +118,8 @@ export const templates = defineKind<TemplateEntry>({
       '項目|項目名|点検項目|チェック項目|清掃項目|作業項目|確認項目|小項目|タスク|item|task',
       {
         perItem: true,
-        vagueHeaders: '内容|タイトル|点検内容|作業内容|確認事項',
+        vagueHeaders:
+          '内容|タイトル|点検内容|作業内容|確認事項|清掃内容|確認内容|チェック内容|点検事項',
       },
     ),
     photoRequired: field('optional', flag('必須|要', '不要|任意'), '写真必須|要写真|写真要否', {

@@ -15,7 +15,7 @@ interface Tenancy {
 }
 
 export const VACANT_WORDS =
-  '空室|空き|空|空き室|空室中|空家|空き家|空き部屋|募集中|empty|available';
+  '空室|空き|空|空き室|空室中|空家|空き家|空き部屋|募集中|募集|空室募集中|リフォーム中|原状回復中|empty|available';
 const NO_TENANT = new Set(`${VACANT_WORDS}|vacant`.split('|').map(foldWord));
 const LONGEST_VACANT_WORD = 12;
 const MOST_MONTHS = 12;

@@ -113,10 +113,12 @@ const lastEdited = wording(
   '時刻が入っているため、データの最終更新日時の可能性があります',
 );
 const status = choice<UnitStatus>({
-  occupied: '入居中|入居|入居済|入居済み|契約中|賃貸中|稼働中|稼働|leased|rented|let',
+  occupied: '入居中|入居|入居済|入居済み|契約中|賃貸中|居住中|満室|稼働中|稼働|leased|rented|let',
   vacant: VACANT_WORDS,
-  moving_in: '入居予定|入居待ち|申込中|申込|申込あり|申込済|move in',
-  moving_out: '退去予定|解約予定|解約予告|退去予告|空室予定|move out|notice given',
+  moving_in:
+    '入居予定|入居待ち|契約済|契約済み|契約予定|審査中|成約|申込中|申込|申込あり|申込済|move in',
+  moving_out:
+    '退去予定|解約予定|解約予告|退去予告|退居予定|解約受付|解約申出|解約通知|空室予定|move out|notice given',
 });
 
 export const units = defineKind<UnitEntry>({
@@ -132,35 +134,46 @@ export const units = defineKind<UnitEntry>({
       unexported: true,
       inCaption: true,
     }),
-    number: field('key', roomNumber, UNIT_NUMBER_HEADERS, { vagueHeaders: '部屋|unit|room' }),
-    layout: field('optional', text, '間取り|間取|間取りタイプ|floor plan', {
+    number: field('key', roomNumber, UNIT_NUMBER_HEADERS, {
+      vagueHeaders: '部屋|unit|room|住戸|室|居室|号',
+    }),
+    layout: field('optional', text, '間取り|間取|間取りタイプ|部屋タイプ|floor plan', {
       vagueHeaders: 'タイプ',
     }),
-    rentYen: field('optional', yen, '賃料|家賃|月額賃料|月額家賃|rent|monthly rent'),
+    rentYen: field(
+      'optional',
+      yen,
+      '賃料|家賃|月額賃料|月額家賃|現賃料|契約賃料|賃貸料|室料|rent|monthly rent',
+    ),
     commonFeeYen: field(
       'optional',
       yen,
-      '共益費|管理費・共益費|共益費・管理費|管理費|common fee|service charge|maintenance fee',
+      '共益費|管理費・共益費|共益費・管理費|管理費|管理共益費|共益|common fee|service charge|maintenance fee',
     ),
     depositYen: field(
       'optional',
       yenOrMonths,
-      '敷金|敷金額|敷金・保証金|deposit|security deposit',
+      '敷金|敷金額|敷金・保証金|預り敷金|預かり敷金|deposit|security deposit',
       {
         vagueHeaders: '保証金',
       },
     ),
-    status: field('required', status, '入居状況|入居状態|現況|契約状況|空室状況|occupancy', {
-      vagueHeaders: STATUS_HEADERS,
-      group: 'tenancy',
-      note: 'Without this column, it follows from the tenant.',
-    }),
+    status: field(
+      'required',
+      status,
+      '入居状況|入居状態|現況|契約状況|空室状況|稼働状況|入居区分|入居有無|入空|occupancy',
+      {
+        vagueHeaders: STATUS_HEADERS,
+        group: 'tenancy',
+        note: 'Without this column, it follows from the tenant.',
+      },
+    ),
     tenantLabel: field(
       'optional',
       text,
-      '契約者|契約者名|契約者氏名|賃借人|借主|tenant|tenant name',
+      '契約者|契約者名|契約者氏名|賃借人|借主|契約名義|名義人|tenant|tenant name',
       {
-        vagueHeaders: '入居者|入居者名|入居者氏名|テナント|テナント名|氏名',
+        vagueHeaders: '入居者|入居者名|入居者氏名|テナント|テナント名|氏名|名前|居住者',
         group: 'tenancy',
         note: '`空室` means none.',
       },
@@ -168,7 +181,7 @@ export const units = defineKind<UnitEntry>({
     contractStart: field(
       'optional',
       day,
-      '契約開始日|契約開始|契約始期|契約期間(自)|契約期間開始|契約期間開始日|契約期間始期|契約期間from|lease start|contract start date',
+      '契約開始日|契約開始|契約始期|賃貸借開始日|入居開始日|契約期間(自)|契約期間開始|契約期間開始日|契約期間始期|契約期間from|lease start|contract start date',
       {
         vagueHeaders: '開始日|始期|start date',
         period: {
@@ -180,16 +193,21 @@ export const units = defineKind<UnitEntry>({
     contractEnd: field(
       'optional',
       day,
-      '契約終了日|契約終了|契約満了日|契約終期|契約期間(至)|契約期間終了|契約期間終了日|契約期間満了|契約期間終期|契約期間to|lease end|contract end date',
+      '契約終了日|契約終了|契約満了日|契約満了|契約期限|契約終期|契約期間(至)|契約期間終了|契約期間終了日|契約期間満了|契約期間終期|契約期間to|lease end|contract end date',
       { vagueHeaders: '終了日|満了日|終期|end date' },
     ),
-    renewalDate: field('optional', day, '次回更新日|契約更新日|更新予定日|renewal', {
-      vagueHeaders: '更新日',
-      doubt: ({ header, cells, isVague }) =>
-        isVague && cells.some((cell) => /[ T](?!0?0:00)\d\d?:\d\d(:\d\d)?$/.test(shownCell(cell)))
-          ? fileMessages.unsure(lastEdited, header, 'renewalDate')
-          : undefined,
-    }),
+    renewalDate: field(
+      'optional',
+      day,
+      '次回更新日|契約更新日|更新予定日|次回更新|更新期日|次期更新日|renewal',
+      {
+        vagueHeaders: '更新日',
+        doubt: ({ header, cells, isVague }) =>
+          isVague && cells.some((cell) => /[ T](?!0?0:00)\d\d?:\d\d(:\d\d)?$/.test(shownCell(cell)))
+            ? fileMessages.unsure(lastEdited, header, 'renewalDate')
+            : undefined,
+      },
+    ),
     renewed: field(
       'optional',
       flag('済|済み|更新済|更新済み', '未|未更新'),

@@ -72,7 +72,7 @@ async function rules(
 
 const role = choice<Role>({
   staff: 'スタッフ|一般|担当者|担当|社員|現場',
-  approver: '承認者|管理職|マネージャー|責任者|manager',
+  approver: '承認者|管理職|マネージャー|責任者|管理者|上長|manager',
 });
 
 export const users = defineKind<UserEntry, Map<string, string>>({
@@ -81,20 +81,26 @@ export const users = defineKind<UserEntry, Map<string, string>>({
   about: 'A row per account.',
   fields: {
     loginId: field('key', code, LOGIN_HEADERS, { vagueHeaders: LOGIN_VAGUE_HEADERS }),
-    displayName: field('required', text, '氏名|表示名|社員名|担当者名|full name', {
-      vagueHeaders: '名前|ユーザー名|name',
-    }),
+    displayName: field(
+      'required',
+      text,
+      '氏名|表示名|社員名|担当者名|従業員名|スタッフ名|full name',
+      {
+        vagueHeaders: '名前|ユーザー名|name',
+      },
+    ),
     displayNameKana: field('optional', text, '氏名カナ|氏名フリガナ|フリガナ|ふりがな|カナ|kana', {
       note: 'Lets a mention be typed in kana.',
     }),
-    role: field('kept', role, '権限|役割|ロール', { initial: 'staff' }),
+    role: field('kept', role, '権限|役割|ロール|権限区分', { initial: 'staff' }),
     isActive: field(
       'kept',
-      flag('有効|在籍|在職|active|enabled', '無効|退職|停止|inactive|disabled'),
+      flag('有効|在籍|在職|在籍中|在職中|active|enabled', '無効|退職|停止|inactive|disabled'),
       '有効|在籍|active|enabled',
-      { initial: 1, vagueHeaders: '状態|ステータス|status' },
+      { initial: 1, vagueHeaders: '状態|ステータス|在籍状況|在籍区分|status' },
     ),
     password: field('kept', password, 'パスワード|初期パスワード|initial password', {
+      vagueHeaders: 'PW|pass|パス|仮パスワード',
       secret: true,
       unexported: true,
       note: 'Read only for an account that has none.',

@@ -67,6 +67,10 @@ export async function getAssignable(reader: Reader, id: string): Promise<User> {
   return member;
 }
 
+export function selectDisabledIds({ db }: Reader) {
+  return db.selectFrom('users').select('users.id').where('users.isActive', '=', 0);
+}
+
 export async function approverIds({ db }: Reader): Promise<string[]> {
   const approvers = await db
     .selectFrom('users')

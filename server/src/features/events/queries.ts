@@ -58,7 +58,7 @@ export function selectEventsOn(reader: Reader, { from, to }: Partial<DayRange>) 
 
 type EventQuery = FilterOf<'events'> &
   PageQuery & {
-    /** Only this member's events, and those with no assignee. */
+    /** Only this member's events, and those with no assignee or a disabled one. */
     openTo?: string;
   };
 
@@ -76,7 +76,9 @@ export function listEvents(
   if (assigneeIds) query = query.where('events.assigneeId', 'in', assigneeIds);
   if (openTo)
     query = query.where((eb) =>
-      eb('events.assigneeId', '=', openTo).or('events.assigneeId', 'is', null),
+      eb('events.assigneeId', '=', openTo)
+        .or('events.assigneeId', 'is', null)
+        .or('users.isActive', '=', 0),
     );
   if (propertyId) query = query.where('events.propertyId', '=', propertyId);
   const ordering = { table: 'events', by: ['start', 'id'], direction: 'asc' } as const;

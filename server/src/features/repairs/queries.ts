@@ -16,6 +16,7 @@ import { repairsThatMayMatch } from '../../db/repair-search';
 import { fromJson } from '../../db/tables/columns';
 import { found } from '../../refusal';
 import type { Reader } from '../../scope/scope';
+import { selectDisabledIds } from '../accounts/users';
 import { photoSummaryColumns, photoSummaryOf } from '../photos/queries';
 import { isStillManaged } from '../retired';
 import { selectPropertyOf } from '../unit-property';
@@ -54,7 +55,28 @@ export function toRepair(reader: Reader, row: RepairRow): Repair {
   return { ...repair, ...photoSummaryOf(reader, row), mayEnter, estimateFiles };
 }
 
-function selectMatching(reader: Reader, filter: RepairFilter, terms: SearchTerms) {
+/** Disabled accounts that still hold open repairs. Mostly there are none, and the query stays plain. */
+async function leaversWithRepairs(reader: Reader): Promise<string[]> {
+  const leavers = await selectDisabledIds(reader)
+    .where((eb) =>
+      eb.exists(
+        eb
+          .selectFrom('repairs')
+          .select('repairs.number')
+          .whereRef('repairs.assigneeId', '=', 'users.id')
+          .where('repairs.priority', '>', repairPriorities.closed),
+      ),
+    )
+    .execute();
+  return leavers.map(({ id }) => id);
+}
+
+function selectMatching(
+  reader: Reader,
+  filter: RepairFilter,
+  terms: SearchTerms,
+  leaverIds: string[],
+) {
   const { status, unassigned, unitId } = filter;
   let query = selectRepairs(reader);
   for (const column of ['urgency', 'propertyId', 'unitId', 'reportId', 'assigneeId'] as const) {
@@ -71,7 +93,13 @@ function selectMatching(reader: Reader, filter: RepairFilter, terms: SearchTerms
   if (status === 'open' && !filter.propertyId && !unitId && !filter.reportId) {
     query = query.where(isStillManaged('repairs.propertyId'));
   }
-  if (unassigned) query = query.where('repairs.assigneeId', 'is', null);
+  if (leaverIds.length > 0) {
+    query = query.where((eb) =>
+      eb('repairs.assigneeId', 'is', null).or(
+        eb('repairs.assigneeId', 'in', leaverIds).and('repairs.priority', '>', closed),
+      ),
+    );
+  } else if (unassigned) query = query.where('repairs.assigneeId', 'is', null);
   if (filter.waitingForOwner) {
     query = query
       .where('repairs.ownerDecision', '=', sql.lit('asked'))
@@ -98,7 +126,8 @@ export async function listRepairs(
   const { db, dialect, company } = reader;
   const toItem = (row: RepairRow): Repair => toRepair(reader, row);
   const terms = repairSearchTerms(filter.search ?? '');
-  const matching = selectMatching(reader, filter, terms);
+  const leaverIds = filter.unassigned ? await leaversWithRepairs(reader) : [];
+  const matching = selectMatching(reader, filter, terms, leaverIds);
   const candidates = await repairsThatMayMatch(db, dialect, company.id, terms);
   if (candidates?.length === 0) return { items: [], nextCursor: null };
   const query = candidates ? matching.where('repairs.number', 'in', candidates) : matching;

@@ -8,7 +8,7 @@ import {
 } from '@genba/contract';
 import { inBatches } from '../../db/batches';
 import { todayOf, type Reader } from '../../scope/scope';
-import { approverIds } from '../accounts/users';
+import { approverIds, selectDisabledIds } from '../accounts/users';
 import type { RecordChange } from '../notifications/changes';
 import { followersOfEach } from '../notifications/followers';
 import { newsFor, type News } from '../notifications/notify';
@@ -38,6 +38,7 @@ async function problemNews(
     const buildings = await reader.db
       .selectFrom('properties')
       .select(['id', 'assigneeId'])
+      .where('assigneeId', 'not in', selectDisabledIds(reader))
       .where(
         'id',
         'in',

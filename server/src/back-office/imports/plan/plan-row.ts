@@ -87,15 +87,17 @@ function reportConflicts(match: Match, draft: Held, merge: Merge, planning: RowP
   }
 }
 
-/** Adds the errors of a row that would change something. Says whether a whole column is missing. */
-function checkChanges(
+/** Reports the errors of a row that would change something. Says whether it has any. */
+function reportErrors(
   match: Match,
   draft: Held,
   changed: string[],
   planning: RowPlanning,
 ): boolean {
-  const { kind, requiredNames, missingColumns } = planning;
+  const { kind, findings, requiredNames, missingColumns } = planning;
   const { before, after } = draft;
+  const { source } = match;
+  const isJson = source.table.sheet.format === 'json';
   for (const name of changed) {
     if (kind.fields[name]?.fixed && before?.[name] !== null) draft.error(name, rowMessages.fixed);
   }
@@ -103,22 +105,19 @@ function checkChanges(
   const isKeyWrong = draft.errors.some(
     ({ field }) => kind.fields[field] && isKey(kind.fields[field]),
   );
-  const { source } = match;
-  const isJson = source.table.sheet.format === 'json';
-  let lacksColumn = false;
   for (const name of isKeyWrong ? [] : requiredNames) {
-    const hasColumn = columnOf(source.table, name) !== undefined;
     // No row of a record with items has it, though each by itself may leave it blank.
-    const isBlank = before
-      ? match.itemRows && hasColumn && !isJson && !(name in match.given)
-      : after[name] === null;
-    if (isBlank && (hasColumn || isJson)) draft.error(name, rowMessages.required);
-    else if (isBlank) {
-      missingColumns.set(source, (missingColumns.get(source) ?? new Set<string>()).add(name));
-      lacksColumn = true;
-    }
+    const isBlanked =
+      match.itemRows && !isJson && columnOf(source.table, name) && !(name in match.given);
+    if (before ? isBlanked : after[name] === null) draft.error(name, rowMessages.required);
   }
-  return lacksColumn;
+
+  for (const { field, spot, cause } of draft.errors) {
+    if (cause !== rowMessages.required || isJson || columnOf(source.table, field))
+      findings.error(spot, cause);
+    else missingColumns.set(source, (missingColumns.get(source) ?? new Set<string>()).add(field));
+  }
+  return draft.errors.length > 0;
 }
 
 /** An older file leaves what a newer one gave. Null if that is the record's whole list of items. */
@@ -181,9 +180,7 @@ export function planRow(
       findings.conflict(draft.skipped.spot, draft.skipped.cause);
       return {};
     }
-    const lacksColumn = checkChanges(match, draft, changed, planning);
-    for (const { spot, cause } of draft.errors) findings.error(spot, cause);
-    if (lacksColumn || draft.errors.length > 0) return {};
+    if (reportErrors(match, draft, changed, planning)) return {};
   }
   if (merge) reportConflicts(match, draft, merge, planning);
 

@@ -44,7 +44,7 @@ export async function planImport(
   const locale = { timeZone, language: request.language };
   const error: RowError = (row, field, cause) => findings.error(spotOf(row, field, locale), cause);
   const identity: Identity = kind.identity?.(timeZone) ?? {};
-  const completed = kind.completeRows?.(file.rows, { vendor: request.vendor, error }) ?? file.rows;
+  const completed = kind.completeRows?.(file.rows, { ...request, error }) ?? file.rows;
   const rows = withCodes(kind, identity, completed);
   const buildings = await loadBuildings(reader);
   const selection = {
@@ -53,7 +53,8 @@ export async function planImport(
     folder: file.folder,
   };
   const stored = await kind.load(reader, selection);
-  const matches = matchRows(rows, { kind, identity, stored, error });
+  const matched = matchRows(rows, { kind, identity, stored, error });
+  const matches = request.onlyPhotos ? matched.filter(({ before }) => before) : matched;
 
   const age = request.arrivedAt ?? reader.now();
   const comparison = { ...selection, stored, listed: new Set(matches.map(({ before }) => before)) };
@@ -75,7 +76,9 @@ export async function planImport(
     entries: entriesOf(kind),
     directory: await openDirectory(reader, kind, buildings, matches),
     rule: await kind.rules?.(reader, comparison),
-    requiredNames: fieldNames(kind, ({ use, perItem }) => use === 'required' && !perItem),
+    requiredNames: request.onlyPhotos
+      ? []
+      : fieldNames(kind, ({ use, perItem }) => use === 'required' && !perItem),
     age,
     keepsAges,
     remembers: needsMemory,

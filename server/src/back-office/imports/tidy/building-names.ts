@@ -3,7 +3,15 @@ import { needsBuilding } from '../../kinds/kind';
 import { rowMessages } from '../../messages';
 import { wording, type Wording } from '../../wording';
 import type { Building } from '../buildings';
-import { cellOf, columnOf, ranks, withColumn, withFacts, WORKED_OUT, type TidyStep } from './table';
+import {
+  cellOf,
+  columnOf,
+  isVague,
+  withColumn,
+  withFacts,
+  WORKED_OUT,
+  type TidyStep,
+} from './table';
 
 const foundByName = (code: string): Wording =>
   wording(`was read as property ${code}`, `物件 ${code} として読みました`);
@@ -13,7 +21,7 @@ export const codeBuildingNames: TidyStep = (table, { kind, buildings, findings }
   const codes = columnOf(table, 'propertyCode');
   const names = columnOf(table, 'propertyName');
   // 物件 heads codes in one office and names in the next.
-  const mayHoldNames = codes?.rank === ranks.vague || codes?.index === WORKED_OUT;
+  const mayHoldNames = codes !== undefined && (isVague(codes) || codes.index === WORKED_OUT);
   const shown = codes ?? names;
   if (!shown || !(names || mayHoldNames)) return table;
 

@@ -1,4 +1,4 @@
-import { isFilled } from '../../cells/cell';
+import { isFilled, shownCell } from '../../cells/cell';
 import { needsBuilding } from '../../kinds/kind';
 import { wording } from '../../wording';
 import type { SheetRow } from '../files/sheet';
@@ -77,6 +77,9 @@ function blockFinder(table: Table, { kind, buildings }: Tidying): (row: SheetRow
     if (filled.length > MOST_CAPTION_CELLS || !filled.some((cell) => typeof cell === 'string'))
       return false;
     if (namesBuilding(labelledValues(filled.slice(0, 2), labels))) return true;
+    // An unknown building's rows must not pass for those of the one before it.
+    const isHeading = filled.length === 1 && /[^ -~].*[^ -~]/.test(String(filled[0]));
+    if (isHeading && kind.fields.propertyCode?.use === 'key') return true;
     // Room A1 alone on its row is no caption, though a building may have that code.
     const named = filled.length <= 2 && buildingInTitle(filled.join(' '), buildings);
     return Boolean(named) && !buildings.withCode(filled.join(' '));
@@ -109,7 +112,15 @@ export const addCaptionColumns: TidyStep = (table, tidying) => {
     const { propertyCode, propertyName, address, ...lasting } = current;
     if (hasRows) current = lasting;
     hasRows = false;
-    take(statementOf(row, table, tidying));
+    const statement = statementOf(row, table, tidying);
+    const isPlaced = namesBuilding({ ...current, ...statement.caption });
+    if (isPlaced) take(statement);
+    else
+      current = {
+        ...current,
+        ...statement.caption,
+        propertyCode: shownCell(row.cells.find(isFilled)),
+      };
     return [];
   });
   return { ...tidied, rows };

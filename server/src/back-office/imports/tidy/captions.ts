@@ -40,9 +40,9 @@ export function labelledValues(cells: (Cell | undefined)[], labels: Map<string, 
   return caption;
 }
 
-/** What a title says besides its building. */
+/** What a title says besides its building: what the list is, its date, or the building's size or address. */
 const TITLE_WORD =
-  /(表|一覧|報告書?|記録|日報|ロール|台帳|リスト|状況|明細|分|現在|年度?|月|roll|list|report)$|^[\d./-]{4,}$|^(rent|様|御中|[日定][常期]清掃|清掃|巡回(点検)?)$/i;
+  /(表|一覧|報告書?|記録|日報|ロール|台帳|リスト|状況|明細|分|現在|年度?|月|roll|list|report)$|^[\d./-]{4,}$|^全?\d+[戸室]$|^(東京都|北海道|..府|...?県)|^.{1,4}[市区]|^(rent|様|御中|[日定][常期]清掃|清掃|巡回(点検)?)$/i;
 const MOST_WORDS = 12;
 
 /** The building that a title is about: `【メゾン桜台】レントロール 2027年1月`. Other words make it unsure. */

@@ -5,7 +5,15 @@ import { fieldNames, isKey, labelOf, type Kind } from '../../kinds/kind';
 import { fileMessages } from '../../messages';
 import type { Cause } from '../../wording';
 import type { Reporter } from '../findings';
-import { columnOf, ranks, unreadColumns, type Column, type Table, type TidyStep } from './table';
+import {
+  columnOf,
+  isVague,
+  ranks,
+  unreadColumns,
+  type Column,
+  type Table,
+  type TidyStep,
+} from './table';
 
 /** The columns without which no row can be told from another. */
 export function missingKeys(kind: Kind, table: Table): string[] {
@@ -62,7 +70,7 @@ function doubtOf(table: Table, { index, header, name, field, rank }: Column): Ca
     cells.length > 0 &&
     cells.slice(0, 3).every((cell, position) => plainCell(cell ?? null) === String(position + 1));
   const has = (other: string): boolean => columnOf(table, other) !== undefined;
-  const doubt = field.doubt?.({ header, cells, isVague: rank === ranks.vague, has });
+  const doubt = field.doubt?.({ header, cells, isVague: rank < ranks.usual, has });
   return (
     doubt ?? (countsRows ? fileMessages.unsure(fileMessages.rowNumbers, header, name) : undefined)
   );
@@ -85,7 +93,7 @@ export const checkColumns: TidyStep = (table, { kind, mapping, findings }) => {
   else for (const name of missing) reportMissingColumn(kind, table, name, findings);
 
   for (const column of table.columns) {
-    const isInQuestion = column.field.doubt !== undefined || column.rank === ranks.vague;
+    const isInQuestion = column.field.doubt !== undefined || isVague(column);
     const doubt = isInQuestion && doubtOf(table, column);
     if (doubt) findings.error({ row, column: column.header }, doubt);
   }

@@ -34,6 +34,19 @@ export const settleSecondMeanings: TidyStep = (table, { kind, mapping, findings 
   return { ...table, columns };
 };
 
+/** A schedule with no titles calls its events by their 内容. */
+export const promoteStandIns: TidyStep = (table, { kind, findings }) => {
+  if (table.sheet.format === 'json' || columnOf(table, 'code')) return table;
+  const columns = table.columns.map((column) => {
+    const name = column.field.standsFor ?? '';
+    const field = kind.fields[name];
+    if (!field || column.rank !== ranks.usual || columnOf(table, name)) return column;
+    findings.infer({ column: column.header }, readAs(name, labelOf(field)));
+    return { ...column, name, field };
+  });
+  return { ...table, columns };
+};
+
 /** Leaves one column per field: the one that names it best. */
 export const dropRivalColumns: TidyStep = (table, { findings }) => {
   const chosen = new Map<string, Column>();

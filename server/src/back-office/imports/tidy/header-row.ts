@@ -2,7 +2,7 @@ import { isFilled } from '../../cells/cell';
 import type { Sheet, SheetRow } from '../files/sheet';
 import type { ColumnFinder } from './header-words';
 import type { Column, Table } from './table';
-import { joinHeaderRows, spansTwoRows } from './two-row-headers';
+import { hasGroup, isTall, joinHeaderRows } from './two-row-headers';
 
 const ROWS_SEARCHED = 50;
 
@@ -17,15 +17,24 @@ export function fieldCount({ columns }: Heading): number {
 
 const filledCount = ({ headerRow }: Heading): number => headerRow.cells.filter(isFilled).length;
 
-/**
- * The one that names the most fields. A caption such as 物件No, 1 may name as many, but has values
- * between them. Of rows that name next to nothing, the widest is the likeliest header.
- */
+/** Labels with a value after each, as in `物件No | 1 | 作業日 | 12/3`, though they are headers' words. */
+function isCaption({ headerRow, columns }: Heading): boolean {
+  const filled = headerRow.cells.flatMap((cell, index) => (isFilled(cell) ? index : []));
+  const labels = columns.map(({ index }) => filled.indexOf(index));
+  return (
+    columns.length > 0 &&
+    filled.length % 2 === 0 &&
+    labels.every((position) => position % 2 === 0) &&
+    columns.every(({ field }) => field.inCaption)
+  );
+}
+
+/** The one that names the most fields. Of rows that name next to nothing, the widest. */
 export function likeliest<Candidate extends Heading>(all: Candidate[]): Candidate | undefined {
-  return all.toSorted((a, b) => {
-    const wider = filledCount(b) - filledCount(a);
-    return fieldCount(b) - fieldCount(a) || (fieldCount(a) > 1 ? -wider : wider);
-  })[0];
+  const score = (heading: Heading): number => (isCaption(heading) ? 0.5 : fieldCount(heading));
+  return all.toSorted(
+    (a, b) => score(b) - score(a) || (score(a) > 1 ? 0 : filledCount(b) - filledCount(a)),
+  )[0];
 }
 
 /** Finds a sheet's header, in one row or two. The table's rows are not read yet. */
@@ -44,14 +53,14 @@ export function findHeader(sheet: Sheet, columnsOf: ColumnFinder): Table | undef
     const upper = rows[start];
     const lower = rows[start + 1];
     const joined = upper && lower && joinHeaderRows(upper, lower, columnsOf);
-    if (!joined) return [];
+    if (!joined || isCaption(headingOf(upper))) return [];
     const pair = headingOf(joined, upper);
-    const [first] = columnsOf(upper.cells);
-    const isTall = first !== undefined && spansTwoRows(upper, lower, first.index);
-    // A first row of data that is all words must not pass for the header's lower half.
-    const mayBeData = start === position && !isTall;
     const gain = fieldCount(pair) - fieldCount(single);
-    return !mayBeData && (isTall ? gain >= 0 : gain > 0) ? pair : [];
+    const [first] = columnsOf(upper.cells);
+    const isGrouped = hasGroup(upper, lower);
+    if (isGrouped && first && isTall(upper, lower, first.index)) return gain >= 0 ? pair : [];
+    // A first row of data that is all words must not pass for the header's lower half.
+    return gain > 0 && (isGrouped || start < position) ? pair : [];
   });
   const { top, ...heading } = pairs[0] ?? single;
   const above = rows.filter(({ number }) => number < top.number);

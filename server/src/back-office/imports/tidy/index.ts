@@ -7,13 +7,13 @@ import { skipAsides } from './asides';
 import { codeBuildingNames, codeListedBuildings } from './building-names';
 import { addCaptionColumns } from './caption-columns';
 import { checkColumns } from './column-checks';
-import { dropRivalColumns, settleSecondMeanings } from './column-meanings';
+import { dropRivalColumns, promoteStandIns, settleSecondMeanings } from './column-meanings';
 import { continueBuildings, continueSections } from './continued-rows';
 import { fillDittos } from './dittos';
 import { gatherNotes } from './gathered-notes';
 import { findHeader } from './header-row';
 import { columnFinder } from './header-words';
-import { unpivotItemColumns } from './item-columns';
+import { giveRemarksToItems, unpivotItemColumns } from './item-columns';
 import { splitPeriods } from './periods';
 import { checkRowShapes } from './row-shapes';
 import { skipRowsOfUnits } from './rows-of-units';
@@ -28,6 +28,7 @@ const steps: TidyStep[] = [
   addCaptionColumns,
   checkRowShapes,
   settleSecondMeanings,
+  promoteStandIns,
   dropRivalColumns,
   fillDittos,
   addTitleColumns,
@@ -40,6 +41,7 @@ const steps: TidyStep[] = [
   gatherNotes,
   splitPeriods,
   joinTimesOfDay,
+  giveRemarksToItems,
   unpivotItemColumns,
   checkColumns,
 ];

@@ -1,8 +1,17 @@
 import { isFilled, shownCell, type Cell } from '../../cells/cell';
-import { foldWord } from '../../cells/text';
+import { foldWord, meaningOf } from '../../cells/text';
 import { wording } from '../../wording';
 import { spareColumns } from './header-words';
-import { columnOf, headerFor, withColumn, withFacts, type TableRow, type TidyStep } from './table';
+import {
+  columnOf,
+  headerFor,
+  isVague,
+  WORKED_OUT,
+  withColumn,
+  withFacts,
+  type TableRow,
+  type TidyStep,
+} from './table';
 
 const readAsItem = wording('was read as an item of the checklist', 'チェック項目として読みました');
 
@@ -16,8 +25,8 @@ export const unpivotItemColumns: TidyStep = (table, tidying) => {
   if (!results?.perItem || table.sheet.format === 'json' || columnOf(table, 'itemTitle'))
     return table;
   const isResult = (word: string): boolean =>
-    [results.type.meanings, mapping.words.get('result')].some((words) =>
-      words?.has(foldWord(word)),
+    [results.type.meanings, mapping.words.get('result')].some(
+      (words) => words && meaningOf(word, words),
     );
   function resultIn(cell: Cell | undefined): { result: string; itemNote?: string } {
     const text = shownCell(cell);
@@ -67,4 +76,17 @@ export const unpivotItemColumns: TidyStep = (table, tidying) => {
   for (const name of Object.keys(apart))
     widened = withColumn(widened, kind, name, headerFor(tidying, name));
   return { ...widened, consumed: [...table.consumed, ...items.map(({ index }) => index)], rows };
+};
+
+/** On a sheet of one visit, with a row per item, 備考 speaks of the item. */
+export const giveRemarksToItems: TidyStep = (table, { kind }) => {
+  const remarks = columnOf(table, 'note');
+  const field = kind.fields.itemNote;
+  const isOneVisit = columnOf(table, 'itemTitle') && columnOf(table, 'date')?.index === WORKED_OUT;
+  if (!field || !remarks || !isVague(remarks) || !isOneVisit || columnOf(table, 'itemNote'))
+    return table;
+  const columns = table.columns.map((column) =>
+    column === remarks ? { ...column, name: 'itemNote', field } : column,
+  );
+  return { ...table, columns };
 };

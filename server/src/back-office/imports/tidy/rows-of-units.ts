@@ -5,8 +5,8 @@ import { spareColumnsHeaded } from './header-words';
 import { cellOf, type TidyStep } from './table';
 
 const repeatsBuilding = wording(
-  'only adds a unit to its building. Import the file as units too, to read those',
-  '同じ物件の部屋の行として読み飛ばしました。部屋も取り込むには、ファイル名に「部屋」を入れてください',
+  'only adds a unit to its building, so it is read as units, not as properties',
+  '同じ物件の別の部屋の行のため、物件としては数えていません',
 );
 
 /** In a list of buildings with their units, each building counts once. */

@@ -22,6 +22,8 @@ export interface Column {
   unit?: string;
 }
 
+export const isVague = ({ rank }: Column): boolean => rank < ranks.usual;
+
 export interface TableRow extends SheetRow {
   /** What tidying worked out, by field name. It stands for the cell of that field's column. */
   facts?: Record<string, Cell | undefined>;

@@ -34,10 +34,14 @@ export function joinHeaderRows(
   return { number: lower.number, cells };
 }
 
-/** Whether a header leaves room in the row below, for the parts of a group that spans columns. */
-export function spansTwoRows(upper: SheetRow, lower: SheetRow, firstKnown: number): boolean {
-  const below = lower.cells[firstKnown];
-  const isTall = isBlank(below) || below === upper.cells[firstKnown];
-  const isUnderGroup = (index: number): boolean => index > 0 && isBlank(upper.cells[index]);
-  return isTall && lower.cells.some((cell, index) => isFilled(cell) && isUnderGroup(index));
+/** Whether a word of the lower row stands under a group that began further left. */
+export function hasGroup(upper: SheetRow, lower: SheetRow): boolean {
+  const isInGroup = (index: number): boolean =>
+    index > 0 && (isBlank(upper.cells[index]) || upper.cells[index] === upper.cells[index - 1]);
+  return lower.cells.some((cell, index) => isFilled(cell) && isInGroup(index));
+}
+
+/** Whether a header of the upper row has the room of both rows to itself. */
+export function isTall(upper: SheetRow, lower: SheetRow, index: number): boolean {
+  return isBlank(lower.cells[index]) || lower.cells[index] === upper.cells[index];
 }

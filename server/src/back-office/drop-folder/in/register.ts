@@ -1,0 +1,99 @@
+import { scrypt } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
+import { promisify } from 'node:util';
+import type { Selectable } from 'kysely';
+import { z } from 'zod';
+import { storeRows } from '../../../db/store-rows';
+import type { CompanyTables } from '../../../db/tables';
+import type { Scope } from '../../../scope/scope';
+import { newerFileApplied } from '../../imports/plan/ages';
+
+/** What is known of a file, by its name. */
+export type Entry = Omit<Selectable<CompanyTables['droppedFiles']>, 'companyId'>;
+
+/** A slow hash, since a short file's digest must not give away the password in it. */
+export async function digestOf({ company }: Scope, bytes: Buffer): Promise<string> {
+  const digest = (await promisify(scrypt)(bytes, company.id, 32)) as Buffer;
+  return digest.toString('base64url');
+}
+
+/** What a rename keeps of a stamp: the size and the time of the content. */
+export const withoutChangeTime = (stamp: string): string => stamp.split('@', 2).join('@');
+
+const releasedResult = z.object({
+  ok: z.boolean(),
+  kind: z.string().optional(),
+  at: z.string(),
+  stamp: z.string(),
+});
+
+function selectEntries({ db }: Scope) {
+  return db
+    .selectFrom('droppedFiles')
+    .select([
+      'id',
+      'kind',
+      'stamp',
+      'digest',
+      'arrivedAt',
+      'isWaiting',
+      'acceptedDigest',
+      'acceptedResult',
+    ]);
+}
+
+/** The database's record of the files that have lain in `in`. */
+export class Register {
+  private lastArrival = 0;
+
+  constructor(private readonly office: Scope) {}
+
+  entry(name: string): Promise<Entry | undefined> {
+    return selectEntries(this.office).where('id', '=', name).executeTakeFirst();
+  }
+
+  /** The entry of this very file under another name. */
+  async beforeRename(name: string, digest: string, stamp: string): Promise<Entry | undefined> {
+    const twins = await selectEntries(this.office)
+      .where('digest', '=', digest)
+      .where('id', '!=', name)
+      .execute();
+    return twins.find((twin) => withoutChangeTime(twin.stamp) === withoutChangeTime(stamp));
+  }
+
+  /** Version 1 of the database has no entries. A file was known by the stamp in the result beside it. */
+  async fromOldResult(
+    path: string,
+    file: Pick<Entry, 'id' | 'stamp' | 'digest'>,
+  ): Promise<Entry | undefined> {
+    const result = await readFile(`${path}.result.json`, 'utf8')
+      .then((json) => releasedResult.parse(JSON.parse(json)))
+      .catch(() => undefined);
+    if (result?.stamp !== withoutChangeTime(file.stamp)) return undefined;
+    const { ok, kind = null, at } = result;
+    // Nothing says what newer files have set since, so it may not be tried after one.
+    const mayBeTried = !ok && kind !== null && !(await newerFileApplied(this.office, kind, at));
+    const accepted = { acceptedDigest: ok ? file.digest : null, acceptedResult: null };
+    const entry = { ...file, kind, arrivedAt: at, isWaiting: Number(mayBeTried), ...accepted };
+    await this.keep(entry);
+    return entry;
+  }
+
+  /** Now, but later than any earlier arrival, so that files which came together have an order. */
+  nextArrival(): string {
+    this.lastArrival = Math.max(Date.parse(this.office.now()), this.lastArrival + 1);
+    return new Date(this.lastArrival).toISOString();
+  }
+
+  keep(entry: Entry): Promise<void> {
+    return this.office.write((write) => storeRows(write, 'droppedFiles', [entry], (row) => row));
+  }
+
+  /** A refused file that has left the folder waits no longer, and is new if it comes back. */
+  async release(presentNames: Set<string>): Promise<void> {
+    const waiting = await selectEntries(this.office).where('isWaiting', '=', 1).execute();
+    for (const entry of waiting.filter(({ id }) => !presentNames.has(id))) {
+      await this.keep({ ...entry, isWaiting: 0, stamp: '', digest: '' });
+    }
+  }
+}

@@ -1,0 +1,235 @@
+import { existsSync } from 'node:fs';
+import { lstat, rm } from 'node:fs/promises';
+import { join } from 'node:path';
+import { fromJson, toJson } from '../../../db/tables/columns';
+import { Refusal } from '../../../refusal';
+import type { Runtime } from '../../../runtime';
+import type { Scope } from '../../../scope/scope';
+import type { ImportRequest } from '../../imports/request';
+import { refusedSummary } from '../../imports/run';
+import { describeSummary, type Summary } from '../../imports/summary';
+import { runJob } from '../../jobs';
+import { importKinds, kindNamed } from '../../kinds';
+import { firstOf } from '../../kinds/kind';
+import { wording, type Wording } from '../../wording';
+import { replaceFile } from '../folders';
+import { stampOf, verdictOf, writeText } from '../results';
+import { KINDS_WITH_PASSWORDS } from './passwords';
+import type { Recognition } from './recognise';
+import { digestOf, type Entry, type Register } from './register';
+
+export interface Inbound {
+  runtime: Runtime;
+  office: Scope;
+  register: Register;
+  folder: string;
+  /** Whether anything but tables lies there. */
+  mayHavePhotos: boolean;
+}
+
+export interface Arrival extends Recognition {
+  name: string;
+  stamp: string;
+  /** Undefined if the server may not read it. */
+  bytes: Buffer | undefined;
+}
+
+const titleOf = (kind: string): string => firstOf(kindNamed(importKinds, kind).titles);
+
+function unknownKind(guess: string | undefined): Wording {
+  const kinds = Object.keys(importKinds);
+  return wording(
+    `Neither its name nor its headers tell its kind. Start its name with one: ${kinds.join(', ')}${guess ? `. It looks like ${guess}` : ''}`,
+    `何の一覧か分かりません。ファイル名を種類で始めてください: ${kinds.map(titleOf).join(', ')}${guess ? `。見出しからは「${titleOf(guess)}」のようです` : ''}`,
+  );
+}
+
+const notes = {
+  notReadable: wording(
+    'The server may not read this file',
+    'サーバーにこのファイルの読み取り権限がありません',
+  ),
+  readAs: (kinds: string[]) =>
+    wording(`Read as: ${kinds.join(', ')}`, `種類: ${kinds.map(titleOf).join('、')}`),
+  same: wording(
+    'This content was imported before, so nothing was changed. The result then was:',
+    '同じ内容を取り込み済みのため、何も変更していません。そのときの結果:',
+  ),
+  removed: wording(
+    'The file held passwords, so it was removed.',
+    'パスワードを残さないため、このファイルは削除しました。',
+  ),
+  copy: (name: string) =>
+    wording(
+      `${name} is a copy without them. To import it again, save it under its old name.`,
+      `パスワードを消した控えが ${name} です。取り込み直すときは、元の名前で保存してください。`,
+    ),
+  notRemoved: wording(
+    'The file holds passwords and could not be removed. Close it and delete it.',
+    'パスワードの入ったファイルを削除できませんでした。閉じてから削除してください。',
+  ),
+};
+
+const isAccepted = ({ errors }: Summary): boolean => errors.length === 0;
+
+function added(one: Summary, other: Summary): Summary {
+  const both = (name: 'warnings' | 'inferred' | 'unlisted'): Partial<Summary> => {
+    const findings = [...(one[name] ?? []), ...(other[name] ?? [])];
+    return findings.length > 0 ? { [name]: findings } : {};
+  };
+  return {
+    created: one.created + other.created,
+    updated: one.updated + other.updated,
+    unchanged: one.unchanged + other.unchanged,
+    errors: [...one.errors, ...other.errors],
+    conflicts: [...one.conflicts, ...other.conflicts],
+    ignoredColumns: one.ignoredColumns.filter((header) => other.ignoredColumns.includes(header)),
+    ...both('warnings'),
+    ...both('inferred'),
+    ...both('unlisted'),
+  };
+}
+
+async function importFile(
+  { runtime, office: { company }, folder }: Inbound,
+  { name, bytes, kinds, guess }: Arrival,
+  options: Partial<ImportRequest>,
+): Promise<Summary> {
+  const { language } = company;
+  const [kind, second] = kinds;
+  if (!bytes) return refusedSummary(notes.notReadable, language);
+  if (!kind) return refusedSummary(unknownKind(guess), language);
+  const origin = { source: 'folder', actor: folder, fileName: name } as const;
+  const request = { ...options, language, origin, folder, input: { bytes } };
+  const run = (more: { kind: string; dryRun?: boolean }): Promise<Summary> =>
+    runJob(runtime, company, 'import', { ...request, ...more }).catch((error: unknown) => {
+      if (!(error instanceof Refusal) || error.code !== 'too_large') throw error;
+      return refusedSummary(wording(error.message, error.message), language);
+    });
+  if (!second) return run({ kind });
+
+  // A file with an error is not applied at all, so its second kind is checked before its first.
+  const trial = await run({ kind: second, dryRun: true });
+  if (!isAccepted(trial)) return trial;
+  const first = await run({ kind });
+  return isAccepted(first) ? added(first, await run({ kind: second })) : first;
+}
+
+/** Takes a file with passwords out of the folder. Returns what its result says of that. */
+async function removePasswords(
+  { runtime, office, folder }: Inbound,
+  arrival: Arrival,
+  ok: boolean,
+): Promise<Wording[]> {
+  const { name, bytes, stamp, kinds } = arrival;
+  const [kind] = kinds;
+  if (!bytes || (kind && !KINDS_WITH_PASSWORDS.includes(kind))) return [];
+  const isSpent = kind === 'passwords' && ok;
+  const copy = isSpent
+    ? null
+    : await runJob(runtime, office.company, 'scrub', { name, bytes, kind });
+  // Without a header, nothing tells which cells of a passwords file are safe to keep.
+  if (!copy && kind !== 'passwords') return [];
+
+  const path = join(folder, name);
+  const copyName = `${name}.result.xlsx`;
+  if (copy) await replaceFile(join(folder, copyName), copy);
+  try {
+    if (stampOf(await lstat(path)) === stamp) await rm(path);
+  } catch {
+    if (existsSync(path)) return [notes.notRemoved];
+  }
+  return copy ? [notes.removed, notes.copy(copyName)] : [notes.removed];
+}
+
+/** What is known of this content under this name, from before. */
+async function earlierEntry(
+  { register, folder }: Inbound,
+  { name, stamp, kinds }: Arrival,
+  digest: string,
+): Promise<Entry | undefined> {
+  const own =
+    (await register.entry(name)) ??
+    (await register.fromOldResult(join(folder, name), { id: name, stamp, digest }));
+  if (own?.digest === digest || own?.acceptedDigest === digest) return own;
+  const renamed = await register.beforeRename(name, digest, stamp);
+  // A file may be renamed to be read as another kind.
+  const isSameFile = renamed && (renamed.isWaiting || renamed.kind === kinds[0]);
+  return isSameFile ? { ...renamed, id: name } : own;
+}
+
+/** Imports a file unless its content has been, and leaves its result beside it. */
+export async function takeFile(
+  inbound: Inbound,
+  arrival: Arrival,
+): Promise<'imported' | 'skipped' | 'refused'> {
+  const { office, register, folder } = inbound;
+  const { name, stamp, bytes, kinds } = arrival;
+  const { language } = office.company;
+  const [kind = null] = kinds;
+  const path = join(folder, name);
+  const digest = bytes ? await digestOf(office, bytes) : '';
+  // The same phone can be lost twice.
+  const earlier = kind === 'passwords' ? undefined : await earlierEntry(inbound, arrival, digest);
+  const isRepeat = earlier?.acceptedDigest === digest;
+  const isSameArrival = earlier?.digest === digest;
+  if (
+    earlier?.stamp === stamp &&
+    !isRepeat &&
+    !earlier.isWaiting &&
+    existsSync(`${path}.result.txt`)
+  )
+    return 'skipped';
+
+  const arrivedAt = isRepeat || isSameArrival ? earlier.arrivedAt : register.nextArrival();
+  let summary = isRepeat ? undefined : await importFile(inbound, arrival, { arrivedAt });
+  if (isRepeat && kind === 'reports' && inbound.mayHavePhotos && earlier.stamp !== stamp) {
+    const photos = await importFile(inbound, arrival, { arrivedAt, onlyPhotos: true });
+    if (photos.updated > 0 || photos.warnings || !isAccepted(photos)) summary = photos;
+  }
+  const shown =
+    summary ??
+    (earlier?.acceptedResult ? (fromJson(earlier.acceptedResult) as Summary) : undefined);
+  const ok = !summary || isAccepted(summary);
+
+  const removal = await removePasswords(inbound, arrival, ok);
+  if (kind !== 'passwords') {
+    const accepted =
+      summary && ok ? { acceptedDigest: digest, acceptedResult: toJson(summary) } : earlier;
+    await register.keep({
+      id: name,
+      kind,
+      stamp,
+      digest,
+      arrivedAt,
+      isWaiting: Number(!ok && !isRepeat),
+      acceptedDigest: accepted?.acceptedDigest ?? null,
+      acceptedResult: accepted?.acceptedResult ?? null,
+    });
+  }
+
+  const isUntouched = isRepeat && earlier.stamp === stamp;
+  if (
+    isUntouched &&
+    existsSync(`${path}.result.txt`) &&
+    existsSync(`${path}.result.json`) &&
+    removal.length === 0
+  )
+    return 'skipped';
+  await writeText(`${path}.result.txt`, [
+    summary ? verdictOf(ok, language) : notes.same[language],
+    ...(shown ? describeSummary(shown, language) : []),
+    ...(kind ? [notes.readAs(kinds)[language]] : []),
+    ...removal.map((note) => note[language]),
+  ]);
+  const result = {
+    ok,
+    kind: kind ?? undefined,
+    at: office.now(),
+    stamp,
+    skipped: !summary || undefined,
+    ...shown,
+  };
+  await replaceFile(`${path}.result.json`, JSON.stringify(result, null, 2));
+  return summary ? (ok ? 'imported' : 'refused') : 'skipped';
+}
