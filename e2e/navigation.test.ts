@@ -1,5 +1,7 @@
 import { setEnabled } from '../server/src/features/accounts/users';
+import { testPhoto } from '../server/test/support/images';
 import { expect, test } from './support/fixtures';
+import { addRepair, tile } from './support/photos';
 
 test('a link opens after Sign-in, also once it has found the session dead', async ({
   phone,
@@ -58,22 +60,21 @@ test('a page that did not come is offered again, and another filter starts at th
   await expect(phone.button('連絡54。')).toBeInViewport();
 });
 
-test('a second Back in the browser does not drop what a sheet holds', async ({
+test('a second Back in the browser does not drop what a photo’s editor holds', async ({
   phone,
   company,
 }) => {
-  const { id: propertyId } = await company.addProperty();
-  const leak = { propertyId, category: 'water', urgency: 'low', description: '水漏れ' };
-  await company.sato.create('/repairs', leak);
+  await addRepair(company, [await testPhoto()]);
   await phone.signIn(company);
   await phone.openTab('Work');
   await phone.tap('水漏れ');
-  await phone.tap('Edit details');
-  await phone.field('Contractor').fill('練馬水道');
+  await tile(phone, 1).click();
+  await phone.tap('Mark up');
+  await phone.field('Caption').fill('配管の継ぎ目');
   // A script's Back cannot be held back, and neither can a user's second one.
   await phone.page.evaluate(() => history.back());
   await phone.role('dialog', /Leave/).getByRole('button', { name: 'Cancel' }).click();
-  await expect(phone.field('Contractor')).toHaveValue('練馬水道');
+  await expect(phone.field('Caption')).toHaveValue('配管の継ぎ目');
 });
 
 test('a sheet steps aside for the screen that a notification opens', async ({ phone, company }) => {

@@ -5,6 +5,9 @@ test('a wrong password says so and stays on Sign-in', async ({ phone, company })
   await phone.enterCredentials(company.code, 'sato', 'not the password');
   await expect(phone.text('Invalid credentials')).toBeVisible();
   await expect(phone.button('Sign in')).toBeVisible();
+
+  await phone.tap('日本語');
+  await expect(phone.role('alert')).toContainText('パスワードが違います');
 });
 
 test('a disabled account is told so', async ({ phone, company }) => {

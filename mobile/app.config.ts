@@ -81,7 +81,7 @@ const config: ExpoConfig = {
     blockedPermissions: unusedPermissions,
   },
   web: { bundler: 'metro', output: 'single' },
-  experiments: process.env.GENBA_WEB_BUILD ? { baseUrl: '/app' } : {},
+  experiments: { reactCompiler: true, ...(process.env.GENBA_WEB_BUILD && { baseUrl: '/app' }) },
   plugins: [
     './plugins/with-own-backup-rule',
     './plugins/with-sceneless-start',

@@ -1,5 +1,13 @@
 const { availableParallelism } = require('node:os');
 
+const babelFor = (caller) => [
+  'babel-jest',
+  {
+    caller: { name: 'metro', bundler: 'metro', ...caller },
+    plugins: [require.resolve('./test/import-as-require')],
+  },
+];
+
 const projectFor = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
@@ -15,13 +23,12 @@ const projectFor = (platform) => ({
     '^axios$': require.resolve('axios'),
   },
   transform: {
-    '\\.[jt]sx?$': [
-      'babel-jest',
-      {
-        caller: { name: 'metro', bundler: 'metro', platform },
-        plugins: [require.resolve('./test/import-as-require')],
-      },
-    ],
+    // The app is compiled as its builds are. Tests are not, since that breaks `jest.mock` factories.
+    '^(?!.*(/node_modules/|/mobile/test/|\\.test\\.)).*\\.tsx?$': babelFor({
+      platform,
+      supportsReactCompiler: true,
+    }),
+    '\\.[jt]sx?$': babelFor({ platform }),
   },
   transformIgnorePatterns: [
     '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@shopify|@gorhom|@rnmapbox|@sentry))',

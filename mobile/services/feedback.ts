@@ -1,4 +1,5 @@
 import { isFieldFault } from '@genba/contract';
+import type { TFunction } from 'i18next';
 import Toast, { type ToastShowParams } from 'react-native-toast-message';
 import { createStore } from 'zustand/vanilla';
 import { i18n } from '@/locales';
@@ -8,18 +9,22 @@ function isKnownFailure(code: unknown): code is keyof typeof failures.en {
   return typeof code === 'string' && Object.hasOwn(failures.en, code);
 }
 
-/** Words an API error, a phone error or an outbox refusal for the user. */
-export function describeFailure(failure: unknown): string {
+/**
+ * Words an API error, a phone error or an outbox refusal for the user. A component passes its own
+ * `t`, so that the React Compiler words it again when the language changes.
+ */
+export function describeFailure(failure: unknown, t: TFunction = i18n.t): string {
   const { code, detail } = (failure ?? {}) as { code?: unknown; detail?: string };
-  return isKnownFailure(code)
-    ? i18n.t(`failures.${code}`)
-    : (detail ?? i18n.t('failures.unexpected'));
+  return isKnownFailure(code) ? t(`failures.${code}`) : (detail ?? t('failures.unexpected'));
 }
 
 /** Words a schema's message for a field. */
-export function describeFault(message: string | undefined): string | undefined {
+export function describeFault(
+  message: string | undefined,
+  t: TFunction = i18n.t,
+): string | undefined {
   if (message === undefined) return undefined;
-  return i18n.t(
+  return t(
     isFieldFault(message) || message === 'not_an_address' ? `faults.${message}` : 'faults.invalid',
   );
 }

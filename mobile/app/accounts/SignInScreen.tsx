@@ -40,7 +40,7 @@ export function SignInScreen(): ReactNode {
             <Banner
               tone="danger"
               icon="alert-circle"
-              text={describeFailure(failure)}
+              text={describeFailure(failure, t)}
               action={
                 failure.unreachable ? { label: t('common.retry'), onPress: submit } : undefined
               }

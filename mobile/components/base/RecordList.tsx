@@ -50,7 +50,7 @@ function NextPage({ moreError, loadMore }: Partial<PagedList<unknown>>): ReactNo
   return (
     <View style={styles.row}>
       <Banner
-        text={describeFailure(moreError)}
+        text={describeFailure(moreError, t)}
         action={loadMore && { label: t('common.retry'), onPress: loadMore }}
       />
     </View>

@@ -28,11 +28,12 @@ interface FaultProps {
 }
 
 export function FaultLine({ fault, missing }: FaultProps): ReactNode {
+  const { t } = useTranslation();
   if (fault === undefined) return null;
   return (
     <Fault>
       <Label role="alert" variant="detail" bold color="danger">
-        {fault === 'required' && missing ? missing : describeFault(fault)}
+        {fault === 'required' && missing ? missing : describeFault(fault, t)}
       </Label>
     </Fault>
   );

@@ -17,5 +17,5 @@ export function SendingObstacle(): ReactNode {
   if (error instanceof AppError && error.code === 'storage_full') {
     return <Banner tone="danger" icon="alert-circle" text={t('outbox.noRoom')} />;
   }
-  return <Banner text={t('outbox.obstacle', { reason: describeFailure(error) })} />;
+  return <Banner text={t('outbox.obstacle', { reason: describeFailure(error, t) })} />;
 }

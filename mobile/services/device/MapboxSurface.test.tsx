@@ -1,6 +1,7 @@
 import Mapbox from '@rnmapbox/maps';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
+import '@/locales';
 import { MapboxSurface, startMapbox } from './MapboxSurface';
 import { MapEngine } from './MapEngine';
 

@@ -1,7 +1,7 @@
 import Mapbox, { type MapState } from '@rnmapbox/maps';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, useColorScheme } from 'react-native';
-import { i18n } from '@/locales';
 import { MAX_ZOOM, MIN_ZOOM, type Camera } from '@/utils/map-geometry';
 import { CAMERA_GLIDE_MS, mapboxStyleFor, type EngineProps } from './map-surface';
 
@@ -21,6 +21,7 @@ const stopAt = ({ lat, lng, zoom }: Camera): { centerCoordinate: number[]; zoomL
 
 export function MapboxSurface(props: EngineProps): ReactNode {
   const { camera, markers, onMoved, onPressGround, fallback } = props;
+  const { i18n } = useTranslation();
   const scheme = useColorScheme();
   const [opening] = useState(() => stopAt(camera));
   const [style, setStyle] = useState<'loading' | 'loaded' | 'failed'>('loading');
