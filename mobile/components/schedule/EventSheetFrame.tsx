@@ -1,5 +1,5 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useRef, type ComponentProps, type ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -14,14 +14,12 @@ export default function EventSheetFrame(props: ComponentProps<typeof Sheet>): Re
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   const { width } = useWindowDimensions();
-  const sheet = useRef<BottomSheet>(null);
-  const slideAway = (): void => sheet.current?.close();
+  // A tap closes it at once: the library ignores `close()` until it has measured the sheet.
   return (
     <ModalLayer animation="fade" label={title} onClose={onClose}>
       <GestureHandlerRootView style={styles.scrim}>
-        <Pressable aria-hidden tabIndex={-1} onPress={slideAway} style={StyleSheet.absoluteFill} />
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         <BottomSheet
-          ref={sheet}
           enablePanDownToClose
           topInset={top + space.xxxl}
           onClose={onClose}
@@ -43,7 +41,7 @@ export default function EventSheetFrame(props: ComponentProps<typeof Sheet>): Re
                   icon="close"
                   color="textSoft"
                   label={t('common.close')}
-                  onPress={slideAway}
+                  onPress={onClose}
                 />
               </Row>
               {children}
