@@ -62,7 +62,7 @@ export function Awaiting({ error, retry }: Omit<Loadable<unknown>, 'data'>): Rea
     <EmptyState
       icon={isOffline(error) ? 'cloud-offline' : 'alert-circle'}
       tone="warning"
-      text={describeFailure(error)}
+      text={describeFailure(error, t)}
       hint={isOffline(error) ? t('common.notKept') : undefined}
       action={{ label: t('common.retry'), onPress: retry }}
     />
@@ -79,7 +79,10 @@ export function RefreshFailure({
   if (partial) return <Banner tone="primary" text={t('common.partlyKept')} />;
   if (!error || isToldByBanner(error)) return null;
   return (
-    <Banner text={describeFailure(error)} action={{ label: t('common.retry'), onPress: retry }} />
+    <Banner
+      text={describeFailure(error, t)}
+      action={{ label: t('common.retry'), onPress: retry }}
+    />
   );
 }
 
