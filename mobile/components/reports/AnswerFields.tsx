@@ -65,7 +65,7 @@ export function AnswerFields<Values extends FieldValues & Answers, Output>(
     <>
       <Segmented
         label={title}
-        options={answersByKind[kind].map((value) => ({
+        options={(answersByKind[kind] ?? answersByKind.patrol).map((value) => ({
           value,
           label: t(`terms.checkResult.${value === 'ok' && kind === 'cleaning' ? 'done' : value}`),
           tone: resultTones[value],
