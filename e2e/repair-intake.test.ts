@@ -143,8 +143,9 @@ test('a pending repair can be withdrawn, and a refused one corrected with its ph
   await phone.tap('売却済みビル');
   await phone.role('dialog').getByRole('button', { name: 'メゾン青葉' }).click();
   await phone.tap('Back');
-  await expect(phone.heading('Leave without saving?')).toBeVisible();
-  await phone.tap('Cancel');
+  await phone.tap('Keep for later');
+  await expect(phone.text('Not sent until you save or discard your correction')).toBeVisible();
+  await phone.tap(/^Correct$/);
   await phone.tap('Save repair');
   await expect(phone.heading('Repair #1')).toBeVisible();
   const corrected = { propertyName: 'メゾン青葉', description: '水漏れ', photoCount: 1 };

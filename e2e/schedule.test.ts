@@ -38,6 +38,9 @@ test('an end before the start blocks saving, and a saved event shows its five fi
   await expect(phone.text('This needs a connection')).toBeVisible();
   await phone.field('Description').fill('鍵を3本回収');
   await phone.tap('Save');
+  await expect(phone.text('An earlier version of this event had arrived')).toBeVisible();
+  await expect(phone.heading('Edit event')).toBeVisible();
+  await phone.tap('Save');
   await phone.tap('退去立会い');
   await expect(fact(phone, 'Date')).toContainText('Wed, Apr 10');
   await expect(fact(phone, 'Time')).toContainText(/14:00.+15:30/);

@@ -1,4 +1,5 @@
 import { setEnabled } from '../server/src/features/accounts/users';
+import { apiClient } from '../server/test/support/client';
 import { testPhoto } from '../server/test/support/images';
 import { expect, test } from './support/fixtures';
 import {
@@ -27,13 +28,20 @@ test('unsent work waits for its author, and a sign-out leaves nothing that was f
   await phone.open('settings');
   await phone.tap('Sign out');
   await expect(phone.text('Unsent items: 1.')).toBeVisible();
+  await expect(phone.text('Signing in needs signal')).toBeVisible();
+  const token = (await storedRows(phone, 'work'))['session-token'];
   await phone.tap('Sign out anyway');
   await expect(phone.button('Sign in')).toBeVisible();
   await expect.poll(() => storedRows(phone, 'cache')).toEqual({});
   const keptKinds = Object.keys(await storedRows(phone, 'work')).map((key) => key.split('/')[0]);
-  expect(keptKinds).toEqual(['drafts', 'outbox', 'preferences']);
+  expect(keptKinds).toEqual(['drafts', 'outbox', 'preferences', 'sign-outs']);
+  expect(JSON.stringify(await storedRows(phone, 'work'))).not.toContain(token);
 
+  const signedOut = apiClient(phone.serverUrl, token);
+  expect((await signedOut.get('/me')).status).toBe(200);
+  await phone.restart();
   await phone.goOnline();
+  await expect.poll(async () => (await signedOut.get('/me')).status).toBe(401);
   await phone.signIn(company, 'suzuki');
   await readyOffline(phone);
   await expect(phone.text(/Unsent|Unfinished drafts/)).toHaveCount(0);
@@ -46,7 +54,7 @@ test('unsent work waits for its author, and a sign-out leaves nothing that was f
   await expect
     .poll(() => company.tanaka.list('/repairs'))
     .toMatchObject([{ description: '佐藤の受付', createdBy: company.sato.id, photoCount: 1 }]);
-  await phone.role('group', 'Unfinished drafts').getByRole('button').click();
+  await phone.role('group', 'Unfinished drafts').getByRole('button').first().click();
   await expect(phone.field('Description')).toHaveValue('佐藤の下書き');
 });
 

@@ -45,6 +45,10 @@ export type Account = z.infer<typeof accountSchema>;
 export const sessionSchema = accountSchema.extend({ token: z.string() });
 export type Session = z.infer<typeof sessionSchema>;
 
+export const sessionEndInput = z.object({
+  tokenHash: z.hash('sha256').describe('The SHA-256 of the token, in hexadecimal'),
+});
+
 export const newPassword = rawText.min(limits.passwordLength, 'password_too_short');
 
 export const passwordChangeInput = z

@@ -45,6 +45,8 @@ export const outbox = wording(
       question: 'Sign out with unsent work?',
       warning:
         'Unsent items: {{total}}. They stay on this phone, and are sent only when you sign in here again.',
+      offlineQuestion: 'Sign out without signal?',
+      needsSignal: 'Signing in needs signal. Until then, nobody can use Genba on this phone.',
       anyway: 'Sign out anyway',
     },
     drafts: 'Unfinished drafts',
@@ -111,6 +113,8 @@ export const outbox = wording(
       question: '未送信のままログアウトしますか？',
       warning:
         '未送信が{{total}}件あります。データはこの端末に残り、次にこの端末でログインしたときに送信されます。',
+      offlineQuestion: '電波のない状態でログアウトしますか？',
+      needsSignal: 'ログインには通信が必要です。電波が戻るまで、この端末ではGenbaを使えません。',
       anyway: 'ログアウト',
     },
     drafts: '下書き',

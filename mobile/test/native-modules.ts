@@ -14,7 +14,12 @@ jest.mock(
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );
-jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+jest.mock('expo-crypto', () => {
+  const { createHash, randomUUID } = require('node:crypto');
+  const digestStringAsync = async (algorithm, text) =>
+    createHash(algorithm).update(text).digest('hex');
+  return { randomUUID, digestStringAsync, CryptoDigestAlgorithm: { SHA256: 'SHA-256' } };
+});
 jest.mock('react-native-compressor', () => ({ Image: { compress: jest.fn() } }));
 jest.mock('@sentry/react-native', () => ({
   init: jest.fn(),

@@ -18,7 +18,7 @@ import { listenAs, openSocket } from './support/socket';
 // Every test here walks the server's own route table, so a new route is tried without being named.
 // The two lists below are the exceptions: a route is taken to be closed until it is added to one.
 
-const OPEN_TO_ALL = ['/health', '/auth/sign-in', '/ws'];
+const OPEN_TO_ALL = ['/health', '/auth/sign-in', '/auth/end-session', '/ws'];
 
 /** What staff may do to a record that a colleague made. */
 const SHARED_WORK = [

@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { endSessions, setEnabled, setPassword } from '../src/features/accounts/users';
 import { apiClient } from './support/client';
@@ -90,6 +91,18 @@ describe('a session', () => {
     await scope.write((write) => endSessions(write, suzuki.id));
     await tanaka.post('/auth/sign-out');
     for (const member of [sato, suzuki, tanaka]) expect((await member.get('/me')).status).toBe(401);
+  });
+
+  it('ends by its hash, which is good for nothing else', async () => {
+    const company = await world.addCompany();
+    const otherPhone = await company.signIn('sato');
+    const tokenHash = createHash('sha256').update(company.sato.token).digest('hex');
+    expect((await apiClient(world.url, tokenHash).get('/me')).status).toBe(401);
+    for (const _repeat of [1, 2]) {
+      expect((await world.anonymous.post('/auth/end-session', { tokenHash })).status).toBe(204);
+    }
+    expect((await company.sato.get('/me')).status).toBe(401);
+    expect((await otherPhone.get('/me')).status).toBe(200);
   });
 
   it("survives its user's own password change, which ends the others", async () => {

@@ -1,22 +1,45 @@
+import { accountSchema } from '@genba/contract';
 import { useTranslation } from 'react-i18next';
 import { useWorkspace } from '@/hooks/workspace';
 import { confirm, showFailure } from '@/services/feedback';
 import { signOut } from '@/services/session/session';
+import type { Workspace } from '@/services/session/workspace';
 
-/** Signs out, and warns first when work is unsent. */
+const PROBE_MS = 3000;
+
+/** The last call may be a minute old, so only a new one tells whether signing in would work. */
+function hasSignal({ api }: Workspace): Promise<boolean> {
+  return new Promise((resolve) => {
+    const timer = setTimeout(() => resolve(false), PROBE_MS);
+    api
+      .get('/me', accountSchema)
+      .then(
+        () => resolve(true),
+        () => resolve(false),
+      )
+      .finally(() => clearTimeout(timer));
+  });
+}
+
+/** Signs out, and warns first when work is unsent or there is no signal to sign in again with. */
 export function useSignOut(): () => void {
   const { t } = useTranslation();
   const workspace = useWorkspace();
 
   async function warnAndSignOut(): Promise<void> {
+    const isOffline = !(await hasSignal(workspace));
     const total = workspace.ledger.entries.length + workspace.ledger.state.getState().unreadable;
-    const warning = {
-      title: t('outbox.signOut.question'),
-      message: t('outbox.signOut.warning', { total }),
+    const warnings = [
+      total > 0 && t('outbox.signOut.warning', { total }),
+      isOffline && t('outbox.signOut.needsSignal'),
+    ].filter(Boolean);
+    const question = {
+      title: t(total > 0 ? 'outbox.signOut.question' : 'outbox.signOut.offlineQuestion'),
+      message: warnings.join('\n\n'),
       action: t('outbox.signOut.anyway'),
       destructive: true,
     };
-    if (total === 0 || (await confirm(warning))) await signOut(workspace);
+    if (warnings.length === 0 || (await confirm(question))) await signOut(workspace);
   }
   return () => void warnAndSignOut().catch(showFailure);
 }

@@ -16,6 +16,7 @@ import { tokenVault } from '@/services/device/token-vault';
 import { localUriOf } from '@/services/photos/media';
 import { createSerial } from '@/utils/serial';
 import { loadPreferences, preferences, savePreferences } from './preferences';
+import { noteSignOut, sendSignOuts } from './unsent-sign-outs';
 import { openWorkspace, type Device, type Workspace } from './workspace';
 
 const ACCOUNT_KEY = 'account';
@@ -99,6 +100,7 @@ async function forgetFetchedData(): Promise<void> {
 
 /** Takes up the session that storage holds. It never needs the network. */
 export function resumeSession(): Promise<Workspace | null> {
+  sendSignOuts().catch(() => {});
   return inTurn(async () => {
     const [[account], token] = await Promise.all([
       workStorage.getMany([ACCOUNT_KEY]),
@@ -163,10 +165,13 @@ function endSession(token: string, endedBy: string | null): Promise<void> {
   });
 }
 
-export function signOut({ token, serverUrl }: Workspace): Promise<void> {
-  // Works without signal too: the server's copy of the session then runs out by itself.
+export async function signOut({ token, serverUrl }: Workspace): Promise<void> {
+  // A full disk must not keep the user signed in, so the call with the token is made in any case.
+  await noteSignOut(serverUrl, token).catch(() => {});
   createApiClient({ serverUrl, token })
     .send('post', '/auth/sign-out', noContent)
+    .catch(() => {})
+    .then(sendSignOuts)
     .catch(() => {});
-  return endSession(token, null);
+  await endSession(token, null);
 }

@@ -1,7 +1,13 @@
-import { accountSchema, passwordChangeInput, sessionSchema, signInInput } from '@genba/contract';
+import {
+  accountSchema,
+  passwordChangeInput,
+  sessionEndInput,
+  sessionSchema,
+  signInInput,
+} from '@genba/contract';
 import type { Routes } from '../../http/api';
 import { readRoutes } from '../../http/resource-routes';
-import { accountOf, changePassword, signIn, signOut } from './sessions';
+import { accountOf, changePassword, signIn, signOut, signOutByHash } from './sessions';
 import { getMember, listMembers } from './users';
 
 const tags = ['auth'];
@@ -11,6 +17,17 @@ export const signInRoutes: Routes = (api, runtime) => {
     '/auth/sign-in',
     { schema: { tags, body: signInInput, response: { 200: sessionSchema } } },
     (request) => signIn(runtime, request.body),
+  );
+
+  const description =
+    'Signs out a token that the client no longer holds. The answer is the same for an unknown one.';
+  api.post(
+    '/auth/end-session',
+    { schema: { tags, description, body: sessionEndInput } },
+    async (request, reply) => {
+      await signOutByHash(runtime, request.body.tokenHash);
+      return reply.code(204).send();
+    },
   );
 };
 

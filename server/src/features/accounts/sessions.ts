@@ -137,11 +137,23 @@ export async function authenticateSession(runtime: Runtime, token: string): Prom
   };
 }
 
-export function signOut(scope: Scope<User>, sessionId: string): Promise<void> {
+function removeSession(scope: Scope, sessionId: string, userId: string): Promise<void> {
   return scope.write(async (write) => {
     await write.db.deleteFrom('sessions').where('id', '=', sessionId).execute();
-    publishSessionEnd(write, write.user.id);
+    publishSessionEnd(write, userId);
   });
+}
+
+export function signOut(scope: Scope<User>, sessionId: string): Promise<void> {
+  return removeSession(scope, sessionId, scope.user.id);
+}
+
+/** For a phone that signed out without signal, and has forgotten its token. */
+export async function signOutByHash(runtime: Runtime, hexHash: string): Promise<void> {
+  const tokenHash = Buffer.from(hexHash, 'hex').toString('base64url');
+  const row = await selectSessions(runtime).where('tokenHash', '=', tokenHash).executeTakeFirst();
+  const company = row && (await findCompany(runtime, row.code));
+  if (company) await removeSession(openScope(runtime, company, null), row.sessionId, row.userId);
 }
 
 export async function changePassword(
