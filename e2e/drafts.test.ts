@@ -191,7 +191,10 @@ test('an edit keeps a teammate’s change, a conflict keeps both texts, and draf
   await phone.open(meterOf101);
   await phone.tap('101');
   await phone.tap('203');
-  await enterAndKill(phone, typing('Value (m³)', '77'), meterOf101);
+  await phone.field('Value (m³)').pressSequentially('77', { delay: 100 });
+  await expect(phone.field('Value (m³)')).toBeFocused();
+  await expect.poll(() => draftsOf(phone)).toMatch(/value\W+77/);
+  await phone.restart(meterOf101);
   await expect(phone.field('Value (m³)')).toHaveValue('');
   await phone.open();
   await phone.tap('77');

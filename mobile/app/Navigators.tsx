@@ -45,6 +45,9 @@ const screens = Object.entries({
   ...scheduleScreens,
 }) as [keyof StackParams, ComponentType][];
 
+/** A form notes its draft's name in its route as the user types, and must not start again for that. */
+const subjectOf = (params?: object): string => JSON.stringify({ ...params, draft: undefined });
+
 /** A link to another record must not inherit the state of the screen that it lands on. */
 function keyedByParams({
   route,
@@ -54,7 +57,7 @@ function keyedByParams({
   children: ReactNode;
 }): ReactElement {
   return (
-    <Fragment key={route.name === 'Tabs' ? route.name : JSON.stringify(route.params)}>
+    <Fragment key={route.name === 'Tabs' ? route.name : subjectOf(route.params)}>
       {children}
     </Fragment>
   );

@@ -176,6 +176,21 @@ describe('a repair filed from a patrol that is still a draft', () => {
     ]);
   });
 
+  it('is never linked to the report of another building', async () => {
+    const company = await world.addCompany();
+    const [here, there] = await company.addProperties([{}, {}]);
+    const visit = { propertyId: here.id, kind: 'patrol', date: '2026-04-01', checklist: [] };
+    const { id: reportId } = await company.sato.create('/reports', visit);
+    const fields = { category: 'water', urgency: 'normal', description: '水漏れ', reportId };
+    const file = (property) =>
+      company.sato.create('/repairs', { ...fields, propertyId: property.id });
+    expect((await file(there)).reportId).toBeNull();
+
+    const { id, version } = await file(here);
+    await company.sato.patch(`/repairs/${id}`, { version, propertyId: there.id });
+    expect(await company.sato.list(`/repairs?reportId=${reportId}`)).toEqual([]);
+  });
+
   it('cannot name a report that is not there', async () => {
     const repair = { ...leak, id: randomUUID(), reportId: randomUUID() };
     expect((await company.sato.post('/repairs', repair)).status).toBe(404);
