@@ -98,9 +98,8 @@ describe('a session', () => {
     const otherPhone = await company.signIn('sato');
     const tokenHash = createHash('sha256').update(company.sato.token).digest('hex');
     expect((await apiClient(world.url, tokenHash).get('/me')).status).toBe(401);
-    for (const _repeat of [1, 2]) {
-      expect((await world.anonymous.post('/auth/end-session', { tokenHash })).status).toBe(204);
-    }
+    const end = () => world.anonymous.post('/auth/end-session', { tokenHash });
+    expect([await end(), await end()]).toMatchObject([{ status: 204 }, { status: 204 }]);
     expect((await company.sato.get('/me')).status).toBe(401);
     expect((await otherPhone.get('/me')).status).toBe(200);
   });
