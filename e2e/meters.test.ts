@@ -40,6 +40,7 @@ test('a lower value asks "Meter replaced?" and is saved only after a yes', async
   await enter(phone, '１，１００．２');
   await expect(phone.role('group', 'Usage')).toContainText('0.2 m³');
   await phone.tap(/^Save$/);
+  await phone.tap('Save a second one');
   await expect(phone.button('1,100.2')).toContainText('Pending');
   await phone.goOnline();
   await expect
@@ -117,5 +118,61 @@ test('a reading that turns out lower only at sync is asked about then, and nothi
       [1100, null],
       [1200, 200],
       [1000, null],
+    ]);
+});
+
+test('a typo is asked about, holds up the next reading only until it is corrected, and can be voided', async ({
+  phone,
+  company,
+}) => {
+  const unit = await atMeter(phone, company, 512);
+  await phone.goOffline();
+  await enter(phone, '5360');
+  await phone.tap(/^Save$/);
+  await expect(phone.heading('Is 5,360 m³ right?')).toBeVisible();
+  await phone.tap('Check again');
+  await phone.field('Value (m³)').fill('536');
+  await phone.tap(/^Save$/);
+  const photoId = (await company.sato.uploadPhoto(await testPhoto())).body.id;
+  const readAt = new Date(Date.now() - 2 * 86_400_000).toISOString();
+  const meter = { unitId: unit.id, meterType: 'water' };
+  await company.sato.create('/meter-readings', { ...meter, value: 5240, readAt, photoId });
+  await phone.goOnline();
+  await expect(phone.button('536 m³')).toContainText('Not sent');
+
+  await phone.tap('5,240 m³');
+  await phone.tap('Correct the value');
+  await phone.field('Value (m³)').fill('524');
+  await phone.tap(/^Save$/);
+  await expect(phone.role('group', 'History')).toContainText('5,240 m³ → 524 m³');
+  await expect
+    .poll(() => stored(company))
+    .toEqual([
+      [536, 12],
+      [524, 12],
+      [512, null],
+    ]);
+
+  await phone.tap('Correct the value');
+  await expect(phone.role('group', 'Next value')).toContainText('536');
+  await phone.field('Value (m³)').fill('542');
+  await phone.tap(/^Save$/);
+  await expect(phone.text('It is above the reading after it')).toBeVisible();
+  await phone.tap('Check again');
+  await phone.tap('Cancel');
+  await phone.tap(/^Void$/);
+  await phone.role('dialog', 'Void this reading?').getByRole('button', { name: 'Void' }).click();
+  await expect(phone.button('536 m³')).toContainText('Usage 24');
+
+  await enter(phone, '9000');
+  await phone.role('checkbox', 'The meter was replaced').click();
+  await phone.tap(/^Save$/);
+  await phone.tap('Save a second one');
+  await expect
+    .poll(() => stored(company))
+    .toEqual([
+      [9000, null],
+      [536, 24],
+      [512, null],
     ]);
 });

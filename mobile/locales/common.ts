@@ -43,7 +43,8 @@ export const common = wording(
     notKept: 'This is not on the phone. It shows when there is signal.',
     partlyKept:
       'Only open and recent records are on this phone. The rest show when there is signal.',
-    needsConnection: 'This needs a connection. Nothing is lost: try again with signal.',
+    needsConnection:
+      'No answer came. This needs a connection: try again with signal. If it did arrive, it will not count twice.',
     draftSaved: 'Draft saved',
     discardDraft: 'Discard draft',
     discardDraftQuestion: 'Discard this draft?',
@@ -128,7 +129,8 @@ export const common = wording(
     unknownChoice: 'その他（{{value}}）',
     notKept: '端末には保存されていません。電波が戻ると表示します。',
     partlyKept: '端末にある未完了・最近の分だけを表示しています。残りは電波が戻ると表示します。',
-    needsConnection: 'この操作には通信が必要です。電波のある場所でもう一度お試しください。',
+    needsConnection:
+      '応答がありません。この操作には通信が必要です。電波のある場所でもう一度お試しください。届いていた場合も二重にはなりません。',
     draftSaved: '下書き保存済み',
     discardDraft: '下書きを破棄',
     discardDraftQuestion: 'この下書きを破棄しますか？',

@@ -60,11 +60,16 @@ async function precompress(path: string): Promise<void> {
 const compressible = files.filter((path) => /\.(m?js|css|ttf)$/.test(path));
 await Promise.all(compressible.map((path) => precompress(`dist/${path}`)));
 
-// A PDF comes from the server, so its viewer is of no use offline.
-const keptOffline = files.filter((path) => !path.startsWith('vendor/pdfjs-dist/'));
+// Only a PDF that was opened before shows offline, so its large viewer is kept when first used.
+const onDemand = files.filter((path) => path.startsWith('vendor/pdfjs-dist/'));
+const build = {
+  id: digest.digest('hex').slice(0, 16),
+  files: files.filter((path) => !onDemand.includes(path)),
+  onDemand,
+};
 buildSync({
   entryPoints: ['web/service-worker.ts'],
   outfile: 'dist/service-worker.js',
   bundle: true,
-  define: { BUILD: JSON.stringify({ id: digest.digest('hex').slice(0, 16), files: keptOffline }) },
+  define: { BUILD: JSON.stringify(build) },
 });

@@ -1,4 +1,4 @@
-import { faultOf, spanOf, wallTimesOf, withStart } from './event-times';
+import { faultOf, firstTimes, spanOf, wallTimesOf, withAllDay, withStart } from './event-times';
 
 const times = {
   allDay: false,
@@ -35,4 +35,29 @@ test('the end follows the start, also while a year is typed digit by digit', () 
     times,
   );
   expect(typed).toMatchObject({ endDay: '2028-03-14', endClock: '10:00' });
+});
+
+test.each([
+  [
+    '14:10',
+    { startDay: '2027-03-13', startClock: '15:00', endDay: '2027-03-13', endClock: '16:00' },
+  ],
+  [
+    '22:10',
+    { startDay: '2027-03-13', startClock: '23:00', endDay: '2027-03-14', endClock: '00:00' },
+  ],
+  [
+    '23:58',
+    { startDay: '2027-03-14', startClock: '09:00', endDay: '2027-03-14', endClock: '10:00' },
+  ],
+])('a new event at %s starts in the future', (clock, expected) => {
+  const now = Date.parse(`2027-03-13T${clock}+09:00`);
+  expect(firstTimes('2027-03-13', now, 'Asia/Tokyo')).toMatchObject(expected);
+});
+
+test('an evening that ends at midnight becomes one whole day, and an evening again', () => {
+  const evening = { ...times, startClock: '22:00', endClock: '00:00' };
+  const wholeDay = withAllDay(evening, true);
+  expect(wholeDay).toMatchObject({ startDay: '2027-03-13', endDay: '2027-03-13' });
+  expect(withAllDay(wholeDay, false)).toEqual(evening);
 });

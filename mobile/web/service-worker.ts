@@ -1,7 +1,7 @@
 // Keeps the web build on the device, so that it starts without signal. It never touches the API.
 
 /** Filled in by the build. */
-declare const BUILD: { id: string; files: string[] };
+declare const BUILD: { id: string; files: string[]; onDemand: string[] };
 
 interface LifecycleEvent {
   waitUntil(work: Promise<unknown>): void;
@@ -33,13 +33,23 @@ async function activate(): Promise<void> {
   await self.clients.claim();
 }
 
+async function fetchAndKeep(request: Request): Promise<Response> {
+  const response = await fetch(request);
+  const [path = ''] = request.url.slice(appRoot.length).split('?');
+  if (response.ok && BUILD.onDemand.includes(path)) {
+    const cache = await caches.open(cacheName);
+    await cache.put(request, response.clone()).catch(() => {});
+  }
+  return response;
+}
+
 async function answer(request: Request): Promise<Response> {
   const wanted = request.mode === 'navigate' ? `${appRoot}index.html` : request;
   const options = { ignoreSearch: true, ignoreVary: true };
   return (
     (await caches.match(wanted, { ...options, cacheName })) ??
     (await caches.match(wanted, options)) ??
-    fetch(request)
+    fetchAndKeep(request)
   );
 }
 

@@ -7,6 +7,7 @@ import { PropertySummary } from '@/components/properties/PropertySummary';
 import { RowsCard } from '@/components/properties/RowsCard';
 import { StartButtons } from '@/components/properties/StartButtons';
 import { UnitGrid } from '@/components/properties/UnitGrid';
+import { PastRepairsRow } from '@/components/repairs/PastRepairsRow';
 import { RepairRow } from '@/components/repairs/RepairRow';
 import { ReportRow } from '@/components/reports/ReportRow';
 import { usePropertyIndex } from '@/hooks/data/directory';
@@ -39,7 +40,9 @@ export function PropertyScreen({ route, navigation }: ScreenProps<'Property'>): 
                 Row={RepairRow}
                 empty={t('properties.noOpenRepairs')}
                 onViewAll={() => navigation.push('WorkList', { list: 'repairs', propertyId })}
-              />
+              >
+                <PastRepairsRow propertyId={propertyId} />
+              </RowsCard>
               <RowsCard
                 title={t('properties.moves')}
                 items={[...moveOuts, ...applications]}

@@ -5,6 +5,7 @@ import { CaseRow } from '@/components/cases/CaseRow';
 import { LastReadingRow } from '@/components/properties/LastReadingRow';
 import { RowsCard } from '@/components/properties/RowsCard';
 import { UnitFacts } from '@/components/properties/UnitFacts';
+import { PastRepairsRow } from '@/components/repairs/PastRepairsRow';
 import { RepairRow } from '@/components/repairs/RepairRow';
 import type { ScreenProps } from '@/hooks/navigation';
 import { useFormats } from '@/hooks/formats';
@@ -67,7 +68,9 @@ export function UnitScreen({ route, navigation }: ScreenProps<'Unit'>): ReactNod
                 Row={RepairRow}
                 empty={t('properties.noOpenRepairs')}
                 onViewAll={() => navigation.push('WorkList', { list: 'repairs', ...place })}
-              />
+              >
+                <PastRepairsRow {...place} />
+              </RowsCard>
             </>
           ) : (
             <EmptyState icon="home" text={t('properties.unit.missing')} />

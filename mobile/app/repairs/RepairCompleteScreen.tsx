@@ -12,11 +12,18 @@ import { useToday } from '@/hooks/formats';
 import type { ScreenProps } from '@/hooks/navigation';
 import { WithRepair } from '@/components/repairs/WithRepair';
 import { useRepairEditForm } from '@/hooks/repairs/edit-form';
+import { useAccount } from '@/hooks/workspace';
 import { placeName } from '@/utils/formats';
 
 function RepairCompleteForm({ repair }: { repair: Repair }): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
+  // The owner reads it in the company's language, whatever the phone's.
+  const lng = useAccount().company.language;
+  const usualSummary = t(
+    [`repairs.usualSummary.${repair.category}`, 'repairs.usualSummary.other'],
+    { lng },
+  );
   const state = useRepairEditForm(repair, {
     name: 'complete',
     fields: ['completedOn', 'ownerSummary', 'costYen', 'payer'],
@@ -24,7 +31,7 @@ function RepairCompleteForm({ repair }: { repair: Repair }): ReactNode {
     // The description is for staff, so the owner's line starts from the category alone.
     defaults: {
       completedOn: today,
-      ownerSummary: t(`repairs.usualSummary.${repair.category}`, t('repairs.usualSummary.other')),
+      ownerSummary: usualSummary,
     },
   });
   return (

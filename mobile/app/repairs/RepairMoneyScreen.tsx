@@ -40,7 +40,7 @@ function RepairMoneyForm({ repair }: { repair: Repair }): ReactNode {
         optional
         name="estimateYen"
         inputMode="numeric"
-        label={t('repairs.fields.estimateYen')}
+        label={t('repairs.inYen', { field: t('repairs.fields.estimateYen') })}
       />
       <CostFields form={state.form} repair={repair} />
       <Field label={t('repairs.fields.ownerDecision')}>

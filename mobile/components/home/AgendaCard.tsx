@@ -1,17 +1,19 @@
-import { addDays, type ScheduleEvent } from '@genba/contract';
+import { addDays } from '@genba/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Label, SectionCard } from '@/components/base';
-import { EventRow } from '@/components/schedule/EventRow';
+import { DayRows } from '@/components/schedule/DayRows';
 import { useFormats } from '@/hooks/formats';
 import { useAppNavigation } from '@/hooks/navigation';
 import { focusOf } from '@/hooks/schedule/focus';
 import { useWorkspace } from '@/hooks/workspace';
 import type { HomeSummary } from '@/services/selectors/home';
 
-function DayEvents({ events }: { events: ScheduleEvent[] }): ReactNode {
+function DayEvents({ home, day }: { home: HomeSummary; day: string }): ReactNode {
   const { t } = useTranslation();
-  if (events.length > 0) return events.map((event) => <EventRow key={event.id} item={event} />);
+  const events = day === home.today ? home.todaysEvents : home.tomorrowsEvents;
+  const repairs = home.repairVisits.filter(({ visitDate }) => visitDate === day);
+  if (events.length + repairs.length > 0) return <DayRows events={events} repairs={repairs} />;
   return <Label variant="detail">{t('home.noEvents')}</Label>;
 }
 
@@ -29,11 +31,11 @@ export function AgendaCard({ home }: { home: HomeSummary }): ReactNode {
   }
   return (
     <SectionCard title={t('home.today', { day: format.day(today) })} onViewAll={openThisWeek}>
-      <DayEvents events={home.todaysEvents} />
+      <DayEvents home={home} day={today} />
       <Label role="heading" aria-level={2} variant="strong">
         {t('home.tomorrow', { day: format.day(tomorrow) })}
       </Label>
-      <DayEvents events={home.tomorrowsEvents} />
+      <DayEvents home={home} day={tomorrow} />
     </SectionCard>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Badge, Banner, Card, Label, Touchable } from '@/components/base';
+import { Badge, Banner, Card, IconRow, Label, Touchable } from '@/components/base';
 import { useFormats } from '@/hooks/formats';
 import { useAppNavigation } from '@/hooks/navigation';
 import { useIsCramped } from '@/hooks/text-scale';
@@ -68,6 +68,16 @@ export function CountsCard({ home }: { home: HomeSummary }): ReactNode {
           onPress={() => navigation.navigate('Renewals')}
         />
       </Card>
+      {counts.requestsToApprove > 0 && (
+        <Card snug>
+          <IconRow
+            icon="receipt"
+            tone="warning"
+            title={t('requests.waiting', { total: counts.requestsToApprove })}
+            onPress={() => navigation.navigate('WorkList', { list: 'approvals' })}
+          />
+        </Card>
+      )}
       {counts.longOverdueRenewals > 0 && (
         <Banner
           icon="alert-circle"

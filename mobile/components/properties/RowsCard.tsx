@@ -9,12 +9,14 @@ interface RowsCardProps<Item> {
   empty?: string;
   /** With it, only the first few rows show. */
   onViewAll?: () => void;
+  /** Under the rows. */
+  children?: ReactNode;
 }
 
 const FIRST_FEW = 5;
 
 export function RowsCard<Item extends { id: string }>(props: RowsCardProps<Item>): ReactNode {
-  const { title, items, Row, empty, onViewAll } = props;
+  const { title, items, Row, empty, onViewAll, children } = props;
   if (items.length === 0 && !empty) return null;
   const shown = onViewAll ? items.slice(0, FIRST_FEW) : items;
   return (
@@ -23,6 +25,7 @@ export function RowsCard<Item extends { id: string }>(props: RowsCardProps<Item>
         <Row key={item.id} item={item} />
       ))}
       {items.length === 0 && <Label variant="detail">{empty}</Label>}
+      {children}
     </SectionCard>
   );
 }

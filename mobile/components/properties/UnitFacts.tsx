@@ -10,7 +10,7 @@ import { unitStatusTones } from './UnitGrid';
 export function UnitFacts({ property, unit }: { property: Property; unit: Unit }): ReactNode {
   const { t } = useTranslation();
   const format = useFormats();
-  const { record, busy } = useRenewalRecording(property, unit);
+  const { toggle, busy } = useRenewalRecording(property, unit);
   const { status, renewalDate } = unit;
   const blank = (key: 'unknown' | 'notSet'): ReactNode => (
     <Label color="textFaint">{t(`common.${key}`)}</Label>
@@ -49,13 +49,13 @@ export function UnitFacts({ property, unit }: { property: Property; unit: Unit }
             [t('properties.unit.renewalDate'), renewal || blank('notSet')],
           ]}
         />
-        {renewalDate && status === 'occupied' && !unit.renewed && !property.archived && (
+        {renewalDate && status === 'occupied' && !property.archived && (
           <Button
-            variant="outline"
-            icon="checkmark-done"
-            label={t('properties.renewal.record')}
+            variant={unit.renewed ? 'plain' : 'outline'}
+            icon={unit.renewed ? 'arrow-undo' : 'checkmark-done'}
+            label={t(`properties.renewal.${unit.renewed ? 'undo' : 'record'}.button`)}
             busy={busy}
-            onPress={() => void record(renewalDate)}
+            onPress={() => void toggle(renewalDate)}
           />
         )}
       </SectionCard>

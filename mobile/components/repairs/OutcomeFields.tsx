@@ -42,7 +42,7 @@ export function CostFields({ form, repair }: FormProps & { repair: Repair }): Re
         optional
         name="costYen"
         inputMode="numeric"
-        label={t('repairs.fields.costYen')}
+        label={t('repairs.inYen', { field: t('repairs.fields.costYen') })}
       >
         {estimateYen !== null && (
           <ChipBar>

@@ -4,16 +4,16 @@ import { ScrollView, StyleSheet, type LayoutChangeEvent } from 'react-native';
 import { Card, EmptyState, Label, Loaded } from '@/components/base';
 import { useRefreshControl } from '@/components/base/Refreshable';
 import { useFormats, useToday } from '@/hooks/formats';
-import { useWeek, type ScheduleDay } from '@/hooks/schedule/week';
+import { countOf, useWeek, type ScheduleDay } from '@/hooks/schedule/week';
 import { space } from '@/theme';
 import { dotted } from '@/utils/formats';
-import { EventRow } from './EventRow';
+import { DayRows } from './DayRows';
 
 interface DayCardProps extends ScheduleDay {
   onLayout?: (event: LayoutChangeEvent) => void;
 }
 
-function DayCard({ day, events, onLayout }: DayCardProps): ReactNode {
+function DayCard({ day, events, repairs, onLayout }: DayCardProps): ReactNode {
   const { t } = useTranslation();
   const [name, isToday] = [useFormats().day(day), day === useToday()];
   return (
@@ -21,9 +21,7 @@ function DayCard({ day, events, onLayout }: DayCardProps): ReactNode {
       <Label role="heading" aria-level={2} variant="strong" color={isToday ? 'primary' : 'text'}>
         {dotted(isToday && t('common.today'), name)}
       </Label>
-      {events.map((event) => (
-        <EventRow key={event.id} item={event} />
-      ))}
+      <DayRows events={events} repairs={repairs} />
     </Card>
   );
 }
@@ -52,7 +50,7 @@ export function Agenda({ day, wholeWeek, children }: AgendaProps): ReactNode {
   }
 
   function cardsOf(days: ScheduleDay[]): ReactNode {
-    const shown = days.filter((one) => one.events.length > 0 && (wholeWeek || one.day === day));
+    const shown = days.filter((one) => countOf(one) > 0 && (wholeWeek || one.day === day));
     const opening = wholeWeek ? (shown.find((one) => one.day >= day) ?? shown.at(-1)) : undefined;
     if (shown.length === 0) {
       const text = t(wholeWeek ? 'schedule.noneThisWeek' : 'schedule.noneThisDay');

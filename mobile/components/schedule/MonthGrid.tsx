@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card, Label, Touchable } from '@/components/base';
 import { useFormats, useToday } from '@/hooks/formats';
-import { daysOfWeek, useWeek } from '@/hooks/schedule/week';
+import { countOf, daysOfWeek, useWeek } from '@/hooks/schedule/week';
 import { radius, space, themedStyles, type Tone } from '@/theme';
 
 const MOST_DOTS = 3;
@@ -25,7 +25,7 @@ function WeekRow({ monday, chosen, onChoose }: GridProps & { monday: string }): 
   return (
     <View style={styles.week}>
       {daysOfWeek(monday).map((day, index) => {
-        const total = week?.[index]?.events.length ?? 0;
+        const total = week?.[index] ? countOf(week[index]) : 0;
         const isChosen = day === chosen;
         const inMonth = day.slice(0, 7) === chosen.slice(0, 7);
         const name = format.day(day);

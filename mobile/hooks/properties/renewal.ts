@@ -5,29 +5,28 @@ import { useFormats } from '@/hooks/formats';
 import { confirm, showNotice } from '@/services/feedback';
 import { placeName } from '@/utils/formats';
 
-/** Asks first, since a recorded renewal goes to the office. */
+/** Records a renewal, or undoes one. It asks first, since either goes to the office. */
 export function useRenewalRecording(
   property: Property,
   unit: Unit,
-): { record: (dueDate: string) => Promise<void>; busy: boolean } {
+): { toggle: (dueDate: string) => Promise<void>; busy: boolean } {
   const { t } = useTranslation();
   const format = useFormats();
   const { run, busy } = useOnlineAction();
-  async function record(dueDate: string): Promise<void> {
-    const names = { propertyCode: property.code, propertyName: property.name };
-    const place = placeName({ ...names, unitNumber: unit.number });
+  async function toggle(dueDate: string): Promise<void> {
+    const step = unit.renewed ? 'undo' : 'record';
+    const place = placeName({ propertyName: property.name, unitNumber: unit.number });
     const agreed = await confirm({
-      title: t('properties.renewal.question'),
+      title: t(`properties.renewal.${step}.question`),
       message: t('properties.renewal.consequence', { place, date: format.date(dueDate) }),
-      action: t('properties.renewal.action'),
+      action: t(`properties.renewal.${step}.action`),
     });
     if (!agreed) return;
+    const path = `/units/${unit.id}/renewal${step === 'undo' ? '/undo' : ''}`;
     await run(async ({ api, written }) => {
-      const renewed = await api.send('post', `/units/${unit.id}/renewal`, unitSchema, { dueDate });
-      written('units', renewed);
-      written('renewals', { ...renewed, ...names }, { removed: true });
-      showNotice(t('properties.renewal.recorded'));
+      written('units', await api.send('post', path, unitSchema, { dueDate }));
+      showNotice(t(`properties.renewal.${step}.done`));
     });
   }
-  return { record, busy };
+  return { toggle, busy };
 }

@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 import { useEnqueue } from '@/hooks/data/outbox';
 import { useAccount, useWorkspace } from '@/hooks/workspace';
 import { savedFeedback } from '@/services/device/haptics';
+import { newId } from '@/services/device/ids';
 import { repairChangeIntent } from '@/services/edits/repair';
 import { showFailure } from '@/services/feedback';
 import { isUnsent, type OutboxEntry, type Step } from '@/services/outbox/entries';
@@ -13,7 +14,7 @@ export function useRepairChange(): (seen: Repair, wanted: Partial<RepairFields>)
   const enqueue = useEnqueue();
   const { timeZone } = useAccount().company;
   return (seen, wanted) => {
-    const intent = repairChangeIntent(seen, wanted, { timeZone });
+    const intent = repairChangeIntent(seen, wanted, { id: newId(), timeZone });
     if (intent) enqueue([intent], seen).then(savedFeedback, showFailure);
   };
 }

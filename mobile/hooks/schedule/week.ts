@@ -1,14 +1,22 @@
-import { addDays, daysOfEvent, weekOf, type ScheduleEvent } from '@genba/contract';
-import { useMemo } from 'react';
+import { addDays, daysOfEvent, weekOf, type Repair, type ScheduleEvent } from '@genba/contract';
+import { useCallback, useMemo } from 'react';
 import { useStore } from 'zustand';
-import type { Loadable } from '@/hooks/data/cached';
 import { useAllRecords } from '@/hooks/data/records';
+import { useSelector, type Loadable } from '@/hooks/data/selection';
 import { useAccount, useWorkspace } from '@/hooks/workspace';
+import type { View } from '@/services/records/view';
+import { selectRepairVisits } from '@/services/selectors/repair-visits';
 import { focusOf } from './focus';
 
 export interface ScheduleDay {
   day: string;
   events: ScheduleEvent[];
+  /** The open repairs whose visit date it is. */
+  repairs: Repair[];
+}
+
+export function countOf({ events, repairs }: ScheduleDay): number {
+  return events.length + repairs.length;
 }
 
 export function daysOfWeek(day: string): string[] {
@@ -26,6 +34,12 @@ export function useWeek(day: string): Loadable<ScheduleDay[]> {
   const week = weekOf(day);
   const monday = week.from;
   const { data: events, ...list } = useAllRecords('events', week);
+  const visits = useSelector(
+    useCallback(
+      (view: View) => selectRepairVisits(view, weekOf(monday), [user.id, ...teammateIds]),
+      [monday, user.id, teammateIds],
+    ),
+  ).data;
   const data = useMemo(() => {
     if (!events) return undefined;
     const shown = new Set([null, user.id, ...teammateIds]);
@@ -34,8 +48,9 @@ export function useWeek(day: string): Loadable<ScheduleDay[]> {
       .map((event) => ({ event, ...daysOfEvent(event, company.timeZone) }));
     return daysOfWeek(monday).map((one) => ({
       day: one,
+      repairs: visits?.filter(({ visitDate }) => visitDate === one) ?? [],
       events: spans.filter(({ from, to }) => from <= one && one <= to).map(({ event }) => event),
     }));
-  }, [events, monday, user.id, teammateIds, company.timeZone]);
+  }, [events, visits, monday, user.id, teammateIds, company.timeZone]);
   return { ...list, data };
 }

@@ -9,13 +9,12 @@ import {
   type RepairField,
   type RepairFields,
 } from '@genba/contract';
-import { newId } from '@/services/device/ids';
 import type { Ledger } from '@/services/outbox/ledger';
 import type { Intent, OutboxEntry, Step } from '@/services/outbox/entries';
 
 interface ChangeOptions {
   timeZone: string;
-  id?: string;
+  id: string;
   unitNumber?: string | null;
 }
 
@@ -23,7 +22,7 @@ interface ChangeOptions {
 export function repairChangeIntent(
   seen: RepairFields & { id: string },
   wanted: Partial<RepairFields>,
-  { timeZone, id = newId(), unitNumber }: ChangeOptions,
+  { timeZone, id, unitNumber }: ChangeOptions,
 ): Intent<'repairChange'> | null {
   const edit = editBetween<RepairFields>(seen, wanted);
   if (Object.keys(edit.changes).length === 0) return null;

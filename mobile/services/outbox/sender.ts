@@ -34,6 +34,9 @@ export interface SenderOptions {
 export class Sender {
   /** How much of each step that is under way has gone out, from 0 to 1, by step id. */
   readonly progress = createStore<Record<string, number>>(() => ({}));
+  readonly lastArrival = createStore<{ step?: Step; answer?: RecordOf<Resource> | null }>(
+    () => ({}),
+  );
   /** Why the last round left something to try again, or null. */
   readonly obstacle = createStore<{ error: unknown }>(() => ({ error: null }));
   private readonly holds = new Set<{ entryId: string }>();
@@ -184,6 +187,7 @@ export class Sender {
       onProgress(0);
       const answer = await kindOf(step).send(step.payload, { api, files, onProgress });
       await onDelivered(step, answer, entry);
+      this.lastArrival.setState({ step, answer });
       await this.ledger.advance(entry.id, payload.id, { state: 'delivered' });
     } catch (error) {
       if (!(error instanceof ApiError && error.kind === 'refused')) throw error;

@@ -2,6 +2,7 @@ import { addDays, sortedBy, upcomingMoveWindow } from '@genba/contract';
 import type { Shown } from '@/services/records/changes';
 import type { View } from '@/services/records/view';
 import { selectList, selectMatching } from './lists';
+import { selectRepairVisits } from './repair-visits';
 
 const MOVES_SHOWN = 5;
 
@@ -18,10 +19,13 @@ export interface HomeSummary {
     longOverdueRenewals: number;
     moveIns: number;
     moveOuts: number;
+    requestsToApprove: number;
   };
   /** The user's own and those with no assignee, as on the schedule. */
   todaysEvents: Shown<'events'>[];
   tomorrowsEvents: Shown<'events'>[];
+  /** The user's own repairs that are visited today or tomorrow. */
+  repairVisits: Shown<'repairs'>[];
   soonestMoves: Move[];
 }
 
@@ -50,9 +54,13 @@ export function selectHome(view: View): HomeSummary {
       longOverdueRenewals: selectMatching(view, 'renewals', { longOverdue: true }).length,
       moveIns: moveIns.length,
       moveOuts: moveOuts.length,
+      requestsToApprove: selectMatching(view, 'requests', { box: 'to_approve' }).length,
     },
     todaysEvents: ownEvents(view, today),
     tomorrowsEvents: ownEvents(view, addDays(today, 1)),
+    repairVisits: selectRepairVisits(view, { from: today, to: addDays(today, 1) }, [
+      view.account.user.id,
+    ]),
     soonestMoves: moves.slice(0, MOVES_SHOWN),
   };
 }

@@ -1,7 +1,10 @@
 import { syncFrameSchema, tolerant } from '@genba/contract';
 import { AppState } from 'react-native';
+import { i18n } from '@/locales';
 import { onConnectivityHint } from '@/services/device/connectivity';
 import { siblings } from '@/services/device/siblings';
+import { showFailure } from '@/services/feedback';
+import { kindOf } from '@/services/outbox/kinds';
 import type { Workspace } from '@/services/session/workspace';
 import { whenIdle } from '@/utils/idle';
 
@@ -17,11 +20,22 @@ export function keepInTouch({
   socket,
   connection,
   serverUrl,
+  account,
 }: Workspace): () => void {
   function tryNow(): void {
     void sender.wake();
     void refresher.now().then(() => downloader.soon());
     socket.connect();
+  }
+
+  /** The reading that one was lower than may have been a typo, and just been mended. */
+  async function retryLowerReadings(propertyIds: string[]): Promise<void> {
+    for (const { id, steps, place } of ledger.entries) {
+      const isLower = steps[0]?.refusal?.code === 'meter_lower';
+      if (!isLower || !propertyIds.includes(place?.propertyId ?? '')) continue;
+      await ledger.reopen(id, id);
+      void sender.wake();
+    }
   }
 
   let poll: ReturnType<typeof setTimeout>;
@@ -50,7 +64,13 @@ export function keepInTouch({
     sender.progress.subscribe((underWay) =>
       refresher.noteSending(Object.keys(underWay).length > 0),
     ),
-    refresher.onRefreshed(() => {
+    sender.lastArrival.subscribe(({ step, answer }) => {
+      const words = { t: i18n.t, user: account.getState().user };
+      const remark = step && answer && kindOf(step).remark?.(step.payload, answer, words);
+      if (remark) showFailure(remark);
+    }),
+    refresher.onRefreshed(({ stale, propertyIds }) => {
+      if (stale.includes('meter-readings')) void retryLowerReadings(propertyIds).catch(() => {});
       sender.signalReturned();
       downloader.soon();
     }),

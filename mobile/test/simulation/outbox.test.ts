@@ -16,6 +16,7 @@ const sabotage = vi.hoisted(() => ({ noReceipts: false }));
 vi.mock('../../../server/src/scope/create-once', async (original) => {
   const real = await original<{ createOnce: typeof createOnce }>();
   return {
+    ...real,
     createOnce: async (write, kind, input, steps) =>
       sabotage.noReceipts
         ? { record: await steps.create(), isNew: true }

@@ -17,7 +17,7 @@ const tables = {
 };
 
 /** Throws unless the server and the phones hold what their users were led to believe. */
-export async function checkPromises({ db, since, users, leftOnPhones, approverId }) {
+export async function checkPromises({ db, shared, since, users, leftOnPhones, approverId }) {
   const unsent = new Map(leftOnPhones.map((left) => [left.step.payload.id, left]));
   const isFailed = (id) => {
     const step = unsent.get(id)?.step;
@@ -36,6 +36,7 @@ export async function checkPromises({ db, since, users, leftOnPhones, approverId
       unreadable_image: belief.isSound === false,
       // A clock that jumps can put more than 24 h between a completion and its undo.
       undo_needs_approver: step.kind === 'toggle' && !step.payload.done,
+      conflict: step.kind === 'repairChange',
       meter_lower: step.kind === 'reading',
       not_found: users.beliefs.get(needOf(step))?.status !== 'saved',
     };
@@ -56,6 +57,15 @@ export async function checkPromises({ db, since, users, leftOnPhones, approverId
     db.selectFrom(table).selectAll().where('id', '=', id).executeTakeFirst();
   let arrivedRepairs = 0;
   for (const { id, kind, status, user, descriptions, parentId } of users.beliefs.values()) {
+    if (kind === 'repairChange') {
+      const times = shared.description.split('\n').filter((line) => line === id).length;
+      assert(
+        times <= (status === 'saved' || status === 'unsure' ? 1 : 0),
+        `A line that was ${status} shows ${times} times`,
+      );
+      if (status === 'saved') assert(times === 1 || isFailed(id), 'A saved line was lost');
+      continue;
+    }
     const record = await find(tables[kind], id);
     if (status === 'saved') assert(record || isFailed(id), `A saved ${kind} was lost`);
     if (!record) continue;

@@ -1,6 +1,10 @@
+import { randomUUID } from 'node:crypto';
 import { setImmediate as settle } from 'node:timers/promises';
+import { repairInput } from '@genba/contract';
 import axios from 'axios';
 import { isUnsent } from '@/services/outbox/entries';
+import { logRepair } from '../../../server/src/features/repairs/intake';
+import { getRepair } from '../../../server/src/features/repairs/queries';
 import { addApplication } from '../../../server/test/support/records';
 import { inject, Network } from './network';
 import { checkPromises } from './promises';
@@ -61,8 +65,18 @@ export async function runSchedule({ world, company, sessions, jpeg }, schedule) 
   const { tasks } = await addApplication(company, unit, { tasks: titles });
   const taskOf = (phone) =>
     tasks.find(({ title }) => title === `${phones.indexOf(phone)} ${phone.user.id}`);
-  const users = new Users({ propertyId: unit.propertyId, unitId: unit.id, taskOf }, jpeg);
   const { db } = company.scope;
+  const leak = {
+    propertyId: unit.propertyId,
+    category: 'water',
+    urgency: 'low',
+    description: '共有',
+  };
+  const input = repairInput.parse({ id: randomUUID(), ...leak });
+  await company.scope.write((write) => logRepair(write, input));
+  const readRepair = () => getRepair(company.scope, input.id);
+  const site = { propertyId: unit.propertyId, unitId: unit.id, taskOf, readRepair };
+  const users = new Users(site, jpeg);
   const { position: since } = await db
     .selectFrom('changes')
     .select('position')
@@ -84,7 +98,14 @@ export async function runSchedule({ world, company, sessions, jpeg }, schedule) 
     const leftOnPhones = [];
     for (const phone of phones) leftOnPhones.push(...(await drain(phone, network)));
     while (network.stragglers.length > 0) await network.releaseStraggler(0);
-    await checkPromises({ db, since, users, leftOnPhones, approverId: company.tanaka.id });
+    await checkPromises({
+      db,
+      shared: await readRepair(),
+      since,
+      users,
+      leftOnPhones,
+      approverId: company.tanaka.id,
+    });
   } finally {
     for (const phone of phones) void phone.workspace?.close();
   }

@@ -24,6 +24,8 @@ export const schedules = fc.array(
     event(2, 'saveComment', { photos, pick }),
     event(1, 'savePhotos', { photos, pick }),
     event(2, 'toggleTask'),
+    event(3, 'changeRepair', { isUpToDate: fc.boolean() }),
+    event(2, 'keepBothTexts'),
     event(2, 'correct', { pick }),
     event(1, 'discard', { pick }),
     event(2, 'discardPhoto', { pick }),

@@ -1,6 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { repairInput, reportInput } from '@genba/contract';
 import { dependentsOf, standsAlone } from '@/services/outbox/dependents';
+import {
+  conflictedChangeOf,
+  conflictsOf,
+  repairChangeIntent,
+  settleConflict,
+} from '@/services/edits/repair';
 import { photoIntent } from '@/services/outbox/kept-photos';
 
 const nth = (items, pick) => items[pick % items.length];
@@ -12,6 +18,8 @@ export class Users {
   beliefs = new Map();
   /** By task id: the last tap, and whether every one was surely saved. */
   taps = new Map();
+  /** By user id: the shared repair's description as they last saved it. */
+  private lastTyped = new Map();
 
   constructor(
     private readonly site,
@@ -117,13 +125,41 @@ export class Users {
     const at = new Date(
       Math.max(Date.parse(phone.now()), Date.parse(last.at) + 1 || 0),
     ).toISOString();
-    const seen = { ...task, doneAt: last.done ? last.at : null };
+    const completion = last.done ? { doneAt: last.at, doneBy: phone.user.id } : {};
+    const seen = { ...task, doneAt: null, doneBy: null, toggledAt: last.at || null, ...completion };
     const payload = { id: randomUUID(), task: seen, done: !last.done, at };
     const outcome = await phone.attempt(({ ledger }) =>
       ledger.add([{ kind: 'toggle', payload }], null),
     );
     const sure = last.sure && outcome === 'done';
     if (outcome !== 'failed') this.taps.set(task.id, { ...payload, sure, user: phone.user });
+  }
+
+  /** Adds a line to the repair that everyone shares, as the server has it or as this user left it. */
+  async changeRepair(phone, { isUpToDate }) {
+    const stored = await this.site.readRepair();
+    const description = (!isUpToDate && this.lastTyped.get(phone.user.id)) || stored.description;
+    const id = randomUUID();
+    const wanted = { description: `${description}\n${id}` };
+    const intent = repairChangeIntent({ ...stored, description }, wanted, { id, timeZone: 'UTC' });
+    const outcome = await phone.attempt(({ ledger }) => ledger.add([intent], null));
+    this.beliefs.set(id, {
+      id,
+      kind: intent.kind,
+      phone,
+      user: phone.user,
+      status: statusAfter[outcome],
+    });
+    if (outcome === 'done') this.lastTyped.set(phone.user.id, wanted.description);
+  }
+
+  async keepBothTexts(phone) {
+    const entry = phone.workspace.ledger.entries.find(conflictedChangeOf);
+    if (!entry) return;
+    const conflicts = conflictsOf(conflictedChangeOf(entry), await this.site.readRepair());
+    await phone.attempt(({ ledger }) =>
+      settleConflict(ledger, entry, conflicts, { description: 'both' }),
+    );
   }
 
   // The screens offer these only when they are allowed. Here they are tried at any moment.

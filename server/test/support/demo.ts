@@ -45,6 +45,7 @@ async function screenPaths(api) {
     Posts: `posts?propertyId=${property.id}`,
     Post: `posts/${(await first('/posts')).id}`,
     PostForm: 'new-post',
+    MessageEdit: `edit/posts/${(await first('/posts')).id}`,
     EventForm: 'event-form',
     Inbox: 'notifications',
     Settings: 'settings',

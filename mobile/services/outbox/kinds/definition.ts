@@ -66,6 +66,12 @@ export interface KindDefinition<Payload extends { id: string }, Name extends Res
     payload: Payload,
     words: { t: TFunction; format: Formats },
   ) => { title: string; content?: string };
+  /** What to tell its user when it has arrived and changed nothing. */
+  remark?: (
+    payload: Payload,
+    answer: RecordOf<Name>,
+    words: { t: TFunction; user: User },
+  ) => string | null;
   /** The screen that a tap on it opens. */
   opens: (payload: Payload) => Route | null;
   /** The form that corrects it while it has surely not arrived. */
