@@ -33,6 +33,13 @@ export function formatDistance(metres: number): string {
   return whole < 1000 ? `${whole} m` : `${(metres / 1000).toFixed(1)} km`;
 }
 
+const PIN_ACCURACY_METRES = 50;
+
+/** Whether a position is good enough to become a building's pin. */
+export function isAccurateForPin({ accuracyMetres }: Position): boolean {
+  return accuracyMetres !== null && accuracyMetres <= PIN_ACCURACY_METRES;
+}
+
 /** The building the user stands at: it alone is within 100 m, and the position is that accurate. */
 export function buildingAt<Place extends Located>(
   places: readonly Place[],

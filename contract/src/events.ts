@@ -11,6 +11,7 @@ import {
   requiredText,
   text,
 } from './fields';
+import type { ReportKind } from './reports';
 
 /** `end` is not included: an all-day event ends at the company's next midnight. */
 export const scheduleEventSchema = z.object({
@@ -71,4 +72,17 @@ export function wholeDaysOf(
 ): Pick<ScheduleEvent, 'start' | 'end'> {
   const { from, to } = daysOfEvent(event, timeZone);
   return { start: startOfDay(from, timeZone), end: startOfDay(addDays(to, 1), timeZone) };
+}
+
+const VISIT_TITLES: [ReportKind, RegExp][] = [
+  ['patrol', /巡回|patrol/i],
+  ['cleaning', /清掃|cleaning/i],
+];
+
+/** The kinds of visit that an event at a building is, going by its title. */
+export function visitKindsOf(event: Pick<ScheduleEvent, 'title' | 'propertyId'>): ReportKind[] {
+  if (!event.propertyId) return [];
+  const kinds = VISIT_TITLES.flatMap(([kind, words]) => (words.test(event.title) ? kind : []));
+  // 巡回清掃 is the trade's word for a cleaner's regular call.
+  return /巡回清掃/.test(event.title) ? ['cleaning'] : kinds;
 }

@@ -119,6 +119,8 @@ export const reportFilter = z.object({
   authorType: z.enum(authorTypes).optional(),
   authorUserId: id.optional(),
   hasProblems: queryFlag.optional(),
+  /** Those with a problem that joined this repair. */
+  repairId: id.optional(),
   from: day.optional(),
   to: day.optional(),
 });

@@ -20,8 +20,12 @@ const AVERAGE_MONTH_DAYS = 30;
 
 /** The first due day after the last visit that an earlier visit of its month has not filled. */
 function nextDueDay(record: VisitRecord, lastVisit: string | undefined): string | undefined {
-  for (let ahead = -1; ahead <= 12; ahead++) {
-    const { dueDays, done } = monthOfVisits(record, addMonths(monthOf(record.today), ahead));
+  const thisMonth = monthOf(record.today);
+  for (let ahead = lastVisit?.startsWith(thisMonth) ? 0 : -1; ahead <= 12; ahead++) {
+    const { dueDays, done } = monthOfVisits(
+      record,
+      ahead ? addMonths(thisMonth, ahead) : thisMonth,
+    );
     const next = dueDays.slice(done).find((day) => !lastVisit || day > lastVisit);
     if (next) return next;
   }

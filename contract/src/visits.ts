@@ -11,6 +11,8 @@ export type WrittenPlan = string | number;
 type PlanFields = Pick<Property, `${ReportKind}Plan` | `${ReportKind}EveryDays`>;
 export type PlannedProperty = PlanFields & Pick<Property, 'planHistory' | 'archived'>;
 
+const SHORTEST_MONTH = 28;
+
 // A company has few distinct plans, and a phone asks for those of thousands of buildings.
 const readPlans = new Map<WrittenPlan, VisitPlan>();
 
@@ -113,6 +115,21 @@ function dueDates(plan: VisitPlan, month: string, record: VisitRecord): number[]
   }
 }
 
+const sharedDueDays = new Map<string, string[]>();
+
+/** Buildings with the same plan share its days, unless it is so rare that it counts from their last visit. */
+function dueDaysOf(written: WrittenPlan, month: string, record: VisitRecord): string[] {
+  const key = `${month} ${written}`;
+  const shared = sharedDueDays.get(key);
+  if (shared) return shared;
+  const plan = planOf(written);
+  const dueDays = dueDates(plan, month, record).map((date) => dayIn(month, date));
+  const isRare =
+    plan.type === 'everyMonths' || (plan.type === 'interval' && plan.days > SHORTEST_MONTH);
+  if (!isRare) sharedDueDays.set(key, dueDays);
+  return dueDays;
+}
+
 export interface MonthOfVisits {
   month: string;
   plan: WrittenPlan | null;
@@ -127,8 +144,7 @@ export interface MonthOfVisits {
 export function monthOfVisits(record: VisitRecord, month: string): MonthOfVisits {
   const { days, today } = record;
   const plan = planInMonth(record, month);
-  const dates = plan === null ? [] : dueDates(planOf(plan), month, record);
-  const dueDays = dates.map((date) => dayIn(month, date));
+  const dueDays = plan === null ? [] : dueDaysOf(plan, month, record);
   // A report dated in the future is no visit yet, so a mistyped day cannot hide a missed one.
   const visitDays = days.filter((day) => day.startsWith(month) && day <= today);
   const passed = dueDays.filter((day) => day < today).length;

@@ -2,6 +2,7 @@ import { wording } from './wording';
 
 export const inbox = wording(
   {
+    hasNews: 'New',
     title: 'Notifications',
     none: 'No notifications yet',
     noneHint: 'Mentions, approvals and updates to your work arrive here.',
@@ -10,6 +11,7 @@ export const inbox = wording(
     markAllRead: 'Mark all read',
   },
   {
+    hasNews: '新着',
     title: 'お知らせ',
     none: 'お知らせはまだありません',
     noneHint: 'メンション、申請・承認、担当業務の更新がここに届きます。',

@@ -20,6 +20,7 @@ import { schedule } from './schedule';
 import { settings } from './settings';
 import { failures, faults } from './failures';
 import { signIn } from './sign-in';
+import { visits } from './visits';
 
 const areas = {
   common,
@@ -35,6 +36,7 @@ const areas = {
   outbox,
   repairs,
   reports,
+  visits,
   documents,
   cases,
   meters,

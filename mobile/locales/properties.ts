@@ -91,7 +91,6 @@ export const properties = wording(
       showAll: 'Fit all properties',
       preview: 'Selected on the map',
       more: '{{total}} more here. Search to find them.',
-      nonePlaced: 'None of these properties has a location yet',
     },
   },
   {
@@ -184,7 +183,6 @@ export const properties = wording(
       showAll: '全体を表示',
       preview: '地図で選択中の物件',
       more: 'この場所にほか{{total}}件。検索で絞り込めます。',
-      nonePlaced: '位置が登録された物件がありません',
     },
   },
 );

@@ -17,6 +17,7 @@ export interface WorkListScope {
   unitId?: string;
   /** `needs-action` is what a Home count counts; `upcoming` is the next 14 days. */
   preset?: 'needs-action' | 'upcoming';
+  assigneeId?: string;
   repairStatus?: RepairStatus;
 }
 
@@ -62,6 +63,7 @@ export type StackParams = {
   Report: { id: string };
   ReportForm: ({ propertyId?: string; kind?: ReportKind } & Correcting) | undefined;
   ReportAmendment: { id: string };
+  Round: undefined;
   /** `path` is a PDF or an image of the API. */
   Document: { path: string; title: string };
   Case: { type: CaseType; id: string };
@@ -103,6 +105,7 @@ export const stackPaths: Record<Exclude<keyof StackParams, 'SignIn' | 'Tabs'>, s
   Report: 'reports/:id',
   ReportForm: 'new-report',
   ReportAmendment: 'reports/:id/amend',
+  Round: 'round',
   Document: 'document',
   Case: 'cases/:type/:id',
   MeterForm: 'new-reading',

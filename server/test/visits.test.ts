@@ -61,12 +61,12 @@ describe('the visits export', () => {
 
   it('leaves a closed month as it was when the plan changes or the building is retired', async () => {
     await goTo('2027-03-16');
-    await importRows('properties', [{ code: 'P1', assignee: 'suzuki', patrolEveryDays: 7 }]);
+    await importRows('properties', [{ code: 'P1', assignee: 'suzuki', patrolPlan: '毎週火曜' }]);
     await goTo('2027-04-01');
     await importRows('properties', [{ code: 'P1', archived: true }]);
     expect(await visits('from=2027-02-01&to=2027-04-30')).toMatchObject([
       { month: '2027-02', plan: '14日ごと', assignee: 'sato', missed: '2' },
-      { month: '2027-03', plan: '7日ごと', assignee: 'suzuki', missed: '4' },
+      { month: '2027-03', plan: '毎週火曜', assignee: 'suzuki', missed: '5' },
     ]);
   });
 
@@ -86,5 +86,16 @@ describe("a building's pin", () => {
     expect(await pinned()).toMatchObject(pin);
     const updates = (await company.changes()).filter(({ type }) => type === 'property.updated');
     expect(updates).toMatchObject([{ forOffice: 1 }]);
+  });
+
+  it('gives way only to coordinates that a file changes', async () => {
+    const office = { code: 'P1', lat: 35.7, lng: 139.6 };
+    await importRows('properties', [office]);
+    await company.sato.put(`/properties/${property.id}/position`, pin);
+    await importRows('properties', [office]);
+    await importRows('properties', [{ code: 'P1', lat: '', lng: '' }]);
+    expect(await pinned()).toMatchObject(pin);
+    await importRows('properties', [{ ...office, lat: 35.8 }]);
+    expect(await pinned()).toMatchObject({ lat: 35.8, lng: 139.6 });
   });
 });

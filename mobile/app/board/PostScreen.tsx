@@ -7,10 +7,12 @@ import { CommentThread } from '@/components/comments/CommentThread';
 import { PhotoSection } from '@/components/photos/PhotoSection';
 import { placeOfPost } from '@/hooks/board/post';
 import { useRecord } from '@/hooks/data/records';
+import { useReadNotices } from '@/hooks/inbox/record-notices';
 import type { ScreenProps } from '@/hooks/navigation';
 
 export function PostScreen({ route }: ScreenProps<'Post'>): ReactNode {
   const { t } = useTranslation();
+  useReadNotices(route.params.id);
   const loaded = useRecord('posts', route.params.id);
   const parent = { parentType: 'post', parentId: route.params.id } as const;
   return (

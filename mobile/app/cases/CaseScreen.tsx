@@ -4,11 +4,13 @@ import { Loaded, Page } from '@/components/base';
 import { CaseSummary, TaskChecklist } from '@/components/cases/CaseCards';
 import { PhotoSection } from '@/components/photos/PhotoSection';
 import { useRecord } from '@/hooks/data/records';
+import { useReadNotices } from '@/hooks/inbox/record-notices';
 import type { ScreenProps } from '@/hooks/navigation';
 import { placeName } from '@/utils/formats';
 
 export function CaseScreen({ route }: ScreenProps<'Case'>): ReactNode {
   const { t } = useTranslation();
+  useReadNotices(route.params.id);
   const isMoveOut = route.params.type === 'moveout';
   const loaded = useRecord(isMoveOut ? 'move-outs' : 'applications', route.params.id);
   return (

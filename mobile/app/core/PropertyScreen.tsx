@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { BelowFold, Loaded, Page } from '@/components/base';
 import { PostRow } from '@/components/board/PostRow';
 import { CaseRow } from '@/components/cases/CaseRow';
+import { PinOfferCard } from '@/components/properties/PinOfferCard';
 import { PropertySummary } from '@/components/properties/PropertySummary';
 import { RowsCard } from '@/components/properties/RowsCard';
 import { StartButtons } from '@/components/properties/StartButtons';
@@ -10,12 +11,15 @@ import { UnitGrid } from '@/components/properties/UnitGrid';
 import { PastRepairsRow } from '@/components/repairs/PastRepairsRow';
 import { RepairRow } from '@/components/repairs/RepairRow';
 import { ReportRow } from '@/components/reports/ReportRow';
+import { PlansCard } from '@/components/visits/PlansCard';
 import { usePropertyIndex } from '@/hooks/data/directory';
 import { usePack } from '@/hooks/data/packs';
+import { useReadNotices } from '@/hooks/inbox/record-notices';
 import type { ScreenProps } from '@/hooks/navigation';
 
 export function PropertyScreen({ route, navigation }: ScreenProps<'Property'>): ReactNode {
   const { t } = useTranslation();
+  useReadNotices(route.params.id);
   const propertyId = route.params.id;
   const pack = usePack(propertyId);
   // The list knows the address and access notes of a building whose pack was never kept.
@@ -28,7 +32,9 @@ export function PropertyScreen({ route, navigation }: ScreenProps<'Property'>): 
       subtitle={property?.code}
       footer={property && !property.archived && <StartButtons propertyId={propertyId} />}
     >
+      <PinOfferCard />
       {property && <PropertySummary property={property} />}
+      <PlansCard propertyId={propertyId} />
       <Loaded from={pack}>
         {({ units, openRepairs, applications, moveOuts, latestReports, latestPosts }) => (
           <>

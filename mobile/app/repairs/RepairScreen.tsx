@@ -8,20 +8,21 @@ import { PhotoSection } from '@/components/photos/PhotoSection';
 import { NextStepButton } from '@/components/repairs/NextStepButton';
 import { RefusedChange } from '@/components/repairs/RepairConflict';
 import { RepairDetails } from '@/components/repairs/RepairDetails';
-import { SourceReport, UnitRepairs } from '@/components/repairs/RepairLinks';
+import { SourceReports, UnitRepairs } from '@/components/repairs/RepairLinks';
 import { RepairMoney } from '@/components/repairs/RepairMoney';
 import { RepairProgress } from '@/components/repairs/RepairProgress';
 import { RepairSummary } from '@/components/repairs/RepairSummary';
 import { RepairTimeline } from '@/components/repairs/RepairTimeline';
 import { WorkRequestButton } from '@/components/repairs/WorkRequestButton';
 import { useRecord } from '@/hooks/data/records';
+import { useReadNotices } from '@/hooks/inbox/record-notices';
 import { useAppNavigation, type ScreenProps } from '@/hooks/navigation';
 import type { Shown } from '@/services/cache/overlay';
 import { placeName } from '@/utils/formats';
 
 const Sections = memo(function Sections({ repair }: { repair: Shown<'repairs'> }): ReactNode {
   const navigation = useAppNavigation();
-  const { id, reportId, unitId } = repair;
+  const { id, unitId } = repair;
   return (
     <>
       <UnsentActions
@@ -41,7 +42,7 @@ const Sections = memo(function Sections({ repair }: { repair: Shown<'repairs'> }
         <RepairMoney repair={repair} />
         <RepairDetails repair={repair} />
         <CommentThread parentType="repair" parentId={id} />
-        {reportId && <SourceReport reportId={reportId} />}
+        <SourceReports repair={repair} />
         <RepairTimeline id={id} />
         {unitId && <UnitRepairs repair={repair} unitId={unitId} />}
       </BelowFold>
@@ -51,6 +52,7 @@ const Sections = memo(function Sections({ repair }: { repair: Shown<'repairs'> }
 
 export function RepairScreen({ route, navigation }: ScreenProps<'Repair'>): ReactNode {
   const { t } = useTranslation();
+  useReadNotices(route.params.id);
   const { id } = route.params;
   const loaded = useRecord('repairs', id);
   const arrived = loaded.data?.delivery ? undefined : loaded.data;

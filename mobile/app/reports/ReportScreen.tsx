@@ -12,6 +12,7 @@ import { ReportHistory } from '@/components/reports/ReportHistory';
 import { ReportSummary } from '@/components/reports/ReportSummary';
 import { useRecord } from '@/hooks/data/records';
 import { useFormats } from '@/hooks/formats';
+import { useReadNotices } from '@/hooks/inbox/record-notices';
 import { useAppNavigation, type ScreenProps } from '@/hooks/navigation';
 import type { Shown } from '@/services/cache/overlay';
 import { dotted } from '@/utils/formats';
@@ -43,6 +44,7 @@ const Sections = memo(function Sections({ report }: { report: Shown<'reports'> }
 
 export function ReportScreen({ route }: ScreenProps<'Report'>): ReactNode {
   const { t } = useTranslation();
+  useReadNotices(route.params.id);
   const format = useFormats();
   const { id } = route.params;
   const loaded = useRecord('reports', id);

@@ -18,6 +18,7 @@ import { RequestActions } from '@/components/requests/RequestActions';
 import { askedFor, RequestBadge } from '@/components/requests/RequestRow';
 import { useRecord } from '@/hooks/data/records';
 import { useFormats } from '@/hooks/formats';
+import { useReadNotices } from '@/hooks/inbox/record-notices';
 import { useAppNavigation, type ScreenProps } from '@/hooks/navigation';
 import { useAttachmentRemoval, useRequestSteps } from '@/hooks/requests/steps';
 import { dotted } from '@/utils/formats';
@@ -92,6 +93,7 @@ function RequestPage({ request }: { request: ApprovalRequest }): ReactNode {
 
 export function RequestScreen({ route }: ScreenProps<'Request'>): ReactNode {
   const { t } = useTranslation();
+  useReadNotices(route.params.id);
   const loaded = useRecord('requests', route.params.id);
   if (loaded.data) return <RequestPage request={loaded.data} />;
   return (

@@ -4,10 +4,12 @@ import { IconButton, Loaded, Page, Row } from '@/components/base';
 import { AgendaCard } from '@/components/home/AgendaCard';
 import { CountsCard } from '@/components/home/CountsCard';
 import { MovesCard } from '@/components/home/MovesCard';
+import { OwnRepairsCard, OwnVisitsCard } from '@/components/home/OwnDayCards';
 import { InboxBell } from '@/components/inbox/InboxBell';
 import { DraftReminders } from '@/components/outbox/DraftReminders';
 import { OfflineReadiness } from '@/components/outbox/OfflineReadiness';
 import { OutboxCount } from '@/components/outbox/OutboxCount';
+import { PinOfferCard } from '@/components/properties/PinOfferCard';
 import { StartButtons } from '@/components/properties/StartButtons';
 import { useHomeSummary } from '@/hooks/home/summary';
 import { useAppNavigation } from '@/hooks/navigation';
@@ -36,11 +38,14 @@ export function HomeScreen(): ReactNode {
       </Row>
       <OfflineReadiness only="trouble" />
       <DraftReminders />
+      <PinOfferCard />
       <Loaded from={useHomeSummary()}>
         {(home) => (
           <>
             <CountsCard home={home} />
+            <OwnVisitsCard />
             <AgendaCard home={home} />
+            <OwnRepairsCard />
             <MovesCard home={home} />
           </>
         )}

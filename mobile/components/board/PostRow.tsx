@@ -2,6 +2,7 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Badge, Column, IconCircle, Label, Row, Touchable } from '@/components/base';
+import { NewsBadge } from '@/components/inbox/NewsBadge';
 import { RowThumbnail } from '@/components/photos/Picture';
 import { useFormats } from '@/hooks/formats';
 import { useAppNavigation } from '@/hooks/navigation';
@@ -26,6 +27,7 @@ export const PostRow = memo(function PostRow({ item }: { item: Shown<'posts'> })
           </Label>
           <Label variant="caption">{format.moment(item.createdAt)}</Label>
         </Column>
+        <NewsBadge recordId={item.id} />
       </Row>
       <Row gap="md">
         <Label numberOfLines={3} color={done ? 'textSoft' : 'text'} style={styles.body}>

@@ -8,7 +8,9 @@ import {
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge, DeliveryBadge, Icon, IconRow, Label, Row } from '@/components/base';
+import { NewsBadge } from '@/components/inbox/NewsBadge';
 import { useFormats } from '@/hooks/formats';
+import { useHasNews } from '@/hooks/inbox/record-notices';
 import { useAppNavigation } from '@/hooks/navigation';
 import type { Shown } from '@/services/cache/overlay';
 import { dotted, placeName } from '@/utils/formats';
@@ -30,6 +32,7 @@ function TaskTally({ tasks }: { tasks: Task[] }): ReactNode {
 export const CaseRow = memo(function CaseRow({ item }: { item: Application | MoveOut }): ReactNode {
   const { t } = useTranslation();
   const [navigation, format] = [useAppNavigation(), useFormats()];
+  const hasNews = useHasNews(item.id);
   const isMoveIn = 'moveInDate' in item;
   const delivery = item.tasks.map((task: Shown<'tasks'>) => task.delivery).find(Boolean);
   const ending = isMoveIn
@@ -51,8 +54,9 @@ export const CaseRow = memo(function CaseRow({ item }: { item: Application | Mov
         navigation.push('Case', { type: isMoveIn ? 'application' : 'moveout', id: item.id })
       }
     >
-      {(ending || isAllDone || delivery) && (
+      {(hasNews || ending || isAllDone || delivery) && (
         <Row wrap gap="xs">
+          <NewsBadge recordId={item.id} />
           {ending && <Badge label={ending} />}
           {isAllDone && <Badge tone="success" label={t('cases.allDone')} />}
           <DeliveryBadge delivery={delivery} />

@@ -6,18 +6,32 @@ import type { Placed } from '@/hooks/properties/map';
 import { CARD_SHADOW, radius, space, themedStyles } from '@/theme';
 import { NAMED_PIN, type Cluster } from '@/utils/map-geometry';
 
+/** By property: its stop's number in a round, and whether that is done. */
+export type PinMarks = ReadonlyMap<string, { number: number; isDone: boolean }>;
+
 interface PinProps {
   cluster: Cluster<Placed>;
   chosen: boolean;
   /** Writes a single property's name under its pin. */
   named?: boolean;
+  marks?: PinMarks;
   onPress: () => void;
 }
 
-export function Pin({ cluster, chosen, named, onPress }: PinProps): ReactNode {
+export function Pin({ cluster, chosen, named, marks, onPress }: PinProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const [{ name }, total] = [cluster[0], cluster.length];
+  const { name } = cluster[0];
+  const total = cluster.length;
+  const stops = cluster.flatMap(({ id }) => marks?.get(id) ?? []);
+  const ahead = stops
+    .filter(({ isDone }) => !isDone)
+    .map(({ number }) => number)
+    .sort((a, b) => a - b);
+  const isDone = stops.length > 0 && ahead.length === 0;
+  // In a round a bare count would read as a stop's number.
+  const text =
+    ahead.length > 0 ? `${ahead[0]}${total > 1 ? '…' : ''}` : total > 1 && !isDone && total;
   const showsName = total === 1 && (named || chosen);
   return (
     <Touchable
@@ -25,12 +39,19 @@ export function Pin({ cluster, chosen, named, onPress }: PinProps): ReactNode {
       onPress={onPress}
       style={[styles.target, showsName && styles.balanced]}
     >
-      <View style={[styles.head, total > 1 && styles.many, chosen && styles.chosen]}>
-        {total === 1 ? (
-          <Icon name="business" size={chosen ? 22 : 16} color="onTone" />
+      <View
+        style={[
+          styles.head,
+          total > 1 && styles.many,
+          isDone && styles.done,
+          chosen && styles.chosen,
+        ]}
+      >
+        {!text ? (
+          <Icon name={isDone ? 'checkmark' : 'business'} size={chosen ? 22 : 16} color="onTone" />
         ) : (
           <Label variant="detail" bold color="onTone" maxFontSizeMultiplier={1.2}>
-            {total}
+            {text}
           </Label>
         )}
       </View>
@@ -82,6 +103,7 @@ const useStyles = themedStyles((palette) => ({
     paddingHorizontal: space.xs,
     backgroundColor: palette.secondary,
   },
+  done: { backgroundColor: palette.success },
   chosen: { minWidth: 46, minHeight: 46, borderWidth: 3, borderColor: palette.text },
   name: {
     maxWidth: NAMED_PIN.width,

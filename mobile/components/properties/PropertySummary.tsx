@@ -1,11 +1,11 @@
 import type { Property } from '@genba/contract';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner, Button, Card, Column, Icon, Label, Row, SectionCard } from '@/components/base';
+import { Banner, Card, Column, Icon, Label, Row, SectionCard } from '@/components/base';
 import { useActiveMembers } from '@/hooks/data/directory';
-import { openInMapsApp } from '@/services/device/other-apps';
-import { showFailure } from '@/services/feedback';
+import { MapsButton } from './MapsButton';
 import { Occupancy } from './Occupancy';
+import { PinButton } from './PinButton';
 
 /** Where the building is, how full it is and how to get in. */
 export const PropertySummary = memo(function PropertySummary({
@@ -16,8 +16,6 @@ export const PropertySummary = memo(function PropertySummary({
   const { t } = useTranslation();
   const { address, unitCount, occupiedCount, accessNotes } = property;
   const assignee = useActiveMembers().find(({ id }) => id === property.assigneeId);
-  const openMaps = (): void =>
-    void openInMapsApp(property).catch(() => showFailure(t('properties.noMapsApp')));
   return (
     <>
       {property.archived && <Banner text={t('properties.archived')} />}
@@ -26,12 +24,8 @@ export const PropertySummary = memo(function PropertySummary({
         {property.name.length > 20 && <Label variant="strong">{property.name}</Label>}
         <Label selectable>{address}</Label>
         <Row wrap style={{ justifyContent: 'space-between', marginTop: -8, rowGap: 0 }}>
-          <Button
-            variant="plain"
-            icon="navigate"
-            label={t('properties.openInMaps')}
-            onPress={openMaps}
-          />
+          <MapsButton place={property} />
+          {!property.archived && <PinButton property={property} />}
           {assignee && (
             <Row gap="xs">
               <Icon name="person" size={14} color="textFaint" />

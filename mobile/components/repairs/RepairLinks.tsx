@@ -3,20 +3,26 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionCard } from '@/components/base';
 import { ReportRow } from '@/components/reports/ReportRow';
-import { usePagedRecords, useRecord } from '@/hooks/data/records';
+import { useAllRecords, usePagedRecords, useRecord } from '@/hooks/data/records';
+import type { Shown } from '@/services/records/changes';
 import { RepairRow } from './RepairRow';
 
 const SHOWN_REPAIRS = 5;
 
-export function SourceReport({ reportId }: { reportId: string }): ReactNode {
+/** The report that a repair came from, and those whose problems joined it. */
+export function SourceReports({ repair }: { repair: Shown<'repairs'> }): ReactNode {
   const { t } = useTranslation();
-  const report = useRecord('reports', reportId).data;
+  const { id: repairId, propertyId, reportId, delivery } = repair;
+  const source = useRecord('reports', reportId ?? undefined).data;
+  const joined = useAllRecords('reports', { propertyId, repairId }, !delivery).data ?? [];
+  const reports = [...(source ? [source] : []), ...joined.filter(({ id }) => id !== reportId)];
+  if (reports.length === 0) return null;
   return (
-    report && (
-      <SectionCard title={t('repairs.source')}>
-        <ReportRow item={report} />
-      </SectionCard>
-    )
+    <SectionCard title={t('repairs.source')}>
+      {reports.map((report) => (
+        <ReportRow key={report.id} item={report} />
+      ))}
+    </SectionCard>
   );
 }
 

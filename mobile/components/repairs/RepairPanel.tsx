@@ -84,13 +84,15 @@ function Filters({ filter, onChange, scoped }: FiltersProps): ReactNode {
   );
 }
 
-export function RepairPanel({ propertyId, unitId, repairStatus }: WorkListScope): ReactNode {
+export function RepairPanel(scope: WorkListScope): ReactNode {
+  const { propertyId, unitId, repairStatus } = scope;
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const [filter, setFilter] = useState<RepairFilter>({
     status: repairStatus ?? 'open',
     propertyId,
     unitId,
+    assigneeId: scope.assigneeId,
   });
   const repairs = useRepairList(filter);
   const { status, search, urgency, assigneeId, unassigned, waitingForOwner } = filter;

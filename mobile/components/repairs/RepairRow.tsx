@@ -9,6 +9,7 @@ import {
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge, DeliveryBadge, IconRow, Label, Row, type IconName } from '@/components/base';
+import { NewsBadge } from '@/components/inbox/NewsBadge';
 import { RowPicture } from '@/components/photos/Picture';
 import { useFormats, useToday } from '@/hooks/formats';
 import { useAppNavigation } from '@/hooks/navigation';
@@ -50,6 +51,7 @@ export function RepairBadges({ repair }: { repair: Shown<'repairs'> }): ReactNod
   }
   return (
     <Row wrap gap="xs">
+      <NewsBadge recordId={repair.id} />
       {(!delivery || status !== 'received') && (
         <Badge tone={statusTones[status]} label={t(`terms.repairStatus.${status}`)} />
       )}

@@ -1,21 +1,21 @@
 import { buildingAt, metresTo, type Property, type ReportKind } from '@genba/contract';
-import { useCallback, useEffect, useMemo, useState, type ReactNode } from 'react';
+import { useCallback, useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, EmptyState, IconRow, Label, Loaded, Page, SectionCard } from '@/components/base';
 import { Distance, PropertySheet } from '@/components/form';
 import { usePropertyIndex } from '@/hooks/data/directory';
-import { nearestFirst, usePosition } from '@/hooks/forms/places';
+import { usePosition } from '@/hooks/forms/places';
 import { useAppNavigation } from '@/hooks/navigation';
+import { useLikelyBuildings } from '@/hooks/reports/likely-buildings';
 import type { PositionResult } from '@/services/device/position';
 import { placeName } from '@/utils/formats';
 import { DraftRows } from './DraftRows';
 
-const OFFERED = 5;
-
 /** Comes before the checklist, and gives way by itself to the building that the user stands at. */
 export function BuildingChooser({ kind }: { kind: ReportKind }): ReactNode {
   const { t } = useTranslation();
-  const [navigation, properties] = [useAppNavigation(), usePropertyIndex()];
+  const navigation = useAppNavigation();
+  const properties = usePropertyIndex();
   const { locate } = usePosition({ enabled: false });
   const [fix, setFix] = useState<PositionResult | null>(null);
   const position = typeof fix === 'string' ? null : fix;
@@ -33,10 +33,25 @@ export function BuildingChooser({ kind }: { kind: ReportKind }): ReactNode {
     if (here) choose(here);
   }, [index, position, searching, choose]);
 
-  const offered = useMemo(() => {
-    const byName = index?.byName() ?? [];
-    return (position ? nearestFirst(byName, position) : byName).slice(0, OFFERED);
-  }, [index, position]);
+  const { nearby, due, others, unpinned } = useLikelyBuildings(kind, position);
+  const cardOf = (title: string, offered: Property[]): ReactNode =>
+    offered.length > 0 && (
+      <SectionCard title={title}>
+        {offered.map((property) => {
+          const metres = position && metresTo(property, position);
+          return (
+            <IconRow
+              key={property.id}
+              icon="business"
+              title={placeName({ propertyName: property.name })}
+              subtitle={property.address}
+              trailing={metres === null ? undefined : <Distance metres={metres} />}
+              onPress={() => choose(property)}
+            />
+          );
+        })}
+      </SectionCard>
+    );
 
   return (
     <Page
@@ -48,32 +63,28 @@ export function BuildingChooser({ kind }: { kind: ReportKind }): ReactNode {
     >
       <DraftRows onOpen={(visit) => navigation.setParams(visit)} />
       <Loaded from={properties}>
-        {() =>
-          offered.length === 0 ? (
+        {({ byCode }) =>
+          byCode.length === 0 ? (
             <EmptyState
               icon="business"
               text={t('properties.none')}
               hint={t('properties.noneHint')}
             />
           ) : (
-            <SectionCard title={t(position ? 'reports.nearby' : 'common.property')}>
+            <>
+              {cardOf(t('reports.nearby'), nearby)}
+              {cardOf(t('reports.dueToday'), due)}
+              {cardOf(
+                t(nearby.length + due.length > 0 ? 'reports.otherProperties' : 'common.property'),
+                others,
+              )}
               {!position && (
                 <Label variant="detail">{t(fix ? 'reports.noPosition' : 'reports.locating')}</Label>
               )}
-              {offered.map((property) => {
-                const metres = position && metresTo(property, position);
-                return (
-                  <IconRow
-                    key={property.id}
-                    icon="business"
-                    title={placeName({ propertyName: property.name })}
-                    subtitle={property.address}
-                    trailing={metres === null ? undefined : <Distance metres={metres} />}
-                    onPress={() => choose(property)}
-                  />
-                );
-              })}
-            </SectionCard>
+              {position && unpinned > 0 && (
+                <Label variant="detail">{t('visits.pin.count', { total: unpinned })}</Label>
+              )}
+            </>
           )
         }
       </Loaded>

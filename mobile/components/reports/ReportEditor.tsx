@@ -37,7 +37,11 @@ function Progress({ state: { form, opened } }: { state: ReportForm }): ReactNode
   );
 }
 
-function RestOkButton({ state: { form, opened, markRestOk } }: { state: ReportForm }): ReactNode {
+function RestOkButton({
+  state: { form, opened, earlier, markRestOk },
+}: {
+  state: ReportForm;
+}): ReactNode {
   const { t } = useTranslation();
   const isComplete = useWatch({
     control: form.control,
@@ -48,7 +52,7 @@ function RestOkButton({ state: { form, opened, markRestOk } }: { state: ReportFo
       grow={useIsCramped()}
       variant="outline"
       label={t(`reports.restOk.${opened.kind}`)}
-      disabled={isComplete}
+      disabled={isComplete || earlier.isLoading}
       onPress={markRestOk}
     />
   );

@@ -2,11 +2,12 @@ import { reportKinds } from '@genba/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, PageFooter } from '@/components/base';
+import { PinOfferCard } from '@/components/properties/PinOfferCard';
+import { DueList } from '@/components/visits/DueList';
 import { useAppNavigation } from '@/hooks/navigation';
 import type { ReportNarrowing } from './ReportFilters';
 import type { WorkListScope } from '@/utils/routes';
 import { DraftRows } from './DraftRows';
-import { DueList } from './DueList';
 import { MonthList } from './MonthList';
 import { ViewBar, type ReportView } from './ViewBar';
 
@@ -19,6 +20,7 @@ export function ReportPanel(scope: WorkListScope): ReactNode {
   const propertyId = view === 'filed' ? narrowing.propertyId : undefined;
   const headerWith = (control: ReactNode): ReactNode => (
     <>
+      <PinOfferCard />
       <DraftRows
         propertyId={scope.propertyId}
         onOpen={(visit) => navigation.navigate('ReportForm', visit)}

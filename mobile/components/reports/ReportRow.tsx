@@ -2,6 +2,7 @@ import { outcomeOf, problemCountOf, type ReportKind } from '@genba/contract';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge, DeliveryBadge, IconRow, Row, type IconName } from '@/components/base';
+import { NewsBadge } from '@/components/inbox/NewsBadge';
 import { RowPicture } from '@/components/photos/Picture';
 import { useFormats } from '@/hooks/formats';
 import { useAppNavigation } from '@/hooks/navigation';
@@ -19,7 +20,8 @@ interface ReportRowProps {
 
 export const ReportRow = memo(function ReportRow({ item, atBuilding }: ReportRowProps): ReactNode {
   const { t } = useTranslation();
-  const [navigation, format] = [useAppNavigation(), useFormats()];
+  const navigation = useAppNavigation();
+  const format = useFormats();
   const problems = problemCountOf(item);
   const asides = (['fixed', 'not_done'] as const)
     .map((outcome) => ({
@@ -36,6 +38,7 @@ export const ReportRow = memo(function ReportRow({ item, atBuilding }: ReportRow
       onPress={() => navigation.push('Report', { id: item.id })}
     >
       <Row wrap gap="xs">
+        <NewsBadge recordId={item.id} />
         <DeliveryBadge delivery={item.delivery} />
         {item.authorType === 'vendor' && <Badge tone="secondary" label={t('common.vendor')} />}
         {problems > 0 ? (

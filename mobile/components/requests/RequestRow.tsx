@@ -2,6 +2,7 @@ import type { ApprovalRequest, RequestStatus, RequestType } from '@genba/contrac
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge, IconRow, Label, Row, type IconName } from '@/components/base';
+import { NewsBadge } from '@/components/inbox/NewsBadge';
 import { useFormats } from '@/hooks/formats';
 import { useAppNavigation } from '@/hooks/navigation';
 import type { Tone } from '@/theme';
@@ -47,6 +48,7 @@ export const RequestRow = memo(function RequestRow({ item }: { item: ApprovalReq
       onPress={() => navigation.push('Request', { id: item.id })}
     >
       <Row wrap gap="xs">
+        <NewsBadge recordId={item.id} />
         <RequestBadge status={item.status} />
         <Label variant="caption">
           {dotted(item.applicantName, format.dayAndClock(item.submittedAt ?? item.createdAt))}

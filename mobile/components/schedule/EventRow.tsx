@@ -1,7 +1,11 @@
 import type { ScheduleEvent } from '@genba/contract';
 import { memo, useState, type ReactNode } from 'react';
-import { IconRow } from '@/components/base';
+import { useTranslation } from 'react-i18next';
+import { Badge, IconRow, Row } from '@/components/base';
+import { NewsBadge } from '@/components/inbox/NewsBadge';
+import { useHasNews } from '@/hooks/inbox/record-notices';
 import { useEventWhen } from '@/hooks/schedule/event';
+import { useEventVisit } from '@/hooks/schedule/event-visit';
 import { useAccount } from '@/hooks/workspace';
 import { dotted } from '@/utils/formats';
 import { EventSheet } from './EventSheet';
@@ -10,6 +14,9 @@ import { EventSheet } from './EventSheet';
 export const EventRow = memo(function EventRow({ item }: { item: ScheduleEvent }): ReactNode {
   // An id, since a list may hand this row another event.
   const [openId, setOpenId] = useState<string | null>(null);
+  const { t } = useTranslation();
+  const hasNews = useHasNews(item.id);
+  const { isReported } = useEventVisit(item);
   const { time } = useEventWhen(item);
   const isOwn = item.assigneeId === useAccount().user.id;
   return (
@@ -20,7 +27,14 @@ export const EventRow = memo(function EventRow({ item }: { item: ScheduleEvent }
         title={item.title}
         subtitle={dotted(time, !isOwn && item.assigneeName, item.propertyName)}
         onPress={() => setOpenId(item.id)}
-      />
+      >
+        {(hasNews || isReported) && (
+          <Row wrap gap="xs">
+            <NewsBadge recordId={item.id} />
+            {isReported && <Badge icon="checkmark" tone="success" label={t('visits.reported')} />}
+          </Row>
+        )}
+      </IconRow>
       {openId === item.id && <EventSheet event={item} onClose={() => setOpenId(null)} />}
     </>
   );

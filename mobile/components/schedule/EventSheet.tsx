@@ -2,8 +2,11 @@ import { mayEditEvent, type ScheduleEvent } from '@genba/contract';
 import { lazy, Suspense, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Facts, Icon, Label, Row, Sheet, Touchable } from '@/components/base';
+import { useReadNotices } from '@/hooks/inbox/record-notices';
 import { useAppNavigation } from '@/hooks/navigation';
+import { useStartVisit } from '@/hooks/reports/due-visits';
 import { useEventRemoval, useEventWhen } from '@/hooks/schedule/event';
+import { useEventVisit } from '@/hooks/schedule/event-visit';
 import { useAccount } from '@/hooks/workspace';
 
 // A browser that lost signal before it fetched the sliding frame still shows the event.
@@ -26,6 +29,9 @@ export function EventSheet({ event, onClose }: EventSheetProps): ReactNode {
   const { date, time } = useEventWhen(event);
   const { remove, busy } = useEventRemoval(event, onClose);
   const { id, propertyId } = event;
+  const { pending } = useEventVisit(event);
+  const startVisit = useStartVisit();
+  useReadNotices(id);
   const propertyLink = propertyId && (
     <Touchable
       onPress={() => {
@@ -54,6 +60,16 @@ export function EventSheet({ event, onClose }: EventSheetProps): ReactNode {
             [t('schedule.description'), event.description || t('common.none')],
           ]}
         />
+        {pending && (
+          <Button
+            variant="outline"
+            label={t(`reports.start.${pending.kind}`)}
+            onPress={() => {
+              onClose();
+              startVisit(pending);
+            }}
+          />
+        )}
         {mayEditEvent(event, user.id) && (
           <Row>
             <Button

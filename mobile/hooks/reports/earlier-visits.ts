@@ -30,6 +30,8 @@ export interface EarlierVisits {
   byItem: ItemPast[];
   /** The last visit's problems with items that this checklist no longer has. */
   others: EarlierProblem[];
+  /** The last visit is still being read or fetched. */
+  isLoading: boolean;
 }
 
 /** The built-in items are the same ones in either language, which 0.1.0 took from the phone. */
@@ -42,7 +44,8 @@ export function useEarlierVisits(
   visit: Pick<ReportValues, 'id' | 'propertyId' | 'kind' | 'date' | 'checklist'>,
 ): EarlierVisits {
   const { id, propertyId, kind, date, checklist } = visit;
-  const pack = usePack(propertyId).data;
+  const { data: pack, error } = usePack(propertyId);
+  const isLoading = !pack && !error;
   return useMemo(() => {
     const keyOf = itemKeysOf(kind);
     const last = pack?.latestReports.find(
@@ -62,6 +65,6 @@ export function useEarlierVisits(
       );
       return { problem, faults };
     });
-    return { byItem, others: unmatched?.filter(isProblem) ?? [] };
-  }, [pack, id, kind, date, checklist]);
+    return { byItem, others: unmatched?.filter(isProblem) ?? [], isLoading };
+  }, [pack, isLoading, id, kind, date, checklist]);
 }

@@ -3,11 +3,13 @@ import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
+import { usePropertyIndex } from '@/hooks/data/directory';
 import { useEnqueue } from '@/hooks/data/outbox';
 import { useToday } from '@/hooks/formats';
 import { useDraftedForm, type DraftedForm } from '@/hooks/forms/drafted-form';
 import { useEntryPlace } from '@/hooks/forms/places';
 import { useAppNavigation, useGoBack } from '@/hooks/navigation';
+import { offerPin } from '@/hooks/properties/pin';
 import { intakeReminder } from '@/hooks/repairs/intake-form';
 import { useWorkspace } from '@/hooks/workspace';
 import { confirm, pointAtFault, showFailure, showNotice } from '@/services/feedback';
@@ -41,6 +43,7 @@ export function useReportForm(start: ReportValues, corrected?: OutboxEntry): Rep
   const { t } = useTranslation();
   const enqueue = useEnqueue();
   const placeOf = useEntryPlace();
+  const properties = usePropertyIndex().data?.byId;
   const today = useToday();
   const navigation = useAppNavigation();
   const goBack = useGoBack();
@@ -65,8 +68,11 @@ export function useReportForm(start: ReportValues, corrected?: OutboxEntry): Rep
       );
       return true;
     },
-    onSaved({ id, propertyId }) {
+    onSaved({ id, propertyId, date }) {
       showNotice(t('reports.saved'));
+      // A report that is written up later says nothing about where its building is.
+      const property = properties?.get(propertyId);
+      if (property && date === today && !corrected) void offerPin(property);
       const forRepair = state.form
         .getValues('checklist')
         .filter((item) => item.repairWanted && item.result === 'problem' && !isFixed(item));

@@ -40,8 +40,8 @@ export async function sendReadMarks(workspace: Workspace): Promise<void> {
 }
 
 /** It shows as read at once, with signal or without. */
-export async function markRead(workspace: Workspace, id: string): Promise<void> {
-  showAsRead([id]);
-  await changeUnsent(workspace, (unsent) => [...new Set([...unsent, id])]);
+export async function markRead(workspace: Workspace, ...ids: string[]): Promise<void> {
+  showAsRead(ids);
+  await changeUnsent(workspace, (unsent) => [...new Set([...unsent, ...ids])]);
   await sendReadMarks(workspace);
 }

@@ -149,6 +149,8 @@ export const listDefinitions: { [Name in Resource]?: ListDefinition<Name> } = {
   reports: {
     filters: {
       hasProblems: (wanted) => (report) => problemCountOf(report) > 0 === wanted,
+      repairId: (repairId) => (report) =>
+        report.checklist.some((item) => item.repairId === repairId),
       from: (from) => (report) => report.date >= from,
       to: (to) => (report) => report.date <= to,
     },

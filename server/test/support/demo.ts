@@ -27,6 +27,7 @@ async function screenPaths(api) {
     Property: `properties/${property.id}`,
     Unit: `properties/${property.id}/units/${unit.id}`,
     Renewals: 'renewals',
+    Round: 'round',
     Outbox: 'outbox',
     Repair: repair,
     RepairEdit: `${repair}/edit`,

@@ -4,6 +4,7 @@ import type { KindDefinition } from './definition';
 import { estimate } from './estimate';
 import { photo } from './photo';
 import { photoPhase } from './photo-phase';
+import { pin } from './pin';
 import { problemLink } from './problem-link';
 import { reading } from './reading';
 import { repair } from './repair';
@@ -19,6 +20,7 @@ const kinds = {
   estimate,
   photo,
   photoPhase,
+  pin,
   problemLink,
   reading,
   repair,

@@ -11,6 +11,7 @@ import {
 } from '@genba/contract';
 import { expressionBuilder, sql, type InferResult } from 'kysely';
 import { rowsNamedBy } from '../../db/batches';
+import { contains } from '../../db/contains';
 import { fetchPage } from '../../db/paging';
 import type { CompanyTables } from '../../db/tables';
 import { fromJson } from '../../db/tables/columns';
@@ -81,6 +82,8 @@ export function listReports(
   if (hasProblems !== undefined) {
     query = query.where('reports.problemCount', hasProblems ? '>' : '=', sql.lit(0));
   }
+  if (filter.repairId)
+    query = query.where(contains('reports.checklist', `"repairId":"${filter.repairId}"`));
   if (from) query = query.where('reports.date', '>=', from);
   if (to) query = query.where('reports.date', '<=', to);
   return fetchPage(query, newestFirst, filter, (row) => toReport(reader, row));
