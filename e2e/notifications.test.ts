@@ -73,7 +73,7 @@ test('a toggle silences the push but not the inbox, and sign-out clears the tray
   await suzuki.create('/posts', { body: '静かな連絡', mentions: [sato.id] });
   const hours = { start: '2030-04-12T01:00:00Z', end: '2030-04-12T02:00:00Z' };
   await suzuki.create('/events', { ...hours, title: '内見', assigneeId: sato.id });
-  await expect.poll(pushes).toEqual(['鈴木 健 assigned you: 内見']);
+  await expect.poll(pushes).toEqual(['鈴木 健 assigned you (schedule): 内見']);
   await phone.tap('Back');
   await phone.tap(/^Notifications/);
   await expect(phone.button('鈴木 健')).toHaveText([/内見/, /静かな連絡/]);
@@ -123,7 +123,7 @@ test('without permission a push is a toast, and the inbox still fills and opens 
   await phone.signIn(company, 'sato');
 
   await suzuki.create('/events', { ...hours, title: '内見', assigneeId: sato.id });
-  await phone.text('鈴木 健 assigned you: 内見').click();
+  await phone.text('鈴木 健 assigned you (schedule): 内見').click();
   await expect(phone.role('dialog')).toContainText('Apr 12');
   await phone.tap('Close');
   await expect(phone.role('group', 'Apr 12')).toContainText('内見');

@@ -58,7 +58,11 @@ export async function fileRepair(phone: Phone, property, description: string, ..
   await phone.open(`new-repair?propertyId=${property.id}`);
   await describeRepair(phone, description, ...photos);
   await phone.tap('Save repair');
-  await expect(phone.text('Repair saved')).toBeVisible();
+  const saved = phone.text('Repair saved');
+  const asNew = phone.button('Save as a new repair');
+  await expect(saved.or(asNew)).toBeVisible();
+  if (await asNew.isVisible()) await asNew.click();
+  await expect(saved).toBeVisible();
 }
 
 /** A signed-in phone that can start without signal. */
