@@ -1,4 +1,5 @@
-import { clockAt, DAY_MS } from '@genba/contract';
+import { addDays, clockAt, DAY_MS } from '@genba/contract';
+import { todayOf } from '../server/src/scope/scope';
 import { testPhoto } from '../server/test/support/images';
 import { addEarlierReading, addOfficeEvent } from '../server/test/support/records';
 import { expect, test } from './support/fixtures';
@@ -125,4 +126,56 @@ test('a colleague’s change shows live, and so does one made while the socket w
   await company.suzuki.create('/repairs', { ...leakAt(property), description: '排水の詰まり' });
   reachable = true;
   await expect(phone.button('排水の詰まり')).toBeVisible();
+});
+
+test('every screen says what it lacks, how old it is, and that a building is retired', async ({
+  phone,
+  company,
+}) => {
+  const renewalDate = addDays(todayOf(company.scope), -31);
+  const [managed, retired] = await company.addProperties([
+    { units: [{ number: '101', rentYen: 85_000, renewalDate }] },
+    { name: '旧荘', archived: 1, units: [{ number: '201' }] },
+  ]);
+  await company.suzuki.create('/repairs', leakAt(managed));
+  await company.suzuki.create('/posts', { body: '鍵の件' });
+  await phone.signIn(company);
+  await readyOffline(phone);
+
+  // Neither a failing proxy nor one that wants a password may pass for Genba.
+  let status = 502;
+  const calls = (url) => !url.pathname.startsWith('/app/');
+  await phone.context.route(calls, (route) => route.fulfill({ status, json: { error: 'proxy' } }));
+  await phone.open(`properties/${managed.id}/units/${managed.units[0].id}`);
+  await expect(phone.text(/Could not refresh\. Last updated \d\d:\d\d/)).toBeVisible();
+  status = 401;
+  await phone.tap('Retry');
+  await expect(phone.text(/Offline – last updated \d\d:\d\d/)).toBeVisible();
+  await expect(phone.text('85,000')).toBeVisible();
+
+  await phone.open(`properties/${retired.id}/units/${retired.units[0].id}`);
+  await expect(phone.text('This property is no longer managed')).toBeVisible();
+  await expect(phone.button('New repair')).toHaveCount(0);
+
+  await phone.open();
+  await expect(phone.text('Over 30 days past renewal: 1')).toBeVisible();
+  await phone.button('View all').first().click();
+  await expect(phone.button('メゾン青葉 101')).toContainText('Overdue by 31 d');
+  await phone.tap('Back');
+
+  const partly = phone.text('Only open and recent records are on this phone');
+  await phone.openTab('Board');
+  await expect(phone.button('鍵の件')).toBeVisible();
+  await expect(partly).toBeVisible();
+  await phone.choose('Open');
+  await expect(phone.button('鍵の件')).toBeVisible();
+  await expect(partly).toHaveCount(0);
+  await phone.choose('Done');
+  await expect(phone.text('This is not on the phone')).toBeVisible();
+
+  await phone.openTab('Work');
+  await phone.role('searchbox').fill('雨どい');
+  await expect(phone.text('Nothing matches')).toBeVisible();
+  await phone.role('searchbox').fill('天井');
+  await expect(phone.button('天井から水漏れ')).toBeVisible();
 });

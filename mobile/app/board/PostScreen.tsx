@@ -5,6 +5,7 @@ import { PostCard } from '@/components/board/PostCard';
 import { CommentComposer } from '@/components/comments/CommentComposer';
 import { CommentThread } from '@/components/comments/CommentThread';
 import { PhotoSection } from '@/components/photos/PhotoSection';
+import { RetiredNotice } from '@/components/properties/RetiredNotice';
 import { placeOfPost } from '@/hooks/board/post';
 import { useRecord } from '@/hooks/data/records';
 import { useReadNotices } from '@/hooks/inbox/record-notices';
@@ -24,6 +25,7 @@ export function PostScreen({ route }: ScreenProps<'Post'>): ReactNode {
       <Loaded from={loaded}>
         {(post) => (
           <>
+            <RetiredNotice propertyId={post.propertyId} />
             <PostCard post={post} />
             <PhotoSection parentType="post" parent={post} place={placeOfPost(post)} />
             <CommentThread {...parent} />

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Loaded, Page } from '@/components/base';
 import { CaseSummary, TaskChecklist } from '@/components/cases/CaseCards';
 import { PhotoSection } from '@/components/photos/PhotoSection';
+import { RetiredNotice } from '@/components/properties/RetiredNotice';
 import { useRecord } from '@/hooks/data/records';
 import { useReadNotices } from '@/hooks/inbox/record-notices';
 import type { ScreenProps } from '@/hooks/navigation';
@@ -22,6 +23,7 @@ export function CaseScreen({ route }: ScreenProps<'Case'>): ReactNode {
       <Loaded from={loaded}>
         {(record) => (
           <>
+            <RetiredNotice propertyId={record.propertyId} />
             <CaseSummary record={record} />
             <TaskChecklist record={record} />
             {isMoveOut && (

@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner, Button, Column, EmptyState, Loaded, Page, Row } from '@/components/base';
+import { Button, Column, EmptyState, Loaded, Page, Row } from '@/components/base';
 import { CaseRow } from '@/components/cases/CaseRow';
 import { LastReadingRow } from '@/components/properties/LastReadingRow';
 import { RowsCard } from '@/components/properties/RowsCard';
 import { UnitFacts } from '@/components/properties/UnitFacts';
 import { PastRepairsRow } from '@/components/repairs/PastRepairsRow';
 import { RepairRow } from '@/components/repairs/RepairRow';
+import { RetiredNotice } from '@/components/properties/RetiredNotice';
 import type { ScreenProps } from '@/hooks/navigation';
 import { useFormats } from '@/hooks/formats';
 import { useUnit } from '@/hooks/properties/unit';
@@ -52,7 +53,7 @@ export function UnitScreen({ route, navigation }: ScreenProps<'Unit'>): ReactNod
         {({ property, lastReadings, openRepairs, cases }) =>
           unit ? (
             <>
-              {property.archived && <Banner text={t('properties.archived')} />}
+              <RetiredNotice propertyId={property.id} />
               <UnitFacts property={property} unit={unit} />
               <RowsCard title={t('properties.moves')} items={cases} Row={CaseRow} />
               <RowsCard

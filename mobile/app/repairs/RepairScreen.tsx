@@ -14,6 +14,7 @@ import { RepairProgress } from '@/components/repairs/RepairProgress';
 import { RepairSummary } from '@/components/repairs/RepairSummary';
 import { RepairTimeline } from '@/components/repairs/RepairTimeline';
 import { WorkRequestButton } from '@/components/repairs/WorkRequestButton';
+import { RetiredNotice } from '@/components/properties/RetiredNotice';
 import { useRecord } from '@/hooks/data/records';
 import { useReadNotices } from '@/hooks/inbox/record-notices';
 import { useAppNavigation, type ScreenProps } from '@/hooks/navigation';
@@ -25,6 +26,7 @@ const Sections = memo(function Sections({ repair }: { repair: Shown<'repairs'> }
   const { id, unitId } = repair;
   return (
     <>
+      <RetiredNotice propertyId={repair.propertyId} />
       <UnsentActions
         id={id}
         onCorrect={() => navigation.navigate('RepairIntake', { correct: id })}

@@ -10,6 +10,7 @@ import { OwnerPdfButton } from '@/components/reports/OwnerPdfButton';
 import { ReportActions, VoidedBanner } from '@/components/reports/ReportActions';
 import { ReportHistory } from '@/components/reports/ReportHistory';
 import { ReportSummary } from '@/components/reports/ReportSummary';
+import { RetiredNotice } from '@/components/properties/RetiredNotice';
 import { useRecord } from '@/hooks/data/records';
 import { useFormats } from '@/hooks/formats';
 import { useReadNotices } from '@/hooks/inbox/record-notices';
@@ -23,6 +24,7 @@ const Sections = memo(function Sections({ report }: { report: Shown<'reports'> }
   const { id, note, delivery } = report;
   return (
     <>
+      <RetiredNotice propertyId={report.propertyId} />
       <VoidedBanner report={report} />
       <UnsentActions id={id} onCorrect={() => navigation.push('ReportForm', { correct: id })} />
       <ReportSummary report={report} />

@@ -63,7 +63,7 @@ export function Awaiting({ error, retry }: Omit<Loadable<unknown>, 'data'>): Rea
       icon={isOffline(error) ? 'cloud-offline' : 'alert-circle'}
       tone="warning"
       text={describeFailure(error, t)}
-      hint={isOffline(error) ? t('common.notKept') : undefined}
+      hint={isToldByBanner(error) ? t('common.notKept') : undefined}
       action={{ label: t('common.retry'), onPress: retry }}
     />
   );

@@ -3,6 +3,7 @@ import { useCallback, useState, type ComponentProps, type ReactNode } from 'reac
 import { useController, type Control, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Card, ChoiceSheet, IconRow } from '@/components/base';
+import { RetiredNotice } from '@/components/properties/RetiredNotice';
 import { usePropertyIndex } from '@/hooks/data/directory';
 import { useFormats } from '@/hooks/formats';
 import { usePack } from '@/hooks/data/packs';
@@ -87,9 +88,7 @@ export function PlaceField<Values extends FieldValues & PlaceValues, Output>(
   const [choosing, setChoosing] = useState(false);
   const [foundId, setFoundId] = useState<string | null>(null);
   const { position } = usePosition({ enabled: false });
-  const listed = usePropertyIndex().data?.byId.get(propertyId ?? '');
-  // An archived property is no longer listed, but a refused record may still name it.
-  const property = usePack(propertyId).data?.property ?? listed;
+  const property = usePropertyIndex().data?.byId.get(propertyId ?? '');
 
   const onFound = useCallback(
     ({ id }: { id: string }) => {
@@ -119,6 +118,7 @@ export function PlaceField<Values extends FieldValues & PlaceValues, Output>(
         onPress={() => setChoosing(true)}
       />
       <FaultLine fault={fieldState.error?.message} missing={t('places.propertyMissing')} />
+      <RetiredNotice propertyId={propertyId} />
       {preselect && !propertyId && <LikelyProperties onChoose={choose} />}
       {unit && propertyId && (
         <UnitRow

@@ -9,7 +9,7 @@ import { hashKey, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useCallback, useEffect, useMemo, useState } from 'react';
 import { useWorkspace } from '@/hooks/workspace';
 import { ApiError } from '@/services/api/errors';
-import { fetchPage } from '@/services/api/history';
+import { fetchPage, findInPages } from '@/services/api/history';
 import type { Shown } from '@/services/records/changes';
 import { isBuildingKind } from '@/services/records/parts';
 import type { View } from '@/services/records/view';
@@ -130,7 +130,7 @@ export function useRecord<Name extends Resource>(
   resource: Name,
   id: string | undefined,
 ): Loadable<Shown<Name>> {
-  const { api, records } = useWorkspace();
+  const { api, records, history: queries } = useWorkspace();
   const isElsewhere = useOrigin(resource, id) === null && id !== undefined;
   const history = useQuery<RecordOf<Name>>({
     queryKey: [resource, 'one', id],
@@ -138,12 +138,22 @@ export function useRecord<Name extends Resource>(
       api.get(`/${resource}/${encodeURIComponent(id ?? '')}`, recordSchemaOf(resource)),
     enabled: isElsewhere,
   });
-  const fetched = isElsewhere ? history.data : undefined;
-  // A report opened by its link may be on the phone, in a building that is not in memory.
+  const listed = useMemo(
+    () => (isElsewhere ? findInPages(queries, resource, id) : undefined),
+    [isElsewhere, queries, resource, id],
+  );
+  const fetched = isElsewhere ? (history.data ?? listed) : undefined;
+  // It may be on the phone after all, in a building that is not in memory.
+  const buildingId = fetched && 'propertyId' in fetched ? fetched.propertyId : null;
   const search = useQuery({
-    queryKey: ['storage', id],
-    queryFn: ({ signal }) => records.store.loadBuildingOf(id ?? '', signal),
-    enabled: isElsewhere && isBuildingKind(resource) && !fetched,
+    queryKey: ['storage', id, buildingId],
+    async queryFn({ signal }) {
+      await (buildingId
+        ? records.store.load([buildingId])
+        : records.store.loadBuildingOf(id ?? '', signal));
+      return null;
+    },
+    enabled: isElsewhere && isBuildingKind(resource),
     gcTime: 0,
   });
   const selected = useSelector(

@@ -7,7 +7,7 @@ import {
   type Resource,
   type Sync,
 } from '@genba/contract';
-import { QueryClient, type Query } from '@tanstack/react-query';
+import { QueryClient, type InfiniteData, type Query } from '@tanstack/react-query';
 import type { ApiClient } from './client';
 
 /**
@@ -33,6 +33,21 @@ export async function refreshHistory(history: QueryClient, sync: Sync): Promise<
     history.resetQueries({ predicate: isVoid }),
     history.invalidateQueries({ predicate: (query) => isStale(query) && !isVoid(query) }),
   ]);
+}
+
+/** A record that one of its resource's lists has shown, so that its screen opens at once. */
+export function findInPages<Name extends Resource>(
+  history: QueryClient,
+  resource: Name,
+  id: string,
+): RecordOf<Name> | undefined {
+  return history
+    .getQueriesData<InfiniteData<Page<RecordOf<Name>>>>({
+      queryKey: [resource, 'list'],
+      stale: false,
+    })
+    .flatMap(([, list]) => list?.pages.flatMap((page) => page.items) ?? [])
+    .find((record) => record.id === id);
 }
 
 export function fetchPage<Name extends Resource>(

@@ -135,16 +135,15 @@ export class RecordStore {
   }
 
   /** Loads the building that holds a record, looking through the rows' text without parsing it. */
-  async loadBuildingOf(recordId: string, signal: AbortSignal): Promise<boolean> {
+  async loadBuildingOf(recordId: string, signal: AbortSignal): Promise<void> {
     const left = [...(await this.keptBuildings())].filter((id) => !this.parts.get(id));
     while (left.length > 0 && !signal.aborted) {
       const ids = left.splice(0, ROWS_PER_SEARCH);
       const texts = await this.rows.readTexts(ids.flatMap(rowNamesOf));
       const found = ids.find((_, index) => texts[index]?.includes(recordId));
-      if (found) return this.load([found]).then(() => true);
+      if (found) return this.load([found]);
       await pauseIfDue();
     }
-    return false;
   }
 
   applySync(sync: Sync): Promise<void> {

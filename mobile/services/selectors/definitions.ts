@@ -180,8 +180,10 @@ export const listDefinitions: { [Name in Resource]?: ListDefinition<Name> } = {
         (request) =>
           (request.applicantId === account.user.id) === (box === 'mine'),
     },
-    always: ({ box, status }) =>
-      box === 'to_approve' && !status ? (request) => request.status === 'pending' : null,
+    always({ box, status }) {
+      if (box === 'decided') return (one) => one.status === 'approved' || one.status === 'rejected';
+      return box === 'to_approve' && !status ? (one) => one.status === 'pending' : null;
+    },
     order: ({ createdAt }) => createdAt,
     newestFirst: yes,
     isKept: ({ box, status = box === 'to_approve' ? 'pending' : undefined }, { account }) =>

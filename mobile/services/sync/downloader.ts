@@ -132,7 +132,7 @@ export class Downloader {
         (error: Error) =>
           ({ phase: error instanceof AppError ? 'full' : 'waiting', error }) as const,
       );
-      if (outcome.phase === 'full') this.restsUntil = Date.now() + REST_WHEN_FULL_MS;
+      this.restsUntil = outcome.phase === 'full' ? Date.now() + REST_WHEN_FULL_MS : 0;
       if (!this.stopped) this.report(outcome);
     } while (this.askedMeanwhile && !this.stopped);
     this.running = null;

@@ -63,11 +63,13 @@ export class Refresher {
   /** Takes the changes that the socket brought, or asks for them if they leave a gap. */
   async hear(frame: SyncFrame): Promise<void> {
     const { store } = this.records;
-    const isNext = await store.inTurn(async () => {
-      const fits = frame.from === store.state.getState().cursor;
-      if (fits) await store.applySync(frame);
-      return fits;
-    });
+    const isNext = await store
+      .inTurn(async () => {
+        const fits = frame.from === store.state.getState().cursor;
+        if (fits) await store.applySync(frame);
+        return fits;
+      })
+      .catch(() => false);
     if (isNext) await this.attempt(() => this.follow(frame));
     else if (frame.cursor !== store.state.getState().cursor) this.soon();
   }
