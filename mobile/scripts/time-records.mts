@@ -22,6 +22,9 @@ import { selectList } from '@/services/selectors/lists';
 import { prepareRepairSearch } from '@/services/selectors/repair-search';
 import { openWorkspace, type Workspace } from '@/services/session/workspace';
 
+/** As many as a list opens with. */
+const FIRST_ROWS = 200;
+
 const [serverUrl = '', token = ''] = process.argv.slice(2);
 const account = await createApiClient({ serverUrl, token }).get('/me', accountSchema);
 const today = dayAt(Date.now(), account.company.timeZone);
@@ -85,7 +88,7 @@ const show = <Value,>(step: string, selector: Selector<Value>): Promise<Value> =
 const listOf =
   <Name extends Resource>(resource: Name, filter: FilterOf<Name>): Selector<{ id: string }[]> =>
   (view) =>
-    selectList(view, resource, filter);
+    selectList(view, resource, filter, FIRST_ROWS);
 
 await show('Home, read from storage', selectHome);
 const index = await show('Properties by code', selectPropertyIndex);
@@ -94,9 +97,9 @@ if (!property) throw new Error('The company has no properties');
 await show('Search properties', () => index.search(index.byName(), 'はいつ 2'));
 await show('A building', (view) => selectBuilding(view, property.id));
 const repairs = await show('Open repairs', (view) =>
-  selectList(view, 'repairs', { status: 'open' }),
+  selectList(view, 'repairs', { status: 'open' }, FIRST_ROWS),
 );
-await time('Prepare their search', () => prepareRepairSearch(repairs));
+await time('Prepare their search', () => prepareRepairSearch(app.records));
 await show('Search repairs', listOf('repairs', { status: 'open', search: '水' }));
 await show('Renewals', listOf('renewals', {}));
 await show('Board', listOf('posts', {}));

@@ -22,6 +22,8 @@ import {
 import { useSelector, type Loadable } from './selection';
 
 const PAGE_SIZE = 50;
+/** Naming thousands of records at once would hold up the screen, so a kept list grows by this many. */
+const KEPT_PAGE_SIZE = 200;
 
 export interface PagedList<Item> extends Loadable<Item[]> {
   hasMore: boolean;
@@ -43,11 +45,15 @@ function useLastKnown<Value>(value: Value | undefined, subject: unknown): Value 
 function useList<Name extends Resource>(
   resource: Name,
   given: FilterOf<Name>,
-  { asksServer, limit }: { asksServer: boolean; limit: number },
+  { asksServer, isPaged }: { asksServer: boolean; isPaged: boolean },
 ): PagedList<Shown<Name>> {
   const { api, downloader } = useWorkspace();
   const subject = hashKey([resource, given]);
   const filter = useMemo(() => (JSON.parse(subject) as [Name, FilterOf<Name>])[1], [subject]);
+  const limit = isPaged ? PAGE_SIZE : limits.pageSize;
+  const [grown, setGrown] = useState({ subject, most: KEPT_PAGE_SIZE });
+  const reached = grown.subject === subject ? grown.most : KEPT_PAGE_SIZE;
+  const most = isPaged ? reached : Infinity;
   const isKept = useSelector(
     useCallback((view: View) => isListKept(view, resource, filter), [resource, filter]),
   ).draft;
@@ -65,8 +71,8 @@ function useList<Name extends Resource>(
       (view: View) =>
         pages
           ? selectWithHistory(view, resource, filter, pages)
-          : selectList(view, resource, filter),
-      [resource, filter, pages],
+          : selectList(view, resource, filter, most),
+      [resource, filter, pages, most],
     ),
   );
 
@@ -79,15 +85,19 @@ function useList<Name extends Resource>(
   useEffect(() => {
     if (spansBuildings) void downloader.loadLikeliest();
   }, [spansBuildings, downloader]);
+  const hasMoreKept = !pages && selected.draft?.length === most;
   const data = whole ?? (partial ? some : (earlier ?? some));
   return {
     data,
     error,
     partial,
     retry: needsHistory ? () => void history.refetch() : selected.retry,
-    hasMore: whole ? needsHistory && history.hasNextPage : data !== undefined && !partial,
+    hasMore: pages
+      ? history.hasNextPage
+      : hasMoreKept || (!whole && !partial && data !== undefined),
     loadMore() {
       if (pages && history.hasNextPage) void history.fetchNextPage({ cancelRefetch: false });
+      else if (hasMoreKept) setGrown({ subject, most: most + KEPT_PAGE_SIZE });
     },
     moreError: history.isFetchNextPageError ? history.error : undefined,
     subject,
@@ -95,7 +105,7 @@ function useList<Name extends Resource>(
 }
 
 /**
- * A list that grows as it is scrolled. One within the working set is whole at once, with signal or
+ * A list that grows as it is scrolled. One within the working set is the same with signal or
  * without. Without `asksServer`, any list is just what the phone holds.
  */
 export function usePagedRecords<Name extends Resource>(
@@ -103,7 +113,7 @@ export function usePagedRecords<Name extends Resource>(
   filter: FilterOf<Name>,
   asksServer = true,
 ): PagedList<Shown<Name>> {
-  return useList(resource, filter, { asksServer, limit: PAGE_SIZE });
+  return useList(resource, filter, { asksServer, isPaged: true });
 }
 
 /** A whole list. Where it reaches into history, it should be a short one. */
@@ -112,7 +122,7 @@ export function useAllRecords<Name extends Resource>(
   filter: FilterOf<Name>,
   asksServer = true,
 ): Loadable<Shown<Name>[]> {
-  const list = useList(resource, filter, { asksServer, limit: limits.pageSize });
+  const list = useList(resource, filter, { asksServer, isPaged: false });
   const { data, error, partial, retry, hasMore, loadMore, moreError } = list;
   useEffect(() => {
     if (hasMore && !moreError) loadMore();

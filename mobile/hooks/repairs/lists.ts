@@ -1,6 +1,7 @@
 import { sortedBy, type Repair, type RepairCategory, type RepairFilter } from '@genba/contract';
 import { useEffect, useMemo, useState } from 'react';
 import { useAllRecords, usePagedRecords, type PagedList } from '@/hooks/data/records';
+import { useWorkspace } from '@/hooks/workspace';
 import type { Shown } from '@/services/records/changes';
 import { prepareRepairSearch } from '@/services/selectors/repair-search';
 
@@ -20,7 +21,8 @@ export function useRepairList(filter: RepairFilter): PagedList<Shown<'repairs'>>
   const isTyping = useAfterPause(filter.search) !== filter.search;
   const list = usePagedRecords('repairs', filter, !isTyping);
   const { data } = list;
-  useEffect(() => void prepareRepairSearch(data ?? []), [data]);
+  const { records } = useWorkspace();
+  useEffect(() => void prepareRepairSearch(records), [records, data]);
   // "Nothing matches" waits until it is known.
   return isTyping && data?.length === 0 ? { ...list, data: undefined } : list;
 }

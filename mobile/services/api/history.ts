@@ -1,6 +1,7 @@
 import {
   pageOf,
   recordSchemaOf,
+  resourceNames,
   type FilterOf,
   type Page,
   type RecordOf,
@@ -24,11 +25,14 @@ export function createHistory(): QueryClient {
 
 /** Fetches again what is on screen and has changed or failed. The rest follows when it is shown. */
 export async function refreshHistory(history: QueryClient, sync: Sync): Promise<void> {
+  const { reset, stale, fetchAgain } = sync;
+  const isAbout = ({ queryKey }: Query, names: string[]): boolean =>
+    names.includes(queryKey[0] as string);
   // What this user may see can have changed, as with a new role, so these answers are dropped at once.
-  const isVoid = ({ queryKey }: Query): boolean =>
-    sync.reset || sync.fetchAgain.kinds.includes(queryKey[0] as string);
-  const isStale = ({ queryKey, state }: Query): boolean =>
-    sync.stale.includes(queryKey[0] as string) || state.status === 'error';
+  const isVoid = (query: Query): boolean =>
+    isAbout(query, reset ? resourceNames : fetchAgain.kinds);
+  const isStale = (query: Query): boolean =>
+    isAbout(query, query.state.status === 'error' ? resourceNames : stale);
   await Promise.all([
     history.resetQueries({ predicate: isVoid }),
     history.invalidateQueries({ predicate: (query) => isStale(query) && !isVoid(query) }),

@@ -5,7 +5,7 @@ import { Overlay } from './overlay';
 import { ownWork, type Work, type Written } from './own-work';
 import { isCompanyKind } from './parts';
 import type { RecordStore } from './store';
-import { ANY_BUILDING, View, type Sources } from './view';
+import { ANY_BUILDING, namesIn, View, type Sources } from './view';
 
 const WRITTEN_ROW = 'written';
 const EVERYTHING = '*';
@@ -30,6 +30,7 @@ export class Records {
   private readonly listeners = new Set<() => void>();
   private written: Written[] = [];
   private entries: OutboxEntry[] = [];
+  private allNames: string | undefined;
   private works: Work[] = [];
 
   constructor(
@@ -96,7 +97,9 @@ export class Records {
       sources.lists.delete(topic);
     }
     if (names.some((name) => [EVERYTHING, 'members', 'properties'].includes(name))) {
-      sources.directoryVersion = lastVersion;
+      const allNames = namesIn(sources.parts);
+      if (allNames !== this.allNames) sources.directoryVersion = lastVersion;
+      this.allNames = allNames;
     }
     for (const listener of this.listeners) listener();
   }

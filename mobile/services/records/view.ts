@@ -24,7 +24,7 @@ export interface Sources {
   overlay: Overlay;
   /** The lists that `all` has made. One is dropped when its kind changes. */
   lists: Map<string, AnyRecord[]>;
-  /** It changes with any member or building. */
+  /** It changes with the name of any member or building. */
   directoryVersion: number;
   /** The day for which the server last gave the working set. */
   keptFor: string | null;
@@ -33,6 +33,18 @@ export interface Sources {
 const NONE: ReadonlyMap<string, AnyRecord> = new Map();
 const named = new WeakMap<AnyRecord, { record: AnyRecord; directoryVersion: number }>();
 const hasNames = memoized((shape: object) => Object.keys(shape).some(isNameField));
+
+/** All names as one text. Most changes to a building leave it as it is, and then rename nothing. */
+export function namesIn(parts: Sources['parts']): string {
+  const members = [...(parts.get('members')?.get('members')?.values() ?? [])] as Kept<'members'>[];
+  const properties = [
+    ...(parts.get('properties')?.get('properties')?.values() ?? []),
+  ] as Kept<'properties'>[];
+  return [
+    members.map(({ displayName }) => displayName),
+    properties.map(({ code, name, nameKana }) => `${code} ${name} ${nameKana}`),
+  ].join('\n');
+}
 
 /**
  * What a selector reads: the stored records with the user's own work laid over them. It notes what was

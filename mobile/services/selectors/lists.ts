@@ -91,14 +91,15 @@ export function selectMatching<Name extends Resource>(
   return candidates(view, resource, filter).records.filter(testOf(view, resource, filter));
 }
 
-/** What the phone holds of a list of the API, in the API's order. */
+/** What the phone holds of a list of the API, in the API's order, or only the `most` first. */
 export function selectList<Name extends Resource>(
   view: View,
   resource: Name,
   filter: FilterOf<Name>,
+  most = Infinity,
 ): Shown<Name>[] {
   const records = inOrder(resource, filter, selectMatching(view, resource, filter));
-  return records.map((record) => view.shown(resource, record));
+  return records.slice(0, most).map((record) => view.shown(resource, record));
 }
 
 /** Whether `selectList` gives all that the server would. */

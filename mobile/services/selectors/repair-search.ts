@@ -1,4 +1,5 @@
 import { matchesTerms, repairSearchTerms, repairSearchText, type Repair } from '@genba/contract';
+import type { Records } from '@/services/records/records';
 import type { Held, View } from '@/services/records/view';
 import { memoized } from '@/utils/memo';
 import { eachInSlices } from '@/utils/slices';
@@ -6,8 +7,14 @@ import { eachInSlices } from '@/utils/slices';
 const searchTextOf = memoized((repair: Repair) => repairSearchText(repair));
 
 /** Folds the repairs' texts a slice at a time, ahead of the first keystroke. */
-export function prepareRepairSearch(repairs: Repair[]): Promise<void> {
-  return eachInSlices(repairs, searchTextOf);
+export async function prepareRepairSearch(records: Records): Promise<void> {
+  const { value } = await records.select((view) => {
+    // These name the repairs.
+    view.all('members');
+    view.all('properties');
+    return { view, repairs: view.all('repairs') };
+  });
+  await eachInSlices(value.repairs, (repair) => searchTextOf(value.view.shown('repairs', repair)));
 }
 
 export function matchesRepairSearch(

@@ -19,7 +19,7 @@ import { Thumbnails } from './thumbnails';
 const RECENT_ROW = 'recent';
 const MOST_RECENT = 200;
 /** An answer is parsed on the thread that draws, so it is kept small. */
-const PER_REQUEST = 40;
+const PER_REQUEST = 25;
 /** Fewer buildings than this are fetched without a word. */
 const WORTH_SHOWING = 20;
 /** What storage would not take is not downloaded again at every change. */
