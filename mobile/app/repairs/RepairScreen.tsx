@@ -18,7 +18,7 @@ import { RetiredNotice } from '@/components/properties/RetiredNotice';
 import { useRecord } from '@/hooks/data/records';
 import { useReadNotices } from '@/hooks/inbox/record-notices';
 import { useAppNavigation, type ScreenProps } from '@/hooks/navigation';
-import type { Shown } from '@/services/cache/overlay';
+import type { Shown } from '@/services/records/changes';
 import { placeName } from '@/utils/formats';
 
 const Sections = memo(function Sections({ repair }: { repair: Shown<'repairs'> }): ReactNode {

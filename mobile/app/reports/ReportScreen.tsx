@@ -15,7 +15,7 @@ import { useRecord } from '@/hooks/data/records';
 import { useFormats } from '@/hooks/formats';
 import { useReadNotices } from '@/hooks/inbox/record-notices';
 import { useAppNavigation, type ScreenProps } from '@/hooks/navigation';
-import type { Shown } from '@/services/cache/overlay';
+import type { Shown } from '@/services/records/changes';
 import { dotted } from '@/utils/formats';
 
 const Sections = memo(function Sections({ report }: { report: Shown<'reports'> }): ReactNode {

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { Delivery } from '@/services/cache/overlay';
+import type { Delivery } from '@/services/records/changes';
 import { filledWith, radius, space, usePalette, type Tone } from '@/theme';
 import { Icon, type IconName } from './Icon';
 import { Label } from './Label';

@@ -3,7 +3,7 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { memo, useRef, type ComponentType, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { Loadable } from '@/hooks/data/cached';
+import type { Loadable } from '@/hooks/data/selection';
 import type { PagedList } from '@/hooks/data/records';
 import { describeFailure } from '@/services/feedback';
 import { space } from '@/theme';

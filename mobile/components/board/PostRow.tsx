@@ -7,7 +7,7 @@ import { RowThumbnail } from '@/components/photos/Picture';
 import { useFormats } from '@/hooks/formats';
 import { useAppNavigation } from '@/hooks/navigation';
 import { useAccount } from '@/hooks/workspace';
-import type { Shown } from '@/services/cache/overlay';
+import type { Shown } from '@/services/records/changes';
 import { space } from '@/theme';
 import { placeName } from '@/utils/formats';
 

@@ -17,7 +17,7 @@ import { useTaskToggle } from '@/hooks/cases/task-toggle';
 import { usePack } from '@/hooks/data/packs';
 import { useFormats } from '@/hooks/formats';
 import { useAppNavigation } from '@/hooks/navigation';
-import type { Shown } from '@/services/cache/overlay';
+import type { Shown } from '@/services/records/changes';
 import { showFailure } from '@/services/feedback';
 import { dotted, placeName } from '@/utils/formats';
 

@@ -12,7 +12,7 @@ import { NewsBadge } from '@/components/inbox/NewsBadge';
 import { useFormats } from '@/hooks/formats';
 import { useHasNews } from '@/hooks/inbox/record-notices';
 import { useAppNavigation } from '@/hooks/navigation';
-import type { Shown } from '@/services/cache/overlay';
+import type { Shown } from '@/services/records/changes';
 import { dotted, placeName } from '@/utils/formats';
 
 function TaskTally({ tasks }: { tasks: Task[] }): ReactNode {

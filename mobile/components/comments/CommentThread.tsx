@@ -15,7 +15,7 @@ import { EditMessageButton } from '@/components/board/EditMessageButton';
 import { useComments, type CommentParent } from '@/hooks/data/comments';
 import { useFormats } from '@/hooks/formats';
 import { useAccount } from '@/hooks/workspace';
-import type { Shown } from '@/services/cache/overlay';
+import type { Shown } from '@/services/records/changes';
 import { space } from '@/theme';
 import { dotted } from '@/utils/formats';
 

@@ -4,7 +4,7 @@ import { Badge, DeliveryBadge, IconRow, Label, Row } from '@/components/base';
 import { RowThumbnail } from '@/components/photos/Picture';
 import { useFormats } from '@/hooks/formats';
 import { readingTime } from '@/hooks/meters/format';
-import type { Shown } from '@/services/cache/overlay';
+import type { Shown } from '@/services/records/changes';
 import { dotted, placeName } from '@/utils/formats';
 import { meterIcons } from './meter-icons';
 import { ReadingSheet } from './ReadingSheet';

@@ -10,7 +10,7 @@ import { readingEditDraftName } from '@/hooks/meters/correction-form';
 import { readingTime } from '@/hooks/meters/format';
 import { useVoidReading } from '@/hooks/meters/void';
 import { useAccount, useWorkspace } from '@/hooks/workspace';
-import type { Shown } from '@/services/cache/overlay';
+import type { Shown } from '@/services/records/changes';
 import { placeName } from '@/utils/formats';
 import { ValueCorrection } from './ValueCorrection';
 

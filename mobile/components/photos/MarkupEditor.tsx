@@ -9,7 +9,7 @@ import { ConflictSheet } from '@/components/form';
 import type { PhotoEditing } from '@/hooks/photos/editing';
 import { useMarkupForm, type MarkupSession } from '@/hooks/photos/markup';
 import { fitWithin } from '@/hooks/photos/zoom';
-import type { Shown } from '@/services/cache/overlay';
+import type { Shown } from '@/services/records/changes';
 import { markOf, pointAt, type Point } from '@/services/photos/strokes';
 import { PAGE_WIDTH, radius, space, themedStyles } from '@/theme';
 import { LightButton, LightLabel } from './Darkroom';

@@ -9,7 +9,7 @@ import { usePhotoRefusal, type PhotoEditing } from '@/hooks/photos/editing';
 import { useImageUri } from '@/hooks/photos/image-source';
 import { usePhotoSharing } from '@/hooks/photos/sharing';
 import { useAccount } from '@/hooks/workspace';
-import type { Shown } from '@/services/cache/overlay';
+import type { Shown } from '@/services/records/changes';
 import { confirm, describeFailure } from '@/services/feedback';
 import { space } from '@/theme';
 import { LightButton, LightLabel } from './Darkroom';

@@ -3,7 +3,7 @@ import { useIsInFront } from '@/hooks/navigation';
 import type { PhotoEditing } from '@/hooks/photos/editing';
 import { useUnfinishedMarkup } from '@/hooks/photos/markup';
 import { useOnDemand } from '@/hooks/photos/on-demand';
-import type { Shown } from '@/services/cache/overlay';
+import type { Shown } from '@/services/records/changes';
 import { showFailure } from '@/services/feedback';
 import type { PhotoViewerProps } from './PhotoViewer';
 import { PhotoTile, TileGrid } from './Tiles';

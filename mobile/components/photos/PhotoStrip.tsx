@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useSavedPhotoEditing } from '@/hooks/photos/editing';
-import type { Shown } from '@/services/cache/overlay';
+import type { Shown } from '@/services/records/changes';
 import { PhotoGrid } from './PhotoGrid';
 
 /** A few saved photos, such as a checklist item's. */

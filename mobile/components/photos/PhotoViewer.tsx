@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Row } from '@/components/base';
 import type { PhotoEditing } from '@/hooks/photos/editing';
 import { useMarkupSession } from '@/hooks/photos/markup';
-import type { Shown } from '@/services/cache/overlay';
+import type { Shown } from '@/services/records/changes';
 import { space } from '@/theme';
 import { Darkroom, LightButton, LightLabel } from './Darkroom';
 import { Frame } from './Frame';

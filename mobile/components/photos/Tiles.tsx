@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { Icon, Label, Touchable, type IconName } from '@/components/base';
 import { useImageUri } from '@/hooks/photos/image-source';
-import type { Shown } from '@/services/cache/overlay';
+import type { Shown } from '@/services/records/changes';
 import { darkroom, radius, space, themedStyles, usePalette } from '@/theme';
 import { dotted } from '@/utils/formats';
 import { CroppedImage } from './Picture';

@@ -4,7 +4,7 @@ import { DeliveryBadge, IconRow, Label, Row } from '@/components/base';
 import { meterIcons } from '@/components/meters/meter-icons';
 import { useFormats } from '@/hooks/formats';
 import { readingTime } from '@/hooks/meters/format';
-import type { Shown } from '@/services/cache/overlay';
+import type { Shown } from '@/services/records/changes';
 import { dotted } from '@/utils/formats';
 
 export function LastReadingRow({ item }: { item: Shown<'meter-readings'> }): ReactNode {

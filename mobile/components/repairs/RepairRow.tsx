@@ -15,7 +15,7 @@ import { useFormats, useToday } from '@/hooks/formats';
 import { useAppNavigation } from '@/hooks/navigation';
 import { useChangeDelivery } from '@/hooks/repairs/changes';
 import { useAccount } from '@/hooks/workspace';
-import type { Shown } from '@/services/cache/overlay';
+import type { Shown } from '@/services/records/changes';
 import type { Tone } from '@/theme';
 import { dotted, placeName } from '@/utils/formats';
 

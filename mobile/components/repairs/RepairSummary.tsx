@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Card, IconRow, Label } from '@/components/base';
 import { useFormats } from '@/hooks/formats';
 import { useAppNavigation } from '@/hooks/navigation';
-import type { Shown } from '@/services/cache/overlay';
+import type { Shown } from '@/services/records/changes';
 import { dotted } from '@/utils/formats';
 import { CallButton } from './CallButton';
 import { RepairBadges } from './RepairRow';

@@ -21,7 +21,7 @@ import {
 } from '@/components/base';
 import { useAppNavigation } from '@/hooks/navigation';
 import { useItemRepairs } from '@/hooks/reports/item-repairs';
-import type { Shown } from '@/services/cache/overlay';
+import type { Shown } from '@/services/records/changes';
 import { resultTones } from './AnswerFields';
 import { ItemPhotos } from './ItemPhotos';
 import { LinkedRepairs } from './LinkedRepairs';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Icon, Label, Row, Touchable } from '@/components/base';
 import { RepairBadges } from '@/components/repairs/RepairRow';
 import { useAppNavigation } from '@/hooks/navigation';
-import type { Shown } from '@/services/cache/overlay';
+import type { Shown } from '@/services/records/changes';
 
 export function LinkedRepairs({ repairs }: { repairs: Shown<'repairs'>[] }): ReactNode {
   const { t } = useTranslation();

@@ -6,7 +6,7 @@ import { NewsBadge } from '@/components/inbox/NewsBadge';
 import { RowPicture } from '@/components/photos/Picture';
 import { useFormats } from '@/hooks/formats';
 import { useAppNavigation } from '@/hooks/navigation';
-import type { Shown } from '@/services/cache/overlay';
+import type { Shown } from '@/services/records/changes';
 import { dotted, placeName } from '@/utils/formats';
 import { resultTones } from './AnswerFields';
 

@@ -1,5 +1,5 @@
 import type { CommentParentType } from '@genba/contract';
-import type { Shown } from '@/services/cache/overlay';
+import type { Shown } from '@/services/records/changes';
 import { useAllRecords } from './records';
 import type { Loadable } from './selection';
 

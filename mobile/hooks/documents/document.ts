@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import type { Loadable } from '@/hooks/data/cached';
+import type { Loadable } from '@/hooks/data/selection';
 import { useWorkspace } from '@/hooks/workspace';
 import type { ApiClient } from '@/services/api/client';
 import { removeTemporaryFile, writeTemporaryFile } from '@/services/device/temporary-files';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useStore } from 'zustand';
-import type { Loadable } from '@/hooks/data/cached';
+import type { Loadable } from '@/hooks/data/selection';
 import { useWorkspace } from '@/hooks/workspace';
 import { showFailure } from '@/services/feedback';
 import type { OutboxEntry } from '@/services/outbox/entries';

@@ -5,7 +5,7 @@ import { useEnqueue } from '@/hooks/data/outbox';
 import { useOnlineEdit } from '@/hooks/forms/online-edit';
 import { useAccount, useWorkspace } from '@/hooks/workspace';
 import { noContent } from '@/services/api/client';
-import type { Shown } from '@/services/cache/overlay';
+import type { Shown } from '@/services/records/changes';
 import { newId } from '@/services/device/ids';
 import { markupTarget } from '@/services/edits/markup';
 import { showFailure } from '@/services/feedback';

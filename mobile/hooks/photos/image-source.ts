@@ -1,6 +1,6 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import type { Loadable } from '@/hooks/data/cached';
+import type { Loadable } from '@/hooks/data/selection';
 import { useOnline, useWorkspace } from '@/hooks/workspace';
 import { ApiError } from '@/services/api/errors';
 import { localUriOf } from '@/services/photos/media';

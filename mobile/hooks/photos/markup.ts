@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useEditForm, type EditForm } from '@/hooks/forms/edit-form';
 import { useWorkspace } from '@/hooks/workspace';
-import type { Shown } from '@/services/cache/overlay';
+import type { Shown } from '@/services/records/changes';
 import { markupOf } from '@/services/edits/markup';
 import { confirmLeaving, showFailure } from '@/services/feedback';
 import { MOST_MARKS } from '@/services/photos/strokes';

@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import type { Loadable } from '@/hooks/data/cached';
+import type { Loadable } from '@/hooks/data/selection';
 import { ApiError } from '@/services/api/errors';
 
 /** Code that is loaded when it is first needed. Unlike `React.lazy`, it survives having no signal. */

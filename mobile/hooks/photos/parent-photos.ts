@@ -1,7 +1,7 @@
 import { sortedBy, type PhotoParentType } from '@genba/contract';
 import { useAllRecords } from '@/hooks/data/records';
 import type { Loadable } from '@/hooks/data/selection';
-import type { Shown } from '@/services/cache/overlay';
+import type { Shown } from '@/services/records/changes';
 
 export interface PhotoParent {
   id: string;

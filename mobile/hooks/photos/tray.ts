@@ -1,6 +1,6 @@
 import { useLayoutEffect, useRef } from 'react';
 import { useAccount } from '@/hooks/workspace';
-import type { Shown } from '@/services/cache/overlay';
+import type { Shown } from '@/services/records/changes';
 import type { KeptPhoto } from '@/services/outbox/kept-photos';
 import { keptUrl } from '@/services/outbox/kept-url';
 import { usePhotoCapture, type PhotoCapture } from './capture';

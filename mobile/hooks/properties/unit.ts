@@ -1,8 +1,8 @@
 import { meterTypes, type Application, type MoveOut } from '@genba/contract';
 import { useMemo } from 'react';
-import type { Loadable } from '@/hooks/data/cached';
+import type { Loadable } from '@/hooks/data/selection';
 import { usePack } from '@/hooks/data/packs';
-import type { Shown } from '@/services/cache/overlay';
+import type { Shown } from '@/services/records/changes';
 import type { Building } from '@/services/selectors/building';
 
 export interface UnitView extends Pick<Building, 'property' | 'openRepairs'> {

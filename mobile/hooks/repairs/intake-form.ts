@@ -8,7 +8,7 @@ import { useDraftedForm, type DraftedForm } from '@/hooks/forms/drafted-form';
 import { useEntryPlace } from '@/hooks/forms/places';
 import { useAppNavigation, useGoBack } from '@/hooks/navigation';
 import { useJoinRepair } from '@/hooks/reports/problem-links';
-import type { Shown } from '@/services/cache/overlay';
+import type { Shown } from '@/services/records/changes';
 import { newId } from '@/services/device/ids';
 import { showFailure, showNotice } from '@/services/feedback';
 import type { Draft } from '@/services/outbox/drafts';

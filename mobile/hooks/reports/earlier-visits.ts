@@ -8,7 +8,7 @@ import {
 } from '@genba/contract';
 import { useMemo } from 'react';
 import { usePack } from '@/hooks/data/packs';
-import type { Shown } from '@/services/cache/overlay';
+import type { Shown } from '@/services/records/changes';
 import type { ReportValues } from './report-values';
 
 export interface EarlierProblem {

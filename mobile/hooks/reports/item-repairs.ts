@@ -1,6 +1,6 @@
 import { isRepairOf, type ChecklistItem } from '@genba/contract';
 import { useAllRecords, useOrigin } from '@/hooks/data/records';
-import type { Shown } from '@/services/cache/overlay';
+import type { Shown } from '@/services/records/changes';
 
 /**
  * Finds the repairs that came of a report's item. The phone has the open ones;

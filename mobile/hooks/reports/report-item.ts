@@ -1,8 +1,8 @@
 import { useMemo, useState } from 'react';
-import { type Loadable } from '@/hooks/data/cached';
+import type { Loadable } from '@/hooks/data/selection';
 import { useAllRecords, useRecord } from '@/hooks/data/records';
 import { useWorkspace } from '@/hooks/workspace';
-import type { Shown } from '@/services/cache/overlay';
+import type { Shown } from '@/services/records/changes';
 import type { KeptPhoto } from '@/services/outbox/kept-photos';
 import { reportDraftsAmong } from './report-values';
 

@@ -1,4 +1,4 @@
-import type { Shown } from '@/services/cache/overlay';
+import type { Shown } from '@/services/records/changes';
 import type { KeptPhoto } from '@/services/outbox/kept-photos';
 import { keptFileOf } from '@/services/outbox/kept-url';
 import { shelve } from './keep';

@@ -1,1 +1,0 @@
-export type { Delivery, Shown } from '@/services/records/changes';
