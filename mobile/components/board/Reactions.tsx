@@ -9,14 +9,13 @@ import { radius, themedStyles } from '@/theme';
 function ReactionButton({ post, emoji }: { post: Post; emoji: ReactionEmoji }): ReactNode {
   const styles = useStyles();
   const { user } = useAccount();
-  const { react, busy } = usePostActions(post.id);
+  const { react } = usePostActions(post.id);
   const given = post.reactions.filter((reaction) => reaction.emoji === emoji);
   const isOwn = given.some(({ userId }) => userId === user.id);
   return (
     <Touchable
       role="checkbox"
       aria-checked={isOwn}
-      disabled={busy}
       onPress={() => react({ emoji, on: !isOwn })}
       style={[styles.reaction, isOwn && styles.own]}
     >

@@ -16,9 +16,9 @@ export interface PostActions {
 }
 
 export function usePostActions(postId: string): PostActions {
-  const { run, busy } = useOnlineAction();
+  const { runInTurn, busy } = useOnlineAction();
   const put = (part: string, body: object): void =>
-    void run(async ({ api, written }) =>
+    void runInTurn(async ({ api, written }) =>
       written('posts', await api.send('put', `/posts/${postId}/${part}`, postSchema, body)),
     );
   return {

@@ -1,4 +1,4 @@
-import { StackActions, useRoute } from '@react-navigation/native';
+import { CommonActions, StackActions, useRoute } from '@react-navigation/native';
 import { createContext, useCallback, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
@@ -6,6 +6,7 @@ import { useAppNavigation, useIsInFront } from '@/hooks/navigation';
 import { useWorkspace } from '@/hooks/workspace';
 import { confirm, showFailure } from '@/services/feedback';
 import { correctionDraftName, type Draft } from '@/services/outbox/drafts';
+import { tabPaths } from '@/utils/routes';
 
 /** The name of the draft of the form that a component is in. */
 export const DraftNameContext = createContext<string | undefined>(undefined);
@@ -31,7 +32,11 @@ export function useResumedDraftName(): string | undefined {
 export function useResumeDraft(): (draft: Draft) => void {
   const navigation = useAppNavigation();
   return ({ name, partOf = name, route }) =>
-    navigation.dispatch(StackActions.push(route.name, { ...route.params, draft: partOf }));
+    navigation.dispatch(
+      route.name in tabPaths
+        ? CommonActions.navigate('Tabs', { screen: route.name, params: route.params })
+        : StackActions.push(route.name, { ...route.params, draft: partOf }),
+    );
 }
 
 /** Whether an outbox entry waits for a correction that was left unfinished. */

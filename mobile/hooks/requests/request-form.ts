@@ -14,6 +14,7 @@ import { useOnlineAction } from '@/hooks/data/online-action';
 import { useFormats } from '@/hooks/formats';
 import { useDraftedForm, type DraftedForm } from '@/hooks/forms/drafted-form';
 import { useEditForm, type FieldWording } from '@/hooks/forms/edit-form';
+import { useOnlineEdit } from '@/hooks/forms/online-edit';
 import { useAppNavigation, useGoBack } from '@/hooks/navigation';
 import { useWorkspace } from '@/hooks/workspace';
 import { hasCode } from '@/services/api/errors';
@@ -24,7 +25,6 @@ import {
   withPlainAmount,
   type RequestFields,
 } from '@/services/edits/request';
-import { sendEdit } from '@/services/edits/send-edit';
 import { showFailure, showNotice } from '@/services/feedback';
 import { editDraft } from '@/services/outbox/drafts';
 import type { StackParams } from '@/utils/routes';
@@ -182,7 +182,7 @@ function useRequestWording(): (field: string) => FieldWording {
 
 export function useRequestEditForm(request: ApprovalRequest): RequestForm {
   const workspace = useWorkspace();
-  const { run } = useOnlineAction();
+  const saveOnline = useOnlineEdit('requests');
   const askAboutOverlap = useOverlapQuestion();
   const submitting = useRef(true);
 
@@ -192,19 +192,13 @@ export function useRequestEditForm(request: ApprovalRequest): RequestForm {
     values: RequestValues,
   ): Promise<boolean | FieldConflict[]> {
     if (submitting.current && !(await askAboutOverlap(input))) return false;
-    let found: FieldConflict[] = [];
-    const isSent = await run(async ({ api, written }) => {
-      const { record, conflicts } = await sendEdit(requestTarget(api, request.id), {
-        base,
-        changes,
-      });
-      written('requests', record);
-      found = conflicts;
-      if (conflicts.length > 0) return;
-      const options = { submit: submitting.current };
-      written('requests', await completeDraft(workspace, record, values, options));
-    });
-    return found.length > 0 ? found : isSent;
+    const options = { submit: submitting.current };
+    return saveOnline(
+      (api) => requestTarget(api, request.id),
+      { base, changes },
+      async (draft, { written }) =>
+        written('requests', await completeDraft(workspace, draft, values, options)),
+    );
   }
 
   const state = useEditForm<RequestValues, RequestInput>({

@@ -135,13 +135,18 @@ function useEventWording(): (field: string) => FieldWording {
 export function useEventEditForm(event: ScheduleEvent): EditForm<EventFields, EventInput> {
   const workspace = useWorkspace();
   const { timeZone } = useAccount().company;
-  const saveOnline = useOnlineEdit('events', (saved) => revealEvent(workspace, saved));
+  const saveOnline = useOnlineEdit('events');
   return useEditForm<EventFields, EventInput>({
     draftName: draftNameOf(event.id),
     schema: schemaIn(timeZone),
     current: eventFieldsOf(event, timeZone),
     wordField: useEventWording(),
-    save: (edit) => saveOnline((api) => eventTarget(api, event.id, timeZone), edit),
+    save: (edit) =>
+      saveOnline(
+        (api) => eventTarget(api, event.id, timeZone),
+        edit,
+        (saved) => revealEvent(workspace, saved),
+      ),
     onSaved: useLeaveSaved(),
     onDiscarded: useGoBack(),
   });

@@ -303,6 +303,7 @@ export const routeActs = {
 export const routesWithoutRecords = [
   'POST /auth/sign-in',
   'POST /auth/sign-out',
+  'POST /auth/end-session',
   'PUT /me/password',
   'PUT /me/push-preferences',
   'POST /back-office/imports/:kind',
