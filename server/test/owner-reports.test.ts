@@ -93,6 +93,8 @@ describe("an owner's report", () => {
       /1\.報告の対象となる期間.*2\.管理業務.*3\.入居者からの苦情(.*)申し出/.exec(seller);
     expect(complaints).toMatch(/騒音の件.*注意文を掲示/);
     expect(complaints).not.toMatch(/巡回で発見|大家から|清水/);
+    expect(seller).toContain('ご負担額–金額未確定1件');
+    expect(seller).toContain('記録のある2026年3月以降');
     expect(seller).toContain('メゾンA22026年1月1日～2026年5月31日');
     expect([seller, buyer].map((text) => text.match(/売却./g))).toEqual([['売却前'], ['売却後']]);
     expect(buyer).toContain('株式会社ビー御中');

@@ -63,6 +63,7 @@ export async function completionPdf(
   const cover = {
     language,
     title: words.completionTitle,
+    subtitle: words.repairNumber(repair.number),
     addressee: ownerName && words.toOwner(ownerName),
     subject: `#${repair.number}　${name}`,
     fileName: completionFileName(stored, language),
@@ -71,10 +72,7 @@ export async function completionPdf(
     await sheet.paragraph(words.completionLead);
     sheet.y += 10;
     await writeFacts(sheet, [
-      [
-        [words.property, { text: name, bold: true }],
-        [words.number, `#${repair.number}`],
-      ],
+      [[words.property, { text: name, bold: true }]],
       [[words.address, address]],
       [
         [words.place, { text: placeOf(words, repair), bold: true }],

@@ -146,6 +146,7 @@ export async function reportPdf(
   const cover = {
     language,
     title: words.reportTitles[visit.kind],
+    subtitle: date,
     subject: `${name}　${date}`,
     fileName: reportFileName(report, language),
   };

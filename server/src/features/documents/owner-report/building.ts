@@ -73,7 +73,7 @@ async function writeVisits(
   await writeTable(
     sheet,
     [
-      [words.date, 80],
+      [words.date, 84],
       [words.kind, 50],
       [words.author, 82],
       [words.result, 96],

@@ -2,6 +2,7 @@ import {
   addDays,
   dayAt,
   isOpenRepair,
+  monthOf,
   repairPriorities,
   startOfDay,
   type DayRange,
@@ -49,6 +50,8 @@ export interface ReportContents {
   runningOn: string | null;
   /** False where the company had no such record in Genba by then, so that "none" would be a guess. */
   knows: Record<'visits' | Move['kind'], boolean>;
+  /** The month of the company's first visit in Genba, if the period began before that. */
+  visitsSince: string | null;
   buildings: BuildingContents[];
 }
 
@@ -158,6 +161,18 @@ export async function knownBy({ db }: Reader, day: string): Promise<ReportConten
   };
 }
 
+async function laterFirstMonth({ db }: Reader, { from, to }: DayRange): Promise<string | null> {
+  const first = await db
+    .selectFrom('reports')
+    .select('date')
+    .where('date', '<=', to)
+    .where('voidedAt', 'is', null)
+    .orderBy('date')
+    .limit(1)
+    .executeTakeFirst();
+  return first && monthOf(first.date) > monthOf(from) ? monthOf(first.date) : null;
+}
+
 /** A retired building is reported on only while there is still work to tell of. */
 export function isManaged({ retired, visits, repairs }: BuildingContents): boolean {
   return !retired || visits.length + repairs.length > 0;
@@ -194,6 +209,7 @@ export async function loadContents(
     period,
     runningOn: period.to >= today ? today : null,
     knows: await knownBy(reader, period.to),
+    visitsSince: await laterFirstMonth(reader, period),
     buildings: managed.length > 0 ? managed : buildings,
   };
 }

@@ -85,7 +85,7 @@ export function figuresOf(buildings: BuildingContents[]): Figures {
       (sum, { costYen }) => sum + (typeof costYen === 'number' ? costYen : 0),
       0,
     ),
-    unsettled: repairs.filter(({ costYen }) => costYen === 'unsettled').length,
+    unsettled: repairs.filter(({ costYen }) => typeof costYen === 'string').length,
     moves: { in: count(moves, 'in'), out: count(moves, 'out') },
   };
 }

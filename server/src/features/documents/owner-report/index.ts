@@ -24,11 +24,11 @@ async function writeComplaints(sheet: Sheet, { buildings }: ReportContents): Pro
   await writeTable(
     sheet,
     [
-      [words.received, 72],
-      [words.place, 130],
-      [words.category, 60],
+      [words.received, 84],
+      [words.place, 116],
+      [words.category, 56],
       [words.handling, 0],
-      [words.status, 72],
+      [words.status, 84],
     ],
     sortedBy(complaints, ({ repair }) => repair.openedOn).map(({ name, repair }) => {
       const status = statusCell(words, repair);
@@ -70,13 +70,13 @@ export function writeOwnerReport(
   const title = isMonth ? words.monthTitle : words.periodTitle;
   const subtitle = isMonth ? words.longMonth(month) : words.span(period);
   const about = (buildings.length > 1 && ownerName) || (buildings[0]?.name ?? '');
-  const addressee = words.toOwner(ownerName);
+  const named = about === ownerName ? words.ownerNamed(about) : about;
   const cover = {
     language,
     title,
     subtitle,
-    addressee,
-    subject: `${buildings.length > 1 ? addressee : about}　${subtitle}`,
+    addressee: words.toOwner(ownerName),
+    subject: `${named}　${subtitle}`,
     fileName: `${safeFileName(about, ...(isMonth ? [month] : [period.from, period.to]), title)}.pdf`,
   };
   return writePdf(reader, cover, async (sheet) => {

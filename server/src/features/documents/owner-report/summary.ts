@@ -9,10 +9,15 @@ import { figuresOf, type Figures } from './figures';
 
 const TILE = { height: 62, gap: 8 };
 
+/** Nothing is stated as free while an amount is still unknown. */
+function costText(words: Wording, { costYen, unsettled }: Figures): string {
+  return costYen === 0 && unsettled > 0 ? NONE.text : words.yen(costYen);
+}
+
 /** The four figures that an owner looks for first. */
 async function writeTiles(sheet: Sheet, figures: Figures, knowsVisits: boolean): Promise<void> {
   const { words } = sheet;
-  const { visits, problems, dealtWith, repairs, completed, costYen, unsettled } = figures;
+  const { visits, problems, dealtWith, repairs, completed, unsettled } = figures;
   const tiles = [
     [
       words.visits,
@@ -25,7 +30,7 @@ async function writeTiles(sheet: Sheet, figures: Figures, knowsVisits: boolean):
       problems > 0 && words.dealtWithCount(dealtWith),
     ],
     [words.repairs, words.cases(repairs), repairs > 0 && words.completedCount(completed)],
-    [words.ownerPays, words.yen(costYen), unsettled > 0 && words.unsettledCount(unsettled)],
+    [words.ownerPays, costText(words, figures), unsettled > 0 && words.unsettledCount(unsettled)],
   ] as const;
   const width = (page.width - TILE.gap * (tiles.length - 1)) / tiles.length;
   await sheet.makeRoom(TILE.height);
@@ -35,7 +40,7 @@ async function writeTiles(sheet: Sheet, figures: Figures, knowsVisits: boolean):
     const large = { align: 'center', bold: true, color: colors.accent } as const;
     sheet.pdf.roundedRect(x, sheet.y, width, TILE.height, 4).fill(colors.tint);
     sheet.text(label, x, sheet.y + 6, width, { ...small, bold: true });
-    sheet.text(figure, x, sheet.y + 17, width, { ...large, size: figure.length > 11 ? 14 : 17 });
+    sheet.text(figure, x, sheet.y + 17, width, { ...large, size: figure.length > 10 ? 14 : 17 });
     if (detail) sheet.text(detail, x, sheet.y + 44, width, small);
   }
   sheet.y += TILE.height;
@@ -73,7 +78,7 @@ function rowOf(
     knows.visits ? count(visits.cleaning) : NONE,
     knows.visits ? partCell(figures.problems, figures.dealtWith) : NONE,
     partCell(figures.repairs, figures.completed),
-    { text: words.yen(costYen) + (unsettled ? '*' : ''), ...(!costYen && tones.quiet) },
+    { text: costText(words, figures) + (unsettled ? '*' : ''), ...(!costYen && tones.quiet) },
     occupancyCell(buildings),
     knows.in ? count(moves.in) : NONE,
     knows.out ? count(moves.out) : NONE,
@@ -93,7 +98,7 @@ export function titleOf(
 /** What an owner can read in a minute. */
 export async function writeSummary(sheet: Sheet, contents: ReportContents): Promise<void> {
   const { words } = sheet;
-  const { buildings, knows, runningOn } = contents;
+  const { buildings, knows, runningOn, visitsSince } = contents;
   const figures = figuresOf(buildings);
   await writeTiles(sheet, figures, knows.visits);
 
@@ -108,12 +113,12 @@ export async function writeSummary(sheet: Sheet, contents: ReportContents): Prom
     sheet,
     [
       [words.property, 0],
-      [heads.patrols, 39, 'right'],
+      [heads.patrols, 38, 'right'],
       [heads.cleanings, 46, 'right'],
       [heads.problems, 56, 'right'],
-      [heads.repairs, 50, 'right'],
-      [heads.cost, 70, 'right'],
-      [heads.occupancy, 54, 'right'],
+      [heads.repairs, 47, 'right'],
+      [heads.cost, 76, 'right'],
+      [heads.occupancy, 52, 'right'],
       [heads.in, 33, 'right'],
       [heads.out, 33, 'right'],
     ],
@@ -125,6 +130,7 @@ export async function writeSummary(sheet: Sheet, contents: ReportContents): Prom
     Object.values(knows).includes(false) || buildings.some((one) => !one.occupancy);
   const notes = [
     runningOn ? words.notes.running(words.longDay(runningOn)) : words.notes.closed,
+    visitsSince && words.notes.visitsSince(words.longMonth(visitsSince)),
     figures.unsettled > 0 && words.notes.unsettled,
     hasUnknown && words.notes.unknown,
   ];

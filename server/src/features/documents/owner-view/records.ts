@@ -62,8 +62,11 @@ export interface OwnerRepair
   status: RepairStatus | 'open';
   openedOn: string;
   summary: string | null;
-  /** What the owner pays for finished work. `unsettled` when the amount or its payer is not known. */
-  costYen: number | 'unsettled' | null;
+  /**
+   * What the owner pays for finished work, and null if someone else pays. It is `unsettled` when
+   * only the amount or only its payer is known, and `unrecorded` when neither is.
+   */
+  costYen: number | 'unsettled' | 'unrecorded' | null;
   /** For unfinished work that the owner is to pay. */
   estimateYen: number | null;
 }
@@ -123,7 +126,8 @@ export function openingDayOf({ company }: Reader, repair: Repair): string {
 
 function costOf({ payer, costYen }: Repair): OwnerRepair['costYen'] {
   if (payer === 'owner') return costYen ?? 'unsettled';
-  return payer === null && costYen ? 'unsettled' : null;
+  if (payer !== null || costYen === 0) return null;
+  return costYen === null ? 'unrecorded' : 'unsettled';
 }
 
 /** A day in the past to show a repair as of, and the day on which the repair was closed. */

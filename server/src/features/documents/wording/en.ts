@@ -64,6 +64,7 @@ export const en = {
   labelled: (label: string, text: string) => `${label}: ${text}`,
   yen: (amount: number) => `¥${grouped(amount)}`,
   telephone: (number: string) => `Tel. ${number}`,
+  ownerNamed: withoutHonorific,
   toOwner: (name: string | null) => `To ${name ? withoutHonorific(name) : 'the owner'}`,
   toContractor: (name: string) => `To ${withoutHonorific(name)}`,
   photosAwaited: (count: number) =>
@@ -110,7 +111,7 @@ export const en = {
     `${counted(patrol, 'patrol')}, ${counted(cleaning, 'cleaning')}`,
   dealtWithCount: (count: number) => `${count} dealt with`,
   completedCount: (count: number) => `${count} completed`,
-  unsettledCount: (count: number) => `and ${count} not settled yet`,
+  unsettledCount: (count: number) => `${count} not settled yet`,
   occupied: (counts: Occupancy) =>
     `${counts.occupiedCount} of ${counted(counts.unitCount, 'unit')} occupied (${occupancyRate(counts)})`,
   heads: {
@@ -145,6 +146,7 @@ export const en = {
     running: (day: string) =>
       `The period has not ended: figures are as of ${day}. Your cost is for the repairs completed so far.`,
     unsettled: '* Does not include repairs whose cost is not settled yet.',
+    visitsSince: (month: string) => `Visits are on record from ${month}.`,
     unknown: '“–” means that there is no record of it for this period.',
     complaints: 'These are the repairs that tenants reported.',
     notCovered: 'This report does not cover the collection of rent or deposits.',

@@ -12,6 +12,9 @@ function withHonorific(name: string, isOrganisation: boolean): string {
   return `${withoutHonorific(name)} ${takesOnchu ? '御中' : '様'}`;
 }
 
+const ownerNamed = (name: string): string =>
+  withHonorific(name, ORGANISATION.test(name.normalize('NFKC')));
+
 export const ja: Wording = {
   ...datesIn('ja-JP', ' ～ '),
   issued: '発行日',
@@ -61,8 +64,8 @@ export const ja: Wording = {
   labelled: (label, text) => `${label}：${text}`,
   yen: (amount) => `${grouped(amount)}円`,
   telephone: (number) => `TEL ${number}`,
-  toOwner: (name) =>
-    name ? withHonorific(name, ORGANISATION.test(name.normalize('NFKC'))) : 'オーナー様',
+  ownerNamed,
+  toOwner: (name) => (name ? ownerNamed(name) : 'オーナー様'),
   toContractor: (name) => withHonorific(name, !/(様|さん)$/.test(name)),
   photosAwaited: (count) => `写真${count}枚は発行時点で未着のため、掲載していません。`,
 
@@ -108,7 +111,7 @@ export const ja: Wording = {
   visitCounts: ({ patrol, cleaning }) => `巡回 ${patrol}回・清掃 ${cleaning}回`,
   dealtWithCount: (count) => `うち対応済み ${count}件`,
   completedCount: (count) => `うち完了 ${count}件`,
-  unsettledCount: (count) => `ほか未確定 ${count}件`,
+  unsettledCount: (count) => `金額未確定 ${count}件`,
   occupied: (counts) =>
     `全${counts.unitCount}戸のうち${counts.occupiedCount}戸が入居中（入居率 ${occupancyRate(counts)}）`,
   heads: {
@@ -141,6 +144,7 @@ export const ja: Wording = {
     closed: '対応状況と入居状況は期間の末日時点、ご負担額は期間内に完了した修繕の合計です。',
     running: (day) => `期間の途中のため、${day}時点の内容です。ご負担額は完了した修繕の合計です。`,
     unsettled: '* 金額が未確定の修繕は含みません。',
+    visitsSince: (month) => `巡回・清掃は、記録のある${month}以降の分を記載しています。`,
     unknown: '「–」は、この期間の記録がない項目です。',
     complaints: '入居者からの申し出により受け付けた修繕を記載しています。',
     notCovered: '家賃・敷金等の金銭の収受状況は、本書には含みません。',
