@@ -43,6 +43,8 @@ async function useDemo(url: string, password: string): Promise<void> {
   };
   const thumbnail = items.find((repair) => repair.thumbnailUrl)?.thumbnailUrl;
   assert.ok(thumbnail, 'the demo has no repair with a photo');
+  // The fonts are found only if the build copied them.
+  await call('/repairs/1/pdf');
   assert.equal((await call(thumbnail)).headers.get('content-type'), 'image/jpeg');
 }
 

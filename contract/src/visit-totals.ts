@@ -5,39 +5,58 @@ import { visitRowSchema, type VisitRow } from './visits';
 
 export const visitListSchema = z.object({ items: z.array(visitRowSchema) });
 
-type Counts = Pick<VisitRow, 'planned' | 'done' | 'missed'>;
+export type VisitCounts = Pick<VisitRow, 'planned' | 'done' | 'missed'>;
 
-export interface VisitTotal extends Counts {
+/** The part of a row that a phone can work out for the running month. */
+export type VisitSummary = Omit<
+  VisitRow,
+  'month' | 'propertyCode' | 'assignee' | 'dates' | 'problems'
+>;
+
+export interface VisitTotal extends VisitCounts {
+  id: string;
   /** Null for work that no vendor does, or that has no assignee. */
   name: string | null;
   kind: ReportKind;
   buildings: number;
 }
 
+type Grouping = 'vendor' | 'assignee';
+
 /** The most missed first, and otherwise in the order given. */
-export function missedFirst<Row extends Counts>(rows: readonly Row[]): Row[] {
+export function missedFirst<Row extends VisitCounts>(rows: readonly Row[]): Row[] {
   return sortedBy(rows, ({ missed }) => -missed);
 }
 
-/** An extra visit to one building makes up for none missed at another, so `missed` is summed. */
-export function visitTotals(rows: readonly VisitRow[], by: 'vendor' | 'assignee'): VisitTotal[] {
+/** An extra visit to one building makes up for none missed at another, so `missed` is summed too. */
+export function sumOfVisits(rows: readonly VisitCounts[]): VisitCounts {
+  const sum = (field: keyof VisitCounts): number => rows.reduce((all, row) => all + row[field], 0);
+  return { planned: sum('planned'), done: sum('done'), missed: sum('missed') };
+}
+
+const nameOf = (row: VisitSummary, by: Grouping): string | null =>
+  by === 'vendor' ? row.vendor : row.assigneeName;
+
+/** The total that a row belongs to. In order, these go by name and then kind, with no name last. */
+export function totalIdOf(row: VisitSummary, by: Grouping): string {
+  const name = nameOf(row, by);
+  // Two colleagues may have one name.
+  const person = by === 'assignee' ? row.assigneeId : null;
+  return [Number(name === null), name, person, reportKinds.indexOf(row.kind)].join();
+}
+
+export function visitTotals(rows: readonly VisitSummary[], by: Grouping): VisitTotal[] {
   const totals = new Map<string, VisitTotal>();
   for (const row of rows) {
-    const { kind } = row;
-    const name = by === 'vendor' ? row.vendor : row.assigneeName;
-    // Two colleagues may have one name. Those with none sort last.
-    const key = [
-      Number(!name),
-      name,
-      by === 'assignee' && row.assigneeId,
-      reportKinds.indexOf(kind),
-    ].join();
-    const total = totals.get(key) ?? { name, kind, buildings: 0, planned: 0, done: 0, missed: 0 };
-    total.buildings += 1;
-    total.planned += row.planned;
-    total.done += row.done;
-    total.missed += row.missed;
-    totals.set(key, total);
+    const id = totalIdOf(row, by);
+    const before = totals.get(id);
+    totals.set(id, {
+      id,
+      name: nameOf(row, by),
+      kind: row.kind,
+      buildings: (before?.buildings ?? 0) + 1,
+      ...sumOfVisits(before ? [before, row] : [row]),
+    });
   }
-  return sortedBy([...totals], ([key]) => key).map(([, total]) => total);
+  return sortedBy([...totals.values()], ({ id }) => id);
 }

@@ -66,6 +66,8 @@ export type StackParams = {
   Round: undefined;
   /** `path` is a PDF or an image of the API. */
   Document: { path: string; title: string };
+  MonthVisits: undefined;
+  OwnerReports: undefined;
   Case: { type: CaseType; id: string };
   MeterForm: (PlaceParams & Correcting & { meterType?: MeterType }) | undefined;
   Request: { id: string };
@@ -107,6 +109,8 @@ export const stackPaths: Record<Exclude<keyof StackParams, 'SignIn' | 'Tabs'>, s
   ReportAmendment: 'reports/:id/amend',
   Round: 'round',
   Document: 'document',
+  MonthVisits: 'month/visits',
+  OwnerReports: 'month/owners',
   Case: 'cases/:type/:id',
   MeterForm: 'new-reading',
   Request: 'requests/:id',

@@ -6,6 +6,7 @@ import { CountsCard } from '@/components/home/CountsCard';
 import { MovesCard } from '@/components/home/MovesCard';
 import { OwnRepairsCard, OwnVisitsCard } from '@/components/home/OwnDayCards';
 import { InboxBell } from '@/components/inbox/InboxBell';
+import { MonthEndCard } from '@/components/month-end/MonthEndCard';
 import { DraftReminders } from '@/components/outbox/DraftReminders';
 import { OfflineReadiness } from '@/components/outbox/OfflineReadiness';
 import { OutboxCount } from '@/components/outbox/OutboxCount';
@@ -47,6 +48,7 @@ export function HomeScreen(): ReactNode {
             <AgendaCard home={home} />
             <OwnRepairsCard />
             <MovesCard home={home} />
+            <MonthEndCard />
           </>
         )}
       </Loaded>

@@ -7,9 +7,11 @@ import { Column, Row } from './Stack';
 /** Steps through months or weeks. */
 export function Pager({
   title,
+  isLast = false,
   onStep,
 }: {
   title: string;
+  isLast?: boolean;
   onStep: (by: 1 | -1) => void;
 }): ReactNode {
   const { t } = useTranslation();
@@ -21,7 +23,12 @@ export function Pager({
           {title}
         </Label>
       </Column>
-      <IconButton icon="chevron-forward" label={t('common.next')} onPress={() => onStep(1)} />
+      <IconButton
+        icon="chevron-forward"
+        label={t('common.next')}
+        disabled={isLast}
+        onPress={() => onStep(1)}
+      />
     </Row>
   );
 }

@@ -5,24 +5,31 @@ import { Banner, IconRow, Label, Sheet } from '@/components/base';
 import { useAppNavigation } from '@/hooks/navigation';
 
 interface OwnerPdfSheetProps {
+  /** Of the sheet, in place of the usual one. */
+  heading?: string;
   /** Names the document in the viewer. */
   title: string;
   pathIn: (language: Language) => string;
   /** Some of what it should hold is still in the outbox. */
   incomplete: boolean;
   onClose: () => void;
+  /** Further choices, above the languages. */
+  children?: ReactNode;
 }
 
 export function OwnerPdfSheet({
+  heading,
   title,
   pathIn,
   incomplete,
   onClose,
+  children,
 }: OwnerPdfSheetProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   return (
-    <Sheet title={t('reports.ownerPdf')} onClose={onClose}>
+    <Sheet title={heading ?? t('reports.ownerPdf')} onClose={onClose}>
+      {children}
       <Label variant="detail">{t('reports.pdfLeavesOut')}</Label>
       {incomplete && <Banner icon="time" text={t('reports.pdfLacksUnsent')} />}
       {languages.map((language) => (

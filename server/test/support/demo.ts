@@ -39,6 +39,8 @@ async function screenPaths(api) {
     ReportForm: `new-report?propertyId=${property.id}&kind=patrol`,
     ReportAmendment: `reports/${report.id}/amend`,
     Document: `document?${new URLSearchParams({ path: request.attachments[0].url, title: 'PDF' })}`,
+    MonthVisits: 'month/visits',
+    OwnerReports: 'month/owners',
     Case: `cases/moveout/${(await first('/move-outs?open=true')).id}`,
     MeterForm: `new-reading?${place}`,
     Request: `requests/${request.id}`,

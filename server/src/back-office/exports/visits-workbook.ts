@@ -1,10 +1,10 @@
 import {
   missedFirst,
+  sumOfVisits,
   terms,
   visitTotals,
   type Language,
   type VisitRow,
-  type VisitTotal,
 } from '@genba/contract';
 import writeXlsxFile, { type CellObject, type Row, type Sheet } from 'write-excel-file/node';
 import type { Owner } from '../../features/documents/owner-report/owners';
@@ -113,8 +113,7 @@ function totalLines(
   by: 'vendor' | 'assignee',
 ): Line[] {
   const totals = visitTotals(rows, by);
-  const sum = (field: keyof VisitTotal & ('planned' | 'done' | 'missed')): number =>
-    totals.reduce((all, total) => all + total[field], 0);
+  const all = sumOfVisits(rows);
   return [
     ...totals.map(({ name, kind, buildings, planned, done, missed }) => ({
       values: [
@@ -127,7 +126,7 @@ function totalLines(
       ],
       style: missed > 0 ? MISSED : undefined,
     })),
-    { values: [words.total, null, null, sum('planned'), sum('done'), sum('missed')], style: HEAD },
+    { values: [words.total, null, null, all.planned, all.done, all.missed], style: HEAD },
   ];
 }
 

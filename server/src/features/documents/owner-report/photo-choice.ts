@@ -1,6 +1,6 @@
 import { sortedBy } from '@genba/contract';
 import { byPhase, type OwnerPhoto } from '../owner-view/records';
-import { printImages, type PrintImages } from '../pdf/print-images';
+import { thumbnailImages, type PrintImages } from '../pdf/print-images';
 import type { Reader } from '../../../scope/scope';
 import type { BuildingContents } from './contents';
 import { problemsOf } from './figures';
@@ -65,6 +65,6 @@ export function choosePhotos(reader: Reader, buildings: BuildingContents[]): Pho
   const ids = new Set(shown.map(({ id }) => id));
   return {
     isShown: ({ id }) => ids.has(id),
-    images: printImages(reader, shown.length, PHOTO_BYTES),
+    images: thumbnailImages(reader, PHOTO_BYTES / shown.length),
   };
 }

@@ -11,14 +11,24 @@ export interface Measure {
   most?: number;
 }
 
-/** In ems. Shaping can only narrow text, and measuring with it would take ten times as long. */
+const advances = new WeakMap<Run['font'], Map<string, number>>();
+
+function advanceOf(font: Run['font'], character: string): number {
+  const known = advances.get(font) ?? new Map<string, number>();
+  let advance = known.get(character);
+  if (advance === undefined) {
+    const glyph = font.glyphForCodePoint(character.codePointAt(0) ?? 0);
+    advance = glyph.id === 0 ? 0 : glyph.advanceWidth / font.unitsPerEm;
+    advances.set(font, known.set(character, advance));
+  }
+  return advance;
+}
+
+/** In ems, without kerning. That moves a line's end by a hair, and measuring it is far slower. */
 function widthOf(runs: Run[]): number {
   let width = 0;
   for (const { text, font } of runs) {
-    for (const character of text) {
-      const glyph = font.glyphForCodePoint(character.codePointAt(0) ?? 0);
-      if (glyph.id !== 0) width += glyph.advanceWidth / font.unitsPerEm;
-    }
+    for (const character of text) width += advanceOf(font, character);
   }
   return width;
 }

@@ -3,8 +3,6 @@ import type { Reader } from '../../../scope/scope';
 
 /** What the photos of one record's document may weigh, leaving room for its fonts within 5 MB. */
 const USUAL_BYTES = 4_200_000;
-/** With more photos than this, a document uses their stored thumbnails, which cost no work. */
-const MOST_SHARP_PHOTOS = 60;
 const THUMBNAIL_SIDE = 480;
 /** 300 dpi. */
 const PIXELS_PER_POINT = 4.1;
@@ -29,7 +27,7 @@ function inLane<Result>(work: () => Promise<Result>): Promise<Result> {
   return result;
 }
 
-async function shrunk(photo: Buffer, longSide: number, maxBytes: number): Promise<Buffer> {
+async function encodeWithin(photo: Buffer, longSide: number, maxBytes: number): Promise<Buffer> {
   const { default: sharp } = await import('sharp');
   let smaller = photo;
   for (const { scale, quality } of STEPS) {
@@ -43,19 +41,26 @@ async function shrunk(photo: Buffer, longSide: number, maxBytes: number): Promis
   return smaller;
 }
 
-/** The images of a document whose `count` photos may weigh `totalBytes` together. */
-export function printImages(
-  { media }: Reader,
-  count: number,
-  totalBytes = USUAL_BYTES,
-): PrintImages {
-  const share = totalBytes / count;
+function shrunk(photo: Buffer, longSide: number, maxBytes: number): Promise<Buffer | null> {
+  return inLane(() => encodeWithin(photo, longSide, maxBytes)).catch(() => null);
+}
+
+/** For a document on one record, which has `count` photos. */
+export function printImages({ media }: Reader, count: number): PrintImages {
   return async (fileKey, frameWidth) => {
-    const wanted = frameWidth * PIXELS_PER_POINT;
-    const isSmall = wanted <= THUMBNAIL_SIDE || count > MOST_SHARP_PHOTOS;
-    const stored = await media.get(isSmall ? thumbnailKeyOf(fileKey) : fileKey);
-    if (!stored || (isSmall && stored.length <= share)) return stored;
-    const side = isSmall ? THUMBNAIL_SIDE : wanted;
-    return inLane(() => shrunk(stored, side, share)).catch(() => null);
+    const photo = await media.get(fileKey);
+    return photo && shrunk(photo, frameWidth * PIXELS_PER_POINT, USUAL_BYTES / count);
+  };
+}
+
+/**
+ * For a document of many small photos, each within `maxBytes`. A stored thumbnail costs no work, and
+ * is over 200 dpi at a third of the page's width.
+ */
+export function thumbnailImages({ media }: Reader, maxBytes: number): PrintImages {
+  return async (fileKey) => {
+    const thumbnail = await media.get(thumbnailKeyOf(fileKey));
+    if (!thumbnail || thumbnail.length <= maxBytes) return thumbnail;
+    return shrunk(thumbnail, THUMBNAIL_SIDE, maxBytes);
   };
 }
