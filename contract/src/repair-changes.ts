@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import {
   day,
+  distinctIds,
   id,
   instant,
   optionalId,
@@ -70,6 +71,8 @@ export const repairChangeInput = z
     /** Makes the change safe to send again. */
     changeId: id.optional(),
     changedAt: instant.optional(),
+    /** Photos that follow, so that the repair and its documents can say that they are on their way. */
+    photoIds: distinctIds(limits.photosPerParent, 'too_many_photos').optional(),
     ...repairFields.partial().shape,
   })
   .refine((change) => change.version ?? change.base, { path: ['version'], error: 'required' });

@@ -118,6 +118,25 @@ describe("the owner's report", () => {
     expect(await Promise.all(paths.map(awaitedIn))).toEqual([undefined, undefined, '1']);
   });
 
+  it('waits for the photos that a completion lists, also when it is sent twice', async () => {
+    const { id } = await company.sato.create('/repairs', leak);
+    const photoIds = [randomUUID(), randomUUID()];
+    const change = {
+      status: 'completed',
+      base: { status: 'received' },
+      changeId: randomUUID(),
+      photoIds,
+    };
+    const complete = async () => succeeded(await company.sato.patch(`/repairs/${id}`, change));
+    const report = () => fetchPdf(`/repairs/${id}/completion-pdf`);
+    await complete();
+    expect((await report()).text).toContain('写真2枚は発行時点で未着');
+    await company.sato.uploadPhoto(photo, { ...on('repair', { id }), id: photoIds[0] });
+    await company.sato.delete(`/photos/${photoIds[1]}`);
+    expect((await complete()).photoIds).toEqual([photoIds[0]]);
+    expect(await report()).toMatchObject({ images: 1, text: expect.not.stringContaining('未着') });
+  });
+
   it('wraps an endless word without losing any of it', async () => {
     const report = await company.sato.create('/reports', { ...patrol, note: 'x'.repeat(10_000) });
     expect((await fetchPdf(`/reports/${report.id}/pdf`)).text.match(/x/g)).toHaveLength(10_000);

@@ -137,6 +137,7 @@ export const IntakeFields = memo(function IntakeFields({ form }: FormProps): Rea
       <BelowFold>
         <PhotoField
           control={form.control}
+          ownerReads
           name="photos"
           label={t('photos.title')}
           limit={limits.photosAtIntake}

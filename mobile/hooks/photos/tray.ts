@@ -13,7 +13,7 @@ export interface TrayOptions {
   limit: number;
   /** Tells it from the other trays of its screen, for a photo that comes back after a kill. */
   slot?: string;
-  /** The photos are a report's, whose captions the owner reads. */
+  /** The owner will see the photos, so the editor of a caption says so. */
   ownerReads?: boolean;
 }
 

@@ -75,6 +75,7 @@ export function useRepairEditForm(repair: Repair, options: RepairEditOptions): R
         id,
         timeZone,
         unitNumber: place.unitNumber,
+        photoIds: photos.map((photo) => photo.id),
       });
       const after = { parentType: 'repair', parentId: repair.id, phase: 'after' } as const;
       const [first, ...rest]: Intent[] = [

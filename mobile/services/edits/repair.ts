@@ -16,13 +16,14 @@ interface ChangeOptions {
   timeZone: string;
   id: string;
   unitNumber?: string | null;
+  photoIds?: string[];
 }
 
 /** The outbox step that takes a repair from what the user saw to what they want. Null if they are alike. */
 export function repairChangeIntent(
   seen: RepairFields & { id: string },
   wanted: Partial<RepairFields>,
-  { timeZone, id, unitNumber }: ChangeOptions,
+  { timeZone, id, unitNumber, photoIds }: ChangeOptions,
 ): Intent<'repairChange'> | null {
   const edit = editBetween<RepairFields>(seen, wanted);
   if (Object.keys(edit.changes).length === 0) return null;
@@ -30,7 +31,7 @@ export function repairChangeIntent(
   const day = dayAt(changedAt, timeZone);
   return {
     kind: 'repairChange',
-    payload: { ...edit, id, repairId: seen.id, changedAt, day, unitNumber },
+    payload: { ...edit, id, repairId: seen.id, changedAt, day, unitNumber, photoIds },
   };
 }
 

@@ -25,6 +25,7 @@ export function corrected(steps: Step[], intents: Intent[]): Step[] {
 
 function listsPhoto({ kind, payload }: Step, photoId: string): boolean {
   if (kind === 'report') return listedPhotoIds(payload).includes(photoId);
+  if (kind === 'repairChange') return payload.photoIds?.includes(photoId) ?? false;
   return kind === 'repair' && payload.photoIds.includes(photoId);
 }
 
@@ -34,6 +35,9 @@ function unlisted(record: Step, photoId: string): Step {
     photoIds: lister.photoIds.filter((id) => id !== photoId),
   });
   if (record.kind === 'repair') return { ...record, payload: without(record.payload) };
+  if (record.kind === 'repairChange') {
+    return { ...record, payload: without({ photoIds: [], ...record.payload }) };
+  }
   if (record.kind !== 'report') return record;
   const checklist = record.payload.checklist.map(without);
   return { ...record, payload: { ...without(record.payload), checklist } };
@@ -48,7 +52,8 @@ export function withoutPhoto(steps: Step[], photoId: string): Step[] {
   if (!record || !listsPhoto(record, photoId)) return steps.filter((step) => step !== photo);
   const others = rest.filter((step) => step !== photo);
   if (isRevocable(record)) return [unlisted(record, photoId), ...others];
-  const payload = { id: photoId, parentId: record.payload.id };
+  const parentId = record.kind === 'repairChange' ? record.payload.repairId : record.payload.id;
+  const payload = { id: photoId, parentId };
   return [record, ...others, waiting({ kind: 'withdrawal', payload })];
 }
 

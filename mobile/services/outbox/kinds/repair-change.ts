@@ -17,12 +17,14 @@ interface Payload extends FieldEdit<RepairFields> {
   day: string;
   /** The number of a newly chosen unit, for the same while. */
   unitNumber?: string | null;
+  /** The photos that follow it. */
+  photoIds?: string[];
 }
 
 export const repairChange: KindDefinition<Payload, 'repairs'> = {
   resource: 'repairs',
-  send({ id, repairId, base, changes, changedAt }, { api }) {
-    const body = { ...changes, base, changedAt, changeId: id };
+  send({ id, repairId, base, changes, changedAt, photoIds }, { api }) {
+    const body = { ...changes, base, changedAt, photoIds, changeId: id };
     return api.send('patch', `/repairs/${repairId}`, receiptFor(repairSchema, repairId), body);
   },
   needs: ({ repairId }) => repairId,

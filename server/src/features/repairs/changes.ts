@@ -12,11 +12,13 @@ import {
   type RepairFields,
   type ReportedAgainInput,
 } from '@genba/contract';
+import { toJson } from '../../db/tables/columns';
 import { invalidField, Refusal } from '../../refusal';
 import { claimIds, createOnce, withoutRepeats } from '../../scope/create-once';
 import { todayOf, type Write } from '../../scope/scope';
 import { getAssignable } from '../accounts/users';
 import { recordHistory } from '../history/history';
+import { claimPhotos } from '../photos/service';
 import { lookUpPlaces } from '../properties/places';
 import { notifyOfRepairChange } from './notices';
 import { getRepair } from './queries';
@@ -69,6 +71,25 @@ async function applyChanges(
   return after;
 }
 
+/** Lists the photos that the server has not heard of, so a change that is sent again lists none twice. */
+async function withPhotosListed(write: Write, repair: Repair, ids: string[]): Promise<Repair> {
+  if (ids.length === 0) return repair;
+  const { db } = write;
+  const known = await db
+    .selectFrom('photos')
+    .select('id')
+    .where('id', 'in', ids)
+    .union(db.selectFrom('awaitedPhotos').select('id').where('id', 'in', ids))
+    .execute();
+  const added = ids.filter((id) => !known.some((photo) => photo.id === id));
+  if (added.length === 0) return repair;
+  const listing = { ...repair, photoIds: [...repair.photoIds, ...added] };
+  const photoIds = toJson(listing.photoIds);
+  await db.updateTable('repairs').set({ photoIds }).where('id', '=', repair.id).execute();
+  await claimPhotos(write, 'repair', repair.id, added);
+  return listing;
+}
+
 export interface RepairOutcome {
   repair: Repair;
   /** The fields that were not applied, since someone else had changed them too. */
@@ -82,7 +103,7 @@ export interface RepairOutcome {
 export async function changeRepair(
   write: Write,
   id: string,
-  { version, base, changeId, changedAt, ...fields }: RepairChangeInput,
+  { version, base, changeId, changedAt, photoIds = [], ...fields }: RepairChangeInput,
 ): Promise<RepairOutcome> {
   const before = await getRepair(write, id);
   const given = repairFieldNames
@@ -104,7 +125,12 @@ export async function changeRepair(
     const filings = settled.map((input) => ({ user: write.user, input }));
     await claimIds(write, 'repair-change', filings);
   }
-  return { repair: await applyChanges(write, before, merge.applied, changedAt), conflicts };
+  const listing = await withPhotosListed(write, before, photoIds);
+  const repair = await applyChanges(write, listing, merge.applied, changedAt);
+  // With no field changed, nothing else has told of the list.
+  if (repair === listing && listing !== before)
+    publishRepair(write, 'repair.updated', repair, before);
+  return { repair, conflicts };
 }
 
 export async function reportAgain(
