@@ -41,7 +41,27 @@ describe('genba serve', () => {
   });
 });
 
-describe('a new demo', () => {
+describe('a demo', () => {
+  it('keeps what was imported into it through a restart, until it is reset', async () => {
+    const { env, demo } = await emptyStorage();
+    async function start() {
+      const server = await serveGenba(env, ['--demo'], /Password: \w+\n/);
+      await server.stop();
+      return server.output.stdout;
+    }
+    const first = await start();
+    const aimed = { GENBA_DATA_DIR: /GENBA_DATA_DIR="(.+?)"/.exec(first)[1] };
+    writeFileSync(demo('vendors.csv'), 'name\n試しの業者\n');
+    await runGenba(aimed, ['import', 'vendors', demo('vendors.csv'), '--company', 'demo']);
+    const passwordIn = (banner) => /Password: (\w+)/.exec(banner)[1];
+    expect(passwordIn(await start())).toBe(passwordIn(first));
+    const exported = await runGenba(aimed, ['export', 'vendors', '--company', 'demo']);
+    expect(exported.stdout).toContain('試しの業者');
+
+    await (await demoStorage(env.GENBA_DATA_DIR, { reset: true })).release();
+    expect([demo('genba.sqlite'), demo('vendors.csv')].map(existsSync)).toEqual([false, true]);
+  });
+
   it("leaves a folder alone that is not a demo's", async () => {
     const { env, demo } = await emptyStorage();
     mkdirSync(demo());
@@ -50,7 +70,7 @@ describe('a new demo', () => {
     expect(readFileSync(demo('genba.sqlite'), 'utf8')).toBe('real');
   });
 
-  it('replaces an earlier one once that has stopped, and keeps what the user put there', async () => {
+  it('replaces an unfinished one once that has stopped, and keeps what the user put there', async () => {
     const { env, demo } = await emptyStorage();
     const earlier = await demoStorage(env.GENBA_DATA_DIR);
     for (const name of ['genba.sqlite', 'units.csv']) writeFileSync(demo(name), '');

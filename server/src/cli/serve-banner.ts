@@ -16,7 +16,7 @@ function shownHost(bound: string, interfaces: ReturnType<typeof networkInterface
 
 export function serveBanner(
   { address, port }: AddressInfo,
-  signIn?: DemoSignIn & { officeKey?: string; dropFolder?: string },
+  signIn?: DemoSignIn & { officeKey?: string; dropFolder?: string; dataDir?: string },
   interfaces = networkInterfaces(),
 ): string {
   const host = shownHost(address, interfaces);
@@ -24,6 +24,13 @@ export function serveBanner(
   const lines = [`Genba is running at ${origin}/app/`, `API reference: ${origin}/docs`];
   if (!isLoopback(host)) lines.push(renderUnicodeCompact(`${origin}/app/`, { border: 2 }));
   if (signIn?.dropFolder) lines.push(`The office's folder: ${signIn.dropFolder}`);
+  if (signIn?.dataDir) {
+    const example = `npx genba export repairs --company ${signIn.companyCode} --out repairs.xlsx`;
+    lines.push(
+      `To aim a command at the demo: GENBA_DATA_DIR="${signIn.dataDir}" ${example}`,
+      'The demo keeps what you enter. "genba serve --demo --reset" starts it afresh.',
+    );
+  }
   if (signIn?.officeKey) lines.push(`Back-office key: ${signIn.officeKey}`);
   if (signIn) {
     lines.push(

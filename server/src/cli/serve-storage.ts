@@ -5,6 +5,7 @@ import { addDropFolder } from '../back-office/drop-folder/folders';
 import { openOffice } from '../features/accounts/companies';
 import type { Runtime } from '../runtime';
 import { storageInFolder, type Storage } from '../settings';
+import { clearDemoIfDue } from './kept-demo';
 
 const DEMO_MARK = 'genba-demo.lock';
 
@@ -27,11 +28,8 @@ async function lockFile(path: string, whenHeld: string): Promise<() => void> {
   return () => lock.close();
 }
 
-/**
- * The demo is dated from today, so it is made anew at each start. Only the database, media and `out`
- * of an earlier demo are removed, in a folder that bears the demo's mark and that no demo is running from.
- */
-export async function demoStorage(dataDir: string): Promise<HeldStorage> {
+/** A folder of its own, which must bear the demo's mark and have no other demo running from it. */
+export async function demoStorage(dataDir: string, { reset = false } = {}): Promise<HeldStorage> {
   const folder = join(dataDir, 'demo');
   await mkdir(folder, { recursive: true, mode: 0o700 });
   const names = await readdir(folder);
@@ -42,15 +40,7 @@ export async function demoStorage(dataDir: string): Promise<HeldStorage> {
     join(folder, DEMO_MARK),
     `A demo is already running from ${folder}`,
   );
-  for (const name of [
-    'genba.sqlite',
-    'genba.sqlite-wal',
-    'genba.sqlite-shm',
-    'media',
-    'office/out',
-  ]) {
-    await rm(join(folder, name), { recursive: true, force: true });
-  }
+  await clearDemoIfDue(folder, reset);
   return { storage: storageInFolder(folder), release: () => Promise.resolve(unlock()) };
 }
 

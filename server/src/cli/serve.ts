@@ -5,16 +5,19 @@ import { findWebRoot } from '../paths';
 import { openRuntime, type Runtime } from '../runtime';
 import { readSettings, type Settings } from '../settings';
 import { print } from './context';
+import { openDemo } from './kept-demo';
 import { demoStorage, standInStorage, watchDemoFolder, type HeldStorage } from './serve-storage';
 
 interface ServeOptions {
   demo?: boolean;
+  reset?: boolean;
   standIn?: boolean;
 }
 
 async function holdStorage({ storage }: Settings, options: ServeOptions): Promise<HeldStorage> {
+  if (options.reset && !options.demo) throw new Error('--reset is only for --demo');
   if (options.standIn) return standInStorage();
-  if (options.demo) return demoStorage(storage.dataDir);
+  if (options.demo) return demoStorage(storage.dataDir, options);
   return { storage, release: () => Promise.resolve() };
 }
 
@@ -27,7 +30,7 @@ async function serveUntilStopped(
   const { pino } = await import('pino');
   const { startServer } = await import('../server');
   const { serveBanner } = await import('./serve-banner');
-  const signIn = demo || standIn ? await (await import('../demo')).seedDemo(runtime) : undefined;
+  const signIn = demo || standIn ? await openDemo(runtime) : undefined;
   const extras =
     standIn && signIn
       ? await (await import('../stand-in')).prepareStandIn(runtime, signIn.companyCode)
@@ -38,7 +41,13 @@ async function serveUntilStopped(
   const options = { ...settings, log, webRoot: findWebRoot(), extend: extras?.routes };
   const server = await startServer(runtime, options);
   const address = server.app.server.address() as AddressInfo;
-  print(serveBanner(address, signIn && { ...signIn, officeKey: extras?.officeKey, dropFolder }));
+  const dataDir = dropFolder && runtime.storage.dataDir;
+  print(
+    serveBanner(
+      address,
+      signIn && { ...signIn, officeKey: extras?.officeKey, dropFolder, dataDir },
+    ),
+  );
   await Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
   await server.stop();
 }
@@ -59,6 +68,7 @@ export function addServeCommand(program: Command): void {
     .command('serve')
     .description('serve the API and the web app')
     .option('--demo', 'serve a made-up company, kept apart from real data')
+    .option('--reset', 'with --demo, forget what was entered and date the demo from today')
     .option('--stand-in', 'serve the demo from memory, with scripted events and fault switches')
     .action(serve);
 }
