@@ -61,3 +61,8 @@ export function excerpt(text: string, length: number): string {
   const characters = Array.from(text.trim().split('\n', 1)[0] ?? '');
   return characters.slice(0, length).join('') + (characters.length > length ? '…' : '');
 }
+
+/** Whether an import made this code, for a row that had none. It means nothing to people. */
+export function isMadeCode(code: unknown): boolean {
+  return typeof code === 'string' && /^auto-[\da-f]{12}$/.test(code);
+}

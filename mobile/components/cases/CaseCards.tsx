@@ -1,4 +1,4 @@
-import { areTasksDone, type Application, type MoveOut } from '@genba/contract';
+import { areTasksDone, isMadeCode, type Application, type MoveOut } from '@genba/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -14,6 +14,7 @@ import {
   type Fact,
 } from '@/components/base';
 import { useTaskToggle } from '@/hooks/cases/task-toggle';
+import { useAssigneeName } from '@/hooks/data/directory';
 import { usePack } from '@/hooks/data/packs';
 import { useFormats } from '@/hooks/formats';
 import { useAppNavigation } from '@/hooks/navigation';
@@ -35,6 +36,8 @@ export function CaseSummary({ record }: CaseProps): ReactNode {
     (record.status === 'inspected' && unit?.status === 'moving_out')
       ? unit?.tenantLabel
       : null;
+  const isOpen = !['moved_in', 'cancelled', 'closed'].includes(record.status);
+  const assigneeName = useAssigneeName(record, isOpen);
   const isAllDone = record.status !== 'closed' && areTasksDone(record);
   const facts: Fact[] =
     'moveInDate' in record
@@ -56,14 +59,12 @@ export function CaseSummary({ record }: CaseProps): ReactNode {
       <IconRow
         icon="key"
         title={placeName(record)}
-        subtitle={record.code}
+        subtitle={isMadeCode(record.code) ? undefined : record.code}
         onPress={() =>
           navigation.push('Unit', { propertyId: record.propertyId, id: record.unitId })
         }
       />
-      <Facts
-        facts={[...facts, [t('common.assignee'), record.assigneeName ?? t('common.unassigned')]]}
-      />
+      <Facts facts={[...facts, [t('common.assignee'), assigneeName ?? t('common.unassigned')]]} />
     </Card>
   );
 }

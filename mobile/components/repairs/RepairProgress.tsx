@@ -1,8 +1,9 @@
-import { repairStatuses, type Repair, type RepairStatus } from '@genba/contract';
+import { isOpenRepair, repairStatuses, type Repair, type RepairStatus } from '@genba/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, ChoiceSheet, Column, IconButton, IconRow, Row } from '@/components/base';
 import { MemberSheet } from '@/components/form';
+import { useAssigneeName } from '@/hooks/data/directory';
 import { useFormats } from '@/hooks/formats';
 import { useAppNavigation } from '@/hooks/navigation';
 import { useRepairChange } from '@/hooks/repairs/changes';
@@ -43,6 +44,7 @@ export function RepairProgress({ repair }: { repair: Repair }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const change = useRepairChange();
+  const assigneeName = useAssigneeName(repair, isOpenRepair(repair.status));
   // The repair that the user was looking at, not one that arrives while the sheet is open.
   const [choosing, setChoosing] = useState<{ field: 'status' | 'assigneeId'; seen: Repair }>();
   const close = (): void => setChoosing(undefined);
@@ -70,7 +72,7 @@ export function RepairProgress({ repair }: { repair: Repair }): ReactNode {
       <IconRow
         icon="person"
         tone="secondary"
-        title={repair.assigneeName ?? t('common.unassigned')}
+        title={assigneeName ?? t('common.unassigned')}
         subtitle={t('common.assignee')}
         onPress={() => setChoosing({ field: 'assigneeId', seen: repair })}
       />

@@ -11,6 +11,7 @@ import { useTranslation } from 'react-i18next';
 import { Badge, DeliveryBadge, IconRow, Label, Row, type IconName } from '@/components/base';
 import { NewsBadge } from '@/components/inbox/NewsBadge';
 import { RowPicture } from '@/components/photos/Picture';
+import { useAssigneeName } from '@/hooks/data/directory';
 import { useFormats, useToday } from '@/hooks/formats';
 import { useAppNavigation } from '@/hooks/navigation';
 import { useChangeDelivery } from '@/hooks/repairs/changes';
@@ -81,6 +82,7 @@ interface RepairRowProps {
 }
 
 export const RepairRow = memo(function RepairRow({ item, onOpen }: RepairRowProps): ReactNode {
+  const assigneeName = useAssigneeName(item, isOpenRepair(item.status));
   const navigation = useAppNavigation();
   return (
     <IconRow
@@ -93,7 +95,7 @@ export const RepairRow = memo(function RepairRow({ item, onOpen }: RepairRowProp
       }
       title={item.description}
       excerpt
-      subtitle={dotted(item.number > 0 && `#${item.number}`, placeName(item), item.assigneeName)}
+      subtitle={dotted(item.number > 0 && `#${item.number}`, placeName(item), assigneeName)}
       onPress={() => {
         onOpen?.();
         navigation.push('Repair', { id: item.id });

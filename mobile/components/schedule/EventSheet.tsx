@@ -1,7 +1,9 @@
-import { mayEditEvent, type ScheduleEvent } from '@genba/contract';
+import { daysOfEvent, mayEditEvent, type ScheduleEvent } from '@genba/contract';
 import { lazy, Suspense, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Facts, Icon, Label, Row, Sheet, Touchable } from '@/components/base';
+import { useAssigneeName } from '@/hooks/data/directory';
+import { useToday } from '@/hooks/formats';
 import { useReadNotices } from '@/hooks/inbox/record-notices';
 import { useAppNavigation } from '@/hooks/navigation';
 import { useStartVisit } from '@/hooks/reports/due-visits';
@@ -25,7 +27,10 @@ interface EventSheetProps {
 /** An event's details, sliding up from the bottom. Open while it is mounted. */
 export function EventSheet({ event, onClose }: EventSheetProps): ReactNode {
   const { t } = useTranslation();
-  const [navigation, { user }] = [useAppNavigation(), useAccount()];
+  const navigation = useAppNavigation();
+  const { user, company } = useAccount();
+  const today = useToday();
+  const assigneeName = useAssigneeName(event, daysOfEvent(event, company.timeZone).to >= today);
   const { date, time } = useEventWhen(event);
   const { remove, busy } = useEventRemoval(event, onClose);
   const { id, propertyId } = event;
@@ -56,7 +61,7 @@ export function EventSheet({ event, onClose }: EventSheetProps): ReactNode {
             [t('schedule.date'), date],
             [t('schedule.time'), time],
             [t('common.property'), propertyLink || t('common.none')],
-            [t('common.assignee'), event.assigneeName ?? t('common.unassigned')],
+            [t('common.assignee'), assigneeName ?? t('common.unassigned')],
             [t('schedule.description'), event.description || t('common.none')],
           ]}
         />

@@ -1,6 +1,6 @@
 import type { User } from '@genba/contract';
 import type { View } from '@/services/records/view';
-import { selectPropertyIndex, type PropertyIndex } from '@/services/selectors/directory';
+import { leaverIds, selectPropertyIndex, type PropertyIndex } from '@/services/selectors/directory';
 import { selectList } from '@/services/selectors/lists';
 import { useSelector, type Loadable } from './selection';
 
@@ -17,4 +17,13 @@ function selectActiveMembers(view: View): User[] {
 /** The members who can be given work or mentioned. */
 export function useActiveMembers(): User[] {
   return useSelector(selectActiveMembers).data ?? NOBODY;
+}
+
+/** Null for work that is nobody's. That includes open work whose assignee has left. */
+export function useAssigneeName(
+  { assigneeId, assigneeName }: { assigneeId: string | null; assigneeName: string | null },
+  isOpen: boolean,
+): string | null {
+  const leavers = useSelector(leaverIds).data;
+  return isOpen && assigneeId && leavers?.has(assigneeId) ? null : assigneeName;
 }

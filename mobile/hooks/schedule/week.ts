@@ -5,6 +5,7 @@ import { useAllRecords } from '@/hooks/data/records';
 import { useSelector, type Loadable } from '@/hooks/data/selection';
 import { useAccount, useWorkspace } from '@/hooks/workspace';
 import type { View } from '@/services/records/view';
+import { leaverIds } from '@/services/selectors/directory';
 import { selectRepairVisits } from '@/services/selectors/repair-visits';
 import { focusOf } from './focus';
 
@@ -40,9 +41,10 @@ export function useWeek(day: string): Loadable<ScheduleDay[]> {
       [monday, user.id, teammateIds],
     ),
   ).data;
+  const leavers = useSelector(leaverIds).data;
   const data = useMemo(() => {
     if (!events) return undefined;
-    const shown = new Set([null, user.id, ...teammateIds]);
+    const shown = new Set([null, user.id, ...teammateIds, ...(leavers ?? [])]);
     const spans = events
       .filter(({ assigneeId }) => shown.has(assigneeId))
       .map((event) => ({ event, ...daysOfEvent(event, company.timeZone) }));
@@ -51,6 +53,6 @@ export function useWeek(day: string): Loadable<ScheduleDay[]> {
       repairs: visits?.filter(({ visitDate }) => visitDate === one) ?? [],
       events: spans.filter(({ from, to }) => from <= one && one <= to).map(({ event }) => event),
     }));
-  }, [events, visits, monday, user.id, teammateIds, company.timeZone]);
+  }, [leavers, events, visits, monday, user.id, teammateIds, company.timeZone]);
   return { ...list, data };
 }

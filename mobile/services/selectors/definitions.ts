@@ -20,7 +20,7 @@ import {
   type Resource,
 } from '@genba/contract';
 import type { Held, View } from '@/services/records/view';
-import { codeKeyOf, retiredIds } from './directory';
+import { codeKeyOf, leaverIds, retiredIds } from './directory';
 import { matchesRepairSearch } from './repair-search';
 
 export type Test<Name extends Resource> = (record: Held<Name>) => boolean;
@@ -109,7 +109,11 @@ export const listDefinitions: { [Name in Resource]?: ListDefinition<Name> } = {
     filters: {
       status: (wanted) => (repair) =>
         wanted === 'open' ? isOpenRepair(repair.status) : repair.status === wanted,
-      unassigned: (wanted) => (repair) => !wanted || repair.assigneeId === null,
+      unassigned(wanted, view) {
+        const leavers = leaverIds(view);
+        return ({ assigneeId, status }) =>
+          !wanted || assigneeId === null || (leavers.has(assigneeId) && isOpenRepair(status));
+      },
       waitingForOwner: (wanted) => (repair) => !wanted || isWaitingForOwner(repair),
       search: matchesRepairSearch,
     },

@@ -5,6 +5,7 @@ import {
   propertySearchText,
   sortedBy,
   type Property,
+  type User,
 } from '@genba/contract';
 import type { Part } from '@/services/records/parts';
 import type { View } from '@/services/records/view';
@@ -58,3 +59,10 @@ const retiredAmong = memoized(
 );
 
 export const retiredIds = (view: View): ReadonlySet<string> => retiredAmong(view.all('properties'));
+
+const disabledAmong = memoized(
+  (all: User[]) => new Set(all.filter(({ isActive }) => !isActive).map(({ id }) => id)),
+);
+
+/** What these members still hold counts as unassigned, until the office hands it over. */
+export const leaverIds = (view: View): ReadonlySet<string> => disabledAmong(view.all('members'));

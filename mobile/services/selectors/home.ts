@@ -1,6 +1,7 @@
 import { addDays, sortedBy, upcomingMoveWindow } from '@genba/contract';
 import type { Shown } from '@/services/records/changes';
 import type { View } from '@/services/records/view';
+import { leaverIds } from './directory';
 import { selectList, selectMatching } from './lists';
 import { selectRepairVisits } from './repair-visits';
 
@@ -31,7 +32,8 @@ export interface HomeSummary {
 
 function ownEvents(view: View, day: string): Shown<'events'>[] {
   return selectList(view, 'events', { from: day, to: day }).filter(
-    ({ assigneeId }) => assigneeId === null || assigneeId === view.account.user.id,
+    ({ assigneeId }) =>
+      assigneeId === null || assigneeId === view.account.user.id || leaverIds(view).has(assigneeId),
   );
 }
 

@@ -1,4 +1,5 @@
 import { createHash } from 'node:crypto';
+import { isMadeCode } from '@genba/contract';
 import { foldCode } from '../cells/text';
 
 /** A row's cells, or a record under the same names. */
@@ -28,15 +29,10 @@ export function keyOf(cells: Named, names: readonly string[]): string {
   return names.map((name) => keyPart(cells[name])).join('\0');
 }
 
-const MADE_CODE = /^auto-[\da-f]{12}$/;
-
 /** With it, a row still finds its record after staff have changed what the row was known by. */
 export function madeCode(naturalKey: string): string {
   return `auto-${createHash('sha256').update(naturalKey).digest('hex').slice(0, 12)}`;
 }
-
-export const isMadeCode = (code: unknown): boolean =>
-  typeof code === 'string' && MADE_CODE.test(code);
 
 /** For rows without a code of their own: the record that has the same key, if `isEligible`. */
 export function withoutOwnCode(

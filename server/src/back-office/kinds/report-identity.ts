@@ -1,14 +1,7 @@
+import { isMadeCode } from '@genba/contract';
 import { withoutLeadingZeros } from '../cells/text';
 import { wording, type Wording } from '../wording';
-import {
-  foldVendor,
-  isMadeCode,
-  keyOf,
-  keyPart,
-  withoutOwnCode,
-  type Identity,
-  type Named,
-} from './identity';
+import { foldVendor, keyOf, keyPart, withoutOwnCode, type Identity, type Named } from './identity';
 import type { Cells, Sending } from './kind';
 
 const buildingOf = (cells: Named): string => withoutLeadingZeros(keyPart(cells.propertyCode));

@@ -1,9 +1,8 @@
-import { addDays, startOfDay, type DayRange } from '@genba/contract';
+import { addDays, isMadeCode, startOfDay, type DayRange } from '@genba/contract';
 import { sql, type Expression, type SqlBool } from 'kysely';
 import type { Reader } from '../../scope/scope';
 import { dayOf } from '../cells/dates';
 import { foldCode } from '../cells/text';
-import { isMadeCode } from './identity';
 import type { Cells, Selection } from './kind';
 
 function between(column: string, least?: string, before?: string): Expression<SqlBool> {

@@ -1,4 +1,5 @@
-import { isMadeCode, keyPart } from '../../kinds/identity';
+import { isMadeCode } from '@genba/contract';
+import { keyPart } from '../../kinds/identity';
 import { idSeries } from '../../kinds/ids';
 import { fieldNames, isKey, type AnyEntry, type Cells, type Kind } from '../../kinds/kind';
 import type { Match } from './matching';
