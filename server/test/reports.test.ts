@@ -153,6 +153,13 @@ describe("a report's items", () => {
     });
     await suzuki.post(`/reports/${id}/link-repair`, { itemId: 'b', repairId: repair.id });
 
+    expect(await sato.list(`/reports?repairId=${repair.id}`)).toMatchObject([{ id }]);
+    const elsewhere = {
+      propertyId: (await company.addProperty()).id,
+      checklist: [{ ...fixed, repairId: repair.id }],
+    };
+    expect((await file(elsewhere)).checklist[0]).not.toHaveProperty('repairId');
+
     const photoId = randomUUID();
     const amend = (version, item) =>
       sato.patch(`/reports/${id}`, {

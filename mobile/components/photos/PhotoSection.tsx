@@ -77,7 +77,7 @@ export function PhotoSection(props: PhotoSectionProps): ReactNode {
             })}
           />
         )}
-        <CaptureTiles {...adding} />
+        {!parent.voidedAt && <CaptureTiles {...adding} />}
       </PhotoGrid>
       {phased && adding.count < limit && (
         <Row wrap>

@@ -9,6 +9,8 @@ export interface PhotoParent {
   /** The photos that it was saved with. */
   photoIds?: string[];
   photoCount?: number;
+  /** A voided report takes no more photos. */
+  voidedAt?: string | null;
 }
 
 export interface ParentPhotos extends Loadable<Shown<'photos'>[]> {

@@ -8,8 +8,9 @@ import {
 import { storeRows } from '../../db/store-rows';
 import { toJson } from '../../db/tables/columns';
 import { recordHistory } from '../../features/history/history';
+import { reportEdits } from '../../features/reports/edits';
 import { newsOfReports } from '../../features/reports/news';
-import { reportEdits, reportRow } from '../../features/reports/service';
+import { reportRow } from '../../features/reports/service';
 import type { Write } from '../../scope/scope';
 import { day, timestamp } from '../cells/dates';
 import { choice, code, flag, nameOrVendor, text } from '../cells/text';

@@ -9,8 +9,9 @@ import {
 import type { Routes } from '../../http/api';
 import { createRoute, readRoutes } from '../../http/resource-routes';
 import { historyRoute } from '../history/history';
+import { amendReport, voidReport } from './amendments';
 import { getReport, listLastVisits, listReports } from './queries';
-import { amendReport, fileReport, linkProblem, voidReport } from './service';
+import { fileReport, linkProblem } from './service';
 import { listVisitDays } from './visit-days';
 
 export const reportRoutes: Routes = (api) => {
