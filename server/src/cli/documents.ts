@@ -10,7 +10,7 @@ import {
   photoZipOptions,
 } from '@genba/contract';
 import { Option, type Command } from 'commander';
-import { photoZip } from '../back-office/exports/photo-zip';
+import { listZipContents, photoZip } from '../back-office/exports/photo-zip';
 import { completionPdf } from '../features/documents/completion-report';
 import { findId } from '../features/documents/look-ups';
 import { monthPdf, ownerPdf } from '../features/documents/owner-report';
@@ -104,8 +104,8 @@ export function addDocumentCommands(program: Command): void {
     .requiredOption('--out <file>', 'the zip to write')
     .action((options: CompanyOption & { out: string }) =>
       withOffice(options, async (office) => {
-        const zip = await photoZip(office, parseInput(photoZipOptions, options));
-        await pipeline(zip, createWriteStream(options.out));
+        const contents = await listZipContents(office, parseInput(photoZipOptions, options));
+        await pipeline(photoZip(office, contents), createWriteStream(options.out));
       }),
     );
 }

@@ -1,4 +1,7 @@
-import { writeFile } from 'node:fs/promises';
+import { once } from 'node:events';
+import { open, rm, writeFile } from 'node:fs/promises';
+import { Readable } from 'node:stream';
+import { pipeline } from 'node:stream/promises';
 import { languages, type Language } from '@genba/contract';
 import { Option, type Command } from 'commander';
 import {
@@ -6,6 +9,7 @@ import {
   exportFile,
   exportOptions,
   formats,
+  type Chunks,
   type Format,
 } from '../back-office/exports/export';
 import { exportKinds, importKinds } from '../back-office/kinds';
@@ -36,11 +40,28 @@ function withFileOptions(command: Command): Command {
 const formatOf = ({ format, out }: FileOptions): Format =>
   format ?? (/\.xlsx$/i.test(out ?? '') ? 'xlsx' : 'csv');
 
-async function deliver(bytes: Buffer, { out, format }: FileOptions): Promise<void> {
-  if (out) await writeFile(out, bytes);
-  else if (format === 'xlsx' && process.stdout.isTTY)
+/** An export that fails half-way leaves no file that could pass for a whole one. */
+async function deliver(content: Chunks | Buffer[], { out, format }: FileOptions): Promise<void> {
+  if (out) {
+    // A refusal comes before the first bytes, and leaves an earlier file as it is.
+    const bytes = Readable.from(content);
+    await once(bytes, 'readable');
+    const file = await open(out, 'w');
+    await writeFile(file, bytes)
+      .catch(async (error: unknown) => {
+        if ((await file.stat()).isFile()) await rm(out);
+        throw error;
+      })
+      .finally(() => file.close());
+  } else if (format === 'xlsx' && process.stdout.isTTY) {
     throw new Error('A terminal cannot show a workbook. Add --out FILE.xlsx');
-  else process.stdout.write(bytes);
+  } else {
+    await pipeline(content, process.stdout, { end: false }).catch(
+      (error: NodeJS.ErrnoException) => {
+        if (error.code !== 'EPIPE') throw error;
+      },
+    );
+  }
 }
 
 export function addExportCommands(program: Command): void {
@@ -51,7 +72,7 @@ export function addExportCommands(program: Command): void {
     .action((kind: string, options: CompanyOption & FileOptions) =>
       withOffice(options, async (office) => {
         const wanted = parseInput(exportOptions, { ...options, format: formatOf(options) });
-        await deliver(await exportFile(office, kind, wanted), options);
+        await deliver(exportFile(office, kind, wanted), options);
       }),
     );
 
@@ -59,7 +80,7 @@ export function addExportCommands(program: Command): void {
     .addHelpText('after', `\nKinds: ${Object.keys(importKinds).join(', ')}`)
     .action(async (kind: string, options: FileOptions) =>
       deliver(
-        await blankFile(kind, formatOf(options), options.language ?? userLanguage()),
+        [await blankFile(kind, formatOf(options), options.language ?? userLanguage())],
         options,
       ),
     );

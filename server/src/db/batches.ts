@@ -1,3 +1,6 @@
+/** How many rows of a long query are in memory at once. */
+export const ROWS_AT_ONCE = 500;
+
 /** Slices that keep a statement under both databases' limits on bound values. */
 export function* inBatches<Item>(items: readonly Item[], size = 500): Generator<Item[]> {
   for (let start = 0; start < items.length; start += size) yield items.slice(start, start + size);

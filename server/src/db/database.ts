@@ -1,4 +1,4 @@
-import type { Kysely } from 'kysely';
+import type { CompiledQuery, Kysely } from 'kysely';
 import { migrate } from './migrations';
 import type { Tables } from './tables';
 
@@ -10,6 +10,8 @@ export interface Database {
   dialect: 'sqlite' | 'postgres';
   reader: Kysely<Tables>;
   writer: Kysely<Tables>;
+  /** A long query's rows, a few at a time, as they stood when it began. It has its own connection. */
+  inParts<Row>(query: CompiledQuery<Row>): AsyncIterable<Row[]>;
   /** A transaction whose statements do not wait for each other's answers, where that saves time. */
   pipelined?<Result>(work: (db: Kysely<Tables>) => Promise<Result>): Promise<Result>;
   /** Hears which company any process has committed changes for, where the database can tell. */

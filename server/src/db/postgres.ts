@@ -1,7 +1,8 @@
 import { once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
-import type { Kysely } from 'kysely';
+import type { CompiledQuery, Kysely } from 'kysely';
 import pg from 'pg';
+import { ROWS_AT_ONCE } from './batches';
 import { CHANGES_CHANNEL, type Database } from './database';
 import { borrow, queriesThrough } from './postgres-statements';
 import type { Tables } from './tables';
@@ -53,6 +54,28 @@ async function pipelined<Result>(
   }
 }
 
+async function* readInParts<Row>(
+  pool: pg.Pool,
+  { sql, parameters }: CompiledQuery<Row>,
+): AsyncGenerator<Row[]> {
+  const client = await pool.connect();
+  try {
+    // A cursor is otherwise planned for its first rows alone.
+    await client.query('begin read only; set local cursor_tuple_fraction = 1');
+    await client.query(`declare parts no scroll cursor for ${sql}`, [...parameters]);
+    for (;;) {
+      const { rows } = await client.query(`fetch ${ROWS_AT_ONCE} from parts`);
+      yield rows as Row[];
+      if (rows.length < ROWS_AT_ONCE) return;
+    }
+  } finally {
+    await client.query('rollback').then(
+      () => client.release(),
+      (error: Error) => client.release(error),
+    );
+  }
+}
+
 /** Keeps one connection listening, and makes a new one whenever it is lost. */
 function listen(connectionString: string, heard: (companyId: string) => void): () => Promise<void> {
   const stopping = new AbortController();
@@ -90,6 +113,7 @@ export function connectPostgres(url: string): Database {
     dialect: 'postgres',
     reader: queriesOn(reading, 'reading'),
     writer: queriesOn(writing, 'writing'),
+    inParts: (query) => readInParts(reading, query),
     pipelined: (work) => pipelined(writing, work),
     listen: (heard) => listen(url, heard),
     async close() {

@@ -7,9 +7,11 @@ import {
   SqliteAdapter,
   SqliteDialect,
   SqliteDriver,
+  type CompiledQuery,
   type DatabaseConnection,
   type Driver,
 } from 'kysely';
+import { ROWS_AT_ONCE } from './batches';
 import type { Database } from './database';
 import type { Tables } from './tables';
 
@@ -20,14 +22,14 @@ const KEPT_LOG_BYTES = 32 * 1024 * 1024;
 
 /** Waits for another process's write lock on a timer: SQLite's own wait blocks the event loop. */
 async function beginImmediate(connection: Sqlite.Database): Promise<void> {
-  const deadline = Date.now() + WRITE_LOCK_WAIT_MS;
+  const deadline = performance.now() + WRITE_LOCK_WAIT_MS;
   for (;;) {
     try {
       connection.exec('pragma busy_timeout = 0; begin immediate');
       return;
     } catch (error) {
       const busy = error instanceof Sqlite.SqliteError && error.code.startsWith('SQLITE_BUSY');
-      if (!busy || Date.now() > deadline) throw error;
+      if (!busy || performance.now() > deadline) throw error;
     } finally {
       connection.exec(`pragma busy_timeout = ${BUSY_WAIT_MS}`);
     }
@@ -109,6 +111,24 @@ function queriesOn(connection: Sqlite.Database): Kysely<Tables> {
   return new Kysely({ dialect: new Dialect({ database }) });
 }
 
+function* readInParts<Row>(
+  file: string,
+  { sql, parameters }: CompiledQuery<Row>,
+): Generator<Row[]> {
+  const connection = open(file, false);
+  try {
+    let rows: Row[] = [];
+    for (const row of connection.prepare<unknown[], Row>(sql).iterate(...parameters)) {
+      if (rows.push(row) < ROWS_AT_ONCE) continue;
+      yield rows;
+      rows = [];
+    }
+    yield rows;
+  } finally {
+    connection.close();
+  }
+}
+
 /**
  * With no file, the database lives in memory, on one connection. `alone` keeps every other process
  * out until it closes, and fails with SQLITE_BUSY if one has the file open.
@@ -125,6 +145,9 @@ export function connectSqlite(file: string | null, { alone = false } = {}): Data
     dialect: 'sqlite',
     reader: reading === writing ? writer : queriesOn(reading),
     writer,
+    async *inParts(query) {
+      yield* file && !alone ? readInParts(file, query) : [(await writer.executeQuery(query)).rows];
+    },
     close() {
       reading.close();
       writing.close();

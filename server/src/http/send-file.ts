@@ -1,3 +1,4 @@
+import type { Readable } from 'node:stream';
 import type { FastifyReply } from 'fastify';
 
 export interface StoredFile {
@@ -8,7 +9,10 @@ export interface StoredFile {
 }
 
 /** Sends a file that can never run as a page, and that no browser or proxy keeps. */
-export function sendFile(reply: FastifyReply, { bytes, mime, fileName }: StoredFile): FastifyReply {
+export function sendFile(
+  reply: FastifyReply,
+  { bytes, mime, fileName }: Omit<StoredFile, 'bytes'> & { bytes: Buffer | Readable },
+): FastifyReply {
   if (fileName) {
     const encoded = encodeURIComponent(fileName).replace(
       /['()*]/g,

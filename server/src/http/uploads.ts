@@ -1,13 +1,11 @@
-import { randomUUID } from 'node:crypto';
-import { open, rm, type FileHandle } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import type { FileHandle } from 'node:fs/promises';
 import multipart from '@fastify/multipart';
 import { limits } from '@genba/contract';
 import type { FastifyRequest } from 'fastify';
 import { Budget, collectGarbage } from '../budget';
 import { invalidField, Refusal } from '../refusal';
 import type { Api } from './api';
+import { openSpool } from './spool';
 
 const FIELD_BYTES = 256 * 1024;
 const MOST_FIELDS = 16;
@@ -37,14 +35,6 @@ export async function acceptUploads(app: Api): Promise<void> {
 
 function tooLarge(maxBytes: number): Refusal {
   return new Refusal('too_large', `file: is larger than ${maxBytes >> 20} MB`);
-}
-
-/** A file with no name, which the system frees even if the process is killed. */
-async function openSpool(): Promise<FileHandle> {
-  const path = join(tmpdir(), `genba-upload-${randomUUID()}`);
-  const spool = await open(path, 'wx+', 0o600);
-  await rm(path);
-  return spool;
 }
 
 async function receiveForm(

@@ -1,4 +1,5 @@
 import { dayAt, type Company, type Language, type User } from '@genba/contract';
+import type { Compilable } from 'kysely';
 import type { Database } from '../db/database';
 import type { MediaStore } from '../media/store';
 import type { Runtime } from '../runtime';
@@ -21,6 +22,8 @@ export interface Reader<Who extends Actor = Actor> {
   user: Who;
   db: ScopedDb;
   dialect: Database['dialect'];
+  /** A long query's rows, a few at a time. It sees only what is committed. */
+  inParts<Row>(query: Compilable<Row>): AsyncIterable<Row[]>;
   media: MediaStore;
   now(): string;
 }
@@ -44,6 +47,7 @@ export function openScope<Who extends Actor>(
     company,
     user,
     dialect: runtime.database.dialect,
+    inParts: <Row>(query: Compilable<Row>) => runtime.database.inParts(query.compile()),
     media: runtime.media,
     now: runtime.now,
   };

@@ -70,7 +70,8 @@ export function filesOf({ scope }) {
     const origin = { source: 'command', actor: 'test', fileName };
     return runImport(scope, { kind, input, origin, language: 'en', ...options });
   }
-  const get = (kind, options = {}) => exportFile(scope, kind, { format: 'csv', ...options });
+  const get = async (kind, options = {}) =>
+    buffer(exportFile(scope, kind, { format: 'csv', ...options }));
   return {
     put,
     get,

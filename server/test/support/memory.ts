@@ -1,12 +1,14 @@
 import { execFileSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 
+export const childrenOf = (pid) =>
+  readFileSync(`/proc/${pid}/task/${pid}/children`, 'utf8').match(/\d+/g) ?? [];
+
 function kilobytesOf(pid) {
   try {
-    const children = readFileSync(`/proc/${pid}/task/${pid}/children`, 'utf8').match(/\d+/g) ?? [];
     const status = readFileSync(`/proc/${pid}/status`, 'utf8');
     // A child that has not yet started its program shows its parent's memory.
-    const started = children.filter((child) => commandOf(child) !== commandOf(pid));
+    const started = childrenOf(pid).filter((child) => commandOf(child) !== commandOf(pid));
     const own = Number(/VmRSS:\s*(\d+)/.exec(status)[1]);
     return started.reduce((sum, child) => sum + privateKilobytesOf(child), own);
   } catch {

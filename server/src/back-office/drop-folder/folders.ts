@@ -27,7 +27,10 @@ export function listDropFolders(runtime: Runtime): Promise<(CompanyRecord & { pa
 }
 
 /** Nobody sees half a file, and a link that someone left under its name is replaced, not followed. */
-export async function replaceFile(path: string, bytes: Uint8Array | string): Promise<void> {
+export async function replaceFile(
+  path: string,
+  bytes: Uint8Array | string | AsyncIterable<Uint8Array>,
+): Promise<void> {
   await mkdir(dirname(path), { recursive: true });
   const draft = join(dirname(path), `.${randomUUID()}.tmp`);
   try {

@@ -5,7 +5,7 @@ import { nullIfAbsent } from '../../media/disk';
 import type { Runtime } from '../../runtime';
 import { openScope, type CompanyRecord } from '../../scope/scope';
 import { readImportFile } from '../imports/files';
-import { runJob } from '../jobs';
+import { isTooLarge, runJob } from '../jobs';
 import { importKinds } from '../kinds';
 import { recogniseName, type Recognition } from './in/recognise';
 import { Register } from './in/register';
@@ -114,12 +114,14 @@ export class Inbox {
 
   private async recognise(company: CompanyRecord, seen: Seen): Promise<Recognition> {
     const byName = recogniseName(seen.name);
-    const bytes = byName ? undefined : await this.read(seen);
-    return (
-      byName ??
-      (bytes
-        ? runJob(this.runtime, company, 'recognise', { name: seen.name, bytes })
-        : { kinds: [] })
+    if (byName) return byName;
+    const bytes = await this.read(seen);
+    if (!bytes) return { kinds: [] };
+    return runJob(this.runtime, company, 'recognise', { name: seen.name, bytes }).catch(
+      (error: unknown) => {
+        if (isTooLarge(error)) return { kinds: [], tooLarge: error.message };
+        throw error;
+      },
     );
   }
 

@@ -1,13 +1,14 @@
-import { day, languages, type Language } from '@genba/contract';
+import { buffer } from 'node:stream/consumers';
+import { day, languages, type DayRange, type Language } from '@genba/contract';
 import Papa from 'papaparse';
 import { z } from 'zod';
 import { invalidField } from '../../refusal';
 import type { Reader } from '../../scope/scope';
-import type { Locale } from '../cells/cell';
 import { guardFormula } from '../cells/formulas';
-import { visibleText } from '../cells/text';
 import { exportKinds, importKinds, kindNamed } from '../kinds';
-import { firstOf, type AnyEntry, type Entry, type Field, type Listing } from '../kinds/kind';
+import type { Entry, Field, Listing } from '../kinds/kind';
+import { gridOf, type Grid, type Parts } from './grid';
+import { streamedWorkbook } from './streamed-workbook';
 
 export const formats = ['csv', 'xlsx'] as const;
 export type Format = (typeof formats)[number];
@@ -31,84 +32,57 @@ export const exportOptions = z
   });
 export type ExportOptions = z.output<typeof exportOptions>;
 
-export interface Grid {
-  title: string;
-  headers: string[];
-  fields: Field[];
-  timeZone: string;
-  rows: (string | number | null)[][];
-}
+/** A file's bytes, which are made as they are read. */
+export type Chunks = AsyncIterable<Buffer>;
 
-function written({ type }: Field, stored: unknown, locale: Locale): string | number | null {
-  const value = typeof stored === 'boolean' ? Number(stored) : stored;
-  if (typeof value !== 'string' && typeof value !== 'number') return type.absent?.(locale) ?? null;
-  return type.write?.(value, locale) ?? (typeof value === 'string' ? visibleText(value) : value);
-}
-
-function gridOf(
-  name: string,
-  kind: Listing<Entry>,
-  shown: (field: Field) => boolean,
-  entries: Entry[],
-  locale: Locale,
-): Grid {
-  const columns = Object.entries(kind.fields).filter(([, field]) => shown(field));
-  const japanese = locale.language === 'ja';
-  return {
-    title: japanese ? firstOf(kind.titles) : name,
-    headers: columns.map(([header, field]) => (japanese ? firstOf(field.headers) : header)),
-    fields: columns.map(([, field]) => field),
-    timeZone: locale.timeZone,
-    rows: entries.flatMap((entry) =>
-      (entry.items?.length ? entry.items : [{}]).map((item) =>
-        columns.map(([own, field]) =>
-          written(field, (field.perItem ? item : (entry as AnyEntry))[own], locale),
-        ),
-      ),
-    ),
-  };
-}
-
-async function toFile(grid: Grid, format: Format): Promise<Buffer> {
-  if (format === 'xlsx') return (await import('./workbook')).toWorkbook(grid);
-  const rows = grid.rows.map((row) =>
-    row.map((cell) => (typeof cell === 'string' ? guardFormula(cell) : cell)),
-  );
+async function* csvOf({ headers, parts }: Grid): Chunks {
   // Without the mark, Japanese Excel reads a CSV file as CP932.
-  return Buffer.from(`\ufeff${Papa.unparse([grid.headers, ...rows])}\r\n`);
+  let start = `\ufeff${Papa.unparse([headers])}\r\n`;
+  for await (const rows of parts) {
+    const guarded = rows.map((row) =>
+      row.map((cell) => (typeof cell === 'string' ? guardFormula(cell) : cell)),
+    );
+    yield Buffer.from(`${start}${Papa.unparse(guarded)}\r\n`);
+    start = '';
+  }
+  if (start) yield Buffer.from(start);
 }
+
+const writers: Record<Format, (grid: Grid) => Chunks> = { csv: csvOf, xlsx: streamedWorkbook };
 
 export function fileOfEntries(
   { company: { timeZone } }: Reader,
   name: string,
-  entries: Entry[],
+  entries: Parts<Entry>,
   { format, language }: ExportOptions,
-): Promise<Buffer> {
+): Chunks {
   const locale = { language: language ?? null, timeZone };
   const kind = kindNamed(exportKinds, name);
-  return toFile(
-    gridOf(name, kind, ({ unexported }) => !unexported, entries, locale),
-    format,
-  );
+  return writers[format](gridOf(name, kind, ({ unexported }) => !unexported, entries, locale));
 }
 
-export async function exportFile(
+async function* entriesOf(
   reader: Reader,
-  name: string,
-  options: ExportOptions,
-): Promise<Buffer> {
+  kind: Listing<Entry>,
+  days: Partial<DayRange>,
+): AsyncGenerator<Entry[]> {
+  yield* kind.loadInParts?.(reader, days) ?? [await kind.load(reader, days)];
+}
+
+export function exportFile(reader: Reader, name: string, options: ExportOptions): Chunks {
   const { from, to } = options;
   const kind = kindNamed(exportKinds, name);
   if ((from ?? to) && !kind.datedBy)
     throw invalidField(from ? 'from' : 'to', `${name} have no date to select by`);
-  return fileOfEntries(reader, name, await kind.load(reader, { from, to }), options);
+  return fileOfEntries(reader, name, entriesOf(reader, kind, { from, to }), options);
 }
 
 /** A file of just the headers that an import reads. */
 export function blankFile(name: string, format: Format, language: Language): Promise<Buffer> {
   const isRead = ({ use }: Field): boolean => use !== 'exported' && use !== 'naming';
-  return toFile(
-    gridOf(name, kindNamed(importKinds, name), isRead, [], { language, timeZone: 'UTC' }),
-    format,
-  );
+  const grid = gridOf(name, kindNamed(importKinds, name), isRead, [], {
+    language,
+    timeZone: 'UTC',
+  });
+  return buffer(writers[format](grid));
 }

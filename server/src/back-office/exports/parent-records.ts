@@ -26,7 +26,7 @@ export function selectParents({ db }: Reader, type: PhotoParentType) {
       .select(['parent.id as recordId'])
       .select(['properties.code as propertyCode', 'properties.name as propertyName'])
       .select(sql.ref<string>(`parent.${dated}`).as('dated'))
-      .select(sql.ref<string | number | null>(detail).as('detail'))
+      .select(sql<string | null>`cast(${sql.ref(detail)} as text)`.as('detail'))
       .$if(type === 'report', (query) => query.where(sql.ref('parent.voidedAt'), 'is', null))
   );
 }
@@ -35,8 +35,8 @@ export function selectParents({ db }: Reader, type: PhotoParentType) {
 export function recordName(
   { company: { language, timeZone } }: Reader,
   type: PhotoParentType,
-  { dated, detail }: { dated: string; detail: string | number | null },
-): (string | number)[] {
+  { dated, detail }: { dated: string; detail: string | null },
+): string[] {
   const { kinds, folders } = wordings[language];
   const day = dated.includes('T') ? dayAt(dated, timeZone) : dated;
   if (type === 'report') return [day, kinds[detail as ReportKind]];

@@ -10,6 +10,7 @@ import {
   type PhotoParentType,
 } from '@genba/contract';
 import { sql } from 'kysely';
+import { inBatches } from '../../db/batches';
 import { fromJson, type Json } from '../../db/tables/columns';
 import { propertyFolder, safeFileName, tagOf } from '../../features/documents/file-names';
 import { wordings } from '../../features/documents/wording';
@@ -17,13 +18,14 @@ import type { Reader } from '../../scope/scope';
 import { duringDays } from '../kinds/selecting';
 import { recordName, selectParents } from './parent-records';
 
+const BUILDINGS_AT_ONCE = 10;
+
 /** `from` and `to` are days of capture. */
 export interface PhotoSelection extends Partial<DayRange> {
   types?: readonly PhotoParentType[];
-  propertyId?: string;
+  /** Null stands for the posts that are about no building. */
+  propertyIds?: (string | null)[];
   arrivedSince?: string;
-  /** Of each type of parent. */
-  most?: number;
 }
 
 export interface OfficePhoto extends Marked {
@@ -43,7 +45,7 @@ export interface OfficePhoto extends Marked {
 }
 
 function selectPhotos(reader: Reader, type: PhotoParentType, wanted: PhotoSelection) {
-  const { propertyId, arrivedSince, most } = wanted;
+  const { propertyIds, arrivedSince } = wanted;
   let query = selectParents(reader, type)
     .innerJoin('photos', 'photos.parentId', 'parent.id')
     .leftJoin('users', 'users.id', 'photos.uploaderUserId')
@@ -56,9 +58,28 @@ function selectPhotos(reader: Reader, type: PhotoParentType, wanted: PhotoSelect
     .where('photos.parentType', '=', type)
     .where('photos.removedAt', 'is', null)
     .where(duringDays(reader, 'photos.takenAt', wanted));
-  if (propertyId) query = query.where('parent.propertyId', '=', propertyId);
+  if (propertyIds) {
+    const named = propertyIds.filter((id) => id !== null);
+    query = query.where((eb) =>
+      eb.or([
+        ...(named.length > 0 ? [eb('parent.propertyId', 'in', named)] : []),
+        ...(type === 'post' && propertyIds.includes(null)
+          ? [eb('parent.propertyId', 'is', null)]
+          : []),
+      ]),
+    );
+  }
   if (arrivedSince) query = query.where('photos.createdAt', '>=', arrivedSince);
-  return most ? query.limit(most) : query;
+  return query;
+}
+
+function folderOf(
+  { company }: Reader,
+  { propertyCode, propertyName }: Pick<OfficePhoto, 'propertyCode' | 'propertyName'>,
+): string {
+  return propertyCode && propertyName
+    ? propertyFolder({ propertyCode, propertyName })
+    : wordings[company.language].folders.post;
 }
 
 /** The photos as the office gets them, without removed ones and those of voided reports. */
@@ -66,21 +87,17 @@ export async function listOfficePhotos(
   reader: Reader,
   wanted: PhotoSelection,
 ): Promise<OfficePhoto[]> {
-  const { language, timeZone } = reader.company;
+  const { timeZone } = reader.company;
   const photos: OfficePhoto[] = [];
   for (const type of wanted.types ?? photoParentTypes) {
     for (const { checklist, ...row } of await selectPhotos(reader, type, wanted).execute()) {
-      const { id, propertyCode, propertyName } = row;
+      const { id } = row;
       const record = recordName(reader, type, row);
       const taken = wallTimeAt(row.takenAt, timeZone).replace(/[-:]/g, '').replace('T', '-');
-      const folder =
-        propertyCode && propertyName
-          ? propertyFolder({ propertyCode, propertyName })
-          : wordings[language].folders.post;
       const item = checklist && fromJson(checklist).find(({ photoIds }) => photoIds.includes(id));
       photos.push({
         ...row,
-        file: `${folder}/${safeFileName(...record)}/${taken}_${tagOf(id)}.jpg`,
+        file: `${folderOf(reader, row)}/${safeFileName(...record)}/${taken}_${tagOf(id)}.jpg`,
         record: record.join(' '),
         itemTitle: item?.title,
         marks: fromJson(row.marks),
@@ -88,6 +105,41 @@ export async function listOfficePhotos(
     }
   }
   return sortedBy(photos, ({ file }) => file);
+}
+
+/** The same photos in the same order, for a few buildings at a time. */
+export async function* officePhotosInParts(
+  reader: Reader,
+  wanted: Omit<PhotoSelection, 'propertyIds'>,
+): AsyncGenerator<OfficePhoto[]> {
+  const buildings = await reader.db
+    .selectFrom('properties')
+    .select(['id', 'code as propertyCode', 'name as propertyName'])
+    .execute();
+  const places = [...buildings, { id: null, propertyCode: null, propertyName: null }];
+  const ids = sortedBy(places, (place) => `${folderOf(reader, place)}/`).map(({ id }) => id);
+  for (const propertyIds of inBatches(ids, BUILDINGS_AT_ONCE)) {
+    yield await listOfficePhotos(reader, { ...wanted, propertyIds });
+  }
+}
+
+/** Whether more than this many match. It reads no further than it must to tell. */
+export async function hasMorePhotosThan(
+  reader: Reader,
+  wanted: PhotoSelection,
+  most: number,
+): Promise<boolean> {
+  let count = 0;
+  for (const type of wanted.types ?? photoParentTypes) {
+    const found = await selectPhotos(reader, type, wanted)
+      .clearSelect()
+      .select('photos.id')
+      .limit(most - count + 1)
+      .execute();
+    count += found.length;
+    if (count > most) return true;
+  }
+  return false;
 }
 
 export interface PhotoFile {

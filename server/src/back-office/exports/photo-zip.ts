@@ -1,4 +1,5 @@
 import { PassThrough, type Readable } from 'node:stream';
+import { buffer } from 'node:stream/consumers';
 import { finished } from 'node:stream/promises';
 import { fieldFaults, type photoZipOptions } from '@genba/contract';
 import { ZipFile } from 'yazl';
@@ -7,16 +8,35 @@ import { findId } from '../../features/documents/look-ups';
 import { invalidField, Refusal } from '../../refusal';
 import type { Reader } from '../../scope/scope';
 import { fileOfEntries } from './export';
-import { filesOfPhoto, listOfficePhotos, type OfficePhoto } from './photo-files';
+import { filesOfPhoto, hasMorePhotosThan, listOfficePhotos, type OfficePhoto } from './photo-files';
 
 const MOST_PHOTOS = 10_000;
 
-async function fillZip(reader: Reader, zip: ZipFile, photos: OfficePhoto[]): Promise<void> {
+/** What goes into a zip. Plain data, since a job makes it. */
+export interface ZipContents {
+  photos: OfficePhoto[];
+  csv: Uint8Array;
+}
+
+export async function listZipContents(
+  reader: Reader,
+  { property, from, to }: z.output<typeof photoZipOptions>,
+): Promise<ZipContents> {
+  if (from && to && to < from) throw invalidField('to', fieldFaults.last_day_before_first);
+  const propertyIds = property ? [await findId(reader, 'property', property)] : undefined;
+  const wanted = { propertyIds, from, to };
+  if (await hasMorePhotosThan(reader, wanted, MOST_PHOTOS)) {
+    const detail = `More than ${MOST_PHOTOS} photos match: choose one property or fewer days`;
+    throw new Refusal('too_large', detail);
+  }
+  const photos = await listOfficePhotos(reader, wanted);
   const { language } = reader.company;
-  zip.addBuffer(
-    await fileOfEntries(reader, 'photos', photos, { format: 'csv', language }),
-    'photos.csv',
-  );
+  const csv = await buffer(fileOfEntries(reader, 'photos', [photos], { format: 'csv', language }));
+  return { photos, csv };
+}
+
+async function fillZip(reader: Reader, zip: ZipFile, { photos, csv }: ZipContents): Promise<void> {
+  zip.addBuffer(Buffer.from(csv), 'photos.csv');
   const lost: string[] = [];
   for (const photo of photos) {
     for (const { path, content } of filesOfPhoto(reader, photo)) {
@@ -37,21 +57,11 @@ async function fillZip(reader: Reader, zip: ZipFile, photos: OfficePhoto[]): Pro
 }
 
 /** A zip of the photos and their list, which holds one photo in memory at a time. */
-export async function photoZip(
-  reader: Reader,
-  { property, from, to }: z.output<typeof photoZipOptions>,
-): Promise<Readable> {
-  if (from && to && to < from) throw invalidField('to', fieldFaults.last_day_before_first);
-  const propertyId = property && (await findId(reader, 'property', property));
-  const photos = await listOfficePhotos(reader, { propertyId, from, to, most: MOST_PHOTOS + 1 });
-  if (photos.length > MOST_PHOTOS) {
-    const detail = `More than ${MOST_PHOTOS} photos match: choose one property or fewer days`;
-    throw new Refusal('too_large', detail);
-  }
+export function photoZip(reader: Reader, contents: ZipContents): Readable {
   const zip = new ZipFile();
   const output = zip.outputStream as PassThrough;
   const fail = (error: Error): void => void output.destroy(error);
   zip.on('error', fail);
-  fillZip(reader, zip, photos).catch(fail);
+  fillZip(reader, zip, contents).catch(fail);
   return output;
 }

@@ -1,6 +1,8 @@
 import { photoZipOptions } from '@genba/contract';
 import type { Routes } from '../../http/api';
 import { sendFile } from '../../http/send-file';
+import { openSpool } from '../../http/spool';
+import { Refusal } from '../../refusal';
 import { exportKinds, kindNamed } from '../kinds';
 import { kindParams } from '../imports/routes';
 import { runJob } from '../jobs';
@@ -16,10 +18,20 @@ export const exportRoutes: Routes = (api, runtime) => {
   };
   api.get('/exports/:kind', { schema }, async ({ office, params: { kind }, query }, reply) => {
     kindNamed(exportKinds, kind);
-    const file = await runJob(runtime, office.company, 'export', { kind, ...query });
-    const bytes = Buffer.from(file.buffer, file.byteOffset, file.length);
+    // The file waits on disk, so a slow receiver holds up no job, and a failure is a clear answer.
+    const spool = await openSpool();
+    try {
+      await runJob(runtime, office.company, 'export', { kind, ...query }, async (chunk) => {
+        if (reply.raw.destroyed) throw new Refusal('bad_request', 'The receiver has gone');
+        await spool.appendFile(chunk);
+      });
+      reply.header('content-length', (await spool.stat()).size);
+    } catch (error) {
+      await spool.close();
+      throw error;
+    }
     return sendFile(reply, {
-      bytes,
+      bytes: spool.createReadStream({ start: 0 }),
       mime: mimeTypes[query.format],
       fileName: `${kind}.${query.format}`,
     });
@@ -29,7 +41,7 @@ export const exportRoutes: Routes = (api, runtime) => {
     '/photos.zip',
     { schema: { tags: schema.tags, summary: 'Photos as a zip', querystring: photoZipOptions } },
     async ({ office, query }, reply) => {
-      const zip = await photoZip(office, query);
+      const zip = photoZip(office, await runJob(runtime, office.company, 'zipContents', query));
       return reply
         .header('content-disposition', 'attachment; filename="photos.zip"')
         .header('cache-control', 'no-store')

@@ -1,23 +1,31 @@
-import type { Problem, ProblemCode } from '@genba/contract';
+import type { photoZipOptions, Problem, ProblemCode } from '@genba/contract';
+import type { z } from 'zod';
 import type { CompanyRecord, Scope } from '../../scope/scope';
 import type { Storage } from '../../settings';
 import { withoutPasswords } from '../drop-folder/in/passwords';
 import { recogniseFile, type DroppedFile } from '../drop-folder/in/recognise';
 import { applySettings, type SettingsRequest } from '../drop-folder/settings/apply';
 import { exportFile, type ExportOptions } from '../exports/export';
+import { listZipContents } from '../exports/photo-zip';
 import type { ImportRequest } from '../imports/request';
 import { runImport } from '../imports/run';
 import { refreshOut, type OutRequest } from '../drop-folder/out';
 
-/** Work that would hold up phones if the server's own thread did it. All of it takes plain data. */
+/** Takes the next piece of a file. */
+export type Emit = (chunk: Uint8Array) => Promise<void>;
+
+/** Work that would hold up phones if the server's own process did it. All of it takes plain data. */
 export const jobs = {
   import: (office: Scope, request: ImportRequest) => runImport(office, request),
   recognise: (office: Scope, file: DroppedFile) => recogniseFile(office, file),
   scrub: (office: Scope, file: DroppedFile & { kind: string | undefined }) =>
     withoutPasswords(office, file),
   settings: (office: Scope, request: SettingsRequest) => applySettings(office, request),
-  export: (office: Scope, request: ExportOptions & { kind: string }): Promise<Uint8Array> =>
-    exportFile(office, request.kind, request),
+  export: async (office: Scope, request: ExportOptions & { kind: string }, emit: Emit) => {
+    for await (const chunk of exportFile(office, request.kind, request)) await emit(chunk);
+  },
+  zipContents: (office: Scope, options: z.output<typeof photoZipOptions>) =>
+    listZipContents(office, options),
   out: (office: Scope, request: OutRequest) => refreshOut(office, request),
 };
 
@@ -25,8 +33,13 @@ export type JobName = keyof typeof jobs;
 export type JobInput<Name extends JobName> = Parameters<(typeof jobs)[Name]>[1];
 export type JobResult<Name extends JobName> = Awaited<ReturnType<(typeof jobs)[Name]>>;
 
-export function perform(office: Scope, name: JobName, input: unknown): Promise<unknown> {
-  return jobs[name](office, input as never);
+export function perform(
+  office: Scope,
+  name: JobName,
+  input: unknown,
+  emit: Emit,
+): Promise<unknown> {
+  return jobs[name](office, input as never, emit);
 }
 
 export interface Order {
@@ -38,8 +51,12 @@ export interface Order {
   input: unknown;
 }
 
-/** An error loses its class and its code on the way between threads, so they travel beside it. */
+/** An error loses its class and its code on the way between processes, so they travel beside it. */
 export type Answer =
   | { result: unknown }
   | { refusal: [code: ProblemCode, detail: string, errors: Problem['errors']] }
-  | { error: Error; code?: string };
+  | { error: Error; code?: string }
+  | { outOfMemory: true };
+
+/** What a job's process tells the server. */
+export type Message = { chunk: Uint8Array } | { answer: Answer; heapBytes: number };

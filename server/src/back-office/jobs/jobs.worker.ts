@@ -1,16 +1,29 @@
+// A process that does each job that the server sends it.
+import { once } from 'node:events';
+import { writeFile } from 'node:fs/promises';
 import { getHeapStatistics } from 'node:v8';
-import { parentPort } from 'node:worker_threads';
+import { Worker } from 'node:worker_threads';
 import { Refusal } from '../../refusal';
 import { openRuntime } from '../../runtime';
 import { openScope } from '../../scope/scope';
-import { perform, type Answer, type Order } from './jobs';
+import { perform, type Answer, type Message, type Order } from './jobs';
+
+const NO_MEMORY = /\bENOMEM\b|out of memory|allocation failed|failed to allocate/i;
+
+const tell = (message: Message): void => void process.send?.(message, undefined, {}, () => {});
+
+/** Waits until the server has taken it, so that no pieces pile up on either side. */
+async function emit(chunk: Uint8Array): Promise<void> {
+  tell({ chunk });
+  await once(process, 'message');
+}
 
 async function fill({ storage, company, clockOffsetMs, name, input }: Order): Promise<Answer> {
   const runtime = await openRuntime(storage, () =>
     new Date(Date.now() + clockOffsetMs).toISOString(),
   );
   try {
-    return { result: await perform(openScope(runtime, company, null), name, input) };
+    return { result: await perform(openScope(runtime, company, null), name, input, emit) };
   } finally {
     await runtime.close();
   }
@@ -18,14 +31,28 @@ async function fill({ storage, company, clockOffsetMs, name, input }: Order): Pr
 
 function failure(error: NodeJS.ErrnoException): Answer {
   if (error instanceof Refusal) return { refusal: [error.code, error.message, error.errors] };
+  if (NO_MEMORY.test(error.message)) return { outOfMemory: true };
   return {
     error: Object.assign(new Error(error.message), { stack: error.stack }),
     code: error.code,
   };
 }
 
-parentPort?.on('message', (order: Order) => {
+process.on('message', (order: Order | 'next') => {
+  if (order === 'next') return;
   void fill(order)
     .catch(failure)
-    .then((answer) => parentPort?.postMessage([answer, getHeapStatistics().total_heap_size]));
+    .then((answer) => tell({ answer, heapBytes: getHeapStatistics().total_heap_size }));
 });
+
+// A killed server's job must not go on and commit. Its own thread may be busy, so another watches.
+const END_WITH_SERVER = `new (require('node:net').Socket)({ fd: 0 })
+  .on('close', () => process.kill(process.pid, 'SIGKILL'))
+  .resume()`;
+new Worker(END_WITH_SERVER, { eval: true, execArgv: [] });
+
+// When both are told to stop, the server first finishes the work under way.
+for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => {});
+
+// When a container's memory is used up, Linux then ends this process and not the server.
+await writeFile('/proc/self/oom_score_adj', '1000').catch(() => {});

@@ -29,6 +29,7 @@ import {
 } from './common';
 import { keyOf, withoutOwnCode, type Identity, type Named } from './identity';
 import { defineKind, type Selection, type Step } from './kind';
+import { rowsOf } from './loading';
 import { namedByRows, onDays } from './selecting';
 
 const caseColumns = ['id', 'code', 'propertyId', 'unitId', 'assigneeId', 'status'] as const;
@@ -182,7 +183,7 @@ export const applications = defineKind<Loaded<typeof selectApplications>>({
     ...progress,
   },
   rules: () => noteHandover,
-  load: (reader, selection) => selectApplications(reader, selection).execute(),
+  ...rowsOf(selectApplications),
   async save(write, steps) {
     await storeRows(write, 'applications', steps, ({ after }) =>
       pick(after, [...caseColumns, 'applicantLabel', 'moveInDate']),
@@ -223,7 +224,7 @@ export const moveOuts = defineKind<Loaded<typeof selectMoveOuts>>({
     ...progress,
   },
   rules: () => noteHandover,
-  load: (reader, selection) => selectMoveOuts(reader, selection).execute(),
+  ...rowsOf(selectMoveOuts),
   async save(write, steps) {
     await storeRows(write, 'moveOuts', steps, ({ after }) =>
       pick(after, [...caseColumns, 'moveOutDate']),

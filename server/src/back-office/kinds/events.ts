@@ -18,6 +18,7 @@ import {
 } from './common';
 import { keyOf, withoutOwnCode, type Named } from './identity';
 import { defineKind, type Draft, type Rule, type Selection } from './kind';
+import { loadedFrom } from './loading';
 import { codeOrId, daysOfRows, duringDays, namedByRows, valuesOf } from './selecting';
 
 function selectEntries(reader: Reader, selection: Selection) {
@@ -40,16 +41,16 @@ function selectEntries(reader: Reader, selection: Selection) {
 /** An all-day entry holds its first and last day, as a file does. */
 type EventEntry = Loaded<typeof selectEntries>;
 
-async function load(reader: Reader, selection: Selection): Promise<EventEntry[]> {
-  return (await selectEntries(reader, selection).execute()).map((event) => {
+const loading = loadedFrom(selectEntries, (events, reader) =>
+  events.map((event): EventEntry => {
     const days = event.allDay ? daysOfEvent(event, reader.company.timeZone) : undefined;
     return {
       ...event,
       code: event.code ?? event.id,
       ...(days && { start: days.from, end: days.to }),
     };
-  });
-}
+  }),
+);
 
 const endsTooEarly = wording('must be after the start', '開始より後にしてください');
 
@@ -146,7 +147,7 @@ export const events = defineKind<EventEntry>({
     }),
   },
   isFieldWork: (event) => event.createdBy !== null,
-  load,
+  ...loading,
   rules,
   save(write, steps) {
     const midnight = (day: string): string => startOfDay(day, write.company.timeZone);

@@ -9,12 +9,13 @@ import { wording, type Wording } from '../wording';
 import { field, pick, propertyCode, propertyName, unitNumber } from './common';
 import { keyOf, type Identity, type Named } from './identity';
 import { defineKind, type Selection } from './kind';
+import { loadedFrom } from './loading';
 import { daysOfRows, duringDays } from './selecting';
 
-async function load(reader: Reader, selection: Selection): Promise<MeterReading[]> {
+function selectEntries(reader: Reader, selection: Selection) {
   const { propertyIds } = selection;
   const days = selection.rows ? daysOfRows(reader, selection.rows, 'readAt') : selection;
-  const rows = await selectReadings(reader)
+  return selectReadings(reader)
     .where(duringDays(reader, 'meterReadings.readAt', days))
     .$if(Boolean(propertyIds), (query) =>
       query.where('meterReadings.propertyId', 'in', propertyIds ?? []),
@@ -22,9 +23,7 @@ async function load(reader: Reader, selection: Selection): Promise<MeterReading[
     .orderBy('properties.sortKey')
     .orderBy('units.sortKey')
     .orderBy('meterReadings.meterType')
-    .orderBy('meterReadings.readAt')
-    .execute();
-  return rows.map((row) => toReading(reader, row));
+    .orderBy('meterReadings.readAt');
 }
 
 /** A row with only a day is the reading of that day, whatever its time. */
@@ -99,7 +98,7 @@ export const meterReadings = defineKind<MeterReading>({
     photoId: field('exported', code, '写真ID'),
   },
   isFieldWork: (reading) => reading.readBy !== null,
-  load,
+  ...loadedFrom(selectEntries, (rows, reader) => rows.map((row) => toReading(reader, row))),
   identity,
   wrongLayout: monthsAsColumns,
   rules: (reader) => {

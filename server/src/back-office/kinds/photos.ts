@@ -1,4 +1,4 @@
-import { listOfficePhotos, type OfficePhoto } from '../exports/photo-files';
+import { listOfficePhotos, officePhotosInParts, type OfficePhoto } from '../exports/photo-files';
 import { timestamp } from '../cells/dates';
 import { code, nameOrVendor, text } from '../cells/text';
 import { field, parentFields } from './common';
@@ -18,4 +18,5 @@ export const photos: Listing<OfficePhoto> = {
     id: field('exported', code, '写真ID'),
   },
   load: listOfficePhotos,
+  loadInParts: officePhotosInParts,
 };

@@ -35,6 +35,7 @@ import {
 import type { Guess } from './field';
 import { keyOf, keyPart, withoutOwnCode, type Identity, type Named } from './identity';
 import { defineKind, type Selection } from './kind';
+import { loadedFrom } from './loading';
 import {
   interpretRepair,
   isLaterStatus,
@@ -47,20 +48,18 @@ import { daysOfRows, duringDays, namedByRows, valuesOf } from './selecting';
 const FEW_ROWS = 500;
 const LARGEST_NUMBER = 2 ** 31 - 1;
 
-async function load(reader: Reader, selection: Selection): Promise<RepairEntry[]> {
+function selectEntries(reader: Reader, selection: Selection) {
   const numbers = valuesOf(selection.rows ?? [], 'number').map(Number);
   const byCode = namedByRows(sql.ref('repairs.code'), selection, (rows) =>
     duringDays(reader, 'repairs.createdAt', daysOfRows(reader, rows, 'createdAt')),
   );
-  const rows = await selectRepairs(reader)
+  return selectRepairs(reader)
     .select('assignee.loginId as assignee')
     .where(duringDays(reader, 'repairs.createdAt', selection))
     .$if(numbers.length <= FEW_ROWS, (query) =>
       query.where((eb) => eb.or([byCode, eb('repairs.number', 'in', [0, ...numbers])])),
     )
-    .orderBy('repairs.number')
-    .execute();
-  return rows.map((row) => ({ ...toRepair(reader, row), assignee: row.assignee }));
+    .orderBy('repairs.number');
 }
 
 function identity(timeZone: string): Identity {
@@ -269,7 +268,9 @@ export const repairs = defineKind<RepairEntry>({
       note: 'Leave it as exported. A changed row with an older version is a conflict.',
     }),
   },
-  load,
+  ...loadedFrom(selectEntries, (rows, reader) =>
+    rows.map((row): RepairEntry => ({ ...toRepair(reader, row), assignee: row.assignee })),
+  ),
   rules: repairRules,
   async save(write, steps) {
     const updatedAt = write.now();

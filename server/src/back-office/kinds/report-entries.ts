@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { limits, type CheckResult, type ChecklistItem, type Report } from '@genba/contract';
+import type { InferResult } from 'kysely';
 import { inBatches } from '../../db/batches';
 import { selectReports, toReport } from '../../features/reports/queries';
 import type { Reader } from '../../scope/scope';
@@ -8,6 +9,7 @@ import { rowMessages } from '../messages';
 import { MOST_ITEMS } from './common';
 import { foldVendor } from './identity';
 import type { Draft, Rule, Selection } from './kind';
+import { loadedFrom } from './loading';
 import { namesIn, photoFinder, type NamedPhoto } from './report-photo-names';
 import { photoFaults } from './report-photos';
 import { codeOrId, daysOfRows, namedByRows, onDays } from './selecting';
@@ -54,8 +56,8 @@ function itemsOf({
   return loose.length > 0 ? [...items, { photoFiles: loose.join(';') }] : items;
 }
 
-export async function loadReports(reader: Reader, selection: Selection): Promise<ReportEntry[]> {
-  const all = await selectReports(reader)
+function selectEntries(reader: Reader, selection: Selection) {
+  return selectReports(reader)
     .select((eb) =>
       eb
         .selectFrom('history')
@@ -75,9 +77,14 @@ export async function loadReports(reader: Reader, selection: Selection): Promise
     )
     .orderBy('reports.date')
     .orderBy('reports.createdAt')
-    .orderBy('reports.id')
-    .execute();
-  const { vendor } = selection;
+    .orderBy('reports.id');
+}
+
+async function toEntries(
+  all: InferResult<ReturnType<typeof selectEntries>>,
+  reader: Reader,
+  { vendor }: Selection,
+): Promise<ReportEntry[]> {
   const rows = vendor ? all.filter((row) => foldVendor(row.vendor) === foldVendor(vendor)) : all;
   const entries = new Map<string | null, ReportEntry>(
     rows.map(({ amendment, ...row }) => [
@@ -113,6 +120,8 @@ export async function loadReports(reader: Reader, selection: Selection): Promise
   }
   return [...entries.values()].map((entry) => ({ ...entry, items: itemsOf(entry) }));
 }
+
+export const reportLoading = loadedFrom(selectEntries, toEntries);
 
 /** A mark goes with its result, and stays where a row leaves it blank. */
 function setResult(item: ChecklistItem, { result, notDone, fixedOnSpot }: Item): void {

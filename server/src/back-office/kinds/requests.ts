@@ -5,6 +5,7 @@ import { yen } from '../cells/numbers';
 import { choice, code, text } from '../cells/text';
 import { field } from './common';
 import type { Listing } from './kind';
+import { rowsOf } from './loading';
 import { duringDays } from './selecting';
 
 const type = choice<RequestType>({
@@ -39,11 +40,11 @@ export const requests: Listing = {
     submittedAt: field('exported', timestamp, '申請日時'),
     decidedAt: field('exported', timestamp, '決裁日時'),
   },
-  load: (reader, selection) =>
+  ...rowsOf((reader, selection) =>
     selectRequests(reader)
       .select('applicant.loginId as applicant')
       .where(duringDays(reader, 'requests.submittedAt', selection))
       .orderBy('requests.submittedAt')
-      .orderBy('requests.id')
-      .execute(),
+      .orderBy('requests.id'),
+  ),
 };

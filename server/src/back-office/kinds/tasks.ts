@@ -8,6 +8,7 @@ import { choice, code, foldCode, text } from '../cells/text';
 import { wording } from '../wording';
 import { exportedPlace, field, pick, propertyColumns, type Loaded } from './common';
 import { defineKind, type Rule, type Selection } from './kind';
+import { rowsOf } from './loading';
 import { hasCodeLike, onDays, valuesOf } from './selecting';
 
 const cases = {
@@ -103,10 +104,7 @@ export const tasks = defineKind<TaskEntry>({
     doneBy: field('exported', code, '完了者ID'),
     doneByName: field('exported', text, '完了者'),
   },
-  load: async (reader, selection) =>
-    (
-      await Promise.all(caseTypes.map((type) => selectEntries(reader, type, selection).execute()))
-    ).flat(),
+  ...rowsOf((reader, selection) => caseTypes.map((type) => selectEntries(reader, type, selection))),
   rules,
   save: (write, steps) =>
     storeRows(write, 'tasks', steps, ({ after }) =>

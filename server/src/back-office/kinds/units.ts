@@ -22,6 +22,7 @@ import {
   type Loaded,
 } from './common';
 import { defineKind, type Comparison, type Selection, type Step } from './kind';
+import { loadedFrom } from './loading';
 import { clearTenancy, interpretUnit, settleRenewal, VACANT_WORDS } from './unit-rules';
 
 const columns = [
@@ -60,11 +61,10 @@ interface NewBuilding {
 }
 
 /** An export shows the due date of a renewal only while that one is recorded. */
-async function load(reader: Reader, selection: Selection): Promise<UnitEntry[]> {
-  const entries = await selectEntries(reader, selection).execute();
+const loading = loadedFrom(selectEntries, (entries): UnitEntry[] => {
   for (const entry of entries) if (!entry.renewed) entry.renewedFor = null;
   return entries;
-}
+});
 
 const stillLet = wording(
   'is not in this file, and stays as it was. If it is now empty or no longer managed, say so in a row',
@@ -96,7 +96,7 @@ async function unlisted(
       .filter(({ id, unitCount }) => isOfCompany || 2 * (counts.get(id) ?? 0) >= unitCount)
       .map(({ id }) => id),
   );
-  const units = isOfCompany && propertyIds ? await load(reader, {}) : stored;
+  const units = isOfCompany && propertyIds ? await loading.load(reader, {}) : stored;
   return units
     .filter((unit) => covered.has(unit.propertyId) && !listedIds.has(unit.id))
     .filter((unit) => !unit.archived && unit.status !== 'vacant')
@@ -224,7 +224,7 @@ export const units = defineKind<UnitEntry>({
     }),
     archived,
   },
-  load,
+  ...loading,
   interpret: interpretUnit,
   hasSeen: (given) => Boolean(given.renewedFor),
   overrule: wording(

@@ -1,13 +1,27 @@
 import { monthOf, type ReportKind } from '@genba/contract';
-import { visitRows } from '../../features/visits/rows';
-import { todayOf } from '../../scope/scope';
+import { inBatches } from '../../db/batches';
+import { monthsOf, visitRows, type MonthRange } from '../../features/visits/rows';
+import { todayOf, type Reader } from '../../scope/scope';
 import { wholeNumber } from '../cells/numbers';
 import { choice, code, text } from '../cells/text';
 import { exportedPlace, field } from './common';
-import type { Listing } from './kind';
+import type { AnyEntry, Listing, Selection } from './kind';
 import { visitWords } from './templates';
 
 const count = wholeNumber(0, Number.MAX_SAFE_INTEGER);
+
+const MONTHS_AT_ONCE = 3;
+
+function monthsAsked(reader: Reader, { from, to }: Selection): MonthRange {
+  const today = todayOf(reader);
+  const last = to ?? (from && from > today ? from : today);
+  return { from: monthOf(from ?? last), to: monthOf(last) };
+}
+
+async function loadMonths(reader: Reader, months: MonthRange): Promise<AnyEntry[]> {
+  const rows = await visitRows(reader, months);
+  return rows.map((row) => ({ ...row, dates: row.dates.join(';') }));
+}
 
 export const visits: Listing = {
   titles: '実施状況',
@@ -29,10 +43,10 @@ export const visits: Listing = {
       note: 'Problems found, those dealt with on the spot too.',
     }),
   },
-  async load(reader, { from, to }) {
-    const today = todayOf(reader);
-    const last = to ?? (from && from > today ? from : today);
-    const rows = await visitRows(reader, { from: monthOf(from ?? last), to: monthOf(last) });
-    return rows.map((row) => ({ ...row, dates: row.dates.join(';') }));
+  load: (reader, days) => loadMonths(reader, monthsAsked(reader, days)),
+  async *loadInParts(reader, days) {
+    for (const months of inBatches(monthsOf(monthsAsked(reader, days)), MONTHS_AT_ONCE)) {
+      yield await loadMonths(reader, { from: months[0] ?? '', to: months.at(-1) ?? '' });
+    }
   },
 };

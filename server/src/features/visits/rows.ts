@@ -35,7 +35,7 @@ interface Visits {
 
 const visitKey = (propertyId: string, kind: ReportKind): string => `${propertyId}:${kind}`;
 
-function monthsOf({ from, to }: MonthRange): string[] {
+export function monthsOf({ from, to }: MonthRange): string[] {
   const months: string[] = [];
   for (let month = from; month <= to; month = addMonths(month, 1)) {
     if (months.push(month) > MOST_MONTHS) {

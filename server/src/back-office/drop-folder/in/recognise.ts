@@ -24,6 +24,8 @@ export interface Recognition {
   kinds: string[];
   /** For a file of no kind, the one that its headers suggest. */
   guess?: string;
+  /** Why the file could not even be looked at. */
+  tooLarge?: string;
 }
 
 const ROWS_SAMPLED = 80;

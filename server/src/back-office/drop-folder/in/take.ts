@@ -2,13 +2,12 @@ import { existsSync } from 'node:fs';
 import { lstat, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { fromJson, toJson } from '../../../db/tables/columns';
-import { Refusal } from '../../../refusal';
 import type { Runtime } from '../../../runtime';
 import type { Scope } from '../../../scope/scope';
 import type { ImportRequest } from '../../imports/request';
 import { refusedSummary } from '../../imports/run';
 import { describeSummary, type Summary } from '../../imports/summary';
-import { runJob } from '../../jobs';
+import { isTooLarge, runJob } from '../../jobs';
 import { importKinds, kindNamed } from '../../kinds';
 import { firstOf } from '../../kinds/kind';
 import { wording, type Wording } from '../../wording';
@@ -92,18 +91,19 @@ function added(one: Summary, other: Summary): Summary {
 
 async function importFile(
   { runtime, office: { company }, folder }: Inbound,
-  { name, bytes, kinds, guess }: Arrival,
+  { name, bytes, kinds, guess, tooLarge }: Arrival,
   options: Partial<ImportRequest>,
 ): Promise<Summary> {
   const { language } = company;
   const [kind, second] = kinds;
   if (!bytes) return refusedSummary(notes.notReadable, language);
+  if (tooLarge) return refusedSummary(wording(tooLarge, tooLarge), language);
   if (!kind) return refusedSummary(unknownKind(guess), language);
   const origin = { source: 'folder', actor: folder, fileName: name } as const;
   const request = { ...options, language, origin, folder, input: { bytes } };
   const run = (more: { kind: string; dryRun?: boolean }): Promise<Summary> =>
     runJob(runtime, company, 'import', { ...request, ...more }).catch((error: unknown) => {
-      if (!(error instanceof Refusal) || error.code !== 'too_large') throw error;
+      if (!isTooLarge(error)) throw error;
       return refusedSummary(wording(error.message, error.message), language);
     });
   if (!second) return run({ kind });
@@ -127,7 +127,12 @@ async function removePasswords(
   const isSpent = kind === 'passwords' && ok;
   const copy = isSpent
     ? null
-    : await runJob(runtime, office.company, 'scrub', { name, bytes, kind });
+    : await runJob(runtime, office.company, 'scrub', { name, bytes, kind }).catch(
+        (error: unknown) => {
+          if (isTooLarge(error)) return null;
+          throw error;
+        },
+      );
   // Without a header, nothing tells which cells of a passwords file are safe to keep.
   if (!copy && kind !== 'passwords') return [];
 

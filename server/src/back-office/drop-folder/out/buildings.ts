@@ -14,7 +14,7 @@ import { loadVisitContents, reportPdf } from '../../../features/documents/single
 import { selectRepairs, toRepair } from '../../../features/repairs/queries';
 import { selectReports, toReport } from '../../../features/reports/queries';
 import { todayOf, type Reader } from '../../../scope/scope';
-import { filesOfPhoto, listOfficePhotos, type OfficePhoto } from '../../exports/photo-files';
+import { filesOfPhoto, listOfficePhotos, type PhotoSelection } from '../../exports/photo-files';
 import { stampOf, type OutFile, type Turn } from './turn';
 
 /** Photos and PDFs are kept current this far back. Older files stay, and are the office's to tidy. */
@@ -25,9 +25,8 @@ export const firstCurrentDay = (reader: Reader): string => addDays(todayOf(reade
 const currentSince = (reader: Reader): string =>
   startOfDay(firstCurrentDay(reader), reader.company.timeZone);
 
-export function currentPhotos(reader: Reader, propertyId?: string): Promise<OfficePhoto[]> {
-  const types = ['report', 'repair', 'moveout', 'meter'] as const;
-  return listOfficePhotos(reader, { types, propertyId, arrivedSince: currentSince(reader) });
+export function currentPhotos(reader: Reader): PhotoSelection {
+  return { types: ['report', 'repair', 'moveout', 'meter'], arrivedSince: currentSince(reader) };
 }
 
 async function reportPdfs(reader: Reader, propertyId: string, mask: Mask): Promise<OutFile[]> {
@@ -70,7 +69,8 @@ async function completionPdfs(reader: Reader, propertyId: string, mask: Mask): P
 export async function refreshBuilding(turn: Turn, propertyId: string): Promise<boolean> {
   const { reader } = turn;
   const mask = await loadMask(reader, propertyId);
-  const photos = (await currentPhotos(reader, propertyId)).flatMap((photo) =>
+  const selection = { ...currentPhotos(reader), propertyIds: [propertyId] };
+  const photos = (await listOfficePhotos(reader, selection)).flatMap((photo) =>
     filesOfPhoto(reader, photo).map((file) => ({ ...file, since: photo.createdAt })),
   );
   const files = [

@@ -12,7 +12,7 @@ const TURN_MS = 4000;
 export interface OutFile extends Pick<Entry, 'stamp' | 'since' | 'propertyIds'> {
   path: string;
   /** Null when storage has lost it. */
-  content(): Promise<Buffer | null>;
+  content(): Promise<Buffer | null> | AsyncIterable<Buffer>;
 }
 
 /** A stamp that changes whenever any of what a file is made from does. */

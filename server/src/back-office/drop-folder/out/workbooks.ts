@@ -1,6 +1,7 @@
 import { addDays } from '@genba/contract';
 import { todayOf, type Reader } from '../../../scope/scope';
 import { exportFile, fileOfEntries } from '../../exports/export';
+import { officePhotosInParts, type OfficePhoto } from '../../exports/photo-files';
 import { exportKinds, kindNamed } from '../../kinds';
 import { firstOf } from '../../kinds/kind';
 import { currentPhotos } from './buildings';
@@ -26,11 +27,19 @@ export function workbookName({ company }: Reader, kind: string): string {
 }
 
 async function photoList(reader: Reader): Promise<Omit<OutFile, 'path'>> {
-  const photos = await currentPhotos(reader);
+  const parts = (): AsyncIterable<OfficePhoto[]> =>
+    officePhotosInParts(reader, currentPhotos(reader));
+  let stamp = '';
+  for await (const photos of parts()) {
+    stamp = stampOf(
+      stamp,
+      photos.map(({ file, itemTitle, caption }) => [file, itemTitle, caption]),
+    );
+  }
   const { language } = reader.company;
   return {
-    stamp: stampOf(photos.map(({ file, itemTitle, caption }) => [file, itemTitle, caption])),
-    content: () => fileOfEntries(reader, 'photos', photos, { format: 'xlsx', language }),
+    stamp,
+    content: () => fileOfEntries(reader, 'photos', parts(), { format: 'xlsx', language }),
   };
 }
 

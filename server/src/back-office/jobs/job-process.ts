@@ -1,0 +1,98 @@
+import { fork, type ChildProcess } from 'node:child_process';
+import type { Socket } from 'node:net';
+import { extname } from 'node:path';
+import { unavailable } from '../../outage';
+import type { Answer, Emit, Message, Order } from './jobs';
+
+const IDLE_MS = 60_000;
+/** A process that has grown past this ends with its job, which gives the memory back at once. */
+const KEPT_HEAP_BYTES = 128 * 2 ** 20;
+/** `.ts` when run from source, as tests do. Once built, every module lies in one folder. */
+const EXTENSION = extname(import.meta.url);
+// The limit fits the largest import. Below 2 GB, V8 also collects garbage far sooner.
+const HEAP_LIMITS = ['--max-old-space-size=1900', '--max-semi-space-size=8'];
+/** How the system ends a process that takes too much, and how V8 does when it is given no more. */
+const OUT_OF_MEMORY = /^SIG(KILL|ABRT|TRAP|ILL|SEGV)$/;
+
+/** Those without work, the last used at the end. */
+const resting: JobProcess[] = [];
+
+/** Does one job at a time. It is no thread, since a thread that runs out of memory ends them all. */
+class JobProcess {
+  private idle?: NodeJS.Timeout;
+  private job?: { emit: Emit; resolve(answer: Answer): void; reject(error: unknown): void };
+  private readonly child: ChildProcess = fork(new URL(`jobs.worker${EXTENSION}`, import.meta.url), {
+    execArgv: [...HEAP_LIMITS, ...(EXTENSION === '.ts' ? ['--import', 'tsx'] : [])],
+    stdio: ['pipe', 'ignore', 'inherit', 'ipc'],
+    serialization: 'advanced',
+  });
+
+  constructor() {
+    // Nothing is sent on it. The process ends when it closes.
+    (this.child.stdin as Socket).unref();
+    this.child.on('message', (message: Message) => this.hear(message));
+    this.child.on('error', (error) => this.fail(error));
+    this.child.on('exit', (_code, signal) => {
+      this.stopResting();
+      if (OUT_OF_MEMORY.test(signal ?? '')) this.job?.resolve({ outOfMemory: true });
+      else this.job?.reject(unavailable('The work was interrupted. Try again.'));
+    });
+  }
+
+  perform(order: Order, emit: Emit): Promise<Answer> {
+    this.stopResting();
+    this.child.ref();
+    this.child.channel?.ref();
+    return new Promise((resolve, reject) => {
+      this.job = { emit, resolve, reject };
+      this.send(order);
+    });
+  }
+
+  /** A message fails only if the process is ending, and its exit then tells why. */
+  private send(message: Order | 'next'): void {
+    this.child.send(message, () => {});
+  }
+
+  private hear(message: Message): void {
+    if ('chunk' in message) {
+      this.job?.emit(message.chunk).then(
+        () => this.send('next'),
+        (error: unknown) => this.fail(error),
+      );
+      return;
+    }
+    const { answer, heapBytes } = message;
+    this.job?.resolve(answer);
+    this.job = undefined;
+    if (heapBytes > KEPT_HEAP_BYTES || 'outOfMemory' in answer) this.end();
+    else this.rest();
+  }
+
+  private fail(error: unknown): void {
+    this.job?.reject(error);
+    this.end();
+  }
+
+  /** With no work, it keeps no server from ending, and soon ends itself. */
+  private rest(): void {
+    this.child.unref();
+    this.child.channel?.unref();
+    this.idle = setTimeout(() => this.end(), IDLE_MS).unref();
+    resting.push(this);
+  }
+
+  private stopResting(): void {
+    clearTimeout(this.idle);
+    if (resting.includes(this)) resting.splice(resting.indexOf(this), 1);
+  }
+
+  private end(): void {
+    this.stopResting();
+    this.child.kill('SIGKILL');
+  }
+}
+
+export function performApart(order: Order, emit: Emit): Promise<Answer> {
+  return (resting.at(-1) ?? new JobProcess()).perform(order, emit);
+}

@@ -1,0 +1,31 @@
+import type { Compilable } from 'kysely';
+import type { Reader } from '../../scope/scope';
+import type { Entry, Listing, Selection } from './kind';
+
+type Query<Row> = Compilable<Row> & { execute(): Promise<Row[]> };
+type Select<Row> = (reader: Reader, selection: Selection) => Query<Row> | Query<Row>[];
+type Loading<Record extends Entry> = Required<Pick<Listing<Record>, 'load' | 'loadInParts'>>;
+
+/** Both ways to load a kind's records, from the queries that give its rows in order. */
+export function loadedFrom<Row, Record extends Entry>(
+  select: Select<Row>,
+  toEntries: (rows: Row[], reader: Reader, selection: Selection) => Record[] | Promise<Record[]>,
+): Loading<Record> {
+  return {
+    async load(reader, selection) {
+      const queries = [select(reader, selection)].flat();
+      const rows = await Promise.all(queries.map((query) => query.execute()));
+      return toEntries(rows.flat(), reader, selection);
+    },
+    async *loadInParts(reader, days) {
+      for (const query of [select(reader, days)].flat()) {
+        for await (const rows of reader.inParts(query)) yield await toEntries(rows, reader, days);
+      }
+    },
+  };
+}
+
+/** For a kind whose rows are its records. */
+export function rowsOf<Row extends Entry>(select: Select<Row>): Loading<Row> {
+  return loadedFrom(select, (rows) => rows);
+}
