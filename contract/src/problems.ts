@@ -63,6 +63,7 @@ export const problemStatuses = {
   heic_image: 422,
   unsupported_file: 422,
   too_many_attempts: 429,
+  too_many_sign_ins: 429,
   internal: 500,
   unavailable: 503,
 } as const;

@@ -17,6 +17,7 @@ import { requireKey, requireSession } from './guards';
 import { healthRoutes } from './health';
 import { sendProblem } from './problems';
 import { serveReference } from './reference';
+import { limitStrangers, refuseUnknownWrites, STRANGER_WAIT_MS } from './strangers';
 import { acceptUploads } from './uploads';
 import { serveWebApp } from './web-app';
 
@@ -36,6 +37,7 @@ export interface AppOptions {
   /** Runs before any route is added, so its hooks apply to all of them. */
   extend?: Routes;
   socketTimes?: SocketTimes;
+  strangerWaitMs?: number;
 }
 
 function useContract(app: Api, checkAnswers: boolean): void {
@@ -69,6 +71,7 @@ export async function buildApp(runtime: Runtime, options: AppOptions): Promise<A
     loggerInstance: options.log,
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: limits.jsonBytes,
+    http: { headersTimeout: STRANGER_WAIT_MS, connectionsCheckingInterval: STRANGER_WAIT_MS / 5 },
     frameworkErrors: sendProblem,
   }).withTypeProvider<ZodTypeProvider>();
 
@@ -97,11 +100,16 @@ export async function buildApp(runtime: Runtime, options: AppOptions): Promise<A
   await compressAnswers(app);
   await acceptUploads(app);
   boundConnections(app);
+  refuseUnknownWrites(app);
   await serveReference(app);
   options.extend?.(app, runtime);
 
   healthRoutes(app, runtime);
-  signInRoutes(app, runtime);
+  await app.register((api: Api, _options, done) => {
+    limitStrangers(api, options.strangerWaitMs);
+    signInRoutes(api, runtime);
+    done();
+  });
   await serveSockets(app, runtime, options.socketTimes);
   await app.register((api: Api, _options, done) => {
     requireSession(api, runtime);

@@ -1,6 +1,6 @@
 import { STATUS_CODES, type OutgoingHttpHeaders } from 'node:http';
 import { finished } from 'node:stream';
-import { limits, type Problem } from '@genba/contract';
+import type { Problem } from '@genba/contract';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { outageOf } from '../outage';
 import { invalidField, Refusal } from '../refusal';
@@ -8,11 +8,13 @@ import { invalidField, Refusal } from '../refusal';
 const PROBLEM_TYPE = 'application/problem+json; charset=utf-8';
 const DRAIN_WAIT_MS = 30_000;
 
-function refusalFor(error: FastifyError): Refusal {
+const shownSize = (bytes: number): string => (bytes >> 20 ? `${bytes >> 20} MB` : `${bytes >> 10} KB`);
+
+function refusalFor(error: FastifyError, request: FastifyRequest): Refusal {
   if (error instanceof Refusal) return error;
   switch (error.code) {
     case 'FST_ERR_CTP_BODY_TOO_LARGE':
-      return new Refusal('too_large', `A JSON body may be at most ${limits.jsonBytes >> 20} MB`);
+      return new Refusal('too_large', `A JSON body may be at most ${shownSize(request.routeOptions.bodyLimit)}`);
     case 'FST_ERR_CTP_INVALID_MEDIA_TYPE':
       return new Refusal('unsupported_type', 'Send JSON, or multipart/form-data for a file');
     case 'FST_ERR_CTP_EMPTY_JSON_BODY':
@@ -49,7 +51,7 @@ export function sendProblem(
   request: FastifyRequest,
   reply: FastifyReply,
 ): void {
-  const { code, status, message, errors } = refusalFor(error);
+  const { code, status, message, errors } = refusalFor(error, request);
   if (status >= 500) request.log.error({ err: error }, 'request failed');
   const problem: Problem = {
     type: 'about:blank',
@@ -60,7 +62,7 @@ export function sendProblem(
     errors,
   };
   reply.code(status).type(PROBLEM_TYPE);
-  if (code === 'unavailable') reply.header('retry-after', 5);
+  if (code === 'unavailable' || code === 'too_many_sign_ins') reply.header('retry-after', 5);
   const isStillSending = request.raw.complete === false && !request.raw.destroyed;
   if (isStillSending) answerUnfinished(request, reply, JSON.stringify(problem));
   else void reply.send(JSON.stringify(problem));

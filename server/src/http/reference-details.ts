@@ -44,7 +44,7 @@ const meanings: Record<number, string> = {
   409: 'Refused by a rule',
   413: 'Past a size limit',
   422: 'Invalid input',
-  429: 'Too many wrong passwords',
+  429: 'Too many wrong passwords, or too many sign-ins at once',
   503: 'Try again later',
 };
 

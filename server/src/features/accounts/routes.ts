@@ -8,15 +8,17 @@ import {
 import type { Routes } from '../../http/api';
 import { readRoutes } from '../../http/resource-routes';
 import { accountOf, changePassword, signIn, signOut, signOutByHash } from './sessions';
+import { SignInLine } from './sign-in-line';
 import { getMember, listMembers } from './users';
 
 const tags = ['auth'];
 
 export const signInRoutes: Routes = (api, runtime) => {
+  const line = new SignInLine();
   api.post(
     '/auth/sign-in',
     { schema: { tags, body: signInInput, response: { 200: sessionSchema } } },
-    (request) => signIn(runtime, request.body),
+    (request) => line.inTurn(() => signIn(runtime, request.body)),
   );
 
   const description =
