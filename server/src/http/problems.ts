@@ -8,13 +8,17 @@ import { invalidField, Refusal } from '../refusal';
 const PROBLEM_TYPE = 'application/problem+json; charset=utf-8';
 const DRAIN_WAIT_MS = 30_000;
 
-const shownSize = (bytes: number): string => (bytes >> 20 ? `${bytes >> 20} MB` : `${bytes >> 10} KB`);
+const shownSize = (bytes: number): string =>
+  bytes >> 20 ? `${bytes >> 20} MB` : `${bytes >> 10} KB`;
 
 function refusalFor(error: FastifyError, request: FastifyRequest): Refusal {
   if (error instanceof Refusal) return error;
   switch (error.code) {
     case 'FST_ERR_CTP_BODY_TOO_LARGE':
-      return new Refusal('too_large', `A JSON body may be at most ${shownSize(request.routeOptions.bodyLimit)}`);
+      return new Refusal(
+        'too_large',
+        `A JSON body may be at most ${shownSize(request.routeOptions.bodyLimit)}`,
+      );
     case 'FST_ERR_CTP_INVALID_MEDIA_TYPE':
       return new Refusal('unsupported_type', 'Send JSON, or multipart/form-data for a file');
     case 'FST_ERR_CTP_EMPTY_JSON_BODY':

@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import { nullIfAbsent } from '../../media/disk';
 import type { Runtime } from '../../runtime';
 import { openScope, type CompanyRecord } from '../../scope/scope';
+import { steadyNow } from '../../steady-clock';
 import { readImportFile } from '../imports/files';
 import { isTooLarge, runJob } from '../jobs';
 import { importKinds } from '../kinds';
@@ -59,7 +60,7 @@ export class Inbox {
     const mayHavePhotos = all.some(({ name }) => !isTable(name));
     const inbound = { runtime: this.runtime, office, register, folder: this.folder, mayHavePhotos };
 
-    const now = Date.now();
+    const now = steadyNow();
     const isQuiet = all.every(({ since }) => now - since >= this.quietMs);
     const isDue = ({ name, since, isRefused, triedAfter }: Seen): boolean =>
       isTable(name) &&
@@ -90,7 +91,7 @@ export class Inbox {
       const stamp = stampOf(file);
       let known = this.seen.get(name);
       if (known?.stamp !== stamp) {
-        known = { name, stamp, since: Date.now(), modified: file.mtimeMs };
+        known = { name, stamp, since: steadyNow(), modified: file.mtimeMs };
         if (!isTable(name)) this.retry();
       }
       // A result that was deleted is written again.

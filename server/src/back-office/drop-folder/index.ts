@@ -4,10 +4,10 @@ import type { FastifyBaseLogger } from 'fastify';
 import type { Runtime } from '../../runtime';
 import type { CompanyRecord } from '../../scope/scope';
 import type { BackgroundJob } from '../../server';
+import { steadyNow } from '../../steady-clock';
 import { listDropFolders } from './folders';
 import { Inbox } from './inbox';
 import { OutKeeper } from './out/keeper';
-import { steadyNow } from './out/tasks';
 import { SettingsWatcher } from './settings/watcher';
 
 // Polling, because a network share sends no notice of a change.

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { FastifyBaseLogger } from 'fastify';
-import type { Updateable } from 'kysely';
+import { sql, type Expression, type SqlBool, type Updateable } from 'kysely';
 import type { CompanyTables } from '../../db/tables';
 import type { Scope } from '../../scope/scope';
 import { readFeed } from '../feed/service';
@@ -14,6 +14,12 @@ const ITEMS_PER_LEASE = 200;
 
 export function backoffMs(failures: number): number {
   return Math.min(FIRST_RETRY_MS * 2 ** (failures - 1), LONGEST_BACKOFF_MS);
+}
+
+/** A pause that ends later than any could was set by a clock that ran fast, and is over too. */
+export function isPauseOver(now: string): Expression<SqlBool> {
+  const latest = new Date(Date.parse(now) + LONGEST_BACKOFF_MS + LEASE_MS).toISOString();
+  return sql`(${sql.ref('notBefore')} <= ${now} or ${sql.ref('notBefore')} > ${latest})`;
 }
 
 export interface Shift {
@@ -41,7 +47,7 @@ export async function deliverWaiting(
       .updateTable('webhooks')
       .set({ holder, notBefore: inMs(LEASE_MS) })
       .where('id', '=', webhookId)
-      .where('notBefore', '<=', office.now())
+      .where(isPauseOver(office.now()))
       .returning(['url', 'secret', 'position', 'failures'])
       .executeTakeFirst(),
   );

@@ -4,7 +4,8 @@ import { oneAtATime } from '../../realtime/one-at-a-time';
 import type { Runtime } from '../../runtime';
 import { openScope, type CompanyRecord } from '../../scope/scope';
 import type { BackgroundJob } from '../../server';
-import { deliverWaiting } from './delivery';
+import { steadyNow } from '../../steady-clock';
+import { deliverWaiting, isPauseOver } from './delivery';
 
 /** How often ended backoffs and leases are looked for. New changes wake the sender at once. */
 const LOOK_EVERY_MS = 500;
@@ -16,7 +17,7 @@ function dueWebhooks(runtime: Runtime): Promise<(CompanyRecord & { webhookId: st
     .selectFrom('webhooks')
     .innerJoin('companies', 'companies.id', 'webhooks.companyId')
     .select([...companyColumns, 'webhooks.id as webhookId'])
-    .where('notBefore', '<=', runtime.now())
+    .where(isPauseOver(runtime.now()))
     .where((eb) =>
       eb(
         'webhooks.position',
@@ -41,11 +42,11 @@ export const startWebhooks: BackgroundJob = (runtime, log) => {
   setMaxListeners(0, ended.signal);
   const shift = { log, ending: ending.signal, ended: ended.signal };
   const underWay = new Map<string, Promise<void>>();
-  let reportedAt = 0;
+  let reportedAt = -Infinity;
 
   function report(error: unknown): void {
-    if (Date.now() - reportedAt < REPORT_EVERY_MS) return;
-    reportedAt = Date.now();
+    if (steadyNow() - reportedAt < REPORT_EVERY_MS) return;
+    reportedAt = steadyNow();
     log.warn({ err: error }, 'webhooks are held up');
   }
 

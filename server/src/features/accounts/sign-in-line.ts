@@ -37,7 +37,9 @@ export class SignInLine {
         const place = this.waiting.indexOf(enter);
         if (place < PLACES) return;
         this.waiting.splice(place, 1);
-        refuse(new Refusal('too_many_sign_ins', 'Too many sign-ins at once. Try again in a moment.'));
+        refuse(
+          new Refusal('too_many_sign_ins', 'Too many sign-ins at once. Try again in a moment.'),
+        );
       }, PATIENCE_MS).unref();
     });
   }

@@ -24,9 +24,16 @@ export async function countAttempt(
   loginId: string,
 ): Promise<void> {
   const now = runtime.now();
-  const windowStart = new Date(Date.parse(now) - WINDOW_MINUTES * 60_000).toISOString();
+  const inMinutes = (count: number): string =>
+    new Date(Date.parse(now) + count * 60_000).toISOString();
   const { count } = await runtime.database.writer.transaction().execute(async (transaction) => {
-    await transaction.deleteFrom('signInAttempts').where('since', '<=', windowStart).execute();
+    // A count from the future was begun by a clock that ran fast.
+    await transaction
+      .deleteFrom('signInAttempts')
+      .where((eb) =>
+        eb('since', '<=', inMinutes(-WINDOW_MINUTES)).or('since', '>', inMinutes(WINDOW_MINUTES)),
+      )
+      .execute();
     return transaction
       .insertInto('signInAttempts')
       .values({ account: accountKey(companyCode, loginId), count: 1, since: now })

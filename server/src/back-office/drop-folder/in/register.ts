@@ -44,8 +44,6 @@ function selectEntries({ db }: Scope) {
 
 /** The database's record of the files that have lain in `in`. */
 export class Register {
-  private lastArrival = 0;
-
   constructor(private readonly office: Scope) {}
 
   entry(name: string): Promise<Entry | undefined> {
@@ -77,12 +75,6 @@ export class Register {
     const entry = { ...file, kind, arrivedAt: at, isWaiting: Number(mayBeTried), ...accepted };
     await this.keep(entry);
     return entry;
-  }
-
-  /** Now, but later than any earlier arrival, so that files which came together have an order. */
-  nextArrival(): string {
-    this.lastArrival = Math.max(Date.parse(this.office.now()), this.lastArrival + 1);
-    return new Date(this.lastArrival).toISOString();
   }
 
   keep(entry: Entry): Promise<void> {

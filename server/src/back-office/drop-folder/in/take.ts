@@ -7,6 +7,7 @@ import type { Scope } from '../../../scope/scope';
 import type { ImportRequest } from '../../imports/request';
 import { refusedSummary } from '../../imports/run';
 import { describeSummary, type Summary } from '../../imports/summary';
+import { nextAge } from '../../imports/plan/ages';
 import { isTooLarge, runJob } from '../../jobs';
 import { importKinds, kindNamed } from '../../kinds';
 import { firstOf } from '../../kinds/kind';
@@ -186,7 +187,7 @@ export async function takeFile(
   )
     return 'skipped';
 
-  const arrivedAt = isRepeat || isSameArrival ? earlier.arrivedAt : register.nextArrival();
+  const arrivedAt = isRepeat || isSameArrival ? earlier.arrivedAt : await nextAge(office);
   let summary = isRepeat ? undefined : await importFile(inbound, arrival, { arrivedAt });
   if (isRepeat && kind === 'reports' && inbound.mayHavePhotos && earlier.stamp !== stamp) {
     const photos = await importFile(inbound, arrival, { arrivedAt, onlyPhotos: true });

@@ -1,9 +1,10 @@
 import { monthOf } from '@genba/contract';
 import { todayOf, type Reader } from '../../../scope/scope';
+import { steadyNow } from '../../../steady-clock';
 import { refreshBuilding } from './buildings';
 import { closedMonths, Months } from './months';
 import { planWork } from './plan';
-import { ahead, steadyNow, type OutProgress, type Task } from './tasks';
+import { ahead, type OutProgress, type Task } from './tasks';
 import { Turn } from './turn';
 import { refreshWorkbook, workbookKinds } from './workbooks';
 

@@ -2,8 +2,9 @@ import { dayAt } from '@genba/contract';
 import type { FastifyBaseLogger } from 'fastify';
 import type { Runtime } from '../../../runtime';
 import type { CompanyRecord } from '../../../scope/scope';
+import { steadyNow } from '../../../steady-clock';
 import { runJob } from '../../jobs';
-import { ahead, markOf, steadyNow, type OutProgress } from './tasks';
+import { ahead, markOf, type OutProgress } from './tasks';
 import { tasksOfLostFiles } from './written';
 
 const LOOK_FOR_LOST_MS = 10_000;

@@ -33,6 +33,3 @@ export const markOf = (epoch: string, today: string): string => `${epoch} ${toda
 
 /** Puts tasks at the head of a queue, from wherever in it they stood. */
 export const ahead = (tasks: Task[], queue: Task[]): Task[] => [...new Set([...tasks, ...queue])];
-
-/** Milliseconds that all processes count alike, and that go on when the clock is set back. */
-export const steadyNow = (): number => Number(process.hrtime.bigint() / 1_000_000n);

@@ -2,8 +2,9 @@ import { createHash } from 'node:crypto';
 import { rm, rmdir } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import type { Reader } from '../../../scope/scope';
+import { steadyNow } from '../../../steady-clock';
 import { replaceFile } from '../folders';
-import { steadyNow, type Task } from './tasks';
+import type { Task } from './tasks';
 import { exists, readList, saveList, type Entry, type FileList } from './written';
 
 /** After this long a turn ends, so that newer work and other companies get ahead. */

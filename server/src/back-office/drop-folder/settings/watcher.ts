@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { nullIfAbsent } from '../../../media/disk';
 import type { Runtime } from '../../../runtime';
 import { openScope, type CompanyRecord, type Reader } from '../../../scope/scope';
+import { steadyNow } from '../../../steady-clock';
 import { readImportFile } from '../../imports/files';
 import { settingsNames } from '../../imports/mapping-advice';
 import { describeErrors } from '../../imports/summary';
@@ -47,9 +48,9 @@ export class SettingsWatcher {
 
   /** Says whether new settings were applied. */
   async check(company: CompanyRecord): Promise<boolean> {
-    if (Date.now() < this.notBefore) return false;
+    if (steadyNow() < this.notBefore) return false;
     // It stays this way only after a failure, which so is not met again each second.
-    this.notBefore = Date.now() + RETRY_AFTER_MS;
+    this.notBefore = steadyNow() + RETRY_AFTER_MS;
     const isNew = await this.look(company);
     this.notBefore = 0;
     return isNew;

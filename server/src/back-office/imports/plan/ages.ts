@@ -4,6 +4,24 @@ import type { Memory } from './memory';
 
 // A dropped file that was refused is tried again later, when newer files may have been applied.
 
+/** The age of a file that arrives: now, but after every earlier one, though the clock was set back. */
+export async function nextAge(reader: Reader): Promise<string> {
+  const { arrivedAt, appliedAt } = await reader.db
+    .selectFrom('droppedFiles')
+    .select((eb) => [
+      eb.fn.max<string | null>('arrivedAt').as('arrivedAt'),
+      eb
+        .selectFrom('imports')
+        .select((log) => log.fn.max<string | null>('at').as('at'))
+        .as('appliedAt'),
+    ])
+    .executeTakeFirstOrThrow();
+  const after = (time: string | null): number => (time ? Date.parse(time) + 1 : 0);
+  return new Date(
+    Math.max(Date.parse(reader.now()), after(arrivedAt), after(appliedAt)),
+  ).toISOString();
+}
+
 /** Whether a refused file that could be of this kind arrived before then, and still waits. */
 export async function olderFileWaits(
   { db }: Reader,
@@ -20,13 +38,15 @@ export async function olderFileWaits(
   return waiting !== undefined;
 }
 
-/** Whether any file of this kind was applied after then. */
+/** Whether any file of this kind may have been applied after then. */
 export async function newerFileApplied(
-  { db }: Reader,
+  reader: Reader,
   kindName: string,
   age: string,
 ): Promise<boolean> {
-  const applied = await db
+  // After the clock was set back, the log's times no longer tell.
+  if (age > reader.now()) return true;
+  const applied = await reader.db
     .selectFrom('imports')
     .select('id')
     .where('at', '>', age)

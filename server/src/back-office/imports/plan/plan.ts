@@ -7,7 +7,7 @@ import type { ReadFile } from '../read-file';
 import type { ImportRequest } from '../request';
 import { spotOf, type Row } from '../rows/rows';
 import { reportMissingColumn } from '../tidy/column-checks';
-import { newerFileApplied, olderFileWaits } from './ages';
+import { newerFileApplied, nextAge, olderFileWaits } from './ages';
 import { openDirectory } from './directory';
 import { entriesOf } from './entries';
 import { matchRows, withCodes, type Match, type RowError } from './matching';
@@ -56,7 +56,7 @@ export async function planImport(
   const matched = matchRows(rows, { kind, identity, stored, error });
   const matches = request.onlyPhotos ? matched.filter(({ before }) => before) : matched;
 
-  const age = request.arrivedAt ?? reader.now();
+  const age = request.arrivedAt ?? (await nextAge(reader));
   const comparison = { ...selection, stored, listed: new Set(matches.map(({ before }) => before)) };
   const keepsAges = await olderFileWaits(reader, kindName, age);
   const needsMemory =
