@@ -18,6 +18,7 @@ export * from './photos';
 export * from './posts';
 export * from './problems';
 export * from './properties';
+export * from './recovery';
 export * from './repair-changes';
 export * from './repairs';
 export * from './reports';

@@ -54,6 +54,8 @@ export const problemStatuses = {
   undone_since: 409,
   case_cancelled: 409,
   stale_cursor: 409,
+  was_removed: 409,
+  awaited: 409,
   too_large: 413,
   unsupported_type: 415,
   invalid_input: 422,

@@ -37,6 +37,9 @@ export const failures = wording<Record<ProblemCode | PhoneFailure, string>>(
     session_ended: 'Your session has ended. Sign in again.',
     invalid_key: 'The key is not valid',
     account_disabled: 'Account disabled',
+    awaited:
+      'After the server’s restore, this waits for a record that is not back yet. It is sent by itself.',
+    was_removed: 'This has been removed.',
     not_found: 'This record no longer exists',
     id_reused: 'An earlier version of this has already arrived',
     already_exists: 'This already exists',
@@ -94,6 +97,8 @@ export const failures = wording<Record<ProblemCode | PhoneFailure, string>>(
     session_ended: 'ログインの有効期限が切れました。もう一度ログインしてください。',
     invalid_key: 'キーが無効です',
     account_disabled: 'このアカウントは停止されています',
+    awaited: 'サーバーの復元後、関連する記録が戻るのを待っています。戻ると自動で送信します。',
+    was_removed: 'すでに削除されています。',
     not_found: 'このデータは見つかりません',
     id_reused: '修正前の内容がすでに届いています',
     already_exists: 'すでに登録されています',

@@ -1,5 +1,6 @@
 import { openDatabase, type Database } from './db/database';
 import { openMediaStore, type MediaStore } from './media/store';
+import { journalWriter } from './operations/journal/file';
 import { ChangeWatcher } from './realtime/watcher';
 import { Committer } from './scope/committer';
 import type { Storage } from './settings';
@@ -22,7 +23,12 @@ export async function openRuntime(
   const media = await openMediaStore(storage.media);
   const database = await openDatabase(storage.database);
   const watcher = new ChangeWatcher(database);
-  const committer = new Committer(database, (companyId) => watcher.announce(companyId), now);
+  const committer = new Committer(
+    database,
+    (companyId) => watcher.announce(companyId),
+    now,
+    storage.backups && journalWriter(storage.backups.folder),
+  );
   return {
     storage,
     database,

@@ -4,12 +4,18 @@ import { startWebhooks } from './back-office/webhooks';
 import type { Api } from './http/api';
 import { buildApp, type AppOptions } from './http/app';
 import { startHousekeeping } from './operations/housekeeping';
+import { startNightlyBackups } from './operations/nightly';
 import type { Runtime } from './runtime';
 
 /** Work that runs beside the API. It returns the function that stops it. */
 export type BackgroundJob = (runtime: Runtime, log: FastifyBaseLogger) => () => Promise<void>;
 
-const backgroundJobs: BackgroundJob[] = [startWebhooks, startDropFolders, startHousekeeping];
+const backgroundJobs: BackgroundJob[] = [
+  startWebhooks,
+  startDropFolders,
+  startHousekeeping,
+  startNightlyBackups,
+];
 
 export interface RunningServer {
   app: Api;

@@ -6,6 +6,7 @@ import { parseInput } from './validation';
 
 const environment = z.object({
   GENBA_DATA_DIR: z.string().default('genba-data'),
+  GENBA_BACKUP_DIR: z.string().optional(),
   PORT: z.coerce.number('must be a port number').int().min(0).max(65_535).default(8787),
   HOST: z.string().default('127.0.0.1'),
   DATABASE_URL: z
@@ -16,11 +17,19 @@ const environment = z.object({
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });
 
+/** Where the nightly backups and the journal go. */
+export interface BackupLocation {
+  folder: string;
+  /** False where a bucket is trusted to keep its own files. */
+  withMedia: boolean;
+}
+
 /** Where a server's data lives. Plain data, so that it can be handed to a worker. */
 export interface Storage {
   dataDir: string;
   database: DatabaseLocation;
   media: MediaLocation;
+  backups?: BackupLocation;
 }
 
 export interface Settings {
@@ -42,9 +51,14 @@ export function readSettings(variables: NodeJS.ProcessEnv = process.env): Settin
   const given = Object.fromEntries(Object.entries(variables).filter(([, value]) => value));
   const env = parseInput(environment, given);
   const local = storageInFolder(resolve(env.GENBA_DATA_DIR));
+  const backups = {
+    folder: resolve(env.GENBA_BACKUP_DIR ?? `${local.dataDir}-backups`),
+    withMedia: !env.S3_BUCKET || env.GENBA_BACKUP_DIR !== undefined,
+  };
   return {
     storage: {
       ...local,
+      ...(env.GENBA_BACKUP_DIR !== 'off' && { backups }),
       ...(env.DATABASE_URL && { database: { kind: 'postgres', url: env.DATABASE_URL } }),
       ...(env.S3_BUCKET && {
         media: { kind: 's3', bucket: env.S3_BUCKET, endpoint: env.S3_ENDPOINT },

@@ -122,7 +122,8 @@ describe('a restore', () => {
       const sato = apiClient(server.url, token);
       expect((await sato.get(photo.url)).body).toEqual((await company.sato.get(photo.url)).body);
       expect((await sato.get(`/sync?cursor=${cursor}`)).body.reset).toBe(true);
-      expect((await sato.create('/repairs', { ...leak, description: 'x' })).number).toBe(2);
+      // Nothing here knows which numbers were given out after the backup.
+      expect((await sato.create('/repairs', { ...leak, description: 'x' })).number).toBe(1002);
       const office = apiClient(server.url, company.office.token);
       const feed = await office.get(`/back-office/changes?cursor=${nextCursor}`);
       expect(feed.body.code).toBe('stale_cursor');

@@ -146,7 +146,12 @@ it.runIf(canMount && !inject('postgresUrl'))(
     const launcher = fileURLToPath(new URL('../bin/genba.js', import.meta.url));
     const script =
       'mount -t tmpfs -o size=24m tmpfs disk && cp genba.sqlite disk && exec "$@" serve';
-    const env = { PATH: process.env.PATH, PORT: await freePort(), GENBA_DATA_DIR: disk };
+    const env = {
+      PATH: process.env.PATH,
+      PORT: await freePort(),
+      GENBA_DATA_DIR: disk,
+      GENBA_BACKUP_DIR: 'off',
+    };
     const server = spawn('unshare', ['-rm', 'sh', '-c', script, 'sh', process.execPath, launcher], {
       cwd: storage.dataDir,
       env,

@@ -27,7 +27,7 @@ async function emptyStorage() {
   return fresh;
 }
 
-async function expectSampleCompany(storage) {
+async function expectSampleCompany(storage, nextRepairNumber = 2) {
   const runtime = await openRuntime(storage);
   const log = pino({ level: 'error' });
   const server = await startServer(runtime, {
@@ -67,7 +67,9 @@ async function expectSampleCompany(storage) {
     expect(await sharp((await sato.get(url)).body).metadata()).toMatchObject({ width: 30 });
   }
   const leak = { propertyId: report.propertyId, category: 'water', urgency: 'low' };
-  expect((await sato.create('/repairs', { ...leak, description: '再発' })).number).toBe(2);
+  expect((await sato.create('/repairs', { ...leak, description: '再発' })).number).toBe(
+    nextRepairNumber,
+  );
 }
 
 const versions = Array.from({ length: SCHEMA_VERSION }, (_, index) => index + 1);
@@ -86,7 +88,8 @@ describe.each(versions.filter((version) => existsSync(samplesOf(version))))(
     it('restores from a backup', async () => {
       const { storage } = await emptyStorage();
       await restore(storage, join(samplesOf(version), 'backup.zip'));
-      await expectSampleCompany(storage);
+      // Version 1 kept no journal, so the numbers that it may have given out since are skipped.
+      await expectSampleCompany(storage, 1002);
     });
   },
 );

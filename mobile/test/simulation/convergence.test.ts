@@ -222,8 +222,8 @@ it.each((process.env.SYNC_UNPUBLISHED ?? 'post.created').split(','))(
     const forgetful = vi
       .spyOn(committer, 'run')
       .mockImplementation((companyId, work) =>
-        run(companyId, (db, publish) =>
-          work(db, (change) => change.type === unpublished || publish(change)),
+        run(companyId, (db, publish, journal) =>
+          work(db, (change) => change.type === unpublished || publish(change), journal),
         ),
       );
     onTestFinished(() => forgetful.mockRestore());

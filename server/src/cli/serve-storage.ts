@@ -3,6 +3,7 @@ import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 import { addDropFolder } from '../back-office/drop-folder/folders';
 import { openOffice } from '../features/accounts/companies';
+import { lockFile } from '../operations/lock-file';
 import type { Runtime } from '../runtime';
 import { storageInFolder, type Storage } from '../settings';
 import { clearDemoIfDue } from './kept-demo';
@@ -14,20 +15,6 @@ export interface HeldStorage {
   release(): Promise<void>;
 }
 
-/** Holds a file against other processes. SQLite's lock ends with the process, however that ends. */
-async function lockFile(path: string, whenHeld: string): Promise<() => void> {
-  const { default: Sqlite } = await import('better-sqlite3');
-  const lock = new Sqlite(path, { timeout: 0 });
-  try {
-    lock.exec('pragma journal_mode = memory; begin exclusive');
-  } catch (error) {
-    lock.close();
-    const busy = error instanceof Sqlite.SqliteError && error.code === 'SQLITE_BUSY';
-    throw busy ? new Error(whenHeld) : error;
-  }
-  return () => lock.close();
-}
-
 /** A folder of its own, which must bear the demo's mark and have no other demo running from it. */
 export async function demoStorage(dataDir: string, { reset = false } = {}): Promise<HeldStorage> {
   const folder = join(dataDir, 'demo');
@@ -36,10 +23,8 @@ export async function demoStorage(dataDir: string, { reset = false } = {}): Prom
   if (names.length > 0 && !names.includes(DEMO_MARK)) {
     throw new Error(`${folder} holds files that are not a demo's. Set another GENBA_DATA_DIR.`);
   }
-  const unlock = await lockFile(
-    join(folder, DEMO_MARK),
-    `A demo is already running from ${folder}`,
-  );
+  const unlock = await lockFile(join(folder, DEMO_MARK));
+  if (!unlock) throw new Error(`A demo is already running from ${folder}`);
   await clearDemoIfDue(folder, reset);
   return { storage: storageInFolder(folder), release: () => Promise.resolve(unlock()) };
 }

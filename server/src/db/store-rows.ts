@@ -11,7 +11,7 @@ interface Conflict {
 
 /** Inserts rows, or overwrites the given columns of those that exist. Every row gives the same ones. */
 export async function storeRows<Table extends keyof CompanyTables, Source>(
-  write: Write,
+  write: Pick<Write, 'db'>,
   table: Table,
   sources: readonly Source[],
   rowOf: (source: Source) => Insertable<CompanyTables[Table]>,

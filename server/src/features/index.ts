@@ -11,6 +11,7 @@ import { packRoutes } from './packs/routes';
 import { photoRoutes } from './photos/routes';
 import { postRoutes } from './posts/routes';
 import { propertyRoutes } from './properties/routes';
+import { recoveryRoutes } from './recovery/routes';
 import { renewalRoutes } from './renewals/routes';
 import { repairRoutes } from './repairs/routes';
 import { reportRoutes } from './reports/routes';
@@ -39,6 +40,7 @@ export const appRoutes: Routes[] = [
   reportRoutes,
   requestRoutes,
   syncRoutes,
+  recoveryRoutes,
   templateRoutes,
   vendorRoutes,
   workingSetRoutes,

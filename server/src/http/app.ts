@@ -6,6 +6,7 @@ import type { z } from 'zod';
 import { officeRoutes } from '../back-office';
 import { appRoutes } from '../features';
 import { signInRoutes } from '../features/accounts/routes';
+import { acceptReplays } from '../features/recovery/replay';
 import { serveSockets, type SocketTimes } from '../realtime/routes';
 import { Refusal } from '../refusal';
 import type { Runtime } from '../runtime';
@@ -113,6 +114,7 @@ export async function buildApp(runtime: Runtime, options: AppOptions): Promise<A
   await serveSockets(app, runtime, options.socketTimes);
   await app.register((api: Api, _options, done) => {
     requireSession(api, runtime);
+    acceptReplays(api, runtime);
     for (const routes of appRoutes) routes(api, runtime);
     done();
   });

@@ -2,6 +2,8 @@ import { dirname } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { z } from 'zod';
 import { checkRoom } from '../media/disk';
+import { backupStatusOf } from '../operations/nightly';
+import { backupStatusSchema } from '../operations/nightly/status';
 import { outageOf, unavailable } from '../outage';
 import { Refusal } from '../refusal';
 import type { Runtime } from '../runtime';
@@ -26,12 +28,15 @@ async function checkStorage({ storage, database, media }: Runtime): Promise<void
 
 export const healthRoutes: Routes = (api, runtime) => {
   let verdict: Promise<void> | undefined;
-  const response = { 200: z.object({ status: z.literal('ok') }) };
+  const response = {
+    200: z.object({ status: z.literal('ok'), backup: backupStatusSchema.optional() }),
+  };
   const description = '503 while the database or the media store is away, or a disk is full.';
   api.get('/health', { schema: { tags: ['server'], description, response } }, async () => {
     await (verdict ??= checkStorage(runtime).finally(() => {
       setTimeout(() => (verdict = undefined), VERDICT_LIFE_MS).unref();
     }));
-    return { status: 'ok' as const };
+    const backup = backupStatusOf(runtime);
+    return { status: 'ok' as const, ...(backup && { backup }) };
   });
 };

@@ -2,6 +2,8 @@ import { sql, type Kysely } from 'kysely';
 import { inBatches } from '../db/batches';
 import { CHANGES_CHANNEL, type Database } from '../db/database';
 import type { Tables } from '../db/tables';
+import type { JournalEntry } from '../db/tables/recovery';
+import { storeEntries } from '../operations/journal/entries';
 import { changeRow, type Change } from './change';
 import { scopeToCompany, type ScopedDb } from './company-filter';
 
@@ -12,7 +14,11 @@ const giveUpLockWhenIdle = sql`set_config('idle_in_transaction_session_timeout',
   'idleLimit',
 );
 
-type Work<Result> = (db: ScopedDb, publish: (change: Change) => void) => Promise<Result>;
+type Work<Result> = (
+  db: ScopedDb,
+  publish: (change: Change) => void,
+  journal: (entry: JournalEntry) => void,
+) => Promise<Result>;
 
 interface Job {
   work: Work<unknown>;
@@ -27,11 +33,14 @@ interface Job {
  */
 export class Committer {
   private readonly queues = new Map<string, { waiting: Job[]; drained: Promise<void> }>();
+  private readonly positions = new Map<string, number>();
 
   constructor(
     private readonly database: Database,
     private readonly onChanges: (companyId: string) => void,
     private readonly now: () => string,
+    /** Gets what a commit has journalled, before anyone is answered. It must not reject. */
+    private readonly onJournal?: (companyId: string, entries: JournalEntry[]) => Promise<void>,
   ) {}
 
   run<Result>(companyId: string, work: Work<Result>): Promise<Result> {
@@ -47,6 +56,11 @@ export class Committer {
     });
   }
 
+  /** A copy of the database whose feed reaches this position holds all that this process has committed. */
+  reached(companyId: string): number {
+    return this.positions.get(companyId) ?? 0;
+  }
+
   async settled(): Promise<void> {
     await Promise.all([...this.queues.values()].map((queue) => queue.drained));
   }
@@ -57,9 +71,11 @@ export class Committer {
       await new Promise(setImmediate);
       const jobs = waiting.splice(0, MOST_WRITES_PER_COMMIT);
       try {
-        const { replies, published } = await this.inTransaction((transaction) =>
+        const { replies, published, entries, position } = await this.inTransaction((transaction) =>
           this.apply(transaction, companyId, jobs),
         );
+        if (entries.length > 0) await this.onJournal?.(companyId, entries);
+        this.positions.set(companyId, position);
         for (const reply of replies) reply();
         if (published) this.onChanges(companyId);
       } catch (error) {
@@ -78,7 +94,12 @@ export class Committer {
     transaction: Kysely<Tables>,
     companyId: string,
     jobs: Job[],
-  ): Promise<{ replies: (() => void)[]; published: boolean }> {
+  ): Promise<{
+    replies: (() => void)[];
+    published: boolean;
+    entries: JournalEntry[];
+    position: number;
+  }> {
     const { lastChange } = await transaction
       .selectFrom('companies')
       .select('lastChange')
@@ -90,14 +111,21 @@ export class Committer {
     const db = scopeToCompany(transaction, companyId);
     const shared = jobs.length > 1;
     const changes: Change[] = [];
+    const entries: JournalEntry[] = [];
     const replies: (() => void)[] = [];
 
     for (const job of jobs) {
       const publishedBefore = changes.length;
+      const journalledBefore = entries.length;
       // Statements run in the order sent, so the job need not wait for its savepoint.
       const [marked, worked] = await Promise.allSettled([
         shared ? sql`savepoint job`.execute(transaction) : null,
-        (async () => job.work(db, (change) => changes.push(change)))(),
+        (async () =>
+          job.work(
+            db,
+            (change) => changes.push(change),
+            (entry) => entries.push(entry),
+          ))(),
       ]);
       if (marked.status === 'rejected') throw marked.reason;
       if (worked.status === 'fulfilled') {
@@ -106,10 +134,15 @@ export class Committer {
         if (!shared) throw worked.reason;
         await sql`rollback to savepoint job`.execute(transaction);
         changes.length = publishedBefore;
+        entries.length = journalledBefore;
         replies.push(() => job.reject(worked.reason));
       }
     }
 
+    await storeEntries(
+      db,
+      entries.filter(({ kind }) => kind !== 'repair'),
+    );
     if (changes.length > 0) {
       const at = this.now();
       const rows = changes.map((change, index) => changeRow(change, lastChange + index + 1, at));
@@ -123,6 +156,8 @@ export class Committer {
         )
         .execute();
     }
-    return { replies, published: changes.length > 0 };
+    // A commit that published nothing is known to be held only once the next change is.
+    const position = lastChange + Math.max(changes.length, 1);
+    return { replies, published: changes.length > 0, entries, position };
   }
 }

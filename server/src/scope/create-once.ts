@@ -1,4 +1,5 @@
 import { createHash } from 'node:crypto';
+import { refuseIfRemoved } from '../features/recovery/lost';
 import { Refusal } from '../refusal';
 import type { Actor, Write } from './scope';
 
@@ -66,11 +67,14 @@ export async function withoutRepeats<Input extends { id: string }>(
 export async function createOnce<Record>(
   write: Write,
   kind: string,
-  input: { id: string },
+  input: { id: string; parentId?: string | null },
   steps: { create: () => Promise<Record>; load: () => Promise<Record> },
 ): Promise<Created<Record>> {
   const filing = { user: write.user, input };
-  if (await claimIds(write, kind, [filing])) return { record: await steps.create(), isNew: true };
+  if (await claimIds(write, kind, [filing])) {
+    await refuseIfRemoved(write, [input.id, input.parentId]);
+    return { record: await steps.create(), isNew: true };
+  }
 
   await withoutRepeats(write, kind, [input]);
   return { record: await steps.load(), isNew: false };

@@ -59,6 +59,8 @@ export function createTogether<Input extends { id: string }, Record>(
   }
 
   return async (scope, input) => {
+    // A replay has a time of its own, which no other create may share.
+    if (scope.replay) return scope.write((write) => createAlone(write, creation, input));
     const group = waiting.get(scope.company.id);
     const joins = group && group.filings.length < LARGEST_GROUP;
     const place = joins ? group.filings.push({ user: scope.user, input }) - 1 : 0;

@@ -1,6 +1,8 @@
-import { dayAt, type Company, type Language, type User } from '@genba/contract';
+import { dayAt, type Company, type Language, type Replay, type User } from '@genba/contract';
 import type { Compilable } from 'kysely';
 import type { Database } from '../db/database';
+import { fromJson, type Json } from '../db/tables/columns';
+import type { JournalEntry, Restored } from '../db/tables/recovery';
 import type { MediaStore } from '../media/store';
 import type { Runtime } from '../runtime';
 import type { Change } from './change';
@@ -11,6 +13,11 @@ export interface CompanyRecord extends Company {
   epoch: string;
   /** The feed's last position when this record was read. */
   lastChange: number;
+  restored: Json<Restored> | null;
+}
+
+export function restoreOf({ restored }: CompanyRecord): Restored | null {
+  return restored ? fromJson(restored) : null;
 }
 
 /** Who acts: a signed-in user, or null for the back office. */
@@ -26,11 +33,15 @@ export interface Reader<Who extends Actor = Actor> {
   inParts<Row>(query: Compilable<Row>): AsyncIterable<Row[]>;
   media: MediaStore;
   now(): string;
+  /** Set for work that a restore lost and that is done again. It tells nobody a second time. */
+  replay?: Partial<Replay>;
 }
 
 /** One transaction: a record, its history, its notifications and its changes, or none of them. */
 export interface Write<Who extends Actor = Actor> extends Reader<Who> {
   publish(change: Change): void;
+  /** Keeps a fact beside the backups too, so that no restore undoes it. */
+  journal(entry: JournalEntry): void;
 }
 
 export interface Scope<Who extends Actor = Actor> extends Reader<Who> {
@@ -39,7 +50,7 @@ export interface Scope<Who extends Actor = Actor> extends Reader<Who> {
 }
 
 export function openScope<Who extends Actor>(
-  runtime: Runtime,
+  runtime: Pick<Runtime, 'database' | 'media' | 'committer' | 'now'>,
   company: CompanyRecord,
   user: Who,
 ): Scope<Who> {
@@ -55,7 +66,23 @@ export function openScope<Who extends Actor>(
     ...shared,
     db: scopeToCompany(runtime.database.reader, company.id),
     write: (work) =>
-      runtime.committer.run(company.id, (db, publish) => work({ ...shared, db, publish })),
+      runtime.committer.run(company.id, (db, publish, journal) =>
+        work({ ...shared, db, publish, journal }),
+      ),
+  };
+}
+
+/** The scope for work that a restore lost. With `at`, it happens at that time. */
+export function asReplay<Who extends Actor>(
+  scope: Scope<Who>,
+  replay: Partial<Replay> = {},
+): Scope<Who> {
+  const now = (): string => replay.at ?? scope.now();
+  return {
+    ...scope,
+    replay,
+    now,
+    write: (work) => scope.write((write) => work({ ...write, replay, now })),
   };
 }
 

@@ -7,7 +7,13 @@ const LAUNCHER = fileURLToPath(new URL('../../bin/genba.js', import.meta.url));
 
 /** Starts the built command. `env` is a world's, or a fresh storage's. */
 export function spawnGenba(env, args) {
-  const cleared = { DATABASE_URL: '', S3_BUCKET: '', HOST: '', LC_ALL: 'en_US.UTF-8' };
+  const cleared = {
+    DATABASE_URL: '',
+    S3_BUCKET: '',
+    HOST: '',
+    GENBA_BACKUP_DIR: 'off',
+    LC_ALL: 'en_US.UTF-8',
+  };
   return spawn(process.execPath, [LAUNCHER, ...args], {
     env: { ...process.env, ...cleared, ...env },
   });

@@ -306,6 +306,7 @@ export const routesWithoutRecords = [
   'POST /auth/end-session',
   'PUT /me/password',
   'PUT /me/push-preferences',
+  'POST /recovery/find',
   'POST /back-office/imports/:kind',
 ];
 

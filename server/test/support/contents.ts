@@ -31,7 +31,7 @@ export async function contentsOf(storage) {
 
 /** Leaves out what a restore changes on purpose. */
 export function apartFromSignIns({ tables, files }) {
-  const companies = tables.companies.map(({ epoch, ...company }) => company);
+  const companies = tables.companies.map(({ epoch, restored, ...company }) => company);
   const sessions = tables.sessions.map(({ ended, ...session }) => session);
   return { tables: { ...tables, companies, sessions }, files };
 }

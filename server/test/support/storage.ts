@@ -8,7 +8,7 @@ import { storageInFolder } from '../../src/settings';
 /** An empty folder and database: a new one in the given PostgreSQL cluster, else SQLite. */
 export async function freshStorage(postgresUrl?: string) {
   const storage = storageInFolder(mkdtempSync(join(tmpdir(), 'genba-test-')));
-  const env = { GENBA_DATA_DIR: storage.dataDir, DATABASE_URL: '' };
+  const env = { GENBA_DATA_DIR: storage.dataDir, GENBA_BACKUP_DIR: 'off', DATABASE_URL: '' };
   if (postgresUrl) {
     const name = `test_${randomUUID().replaceAll('-', '')}`;
     const admin = new pg.Client(postgresUrl);

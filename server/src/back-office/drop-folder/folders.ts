@@ -17,7 +17,9 @@ export async function removeDropFolder({ db }: Write): Promise<void> {
   await db.deleteFrom('dropFolders').execute();
 }
 
-export function listDropFolders(runtime: Runtime): Promise<(CompanyRecord & { path: string })[]> {
+export function listDropFolders(
+  runtime: Pick<Runtime, 'database'>,
+): Promise<(CompanyRecord & { path: string })[]> {
   return runtime.database.reader
     .selectFrom('dropFolders')
     .innerJoin('companies', 'companies.id', 'dropFolders.companyId')

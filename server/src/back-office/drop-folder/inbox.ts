@@ -3,11 +3,12 @@ import { lstat, readdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import { nullIfAbsent } from '../../media/disk';
 import type { Runtime } from '../../runtime';
-import { openScope, type CompanyRecord } from '../../scope/scope';
+import { openScope, type CompanyRecord, type Scope } from '../../scope/scope';
 import { steadyNow } from '../../steady-clock';
 import { readImportFile } from '../imports/files';
 import { isTooLarge, runJob } from '../jobs';
 import { importKinds } from '../kinds';
+import { countReturnedRepairs } from './in/after-restore';
 import { recogniseName, type Recognition } from './in/recognise';
 import { Register } from './in/register';
 import { takeFile, type Inbound } from './in/take';
@@ -40,6 +41,7 @@ export class Inbox {
   /** Counts what a refused file may have lacked: other files, photos and settings. */
   private arrivals = 0;
   private hasDepartures = true;
+  private returned = { repairs: 0, asOf: 0 };
 
   constructor(
     private readonly runtime: Runtime,
@@ -57,6 +59,7 @@ export class Inbox {
     const office = openScope(this.runtime, company, null);
     const register = new Register(office);
     const all = [...this.seen.values()];
+    if (company.restored && all.some(({ isRefused }) => isRefused)) await this.noteReturns(office);
     const mayHavePhotos = all.some(({ name }) => !isTable(name));
     const inbound = { runtime: this.runtime, office, register, folder: this.folder, mayHavePhotos };
 
@@ -80,6 +83,15 @@ export class Inbox {
       await register.release(new Set(this.seen.keys()));
       this.hasDepartures = false;
     }
+  }
+
+  /** After a restore, a refused file may name a repair that a phone has yet to send again. */
+  private async noteReturns(office: Scope): Promise<void> {
+    const asOf = office.company.lastChange;
+    if (asOf === this.returned.asOf) return;
+    const repairs = await countReturnedRepairs(office);
+    if (repairs !== this.returned.repairs) this.retry();
+    this.returned = { repairs, asOf };
   }
 
   private async look(): Promise<void> {

@@ -18,6 +18,8 @@ export interface ImportRequest {
   vendor?: string;
   /** When a dropped file arrived. It leaves what newer files have set. */
   arrivedAt?: string;
+  /** A restore lost this file's import, so it is read again. */
+  isReread?: boolean;
   /** A reports file that was applied before is read again only for photos that were replaced. */
   onlyPhotos?: boolean;
 }

@@ -1,7 +1,7 @@
 import type { Language } from '@genba/contract';
 import { fromJson } from '../../db/tables/columns';
 import { Refusal } from '../../refusal';
-import type { Reader, Scope } from '../../scope/scope';
+import { asReplay, type Reader, type Scope } from '../../scope/scope';
 import { Unreadable, type Wording } from '../wording';
 import { applyPlan, resourceOf } from './apply/apply';
 import { PastLimit } from './files/sheet';
@@ -126,7 +126,11 @@ export async function runImport(
   onProgress: OnProgress = () => {},
 ): Promise<Summary> {
   let refusal: Refusal | undefined;
-  const summary = await attempt(office, request, onProgress).catch((error: unknown) => {
+  const summary = await attempt(
+    request.isReread ? asReplay(office) : office,
+    request,
+    onProgress,
+  ).catch((error: unknown) => {
     if (!(error instanceof Unreadable)) throw error;
     if (error instanceof PastLimit)
       refusal = new Refusal('too_large', error.wording[request.language]);

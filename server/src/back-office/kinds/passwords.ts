@@ -2,6 +2,7 @@ import { limits, newPassword } from '@genba/contract';
 import { hashPassword } from '../../features/accounts/secrets';
 import { liftThrottle } from '../../features/accounts/throttle';
 import { endSessions } from '../../features/accounts/users';
+import { journalAccounts } from '../../operations/journal/entries';
 import type { Reader } from '../../scope/scope';
 import { code, password } from '../cells/text';
 import { wording } from '../wording';
@@ -80,6 +81,7 @@ export const passwords = defineKind<Account, Map<string, string>>({
           .set({ passwordHash })
           .where('id', '=', after.id)
           .execute();
+        await journalAccounts(write, [after.id]);
         await liftThrottle(write, after.loginId);
       }
       await endSessions(write, after.id);

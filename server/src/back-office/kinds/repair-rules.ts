@@ -7,6 +7,7 @@ import {
   withRepairDays,
   type Repair,
 } from '@genba/contract';
+import { lostRepairs } from '../../features/recovery/lost';
 import { nextRepairNumber } from '../../features/repairs/queries';
 import { todayOf, type Reader } from '../../scope/scope';
 import { instantOf } from '../cells/dates';
@@ -105,9 +106,11 @@ export async function repairRules(reader: Reader): Promise<Rule<RepairEntry>> {
   const now = reader.now();
   const today = todayOf(reader);
   let nextNumber = await nextRepairNumber(reader);
+  const lost = await lostRepairs(reader);
 
   function open({ after, given, error }: Draft<RepairEntry>): void {
-    if (given.number) error('number', notes.unknownNumber);
+    const earlier = lost.get(after.code ?? '');
+    if (given.number && given.number !== earlier?.number) error('number', notes.unknownNumber);
     const createdAt = after.createdAt && instantOf(after.createdAt, timeZone);
     if (createdAt && dayAt(createdAt, timeZone) > today) error('createdAt', notes.inTheFuture);
     const blanks = {
@@ -118,7 +121,8 @@ export async function repairRules(reader: Reader): Promise<Rule<RepairEntry>> {
       createdBy: null,
     };
     const opened = {
-      number: nextNumber++,
+      id: earlier?.id ?? after.id,
+      number: earlier?.number ?? nextNumber++,
       version: 1,
       photoIds: [],
       createdAt: notAfter(createdAt, now),

@@ -17,6 +17,7 @@ import {
   repairRow,
   repairSubject,
 } from '../../features/repairs/service';
+import { journalRepair } from '../../operations/journal/entries';
 import type { Reader } from '../../scope/scope';
 import { isFilled } from '../cells/cell';
 import { day, dayOf, timestamp } from '../cells/dates';
@@ -277,6 +278,7 @@ export const repairs = defineKind<RepairEntry>({
     await storeRows(write, 'repairs', steps, ({ before, after: { assignee, ...repair } }) =>
       repairRow({ ...repair, version: (before?.version ?? 0) + 1, updatedAt }),
     );
+    for (const { before, after } of steps) if (!before) journalRepair(write, after);
     await recordSteps(write, 'repair', steps, repairEdits);
   },
   notice: {

@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import { storeRows } from '../../db/store-rows';
 import { workHeldBy } from '../../features/accounts/held-work';
 import { endSessions, publishSessionEnd } from '../../features/accounts/users';
+import { journalAccounts } from '../../operations/journal/entries';
 import type { Reader } from '../../scope/scope';
 import { choice, code, flag, password, text } from '../cells/text';
 import { wording } from '../wording';
@@ -59,6 +60,8 @@ async function rules(
   );
   return (draft) => {
     const { before, after, warn } = draft;
+    // A file that is read again after a restore is older than what the journal has put back.
+    if (reader.replay && before && !before.isActive) after.isActive = 0;
     if (before?.disabledByCommand && after.isActive) {
       after.isActive = 0;
       warn('isActive', faults.staysDisabled);
@@ -123,6 +126,10 @@ export const users = defineKind<UserEntry, Map<string, string>>({
       passwordHash: hashes.get(after.loginId) ?? null,
     }));
     await storeRows(write, 'users', changed, ({ after }) => rowOf(after));
+    await journalAccounts(
+      write,
+      steps.map(({ after }) => after.id),
+    );
     for (const { before, after } of changed) {
       if (before?.isActive && !after.isActive) await endSessions(write, after.id);
       else if (before?.role !== after.role) publishSessionEnd(write, after.id);

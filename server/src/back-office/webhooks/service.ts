@@ -1,5 +1,6 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { z } from 'zod';
+import { journalRemoval } from '../../operations/journal/entries';
 import { found, Refusal } from '../../refusal';
 import type { Reader, Write } from '../../scope/scope';
 import { parseInput } from '../../validation';
@@ -64,12 +65,12 @@ export async function listWebhooks({ db }: Reader): Promise<WebhookEntry[]> {
   });
 }
 
-export async function removeWebhook({ db }: Write, urlOrId: string): Promise<void> {
+export async function removeWebhook(write: Write, urlOrId: string): Promise<void> {
   const url = webhookUrl.safeParse(urlOrId).data;
-  const removed = await db
+  const removed = await write.db
     .deleteFrom('webhooks')
     .where(url ? 'url' : 'id', '=', url ?? urlOrId)
     .returning('id')
     .executeTakeFirst();
-  found(removed, 'webhook');
+  journalRemoval(write, 'webhook', found(removed, 'webhook'));
 }

@@ -32,6 +32,7 @@ import type {
 } from '@genba/contract';
 import type { Generated } from 'kysely';
 import type { Bit, CompanyRow, Json } from './columns';
+import type { Restored } from './recovery';
 import type { Touched } from './touched';
 
 export interface GlobalTables {
@@ -44,6 +45,7 @@ export interface GlobalTables {
     /** Changed by a restore, which makes every earlier cursor void. */
     epoch: string;
     lastChange: Generated<number>;
+    restored: Json<Restored> | null;
     createdAt: string;
   };
   signInAttempts: { account: string; count: number; since: string };

@@ -20,6 +20,7 @@ export const companyColumns = [
   'companies.language',
   'companies.epoch',
   'companies.lastChange',
+  'companies.restored',
 ] as const;
 
 const companyInput = z.object({
@@ -51,7 +52,7 @@ export async function addCompany(
       .insertInto('companies')
       .values({ ...company, createdAt: runtime.now() })
       .onConflict((conflict) => conflict.doNothing())
-      .returning('lastChange')
+      .returning(['lastChange', 'restored'])
       .executeTakeFirst(),
   );
   if (!added) throw new Refusal('already_exists', `Company "${company.code}" already exists`);

@@ -1,5 +1,6 @@
 import { optionalText, requiredText } from '@genba/contract';
 import { z } from 'zod';
+import { journalRemoval } from '../../operations/journal/entries';
 import { found, Refusal } from '../../refusal';
 import type { Runtime } from '../../runtime';
 import type { CompanyRecord, Reader, Write } from '../../scope/scope';
@@ -39,14 +40,14 @@ export function listKeys({ db }: Reader): Promise<KeyEntry[]> {
     .execute();
 }
 
-export async function revokeKey({ db }: Write, idOrKey: string): Promise<void> {
+export async function revokeKey(write: Write, idOrKey: string): Promise<void> {
   const id = idOrKey.slice(0, KEY_ID_LENGTH);
-  const revoked = await db
+  const revoked = await write.db
     .deleteFrom('apiKeys')
     .where('id', '=', id)
     .returning('id')
     .executeTakeFirst();
-  found(revoked, `key: "${id}"`);
+  journalRemoval(write, 'key', found(revoked, `key: "${id}"`));
 }
 
 export type KeyInUse = Omit<KeyEntry, 'createdAt'>;

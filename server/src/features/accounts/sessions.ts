@@ -116,7 +116,7 @@ export async function authenticateSession(runtime: Runtime, token: string): Prom
     throw new Refusal('session_ended', 'Sign in again');
   }
 
-  const { id, code, name, timeZone, language, epoch, lastChange, sessionId } = row;
+  const { id, code, name, timeZone, language, epoch, lastChange, restored, sessionId } = row;
   if (idleMs > NOTE_USE_EVERY_MS) {
     // A read must not wait for the write lock. If this fails, the next request tries again.
     runtime.committer
@@ -131,7 +131,7 @@ export async function authenticateSession(runtime: Runtime, token: string): Prom
   }
   const { userId, loginId, displayName, nameKana, role } = row;
   return {
-    company: { id, code, name, timeZone, language, epoch, lastChange },
+    company: { id, code, name, timeZone, language, epoch, lastChange, restored },
     user: { id: userId, companyId: id, loginId, displayName, nameKana, role, isActive: true },
     sessionId,
   };

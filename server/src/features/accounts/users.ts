@@ -12,6 +12,7 @@ import {
 import { z } from 'zod';
 import { fetchPage } from '../../db/paging';
 import { bit, type Bit } from '../../db/tables/columns';
+import { journalAccounts } from '../../operations/journal/entries';
 import { found, invalidField, Refusal } from '../../refusal';
 import type { Reader, Scope, Write } from '../../scope/scope';
 import { parseInput } from '../../validation';
@@ -111,6 +112,7 @@ export async function addUser(scope: Scope, input: z.input<typeof userInput>): P
       .returning(userColumns)
       .executeTakeFirst();
     if (!row) throw new Refusal('already_exists', `User "${given.loginId}" already exists`);
+    await journalAccounts(write, [row.id]);
     publishMember(write, 'member.created', toUser(row));
     return toUser(row);
   });
@@ -143,6 +145,7 @@ export async function setPassword(
   const passwordHash = await hashPassword(parseInput(newPassword, password, 'password'));
   await scope.write(async (write) => {
     await write.db.updateTable('users').set({ passwordHash }).where('id', '=', userId).execute();
+    await journalAccounts(write, [userId]);
     await endSessions(write, userId, keptSessionId);
   });
 }
@@ -154,6 +157,7 @@ export async function setEnabled(write: Write, user: User, isActive: boolean): P
     .set({ isActive: bit(isActive), disabledByCommand: bit(!isActive) })
     .where('id', '=', user.id)
     .execute();
+  await journalAccounts(write, [user.id]);
   if (!isActive) await endSessions(write, user.id);
   publishMember(write, 'member.updated', { ...user, isActive });
 }

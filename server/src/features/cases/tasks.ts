@@ -80,6 +80,7 @@ async function applyTap(write: Write<User>, id: string, tap: TaskDoneInput): Pro
   const { done, seen } = tap;
   const at = notAfter(tap.at, write.now());
   const before = await getTask(write, id);
+  if (write.replay) return replayTap(write, before, { done, seen, at });
   if (done === (before.doneAt !== null)) return before;
   const { code, status } = await getCaseOf(write, before);
   if (status === 'cancelled') throw new Refusal('case_cancelled', 'This application is cancelled');
@@ -90,7 +91,18 @@ async function applyTap(write: Write<User>, id: string, tap: TaskDoneInput): Pro
     if (!seen) return before;
     throw new Refusal('undone_since', 'Someone undid this task after the tap');
   }
-  if (!done && !mayUndoTask(before, user, at)) {
+  return storeTap(write, before, { done, at }, code);
+}
+
+async function storeTap(
+  write: Write<User>,
+  before: Task,
+  { done, at }: TaskDoneInput,
+  code: string,
+): Promise<Task> {
+  const { user } = write;
+  const { id } = before;
+  if (!done && before.doneAt && !mayUndoTask(before, user, at)) {
     const detail = "Only an approver may undo someone else's completion, or one older than 24 h";
     throw new Refusal('undo_needs_approver', detail);
   }
@@ -101,6 +113,15 @@ async function applyTap(write: Write<User>, id: string, tap: TaskDoneInput): Pro
   // The back office knows a case by its code.
   write.publish({ type: 'task.updated', id, data: { ...task, caseCode: code } });
   return task;
+}
+
+/** After a restore, phones come back in any order. The last tap must stand all the same. */
+async function replayTap(write: Write<User>, before: Task, tap: TaskDoneInput): Promise<Task> {
+  if (isOvertaken(before, tap)) return before;
+  if (before.doneAt && (tap.done || before.doneBy !== tap.seen?.doneBy)) {
+    throw new Refusal('awaited', "Someone else's tap on this task came first, and is not back yet");
+  }
+  return storeTap(write, before, tap, (await getCaseOf(write, before)).code);
 }
 
 /** A tap with an id counts once. Its time cannot tell a repeat when the phone's clock runs fast. */

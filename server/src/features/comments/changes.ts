@@ -1,4 +1,5 @@
 import type { Comment, MessageEditInput, User } from '@genba/contract';
+import { journalRemoval } from '../../operations/journal/entries';
 import type { Write } from '../../scope/scope';
 import { tellOfMentions } from './news';
 import { requireAuthor, requoteNotices, storeEdit } from './own-messages';
@@ -27,6 +28,7 @@ export async function removeComment(write: Write<User>, id: string): Promise<voi
     .set({ removedAt: write.now() })
     .where('id', '=', id)
     .execute();
+  journalRemoval(write, 'comment', comment);
   const { parentType, parentId } = comment;
   write.publish({ type: 'comment.removed', id, data: { id, parentType, parentId } });
   await requoteNotices(write, parentId, comment);

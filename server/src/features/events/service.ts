@@ -11,6 +11,7 @@ import {
 import type { Insertable } from 'kysely';
 import type { CompanyTables } from '../../db/tables';
 import { bit } from '../../db/tables/columns';
+import { journalRemoval } from '../../operations/journal/entries';
 import { Refusal } from '../../refusal';
 import { createOnce, type Created } from '../../scope/create-once';
 import type { Reader, Write } from '../../scope/scope';
@@ -91,6 +92,11 @@ export async function removeEvent(write: Write<User>, id: string): Promise<void>
     targetType: 'event',
     targetId: id,
   });
-  await write.db.deleteFrom('events').where('id', '=', id).execute();
+  await deleteEvent(write, event);
+}
+
+export async function deleteEvent(write: Write, event: ScheduleEvent): Promise<void> {
+  await write.db.deleteFrom('events').where('id', '=', event.id).execute();
+  journalRemoval(write, 'event', event);
   publishEvent(write, 'event.removed', event);
 }

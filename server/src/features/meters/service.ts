@@ -9,6 +9,7 @@ import {
   type User,
 } from '@genba/contract';
 import { bit } from '../../db/tables/columns';
+import { journalRemoval } from '../../operations/journal/entries';
 import { Refusal } from '../../refusal';
 import { createOnce, type Created } from '../../scope/create-once';
 import type { Reader, Write } from '../../scope/scope';
@@ -17,6 +18,7 @@ import { getPhoto } from '../photos/queries';
 import { claimPhotos } from '../photos/service';
 import { requirePlace } from '../properties/places';
 import { getUnit } from '../properties/units';
+import { earlierVoid } from '../recovery/lost';
 import { getReading } from './queries';
 
 /** The meter's readings from that time on, the earliest first. */
@@ -141,7 +143,8 @@ export function recordReading(
       publishReading(write, 'meter_reading.created', reading);
       await updateNext(write, reading, null);
       await claimPhotos(write, 'meter', id, [photoId]);
-      return reading;
+      const voiding = await earlierVoid(write, id);
+      return voiding ? markReadingVoid(voiding, reading) : reading;
     },
   });
 }
@@ -176,12 +179,21 @@ export async function voidReading(
   reason: string | null,
 ): Promise<MeterReading> {
   const before = await getOwnReading(write, id);
-  if (before.voidedAt) return before;
+  return before.voidedAt ? before : markReadingVoid(write, before, reason);
+}
+
+export async function markReadingVoid(
+  write: Write,
+  before: MeterReading,
+  reason?: string | null,
+): Promise<MeterReading> {
+  const { id } = before;
   await write.db
     .updateTable('meterReadings')
     .set({ voidedAt: write.now() })
     .where('id', '=', id)
     .execute();
+  journalRemoval(write, 'reading', { id });
   const edits = reason ? [{ field: 'reason', from: null, to: reason }] : [];
   await recordHistory(write, { type: 'meter', id }, { action: 'voided', edits });
   const reading = await getReading(write, id);

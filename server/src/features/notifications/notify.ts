@@ -55,6 +55,7 @@ export function notify(
 
 /** Put the most important news first: a person gets one notice about a record. */
 export async function deliver(write: Write, news: readonly News[]): Promise<void> {
+  if (write.replay) return;
   const actorName = write.user?.displayName ?? null;
   const rows = distinctNews(write, news).map(({ userId, targetType, targetId, ...told }) => ({
     id: randomUUID(),

@@ -1,5 +1,6 @@
 import type { Markup, Photo, PhotoPhase, User } from '@genba/contract';
 import { toJson } from '../../db/tables/columns';
+import { journalRemoval } from '../../operations/journal/entries';
 import { Refusal } from '../../refusal';
 import type { Write } from '../../scope/scope';
 import { recordHistory } from '../history/history';
@@ -60,6 +61,7 @@ export async function removePhoto(write: Write<User>, id: string): Promise<void>
     .set({ removedAt: write.now(), removedBy: write.user.id })
     .where('id', '=', id)
     .execute();
+  journalRemoval(write, 'photo', photo);
   const parent = await parentOf(write, photo);
   if (!parent) return;
   await unlistPhoto(write, parent, id);

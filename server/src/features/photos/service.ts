@@ -13,7 +13,14 @@ import { Refusal } from '../../refusal';
 import { createOnce, type Created } from '../../scope/create-once';
 import type { Reader, Scope, Write } from '../../scope/scope';
 import { requireParent, type Parent } from '../parents';
-import { awaitPhotos, findAwaited, photoInUse, stopAwaiting, withdrawPhoto } from './listed';
+import {
+  awaitPhotos,
+  findAwaited,
+  photoInUse,
+  stopAwaiting,
+  unlinkFromItems,
+  withdrawPhoto,
+} from './listed';
 import { getPhoto } from './queries';
 
 /** A photo whose files are stored but which no row names yet. */
@@ -63,8 +70,8 @@ async function requireRoom({ db }: Reader, parent: Parent): Promise<void> {
 const uploaderOf = (reader: Reader): string | null => reader.user?.id ?? null;
 
 /** A voided report still takes the photos that it listed, so that no phone is left holding them. */
-async function requireOpenParent({ db }: Reader, input: PhotoInput): Promise<PhotoInput> {
-  if (input.parentType !== 'report' || !input.parentId) return input;
+async function requireOpenParent({ db, replay }: Reader, input: PhotoInput): Promise<PhotoInput> {
+  if (input.parentType !== 'report' || !input.parentId || replay) return input;
   const reports = db.selectFrom('reports').select('voidedAt');
   const report = await reports.where('id', '=', input.parentId).executeTakeFirst();
   if (report?.voidedAt) throw new Refusal('wrong_state', 'A voided report takes no more photos');
@@ -136,15 +143,19 @@ export async function uploadPhoto(
     // After any other failure the commit may have held, and the phone will send it again.
     if (error instanceof Refusal && error.status < 500) {
       if (fileKey) await removePhotoFiles(scope, fileKey);
-      await scope.write((write) => withdrawRefused(write, input.id));
+      await scope.write((write) => withdrawRefused(write, input.id, error));
     }
     throw error;
   }
 }
 
-async function withdrawRefused(write: Write, id: string): Promise<void> {
+async function withdrawRefused(write: Write, id: string, refusal: Refusal): Promise<void> {
   const awaited = await findAwaited(write, id);
-  if (awaited?.uploaderUserId === uploaderOf(write)) await withdrawPhoto(write, id, awaited);
+  if (awaited?.uploaderUserId !== uploaderOf(write)) return;
+  if (refusal.code === 'was_removed' && awaited.parentType === 'report') {
+    await unlinkFromItems(write, awaited.parentId, id);
+  }
+  await withdrawPhoto(write, id, awaited);
 }
 
 /**

@@ -1,4 +1,5 @@
 import type { MessageEditInput, Post, User } from '@genba/contract';
+import { journalRemoval } from '../../operations/journal/entries';
 import type { Write } from '../../scope/scope';
 import { requireAuthor, requoteNotices, storeEdit } from '../comments/own-messages';
 import { reviseNotices } from '../notifications/inbox';
@@ -40,6 +41,7 @@ export async function removePost(write: Write<User>, id: string): Promise<void> 
     .where('parentId', '=', id)
     .where('removedAt', 'is', null)
     .execute();
+  journalRemoval(write, 'post', { id });
   write.publish({ type: 'post.removed', id, data: { id, propertyId: post.propertyId } });
   await reviseNotices(write, id, () => null);
 }

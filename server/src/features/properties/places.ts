@@ -24,7 +24,7 @@ interface CheckedPlace {
 
 /** Reads these places, and gives the check that new work can be filed at one of them. */
 export async function lookUpPlaces(
-  { db }: Reader,
+  { db, replay }: Reader,
   wanted: Wanted[],
 ): Promise<(one: Wanted) => CheckedPlace> {
   const propertyIds = wanted.map(({ propertyId }) => propertyId);
@@ -59,8 +59,10 @@ export async function lookUpPlaces(
       const errors = [{ field: 'unitId', message: 'belongs to another property' }];
       throw new Refusal('unit_not_in_property', 'unitId: belongs to another property', errors);
     }
-    if (property.archived) throw new Refusal('property_archived', 'This property is archived');
-    if (unit?.archived) throw new Refusal('unit_archived', 'This unit is archived');
+    // Work that comes back after a restore was done before the place was retired.
+    if (property.archived && !replay)
+      throw new Refusal('property_archived', 'This property is archived');
+    if (unit?.archived && !replay) throw new Refusal('unit_archived', 'This unit is archived');
     return {
       place: {
         propertyId,

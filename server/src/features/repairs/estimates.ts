@@ -2,6 +2,7 @@ import { limits, type EstimateFile, type Repair, type User } from '@genba/contra
 import type { Selectable } from 'kysely';
 import type { CompanyTables } from '../../db/tables';
 import type { StoredFile } from '../../http/send-file';
+import { journalRemoval } from '../../operations/journal/entries';
 import { found, Refusal } from '../../refusal';
 import type { Created } from '../../scope/create-once';
 import type { Reader, Scope, Write } from '../../scope/scope';
@@ -72,16 +73,19 @@ export async function readEstimateFile(reader: Reader, id: string): Promise<Stor
   return { bytes, mime: file.mime, fileName: file.fileName };
 }
 
+/** Returns the key of its file, which no row names any more. */
+export async function unlistEstimate(write: Write<User>, id: string): Promise<string> {
+  const { row, repair, file } = await getEstimate(write, id);
+  if (row.uploaderUserId !== write.user.id && write.user.role !== 'approver') {
+    throw new Refusal('not_allowed', 'Only its uploader or an approver may remove an estimate');
+  }
+  await write.db.deleteFrom('estimates').where('id', '=', id).execute();
+  journalRemoval(write, 'estimate', { id });
+  const others = repair.estimateFiles.filter((other) => other !== file);
+  await listFiles(write, repair, others, { from: file.fileName, to: null });
+  return row.fileKey;
+}
+
 export async function removeEstimate(scope: Scope<User>, id: string): Promise<void> {
-  const removedKey = await scope.write(async (write) => {
-    const { row, repair, file } = await getEstimate(write, id);
-    if (row.uploaderUserId !== write.user.id && write.user.role !== 'approver') {
-      throw new Refusal('not_allowed', 'Only its uploader or an approver may remove an estimate');
-    }
-    await write.db.deleteFrom('estimates').where('id', '=', id).execute();
-    const others = repair.estimateFiles.filter((other) => other !== file);
-    await listFiles(write, repair, others, { from: file.fileName, to: null });
-    return row.fileKey;
-  });
-  await scope.media.remove(removedKey);
+  await scope.media.remove(await scope.write((write) => unlistEstimate(write, id)));
 }

@@ -1,4 +1,5 @@
 import { blankFollowUp, notAfter, type Repair, type RepairInput } from '@genba/contract';
+import { journalRepair } from '../../operations/journal/entries';
 import type { Created, Filing } from '../../scope/create-once';
 import { createAlone, type Creation } from '../../scope/create-together';
 import type { Write } from '../../scope/scope';
@@ -6,17 +7,23 @@ import { approverIds } from '../accounts/users';
 import { recordCreations } from '../history/history';
 import { claimPhotos } from '../photos/service';
 import { lookUpPlaces } from '../properties/places';
+import { earlierNumbers } from '../recovery/lost';
 import { getRepair, nextRepairNumber } from './queries';
 import { sourceReportOf } from './report-links';
 import { becameUrgent, publishRepair, repairRow, tellOfRepair } from './service';
 
 async function openRepairs(write: Write, filings: Filing<RepairInput>[]): Promise<Repair[]> {
   const inputs = filings.map(({ input }) => input);
-  const [check, firstNumber] = await Promise.all([
+  const [check, firstNumber, numbersBefore] = await Promise.all([
     lookUpPlaces(write, inputs),
     nextRepairNumber(write),
+    earlierNumbers(
+      write,
+      inputs.map(({ id }) => id),
+    ),
   ]);
   const now = write.now();
+  let nextNumber = firstNumber;
   const opened: { author: Write; repair: Repair; caretakerId: string | null }[] = [];
   for (const { user, input } of filings) {
     const { place, nameKana, caretakerId } = check(input);
@@ -26,7 +33,7 @@ async function openRepairs(write: Write, filings: Filing<RepairInput>[]): Promis
       ...place,
       propertyNameKana: nameKana,
       reportId: await sourceReportOf(write, input),
-      number: firstNumber + opened.length,
+      number: numbersBefore.get(input.id) ?? nextNumber++,
       code: null,
       version: 1,
       status: 'received',
@@ -48,8 +55,9 @@ async function openRepairs(write: Write, filings: Filing<RepairInput>[]): Promis
     recordCreations(write, 'repair', repairs),
   ]);
   for (const [index, { author, repair, caretakerId }] of opened.entries()) {
+    journalRepair(write, repair);
     publishRepair(author, 'repair.created', repair);
-    if (becameUrgent(undefined, repair)) {
+    if (becameUrgent(undefined, repair) && !numbersBefore.has(repair.id)) {
       const alerted = [caretakerId, ...(await approverIds(write))];
       await tellOfRepair(author, alerted, 'urgent_repair', repair);
     }

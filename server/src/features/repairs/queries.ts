@@ -15,7 +15,7 @@ import { cursorAfter, fetchPage } from '../../db/paging';
 import { repairsThatMayMatch } from '../../db/repair-search';
 import { fromJson } from '../../db/tables/columns';
 import { found } from '../../refusal';
-import type { Reader } from '../../scope/scope';
+import { restoreOf, type Reader } from '../../scope/scope';
 import { selectDisabledIds } from '../accounts/users';
 import { photoSummaryColumns, photoSummaryOf } from '../photos/queries';
 import { isStillManaged } from '../retired';
@@ -146,10 +146,10 @@ export async function getRepair(reader: Reader, id: string): Promise<Repair> {
   return toRepair(reader, found(row, 'repair'));
 }
 
-export async function nextRepairNumber({ db }: Reader): Promise<number> {
+export async function nextRepairNumber({ db, company }: Reader): Promise<number> {
   const { last } = await db
     .selectFrom('repairs')
     .select((eb) => eb.fn.max<number | null>('number').as('last'))
     .executeTakeFirstOrThrow();
-  return (last ?? 0) + 1;
+  return Math.max(last ?? 0, restoreOf(company)?.lastRepairNumber ?? 0) + 1;
 }

@@ -8,6 +8,7 @@ import {
   type ReportVoidInput,
   type User,
 } from '@genba/contract';
+import { journalRemoval } from '../../operations/journal/entries';
 import { invalidField, Refusal } from '../../refusal';
 import type { Write } from '../../scope/scope';
 import { recordHistory } from '../history/history';
@@ -120,7 +121,15 @@ export async function voidReport(
   id: string,
   { version, reason }: ReportVoidInput,
 ): Promise<Report> {
-  const report = await getChangeable(write, id, version);
+  return markReportVoid(write, await getChangeable(write, id, version), reason);
+}
+
+export function markReportVoid(
+  write: Write,
+  report: Report,
+  reason?: string | null,
+): Promise<Report> {
+  journalRemoval(write, 'report', report);
   const edits = reason ? [{ field: 'reason', from: null, to: reason }] : [];
   return storeNextVersion(write, report, { ...report, voidedAt: write.now() }, edits);
 }

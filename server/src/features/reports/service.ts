@@ -18,9 +18,11 @@ import { recordCreations } from '../history/history';
 import { deliver } from '../notifications/notify';
 import { claimPhotos } from '../photos/service';
 import { requirePlace } from '../properties/places';
+import { earlierVoid } from '../recovery/lost';
 import { getRepair } from '../repairs/queries';
 import { linkEarlierRepairs } from '../repairs/report-links';
 import { publishRepair } from '../repairs/service';
+import { markReportVoid } from './amendments';
 import { newsOfReports } from './news';
 import { getReport } from './queries';
 
@@ -93,6 +95,8 @@ export function fileReport(
         publishRepair(write, 'repair.updated', await getRepair(write, repairId));
       }
       const claimed = await claimPhotos(write, 'report', report.id, report.photoIds);
+      const voiding = await earlierVoid(write, report.id);
+      if (voiding) return markReportVoid(voiding, await getReport(write, report.id));
       return claimed ? getReport(write, report.id) : report;
     },
   });

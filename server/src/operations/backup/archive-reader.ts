@@ -8,6 +8,7 @@ import { fileKeyOf } from '../../media/keys';
 import { tablesAt } from '../schema';
 import {
   BACKUP_FORMAT,
+  FILE_KEYS_ENTRY,
   MANIFEST_ENTRY,
   manifestSchema,
   manifestVersions,
@@ -22,6 +23,8 @@ export interface Archive {
   /** These two check the entry's digest when they reach its end. */
   rows(table: string): AsyncGenerator<Row[]>;
   files(): AsyncGenerator<{ key: string; bytes: Buffer }>;
+  /** The files that a nightly backup names and does not hold. */
+  fileKeys(): Promise<string[]>;
   close(): void;
 }
 
@@ -70,6 +73,15 @@ async function readArchive(zip: yauzl.ZipFile): Promise<Archive> {
         if (key !== null && !fileKeyOf(key)) throw new Error('a file has an impossible name');
       }
     },
+    async fileKeys() {
+      const keys: string[] = [];
+      if (!(FILE_KEYS_ENTRY in digests)) return keys;
+      for await (const frame of unframed(checked(FILE_KEYS_ENTRY))) {
+        keys.push(...(JSON.parse(frame.toString()) as string[]));
+      }
+      if (!keys.every(fileKeyOf)) throw new Error('a file has an impossible name');
+      return keys;
+    },
     close: () => zip.close(),
   };
 }
@@ -84,6 +96,7 @@ async function readThrough(archive: Archive): Promise<void> {
   for (const entry of [...tables.map(({ name }) => archive.rows(name)), archive.files()]) {
     while (!(await entry.next()).done);
   }
+  await archive.fileKeys();
 }
 
 const openZip = (path: string): Promise<yauzl.ZipFile> =>
@@ -103,6 +116,15 @@ export async function openArchive(path: string): Promise<Archive> {
     // A parser's message quotes the data.
     const cause = error instanceof SyntaxError ? 'an entry is garbled' : (error as Error).message;
     throw new Error(`${path} is damaged, or is not a Genba backup: ${cause}`, { cause: error });
+  }
+}
+
+export async function readFileKeys(path: string): Promise<string[]> {
+  const zip = await openZip(path);
+  try {
+    return await (await readArchive(zip)).fileKeys();
+  } finally {
+    zip.close();
   }
 }
 

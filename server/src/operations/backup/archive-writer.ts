@@ -6,7 +6,7 @@ import yazl from 'yazl';
 import { frameOf } from '../../frames';
 import { MANIFEST_ENTRY, MEDIA_ENTRY, type Manifest } from './format';
 
-export type AddEntry = (name: string, frames: AsyncIterable<Buffer>) => Promise<void>;
+export type AddEntry = (name: string, frames: AsyncIterable<Buffer> | Buffer[]) => Promise<void>;
 
 /** Streams the entries that `fill` adds into a new private file, and flushes it to disk. */
 export async function writeArchive(

@@ -11,11 +11,11 @@ import { openMediaStore, type MediaStore } from '../../media/store';
 import type { Storage } from '../../settings';
 import { namedFileKeys, tablesAt } from '../schema';
 import { looksLikeBackup } from './archive-reader';
-import { writeArchive } from './archive-writer';
-import { BACKUP_FORMAT, MEDIA_ENTRY, tableEntry, type Row } from './format';
+import { writeArchive, type AddEntry } from './archive-writer';
+import { BACKUP_FORMAT, MEDIA_ENTRY, tableEntry, type Manifest, type Row } from './format';
 import { withSnapshot } from './snapshot';
 
-const FILES_AT_ONCE = 8;
+export const FILES_AT_ONCE = 8;
 const MOST_TRIES = 5;
 
 export interface BackupSummary {
@@ -28,15 +28,30 @@ export interface BackupSummary {
 
 type Source = { database: Database; media: MediaStore };
 
-async function copyInto(path: string, { database, media }: Source): Promise<BackupSummary> {
-  const summary: BackupSummary = { path, rows: 0, files: 0, missing: [] };
-
+/** Adds every table as it stands at one moment. `keys` are those of the files that the rows name. */
+export function addTables(
+  add: AddEntry,
+  database: Database,
+): Promise<{ manifest: Omit<Manifest, 'digests'>; keys: string[]; rows: number }> {
+  let rows = 0;
   async function* rowFrames(batches: AsyncIterable<Row[]>): AsyncGenerator<Buffer> {
     for await (const batch of batches) {
-      summary.rows += batch.length;
+      rows += batch.length;
       yield Buffer.from(JSON.stringify(batch));
     }
   }
+
+  const tables = tablesAt();
+  const createdAt = new Date().toISOString();
+  const manifest = { format: BACKUP_FORMAT, schema: SCHEMA_VERSION, createdAt, tables };
+  return withSnapshot(database, async (snapshot) => {
+    for (const table of tables) await add(tableEntry(table.name), rowFrames(snapshot.rows(table)));
+    return { manifest, keys: [...(await namedFileKeys(snapshot.db))], rows };
+  });
+}
+
+async function copyInto(path: string, { database, media }: Source): Promise<BackupSummary> {
+  const summary: BackupSummary = { path, rows: 0, files: 0, missing: [] };
 
   async function framesOfFile(key: string): Promise<Buffer[]> {
     const thumbnailKey = thumbnailKeyOf(key);
@@ -56,16 +71,11 @@ async function copyInto(path: string, { database, media }: Source): Promise<Back
   }
 
   await writeArchive(path, async (add) => {
-    const tables = tablesAt();
-    const createdAt = new Date().toISOString();
-    const keys = await withSnapshot(database, async (snapshot) => {
-      for (const table of tables)
-        await add(tableEntry(table.name), rowFrames(snapshot.rows(table)));
-      return namedFileKeys(snapshot.db);
-    });
+    const { manifest, keys, rows } = await addTables(add, database);
+    summary.rows = rows;
     // A file is stored before its row and never changes, so it can be copied after the snapshot.
-    await add(MEDIA_ENTRY, fileFrames([...keys]));
-    return { format: BACKUP_FORMAT, schema: SCHEMA_VERSION, createdAt, tables };
+    await add(MEDIA_ENTRY, fileFrames(keys));
+    return manifest;
   });
   return summary;
 }

@@ -8,6 +8,8 @@ import { z } from 'zod';
 export const BACKUP_FORMAT = 1;
 export const MANIFEST_ENTRY = 'genba-backup.json';
 export const MEDIA_ENTRY = 'media';
+/** A nightly backup has no media of its own. Its frames here are JSON arrays of the keys that it needs. */
+export const FILE_KEYS_ENTRY = 'file-keys';
 export const tableEntry = (table: string): string => `tables/${table}`;
 
 /** The part of the manifest that every format keeps. */

@@ -1,24 +1,36 @@
-import { randomUUID } from 'node:crypto';
-import { mkdir } from 'node:fs/promises';
-import { join } from 'node:path';
+import { mkdir, stat } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
 import { sql, type Kysely } from 'kysely';
+import { listDropFolders } from '../../back-office/drop-folder/folders';
+import { copyWorkbooksAside } from '../../back-office/drop-folder/out/copy-aside';
+import { inBatches } from '../../db/batches';
 import type { Database } from '../../db/database';
 import { runStatements, SCHEMA_VERSION, statementsBetween } from '../../db/migrations';
 import type { Tables } from '../../db/tables';
+import { thumbnailKeyOf } from '../../media/keys';
 import { openMediaStore, type MediaStore } from '../../media/store';
 import type { Storage } from '../../settings';
+import { completeJournal } from '../journal/complete';
+import { readReplaced, recover, type CompanyRecovery, type Sources } from '../journal/recover';
 import { forgetClaims } from '../media-claims';
+import { nightlyDays, nightlyPath, sharedFilesOf } from '../nightly/folder';
+import { fileCopier } from '../nightly/shared-files';
 import { tablesAt, type TableShape } from '../schema';
 import { openArchive, type Archive } from './archive-reader';
-import { hasCompanies, writeBackup } from './backup';
+import { FILES_AT_ONCE, hasCompanies, writeBackup } from './backup';
 import { refuseIfServed, withSoleUse } from './sole-use';
 
-const FILES_AT_ONCE = 8;
+type Stores = { database: Database; media: MediaStore };
 
 export interface RestoreSummary {
   createdAt: string;
   /** Where the data that was replaced has been saved. */
   earlierData?: string;
+  companies: CompanyRecovery[];
+  /** Files that a nightly backup names, and that are neither beside it nor in the media store. */
+  missingFiles: number;
+  /** Where the workbooks of the offices' `out` folders were copied to. */
+  workbookCopies: string[];
 }
 
 /** Only adds and mends, so the present database stays whole if the restore then fails. */
@@ -34,6 +46,27 @@ async function restoreFiles(archive: Archive, media: MediaStore): Promise<void> 
   await store();
 }
 
+/** Brings in the files that lie beside a nightly backup. Returns how many are nowhere to be found. */
+async function restoreSharedFiles(
+  keys: string[],
+  folder: string,
+  { media: location }: Storage,
+  media: MediaStore,
+): Promise<number> {
+  const stored = new Set<string>();
+  for (const companyId of new Set(keys.map((key) => key.slice(0, key.indexOf('/'))))) {
+    for await (const { key } of media.list(companyId)) stored.add(key);
+  }
+  const copy = await fileCopier({ kind: 'folder', path: sharedFilesOf(folder) }, location);
+  let missing = 0;
+  async function bring(key: string): Promise<void> {
+    if (!stored.has(key) && !(await copy(key))) missing += 1;
+    if (!stored.has(thumbnailKeyOf(key))) await copy(thumbnailKeyOf(key));
+  }
+  for (const batch of inBatches(keys, FILES_AT_ONCE)) await Promise.all(batch.map(bring));
+  return missing;
+}
+
 async function loadTable(db: Kysely<Tables>, archive: Archive, table: TableShape): Promise<void> {
   const columns = sql.join(table.columns.map((column) => sql.id(column)));
   for await (const rows of archive.rows(table.name)) {
@@ -43,48 +76,90 @@ async function loadTable(db: Kysely<Tables>, archive: Archive, table: TableShape
 }
 
 /** One transaction: the database is either as it was or as the backup has it. */
-function restoreTables(archive: Archive, { writer, dialect }: Database): Promise<void> {
+function restoreTables(
+  archive: Archive,
+  stores: Stores,
+  sources: Sources,
+): Promise<CompanyRecovery[]> {
+  const { writer, dialect } = stores.database;
   const { schema, tables } = archive.manifest;
   return writer.transaction().execute(async (db) => {
     for (const { name } of tablesAt().toReversed()) await db.schema.dropTable(name).execute();
     await runStatements(db, dialect, statementsBetween(0, schema));
     for (const table of tables) await loadTable(db, archive, table);
     await runStatements(db, dialect, statementsBetween(schema, SCHEMA_VERSION));
-
-    await db.updateTable('sessions').set({ ended: 1 }).execute();
-    for (const { id } of await db.selectFrom('companies').select('id').execute()) {
-      await db.updateTable('companies').set({ epoch: randomUUID() }).where('id', '=', id).execute();
-    }
+    const companies = await recover(db, stores, sources);
     if (dialect === 'postgres') {
       await sql`analyze ${sql.join(tablesAt().map(({ name }) => sql.table(name)))}`.execute(db);
     }
+    return companies;
   });
+}
+
+async function copyOfficesWorkbooks(stores: Stores, time: string): Promise<string[]> {
+  const copies: (string | null)[] = [];
+  for (const { path, language } of await listDropFolders(stores)) {
+    copies.push(await copyWorkbooksAside(path, language, time));
+  }
+  return copies.filter((copy) => copy !== null);
+}
+
+/** The folder of the nightly backups stands for the latest of them. */
+async function backupAt(path: string): Promise<string> {
+  if (!(await stat(path)).isDirectory()) return path;
+  const day = (await nightlyDays(path)).at(-1);
+  if (!day) throw new Error(`There is no nightly backup in ${path}`);
+  return nightlyPath(path, day);
 }
 
 export async function restore(
   storage: Storage,
-  path: string,
+  fileOrFolder: string,
   { discard = false } = {},
 ): Promise<RestoreSummary> {
+  const path = await backupAt(fileOrFolder);
   const archive = await openArchive(path);
+  const { createdAt } = archive.manifest;
+  const time = new Date().toISOString().replace(/[:.]/g, '');
   try {
     return await withSoleUse(storage.database, async (database) => {
       const media = await openMediaStore(storage.media);
+      const stores = { database, media };
       await media.check();
       // First, so that the earlier data's backup gets the files that were lost.
       await restoreFiles(archive, media);
+      const missingFiles = await restoreSharedFiles(
+        await archive.fileKeys(),
+        dirname(path),
+        storage,
+        media,
+      );
 
-      const summary: RestoreSummary = { createdAt: archive.manifest.createdAt };
+      let earlierData: string | undefined;
       if (!discard && (await hasCompanies(database))) {
         await mkdir(storage.dataDir, { recursive: true, mode: 0o700 });
-        const name = `before-restore-${new Date().toISOString().replace(/[:.]/g, '')}.zip`;
-        const saved = await writeBackup({ database, media }, join(storage.dataDir, name));
-        summary.earlierData = saved.path;
+        const saved = await writeBackup(
+          stores,
+          join(storage.dataDir, `before-restore-${time}.zip`),
+        );
+        earlierData = saved.path;
       }
       await refuseIfServed(database);
-      await restoreTables(archive, database);
-      await forgetClaims({ storage, media, database });
-      return summary;
+      const companies = await restoreTables(archive, stores, {
+        backupAt: createdAt,
+        folders: [dirname(path), ...(storage.backups ? [storage.backups.folder] : [])],
+        replaced: await readReplaced(database.reader),
+      });
+      await forgetClaims({ storage, ...stores });
+      if (storage.backups) await completeJournal(storage.backups.folder, database.reader);
+      const workbookCopies = await copyOfficesWorkbooks(stores, time);
+      return {
+        createdAt,
+        ...(earlierData && { earlierData }),
+        companies,
+        missingFiles,
+        workbookCopies,
+      };
     });
   } finally {
     archive.close();

@@ -14,6 +14,7 @@ import { firstOf } from '../../kinds/kind';
 import { wording, type Wording } from '../../wording';
 import { replaceFile } from '../folders';
 import { stampOf, verdictOf, writeText } from '../results';
+import { applyJournalAgain, isLostByRestore, takenBeforeRestore } from './after-restore';
 import { KINDS_WITH_PASSWORDS } from './passwords';
 import type { Recognition } from './recognise';
 import { digestOf, type Entry, type Register } from './register';
@@ -152,11 +153,13 @@ async function removePasswords(
 async function earlierEntry(
   { register, folder }: Inbound,
   { name, stamp, kinds }: Arrival,
-  digest: string,
+  { digest, isLost }: { digest: string; isLost: boolean },
 ): Promise<Entry | undefined> {
   const own =
     (await register.entry(name)) ??
-    (await register.fromOldResult(join(folder, name), { id: name, stamp, digest }));
+    (isLost
+      ? undefined
+      : await register.fromOldResult(join(folder, name), { id: name, stamp, digest }));
   if (own?.digest === digest || own?.acceptedDigest === digest) return own;
   const renamed = await register.beforeRename(name, digest, stamp);
   // A file may be renamed to be read as another kind.
@@ -175,8 +178,12 @@ export async function takeFile(
   const [kind = null] = kinds;
   const path = join(folder, name);
   const digest = bytes ? await digestOf(office, bytes) : '';
+  const lostAt = await takenBeforeRestore(office, path, stamp);
   // The same phone can be lost twice.
-  const earlier = kind === 'passwords' ? undefined : await earlierEntry(inbound, arrival, digest);
+  const earlier =
+    kind === 'passwords'
+      ? undefined
+      : await earlierEntry(inbound, arrival, { digest, isLost: lostAt !== undefined });
   const isRepeat = earlier?.acceptedDigest === digest;
   const isSameArrival = earlier?.digest === digest;
   if (
@@ -187,8 +194,11 @@ export async function takeFile(
   )
     return 'skipped';
 
-  const arrivedAt = isRepeat || isSameArrival ? earlier.arrivedAt : await nextAge(office);
-  let summary = isRepeat ? undefined : await importFile(inbound, arrival, { arrivedAt });
+  const arrivedAt =
+    isRepeat || isSameArrival ? earlier.arrivedAt : (lostAt ?? (await nextAge(office)));
+  const isReread = isLostByRestore(office, arrivedAt);
+  let summary = isRepeat ? undefined : await importFile(inbound, arrival, { arrivedAt, isReread });
+  if (summary && isReread && isAccepted(summary)) await applyJournalAgain(office);
   if (isRepeat && kind === 'reports' && inbound.mayHavePhotos && earlier.stamp !== stamp) {
     const photos = await importFile(inbound, arrival, { arrivedAt, onlyPhotos: true });
     if (photos.updated > 0 || photos.warnings || !isAccepted(photos)) summary = photos;

@@ -2,6 +2,7 @@ import type { MigrationStep } from '../ddl';
 import { correctionChanges } from './corrections';
 import { documentChanges } from './documents';
 import { importChanges } from './imports';
+import { recoveryChanges } from './recovery';
 import { repairChanges } from './repairs';
 import { syncChanges } from './sync';
 import { visitChanges } from './visits';
@@ -13,4 +14,5 @@ export const version2: MigrationStep[] = [
   ...documentChanges,
   ...importChanges,
   ...syncChanges,
+  ...recoveryChanges,
 ];

@@ -1,0 +1,42 @@
+import { readFile } from 'node:fs/promises';
+import { z } from 'zod';
+import { applyRemovals } from '../../../operations/journal/removals';
+import { restoreOf, type Reader, type Scope } from '../../../scope/scope';
+import { withoutChangeTime } from './register';
+
+const resultSchema = z.object({ at: z.string(), stamp: z.string() });
+
+/** Whether that time lies between the backup that was restored and its restore. */
+export function isLostByRestore({ company }: Reader, time: string): boolean {
+  const restored = restoreOf(company);
+  return restored !== null && time > restored.backupAt && time < restored.at;
+}
+
+/** When the file was taken, going by the result beside it, if a restore has since undone that. */
+export async function takenBeforeRestore(
+  office: Reader,
+  path: string,
+  stamp: string,
+): Promise<string | undefined> {
+  if (!office.company.restored) return undefined;
+  const result = await readFile(`${path}.result.json`, 'utf8')
+    .then((json) => resultSchema.parse(JSON.parse(json)))
+    .catch(() => undefined);
+  const isSameFile = result && withoutChangeTime(result.stamp) === withoutChangeTime(stamp);
+  return isSameFile && isLostByRestore(office, result.at) ? result.at : undefined;
+}
+
+/** A file that was read again may have brought back what was voided, removed or erased after it. */
+export async function applyJournalAgain(office: Scope): Promise<void> {
+  await office.write((write) => applyRemovals(write, restoreOf(office.company)?.backupAt));
+}
+
+/** A number that grows as the repairs that a restore lost come back. */
+export async function countReturnedRepairs({ db, company }: Reader): Promise<number> {
+  const { count } = await db
+    .selectFrom('repairs')
+    .select((eb) => eb.fn.countAll<number>().as('count'))
+    .where('number', '<=', restoreOf(company)?.lastRepairNumber ?? 0)
+    .executeTakeFirstOrThrow();
+  return count;
+}

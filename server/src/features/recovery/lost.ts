@@ -1,0 +1,70 @@
+import { id as idSchema } from '@genba/contract';
+import type { EntryOf } from '../../db/tables/recovery';
+import { storedEntries } from '../../operations/journal/entries';
+import { Refusal } from '../../refusal';
+import { restoreOf, type Reader, type Write } from '../../scope/scope';
+import { getMember } from '../accounts/users';
+
+// What the journal says of records that a restore lost. A company that was never restored asks nothing.
+
+async function removalsOf(reader: Reader, ids: unknown[]): Promise<EntryOf<'removal'>[]> {
+  if (!reader.company.restored) return [];
+  const named = ids.flatMap((id) => idSchema.safeParse(id).data ?? []);
+  return named.length > 0 ? storedEntries(reader.db, 'removal', named) : [];
+}
+
+/** A voided record is not refused: it comes back as voided, with what hangs on it. */
+export async function refuseIfRemoved(reader: Reader, ids: unknown[]): Promise<void> {
+  const removal = (await removalsOf(reader, ids)).find(
+    ({ of }) => of !== 'report' && of !== 'reading',
+  );
+  if (removal) throw new Refusal('was_removed', `This ${removal.of} was removed`);
+}
+
+/** A write by whoever made the removal, at its time. They had the right then, whatever their role is now. */
+export async function asRemover(write: Write, { by, at }: EntryOf<'removal'>): Promise<Write> {
+  const user = by === null ? null : { ...(await getMember(write, by)), role: 'approver' as const };
+  return { ...write, user, now: () => at, replay: {} };
+}
+
+/** The write with which to void a record that has just come back, if it had been voided. */
+export async function earlierVoid(write: Write, id: string): Promise<Write | null> {
+  const [removal] = await removalsOf(write, [id]);
+  return removal ? asRemover(write, removal) : null;
+}
+
+/** By id, the numbers that these repairs had before a restore lost them. */
+export async function earlierNumbers(write: Write, ids: string[]): Promise<Map<string, number>> {
+  const restored = restoreOf(write.company);
+  if (!restored) return new Map();
+  const claimed = write.replay?.number;
+  const numbers = new Map([
+    ...(claimed && claimed <= restored.lastRepairNumber
+      ? ids.map((id) => [id, claimed] as const)
+      : []),
+    ...(await storedEntries(write.db, 'repair', ids)).map(
+      ({ id, number }) => [id, number] as const,
+    ),
+  ]);
+  if (numbers.size === 0) return numbers;
+  const taken = await write.db
+    .selectFrom('repairs')
+    .select('number')
+    .where('number', 'in', [...numbers.values()])
+    .execute();
+  return new Map([...numbers].filter(([, number]) => !taken.some((one) => one.number === number)));
+}
+
+/** By code, the imported repairs that a restore lost and that have not come back. */
+export async function lostRepairs({
+  db,
+  company,
+}: Reader): Promise<Map<string, EntryOf<'repair'>>> {
+  if (!company.restored) return new Map();
+  const repairs = await db.selectFrom('repairs').select(['id', 'number']).execute();
+  const inUse = new Set(repairs.flatMap(({ id, number }) => [id, number]));
+  const lost = (await storedEntries(db, 'repair')).filter(
+    ({ id, number }) => !inUse.has(id) && !inUse.has(number),
+  );
+  return new Map(lost.flatMap((entry) => (entry.code ? [[entry.code, entry] as const] : [])));
+}

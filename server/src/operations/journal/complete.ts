@@ -1,0 +1,19 @@
+import type { Kysely } from 'kysely';
+import type { Tables } from '../../db/tables';
+import { scopeToCompany } from '../../scope/company-filter';
+import { entriesInDatabase, keyOfEntry, latestEntries, serialOf } from './entries';
+import { appendToJournal, readJournal } from './file';
+
+/** Adds to each company's file what it lacks, as when it is new, or its disk was away for a while. */
+export async function completeJournal(folder: string, db: Kysely<Tables>): Promise<void> {
+  for (const { id } of await db.selectFrom('companies').select('id').execute()) {
+    const file = await readJournal(folder, id);
+    const serials = new Map(
+      latestEntries(file?.entries ?? []).map((entry) => [keyOfEntry(entry), serialOf(entry)]),
+    );
+    const lacking = (await entriesInDatabase(scopeToCompany(db, id))).filter(
+      (entry) => serialOf(entry) > (serials.get(keyOfEntry(entry)) ?? -1),
+    );
+    await appendToJournal(folder, id, lacking, { seal: !file?.isOriginal });
+  }
+}

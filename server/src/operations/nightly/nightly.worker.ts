@@ -1,0 +1,9 @@
+import { makeNightly, type NightlyOrder } from './make';
+
+// A process of its own, so that a backup neither holds up requests nor leaves the server large.
+process.once('message', (order: NightlyOrder) => {
+  void makeNightly(order)
+    .catch((error: Error) => ({ result: 'failed', cause: error.message }))
+    .then((outcome) => process.send?.(outcome));
+});
+process.once('disconnect', () => process.exit());
