@@ -50,3 +50,10 @@ describe("an owner's text", () => {
     '山田電機の佐藤様、入居者様、オーナー様と同様',
   ])('keeps %s', (text) => expect(mask(text)).toBe(text));
 });
+
+test('masks any surname in a building where a name was erased', () => {
+  const mask = maskFor(['＊＊＊＊＊', '鈴木 一郎']);
+  expect(mask('101の佐々木様とSmithさん。入居者様も同様')).toBe(
+    '101の＊＊＊様と＊＊＊さん。入居者様も同様',
+  );
+});

@@ -1,4 +1,11 @@
-import { foldForSearch } from '@genba/contract';
+import {
+  ERASED,
+  foldByCharacter,
+  foldForSearch,
+  foldWidth,
+  replaceSpans,
+  type Span,
+} from '@genba/contract';
 
 /** Takes phone numbers and people's names out of a text that an owner will read. */
 export type Mask = (text: string) => string;
@@ -23,6 +30,9 @@ const ROLES =
   '入居者|入居中|住人|住民|居住者|借主|契約者|本人|家族|隣人|近隣|近所|匿名|不明|空室|法人|個人|オーナー|大家|家主|管理人|管理会社|清掃員|業者|担当者?|テナント|お客|\\b(?:tenant|resident|owner|neighbou?r|unknown|mrs?|ms|dr|unit|room)\\b';
 const NOT_A_NAME = new RegExp(`[ごお]?(?:${ROLES})|\\d+(?:号室?)?の?|${HONORIFIC}|殿|御中`, 'giu');
 
+/** Whatever could be a surname before an honorific. Words such as 同様 and お客様 are none. */
+const ANY_SURNAME = `(?:\\p{sc=Han}|々){1,3}(?<!${ROLES}|[同仕模多異皆奥])|\\p{sc=Latin}+`;
+
 /** Forms of one character that the same person's name is typed with. */
 const VARIANTS: Record<string, string> = {
   髙: '高',
@@ -38,27 +48,6 @@ const VARIANTS: Record<string, string> = {
   德: '徳',
 };
 
-/** A text folded for comparison, with where in the original each of its code units came from. */
-interface Folded {
-  text: string;
-  sources: [start: number, end: number][];
-}
-
-function folded(original: string, fold: (character: string) => string): Folded {
-  const result: Folded = { text: '', sources: [] };
-  for (const { 0: character, index } of original.matchAll(/.[\p{M}ﾞﾟ]*/gsu)) {
-    const plain = fold(character);
-    result.text += plain;
-    for (let unit = 0; unit < plain.length; unit++) {
-      result.sources.push([index, index + character.length]);
-    }
-  }
-  return result;
-}
-
-const foldWidth = (character: string): string =>
-  character.normalize('NFKC').replace(/\p{Cf}|\p{Variation_Selector}/gu, '');
-
 /** Spaces stay, since they end a word in Latin letters. */
 function foldName(character: string): string {
   if (/[\s・･]/.test(character)) return ' ';
@@ -67,14 +56,10 @@ function foldName(character: string): string {
 }
 
 function hide(original: string, fold: (character: string) => string, pattern: RegExp): string {
-  const { text, sources } = folded(original, fold);
-  let result = '';
-  let kept = 0;
-  for (const { 0: match, index } of text.matchAll(pattern)) {
-    result += original.slice(kept, sources[index]?.[0]) + MASKED;
-    kept = sources[index + match.length - 1]?.[1] ?? kept;
-  }
-  return result + original.slice(kept);
+  const folded = foldByCharacter(original, fold);
+  const matches = [...folded.text.matchAll(pattern)];
+  const spans = matches.map(({ 0: match, index }): Span => [index, index + match.length]);
+  return replaceSpans(folded, spans, () => MASKED);
 }
 
 /** The people in a label such as `203号室 山田 太郎様（妻: 花子）`, each as the words of their name. */
@@ -83,7 +68,9 @@ export function namesIn(label: string): string[][] {
     .normalize('NFKC')
     .replace(NOT_A_NAME, '/')
     .split(/[/()[\]【】「」、:;&\n]|(?<=\p{sc=Han})[・,]/u)
-    .map((name) => folded(name, foldName).text.match(/[\p{L}\p{M}][\p{L}\p{M}'’-]*/gu) ?? [])
+    .map(
+      (name) => foldByCharacter(name, foldName).text.match(/[\p{L}\p{M}][\p{L}\p{M}'’-]*/gu) ?? [],
+    )
     .filter((words) => words.length > 0);
 }
 
@@ -121,7 +108,10 @@ export function maskFor(labels: readonly string[]): Mask {
       .sort((a, b) => b.length - a.length)
       .map(patternOf)
       .join('|') || '(?!)';
-  const surnames = longestFirst(people.flatMap(surnamesOf));
+  const knownSurnames = longestFirst(people.flatMap(surnamesOf));
+  // An erased name no longer tells its surname, which notes may still hold.
+  const hasErased = labels.some((label) => label.includes(ERASED));
+  const surnames = hasErased ? `${knownSurnames}|${ANY_SURNAME}` : knownSurnames;
   const fullNames = longestFirst(people.flatMap(fullNamesOf));
   const names = new RegExp(`${fullNames}|(?:${surnames})(?= *${HONORIFIC})`, 'gu');
   // Most of what is masked is the same few titles of a checklist.
