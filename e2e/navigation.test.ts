@@ -1,6 +1,7 @@
 import { setEnabled } from '../server/src/features/accounts/users';
 import { testPhoto } from '../server/test/support/images';
 import { expect, test } from './support/fixtures';
+import { readyOffline } from './support/offline';
 import { addRepair, tile } from './support/photos';
 
 test('a link opens after Sign-in, also once it has found the session dead', async ({
@@ -49,11 +50,14 @@ test('a page that did not come is offered again, and another filter starts at th
   for (let at = 0; at < 55; at++)
     await company.suzuki.create('/posts', { body: `連絡${at}。`, mentions: [] });
   await phone.signIn(company);
+  await readyOffline(phone);
   await phone.openTab('Board');
-  await phone.page.route(/\/posts\?.*cursor=/, (route) => route.abort(), { times: 1 });
+  await phone.page.route(/\/posts\?.*cursor=/, (route) => route.fulfill({ status: 503 }));
   await phone.button('連絡54。').hover();
   await phone.page.mouse.wheel(0, 100_000);
-  await phone.button('Retry').nth(1).click();
+  await expect(phone.button('Retry').last()).toBeInViewport();
+  await phone.page.unrouteAll();
+  await phone.button('Retry').last().click();
   await expect(phone.button('連絡4。')).toBeVisible();
 
   await phone.choose('Open');

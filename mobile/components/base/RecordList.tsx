@@ -44,14 +44,14 @@ function onCard<Item>(Row: ComponentType<{ item: Item }>): ComponentType<{ item:
   return cards.get(Row) as typeof Row;
 }
 
-function NextPage({ moreError, loadMore }: Partial<PagedList<unknown>>): ReactNode {
+function NextPage({ moreError, retry }: Partial<PagedList<unknown>>): ReactNode {
   const { t } = useTranslation();
   if (!moreError) return <Spinner />;
   return (
     <View style={styles.row}>
       <Banner
         text={describeFailure(moreError, t)}
-        action={loadMore && { label: t('common.retry'), onPress: loadMore }}
+        action={retry && { label: t('common.retry'), onPress: retry }}
       />
     </View>
   );

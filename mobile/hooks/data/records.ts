@@ -51,9 +51,10 @@ function useList<Name extends Resource>(
   const subject = hashKey([resource, given]);
   const filter = useMemo(() => (JSON.parse(subject) as [Name, FilterOf<Name>])[1], [subject]);
   const limit = isPaged ? PAGE_SIZE : limits.pageSize;
-  const [grown, setGrown] = useState({ subject, most: KEPT_PAGE_SIZE });
-  const reached = grown.subject === subject ? grown.most : KEPT_PAGE_SIZE;
-  const most = isPaged ? reached : Infinity;
+  const [asked, setAsked] = useState({ subject, rows: 0 });
+  const askedRows = asked.subject === subject ? asked.rows : 0;
+  const wantedRows = isPaged ? askedRows : Infinity;
+  const most = wantedRows + KEPT_PAGE_SIZE;
   const isKept = useSelector(
     useCallback((view: View) => isListKept(view, resource, filter), [resource, filter]),
   ).draft;
@@ -87,6 +88,14 @@ function useList<Name extends Resource>(
   }, [spansBuildings, downloader]);
   const hasMoreKept = !pages && selected.draft?.length === most;
   const data = whole ?? (partial ? some : (earlier ?? some));
+  // A list reports its end only once, so the wish for more must outlast a refetch.
+  const { fetchNextPage, hasNextPage, isFetching, isError } = history;
+  const wantsPage =
+    needsHistory && hasNextPage && !isFetching && !isError && (data?.length ?? 0) < wantedRows;
+  const pageCount = pages?.length;
+  useEffect(() => {
+    if (wantsPage) void fetchNextPage({ cancelRefetch: false });
+  }, [wantsPage, pageCount, fetchNextPage]);
   return {
     data,
     error,
@@ -96,10 +105,10 @@ function useList<Name extends Resource>(
       ? history.hasNextPage
       : hasMoreKept || (!whole && !partial && data !== undefined),
     loadMore() {
-      if (pages && history.hasNextPage) void history.fetchNextPage({ cancelRefetch: false });
-      else if (hasMoreKept) setGrown({ subject, most: most + KEPT_PAGE_SIZE });
+      const rows = (data?.length ?? 0) + 1;
+      if (rows > askedRows) setAsked({ subject, rows });
     },
-    moreError: history.isFetchNextPageError ? history.error : undefined,
+    moreError: pages && history.error,
     subject,
   };
 }
@@ -122,12 +131,7 @@ export function useAllRecords<Name extends Resource>(
   filter: FilterOf<Name>,
   asksServer = true,
 ): Loadable<Shown<Name>[]> {
-  const list = useList(resource, filter, { asksServer, isPaged: false });
-  const { data, error, partial, retry, hasMore, loadMore, moreError } = list;
-  useEffect(() => {
-    if (hasMore && !moreError) loadMore();
-  });
-  return { data, error, partial, retry };
+  return useList(resource, filter, { asksServer, isPaged: false });
 }
 
 /** Where a record comes from: null for history, and undefined until that is known. */
