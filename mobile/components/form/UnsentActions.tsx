@@ -24,7 +24,7 @@ export function UnsentActions({ id, onCorrect }: { id: string; onCorrect: () => 
 
   return (
     <>
-      {step.refusal ? (
+      {step.refusal && !isHeld ? (
         <Banner tone="danger" icon="alert-circle" text={describeFailure(step.refusal)} />
       ) : (
         <Banner
