@@ -9,7 +9,10 @@ const MOVES_SHOWN = 5;
 
 export type Move = Shown<'applications'> | Shown<'move-outs'>;
 
-/** Each count is the length of the list that it opens. */
+/**
+ * Each count is the length of the list that it opens. It is stored for the next start, so a release that
+ * changes its shape raises `CACHE_FORMAT`.
+ */
 export interface HomeSummary {
   today: string;
   counts: {
