@@ -40,15 +40,6 @@ export function isNameField(field: string): field is NameField {
   return field in memberNames || field in propertyNames;
 }
 
-export function withoutNames<Kind extends Resource>(record: RecordOf<Kind>): Kept<Kind> {
-  const kept: Fields = {};
-  for (const [field, value] of Object.entries(record)) {
-    if (isNameField(field)) continue;
-    kept[field] = field === 'tasks' ? (value as Task[]).map(withoutNames<'tasks'>) : value;
-  }
-  return kept as Kept<Kind>;
-}
-
 function nameOf(field: NameField, record: Fields, directory: NameDirectory): string | null {
   if (field in propertyNames) {
     const own = propertyNames[field as keyof typeof propertyNames];

@@ -107,8 +107,3 @@ export function needsRenewal(unit: Unit, today: string): boolean {
   const { from, to } = renewalWindow(today);
   return due !== null && due >= from && due <= to;
 }
-
-export function isRenewalLongOverdue(unit: Unit, today: string): boolean {
-  const due = awaitedRenewal(unit);
-  return due !== null && due < renewalWindow(today).from;
-}

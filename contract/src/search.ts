@@ -54,12 +54,7 @@ export function propertySearchText(
   return `${text}\n${withDashes(address)}-`;
 }
 
-const UNIT_NUMBER = /([a-zａ-ｚ]?[\d０-９]+)\s*号室/i;
-
-/** The unit that `メゾン青葉 203号室` names. */
-export function searchedUnitNumber(typed: string): string | null {
-  return UNIT_NUMBER.exec(typed)?.[1]?.normalize('NFKC') ?? null;
-}
+const UNIT_NUMBER = /[a-zａ-ｚ]?[\d０-９]+\s*号室/i;
 
 /** A unit's number beside a building's name is left out, since buildings are being searched. */
 export function propertySearchTerms(typed: string): SearchTerms {

@@ -1,6 +1,8 @@
 import { needsRenewal } from '@genba/contract';
 import { beforeEach, describe, expect, it } from 'vitest';
-import { addApplication, addMoveOut } from './support/records';
+import { logLeak } from './support/feed';
+import { filesOf } from './support/files';
+import { addApplication, addMoveOut, addOfficeEvent } from './support/records';
 import { worldForFile } from './support/suite';
 
 const world = await worldForFile();
@@ -104,13 +106,50 @@ describe('Home', () => {
     }
   });
 
-  it("shows the user's own events of today and tomorrow", async () => {
+  it("shows today's and tomorrow's events that are the user's or nobody's", async () => {
     const plan = (title, assigneeId = sato.id) => {
       const [start, end] = ['08', '09'].map((hour) => `2027-${title}T${hour}:00:00+09:00`);
       return sato.create('/events', { title, start, end, assigneeId });
     };
     for (const day of ['03-31', '04-02', '04-01', '04-03']) await plan(day);
     await plan('04-01', company.suzuki.id);
-    expect((await home()).events.map(({ title }) => title)).toEqual(['04-01', '04-02']);
+    await addOfficeEvent(company, {
+      start: '2027-04-01T05:00:00.000Z',
+      end: '2027-04-01T06:00:00.000Z',
+    });
+    expect((await home()).events.map(({ title }) => title)).toEqual(['04-01', '消防点検', '04-02']);
+  });
+
+  it('counts and lists apart the renewals overdue by more than 30 days', async () => {
+    await company.addProperty({
+      units: ['2027-03-02', '2027-03-01', '2025-01-01'].map((day) => due(day)),
+    });
+    expect((await home()).counts).toMatchObject({ renewals: 1, longOverdueRenewals: 2 });
+    const listed = await sato.list('/renewals?longOverdue=true');
+    expect(listed.map(({ number }) => number)).toEqual(['2025-01-01', '2027-03-01']);
+  });
+
+  it("leaves out a retired building, whose work stays in the building's own lists", async () => {
+    const property = await company.addProperty({
+      code: 'P1',
+      units: [due('2027-04-02'), due('2025-01-01')],
+    });
+    await logLeak(sato, property, { urgency: 'urgent' });
+    await addApplication(company, property.units[0]);
+    await addMoveOut(company, property.units[0]);
+    await filesOf(company).load('properties', [{ code: 'P1', archived: true }]);
+    expect(await home()).toMatchObject({
+      counts: { openRepairs: 0, applications: 0, renewals: 0, longOverdueRenewals: 0 },
+      urgentRepairs: 0,
+      moveCounts: { moveIns: 0, moveOuts: 0 },
+    });
+    for (const list of [
+      '/repairs?status=open',
+      '/applications?needsAction=true',
+      '/move-outs?open=true',
+    ]) {
+      expect(await sato.list(list)).toEqual([]);
+      expect(await sato.list(`${list}&propertyId=${property.id}`)).toHaveLength(1);
+    }
   });
 });

@@ -285,6 +285,8 @@ describe('sync', () => {
       propertyIds: [property.id],
     });
     expect((await since(suzuki, start.cursor)).stale).toEqual(['repairs', 'notifications']);
+    const fromFirstRelease = start.cursor.split('.').slice(0, 2).join('.');
+    expect(await since(sato, fromFirstRelease)).toEqual(await since(sato, start.cursor));
     expect((await since(sato, 'other-epoch.1')).reset).toBe(true);
   });
 

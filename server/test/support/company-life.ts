@@ -427,6 +427,16 @@ export const acts = {
   ...Object.fromEntries(Object.keys(importRows).map((kind) => [`import ${kind}`, importAct(kind)])),
 };
 
+/** Records must be made more often than they are changed, or most acts would find none. */
+export const creations = [
+  ...['repairs', 'reports', 'posts', 'comments', 'media', 'meter-readings'].map(
+    (name) => `POST /${name}`,
+  ),
+  ...Array(3).fill('POST /requests'),
+  'import reports',
+  'import move-outs',
+];
+
 /** Three buildings of two units, and one more member, for the acts to begin with. */
 export async function addBuildings(company) {
   const { load } = filesOf(company);

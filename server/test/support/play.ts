@@ -110,3 +110,13 @@ export class Play {
     return new Map(rows.map(({ id, code }) => [id, code]));
   }
 }
+
+/** Keeps one type of change out of the feed, until the returned function is called. */
+export function leaveUnpublished({ runtime: { committer } }, type) {
+  const { run } = committer;
+  committer.run = (companyId, work) =>
+    run.call(committer, companyId, (db, publish, ...rest) =>
+      work(db, (change) => change.type === type || publish(change), ...rest),
+    );
+  return () => void delete committer.run;
+}
