@@ -1,6 +1,7 @@
 import {
   fromScaledValue,
   meterTypes,
+  READINGS_KEPT,
   usageOf,
   type FilterOf,
   type MeterReading,
@@ -102,23 +103,21 @@ export async function getReading(reader: Reader, id: string): Promise<MeterReadi
   return toReading(reader, found(row, 'meter reading'));
 }
 
-/** For each row of `units`, the ids of each meter's latest readings. */
-function selectLatestIds(count: number) {
-  return meterTypes.flatMap((meterType) =>
-    Array.from({ length: count }, (_, age) =>
-      expressionBuilder<CompanyTables, 'units'>()
-        .selectFrom('meterReadings as latest')
-        .select('latest.id')
-        .whereRef('latest.unitId', '=', 'units.id')
-        .where('latest.meterType', '=', meterType)
-        .where('latest.voidedAt', 'is', null)
-        .orderBy('latest.readAt', 'desc')
-        .limit(1)
-        .offset(age)
-        .as(`${meterType}${age}`),
-    ),
-  );
-}
+/** For each row of `units`, the ids of each meter's latest reading, then of the one before. */
+const latestIds = Array.from({ length: READINGS_KEPT }, (_, age) =>
+  meterTypes.map((meterType) =>
+    expressionBuilder<CompanyTables, 'units'>()
+      .selectFrom('meterReadings as latest')
+      .select('latest.id')
+      .whereRef('latest.unitId', '=', 'units.id')
+      .where('latest.meterType', '=', meterType)
+      .where('latest.voidedAt', 'is', null)
+      .orderBy('latest.readAt', 'desc')
+      .limit(1)
+      .offset(age)
+      .as(`${meterType}${age}`),
+  ),
+).flat();
 
 /** One index probe per reading, however many years of them a meter has. They come in no order. */
 export async function latestReadingsOf(
@@ -139,8 +138,9 @@ export async function latestReadingsOf(
           .whereRef('meterReadings.propertyId', '=', 'properties.id'),
       ),
     );
-  const rows = await rowsNamedBy(metered.select(selectLatestIds(count)), (ids) =>
-    selectReadings(reader).where('meterReadings.id', 'in', ids),
+  const rows = await rowsNamedBy(
+    metered.select(latestIds.slice(0, count * meterTypes.length)),
+    (ids) => selectReadings(reader).where('meterReadings.id', 'in', ids),
   );
   return rows.map((row) => toReading(reader, row));
 }

@@ -4,6 +4,7 @@ import { inBatches } from '../../db/batches';
 import { fetchPage } from '../../db/paging';
 import type { CompanyTables } from '../../db/tables';
 import { todayOf, type Reader } from '../../scope/scope';
+import { withoutNames } from './without-names';
 
 /** Reads the working set as it stands on one of the company's days. */
 export interface SetReader extends Reader<User> {
@@ -13,7 +14,8 @@ export interface SetReader extends Reader<User> {
 }
 
 export function setReaderOf(reader: Reader<User>): SetReader {
-  return { ...reader, today: todayOf(reader), position: reader.company.lastChange };
+  const db = reader.db.withPlugin(withoutNames);
+  return { ...reader, db, today: todayOf(reader), position: reader.company.lastChange };
 }
 
 interface Definition<Kind extends Resource, Schema, From extends keyof Schema, Row> {
