@@ -11,7 +11,7 @@ import type { CompanyRecord } from '../scope/scope';
 import { frameOf, touchesAccess, type ChangeRow } from './change-row';
 import { closeFor, sendFrame } from './connection';
 import { oneAtATime } from './one-at-a-time';
-import { RecordFollower, RecordFrames } from './record-frames';
+import { newsOf, RecordFollower, RecordFrames } from './record-frames';
 
 const CHANGES_PER_READ = 200;
 
@@ -108,8 +108,9 @@ export class SocketHub {
     if (change.type === 'session.ended') return;
 
     const frame = frameOf(change);
+    const news = newsOf(change);
     for (const { socket, wire, records } of audience) {
-      records?.hear(change);
+      records?.hear(news);
       gatherWrites(wire);
       if (socket.readyState === socket.OPEN) sendFrame(socket, frame);
     }

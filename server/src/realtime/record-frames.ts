@@ -11,21 +11,27 @@ const personalKinds = (Object.keys(companySources) as CompanyKind[]).filter(
   (kind) => companySources[kind].isPersonal,
 );
 
+/** All sockets that have heard only `shared` news get the same frame. */
+type News = 'none' | 'shared' | 'own';
+
+export function newsOf({ touched, onlyUserId }: ChangeRow): News {
+  if (touched === null) return 'none';
+  const { ids } = fromJson(touched);
+  return onlyUserId !== null || personalKinds.some((kind) => ids[kind]) ? 'own' : 'shared';
+}
+
 /** Where a socket that asked for records stands. */
 export class RecordFollower {
   cursor: string;
-  /** What it has heard of since its cursor. All who heard only `shared` news get the same frame. */
-  news: 'none' | 'shared' | 'own' = 'none';
+  /** What it has heard of since its cursor. */
+  news: News = 'none';
 
   constructor(runtime: Runtime, company: CompanyRecord, user: User) {
     this.cursor = syncCursorNow(openScope(runtime, company, user));
   }
 
-  hear({ touched, onlyUserId }: ChangeRow): void {
-    if (touched === null || this.news === 'own') return;
-    const { ids } = fromJson(touched);
-    const isOwn = onlyUserId !== null || personalKinds.some((kind) => ids[kind]);
-    this.news = isOwn ? 'own' : 'shared';
+  hear(news: News): void {
+    if (news !== 'none' && this.news !== 'own') this.news = news;
   }
 }
 
