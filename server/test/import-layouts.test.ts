@@ -227,6 +227,16 @@ describe('nightly files', () => {
     expect(await lines('units', 'propertyCode number')).toContain('P7,201');
   });
 
+  it('find a code in another width, or with another dash', async () => {
+    const { load } = await companyWithTwo();
+    const file = (codes) =>
+      codes.map((code) => ({ code, propertyCode: 'P1', description: '電球' }));
+    await load('repairs', file(['ｸﾚｰﾑ1', '修ー2', '00A']));
+    expect(await load('repairs', file(['クレーム１', '修-2', '00a']))).toMatchObject({
+      unchanged: 3,
+    });
+  });
+
   it('say a repeated error once, with its count', async () => {
     const lines = Array.from({ length: 180 }, (_, index) => `Q${index},荘${index},練馬区,山田`);
     const summary = await check('properties', ['code,name,address,担当', ...lines].join('\n'));

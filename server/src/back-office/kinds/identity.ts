@@ -7,7 +7,7 @@ export type Named = Record<string, unknown>;
 
 /** How a kind's rows find their records, beyond being equal in every key field. */
 export interface Identity {
-  /** The keys that a row or a record answers to. A row is matched by its first. */
+  /** The one or two keys that a row or a record answers to. A row is matched by its first. */
   keysOf?(cells: Named): string[];
   /** What a row without a code of its own is known by. Its code is made from this. */
   naturalKey?(cells: Named): string;

@@ -176,7 +176,7 @@ export const properties = defineKind<PropertyEntry>({
       '現地メモ|入館方法|入館メモ|現地備考|アクセスメモ|現地情報|access',
       {
         gathers:
-          /キ[ーイ](ボックス|box)|オートロック|暗証|鍵|解錠|ダイヤル|メーター(の?(位置|場所)|ボックス)|key ?box|lock|(door|gate) code/i,
+          /キ[ーイ](ボックス|box)|オートロック|暗証|鍵(?!交換|代|の?本数)|解錠|ダイヤル|メーター(の?(位置|場所)|ボックス)|key ?box|(\b|auto)lock|(door|gate) code/i,
         note: 'Columns such as キーボックス, オートロック and 暗証番号 each add a line, under their header.',
       },
     ),

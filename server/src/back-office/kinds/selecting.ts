@@ -27,15 +27,33 @@ export function duringDays(
 }
 
 const FEW_CODES = 500;
+const FEW_PATTERNS = 20;
+/** Other letters, such as kana, may be stored in a width that neither database can fold. */
+const UNFOLDED = /[^ -~\p{Script=Han}]+/u;
 
-/** Whether a code column holds one of these, give or take case and leading zeros. */
+/** Whether a code column may hold one of these, give or take case, width, dashes and leading zeros. */
 export function hasCodeLike(stored: Expression<unknown>, codes: string[]): Expression<SqlBool> {
-  if (codes.length === 0) return sql`1 = 0`;
-  // Only these letters fold alike in both databases and here.
-  if (codes.length > FEW_CODES || codes.some((given) => /[^ -~\p{Script=Han}]/u.test(given)))
-    return sql`1 = 1`;
+  if (codes.length > FEW_CODES) return sql`1 = 1`;
   const loose = codes.map((given) => foldCode(given).replace(/^0+/, ''));
-  return sql`ltrim(lower(${stored}), '0') in (${sql.join(loose)})`;
+  const patterns = loose
+    .filter((given) => UNFOLDED.test(given))
+    .map((given) =>
+      given
+        .replace(/[\\%-]/g, '_')
+        .split(UNFOLDED)
+        .join('%'),
+    );
+  if (patterns.length > FEW_PATTERNS) return sql`1 = 1`;
+  const dashed = [...'‐‑‒–—―−ー'].reduce(
+    (text, dash) => sql`replace(${text}, ${sql.lit(dash)}, '-')`,
+    stored,
+  );
+  const folded = sql`ltrim(lower(${dashed}), '0')`;
+  const tests = [
+    loose.length > 0 ? sql`${folded} in (${sql.join(loose)})` : sql`1 = 0`,
+    ...patterns.map((pattern) => sql`${folded} like ${pattern}`),
+  ];
+  return sql`(${sql.join(tests, sql` or `)})`;
 }
 
 export function valuesOf(rows: Partial<Cells>[], name: string): string[] {

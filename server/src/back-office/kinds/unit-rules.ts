@@ -58,7 +58,8 @@ function saysVacant(tenant: unknown): boolean {
 function statusByTenant({ before, given }: Draft<Tenancy>): 'occupied' | 'vacant' | undefined {
   if ('status' in given || !('tenantLabel' in given)) return undefined;
   if (saysVacant(given.tenantLabel)) return 'vacant';
-  if (!hasTenant(given)) return before ? undefined : 'vacant';
+  // A contract without a name says neither.
+  if (!hasTenant(given)) return before || given.contractStart ? undefined : 'vacant';
   return !before || before.status === 'vacant' ? 'occupied' : undefined;
 }
 

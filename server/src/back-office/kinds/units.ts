@@ -77,6 +77,7 @@ async function unlisted(
   { rows = [], stored, listed, propertyIds }: Comparison<UnitEntry>,
 ): Promise<{ value: string; cause: Wording }[]> {
   if (!rows.some((row) => 'status' in row || 'tenantLabel' in row)) return [];
+  if (!propertyIds && stored.every((unit) => listed.has(unit))) return [];
   const managed = await reader.db
     .selectFrom('properties')
     .select(['id', 'unitCount'])

@@ -75,8 +75,8 @@ function markUncalculated(cell: string, prefix: string, attributes: string, valu
  * takes an era date for a number, and knows only one spelling of the 1904 calendar's flag.
  */
 function mended(xml: string): string {
-  return xml
-    .replace(UNCALCULATED_CELL, markUncalculated)
+  const hasFormulas = /[<:]f[ />]/.test(xml);
+  return (hasFormulas ? xml.replace(UNCALCULATED_CELL, markUncalculated) : xml)
     .replace(/\bdate1904=["']true["']/, 'date1904="1"')
     .replaceAll(' t="e"', ' t="str"')
     .replace(/formatCode="[^"]{0,200}"/g, (format) => format.replace(/\bg+e+\b/g, 'yyyy'));

@@ -178,9 +178,9 @@ export async function openDirectory(
       after.propertyId = null;
       return;
     }
-    const lookalike = buildings.withLikeCode(code);
-    const property =
-      buildings.withCode(code) ?? (lookalike ? undefined : makeBuilding(draft, code));
+    const exact = buildings.withCode(code);
+    const lookalike = exact ?? buildings.withLikeCode(code);
+    const property = exact ?? (lookalike ? undefined : makeBuilding(draft, code));
     if (!property) error('propertyCode', notFound(lookalike?.code, rowMessages.unknownProperty));
     after.propertyId = property?.id ?? null;
     after.propertyCode = property?.code ?? code;

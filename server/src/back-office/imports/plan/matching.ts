@@ -77,8 +77,8 @@ function matchByKey(rows: Row[], { kind, identity, stored, error }: Matching): M
   const seen = new Map<string, Match>();
   for (const row of rows) {
     const keys = keysOf(row.given);
-    const [key = ''] = keys;
-    const first = keys.map((own) => seen.get(own)).find(Boolean);
+    const [key = '', otherKey] = keys;
+    const first = seen.get(key) ?? seen.get(otherKey ?? key);
     if (first && hasItems) {
       addItemRow(kind, first, row, error);
       continue;
@@ -88,7 +88,7 @@ function matchByKey(rows: Row[], { kind, identity, stored, error }: Matching): M
       error(row, keyField(kind, row), rowMessages.duplicate(first.number));
       continue;
     }
-    if (keys.slice(1).some((other) => unclaimed.get(other)?.some((entry) => entry !== before))) {
+    if (otherKey && unclaimed.get(otherKey)?.some((entry) => entry !== before)) {
       error(row, keyField(kind, row), rowMessages.otherRecord);
       continue;
     }

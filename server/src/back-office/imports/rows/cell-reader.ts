@@ -14,7 +14,7 @@ import { rowMessages } from '../../messages';
 import { refuse, Unreadable, wording, type Cause } from '../../wording';
 import type { Sheet } from '../files/sheet';
 import type { Mapping } from '../mapping';
-import type { Column } from '../tidy/table';
+import { isVague, type Column } from '../tidy/table';
 
 const REMEMBERED_CELLS = 5000;
 
@@ -36,6 +36,15 @@ function withGuess(cause: Cause, { name, field: { type } }: Column, word: string
   return { ...cause, advice: [{ when, entry: { theirs: word, field: name, value } }] };
 }
 
+/** A column that is read only for its vague header may be about something else. */
+function withWayToIgnore(cause: Cause, { header }: Column): Cause {
+  const when = wording('If the column means something else', '別の意味の列なら');
+  return {
+    ...cause,
+    advice: [...(cause.advice ?? []), { when, entry: { theirs: header, field: null } }],
+  };
+}
+
 /** Returns the function that reads a column's cells. Undefined leaves the field alone. */
 export function cellReader(
   column: Column,
@@ -53,8 +62,9 @@ export function cellReader(
     try {
       return field.type.read(cell, timeZone);
     } catch (error) {
-      if (error instanceof Unreadable) refuse(withGuess(error.wording, column, shownCell(cell)));
-      throw error;
+      if (!(error instanceof Unreadable)) throw error;
+      const cause = withGuess(error.wording, column, shownCell(cell));
+      refuse(isVague(column) && !isRequired ? withWayToIgnore(cause, column) : cause);
     }
   }
 
