@@ -48,7 +48,6 @@ export function findInPages<Name extends Resource>(
   return history
     .getQueriesData<InfiniteData<Page<RecordOf<Name>>>>({
       queryKey: [resource, 'list'],
-      stale: false,
     })
     .flatMap(([, list]) => list?.pages.flatMap((page) => page.items) ?? [])
     .find((record) => record.id === id);
