@@ -247,3 +247,45 @@ test('an item that needs a photo holds Submit back, and a problem joins a repair
       checklist: [{ repairId: repair.id, photoIds: [expect.any(String)] }],
     });
 });
+
+test('a building with no pin is never near, is briefed on a round, and is pinned offline', async ({
+  newPhone,
+  company,
+}) => {
+  const property = await company.addProperty();
+  const checklist = [{ id: 'a', title: '共用灯', result: 'problem', note: '球切れ' }];
+  await company.sato.create(
+    '/reports',
+    patrolOf(company, property, { date: daysAgo(company, 7), checklist }),
+  );
+  const leak = {
+    propertyId: property.id,
+    category: 'water',
+    urgency: 'normal',
+    description: '散水栓の水漏れ',
+  };
+  const { id, version } = await company.suzuki.create('/repairs', leak);
+  await company.suzuki.patch(`/repairs/${id}`, { version, assigneeId: company.sato.id });
+  const phone = await newPhone(standingAt(AOBA));
+  await phone.signIn(company);
+  await expect(itemOf(phone, 'Your repairs: 1')).toContainText(/散水栓の水漏れ.*New/);
+
+  await phone.tap('Start patrol');
+  await expect(phone.text(/no pin, whose distance is unknown: 1/)).toBeVisible();
+  await expect(phone.heading('Nearest properties')).toBeHidden();
+
+  await phone.open('round');
+  await phone.tap('Add a patrol');
+  await phone.tap('メゾン青葉');
+  await phone.tap('Done');
+  await expect(itemOf(phone, 'メゾン青葉')).toContainText(/共用灯: 球切れ.*散水栓の水漏れ/);
+  await phone.goOffline();
+  await phone.tap(/^1.*メゾン青葉/);
+  await phone.tap('Set its pin here');
+  await phone.tap('Pin it here');
+  await expect(phone.button('Move its pin here')).toBeVisible();
+  await phone.goOnline();
+  await expect
+    .poll(() => company.sato.list('/properties'))
+    .toMatchObject([{ lat: AOBA.lat, lng: AOBA.lng }]);
+});

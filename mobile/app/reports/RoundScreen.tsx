@@ -38,14 +38,14 @@ export function RoundScreen(): ReactNode {
   const { t } = useTranslation();
   const round = useRound();
   const [view, setView] = useState<'list' | 'map' | 'editing'>('list');
+  // A round that is put together by hand takes several stops before it starts.
+  if (round.visits?.length === 0 && view !== 'editing') setView('editing');
   const hasStops = Boolean(round.visits?.length);
   const other = view === 'map' ? 'list' : 'map';
   const footer =
-    view === 'editing' ? (
-      <Button grow label={t('common.done')} onPress={() => setView('list')} />
-    ) : (
-      hasStops && <NextStopButton round={round} />
-    );
+    view === 'editing'
+      ? hasStops && <Button grow label={t('common.done')} onPress={() => setView('list')} />
+      : hasStops && <NextStopButton round={round} />;
   return (
     <Page
       body="list"

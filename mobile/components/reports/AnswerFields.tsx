@@ -12,6 +12,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { CheckRow, Entry, Segmented } from '@/components/base';
 import { FaultLine, OwnerReads } from '@/components/form';
+import { useTextRoom } from '@/hooks/text-scale';
 import { TOUCH_SIZE, type Tone } from '@/theme';
 
 export const resultTones: Record<Outcome, Tone> = {
@@ -22,6 +23,8 @@ export const resultTones: Record<Outcome, Tone> = {
   problem: 'danger',
   na: 'neutral',
 };
+
+const ROOM_FOR_FOUR_ANSWERS = 375;
 
 interface Answers {
   checklist: {
@@ -48,6 +51,7 @@ export function AnswerFields<Values extends FieldValues & Answers, Output>(
 ): ReactNode {
   const { t } = useTranslation();
   const { index, kind, title, withNote, knownProblem } = props;
+  const isNarrow = useTextRoom() < ROOM_FOR_FOUR_ANSWERS;
   const control = props.control as unknown as Control<Answers>;
   const result = useController({ control, name: `checklist.${index}.result` }).field;
   const { field: note, fieldState } = useController({ control, name: `checklist.${index}.note` });
@@ -65,6 +69,7 @@ export function AnswerFields<Values extends FieldValues & Answers, Output>(
     <>
       <Segmented
         label={title}
+        columns={kind === 'cleaning' && isNarrow ? 2 : undefined}
         options={(answersByKind[kind] ?? answersByKind.patrol).map((value) => ({
           value,
           label: t(`terms.checkResult.${value === 'ok' && kind === 'cleaning' ? 'done' : value}`),

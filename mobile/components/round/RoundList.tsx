@@ -33,7 +33,7 @@ export function RoundList({
             {position && (
               <Banner tone="primary" icon="locate" text={t(`visits.round.${position}`)} />
             )}
-            {(isEditing || visits.length === 0) && <RoundTools visits={visits} />}
+            {isEditing && <RoundTools visits={visits} />}
             {!position && doneCount === 0 && unpinned > 0 && (
               <Label variant="caption">{t('visits.round.unpinned', { total: unpinned })}</Label>
             )}
