@@ -84,10 +84,21 @@ describe('a bad cell in any column of an import is stored or reported, never a c
   const load = (kind, row) =>
     runImport(scope, { kind, language: 'en', origin, input: { rows: [row] } });
   await load('templates', { kind: 'patrol', title: '共用灯' });
+  await load('vendors', { name: '青葉設備' });
+  const unexportedRows = {
+    passwords: { loginId: 'suzuki', password: '' },
+    handovers: { from: 'suzuki', to: 'tanaka' },
+  };
+  async function firstRowOf(kind) {
+    if (unexportedRows[kind]) return unexportedRows[kind];
+    const csv = (await office.get(`/back-office/exports/${kind}`)).body.toString();
+    const [row] = Papa.parse(csv, { header: true }).data;
+    // A new code with the same name and address would be taken for a renamed one.
+    return kind === 'properties' ? { ...row, name: '別棟' } : row;
+  }
 
   it.each(Object.keys(importKinds))('%s', async (kind) => {
-    const csv = (await office.get(`/back-office/exports/${kind}`)).body.toString();
-    const [exported] = Papa.parse(csv, { header: true }).data;
+    const exported = await firstRowOf(kind);
     // Under a new code the row is the office's own, which no rule about field work holds back.
     const { version, ...row } = { ...exported, ...(exported.code !== undefined && { code: 'N1' }) };
     expect((await load(kind, row)).errors).toEqual([]);
