@@ -95,7 +95,7 @@ test('killed at each step, every edit still holds its input', async ({ phone, co
     [`repairs/${repair.id}`]: [typing('Write a comment', '確認します')],
     [`repairs/${repair.id}/edit`]: [typing('Description', '水漏れ\n天井'), choosing('Urgent')],
     [`repairs/${repair.id}/arrange`]: [typing('Contractor', '青葉設備')],
-    [`repairs/${repair.id}/money`]: [typing('Estimate', '18000')],
+    [`repairs/${repair.id}/money`]: [typing('Estimate (yen)', '18000')],
     [`repairs/${repair.id}/complete`]: [photographing],
     [`reports/${report.id}/amend`]: [
       answering('共用灯', 'Problem'),

@@ -1,5 +1,7 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import {
+  createContext,
+  use,
   useCallback,
   useEffect,
   useImperativeHandle,
@@ -9,7 +11,7 @@ import {
   type ReactNode,
   type Ref,
 } from 'react';
-import type { RefreshControlProps } from 'react-native';
+import { View, type RefreshControlProps, type ViewProps } from 'react-native';
 
 export interface LongListProps<Item> {
   ref?: Ref<FlashListRef<Item>>;
@@ -32,6 +34,14 @@ const ANCHORING = { disabled: true };
 /** The list measures after each batch of its first rows, which by default is two. */
 const FIRST_ROWS = { initialDrawBatchSize: 8 };
 
+const HasRow = createContext<(index: number) => boolean>(() => true);
+
+/** A row's size can be reported after a search has shortened the list, and FlashList then throws. */
+function Cell({ index, onLayout, ...view }: ViewProps & { index: number }): ReactNode {
+  const hasRow = use(HasRow);
+  return <View {...view} onLayout={(event) => hasRow(index) && onLayout?.(event)} />;
+}
+
 /** Draws only the rows in and around the view. */
 export function LongList<Item extends { id: string }>(props: LongListProps<Item>): ReactNode {
   const { ref, items, Row, header, empty, footer, subject, onEndReached, refreshControl } = props;
@@ -39,22 +49,26 @@ export function LongList<Item extends { id: string }>(props: LongListProps<Item>
   useImperativeHandle(ref, () => scroller.current as FlashListRef<Item>);
   useEffect(() => scroller.current?.scrollToOffset({ offset: 0, animated: false }), [subject]);
   const renderItem = useCallback(({ item }: { item: Item }) => <Row item={item} />, [Row]);
+  const hasRow = useCallback((index: number) => Boolean(scroller.current?.getLayout(index)), []);
   return (
-    <FlashList
-      ref={scroller}
-      data={items}
-      renderItem={renderItem}
-      keyExtractor={keyOf}
-      onEndReached={onEndReached}
-      onEndReachedThreshold={1}
-      overrideProps={FIRST_ROWS}
-      refreshControl={refreshControl}
-      maintainVisibleContentPosition={ANCHORING}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      ListHeaderComponent={header}
-      ListEmptyComponent={empty}
-      ListFooterComponent={footer}
-    />
+    <HasRow value={hasRow}>
+      <FlashList
+        CellRendererComponent={Cell}
+        ref={scroller}
+        data={items}
+        renderItem={renderItem}
+        keyExtractor={keyOf}
+        onEndReached={onEndReached}
+        onEndReachedThreshold={1}
+        overrideProps={FIRST_ROWS}
+        refreshControl={refreshControl}
+        maintainVisibleContentPosition={ANCHORING}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        ListHeaderComponent={header}
+        ListEmptyComponent={empty}
+        ListFooterComponent={footer}
+      />
+    </HasRow>
   );
 }
