@@ -38,6 +38,14 @@ const notes = {
     'was left out, since the repair is not completed',
     '状況が完了でないため、取り込んでいません',
   ),
+  ownerReadsOther: wording(
+    'is not shown to the owner, who reads only "Other". Add a column category or ownerSummary',
+    'オーナーへの報告書には載らず、「その他」とだけ表示されます。「分類」か「オーナー向け説明」の列を加えてください',
+  ),
+  noFinalCost: wording(
+    'the owner reads that the amount is not settled. Give the final one in a column costYen',
+    'オーナーへの報告書では金額が未確定と表示されます。「確定金額」の列に請求額を入れてください',
+  ),
   inTheFuture: wording('lies in the future', '未来の日付です'),
   tooMuch: wording(
     `must be at most ${limits.repairYen.toLocaleString('en')}`,
@@ -98,7 +106,15 @@ function settleDays({ before, after, given, warn }: Draft<RepairEntry>, today: s
   const isNewAnswer = before !== undefined && before.ownerDecision !== after.ownerDecision;
   if (after.completedOn || (before && isJustCompleted)) after.completedOn = dated.completedOn;
   if (after.ownerDecidedOn || isNewAnswer) after.ownerDecidedOn = dated.ownerDecidedOn;
-  after.ownerAskedOn = dated.ownerAskedOn;
+  if (after.ownerAskedOn || isNewAnswer) after.ownerAskedOn = dated.ownerAskedOn;
+}
+
+/** An owner never reads a description, so a ledger that has only that tells them little. */
+function noteWhatOwnersMiss({ after, warn }: Draft<RepairEntry>): void {
+  if (after.payer !== 'owner') return;
+  if (after.category === 'other' && !after.ownerSummary) warn('description', notes.ownerReadsOther);
+  if (after.status === 'completed' && after.costYen === null)
+    warn('estimateYen', notes.noFinalCost);
 }
 
 export async function repairRules(reader: Reader): Promise<Rule<RepairEntry>> {
@@ -139,5 +155,6 @@ export async function repairRules(reader: Reader): Promise<Rule<RepairEntry>> {
       if ((after[name] ?? 0) > limits.repairYen) error(name, notes.tooMuch);
     }
     settleDays(draft, today);
+    if (!before) noteWhatOwnersMiss(draft);
   };
 }
