@@ -68,7 +68,8 @@ test('a refused photo holds nothing back, can be saved, and is not awaited once 
   await expect(phone.text('Everything has been sent')).toBeVisible();
   const [repair] = await company.suzuki.list('/repairs');
   expect([repair.photoCount, repair.photoIds.length]).toEqual([2, 2]);
-  await expect.poll(() => storedRows(phone, 'files')).toEqual({});
+  // The two that arrived are kept, in case a restore loses them.
+  await expect.poll(async () => Object.keys(await storedRows(phone, 'files'))).toHaveLength(2);
 });
 
 test('two tabs share one outbox, in which waiting work can be corrected or discarded', async ({

@@ -34,7 +34,7 @@ test('unsent work waits for its author, and a sign-out leaves nothing that was f
   await expect(phone.button('Sign in')).toBeVisible();
   await expect.poll(() => storedRows(phone, 'cache')).toEqual({});
   const keptKinds = Object.keys(await storedRows(phone, 'work')).map((key) => key.split('/')[0]);
-  expect(keptKinds).toEqual(['drafts', 'outbox', 'preferences', 'sign-outs']);
+  expect(keptKinds).toEqual(['drafts', 'logins', 'outbox', 'preferences', 'sign-outs']);
   expect(JSON.stringify(await storedRows(phone, 'work'))).not.toContain(token);
 
   const signedOut = apiClient(phone.serverUrl, token);

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { erasureTraceSchema } from './erasure';
 import { rawText } from './fields';
 
 /** How long a phone keeps what it has delivered, in case a restore loses it. */
@@ -46,6 +47,8 @@ export const recoverySchema = z.object({
   restoredAt: z.string().nullable(),
   /** By earlier epoch, how far into that feed the database reaches. */
   held: z.record(z.string(), z.int()),
+  /** The erasures that a phone's kept work may not have seen. */
+  erasures: z.array(z.object({ at: z.string(), trace: erasureTraceSchema })),
 });
 export type Recovery = z.infer<typeof recoverySchema>;
 

@@ -25,6 +25,8 @@ export const syncSchema = z.object({
   reset: z.boolean(),
   /** The resources whose lists or records changed, in the working set or not. */
   stale: z.array(z.string()),
+  /** Set when a text was erased, which the copies of a phone's delivered work may hold too. */
+  hasErasure: z.boolean().optional(),
   /** The properties whose packs changed. */
   propertyIds: z.array(z.string()),
   /** Of the company's kinds. */

@@ -17,6 +17,7 @@ export const outbox = wording(
       comment: 'Comment',
       toggle: 'Task',
       photo: 'Photo',
+      onlineWrite: 'Earlier post or change',
       problemLink: 'Problem added to a repair',
     },
     waiting: 'Waiting to send · {{time}}',
@@ -48,6 +49,11 @@ export const outbox = wording(
       offlineQuestion: 'Sign out without signal?',
       needsSignal: 'Signing in needs signal. Until then, nobody can use Genba on this phone.',
       anyway: 'Sign out anyway',
+    },
+    restore: {
+      sending:
+        'The server was restored from a backup. This phone is sending again what it lost: {{total}} to go.',
+      sent: 'The server was restored from a backup. This phone sent again what it had lost: {{total}} in all.',
     },
     drafts: 'Unfinished drafts',
     draftOf: {
@@ -84,6 +90,7 @@ export const outbox = wording(
       comment: 'コメント',
       toggle: 'タスク',
       photo: '写真',
+      onlineWrite: '以前の投稿・変更',
       problemLink: '問題と修繕のひも付け',
     },
     waiting: '送信待ち · {{time}}',
@@ -116,6 +123,11 @@ export const outbox = wording(
       offlineQuestion: '電波のない状態でログアウトしますか？',
       needsSignal: 'ログインには通信が必要です。電波が戻るまで、この端末ではGenbaを使えません。',
       anyway: 'ログアウト',
+    },
+    restore: {
+      sending:
+        'サーバーがバックアップから復元されました。失われた記録をこの端末から再送しています（残り{{total}}件）。',
+      sent: 'サーバーがバックアップから復元されました。失われた記録{{total}}件をこの端末から再送しました。',
     },
     drafts: '下書き',
     draftOf: {

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, Page, RecordList } from '@/components/base';
 import { EntryRow } from '@/components/outbox/EntryRow';
 import { NewerFormatNotice } from '@/components/outbox/NewerFormatNotice';
+import { RestoreNotice } from '@/components/outbox/RestoreNotice';
 import { SendingObstacle } from '@/components/outbox/SendingObstacle';
 import { useUnsent } from '@/hooks/outbox/unsent';
 import { isRefused } from '@/hooks/outbox/entry-status';
@@ -29,6 +30,7 @@ export function OutboxScreen(): ReactNode {
         empty={{ icon: 'checkmark-circle', tone: 'success', text: t('outbox.empty') }}
         header={
           <>
+            <RestoreNotice />
             <NewerFormatNotice />
             {hasAny && <SendingObstacle />}
           </>

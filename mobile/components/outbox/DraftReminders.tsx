@@ -5,6 +5,7 @@ import { SectionCard } from '@/components/base';
 import { useDrafts } from '@/hooks/forms/drafts';
 import { DraftRow } from './DraftRow';
 import { NewerFormatNotice } from './NewerFormatNotice';
+import { RestoreNotice } from './RestoreNotice';
 
 /** The forms that were left unfinished, latest first. A tap takes one up again. */
 export function DraftReminders(): ReactNode {
@@ -13,6 +14,7 @@ export function DraftReminders(): ReactNode {
   const drafts = Object.values(byName).filter(({ partOf }) => !partOf || !byName[partOf]);
   return (
     <>
+      <RestoreNotice />
       <NewerFormatNotice />
       {drafts.length > 0 && (
         <SectionCard title={t('outbox.drafts')}>

@@ -1,4 +1,14 @@
-import { tolerant, versionHeaders, versionMismatch, type VersionMismatch } from '@genba/contract';
+import {
+  readRecoveryHeader,
+  recoveryHeaders,
+  stampSchema,
+  tolerant,
+  versionHeaders,
+  versionMismatch,
+  type Replay,
+  type Stamp,
+  type VersionMismatch,
+} from '@genba/contract';
 import axios, {
   isAxiosError,
   type AxiosRequestConfig,
@@ -39,13 +49,26 @@ const pathOf = (url: string): string => url.replace(/^memory:\/\//, '/');
 
 type Answer<Value> = z.ZodType<Value>;
 
+export interface WriteRequest {
+  method: 'post' | 'put' | 'patch' | 'delete';
+  path: string;
+  body: object;
+}
+
+export interface WriteOptions {
+  /** Marks each write as one that a restore lost. */
+  replay?: Replay;
+  /** Hears of each write that the server has stored, before its caller does. It must not reject. */
+  onWritten?: (stamp: Stamp, request: WriteRequest, answer: unknown) => unknown;
+}
+
 /** Every answer is read through `tolerant`, so a server of another age does not fail it. */
 export interface ApiClient {
   /** Which side must be updated, going by the last answer. Meanwhile every call fails. */
   versions: StoreApi<{ mismatch: VersionMismatch | null }>;
   get<Value>(path: string, answer: Answer<Value>, query?: object): Promise<Value>;
   send<Value>(
-    method: 'post' | 'put' | 'patch' | 'delete',
+    method: WriteRequest['method'],
     path: string,
     answer: Answer<Value>,
     body?: object,
@@ -58,11 +81,13 @@ export interface ApiClient {
   ): Promise<Value>;
   /** A photo or a document, by the URL that the API gave. */
   download(url: string): Promise<ApiFile>;
+  /** The same client, with these options in place of its own. */
+  with(options: WriteOptions): ApiClient;
   /** Ends the calls under way and allows no more, so that nothing arrives after a sign-out. */
   close(): void;
 }
 
-export interface ApiOptions {
+export interface ApiOptions extends WriteOptions {
   serverUrl: string;
   token?: string;
   /** Hears how every call ended: null when it succeeded. */
@@ -70,7 +95,12 @@ export interface ApiOptions {
 }
 
 /** A client belongs to one session, so one user's work can never go out under another's token. */
-export function createApiClient({ serverUrl, token, onOutcome }: ApiOptions): ApiClient {
+export function createApiClient({
+  serverUrl,
+  token,
+  onOutcome,
+  ...writeOptions
+}: ApiOptions): ApiClient {
   const headers: Record<string, string> = token ? { Authorization: `Bearer ${token}` } : {};
   const http = axios.create({
     baseURL: serverUrl,
@@ -118,7 +148,11 @@ export function createApiClient({ serverUrl, token, onOutcome }: ApiOptions): Ap
   async function call<Value>(
     request: AxiosRequestConfig,
     answer: Answer<Value>,
-    onProgress?: (fraction: number) => void,
+    {
+      onProgress,
+      replay,
+      onWritten,
+    }: WriteOptions & { onProgress?: (fraction: number) => void } = {},
   ): Promise<Value> {
     if (closed) throw new ApiError('network');
     // A server of the wrong age could drop part of a write. Reads go on, and notice its update.
@@ -128,6 +162,7 @@ export function createApiClient({ serverUrl, token, onOutcome }: ApiOptions): Ap
     try {
       const response = await http.request<unknown>({
         ...request,
+        headers: replay && { [recoveryHeaders.replay]: JSON.stringify(replay) },
         signal: patience.signal,
         onDownloadProgress: () => patience.renew(),
         onUploadProgress({ progress, loaded, total = loaded }) {
@@ -137,6 +172,9 @@ export function createApiClient({ serverUrl, token, onOutcome }: ApiOptions): Ap
       });
       const value = read(response, answer);
       onOutcome?.(null);
+      const stamp = readRecoveryHeader(stampSchema, response.headers[recoveryHeaders.stamp]);
+      const sent = { method: request.method, path: request.url, body: request.data as unknown };
+      if (stamp) await onWritten?.(stamp, sent as WriteRequest, response.data);
       return value;
     } catch (cause) {
       const error = explain(cause);
@@ -147,12 +185,16 @@ export function createApiClient({ serverUrl, token, onOutcome }: ApiOptions): Ap
     }
   }
 
-  return {
+  const clientWith = (options: WriteOptions): ApiClient => ({
     versions,
+    with: clientWith,
     get: (url, answer, params) => call({ url, params }, answer),
-    send: (method, url, answer, data = {}) => call({ method, url, data }, answer),
+    send: (method, url, answer, data = {}) => call({ method, url, data }, answer, options),
     upload: (url, answer, data, onProgress) =>
-      call({ method: 'post', url, data, timeout: LONGEST_UPLOAD_MS }, answer, onProgress),
+      call({ method: 'post', url, data, timeout: LONGEST_UPLOAD_MS }, answer, {
+        ...options,
+        onProgress,
+      }),
     download: (url) =>
       call(
         { url: pathOf(url), responseType: 'arraybuffer', transformResponse: readFileAnswer },
@@ -162,5 +204,6 @@ export function createApiClient({ serverUrl, token, onOutcome }: ApiOptions): Ap
       closed = true;
       underWay.abortAll();
     },
-  };
+  });
+  return clientWith(writeOptions);
 }

@@ -64,6 +64,15 @@ export async function settleConflict(
 ): Promise<void> {
   const step = conflictedChangeOf(entry);
   if (!step) return;
-  const payload = { ...step.payload, ...settleEdit(unappliedEdit(step), conflicts, choices) };
+  const settled = settleEdit(unappliedEdit(step), conflicts, choices);
+  // The server ignores the fields that it has applied, unless a restore has lost them.
+  const applied = Object.entries(step.payload.changes).filter(
+    ([field]) => !step.refusal?.fields?.includes(field),
+  );
+  const payload = {
+    ...step.payload,
+    base: { ...step.payload.base, ...settled.base },
+    changes: { ...Object.fromEntries(applied), ...settled.changes },
+  };
   await ledger.correct([{ kind: 'repairChange', payload }, ...entry.steps.slice(1)], entry.place);
 }

@@ -1,3 +1,4 @@
+import type { Landmark, Stamp } from '@genba/contract';
 import type { Intent, Payloads, StepKind } from './kinds';
 import type { EntryPlace } from './kinds/definition';
 
@@ -13,10 +14,18 @@ export interface StepRefusal {
   fields?: string[];
 }
 
+/** How a step first reached the server. */
+export interface Arrival extends Stamp {
+  /** The number that a new repair was given. */
+  number?: number;
+  landmarks: Landmark[];
+}
+
 export type Step<Kind extends StepKind = StepKind> = Intent<Kind> & {
   /** `attempted` means that it may have arrived. */
   state: 'waiting' | 'attempted' | 'refused' | 'delivered';
   refusal?: StepRefusal;
+  arrival?: Arrival;
 };
 
 /** What one tap on Save made: a record and its photos. It is one row, so it is stored whole or not at all. */
@@ -31,6 +40,12 @@ export interface OutboxEntry {
 }
 
 export const isUnsent = (step: Step): boolean => step.state !== 'delivered';
+
+/** It arrived once, and is in the outbox again because a restore lost it. */
+export const isReplay = (step: Step): boolean => isUnsent(step) && step.arrival !== undefined;
+
+export const filesOf = (entry: OutboxEntry | null): string[] =>
+  (entry?.steps ?? []).flatMap(({ payload }) => ('file' in payload ? [payload.file] : []));
 
 export function photosOf(steps: readonly Step[]): Payloads['photo'][] {
   return steps.flatMap((step) => (step.kind === 'photo' ? [step.payload] : []));

@@ -1,7 +1,7 @@
 import { DAY_MS, type Markup, type PhotoInput, type PixelSize } from '@genba/contract';
 import type { FileShelf } from '@/services/device/file-shelf';
 import type { Drafts } from './drafts';
-import type { Intent } from './entries';
+import { filesOf, type Intent } from './entries';
 import type { Ledger } from './ledger';
 
 /** A compressed photo on the shelf, as a form or a draft holds it. */
@@ -31,8 +31,9 @@ export async function sweepShelf(files: FileShelf, ledger: Ledger, drafts: Draft
   const states = [ledger.state.getState(), drafts.state.getState()];
   if (states.some((state) => state.unreadable > 0)) return;
   const named = JSON.stringify(states);
+  const delivered = new Set((await ledger.delivered()).flatMap(filesOf));
   for (const name of await files.names()) {
     const isOld = Date.now() - parseInt(name, 10) > 7 * DAY_MS;
-    if (isOld && !named.includes(name)) await files.remove(name);
+    if (isOld && !delivered.has(name) && !named.includes(name)) await files.remove(name);
   }
 }

@@ -5,6 +5,7 @@ import type { KeyValueStore } from '@/services/device/key-value-store';
 import type { Siblings } from '@/services/device/siblings';
 import { AppError } from '@/utils/app-error';
 import { createSerial } from '@/utils/serial';
+import { deliveredRows } from './delivered';
 import {
   buildingOf,
   dependentsOf,
@@ -14,6 +15,7 @@ import {
   withoutReport,
 } from './dependents';
 import {
+  filesOf,
   isRevocable,
   isUnsent,
   OUTBOX_FORMAT,
@@ -43,8 +45,20 @@ export interface LedgerState {
 
 const RETIRED = ['property_archived', 'unit_archived'];
 
-const filesOf = (entry: OutboxEntry | null): string[] =>
-  (entry?.steps ?? []).flatMap(({ payload }) => ('file' in payload ? [payload.file] : []));
+/** What may clear up by itself, as colleagues' phones send their own lost work again. */
+const awaitsOthers = ({ refusal, arrival }: Step): boolean =>
+  refusal?.code === 'awaited' ||
+  (arrival !== undefined &&
+    ['conflict', 'stale_version', 'meter_lower'].includes(refusal?.code ?? ''));
+
+const hasArrived = (entry: OutboxEntry | null): entry is OutboxEntry =>
+  entry?.steps.some(({ arrival }) => arrival) ?? false;
+
+/** Below zero, so lost work goes before new work, and in the order in which it first arrived. */
+function replayPosition({ steps }: OutboxEntry): number {
+  const times = steps.flatMap(({ arrival }) => (arrival ? Date.parse(arrival.at) : []));
+  return Math.min(...times) - Number.MAX_SAFE_INTEGER;
+}
 
 const contentOf = (intents: Intent[]): string =>
   JSON.stringify(intents.map(({ payload }) => payload));
@@ -61,12 +75,14 @@ export class Ledger {
   readonly state = createStore<LedgerState>(() => ({ entries: [], unreadable: 0 }));
   readonly topic: string;
   private readonly rows: VersionedRows<OutboxEntry>;
+  private readonly kept: VersionedRows<OutboxEntry>;
   private readonly discardListeners = new Set<() => void>();
   private readonly inTurn = createSerial();
 
   constructor(private readonly options: LedgerOptions) {
     this.topic = `outbox/${options.owner}/`;
     this.rows = new VersionedRows(options.storage, this.topic, OUTBOX_FORMAT);
+    this.kept = deliveredRows(options.storage, options.owner);
   }
 
   get entries(): OutboxEntry[] {
@@ -84,14 +100,16 @@ export class Ledger {
 
   private change(
     id: string,
-    edit: (stored: OutboxEntry | null) => OutboxEntry | null,
+    edit: (stored: OutboxEntry | null) => OutboxEntry | null | Promise<OutboxEntry | null>,
   ): Promise<OutboxEntry | null> {
-    const { siblings, files } = this.options;
+    const { siblings } = this.options;
     return this.inTurn(() =>
       siblings.exclusive(this.topic, async () => {
         const before = await this.rows.read(id);
-        const edited = edit(before);
+        const edited = await edit(before);
         const after = edited?.steps.some(isUnsent) ? edited : null;
+        if (!after && hasArrived(edited)) await this.kept.write(id, edited);
+        else if (!after && hasArrived(before)) await this.kept.remove(id);
         if (!after) await this.rows.remove(id);
         else if (after !== before) await this.rows.write(id, after);
 
@@ -100,13 +118,59 @@ export class Ledger {
         this.state.setState({ entries });
         siblings.announce(this.topic);
         // A file that outlives its entry is swept up later, so a failure here loses nothing.
-        const unneeded = filesOf(before).filter(
-          (file) => !entries.some((entry) => filesOf(entry).includes(file)),
-        );
-        await Promise.allSettled(unneeded.map((file) => files.remove(file)));
+        const stillNamed = after || hasArrived(edited) ? filesOf(edited) : [];
+        const dropped = filesOf(before).filter((file) => !stillNamed.includes(file));
+        await this.removeUnnamed(dropped).catch(() => {});
         return after;
       }),
     );
+  }
+
+  private async removeUnnamed(files: string[]): Promise<void> {
+    if (files.length === 0) return;
+    const named = new Set([...this.entries, ...(await this.delivered())].flatMap(filesOf));
+    const unnamed = files.filter((file) => !named.has(file));
+    await Promise.all(unnamed.map((file) => this.options.files.remove(file)));
+  }
+
+  /** The entries that have left the outbox and are still kept, in no order. */
+  async delivered(): Promise<OutboxEntry[]> {
+    return (await this.kept.readAll()).rows;
+  }
+
+  /** Keeps a step that arrived without passing through the outbox. */
+  keepDelivered(step: Step): Promise<void> {
+    const { id } = step.payload;
+    const savedAt = this.options.now();
+    return this.kept.write(id, {
+      format: OUTBOX_FORMAT,
+      id,
+      position: 0,
+      savedAt,
+      place: null,
+      steps: [step],
+    });
+  }
+
+  /** Rewrites an entry that has arrived, in whole or in part, wherever it now is. */
+  async rewrite(id: string, edit: (entry: OutboxEntry) => OutboxEntry): Promise<void> {
+    await this.change(id, async (stored) => {
+      const kept = await this.kept.read(id);
+      if (kept) await this.kept.write(id, edit(kept));
+      return stored && edit(stored);
+    });
+  }
+
+  /** Has an entry's lost steps sent again. They have arrived once, so they cannot be withdrawn. */
+  async putBack(id: string, isLost: (step: Step) => boolean): Promise<void> {
+    await this.change(id, async (stored) => {
+      const entry = stored ?? (await this.kept.read(id));
+      if (!entry?.steps.some(isLost)) return stored;
+      const steps = entry.steps.map((step): Step =>
+        isLost(step) ? { ...step, state: 'attempted' } : step,
+      );
+      return { ...entry, position: replayPosition(entry), steps };
+    });
   }
 
   private async revise(id: string, edit: (steps: Step[]) => Step[]): Promise<void> {
@@ -127,7 +191,7 @@ export class Ledger {
         stored ?? {
           format: OUTBOX_FORMAT,
           id,
-          position: (this.entries.at(-1)?.position ?? 0) + 1,
+          position: Math.max(this.entries.at(-1)?.position ?? 0, 0) + 1,
           savedAt: this.options.now(),
           place: namesOf(place),
           steps: intents.map(waiting),
@@ -217,11 +281,21 @@ export class Ledger {
   }
 
   /** Lets go again what was refused for a retired building or unit: the office may have restored it. */
-  async reopenRetired(): Promise<void> {
+  reopenRetired(): Promise<void> {
+    return this.reopenWhere(({ refusal }) => RETIRED.includes(refusal?.code ?? ''));
+  }
+
+  get hasAwaiting(): boolean {
+    return this.entries.some(({ steps }) => steps.some(awaitsOthers));
+  }
+
+  reopenAwaiting(): Promise<void> {
+    return this.reopenWhere(awaitsOthers);
+  }
+
+  private async reopenWhere(isChosen: (step: Step) => boolean): Promise<void> {
     for (const { id, steps } of this.entries) {
-      for (const { refusal, payload } of steps) {
-        if (refusal && RETIRED.includes(refusal.code)) await this.reopen(id, payload.id);
-      }
+      for (const { payload } of steps.filter(isChosen)) await this.reopen(id, payload.id);
     }
   }
 
@@ -229,7 +303,7 @@ export class Ledger {
   async advance(
     id: string,
     stepId: string,
-    to: Pick<Step, 'state' | 'refusal'>,
+    to: Pick<Step, 'state' | 'refusal' | 'arrival'>,
   ): Promise<Step | null> {
     const isMovable = (step: Step): boolean =>
       step.payload.id === stepId &&

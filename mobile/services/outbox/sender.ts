@@ -4,6 +4,7 @@ import type { ApiClient } from '@/services/api/client';
 import { ApiError } from '@/services/api/errors';
 import type { FileShelf } from '@/services/device/file-shelf';
 import type { Siblings } from '@/services/device/siblings';
+import type { Delivery, Recovery } from '@/services/recovery/recovery';
 import { backoffMs } from '@/utils/backoff';
 import type { OutboxEntry, Step } from './entries';
 import { kindOf } from './kinds';
@@ -14,12 +15,16 @@ import { dueSteps, type Due } from './sending-order';
 const SENDING_AT_ONCE = 3;
 const UNANSWERED_AT_ONCE = 5;
 
+const FIRST_WAIT_FOR_OTHERS_MS = 2000;
+const LONGEST_WAIT_FOR_OTHERS_MS = 5 * 60_000;
+
 const isPhoto = ({ step }: Due): boolean => step.kind === 'photo';
 
 export interface SenderOptions {
   api: ApiClient;
   files: Pick<FileShelf, 'formPart'>;
   siblings: Siblings;
+  recovery?: Pick<Recovery, 'isDue' | 'catchUp' | 'deliver'>;
   /** Runs `work` after a delay, and returns the function that cancels it. */
   schedule: (work: () => void, delayMs: number) => () => void;
   /** Called with the server's record, before the step leaves the outbox. */
@@ -44,6 +49,7 @@ export class Sender {
   private wokenMeanwhile = false;
   private failedRounds = 0;
   private cancelRetry = (): void => {};
+  private waitForOthers: { rounds: number; cancel?: () => void } = { rounds: 0 };
   /** Makes a round that is waiting for answers look for a step to start. */
   private lookAgain = (): void => {};
   private cutOff = false;
@@ -69,6 +75,7 @@ export class Sender {
 
   stop(): void {
     this.stopped = true;
+    this.waitForOthers.cancel?.();
     this.cancelRetry();
   }
 
@@ -98,6 +105,7 @@ export class Sender {
         });
     } while (this.wokenMeanwhile && !this.stopped);
     this.running = null;
+    this.retryAwaitingLater();
     if (finished) {
       this.failedRounds = 0;
       this.obstacle.setState({ error: null });
@@ -107,12 +115,35 @@ export class Sender {
     }
   }
 
+  /** After a restore, a step may need a record that a colleague's phone or a file has yet to bring back. */
+  private retryAwaitingLater(): void {
+    const wait = this.waitForOthers;
+    if (wait.cancel || this.stopped) return;
+    if (!this.ledger.hasAwaiting) {
+      wait.rounds = 0;
+      return;
+    }
+    const delayMs = Math.min(
+      FIRST_WAIT_FOR_OTHERS_MS * 2 ** wait.rounds++,
+      LONGEST_WAIT_FOR_OTHERS_MS,
+    );
+    wait.cancel = this.options.schedule(() => {
+      wait.cancel?.();
+      wait.cancel = undefined;
+      void this.ledger
+        .reopenAwaiting()
+        .catch(() => {})
+        .then(() => this.wake());
+    }, delayMs);
+  }
+
   /**
    * Whether Genba answers and knows this session. Until it does nothing is attempted, so the user
    * can still correct or withdraw it.
    */
   private async hasSignal(): Promise<boolean> {
-    this.cutOff = await this.options.api.get('/me', accountSchema).then(
+    const { api, recovery } = this.options;
+    this.cutOff = await (recovery?.isDue ? recovery.catchUp() : api.get('/me', accountSchema)).then(
       () => false,
       (error: unknown) => {
         this.obstacle.setState({ error });
@@ -132,7 +163,7 @@ export class Sender {
       dueSteps(this.ledger.entries).filter(
         ({ entry, step }) => !tried.has(step.payload.id) && !this.isHeld(entry),
       );
-    if (untried().length === 0) return true;
+    if (untried().length === 0 && !this.options.recovery?.isDue) return true;
 
     let signal = await this.hasSignal();
     let finished = signal;
@@ -174,7 +205,7 @@ export class Sender {
   }
 
   private async attempt({ entry, step: { payload } }: Due, onSentOut: () => void): Promise<void> {
-    const { api, files, onDelivered } = this.options;
+    const { api, files, onDelivered, recovery } = this.options;
     const step = await this.ledger.advance(entry.id, payload.id, { state: 'attempted' });
     if (step?.state !== 'attempted') return;
 
@@ -185,10 +216,13 @@ export class Sender {
     };
     try {
       onProgress(0);
-      const answer = await kindOf(step).send(step.payload, { api, files, onProgress });
+      const courier = { api, files, onProgress };
+      const { answer, arrival }: Delivery = recovery
+        ? await recovery.deliver(step, entry, courier)
+        : { answer: await kindOf(step).send(step.payload, courier) };
       await onDelivered(step, answer, entry);
       this.lastArrival.setState({ step, answer });
-      await this.ledger.advance(entry.id, payload.id, { state: 'delivered' });
+      await this.ledger.advance(entry.id, payload.id, { state: 'delivered', arrival });
     } catch (error) {
       if (!(error instanceof ApiError && error.kind === 'refused')) throw error;
       const fields = error.problem?.errors?.map(({ field }) => field);

@@ -49,7 +49,7 @@ export class VersionedRows<Row extends { format: number }> {
     }
   }
 
-  remove(name: string): Promise<void> {
-    return this.storage.removeMany([this.keyOf(name)]);
+  remove(...names: string[]): Promise<void> {
+    return this.storage.removeMany(names.map((name) => this.keyOf(name)));
   }
 }

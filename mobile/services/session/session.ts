@@ -7,13 +7,16 @@ import {
 } from '@genba/contract';
 import { createStore } from 'zustand/vanilla';
 import { createApiClient, noContent } from '@/services/api/client';
+import { hasCode } from '@/services/api/errors';
 import { openShelf } from '@/services/device/files';
 import { clearMediaCache } from '@/services/device/media-cache';
 import { readPosition } from '@/services/device/position';
 import { siblings } from '@/services/device/siblings';
 import { cacheStorage, workStorage } from '@/services/device/storage';
 import { tokenVault } from '@/services/device/token-vault';
+import { forgetDelivered } from '@/services/outbox/delivered';
 import { localUriOf } from '@/services/photos/media';
+import { forgetDisabled } from '@/services/recovery/disabled';
 import { createSerial } from '@/utils/serial';
 import { loadPreferences, preferences, savePreferences } from './preferences';
 import { noteSignOut, sendSignOuts } from './unsent-sign-outs';
@@ -129,12 +132,12 @@ export function followOtherTabs(): () => void {
 }
 
 export async function signIn(serverUrl: string, input: SignInInput): Promise<void> {
-  const granted = await createApiClient({ serverUrl }).send(
-    'post',
-    '/auth/sign-in',
-    sessionSchema,
-    input,
-  );
+  const granted = await createApiClient({ serverUrl })
+    .send('post', '/auth/sign-in', sessionSchema, input)
+    .catch(async (error: unknown) => {
+      if (hasCode(error, 'account_disabled')) await forgetDisabled(device, input);
+      throw error;
+    });
   await inTurn(async () => {
     // The token goes last, so that a kill on the way cannot pair it with another user's account.
     await tokenVault.clear();
@@ -162,6 +165,7 @@ function endSession(token: string, endedBy: string | null): Promise<void> {
     ]);
     siblings.announce(SESSION_TOPIC);
     await forgetFetchedData();
+    if (endedBy === 'account_disabled') await forgetDelivered(device, workspace.owner);
   });
 }
 

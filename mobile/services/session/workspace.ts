@@ -17,6 +17,8 @@ import { LiveSocket } from '@/services/realtime/live-socket';
 import { Records } from '@/services/records/records';
 import { CacheRows } from '@/services/records/rows';
 import { RecordStore } from '@/services/records/store';
+import { noteLogin } from '@/services/recovery/disabled';
+import { Recovery } from '@/services/recovery/recovery';
 import { prepareProperties } from '@/services/selectors/directory';
 import type { HomeSummary } from '@/services/selectors/home';
 import { Downloader, type DownloaderOptions } from '@/services/sync/downloader';
@@ -48,6 +50,7 @@ export interface Workspace {
   files: FileShelf;
   ledger: Ledger;
   sender: Sender;
+  recovery: Recovery;
   drafts: Drafts;
   close(): Promise<void>;
 }
@@ -92,9 +95,11 @@ export async function openWorkspace(
   const owner = `${company.id}_${user.id}`;
   const account = createStore<Account>(() => ({ user, company }));
   const connection = createStore(() => ({ online: true }));
-  const api = createApiClient({
+  const api: ApiClient = createApiClient({
     serverUrl,
     token,
+    // The server has the write, so a phone that cannot keep a copy must not call it failed.
+    onWritten: (...written) => recovery.noteOnlineWrite(...written).catch(() => {}),
     onOutcome(error) {
       const online = !error?.unreachable;
       if (online !== connection.getState().online) connection.setState({ online });
@@ -120,7 +125,16 @@ export async function openWorkspace(
   const storage = withRoomFrom(downloader, workStorage);
   const ledger = new Ledger({ owner, storage, files, siblings, now });
   const drafts = new Drafts(storage, owner);
+  const recovery: Recovery = new Recovery(ledger, {
+    owner,
+    userId: user.id,
+    api,
+    records,
+    workStorage: storage,
+    openShelf,
+  });
   const sender = new Sender(ledger, {
+    recovery,
     api,
     files,
     siblings,
@@ -132,6 +146,16 @@ export async function openWorkspace(
     },
   });
 
+  let isFirstSync = true;
+  refresher.onRefreshed(({ hasErasure, reset }) => {
+    // A later reset may hide an erasure. At the start, the sender asks in any case.
+    if (hasErasure || (reset && !isFirstSync)) {
+      recovery.askAgain();
+      void sender.wake();
+    }
+    isFirstSync = false;
+  });
+
   ledger.state.subscribe(({ entries }, before) => {
     if (entries !== before.entries) records.showOutbox(entries);
   });
@@ -141,7 +165,10 @@ export async function openWorkspace(
     ledger.load(),
   ]);
   records.showOutbox(ledger.entries);
-  await downloader.resume();
+  await Promise.all([downloader.resume(), recovery.open()]);
+  noteLogin(workStorage, { companyCode: company.code, loginId: user.loginId }, owner).catch(
+    () => {},
+  );
   await drafts.load(new Set(ledger.entries.map((entry) => entry.id)));
   holdCorrectedEntries(drafts, sender);
   sweepShelf(files, ledger, drafts).catch(() => {});
@@ -164,6 +191,7 @@ export async function openWorkspace(
     files,
     ledger,
     sender,
+    recovery,
     drafts,
     async close() {
       sender.stop();

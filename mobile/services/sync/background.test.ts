@@ -31,6 +31,13 @@ const account = {
 const comment = { id: 'c1', parentType: 'post', parentId: 'p1', body: '了解です' };
 const answers = {
   '/me': account,
+  '/recovery': {
+    now: '2026-04-01T00:00:00.000Z',
+    epoch: '1',
+    restoredAt: null,
+    held: {},
+    erasures: [],
+  },
   '/sync': { cursor: '1.1', reset: false, stale: [], propertyIds: [] },
   '/comments': {
     ...comment,

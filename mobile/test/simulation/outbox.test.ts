@@ -4,6 +4,7 @@ import { afterAll, afterEach, expect, it, vi } from 'vitest';
 import { Ledger } from '@/services/outbox/ledger';
 import type { createOnce } from '../../../server/src/scope/create-once';
 import { testPhoto } from '../../../server/test/support/images';
+import { ServerDisk } from '../../../server/test/support/server-disk';
 import { startWorld } from '../../../server/test/support/world';
 import { runSchedule } from './run-schedule';
 import { knownTraps, schedules } from './schedules';
@@ -34,7 +35,9 @@ const sessions = await Promise.all(
     ...(await get('/me')).body,
   })),
 );
-const setting = { world, company, sessions, jpeg: await testPhoto({ width: 8, height: 8 }) };
+const disk = new ServerDisk(world.runtime);
+await disk.save('start');
+const setting = { world, company, sessions, disk, jpeg: await testPhoto({ width: 8, height: 8 }) };
 const keepsItsPromises = fc.asyncProperty(schedules, (schedule) => runSchedule(setting, schedule));
 
 async function firstBrokenPromise() {
@@ -76,4 +79,9 @@ it('catches a "saved" that is shown before the write', async () => {
     add.apply(this, work).catch(() => {});
   });
   expect(await firstBrokenPromise()).toMatch(/was lost|last tap/);
+});
+
+it('catches a phone that does not send again what a restore lost', async () => {
+  vi.spyOn(Ledger.prototype, 'putBack').mockResolvedValue();
+  expect(await firstBrokenPromise()).toMatch(/was lost|last tap|was refused/);
 });

@@ -16,8 +16,37 @@ const tables = {
   photo: 'photos',
 };
 
+/** Each repair is urgent, and the company has one approver. */
+async function checkRepair({ id, number }, { db, office, approverId, hadJournal }) {
+  const notices = await db
+    .selectFrom('notifications')
+    .select('id')
+    .where('targetId', '=', id)
+    .where('userId', '=', approverId)
+    .execute();
+  const lost = office.lostRepairs.get(id);
+  if (!lost) return assert.equal(notices.length, 1, 'The approver was not told once of a repair');
+  assert(notices.length <= 1, 'The approver was told twice of a repair');
+  // A second restore with no journal may forget what the first one knew.
+  if (!lost.isKnown || (office.restores.length > 1 && !hadJournal)) return;
+  assert(
+    notices.every((notice) => lost.noticeIds.includes(notice.id)),
+    'The approver was told again after a restore',
+  );
+  assert.equal(number, lost.number, 'A repair came back under another number');
+}
+
 /** Throws unless the server and the phones hold what their users were led to believe. */
-export async function checkPromises({ db, shared, since, users, leftOnPhones, approverId }) {
+export async function checkPromises({
+  db,
+  shared,
+  since,
+  users,
+  office,
+  leftOnPhones,
+  approverId,
+}) {
+  const hadJournal = office.restores.every(Boolean);
   const unsent = new Map(leftOnPhones.map((left) => [left.step.payload.id, left]));
   const isFailed = (id) => {
     const step = unsent.get(id)?.step;
@@ -32,13 +61,16 @@ export async function checkPromises({ db, shared, since, users, leftOnPhones, ap
     assert.equal(belief?.user.id, user.id, 'Work shows in another user’s outbox');
     if (step.state !== 'refused') continue;
     if (step.kind === 'toggle') belief.sure = false;
+    const isOrphan = users.beliefs.get(needOf(step))?.status !== 'saved' || isFailed(needOf(step));
     const deserved = {
       unreadable_image: belief.isSound === false,
       // A clock that jumps can put more than 24 h between a completion and its undo.
       undo_needs_approver: step.kind === 'toggle' && !step.payload.done,
       conflict: step.kind === 'repairChange',
       meter_lower: step.kind === 'reading',
-      not_found: users.beliefs.get(needOf(step))?.status !== 'saved',
+      not_found: isOrphan,
+      awaited: isOrphan,
+      wrong_state: office.takenBack.has(step.payload.parentId),
     };
     assert(deserved[step.refusal.code], `A good ${step.kind} was refused: ${step.refusal.code}`);
   }
@@ -55,7 +87,6 @@ export async function checkPromises({ db, shared, since, users, leftOnPhones, ap
 
   const find = (table, id) =>
     db.selectFrom(table).selectAll().where('id', '=', id).executeTakeFirst();
-  let arrivedRepairs = 0;
   for (const { id, kind, status, user, descriptions, parentId } of users.beliefs.values()) {
     if (kind === 'repairChange') {
       const times = shared.description.split('\n').filter((line) => line === id).length;
@@ -67,25 +98,28 @@ export async function checkPromises({ db, shared, since, users, leftOnPhones, ap
       continue;
     }
     const record = await find(tables[kind], id);
+    if (office.takenBack.has(id)) {
+      const isBack = record && !(record.voidedAt ?? record.removedAt);
+      assert(!(isBack && hadJournal), `A ${kind} that was taken back has come back`);
+      continue;
+    }
     if (status === 'saved') assert(record || isFailed(id), `A saved ${kind} was lost`);
     if (!record) continue;
     assert(status === 'saved' || status === 'unsure', `A ${kind} that was ${status} arrived`);
     assert.equal(authorOf(record), user.id, `A ${kind} arrived under another’s name`);
     if (parentId) assert.equal(record.parentId, parentId, `A ${kind} is on the wrong record`);
     if (kind === 'repair') {
-      arrivedRepairs += 1;
+      await checkRepair(record, { db, office, approverId, hadJournal });
       assert(descriptions.includes(record.description), 'A correction was lost');
     }
     for (const photoId of JSON.parse(record.photoIds ?? '[]')) {
-      assert((await find('photos', photoId)) || unsent.has(photoId), 'A photo is awaited for ever');
+      const isGone = !hadJournal && office.takenBack.has(photoId);
+      assert(
+        (await find('photos', photoId)) || unsent.has(photoId) || isGone,
+        'A photo is awaited for ever',
+      );
     }
   }
-
-  // Each repair is urgent, and the company has one approver.
-  const notices = changes.filter(({ type }) => type === 'notification.created');
-  const noticed = await Promise.all(notices.map(({ recordId }) => find('notifications', recordId)));
-  const urgent = noticed.filter(({ userId }) => userId === approverId);
-  assert.equal(urgent.length, arrivedRepairs, 'The approver was not told once of each repair');
 
   for (const [taskId, { done, sure, user }] of users.taps) {
     const { doneBy } = await find('tasks', taskId);

@@ -7,6 +7,7 @@ import { logRepair } from '../../../server/src/features/repairs/intake';
 import { getRepair } from '../../../server/src/features/repairs/queries';
 import { addApplication } from '../../../server/test/support/records';
 import { inject, Network } from './network';
+import { Office } from './office';
 import { checkPromises } from './promises';
 import { PHONES } from './schedules';
 import { SimulatedPhone } from './simulated-phone';
@@ -58,7 +59,9 @@ async function drain(phone, network) {
 }
 
 /** Plays one schedule at a building of its own, and throws if a promise was broken. */
-export async function runSchedule({ world, company, sessions, jpeg }, schedule) {
+export async function runSchedule({ world, company, sessions, jpeg, disk }, schedule) {
+  // A backup is cheap only while the database is small.
+  await disk.load('start');
   const phones = Array.from({ length: PHONES }, () => new SimulatedPhone(sessions));
   const [unit] = (await company.addProperty({ units: [{ number: '101' }] })).units;
   const titles = phones.flatMap((_, index) => sessions.map(({ user }) => `${index} ${user.id}`));
@@ -75,7 +78,9 @@ export async function runSchedule({ world, company, sessions, jpeg }, schedule) 
   const input = repairInput.parse({ id: randomUUID(), ...leak });
   await company.scope.write((write) => logRepair(write, input));
   const readRepair = () => getRepair(company.scope, input.id);
-  const site = { propertyId: unit.propertyId, unitId: unit.id, taskOf, readRepair };
+  const repairIds = async () =>
+    (await db.selectFrom('repairs').select('id').orderBy('number').execute()).map(({ id }) => id);
+  const site = { propertyId: unit.propertyId, unitId: unit.id, taskOf, readRepair, repairIds };
   const users = new Users(site, jpeg);
   const { position: since } = await db
     .selectFrom('changes')
@@ -86,15 +91,20 @@ export async function runSchedule({ world, company, sessions, jpeg }, schedule) 
 
   const network = new Network((request) => inject(world.app, request));
   axios.defaults.adapter = network.adapter;
+  const office = new Office({ company, disk, network, phones });
+  await office.backUp();
   try {
     for (const phone of phones) await phone.restart();
     for (const event of schedule) {
       const phone = phones[event.phone];
-      await (mishaps[event.type] ?? users[event.type].bind(users))(phone, event, network);
+      const actor = [mishaps, users, office].find((one) => event.type in one);
+      await actor[event.type](phone, event, network);
       await settle();
       for (const one of phones) if (!one.hardware.process.alive) await one.restart();
     }
     for (const { hardware } of phones) hardware.repair();
+    // What waits for a colleague's lost work goes once that colleague has signed in.
+    for (const phone of office.restores.length > 0 ? phones : []) await drain(phone, network);
     const leftOnPhones = [];
     for (const phone of phones) leftOnPhones.push(...(await drain(phone, network)));
     while (network.stragglers.length > 0) await network.releaseStraggler(0);
@@ -103,6 +113,7 @@ export async function runSchedule({ world, company, sessions, jpeg }, schedule) 
       shared: await readRepair(),
       since,
       users,
+      office,
       leftOnPhones,
       approverId: company.tanaka.id,
     });

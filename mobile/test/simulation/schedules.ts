@@ -41,6 +41,10 @@ export const schedules = fc.array(
     event(2, 'freeDisk'),
     event(1, 'skewClock', { ms: fc.integer({ min: -3 * DAY_MS, max: 3 * DAY_MS }) }),
     event(1, 'switchUser'),
+    event(1, 'commentOnAnothers', { pick }),
+    event(1, 'takeBack', { pick }),
+    event(1, 'backUp'),
+    event(2, 'restore', { hasJournal: fc.boolean() }),
   ),
   { maxLength: 60, size: 'max' },
 );
@@ -53,6 +57,12 @@ export const knownTraps = [
   onOnePhone(
     { type: 'saveReading', photo: false, value: 0 },
     { type: 'saveReading', photo: true, value: 0 },
+  ),
+  // A restore loses a repair and its photo, and only the phone knows its number.
+  onOnePhone(
+    { type: 'saveRepair', photos: [true] },
+    { type: 'flow', requests: 4 },
+    { type: 'restore', hasJournal: false },
   ),
   // On a fast clock, a late copy of a completion looks newer than its undo.
   onOnePhone(

@@ -114,6 +114,19 @@ export class Users {
     return this.save(phone, photos, parent, hasComment && (() => ({ kind: 'comment', payload })));
   }
 
+  /** On a repair that the server shows, whoever's it is. */
+  async commentOnAnothers(phone, { pick }) {
+    const parentId = nth(await this.site.repairIds(), pick);
+    const payload = {
+      id: randomUUID(),
+      parentType: 'repair',
+      parentId,
+      body: '向かいます',
+      createdAt: phone.now(),
+    };
+    return this.save(phone, [], {}, () => ({ kind: 'comment', payload }));
+  }
+
   savePhotos(phone, event) {
     return this.saveComment(phone, event, false);
   }

@@ -72,7 +72,8 @@ export async function createOnce<Record>(
 ): Promise<Created<Record>> {
   const filing = { user: write.user, input };
   if (await claimIds(write, kind, [filing])) {
-    await refuseIfRemoved(write, [input.id, input.parentId]);
+    // New work on a removed record is refused by its own rules, and stays on the phone.
+    await refuseIfRemoved(write, [input.id, write.replay && input.parentId]);
     return { record: await steps.create(), isNew: true };
   }
 

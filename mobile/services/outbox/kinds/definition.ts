@@ -72,6 +72,8 @@ export interface KindDefinition<Payload extends { id: string }, Name extends Res
     answer: RecordOf<Name>,
     words: { t: TFunction; user: User },
   ) => string | null;
+  /** Whether someone else had got there first, so that after a restore it must not be sent again. */
+  wasInVain?: (payload: Payload, answer: RecordOf<Name>, userId: string) => boolean;
   /** The screen that a tap on it opens. */
   opens: (payload: Payload) => Route | null;
   /** The form that corrects it while it has surely not arrived. */

@@ -2,6 +2,7 @@ import type { Resource } from '@genba/contract';
 import { comment } from './comment';
 import type { KindDefinition } from './definition';
 import { estimate } from './estimate';
+import { onlineWrite } from './online-write';
 import { photo } from './photo';
 import { photoPhase } from './photo-phase';
 import { pin } from './pin';
@@ -18,6 +19,7 @@ import { withdrawal } from './withdrawal';
 const kinds = {
   comment,
   estimate,
+  onlineWrite,
   photo,
   photoPhase,
   pin,

@@ -44,6 +44,7 @@ export const toggle: KindDefinition<Payload, 'tasks'> = {
   label: ({ task }, { t }) => ({ title: t('outbox.kinds.toggle'), content: task.title }),
   remark: ({ done }, { doneBy, doneByName: name, title }, { t, user }) =>
     done && doneBy !== null && doneBy !== user.id ? t('cases.alreadyDone', { name, title }) : null,
+  wasInVain: ({ done }, { doneBy }, userId) => doneBy !== (done ? userId : null),
   opens: ({ task }) => ['Case', { type: task.parentType, id: task.parentId }],
   correctedIn: null,
   needsItsPhoto: false,

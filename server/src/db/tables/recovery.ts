@@ -1,3 +1,4 @@
+import type { ErasureTrace } from '@genba/contract';
 import type { Selectable } from 'kysely';
 import type { CompanyRow, Json } from './columns';
 import type { CoreTables } from './core';
@@ -31,7 +32,7 @@ export type JournalEntry = { id: string } & (
   /** Of two entries for one account, the higher `serial` is the later. */
   | { kind: 'account'; serial: number; account: AccountRow }
   | { kind: 'repair'; number: number; code: string | null }
-  | { kind: 'erasure'; trace: unknown }
+  | { kind: 'erasure'; trace: ErasureTrace; at: string }
 );
 
 export type EntryOf<Kind extends JournalEntry['kind']> = Extract<JournalEntry, { kind: Kind }>;

@@ -61,10 +61,10 @@ export async function lostRepairs({
   company,
 }: Reader): Promise<Map<string, EntryOf<'repair'>>> {
   if (!company.restored) return new Map();
+  const imported = (await storedEntries(db, 'repair')).filter(({ code }) => code !== null);
+  if (imported.length === 0) return new Map();
   const repairs = await db.selectFrom('repairs').select(['id', 'number']).execute();
   const inUse = new Set(repairs.flatMap(({ id, number }) => [id, number]));
-  const lost = (await storedEntries(db, 'repair')).filter(
-    ({ id, number }) => !inUse.has(id) && !inUse.has(number),
-  );
-  return new Map(lost.flatMap((entry) => (entry.code ? [[entry.code, entry] as const] : [])));
+  const lost = imported.filter(({ id, number }) => !inUse.has(id) && !inUse.has(number));
+  return new Map(lost.map((entry) => [String(entry.code), entry]));
 }

@@ -1,5 +1,12 @@
-import { landmarksInput, movedSchema, recoverySchema } from '@genba/contract';
+import {
+  DAY_MS,
+  DELIVERED_KEPT_DAYS,
+  landmarksInput,
+  movedSchema,
+  recoverySchema,
+} from '@genba/contract';
 import type { Routes } from '../../http/api';
+import { storedEntries } from '../../operations/journal/entries';
 import { restoreOf } from '../../scope/scope';
 import { findMoved } from './landmarks';
 
@@ -10,13 +17,21 @@ export const recoveryRoutes: Routes = (api) => {
   api.get(
     '/recovery',
     { schema: { tags, description, response: { 200: recoverySchema } } },
-    ({ scope }) => {
+    async ({ scope }) => {
       const restored = restoreOf(scope.company);
+      // A trace lets a guess be tested, so phones get it only while they can need it.
+      const keptSince = new Date(
+        Date.parse(scope.now()) - DELIVERED_KEPT_DAYS * DAY_MS,
+      ).toISOString();
+      const erasures = (await storedEntries(scope.db, 'erasure'))
+        .filter(({ at }) => at >= keptSince || (restored !== null && at >= restored.backupAt))
+        .map(({ at, trace }) => ({ at, trace }));
       return {
         now: scope.now(),
         epoch: scope.company.epoch,
         restoredAt: restored?.at ?? null,
         held: restored?.held ?? {},
+        erasures,
       };
     },
   );

@@ -22,7 +22,7 @@ export function mayKnow(
 function selectChanges({ db, company }: Reader, after: number) {
   return db
     .selectFrom('changes')
-    .select(['touched', 'stale', 'propertyIds', 'onlyUserId', 'alsoApprovers'])
+    .select(['type', 'touched', 'stale', 'propertyIds', 'onlyUserId', 'alsoApprovers'])
     .where('position', '>', after)
     .where('position', '<=', company.lastChange);
 }
@@ -71,5 +71,6 @@ export async function changesSince(scope: Reader<User>, since?: string): Promise
     stale.add('requests');
   }
   const records = await readChangedRecords(reader, suspects);
-  return { cursor, today, reset: false, stale: [...stale], propertyIds, ...records };
+  const erasure = changes.some(({ type }) => type.startsWith('erasure.')) && { hasErasure: true };
+  return { cursor, today, reset: false, stale: [...stale], propertyIds, ...erasure, ...records };
 }

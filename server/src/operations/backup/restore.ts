@@ -99,7 +99,11 @@ function restoreTables(
 async function copyOfficesWorkbooks(stores: Stores, time: string): Promise<string[]> {
   const copies: (string | null)[] = [];
   for (const { path, language } of await listDropFolders(stores)) {
-    copies.push(await copyWorkbooksAside(path, language, time));
+    const copy = await copyWorkbooksAside(path, language, time).catch((cause: Error) => {
+      const advice = `Copy the workbooks in ${join(path, 'out')} aside before starting the server`;
+      throw new Error(`The data is restored. ${advice}: ${cause.message}`, { cause });
+    });
+    copies.push(copy);
   }
   return copies.filter((copy) => copy !== null);
 }
@@ -151,7 +155,9 @@ export async function restore(
         replaced: await readReplaced(database.reader),
       });
       await forgetClaims({ storage, ...stores });
-      if (storage.backups) await completeJournal(storage.backups.folder, database.reader);
+      // A backup folder that cannot be used must not fail the restore. The server will report it.
+      if (storage.backups)
+        await completeJournal(storage.backups.folder, database.reader).catch(() => {});
       const workbookCopies = await copyOfficesWorkbooks(stores, time);
       return {
         createdAt,

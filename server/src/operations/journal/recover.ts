@@ -83,16 +83,19 @@ async function recoverCompany(
     ...(isLater ? earlier.entries : []),
   ]);
 
-  const lastNumber = entries.reduce(
+  let lastRepairNumber = entries.reduce(
     (last, entry) => (entry.kind === 'repair' ? Math.max(last, entry.number) : last),
-    Math.max(
-      ...[company, earlier?.company].map((one) => (one && restoreOf(one)?.lastRepairNumber) ?? 0),
-    ),
+    0,
   );
+  if (!isKnown) {
+    lastRepairNumber += SKIPPED_REPAIR_NUMBERS;
+    // As an entry, the gap outlasts the next restore too.
+    entries.push({ kind: 'repair', id: randomUUID(), number: lastRepairNumber, code: null });
+  }
   const restored: Restored = {
     at: runtime.now(),
     backupAt,
-    lastRepairNumber: lastNumber + (isKnown ? 0 : SKIPPED_REPAIR_NUMBERS),
+    lastRepairNumber,
     held: { ...restoreOf(company)?.held, [company.epoch]: company.lastChange },
   };
   await runtime.database.writer

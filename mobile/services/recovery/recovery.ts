@@ -1,0 +1,204 @@
+import {
+  DAY_MS,
+  DELIVERED_KEPT_DAYS,
+  lacksWrite,
+  movedSchema,
+  recoverySchema,
+  type Landmark,
+  type RecordOf,
+  type Recovery as ServerState,
+  type Replay,
+  type Resource,
+  type Stamp,
+} from '@genba/contract';
+import { createStore } from 'zustand/vanilla';
+import type { ApiClient, WriteRequest } from '@/services/api/client';
+import { ApiError, hasCode } from '@/services/api/errors';
+import {
+  forgetDelivered,
+  ownersOfDelivered,
+  type DeliveredStorage,
+} from '@/services/outbox/delivered';
+import type { Arrival, OutboxEntry, Step } from '@/services/outbox/entries';
+import { kindOf } from '@/services/outbox/kinds';
+import type { Courier } from '@/services/outbox/kinds/definition';
+import { isWorthKeeping } from '@/services/outbox/kinds/online-write';
+import type { Ledger } from '@/services/outbox/ledger';
+import type { Records } from '@/services/records/records';
+import { withoutErasures } from './erasures';
+import { landmarksOf, withNewIds } from './landmarks';
+
+const KEPT_MS = DELIVERED_KEPT_DAYS * DAY_MS;
+/** What a replay is told when the server has it after all, or something later has settled it. */
+const SETTLED = ['id_reused', 'already_exists', 'already_decided', 'wrong_state'];
+
+export interface RecoveryOptions extends DeliveredStorage {
+  owner: string;
+  userId: string;
+  api: ApiClient;
+  records: Pick<Records, 'select'>;
+}
+
+export interface Delivery {
+  answer: RecordOf<Resource> | null;
+  /** Undefined where there is nothing to send again after a restore. */
+  arrival?: Arrival;
+}
+
+/** Tells the user that a restore lost some of their work, until they dismiss it. */
+export interface RestoreNotice {
+  restoredAt: string;
+  total: number;
+}
+
+function replayOf({ kind, payload, arrival }: Step): Replay | undefined {
+  if (!arrival) return undefined;
+  const { landmarks, ...replay } = arrival;
+  return kind === 'onlineWrite' ? { ...replay, once: payload.id } : replay;
+}
+
+/** Notes how each write arrived, and after a restore puts back in the outbox what the server lacks. */
+export class Recovery {
+  readonly notice = createStore<{ current: RestoreNotice | null }>(() => ({ current: null }));
+  /** Even new work may then name a record that is not back yet. */
+  private wasRestoredLately = false;
+  private dueAt = 0;
+  private readonly noticeKey: string;
+
+  constructor(
+    private readonly ledger: Ledger,
+    private readonly options: RecoveryOptions,
+  ) {
+    this.noticeKey = `restore-notice/${options.owner}`;
+  }
+
+  /** Call it once the ledger is loaded. */
+  async open(): Promise<void> {
+    const { workStorage } = this.options;
+    const [[notice], owners] = await Promise.all([
+      workStorage.getMany([this.noticeKey]),
+      ownersOfDelivered(workStorage),
+    ]);
+    if (notice) this.notice.setState({ current: JSON.parse(notice) as RestoreNotice });
+    // A restore ends every session, so work that is saved from here on cannot have been lost by one.
+    if (owners.length + this.ledger.entries.length === 0) this.dueAt = Date.now() + DAY_MS;
+  }
+
+  /** Whether `catchUp` must come before anything is sent. */
+  get isDue(): boolean {
+    return Date.now() >= this.dueAt;
+  }
+
+  /** Makes `catchUp` due, as when the server has erased something. */
+  askAgain(): void {
+    this.dueAt = 0;
+  }
+
+  /** Asks how far the server's data reaches, puts back what it lacks, and forgets what is old. */
+  async catchUp(): Promise<void> {
+    const server = await this.options.api.get('/recovery', recoverySchema);
+    if (server.erasures.length > 0) await this.erase(server);
+    if (server.restoredAt) await this.putBackLost(server, server.restoredAt);
+    this.wasRestoredLately =
+      server.restoredAt !== null &&
+      Date.parse(server.now) - Date.parse(server.restoredAt) < KEPT_MS;
+    this.dueAt = Date.now() + DAY_MS;
+
+    // Either clock may be fast, so both must agree that the time is up.
+    const oldest = Math.min(Date.now(), Date.parse(server.now)) - KEPT_MS;
+    const isOld = ({ steps }: OutboxEntry): boolean =>
+      steps.every(({ arrival }) => !arrival || Date.parse(arrival.at) < oldest);
+    for (const owner of await ownersOfDelivered(this.options.workStorage)) {
+      await forgetDelivered(this.options, owner, isOld);
+    }
+  }
+
+  private async erase({ erasures }: ServerState): Promise<void> {
+    const erased = (entry: OutboxEntry): OutboxEntry => withoutErasures(entry, erasures);
+    for (const entry of [...this.ledger.entries, ...(await this.ledger.delivered())]) {
+      if (JSON.stringify(erased(entry)) !== JSON.stringify(entry))
+        await this.ledger.rewrite(entry.id, erased);
+    }
+  }
+
+  private async putBackLost(server: ServerState, restoredAt: string): Promise<void> {
+    const isLost = ({ state, arrival }: Step): boolean =>
+      state === 'delivered' && arrival !== undefined && lacksWrite(server, arrival);
+    const entries = [...this.ledger.entries, ...(await this.ledger.delivered())];
+    const lost = new Set(entries.filter(({ steps }) => steps.some(isLost)).map(({ id }) => id));
+    if (lost.size === 0) return;
+    // First, so that a kill on the way cannot leave the user untold.
+    if (this.notice.getState().current?.restoredAt !== restoredAt) {
+      const current = { restoredAt, total: lost.size };
+      await this.options.workStorage.setMany([[this.noticeKey, JSON.stringify(current)]]);
+      this.notice.setState({ current });
+    }
+    for (const id of lost) await this.ledger.putBack(id, isLost);
+  }
+
+  dismissNotice(): Promise<void> {
+    this.notice.setState({ current: null });
+    return this.options.workStorage.removeMany([this.noticeKey]);
+  }
+
+  private async landmarksOf(
+    step: Step,
+    { place }: Pick<OutboxEntry, 'place'>,
+    answer: object | null,
+  ): Promise<Landmark[]> {
+    if (step.arrival) return step.arrival.landmarks;
+    return (await this.options.records.select((view) => landmarksOf(view, step, place, answer)))
+      .value;
+  }
+
+  /** Sends one step. After a restore it finds the step's building anew, or says that it must wait. */
+  async deliver(step: Step, entry: OutboxEntry, courier: Courier): Promise<Delivery> {
+    let stamp: Stamp | undefined;
+    const api = courier.api.with({ replay: replayOf(step), onWritten: (given) => (stamp = given) });
+    const kind = kindOf(step);
+    const send = (payload: Step['payload']): Promise<Delivery['answer']> =>
+      kind.send(payload, { ...courier, api });
+    const mayBeLost = step.arrival !== undefined || this.wasRestoredLately;
+
+    let answer: Delivery['answer'];
+    try {
+      answer = await send(step.payload).catch(async (error: unknown) => {
+        // An earlier try may have arrived under the new ids, and so with other content.
+        if (!mayBeLost || !(hasCode(error, 'not_found') || hasCode(error, 'id_reused')))
+          throw error;
+        const landmarks = await this.landmarksOf(step, entry, null);
+        if (landmarks.length === 0) throw error;
+        const found = await courier.api.send('post', '/recovery/find', movedSchema, { landmarks });
+        if (found.moved.length === 0) throw error;
+        return send(withNewIds(step.payload, found));
+      });
+    } catch (error) {
+      const isSettled = step.arrival && SETTLED.some((code) => hasCode(error, code));
+      if (isSettled || hasCode(error, 'was_removed')) return { answer: null };
+      throw mayBeLost && hasCode(error, 'not_found') ? new ApiError('refused', 'awaited') : error;
+    }
+
+    if (!stamp || (answer && kind.wasInVain?.(step.payload, answer, this.options.userId)))
+      return { answer };
+    const arrival = {
+      ...stamp,
+      at: step.arrival?.at ?? stamp.at,
+      number: step.kind === 'repair' && answer ? (answer as RecordOf<'repairs'>).number : undefined,
+      landmarks: await this.landmarksOf(step, entry, answer),
+    };
+    return { answer, arrival };
+  }
+
+  /** Keeps a write that did not go through the outbox. */
+  async noteOnlineWrite(stamp: Stamp, request: WriteRequest, answer: unknown): Promise<void> {
+    if (!isWorthKeeping(request)) return;
+    const record =
+      typeof answer === 'object' ? (answer as { id: string; createdAt?: string }) : null;
+    const isCreate = record !== null && request.path.split('/').length === 2;
+    const id = isCreate ? record.id : `${stamp.at}${request.path}`;
+    const step: Step = { kind: 'onlineWrite', payload: { ...request, id }, state: 'delivered' };
+    const at = (isCreate ? record.createdAt : undefined) ?? stamp.at;
+    const landmarks = await this.landmarksOf(step, { place: null }, record);
+    await this.ledger.keepDelivered({ ...step, arrival: { ...stamp, at, landmarks } });
+  }
+}
