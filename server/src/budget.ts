@@ -1,15 +1,30 @@
 import { setFlagsFromString } from 'node:v8';
 import { runInNewContext } from 'node:vm';
 
-let collect: (() => void) | undefined;
+const MOST_SPENT_BYTES = 8 * 2 ** 20;
+
+let collect: NodeJS.GCFunction | undefined;
+let spentBytes = 0;
+
+function collector(): NodeJS.GCFunction {
+  if (!collect) {
+    setFlagsFromString('--expose-gc');
+    collect = runInNewContext('gc') as NodeJS.GCFunction;
+  }
+  return collect;
+}
 
 /** V8 lets hundreds of megabytes of dead buffers pile up before it frees them by itself. */
 export function collectGarbage(): void {
-  if (!collect) {
-    setFlagsFromString('--expose-gc');
-    collect = runInNewContext('gc') as () => void;
-  }
-  collect();
+  collector()();
+}
+
+/** For the pieces of a long stream. They die young, so a quick collection now and then frees them. */
+export function noteSpent({ length }: Uint8Array): void {
+  spentBytes += length;
+  if (spentBytes < MOST_SPENT_BYTES) return;
+  spentBytes = 0;
+  collector()({ type: 'minor' });
 }
 
 /** Shares an amount, of memory or of turns, between jobs. A job that fits may pass one that is waiting. */

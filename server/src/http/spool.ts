@@ -2,6 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { open, rm, type FileHandle } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import type { Readable } from 'node:stream';
+import { noteSpent } from '../budget';
 
 /** A file with no name, which the system frees even if the process is killed. */
 export async function openSpool(): Promise<FileHandle> {
@@ -9,4 +11,13 @@ export async function openSpool(): Promise<FileHandle> {
   const spool = await open(path, 'wx+', 0o600);
   await rm(path);
   return spool;
+}
+
+/** Its bytes from the start. The file is closed with the stream. */
+export function readSpool(spool: FileHandle): Readable {
+  // Paused first, since a listener would otherwise start the flow.
+  return spool
+    .createReadStream({ start: 0 })
+    .pause()
+    .on('data', (chunk) => noteSpent(chunk as Buffer));
 }

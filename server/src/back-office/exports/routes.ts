@@ -1,7 +1,7 @@
 import { photoZipOptions } from '@genba/contract';
 import type { Routes } from '../../http/api';
 import { sendFile } from '../../http/send-file';
-import { openSpool } from '../../http/spool';
+import { openSpool, readSpool } from '../../http/spool';
 import { Refusal } from '../../refusal';
 import { exportKinds, kindNamed } from '../kinds';
 import { kindParams } from '../imports/routes';
@@ -31,7 +31,7 @@ export const exportRoutes: Routes = (api, runtime) => {
       throw error;
     }
     return sendFile(reply, {
-      bytes: spool.createReadStream({ start: 0 }),
+      bytes: readSpool(spool),
       mime: mimeTypes[query.format],
       fileName: `${kind}.${query.format}`,
     });

@@ -1,6 +1,7 @@
 import { fork, type ChildProcess } from 'node:child_process';
 import type { Socket } from 'node:net';
 import { extname } from 'node:path';
+import { noteSpent } from '../../budget';
 import { unavailable } from '../../outage';
 import type { Answer, Emit, Message, Order } from './jobs';
 
@@ -56,6 +57,7 @@ class JobProcess {
 
   private hear(message: Message): void {
     if ('chunk' in message) {
+      noteSpent(message.chunk);
       this.job?.emit(message.chunk).then(
         () => this.send('next'),
         (error: unknown) => this.fail(error),

@@ -85,8 +85,8 @@ export interface Listing<Record extends Entry = AnyEntry> {
   /** The field that `from` and `to` select by. */
   datedBy?: string;
   load(reader: Reader, selection: Selection): Promise<Record[]>;
-  /** The same records, a few at a time. A kind whose list grows with the years needs it. */
-  loadInParts?(reader: Reader, days: Partial<DayRange>): AsyncIterable<Record[]>;
+  /** The same records for an export, a few at a time. A kind whose list grows with the years needs it. */
+  loadInParts?(reader: Reader, days: Partial<DayRange>): AsyncIterable<Entry[]>;
 }
 
 export interface Kind<Record extends Entry = AnyEntry, Prepared = unknown> extends Listing<Record> {

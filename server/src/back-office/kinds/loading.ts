@@ -9,17 +9,17 @@ type Loading<Record extends Entry> = Required<Pick<Listing<Record>, 'load' | 'lo
 /** Both ways to load a kind's records, from the queries that give its rows in order. */
 export function loadedFrom<Row, Record extends Entry>(
   select: Select<Row>,
-  toEntries: (rows: Row[], reader: Reader, selection: Selection) => Record[] | Promise<Record[]>,
+  toEntries: (rows: Row[], reader: Reader) => Record[],
 ): Loading<Record> {
   return {
     async load(reader, selection) {
       const queries = [select(reader, selection)].flat();
       const rows = await Promise.all(queries.map((query) => query.execute()));
-      return toEntries(rows.flat(), reader, selection);
+      return toEntries(rows.flat(), reader);
     },
     async *loadInParts(reader, days) {
       for (const query of [select(reader, days)].flat()) {
-        for await (const rows of reader.inParts(query)) yield await toEntries(rows, reader, days);
+        for await (const rows of reader.inParts(query)) yield toEntries(rows, reader);
       }
     },
   };

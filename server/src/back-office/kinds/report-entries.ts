@@ -1,15 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { limits, type CheckResult, type ChecklistItem, type Report } from '@genba/contract';
-import type { InferResult } from 'kysely';
 import { inBatches } from '../../db/batches';
+import { fromJson } from '../../db/tables/columns';
 import { selectReports, toReport } from '../../features/reports/queries';
 import type { Reader } from '../../scope/scope';
 import { visibleText } from '../cells/text';
 import { rowMessages } from '../messages';
-import { MOST_ITEMS } from './common';
+import { MOST_ITEMS, propertyColumns } from './common';
 import { foldVendor } from './identity';
-import type { Draft, Rule, Selection } from './kind';
-import { loadedFrom } from './loading';
+import type { AnyEntry, Draft, Rule, Selection } from './kind';
 import { namesIn, photoFinder, type NamedPhoto } from './report-photo-names';
 import { photoFaults } from './report-photos';
 import { codeOrId, daysOfRows, namedByRows, onDays } from './selecting';
@@ -56,19 +55,8 @@ function itemsOf({
   return loose.length > 0 ? [...items, { photoFiles: loose.join(';') }] : items;
 }
 
-function selectEntries(reader: Reader, selection: Selection) {
+function selectInOrder(reader: Reader, selection: Selection) {
   return selectReports(reader)
-    .select((eb) =>
-      eb
-        .selectFrom('history')
-        .select('history.step')
-        .where('recordType', '=', 'report')
-        .whereRef('recordId', '=', 'reports.id')
-        .where('action', '=', 'changed')
-        .where('actorId', 'is not', null)
-        .limit(1)
-        .as('amendment'),
-    )
     .where(onDays('reports.date', selection))
     .where(
       namedByRows(codeOrId('reports'), selection, (rows) =>
@@ -80,48 +68,77 @@ function selectEntries(reader: Reader, selection: Selection) {
     .orderBy('reports.id');
 }
 
-async function toEntries(
-  all: InferResult<ReturnType<typeof selectEntries>>,
-  reader: Reader,
-  { vendor }: Selection,
-): Promise<ReportEntry[]> {
-  const rows = vendor ? all.filter((row) => foldVendor(row.vendor) === foldVendor(vendor)) : all;
-  const entries = new Map<string | null, ReportEntry>(
-    rows.map(({ amendment, ...row }) => [
-      row.id,
-      {
-        ...toReport(reader, row),
-        code: row.code ?? row.id,
-        author: row.authorName,
-        amendedByStaff: amendment !== null,
-        items: [],
-        shownPhotoIds: [],
-        removedPhotoIds: [],
-        newPhotos: [],
-      },
-    ]),
+type PhotoIds = Pick<ReportEntry, 'shownPhotoIds' | 'removedPhotoIds'>;
+
+async function withPhotoIds<Row extends { id: string }>(
+  { db }: Reader,
+  rows: Row[],
+): Promise<[Row, PhotoIds][]> {
+  const paired = new Map<string | null, [Row, PhotoIds]>(
+    rows.map((row) => [row.id, [row, { shownPhotoIds: [], removedPhotoIds: [] }]]),
   );
-  for (const batch of inBatches(rows)) {
-    const photos = await reader.db
+  for (const ids of inBatches(rows.map(({ id }) => id))) {
+    const photos = await db
       .selectFrom('photos')
       .select(['id', 'parentId', 'removedAt'])
-      .where(
-        'parentId',
-        'in',
-        batch.map(({ id }) => id),
-      )
+      .where('parentId', 'in', ids)
       .where('parentType', '=', 'report')
       .orderBy('takenAt')
       .orderBy('id')
       .execute();
     for (const { id, parentId, removedAt } of photos) {
-      entries.get(parentId)?.[removedAt ? 'removedPhotoIds' : 'shownPhotoIds'].push(id);
+      paired.get(parentId)?.[1][removedAt ? 'removedPhotoIds' : 'shownPhotoIds'].push(id);
     }
   }
-  return [...entries.values()].map((entry) => ({ ...entry, items: itemsOf(entry) }));
+  return [...paired.values()];
 }
 
-export const reportLoading = loadedFrom(selectEntries, toEntries);
+export async function loadReports(reader: Reader, selection: Selection): Promise<ReportEntry[]> {
+  const all = await selectInOrder(reader, selection)
+    .select((eb) =>
+      eb
+        .selectFrom('history')
+        .select('history.step')
+        .where('recordType', '=', 'report')
+        .whereRef('recordId', '=', 'reports.id')
+        .where('action', '=', 'changed')
+        .where('actorId', 'is not', null)
+        .limit(1)
+        .as('amendment'),
+    )
+    .execute();
+  const { vendor } = selection;
+  const rows = vendor ? all.filter((row) => foldVendor(row.vendor) === foldVendor(vendor)) : all;
+  return (await withPhotoIds(reader, rows)).map(([row, photoIds]) => {
+    const report = toReport(reader, row);
+    return {
+      ...report,
+      ...photoIds,
+      code: row.code ?? row.id,
+      author: row.authorName,
+      amendedByStaff: row.amendment !== null,
+      items: itemsOf({ checklist: report.checklist, ...photoIds }),
+      newPhotos: [],
+    };
+  });
+}
+
+/** Only what an export shows. Reports are the longest list, and whole entries take twice as long. */
+export async function* listReportsInParts(
+  reader: Reader,
+  days: Selection,
+): AsyncGenerator<AnyEntry[]> {
+  const query = selectInOrder(reader, days)
+    .clearSelect()
+    .select(['reports.id', 'kind', 'date', 'vendor', 'note', 'voidedAt', 'checklist'])
+    .select([codeOrId('reports').as('code'), 'author.displayName as author', ...propertyColumns]);
+  for await (const rows of reader.inParts(query)) {
+    yield (await withPhotoIds(reader, rows)).map(([row, { shownPhotoIds }]) => ({
+      ...row,
+      items: itemsOf({ checklist: fromJson(row.checklist), shownPhotoIds }),
+    }));
+  }
+}
 
 /** A mark goes with its result, and stays where a row leaves it blank. */
 function setResult(item: ChecklistItem, { result, notDone, fixedOnSpot }: Item): void {

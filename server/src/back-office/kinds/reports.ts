@@ -16,7 +16,13 @@ import { day, timestamp } from '../cells/dates';
 import { choice, code, flag, nameOrVendor, text } from '../cells/text';
 import { field, propertyCode, propertyName, recordSteps } from './common';
 import { defineKind, type Step } from './kind';
-import { NOT_DONE, reportLoading, reportRules, type ReportEntry } from './report-entries';
+import {
+  listReportsInParts,
+  loadReports,
+  NOT_DONE,
+  reportRules,
+  type ReportEntry,
+} from './report-entries';
 import { completeReportRows, reportIdentity } from './report-identity';
 import { rememberHomes } from './report-photo-names';
 import { discardFiles, stageFiles, type StagedFiles } from './report-photos';
@@ -165,7 +171,8 @@ export const reports = defineKind<ReportEntry, StagedFiles>({
   },
   isFieldWork: (report) =>
     report.authorType === 'staff' || report.amendedByStaff || report.voidedAt !== null,
-  ...reportLoading,
+  load: loadReports,
+  loadInParts: listReportsInParts,
   rules: reportRules,
   prepare: (reader, steps, context) =>
     stageFiles(

@@ -1,5 +1,5 @@
 import { addDays, isMadeCode, startOfDay, type DayRange } from '@genba/contract';
-import { sql, type Expression, type SqlBool } from 'kysely';
+import { sql, type Expression, type RawBuilder, type SqlBool } from 'kysely';
 import type { Reader } from '../../scope/scope';
 import { dayOf } from '../cells/dates';
 import { foldCode } from '../cells/text';
@@ -88,6 +88,6 @@ export function namedByRows(
 }
 
 /** A record that staff made goes by its id. */
-export function codeOrId(table: 'reports' | 'events'): Expression<string> {
+export function codeOrId(table: 'reports' | 'events'): RawBuilder<string> {
   return sql`coalesce(${sql.ref(`${table}.code`)}, ${sql.ref(`${table}.id`)})`;
 }
