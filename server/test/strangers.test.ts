@@ -1,6 +1,5 @@
 import { once } from 'node:events';
 import { connect } from 'node:net';
-import { setTimeout as sleep } from 'node:timers/promises';
 import { describe, expect, inject, it, onTestFinished } from 'vitest';
 import { SignInLine } from '../src/features/accounts/sign-in-line';
 import { worldForFile } from './support/suite';
@@ -34,21 +33,21 @@ describe.skipIf(inject('postgresUrl'))('a client without a session', () => {
 
   it('waits in line to sign in, and gets 429 when the line is too long', async () => {
     const line = new SignInLine();
-    let finishFirst;
-    let inside = 0;
-    const first = line.inTurn(() => new Promise((finish) => (finishFirst = finish)));
+    const finish = new AbortController();
+    let begun = 0;
     async function signIn() {
-      const together = ++inside;
-      await sleep(1);
-      inside -= 1;
-      return together;
+      begun += 1;
+      if (!finish.signal.aborted) await once(finish.signal, 'abort');
+      return 'in';
     }
-    const others = Array.from({ length: 25 }, () => line.inTurn(signIn).catch((error) => error));
-    expect(await Promise.all(others.slice(20))).toMatchObject(
+    const all = Array.from({ length: 30 }, () => line.inTurn(signIn).catch((error) => error));
+    expect(begun).toBe(1);
+    expect(await Promise.all(all.slice(25))).toMatchObject(
       Array(5).fill({ status: 429, code: 'too_many_sign_ins' }),
     );
-    finishFirst();
-    await first;
-    expect(await Promise.all(others.slice(0, 20))).toEqual(Array(20).fill(1));
+    // The first, which is held up, has let the second pass.
+    expect(begun).toBeGreaterThan(1);
+    finish.abort();
+    expect(await Promise.all(all.slice(0, 21))).toEqual(Array(21).fill('in'));
   });
 });

@@ -6,6 +6,8 @@ const PLACES = 20;
 const PATIENCE_MS = 2000;
 /** A failure keeps its turn this long, so that failures never take more than a part of one core. */
 const FAILURE_MS = 100;
+/** One that takes longer is waiting for its company's import, and holds up nobody else. */
+const LONGEST_TURN_MS = 1000;
 
 /**
  * Lets sign-ins in one at a time. Checking a password is slow on purpose, and runs on the few
@@ -19,15 +21,13 @@ export class SignInLine {
   async inTurn<Result>(signIn: () => Promise<Result>): Promise<Result> {
     if (this.isBusy) await this.wait();
     this.isBusy = true;
-    const started = performance.now();
-    try {
-      const result = await signIn();
-      this.callNext();
-      return result;
-    } catch (error) {
-      void sleep(Math.max(0, started + FAILURE_MS - performance.now())).then(() => this.callNext());
-      throw error;
-    }
+    const signingIn = signIn();
+    const failureTurn = sleep(FAILURE_MS);
+    const turn = signingIn.catch(() => failureTurn);
+    void Promise.race([turn, sleep(LONGEST_TURN_MS, null, { ref: false })]).then(() =>
+      this.callNext(),
+    );
+    return signingIn;
   }
 
   private wait(): Promise<void> {
