@@ -1,6 +1,9 @@
 import { setFlagsFromString } from 'node:v8';
 import { runInNewContext } from 'node:vm';
 
+/** glibc's usual heap keeps what large images took, and only a new process can be told otherwise. */
+export const THRIFTY_HEAP = { MALLOC_ARENA_MAX: '1', MALLOC_MMAP_THRESHOLD_: '131072' };
+
 const MOST_SPENT_BYTES = 8 * 2 ** 20;
 
 let collect: NodeJS.GCFunction | undefined;

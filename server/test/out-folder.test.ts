@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import fc from 'fast-check';
 import { readSheet } from 'read-excel-file/node';
 import { afterEach, describe, expect, it } from 'vitest';
+import { planWork } from '../src/back-office/drop-folder/out/plan';
 import { tasksOfLostFiles } from '../src/back-office/drop-folder/out/written';
 import { setLetterhead } from '../src/features/accounts/letterhead';
 import { testPhoto } from './support/images';
@@ -55,6 +56,16 @@ describe('the monthly folder', () => {
 
     await company.scope.write((write) => setLetterhead(write, { phone: '03-0000-1111' }));
     expect(monthly(await out.refresh())).toEqual([A, B]);
+  });
+
+  it("waits, after a restart, for the day's last work", async () => {
+    const { company, on, visit, building } = await companyWithOwners(world);
+    await visit('A1');
+    on('2026-04-01');
+    await visit('B1');
+    const { fresh } = await planWork(company.scope, outFolder(company.scope).folder, ['2026-03']);
+    expect(fresh[0]).toBe(`building ${building('B1').id}`);
+    expect(fresh.at(-1)).toBe('month 2026-03');
   });
 
   it('lists missed visits first, with totals by vendor and by assignee', async () => {

@@ -2,7 +2,7 @@ import type { CommentParentType, PhotoParentType } from '@genba/contract';
 import { found } from '../refusal';
 import type { Reader } from '../scope/scope';
 
-const parentTables = {
+export const parentTables = {
   report: 'reports',
   repair: 'repairs',
   moveout: 'moveOuts',

@@ -2,6 +2,7 @@ import { fork, type ChildProcess } from 'node:child_process';
 import type { Socket } from 'node:net';
 import { extname } from 'node:path';
 import { fileURLToPath } from 'node:url';
+import { THRIFTY_HEAP } from '../budget';
 import { frameOf } from '../frames';
 import { unavailable } from '../outage';
 import type { PreparedImage } from './encode';
@@ -10,9 +11,6 @@ import type { Encoded } from './encode.worker';
 const IDLE_MS = 10_000;
 /** `.ts` when run from source, as tests do. */
 const EXTENSION = extname(import.meta.url);
-
-/** glibc's usual heap keeps what large images took, and only a new process can be told otherwise. */
-const THRIFTY_HEAP = { MALLOC_ARENA_MAX: '1', MALLOC_MMAP_THRESHOLD_: '131072' };
 
 class Encoder {
   isOpen = true;

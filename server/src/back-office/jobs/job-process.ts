@@ -1,7 +1,7 @@
 import { fork, type ChildProcess } from 'node:child_process';
 import type { Socket } from 'node:net';
 import { extname } from 'node:path';
-import { noteSpent } from '../../budget';
+import { noteSpent, THRIFTY_HEAP } from '../../budget';
 import { unavailable } from '../../outage';
 import type { Answer, Emit, Message, Order } from './jobs';
 
@@ -23,6 +23,7 @@ class JobProcess {
   private idle?: NodeJS.Timeout;
   private job?: { emit: Emit; resolve(answer: Answer): void; reject(error: unknown): void };
   private readonly child: ChildProcess = fork(new URL(`jobs.worker${EXTENSION}`, import.meta.url), {
+    env: { ...process.env, ...THRIFTY_HEAP },
     execArgv: [...HEAP_LIMITS, ...(EXTENSION === '.ts' ? ['--import', 'tsx'] : [])],
     stdio: ['pipe', 'ignore', 'inherit', 'ipc'],
     serialization: 'advanced',

@@ -1,7 +1,7 @@
 import { monthOf, sortedBy, type Photo } from '@genba/contract';
 import { inBatches } from '../../../db/batches';
 import { fromJson } from '../../../db/tables/columns';
-import { requireParent } from '../../../features/parents';
+import { parentTables } from '../../../features/parents';
 import { todayOf, type Reader } from '../../../scope/scope';
 import { firstCurrentDay } from './buildings';
 import { monthListName } from './months';
@@ -10,14 +10,21 @@ import { listNames, saveList } from './written';
 
 /** Past this, checking everything is less work than reading what changed. */
 const MOST_CHANGES = 5000;
+/** A check of everything starts with these, so work from just before a restart or midnight comes first. */
+const LATEST_CHANGES = 200;
 
-async function lastPosition({ db }: Reader): Promise<number> {
-  const { last } = await db
+/** The newest first. */
+function changesAfter({ db }: Reader, position: number, most: number) {
+  return db
     .selectFrom('changes')
-    .select((eb) => eb.fn.max<number | null>('position').as('last'))
-    .executeTakeFirstOrThrow();
-  return last ?? 0;
+    .select(['position', 'type', 'recordId', 'propertyIds'])
+    .where('position', '>', position)
+    .orderBy('position', 'desc')
+    .limit(most)
+    .execute();
 }
+
+type FeedRow = Awaited<ReturnType<typeof changesAfter>>[number];
 
 /** Every building, from the one visited last. */
 async function buildingsByLatestVisit(reader: Reader): Promise<string[]> {
@@ -40,29 +47,6 @@ async function forgetOldMonths(folder: string, current: string[]): Promise<void>
     const isOld = name.startsWith('month-') && !current.map(monthListName).includes(name);
     if (isOld) await saveList(folder, name, {});
   }
-}
-
-async function planEverything(
-  reader: Reader,
-  folder: string,
-  months: string[],
-): Promise<OutProgress> {
-  const today = todayOf(reader);
-  const position = await lastPosition(reader);
-  await forgetOldMonths(folder, [monthOf(today), ...months]);
-  const buildings = (await buildingsByLatestVisit(reader)).map(buildingTask);
-  return {
-    mark: markOf(reader.company.epoch, today),
-    position,
-    months,
-    fresh: months.slice(0, 1).flatMap((month): Task[] => [`visits ${month}`, `month ${month}`]),
-    workbooks: [],
-    backlog: [...months.slice(1).map((month): Task => `month ${month}`), ...buildings],
-    failed: [],
-    retryAt: 0,
-    workbooksStale: true,
-    workbooksAt: 0,
-  };
 }
 
 /** The buildings that these repairs were once in, whose files must let go of them. */
@@ -100,29 +84,18 @@ async function buildingOfPhoto(reader: Reader, position: number): Promise<string
     .executeTakeFirstOrThrow();
   const { parentType, parentId } = fromJson(data) as Partial<Photo>;
   if (!parentType || !parentId || parentType === 'post') return [];
-  const { propertyId } = await requireParent(reader, parentType, parentId);
-  return propertyId ? [propertyId] : [];
+  const parent = await reader.db
+    .selectFrom(parentTables[parentType])
+    .select('propertyId')
+    .where('id', '=', parentId)
+    .executeTakeFirst();
+  return parent ? [parent.propertyId] : [];
 }
 
-/** Adds what the feed says has changed, or starts again with a check of everything. */
-export async function planWork(
+async function buildingsChangedBy(
   reader: Reader,
-  folder: string,
-  months: string[],
-  before: OutProgress | undefined,
-): Promise<OutProgress> {
-  if (before?.mark !== markOf(reader.company.epoch, todayOf(reader))) {
-    return planEverything(reader, folder, months);
-  }
-  const changes = await reader.db
-    .selectFrom('changes')
-    .select(['position', 'type', 'recordId', 'propertyIds'])
-    .where('position', '>', before.position)
-    .orderBy('position', 'desc')
-    .limit(MOST_CHANGES + 1)
-    .execute();
-  if (changes.length > MOST_CHANGES) return planEverything(reader, folder, months);
-
+  changes: FeedRow[],
+): Promise<{ byStaff: Set<string>; imported: Set<string> }> {
   const byStaff = new Set<string>();
   const imported = new Set<string>();
   for (const { position, type, propertyIds } of changes) {
@@ -135,6 +108,50 @@ export async function planWork(
     .filter(({ type }) => type === 'repair.updated')
     .map((one) => one.recordId);
   for (const id of await formerBuildingsOf(reader, repairIds)) byStaff.add(id);
+  return { byStaff, imported };
+}
+
+async function planEverything(
+  reader: Reader,
+  folder: string,
+  months: string[],
+): Promise<OutProgress> {
+  const today = todayOf(reader);
+  const latest = await changesAfter(reader, 0, LATEST_CHANGES);
+  const { byStaff } = await buildingsChangedBy(reader, latest);
+  await forgetOldMonths(folder, [monthOf(today), ...months]);
+  const buildings = (await buildingsByLatestVisit(reader)).map(buildingTask);
+  return {
+    mark: markOf(reader.company.epoch, today),
+    position: latest[0]?.position ?? 0,
+    months,
+    fresh: [
+      ...[...byStaff].map(buildingTask),
+      ...months.slice(0, 1).flatMap((month): Task[] => [`visits ${month}`, `month ${month}`]),
+    ],
+    workbooks: [],
+    backlog: [...buildings, ...months.slice(1).map((month): Task => `month ${month}`)],
+    failed: [],
+    retryAt: 0,
+    workbooksStale: true,
+    workbooksAt: 0,
+  };
+}
+
+/** Adds what the feed says has changed, or starts again with a check of everything. */
+export async function planWork(
+  reader: Reader,
+  folder: string,
+  months: string[],
+  before: OutProgress | undefined,
+): Promise<OutProgress> {
+  if (before?.mark !== markOf(reader.company.epoch, todayOf(reader))) {
+    return planEverything(reader, folder, months);
+  }
+  const changes = await changesAfter(reader, before.position, MOST_CHANGES + 1);
+  if (changes.length > MOST_CHANGES) return planEverything(reader, folder, months);
+
+  const { byStaff, imported } = await buildingsChangedBy(reader, changes);
 
   // A change may be a month's first work, and a letterhead heads every report.
   const isWide = changes.some(({ type }) => type.startsWith('letterhead.'));
