@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { open, rm, writeFile } from 'node:fs/promises';
+import { lstat, open, rm, writeFile } from 'node:fs/promises';
 import { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { languages, type Language } from '@genba/contract';
@@ -49,7 +49,8 @@ async function deliver(content: Chunks | Buffer[], { out, format }: FileOptions)
     const file = await open(out, 'w');
     await writeFile(file, bytes)
       .catch(async (error: unknown) => {
-        if ((await file.stat()).isFile()) await rm(out);
+        // A link or a device, such as /dev/stdout, is not ours to remove.
+        if ((await lstat(out)).isFile()) await rm(out);
         throw error;
       })
       .finally(() => file.close());
