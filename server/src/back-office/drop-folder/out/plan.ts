@@ -1,5 +1,7 @@
 import { monthOf, sortedBy, type Photo } from '@genba/contract';
+import type { Selectable } from 'kysely';
 import { inBatches } from '../../../db/batches';
+import type { CompanyTables } from '../../../db/tables';
 import { fromJson } from '../../../db/tables/columns';
 import { parentTables } from '../../../features/parents';
 import { todayOf, type Reader } from '../../../scope/scope';
@@ -13,8 +15,13 @@ const MOST_CHANGES = 5000;
 /** A check of everything starts with these, so work from just before a restart or midnight comes first. */
 const LATEST_CHANGES = 200;
 
+type FeedRow = Pick<
+  Selectable<CompanyTables['changes']>,
+  'position' | 'type' | 'recordId' | 'propertyIds'
+>;
+
 /** The newest first. */
-function changesAfter({ db }: Reader, position: number, most: number) {
+function changesAfter({ db }: Reader, position: number, most: number): Promise<FeedRow[]> {
   return db
     .selectFrom('changes')
     .select(['position', 'type', 'recordId', 'propertyIds'])
@@ -23,8 +30,6 @@ function changesAfter({ db }: Reader, position: number, most: number) {
     .limit(most)
     .execute();
 }
-
-type FeedRow = Awaited<ReturnType<typeof changesAfter>>[number];
 
 /** Every building, from the one visited last. */
 async function buildingsByLatestVisit(reader: Reader): Promise<string[]> {
