@@ -4,6 +4,7 @@ import manifest from '../../package.json';
 import { addAccountCommands } from './accounts';
 import { addBackupCommands } from './backup';
 import { addDocumentCommands } from './documents';
+import { addEraseCommand } from './erase';
 import { addExportCommands } from './exports';
 import { addImportCommands } from './imports';
 import { addServeCommand } from './serve';
@@ -22,6 +23,7 @@ for (const addCommands of [
   addDocumentCommands,
   addWebhookCommands,
   addBackupCommands,
+  addEraseCommand,
 ]) {
   addCommands(program);
 }

@@ -31,6 +31,7 @@ const subjects = {
   letterhead: null,
   session: null,
   import: null,
+  erasure: null,
 } as const satisfies Record<string, Resource | null>;
 
 /**

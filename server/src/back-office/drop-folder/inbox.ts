@@ -20,7 +20,7 @@ const QUIET_MS = 3000;
 const PATIENCE_MS = 60_000;
 
 const kindNames = Object.keys(importKinds);
-const isTable = (name: string): boolean => /\.(csv|tsv|txt|xlsx?|xlsm)$/i.test(name);
+export const isTable = (name: string): boolean => /\.(csv|tsv|txt|xlsx?|xlsm)$/i.test(name);
 /** Results, hidden files and Excel's locks. */
 const isOurs = (name: string): boolean => /^(\.|~\$)|\.result\.(txt|json|xlsx)$/.test(name);
 

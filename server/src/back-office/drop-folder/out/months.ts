@@ -58,7 +58,7 @@ export interface FiledOwner extends Owner {
 }
 
 /** Owners whose names give one file name, also on a disk that ignores case, each get a tag. */
-async function loadOwners(reader: Reader, month: string): Promise<Map<string, FiledOwner>> {
+export async function loadOwners(reader: Reader, month: string): Promise<Map<string, FiledOwner>> {
   const owners = await listOwners(reader, daysOfMonth(month));
   const uses = new Map<string, number>();
   for (const owner of owners) {
