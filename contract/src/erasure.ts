@@ -100,6 +100,13 @@ export const freeTextFields: ReadonlySet<string> = new Set([
 
 export type Reword = (text: string) => string;
 
+function rewordField(field: string, text: string, reword: Reword): string | null {
+  if (!freeTextFields.has(field)) return text;
+  const reworded = reword(text);
+  // What is left would be no phone number, and forms and imports would refuse it.
+  return field === 'reporterPhone' && reworded !== text ? null : reworded;
+}
+
 /** A step of a history names its field in a value, and a checklist's item by its title. */
 function rewordEdit(edit: Record<string, unknown>, field: string, reword: Reword): unknown {
   const item = readItemField(field);
@@ -114,8 +121,7 @@ function rewordEdit(edit: Record<string, unknown>, field: string, reword: Reword
 
 /** A copy of any JSON value, with the texts of its `freeTextFields` reworded at every depth. */
 export function rewordFreeText<Value>(value: Value, reword: Reword, field = ''): Value {
-  if (typeof value === 'string')
-    return freeTextFields.has(field) ? (reword(value) as Value) : value;
+  if (typeof value === 'string') return rewordField(field, value, reword) as Value;
   if (typeof value !== 'object' || value === null) return value;
   if (Array.isArray(value)) {
     return value.map((item: unknown) => rewordFreeText(item, reword, field)) as Value;

@@ -90,6 +90,29 @@ describe('housekeeping', () => {
     expect((await sato.uploadPhoto(image, { id: loose.id })).status).toBe(201);
   });
 
+  it("deletes the files of a removed photo and of a deleted post's after 90 days", async () => {
+    const { sato, scope } = company;
+    const post = await sato.create('/posts', { body: '掲示' });
+    const photos = [await upload(parent), await upload({ parentType: 'post', parentId: post.id })];
+    const kept = await upload(parent);
+    const rows = await scope.db.selectFrom('photos').select(['id', 'fileKey']).execute();
+    const files = rows
+      .filter(({ id }) => id !== kept.id)
+      .flatMap(({ fileKey }) => [fileKey, `${fileKey}.thumbnail`]);
+    const stored = async () =>
+      (await Promise.all(files.map((key) => media.get(key)))).filter(Boolean);
+    world.setClock(inDays(20));
+    succeeded(await sato.delete(`/photos/${photos[0].id}`));
+    succeeded(await sato.delete(`/posts/${post.id}`));
+
+    await tidyAfter(109);
+    expect(await stored()).toHaveLength(4);
+    await tidyAfter(111);
+    expect(await stored()).toEqual([]);
+    expect(await statusOf(kept)).toBe(200);
+    expect((await backUp(storage, `${storage.dataDir}/later.zip`)).missing).toEqual([]);
+  });
+
   it('deletes nothing from media that an empty database shares', async () => {
     const photo = await upload(parent);
     await tidyAfter(91, await neighbour());

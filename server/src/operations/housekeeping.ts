@@ -51,7 +51,7 @@ async function removeUnnamedFiles(
   { database, media }: Runtime,
   { companyId, before, signal }: { companyId: string; before: string; signal?: AbortSignal },
 ): Promise<number> {
-  const named = await namedFileKeys(database.reader, companyId);
+  const named = await namedFileKeys(database.reader, { companyId, removedSince: before });
   let removed = 0;
   for await (const { key, writtenAt } of media.list(companyId)) {
     if (signal?.aborted) break;

@@ -38,18 +38,24 @@ export function tablesAt(version = SCHEMA_VERSION): TableShape[] {
   }
 }
 
-/** A row names a stored file in a column called `fileKey`, and in no other way. */
-function tablesNamingFiles(): string[] {
-  return tablesAt()
+/**
+ * The files that are in use. A row names one in a column called `fileKey`, and in no other way.
+ * A removed photo's is in use no longer, unless it was removed at or after `removedSince`.
+ */
+export async function namedFileKeys(
+  db: Kysely<Tables>,
+  { companyId, removedSince }: { companyId?: string; removedSince?: string } = {},
+): Promise<Set<string>> {
+  const isOwn = companyId ? sql`"companyId" = ${companyId}` : sql`true`;
+  const isRecent = removedSince ? sql`"removedAt" >= ${removedSince}` : sql`false`;
+  const selects = tablesAt()
     .filter(({ columns }) => columns.includes('fileKey'))
-    .map(({ name }) => name);
-}
-
-export async function namedFileKeys(db: Kysely<Tables>, companyId?: string): Promise<Set<string>> {
-  const filter = companyId ? sql`where "companyId" = ${companyId}` : sql``;
-  const selects = tablesNamingFiles().map(
-    (table) => sql`select "fileKey" from ${sql.table(table)} ${filter}`,
-  );
+    .map(({ name, columns }) => {
+      const isUsed = columns.includes('removedAt')
+        ? sql`"removedAt" is null or ${isRecent}`
+        : sql`true`;
+      return sql`select "fileKey" from ${sql.table(name)} where ${isOwn} and (${isUsed})`;
+    });
   const query = sql<{ fileKey: string | null }>`${sql.join(selects, sql` union all `)}`;
   return new Set((await query.execute(db)).rows.flatMap(({ fileKey }) => fileKey ?? []));
 }

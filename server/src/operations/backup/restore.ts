@@ -7,15 +7,17 @@ import { inBatches } from '../../db/batches';
 import type { Database } from '../../db/database';
 import { runStatements, SCHEMA_VERSION, statementsBetween } from '../../db/migrations';
 import type { Tables } from '../../db/tables';
+import { wipeFreedSpace } from '../../db/wipe';
 import { thumbnailKeyOf } from '../../media/keys';
 import { openMediaStore, type MediaStore } from '../../media/store';
 import type { Storage } from '../../settings';
+import { rewrittenTables } from '../erasure/tables';
 import { completeJournal } from '../journal/complete';
 import { readReplaced, recover, type CompanyRecovery, type Sources } from '../journal/recover';
 import { forgetClaims } from '../media-claims';
 import { nightlyDays, nightlyPath, sharedFilesOf } from '../nightly/folder';
 import { fileCopier } from '../nightly/shared-files';
-import { tablesAt, type TableShape } from '../schema';
+import { namedFileKeys, tablesAt, type TableShape } from '../schema';
 import { openArchive, type Archive } from './archive-reader';
 import { FILES_AT_ONCE, hasCompanies, writeBackup } from './backup';
 import { refuseIfServed, withSoleUse } from './sole-use';
@@ -46,21 +48,21 @@ async function restoreFiles(archive: Archive, media: MediaStore): Promise<void> 
   await store();
 }
 
-/** Brings in the files that lie beside a nightly backup. Returns how many are nowhere to be found. */
+/** Brings in the files that lie beside a nightly backup. Returns those that are nowhere to be found. */
 async function restoreSharedFiles(
   keys: string[],
   folder: string,
   { media: location }: Storage,
   media: MediaStore,
-): Promise<number> {
+): Promise<string[]> {
   const stored = new Set<string>();
   for (const companyId of new Set(keys.map((key) => key.slice(0, key.indexOf('/'))))) {
     for await (const { key } of media.list(companyId)) stored.add(key);
   }
   const copy = await fileCopier({ kind: 'folder', path: sharedFilesOf(folder) }, location);
-  let missing = 0;
+  const missing: string[] = [];
   async function bring(key: string): Promise<void> {
-    if (!stored.has(key) && !(await copy(key))) missing += 1;
+    if (!stored.has(key) && !(await copy(key))) missing.push(key);
     if (!stored.has(thumbnailKeyOf(key))) await copy(thumbnailKeyOf(key));
   }
   for (const batch of inBatches(keys, FILES_AT_ONCE)) await Promise.all(batch.map(bring));
@@ -132,7 +134,7 @@ export async function restore(
       await media.check();
       // First, so that the earlier data's backup gets the files that were lost.
       await restoreFiles(archive, media);
-      const missingFiles = await restoreSharedFiles(
+      const absentKeys = await restoreSharedFiles(
         await archive.fileKeys(),
         dirname(path),
         storage,
@@ -154,6 +156,12 @@ export async function restore(
         folders: [dirname(path), ...(storage.backups ? [storage.backups.folder] : [])],
         replaced: await readReplaced(database.reader),
       });
+      if (companies.some(({ erasedAgain }) => erasedAgain)) {
+        await wipeFreedSpace(database, rewrittenTables);
+      }
+      // The journal may have removed a photo since, and its file may rightly be gone.
+      const named = await namedFileKeys(database.reader);
+      const missingFiles = absentKeys.filter((key) => named.has(key)).length;
       await forgetClaims({ storage, ...stores });
       // A backup folder that cannot be used must not fail the restore. The server will report it.
       if (storage.backups)

@@ -72,7 +72,7 @@ export class Eraser {
       const value = isJson ? (JSON.parse(stored) as unknown) : stored;
       const erased = this.eraseValue(table, column, value, noting);
       if (!hit) continue;
-      changed[column] = isJson ? JSON.stringify(erased) : (erased as string);
+      changed[column] = isJson ? JSON.stringify(erased) : (erased as string | null);
       hits.push(hit);
     }
     return { changed, hits };

@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { erasureTraceOf, foldForErasure, SHORTEST_ERASED_TEXT } from '@genba/contract';
-import type { Database } from '../../db/database';
 import { fromJson } from '../../db/tables/columns';
 import { wipeFreedSpace } from '../../db/wipe';
 import { openOffice } from '../../features/accounts/companies';
@@ -32,9 +31,6 @@ export interface ErasureResult extends OfficeFiles {
   /** What an erasure is not complete without. Repeating it tries these again. */
   failures: string[];
 }
-
-export const wipeErased = (database: Database): Promise<void> =>
-  wipeFreedSpace(database, rewrittenTables);
 
 /**
  * What `out` has yet to follow, or null. The feed tells, so that a run which was cut short, or met a
@@ -107,6 +103,12 @@ export async function erase(
     },
   });
 
+  if (!isDryRun) {
+    // Dated now, so that a backup made during the erasure counts as one from before it.
+    const entry = { kind: 'erasure', id: randomUUID(), trace, at: office.now() } as const;
+    await office.write(async (write) => write.journal(entry));
+  }
+
   const dropFolders = office.db.selectFrom('dropFolders').select('path');
   const folder = (await dropFolders.executeTakeFirst())?.path;
   const files = await searchOfficeFiles(office, folder, { trace, isDryRun });
@@ -120,7 +122,7 @@ export async function erase(
   }
 
   // Also when no row held the text: one that was corrected or deleted earlier may have.
-  await wipeErased(runtime.database);
+  await wipeFreedSpace(runtime.database, rewrittenTables);
   const printedIds = await unfinishedIds(office);
   if (!printedIds) return result;
   const current = await openOffice(runtime, office.company.code);

@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { repairSearchText, type ErasureTrace, type Resource } from '@genba/contract';
 import { sql, type Kysely } from 'kysely';
 import { keepFormerTenants } from '../../features/documents/owner-view/people';
@@ -44,6 +45,8 @@ async function* inParts(
   let rows: Row[] = await first.execute();
   for (let last = rows.at(-1); last; last = rows.at(-1)) {
     yield rows;
+    // SQLite answers at once, so a server would otherwise serve nobody until the end.
+    await setImmediate();
     rows = await first.where(columns, '>', valuesOf(last)).execute();
   }
 }
@@ -158,17 +161,5 @@ export async function eraseRows(office: Scope, search: Search): Promise<void> {
       }
       for (const finding of findings) search.onFound?.(finding);
     }
-  }
-}
-
-/** Repeats earlier erasures, on what a restore or a file that was read again has brought back. */
-export async function eraseAgain(office: Scope, traces: readonly ErasureTrace[]): Promise<void> {
-  // A building that was imported again has a new id, but the same code.
-  for (const code of new Set(traces.map(({ property }) => property?.code))) {
-    const own = traces.filter(({ property }) => property?.code === code);
-    const properties = office.db.selectFrom('properties').select('id');
-    const property = code && (await properties.where('code', '=', code).executeTakeFirst());
-    if (!code) await eraseRows(office, { traces: own });
-    else if (property) await eraseRows(office, { traces: own, propertyId: property.id });
   }
 }

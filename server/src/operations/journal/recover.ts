@@ -10,6 +10,7 @@ import type { MediaStore } from '../../media/store';
 import { Committer } from '../../scope/committer';
 import { scopeToCompany } from '../../scope/company-filter';
 import { openScope, restoreOf, type CompanyRecord, type Write } from '../../scope/scope';
+import { eraseAgain } from '../erasure/again';
 import { entriesInDatabase, latestEntries, storeEntries } from './entries';
 import { readJournal } from './file';
 import { applyRemovals } from './removals';
@@ -45,6 +46,7 @@ export interface CompanyRecovery {
   code: string;
   /** Whether a journal or the replaced database told all that happened after the backup. */
   isKnown: boolean;
+  erasedAgain: boolean;
 }
 
 /** As a standby machine's is, which was itself restored from an older backup or never got this far. */
@@ -118,7 +120,7 @@ async function recoverCompany(
     await applyRemovals(write);
     await write.db.updateTable('sessions').set({ ended: 1 }).execute();
   });
-  return { code: company.code, isKnown };
+  return { code: company.code, isKnown, erasedAgain: await eraseAgain(office, backupAt) };
 }
 
 /**

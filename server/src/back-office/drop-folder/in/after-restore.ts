@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { z } from 'zod';
+import { eraseAgain } from '../../../operations/erasure/again';
 import { applyRemovals } from '../../../operations/journal/removals';
 import { restoreOf, type Reader, type Scope } from '../../../scope/scope';
 import { withoutChangeTime } from './register';
@@ -28,7 +29,9 @@ export async function takenBeforeRestore(
 
 /** A file that was read again may have brought back what was voided, removed or erased after it. */
 export async function applyJournalAgain(office: Scope): Promise<void> {
-  await office.write((write) => applyRemovals(write, restoreOf(office.company)?.backupAt));
+  const backupAt = restoreOf(office.company)?.backupAt;
+  await office.write((write) => applyRemovals(write, backupAt));
+  if (backupAt) await eraseAgain(office, backupAt);
 }
 
 /** A number that grows as the repairs that a restore lost come back. */
