@@ -141,11 +141,19 @@ describe('erasure', () => {
       for (const act of Object.values(routeActs)) await play.perform(act, seed++);
     }
 
-    // What those leave out.
+    // What those leave out, or leave to chance.
     await load('properties', [{ code: 'P9', name: '楓荘', address: '練馬区', accessNotes: NAME }]);
     for (const tenantLabel of [`${NAME}様`, `${NAME}殿`, NAME]) {
       await load('units', [{ propertyCode: 'P9', number: '1', status: 'occupied', tenantLabel }]);
     }
+    const applicant = { applicantLabel: NAME, status: 'received', moveInDate: todayOf(scope) };
+    await load('applications', [{ code: 'A9', propertyCode: 'P9', unitNumber: '1', ...applicant }]);
+    await load('tasks', [{ parentType: 'application', caseCode: 'A9', title: NAME }]);
+    await load('templates', [{ kind: 'patrol', propertyCode: 'P9', title: NAME }]);
+    const hour = { start: `${todayOf(scope)} 10:00`, end: `${todayOf(scope)} 11:00` };
+    await load('events', [{ code: 'E9', title: NAME, description: NAME, ...hour }]);
+    const post = await sato.create('/posts', { body: NAME });
+    await suzuki.create('/comments', { parentType: 'post', parentId: post.id, body: NAME });
     const property = await play.row('properties', { code: 'P9' });
     const texts = { place: '', reporterName: '', contractor: '', description: '漏水' };
     const repair = await sato.create('/repairs', plant(repairOf({ property }, texts)));
@@ -204,8 +212,8 @@ describe('erasure', () => {
       expect((await phones[index].sync()).reset).toBe(false);
       expect(phones[index].contents()).toEqual((await Mirror.of(member)).contents());
     }
-    expect(await sato.list(`/repairs?q=${encodeURIComponent(NAME)}`)).toEqual([]);
-    expect(await sato.list(`/repairs?q=${encodeURIComponent('楓荘 漏水')}`)).toMatchObject([
+    expect(await sato.list(`/repairs?search=${encodeURIComponent(NAME)}`)).toEqual([]);
+    expect(await sato.list(`/repairs?search=${encodeURIComponent('楓荘 漏水')}`)).toMatchObject([
       { description: '漏水 ＊＊＊＊＊＊' },
     ]);
   });
@@ -224,7 +232,7 @@ describe('erasure', () => {
     expect(notice.subject).toBe(`#1 ${'あ'.repeat(50)}${'＊'.repeat(10)}…`);
     expect(await columnsHolding('あ090')).toEqual([]);
     expect(await sato.list('/repairs')).toMatchObject([{ reporterPhone: null }]);
-    expect(await sato.list('/repairs?q=09012345678')).toEqual([]);
+    expect(await sato.list('/repairs?search=09012345678')).toEqual([]);
     succeeded(await suzuki.delete(`/comments/${comment.id}`));
     expect(await sato.list('/notifications')).toEqual([]);
   });
@@ -254,7 +262,7 @@ describe('erasure', () => {
     expect(stdout).toMatch(/never changes:\n {2}building \(P2\), name: 西園寺ビル/);
     expect(stdout).toContain('the pixels of photos');
     expect(stdout).not.toContain('(P1)');
-    expect(await sato.list(`/repairs?q=${encodeURIComponent(description)}`)).toHaveLength(2);
+    expect(await sato.list(`/repairs?search=${encodeURIComponent(description)}`)).toHaveLength(2);
 
     expect(await run('--text', '西園寺', '--property', 'P2', '--yes')).toMatchObject({ code: 0 });
     const notices = await suzuki.list('/notifications');
@@ -267,7 +275,7 @@ describe('erasure', () => {
     expect(await sato.list(`/repairs?propertyId=${property.id}`)).toMatchObject([
       { description: '＊＊＊様より', propertyName: '西園寺ビル' },
     ]);
-    expect(await sato.list(`/repairs?q=${encodeURIComponent(description)}`)).toMatchObject([
+    expect(await sato.list(`/repairs?search=${encodeURIComponent(description)}`)).toMatchObject([
       { number: 1 },
     ]);
     await eraseIn(company, '西園寺');
