@@ -9,6 +9,7 @@ import { findId } from '../../features/documents/look-ups';
 import { getProperty } from '../../features/properties/queries';
 import { invalidField } from '../../refusal';
 import type { Runtime } from '../../runtime';
+import type { Change } from '../../scope/change';
 import type { Reader, Scope } from '../../scope/scope';
 import { searchOfficeFiles, type OfficeFiles } from './office-files';
 import { staleFilesIn } from './out';
@@ -106,7 +107,7 @@ export async function erase(
   if (!isDryRun) {
     // Dated now, so that a backup made during the erasure counts as one from before it.
     const entry = { kind: 'erasure', id: randomUUID(), trace, at: office.now() } as const;
-    await office.write(async (write) => write.journal(entry));
+    await office.write((write) => Promise.resolve(write.journal(entry)));
   }
 
   const dropFolders = office.db.selectFrom('dropFolders').select('path');
@@ -128,8 +129,13 @@ export async function erase(
   const current = await openOffice(runtime, office.company.code);
   if (folder) await rewriteOut(current, folder, printedIds, result, isDryRun);
   if (result.failures.length === 0) {
-    const finished = { id: office.company.id, data: null, forOffice: false };
-    await office.write(async (write) => write.publish({ type: 'erasure.finished', ...finished }));
+    const finished: Change = {
+      type: 'erasure.finished',
+      id: office.company.id,
+      data: null,
+      forOffice: false,
+    };
+    await office.write((write) => Promise.resolve(write.publish(finished)));
   }
   return result;
 }
