@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { chosenValue, editBetween, settleEdit } from '@genba/contract';
 import { createApiClient } from '@/services/api/client';
 import { ApiError } from '@/services/api/errors';
@@ -94,7 +95,7 @@ export class PhoneEditor extends Editor {
       const change = repairChangeIntent(
         seen,
         { [field]: words.type(seen[field], how) },
-        { timeZone },
+        { timeZone, id: randomUUID() },
       );
       return this.ledger.add([change], null);
     }
