@@ -10,7 +10,7 @@ import { getProperty } from '../../features/properties/queries';
 import { invalidField } from '../../refusal';
 import type { Runtime } from '../../runtime';
 import type { Change } from '../../scope/change';
-import type { Reader, Scope } from '../../scope/scope';
+import type { Reader, Scope, Write } from '../../scope/scope';
 import { searchOfficeFiles, type OfficeFiles } from './office-files';
 import { staleFilesIn } from './out';
 import { eraseRows, printedIdOf, type Applied, type Finding } from './rows';
@@ -50,6 +50,11 @@ async function unfinishedIds({ db }: Reader): Promise<string[] | null> {
     .execute();
   if (applied.length === 0) return null;
   return [...new Set(applied.flatMap(({ data }) => (fromJson(data) as Applied).printedIds))];
+}
+
+function announce(write: Write, type: Change['type']): Promise<void> {
+  write.publish({ type, id: write.company.id, data: null, forOffice: false });
+  return Promise.resolve();
 }
 
 async function rewriteOut(
@@ -107,7 +112,11 @@ export async function erase(
   if (!isDryRun) {
     // Dated now, so that a backup made during the erasure counts as one from before it.
     const entry = { kind: 'erasure', id: randomUUID(), trace, at: office.now() } as const;
-    await office.write((write) => Promise.resolve(write.journal(entry)));
+    await office.write((write) => {
+      write.journal(entry);
+      // Phones then ask for the trace, to erase their copies of the work that they delivered.
+      return announce(write, 'erasure.journalled');
+    });
   }
 
   const dropFolders = office.db.selectFrom('dropFolders').select('path');
@@ -129,13 +138,7 @@ export async function erase(
   const current = await openOffice(runtime, office.company.code);
   if (folder) await rewriteOut(current, folder, printedIds, result, isDryRun);
   if (result.failures.length === 0) {
-    const finished: Change = {
-      type: 'erasure.finished',
-      id: office.company.id,
-      data: null,
-      forOffice: false,
-    };
-    await office.write((write) => Promise.resolve(write.publish(finished)));
+    await office.write((write) => announce(write, 'erasure.finished'));
   }
   return result;
 }
