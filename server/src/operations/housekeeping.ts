@@ -7,7 +7,7 @@ import type { Runtime } from '../runtime';
 import { openScope, type Scope } from '../scope/scope';
 import type { BackgroundJob } from '../server';
 import { claimSoleUse, claimsFolderOf } from './media-claims';
-import { namedFileKeys } from './schema';
+import { loadIsFileNamed } from './schema';
 
 /** Far longer than a phone stays offline between sending a photo and the record that lists it. */
 const KEPT_MS = 90 * DAY_MS;
@@ -51,12 +51,12 @@ async function removeUnnamedFiles(
   { database, media }: Runtime,
   { companyId, before, signal }: { companyId: string; before: string; signal?: AbortSignal },
 ): Promise<number> {
-  const named = await namedFileKeys(database.reader, { companyId, removedSince: before });
+  const isNamed = await loadIsFileNamed(database, { companyId, removedSince: before });
   let removed = 0;
   for await (const { key, writtenAt } of media.list(companyId)) {
     if (signal?.aborted) break;
     const fileKey = fileKeyOf(key);
-    if (!fileKey || named.has(fileKey) || writtenAt >= before) continue;
+    if (!fileKey || isNamed(fileKey) || writtenAt >= before) continue;
     await media.remove(key);
     removed += 1;
   }

@@ -1,5 +1,7 @@
+import { setImmediate } from 'node:timers/promises';
 import Sqlite from 'better-sqlite3';
-import { sql, type Kysely } from 'kysely';
+import { sql, type Kysely, type RawBuilder } from 'kysely';
+import type { Database } from '../db/database';
 import { SCHEMA_VERSION, statementsBetween } from '../db/migrations';
 import type { Tables } from '../db/tables';
 
@@ -38,14 +40,19 @@ export function tablesAt(version = SCHEMA_VERSION): TableShape[] {
   }
 }
 
+interface FilesInUse {
+  companyId?: string;
+  removedSince?: string;
+}
+
 /**
  * The files that are in use. A row names one in a column called `fileKey`, and in no other way.
  * A removed photo's is in use no longer, unless it was removed at or after `removedSince`.
  */
-export async function namedFileKeys(
-  db: Kysely<Tables>,
-  { companyId, removedSince }: { companyId?: string; removedSince?: string } = {},
-): Promise<Set<string>> {
+function selectFileKeys({
+  companyId,
+  removedSince,
+}: FilesInUse): RawBuilder<{ fileKey: string | null }> {
   const isOwn = companyId ? sql`"companyId" = ${companyId}` : sql`true`;
   const isRecent = removedSince ? sql`"removedAt" >= ${removedSince}` : sql`false`;
   const selects = tablesAt()
@@ -56,6 +63,29 @@ export async function namedFileKeys(
         : sql`true`;
       return sql`select "fileKey" from ${sql.table(name)} where ${isOwn} and (${isUsed})`;
     });
-  const query = sql<{ fileKey: string | null }>`${sql.join(selects, sql` union all `)}`;
-  return new Set((await query.execute(db)).rows.flatMap(({ fileKey }) => fileKey ?? []));
+  return sql`${sql.join(selects, sql` union all `)}`;
+}
+
+export async function namedFileKeys(
+  db: Kysely<Tables>,
+  which: FilesInUse = {},
+): Promise<Set<string>> {
+  const { rows } = await selectFileKeys(which).execute(db);
+  return new Set(rows.flatMap(({ fileKey }) => fileKey ?? []));
+}
+
+/** The last 48 of a key's random bits. Should two keys ever share them, a file is only kept. */
+const markOf = (fileKey: string): number => parseInt(fileKey.slice(-12), 16);
+
+/** The same for a running server: years of photos take little memory, and hold up no request. */
+export async function loadIsFileNamed(
+  database: Database,
+  which: FilesInUse,
+): Promise<(fileKey: string) => boolean> {
+  const marks = new Set<number>();
+  for await (const rows of database.inParts(selectFileKeys(which).compile(database.reader))) {
+    for (const { fileKey } of rows) if (fileKey) marks.add(markOf(fileKey));
+    await setImmediate();
+  }
+  return (fileKey) => marks.has(markOf(fileKey));
 }
