@@ -114,3 +114,29 @@ test('a repair that was asked for waits on Home when its intake is never finishe
   await saveRepair(phone);
   await expect.poll(() => company.sato.list('/repairs')).toMatchObject([{ photoCount: 1 }]);
 });
+
+test('offline, a problem whose repair may be finished is not logged again unasked', async ({
+  phone,
+  company,
+}) => {
+  const { id: propertyId } = await company.addProperty();
+  const checklist = [{ id: '1', title: '共用灯', result: 'problem' }];
+  const visit = { propertyId, kind: 'patrol', date: '2026-01-05', checklist };
+  const { id: reportId } = await company.sato.create('/reports', visit);
+  const fault = { category: 'electric', urgency: 'low', description: '球切れ' };
+  const repair = await company.sato.create('/repairs', {
+    ...fault,
+    propertyId,
+    reportId,
+    reportItemId: '1',
+  });
+  await company.sato.patch(`/repairs/${repair.id}`, { version: 1, status: 'completed' });
+  await phone.signIn(company);
+  await phone.open(`properties/${propertyId}`);
+  await readyOffline(phone);
+  await phone.goOffline();
+  await phone.tap(/Jan 5, 2026/);
+  await expect(phone.text('would not show without signal')).toBeVisible();
+  await phone.role('group', '共用灯').getByRole('button').click();
+  await expect(phone.heading('Log a repair without checking?')).toBeVisible();
+});

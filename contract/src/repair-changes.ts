@@ -106,22 +106,38 @@ const datedSteps: RepairField[][] = [
 /** A conflict in one of these holds back the others, which make no sense without it. */
 const fieldGroups: RepairField[][] = [['propertyId', 'unitId'], ...datedSteps];
 
+/** These describe a completion, so they wait with it. A conflict in one of them does not hold it back. */
+const partsOfCompletion: RepairField[] = ['ownerSummary', 'costYen', 'payer'];
+
+export interface RepairConflict extends FieldConflict<RepairField> {
+  /** Nobody else changed this field. It waits for the choice that is made in the named one. */
+  heldBy?: RepairField;
+}
+
 export interface RepairMerge {
   applied: Partial<RepairFields>;
-  conflicts: FieldConflict<RepairField>[];
+  conflicts: RepairConflict[];
 }
 
 export function mergeRepairEdit(repair: RepairFields, edit: FieldEdit<RepairFields>): RepairMerge {
   const { applied, conflicts } = mergeFields(edit.base, edit.changes, repair);
-  const blocked = fieldGroups.filter((group) =>
-    conflicts.some(({ field }) => group.includes(field)),
-  );
-  for (const field of blocked.flat()) {
-    if (!(field in applied)) continue;
-    conflicts.push({ field, base: repair[field], mine: applied[field], theirs: repair[field] });
-    delete applied[field];
+  const held: RepairConflict[] = [];
+  for (const { field: heldBy, mine } of conflicts) {
+    const group = fieldGroups.find((fields) => fields.includes(heldBy)) ?? [];
+    const isCompletion = heldBy === 'status' && mine === 'completed';
+    for (const field of isCompletion ? [...group, ...partsOfCompletion] : group) {
+      if (!(field in applied)) continue;
+      held.push({
+        field,
+        heldBy,
+        base: repair[field],
+        mine: applied[field],
+        theirs: repair[field],
+      });
+      delete applied[field];
+    }
   }
-  return { applied, conflicts };
+  return { applied, conflicts: [...conflicts, ...held] };
 }
 
 type Dated = Pick<

@@ -85,10 +85,20 @@ describe('a change with a base', () => {
     expect(await historyLength()).toBe(3);
   });
 
-  it('holds a completion’s day back with its status', async () => {
+  it('holds a completion’s day, cost and line for the owner back with its status', async () => {
     await change(suzuki, { status: 'cancelled' });
-    const answer = await sato.patch(path, edit({ status: 'completed', completedOn: today }));
-    expect(fieldsOf(answer)).toEqual(['status', 'completedOn']);
+    const completion = {
+      status: 'completed',
+      completedOn: today,
+      ownerSummary: '完了しました',
+      costYen: 5000,
+    };
+    expect(fieldsOf(await sato.patch(path, edit(completion)))).toEqual(Object.keys(completion));
+    expect(await current()).toMatchObject({
+      status: 'cancelled',
+      ownerSummary: null,
+      costYen: null,
+    });
   });
 
   it('has no second effect, even after a colleague has undone it', async () => {

@@ -61,7 +61,7 @@ describe.runIf(inject('postgresUrl') && hasSeaweedFs)('two servers on PostgreSQL
 
   it('migrate an empty database once when they start together', async () => {
     const { rows } = await sql`select name from kysely_migration`.execute(runtime.database.reader);
-    expect(rows).toEqual([{ name: '0001' }]);
+    expect(rows).toEqual([{ name: '0001' }, { name: '0002' }]);
     for (const { url } of [a, b]) expect((await apiClient(url).get('/health')).status).toBe(200);
 
     // Processes seldom start close enough to collide, so this makes sure of it.

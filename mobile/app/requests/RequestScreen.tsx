@@ -16,6 +16,7 @@ import { LinkedRepairCard } from '@/components/repairs/LinkedRepairCard';
 import { AttachmentRow } from '@/components/requests/AttachmentRow';
 import { RequestActions } from '@/components/requests/RequestActions';
 import { askedFor, RequestBadge } from '@/components/requests/RequestRow';
+import { useActiveMembers } from '@/hooks/data/directory';
 import { useRecord } from '@/hooks/data/records';
 import { useFormats } from '@/hooks/formats';
 import { useReadNotices } from '@/hooks/inbox/record-notices';
@@ -30,6 +31,9 @@ function RequestPage({ request }: { request: ApprovalRequest }): ReactNode {
   const steps = useRequestSteps(request);
   const removeAttachment = useAttachmentRemoval();
   const { submittedAt, decidedAt, decisionComment, attachments } = request;
+  const hasDecider = useActiveMembers().some(
+    ({ id, role }) => role === 'approver' && id !== request.applicantId,
+  );
   const isDraft = steps.role === 'drafter';
   return (
     <Page
@@ -47,6 +51,7 @@ function RequestPage({ request }: { request: ApprovalRequest }): ReactNode {
       }
       footer={steps.role && <RequestActions steps={steps} />}
     >
+      {steps.role === 'applicant' && !hasDecider && <Banner text={t('requests.noDecider')} />}
       {isDraft && steps.hasUnsentChanges && (
         <Banner icon="create" text={t('requests.unsentChanges')} />
       )}

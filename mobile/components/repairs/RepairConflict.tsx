@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner, Button } from '@/components/base';
 import { ConflictSheet } from '@/components/form';
 import { useRecord } from '@/hooks/data/records';
-import type { ConflictChoices } from '@/hooks/forms/edit-form';
+import type { ConflictChoices, FieldWording } from '@/hooks/forms/edit-form';
 import { useAppNavigation } from '@/hooks/navigation';
 import { useRefusedChange } from '@/hooks/repairs/changes';
 import { useFieldWording } from '@/hooks/repairs/field-wording';
@@ -26,6 +26,22 @@ export function ConflictButton({ entry, step }: ConflictButtonProps): ReactNode 
   const [choosing, setChoosing] = useState(false);
   const conflicts = repair ? conflictsOf(step, repair) : [];
 
+  /** What a field holds back is chosen with it, so it is shown as part of the user's own value. */
+  function wordWithHeld(field: string): FieldWording {
+    const { show = String, ...wording } = wordField(field);
+    const own = conflicts.find((conflict) => conflict.field === field)?.mine;
+    const held = conflicts
+      .filter(({ heldBy, mine }) => heldBy === field && mine !== null)
+      .map(({ field: name, mine }) => {
+        const { label, show: showHeld = String } = wordField(name);
+        return `${label}: ${showHeld(mine as never)}`;
+      });
+    return {
+      ...wording,
+      show: (value) => [show(value), ...(value === own ? held : [])].join('\n'),
+    };
+  }
+
   function settle(choices: ConflictChoices): void {
     setChoosing(false);
     settleConflict(ledger, entry, conflicts, choices).then(() => sender.wake(), showFailure);
@@ -45,8 +61,8 @@ export function ConflictButton({ entry, step }: ConflictButtonProps): ReactNode 
         <ConflictSheet
           // A choice holds only for the values that it was made between.
           key={JSON.stringify(conflicts)}
-          conflicts={conflicts}
-          wordField={wordField}
+          conflicts={conflicts.filter(({ heldBy }) => !heldBy)}
+          wordField={wordWithHeld}
           onSettle={settle}
           onClose={() => setChoosing(false)}
         />

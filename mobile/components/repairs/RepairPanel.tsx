@@ -103,7 +103,17 @@ export function RepairPanel(scope: WorkListScope): ReactNode {
       <RecordList
         list={repairs}
         Row={RepairRow}
-        empty={{ icon: 'construct', text: t(isNarrowed ? 'common.noMatches' : 'repairs.none') }}
+        empty={{
+          icon: 'construct',
+          text: t(isNarrowed ? 'common.noMatches' : 'repairs.none'),
+          action:
+            search && status
+              ? {
+                  label: t('repairs.searchAll'),
+                  onPress: () => setFilter({ ...filter, status: undefined }),
+                }
+              : undefined,
+        }}
         header={
           <Filters
             filter={filter}

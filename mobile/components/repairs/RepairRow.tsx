@@ -46,6 +46,8 @@ export function RepairBadges({ repair }: { repair: Shown<'repairs'> }): ReactNod
   const changeDelivery = useChangeDelivery(repair.id);
   const { delivery, status, urgency } = repair;
   const logged = dayAt(repair.createdAt, timeZone);
+  // One age is enough for a row, and the wait is the one that can be acted on.
+  const isWaiting = isWaitingForOwner(repair);
   function ageSince(day: string): string {
     const days = daysBetween(day, today);
     return days > 0 ? t('repairs.age', { count: days }) : t('repairs.ageToday');
@@ -58,7 +60,7 @@ export function RepairBadges({ repair }: { repair: Shown<'repairs'> }): ReactNod
       )}
       <DeliveryBadge delivery={delivery ?? changeDelivery} />
       {urgency === 'urgent' && <Badge tone="danger" label={t('terms.urgency.urgent')} />}
-      {isWaitingForOwner(repair) && (
+      {isWaiting && (
         <Badge
           tone="warning"
           icon="hourglass"
@@ -69,7 +71,9 @@ export function RepairBadges({ repair }: { repair: Shown<'repairs'> }): ReactNod
         />
       )}
       <Label variant="caption">
-        {isOpenRepair(status) ? ageSince(logged) : format.day(repair.completedOn ?? logged)}
+        {isOpenRepair(status)
+          ? !isWaiting && ageSince(logged)
+          : format.day(repair.completedOn ?? logged)}
       </Label>
     </Row>
   );

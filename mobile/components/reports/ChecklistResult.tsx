@@ -20,7 +20,8 @@ import {
   type IconName,
 } from '@/components/base';
 import { useAppNavigation } from '@/hooks/navigation';
-import { useItemRepairs } from '@/hooks/reports/item-repairs';
+import { useItemRepairs, useLacksFinishedRepairs } from '@/hooks/reports/item-repairs';
+import { confirm } from '@/services/feedback';
 import type { Shown } from '@/services/records/changes';
 import { resultTones } from './AnswerFields';
 import { ItemPhotos } from './ItemPhotos';
@@ -56,6 +57,18 @@ function ItemResult({ report, item, repairs }: ItemResultProps): ReactNode {
     !voidedAt &&
     !isJoinedElsewhere &&
     repairs.every(({ status }) => status === 'cancelled');
+  const isUnsure = useLacksFinishedRepairs(reportId);
+
+  async function startRepair(): Promise<void> {
+    const question = {
+      title: t('repairs.logAnywayQuestion'),
+      message: t('repairs.unknownFinished'),
+      action: t('repairs.logAnyway'),
+    };
+    if (isUnsure && !(await confirm(question))) return;
+    navigation.push('RepairIntake', { propertyId, reportId, reportItemId: item.id });
+  }
+
   return (
     <Row role="group" aria-label={item.title} style={styles.top}>
       <Icon name={resultIcons[outcome]} size={22} color={tone} />
@@ -85,15 +98,14 @@ function ItemResult({ report, item, repairs }: ItemResultProps): ReactNode {
             />
           </Row>
         )}
+        {needsRepair && isUnsure && <Label variant="detail">{t('repairs.unknownFinished')}</Label>}
         {needsRepair && (
           <Row>
             <Button
               variant="plain"
               icon="construct"
               label={t('reports.startRepair')}
-              onPress={() =>
-                navigation.push('RepairIntake', { propertyId, reportId, reportItemId: item.id })
-              }
+              onPress={() => void startRepair()}
             />
           </Row>
         )}

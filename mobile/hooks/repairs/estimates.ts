@@ -55,7 +55,7 @@ export function useEstimates(repair: Repair): Estimates {
 
   async function remove({ id, url, fileName }: EstimateFile): Promise<void> {
     const title = t('repairs.removeEstimateQuestion', { name: fileName });
-    if (!(await confirm({ title, action: t('photos.remove'), destructive: true }))) return;
+    if (!(await confirm({ title, action: t('common.delete'), destructive: true }))) return;
     if (keptFileOf(url) !== null) return ledger.discard(id);
     await run(async ({ api, written }) => {
       await api.send('delete', `/estimates/${id}`, noContent);

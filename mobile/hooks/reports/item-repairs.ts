@@ -23,3 +23,9 @@ export function useItemRepairs(
         (repair.id === item.repairId || (repair.reportId ?? report.id) === report.id),
     );
 }
+
+/** Whether the server could not be asked for a report's finished repairs. */
+export function useLacksFinishedRepairs(reportId: string): boolean {
+  const asksServer = useOrigin('reports', reportId) !== 'phone';
+  return useAllRecords('repairs', { reportId }, asksServer).partial === true;
+}

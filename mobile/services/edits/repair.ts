@@ -4,9 +4,8 @@ import {
   mergeRepairEdit,
   settleEdit,
   type ConflictChoice,
-  type FieldConflict,
   type FieldEdit,
-  type RepairField,
+  type RepairConflict,
   type RepairFields,
 } from '@genba/contract';
 import type { Ledger } from '@/services/outbox/ledger';
@@ -48,10 +47,7 @@ function unappliedEdit({ payload, refusal }: Step<'repairChange'>): FieldEdit<Re
   return { base: payload.base, changes: Object.fromEntries(changes) };
 }
 
-export function conflictsOf(
-  step: Step<'repairChange'>,
-  repair: RepairFields,
-): FieldConflict<RepairField>[] {
+export function conflictsOf(step: Step<'repairChange'>, repair: RepairFields): RepairConflict[] {
   return mergeRepairEdit(repair, unappliedEdit(step)).conflicts;
 }
 
@@ -59,12 +55,16 @@ export function conflictsOf(
 export async function settleConflict(
   ledger: Pick<Ledger, 'correct'>,
   entry: OutboxEntry,
-  conflicts: readonly FieldConflict[],
+  conflicts: readonly RepairConflict[],
   choices: Partial<Record<string, ConflictChoice>>,
 ): Promise<void> {
   const step = conflictedChangeOf(entry);
   if (!step) return;
-  const settled = settleEdit(unappliedEdit(step), conflicts, choices);
+  // A field that is held by another goes the way that was chosen for that one.
+  const chosen = Object.fromEntries(
+    conflicts.map(({ field, heldBy }) => [field, choices[heldBy ?? field]]),
+  );
+  const settled = settleEdit(unappliedEdit(step), conflicts, chosen);
   // The server ignores the fields that it has applied, unless a restore has lost them.
   const applied = Object.entries(step.payload.changes).filter(
     ([field]) => !step.refusal?.fields?.includes(field),

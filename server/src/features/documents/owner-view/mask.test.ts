@@ -57,3 +57,10 @@ test('masks any surname in a building where a name was erased', () => {
     '101の＊＊＊様と＊＊＊さん。入居者様も同様',
   );
 });
+
+test('masks the building’s key codes, mail addresses, and a tenant’s home', () => {
+  const mask = maskFor(['金子 幸子'], 'キーボックス: ４８２１、101号室の横');
+  expect(mask('キーボックス4821。101号室の金子宅へ ueda@example.com、48210円')).toBe(
+    'キーボックス＊＊＊。101号室の＊＊＊宅へ ＊＊＊、48210円',
+  );
+});

@@ -25,6 +25,8 @@ const PHONE_NUMBER = new RegExp(
   'g',
 );
 
+const MAIL_ADDRESS = String.raw`[\w.+-]{1,64}@[\w-]+(?:\.[\w-]+)+`;
+
 /** What offices write where a name could stand. These name nobody. */
 const ROLES =
   '入居者|入居中|住人|住民|居住者|借主|契約者|本人|家族|隣人|近隣|近所|匿名|不明|空室|法人|個人|オーナー|大家|家主|管理人|管理会社|清掃員|業者|担当者?|テナント|お客|\\b(?:tenant|resident|owner|neighbou?r|unknown|mrs?|ms|dr|unit|room)\\b';
@@ -101,7 +103,13 @@ function surnamesOf(words: string[]): string[] {
 }
 
 /** Masks phone numbers, the full names in these labels, and their surnames before an honorific. */
-export function maskFor(labels: readonly string[]): Mask {
+export function maskFor(labels: readonly string[], accessNotes = ''): Mask {
+  // A long number in the access notes is a key box's or a lock's.
+  const codes = accessNotes.normalize('NFKC').match(/\d{4,}/g) ?? [];
+  const secrets = new RegExp(
+    [PHONE_NUMBER.source, MAIL_ADDRESS, ...codes.map((code) => `(?<!\\d)${code}(?!\\d)`)].join('|'),
+    'g',
+  );
   const people = labels.flatMap(namesIn);
   const longestFirst = (names: string[]): string =>
     [...new Set(names)]
@@ -113,11 +121,11 @@ export function maskFor(labels: readonly string[]): Mask {
   const hasErased = labels.some((label) => label.includes(ERASED));
   const surnames = hasErased ? `${knownSurnames}|${ANY_SURNAME}` : knownSurnames;
   const fullNames = longestFirst(people.flatMap(fullNamesOf));
-  const names = new RegExp(`${fullNames}|(?:${surnames})(?= *${HONORIFIC})`, 'gu');
+  const names = new RegExp(`${fullNames}|(?:${surnames})(?= *(?:${HONORIFIC}|宅(?!配)))`, 'gu');
   // Most of what is masked is the same few titles of a checklist.
   const known = new Map<string, string>();
   return (text) => {
-    const masked = known.get(text) ?? hide(hide(text, foldWidth, PHONE_NUMBER), foldName, names);
+    const masked = known.get(text) ?? hide(hide(text, foldWidth, secrets), foldName, names);
     known.set(text, masked);
     return masked;
   };

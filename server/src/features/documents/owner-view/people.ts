@@ -34,7 +34,15 @@ export async function loadMask({ db }: Reader, propertyId: string): Promise<Mask
       db.selectFrom('repairs').select('reporterName as name').where('propertyId', '=', propertyId),
     )
     .execute();
-  return maskFor(rows.flatMap(({ name }) => name ?? []));
+  const building = await db
+    .selectFrom('properties')
+    .select('accessNotes')
+    .where('id', '=', propertyId)
+    .executeTakeFirst();
+  return maskFor(
+    rows.flatMap(({ name }) => name ?? []),
+    building?.accessNotes ?? '',
+  );
 }
 
 const NOT_A_TENANT =
