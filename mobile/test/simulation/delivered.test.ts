@@ -3,6 +3,7 @@ import { DAY_MS, repairInput } from '@genba/contract';
 import { afterAll, expect, it, onTestFinished, vi } from 'vitest';
 import { photoIntent } from '@/services/outbox/kept-photos';
 import { forgetDisabled } from '@/services/recovery/disabled';
+import { runGenba } from '../../../server/test/support/command';
 import { testPhoto } from '../../../server/test/support/images';
 import { ServerDisk } from '../../../server/test/support/server-disk';
 import { startWorld } from '../../../server/test/support/world';
@@ -82,4 +83,20 @@ it('deletes it for a disabled account, and no other', async () => {
   expect(holds()).toEqual({ repair: true, photo: true });
   await forgetDisabled(hardware.boot(), { companyCode: company.code, loginId: ' ＳＡＴＯ' });
   expect(holds()).toEqual({ repair: false, photo: false });
+});
+
+it.each(['before', 'after'])('erases a text from it, heard of %s a restore', async (when) => {
+  const { company, phone, startAs, stored } = await phoneWithDeliveredRepair('山田太郎様より連絡');
+  const erase = ['erase', '--company', company.code, '--text', '山田 太郎', '--yes'];
+  expect((await runGenba(world.env, erase)).code).toBe(0);
+  if (when === 'before') {
+    await phone.refresher.now();
+    await expect.poll(stored).not.toContain('山田');
+  }
+  await disk.restore('backup', when === 'after');
+  await startAs(company.sato);
+  expect(stored()).not.toContain('山田');
+  expect(await company.tanaka.list('/repairs')).toMatchObject([
+    { description: '＊＊＊＊様より連絡' },
+  ]);
 });

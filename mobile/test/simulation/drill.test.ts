@@ -170,7 +170,10 @@ async function drill(root, emptyDisks, backups) {
     ['key', 'revoke', key],
   ];
   for (const args of commands) {
-    expect(await runGenba(env, [...args, '--company', 'aoba'])).toMatchObject({ code: 0 });
+    expect(await runGenba(env, [...args, '--company', 'aoba'])).toMatchObject({
+      code: 0,
+      stderr: '',
+    });
   }
   let tanaka = await server.signIn('tanaka');
   const imported = async () => [
