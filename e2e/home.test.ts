@@ -10,8 +10,12 @@ const expectCount = (phone, label, total) =>
 
 const addRepair = (company, propertyId, fields = {}) =>
   company.suzuki.post('/repairs', {
-    ...{ id: randomUUID(), propertyId, category: 'water', urgency: 'normal' },
-    ...{ description: '水漏れ', ...fields },
+    id: randomUUID(),
+    propertyId,
+    category: 'water',
+    urgency: 'normal',
+    description: '水漏れ',
+    ...fields,
   });
 
 /** A phone whose clock agrees with the server's. */
@@ -174,8 +178,11 @@ test("an event's sheet shows its five fields, and its assignee can delete it", a
 }) => {
   const property = await company.addProperty();
   await addOfficeEvent(company, {
-    ...{ propertyId: property.id, assigneeId: company.sato.id, description: '屋上の鍵を持参' },
-    ...{ start: '2027-04-01T01:00:00.000Z', end: '2027-04-01T02:30:00.000Z' },
+    propertyId: property.id,
+    assigneeId: company.sato.id,
+    description: '屋上の鍵を持参',
+    start: '2027-04-01T01:00:00.000Z',
+    end: '2027-04-01T02:30:00.000Z',
   });
   const phone = await phoneAt('2027-04-01T00:00:00Z', { world, newPhone });
   await phone.signIn(company);

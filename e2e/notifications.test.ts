@@ -93,7 +93,8 @@ test('without permission a push is a toast, and the inbox still fills and opens 
 }) => {
   const { sato, suzuki } = company;
   const property = await company.addProperty({ name: 'コーポ桜台', units: [{ number: '101' }] });
-  const [propertyId, [unit]] = [property.id, property.units];
+  const propertyId = property.id;
+  const [unit] = property.units;
   const hours = { start: '2030-04-12T01:00:00Z', end: '2030-04-12T02:00:00Z' };
   const leak = { propertyId, category: 'water', urgency: 'low', description: '水漏れ' };
   const patrol = { propertyId, kind: 'patrol', date: '2026-04-01', checklist: [], note: '' };

@@ -82,7 +82,9 @@ test('offline, めぞん finds ﾒｿﾞﾝ, and its occupancy and a unit never 
   const terms = { layout: '1LDK', rentYen: 85_000, commonFeeYen: 0, tenantLabel: '山田 様' };
   const dates = { contractStart: '2025-04-01', contractEnd: '2027-03-31' };
   const { units } = await company.addProperty({
-    ...{ name: 'ﾒｿﾞﾝ青葉', accessNotes: 'メーターは裏手', assigneeId: company.sato.id },
+    name: 'ﾒｿﾞﾝ青葉',
+    accessNotes: 'メーターは裏手',
+    assigneeId: company.sato.id,
     units: statuses.map((status, index) => ({
       number: `${101 + index}`,
       status,

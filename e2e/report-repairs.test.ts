@@ -47,10 +47,8 @@ test('offline, a problem becomes a linked repair, and each photo stays on its ow
 
   await phone.goOnline();
   await expect(itemOf(phone, '共用灯')).toContainText(/Repair #1.*Received/);
-  const [[report], [repair]] = [
-    await company.sato.list('/reports'),
-    await company.sato.list('/repairs'),
-  ];
+  const [report] = await company.sato.list('/reports');
+  const [repair] = await company.sato.list('/repairs');
   expect(repair).toMatchObject({ reportId: report.id, reportItemId: report.checklist[0].id });
   const widthsOn = async (parentType, { id }) =>
     (await company.sato.list(`/photos?parentType=${parentType}&parentId=${id}`)).map(

@@ -57,8 +57,10 @@ test('all-day and overnight events fall on the company’s days, whatever the ph
   const phone = await newPhone({ timezoneId: 'America/Los_Angeles' });
   await openSchedule(phone, company);
   await company.sato.create('/events', {
-    ...{ title: '夜間工事', assigneeId: company.sato.id },
-    ...{ start: '2030-04-14T23:00:00+09:00', end: '2030-04-15T01:00:00+09:00' },
+    title: '夜間工事',
+    assigneeId: company.sato.id,
+    start: '2030-04-14T23:00:00+09:00',
+    end: '2030-04-15T01:00:00+09:00',
   });
   await phone.tap('New event');
   await phone.field('Title').fill('研修');

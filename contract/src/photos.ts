@@ -145,7 +145,8 @@ function ellipseWithin([left, top]: Point, [right, bottom]: Point): string {
 }
 
 function arrow(tail: Point, head: Point, strokeWidth: number): string {
-  const [backX, backY] = [tail[0] - head[0], tail[1] - head[1]];
+  const backX = tail[0] - head[0];
+  const backY = tail[1] - head[1];
   const length = Math.min(strokeWidth * 6, Math.hypot(backX, backY) / 2);
   const barb = (turn: number): Point => {
     const angle = Math.atan2(backY, backX) + turn;
@@ -160,7 +161,8 @@ function arrow(tail: Point, head: Point, strokeWidth: number): string {
  */
 export function markPath(mark: Mark, size: PixelSize): string {
   const points = mark.points.map(([x, y]): Point => [x * size.width, y * size.height]);
-  const [first, last] = [points[0], points[points.length - 1]];
+  const first = points[0];
+  const last = points[points.length - 1];
   if (!first || !last) return '';
   if (mark.tool === 'circle') return ellipseWithin(first, last);
   return mark.tool === 'arrow' ? arrow(first, last, markStroke(size).width) : polyline(points);

@@ -44,7 +44,8 @@ function unproject({ x, y }: Point, zoom: number): Coordinates {
 
 /** How far from the middle of the view a place is drawn. */
 export function offsetOf(place: Coordinates, camera: Camera): Point {
-  const [at, middle] = [project(place, camera.zoom), project(camera, camera.zoom)];
+  const at = project(place, camera.zoom);
+  const middle = project(camera, camera.zoom);
   return { x: at.x - middle.x, y: at.y - middle.y };
 }
 
@@ -66,10 +67,8 @@ const FIT_MARGIN = { x: 52, y: 76 };
 
 /** The closest camera, up to `mostZoom`, that shows all of at least one place. */
 export function cameraAround(places: readonly Coordinates[], size: Size, mostZoom: number): Camera {
-  const [least, most] = [
-    { x: Infinity, y: Infinity },
-    { x: -Infinity, y: -Infinity },
-  ];
+  const least = { x: Infinity, y: Infinity };
+  const most = { x: -Infinity, y: -Infinity };
   for (const place of places) {
     const point = project(place, 0);
     for (const axis of ['x', 'y'] as const) {

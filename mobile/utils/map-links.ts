@@ -8,7 +8,8 @@ const escaped = (text: string): string =>
 
 /** A link to a place in each maker's maps app: by its coordinates, else by its address. */
 export function mapLinksTo(place: MapPlace): Record<'apple' | 'android' | 'google', string> {
-  const [name, address] = [escaped(place.name), escaped(place.address)];
+  const name = escaped(place.name);
+  const address = escaped(place.address);
   const point = place.lat === null || place.lng === null ? null : `${place.lat},${place.lng}`;
   return {
     apple: `https://maps.apple.com/?${point ? `ll=${point}&q=${name}` : `q=${address}`}`,

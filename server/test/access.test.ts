@@ -105,7 +105,8 @@ describe('a caller who may not be here', async () => {
   ];
 
   it.each(callers)('is refused everywhere with %s', async (_what, token, inApp, inOffice) => {
-    const [answers, expected] = [{}, {}];
+    const answers = {};
+    const expected = {};
     for (const route of guarded) {
       const status = route.forOffice ? inOffice : inApp;
       if (!status) continue;
@@ -218,7 +219,8 @@ describe('the wrong person in the right company', () => {
       const ids = await addRequest(sato, reason, options);
       return { ...company, ids: { ...company.ids, ...ids }, traces: [reason, ids.requests] };
     };
-    const [submitted, draft] = [await about('SUBMITTED'), await about('DRAFT', { submit: false })];
+    const submitted = await about('SUBMITTED');
+    const draft = await about('DRAFT', { submit: false });
     const sees = async (caller, view) => (await readsShowing(view.traces, caller, view)).length > 0;
 
     const seen = [];

@@ -32,13 +32,13 @@ beforeEach(async () => {
   });
   patrol = { propertyId: property.id, kind: 'patrol', date: '2026-04-10', checklist: [light] };
   leak = {
-    ...{ propertyId: property.id, unitId: property.units[0].id, description: 'シンク下の水漏れ' },
-    ...{
-      category: 'water',
-      urgency: 'low',
-      reporterName: '清水様',
-      reporterPhone: '090-0000-1234',
-    },
+    propertyId: property.id,
+    unitId: property.units[0].id,
+    description: 'シンク下の水漏れ',
+    category: 'water',
+    urgency: 'low',
+    reporterName: '清水様',
+    reporterPhone: '090-0000-1234',
   };
 });
 
@@ -64,7 +64,10 @@ describe("the owner's report", () => {
     const checklist = [{ ...light, photoIds: [id] }];
     const report = await company.sato.create('/reports', { ...patrol, checklist });
     await company.sato.uploadPhoto(photo, {
-      ...{ ...on('report', report), id, caption: '手前の1灯', takenAt: '2026-04-09T23:30:00Z' },
+      ...on('report', report),
+      id,
+      caption: '手前の1灯',
+      takenAt: '2026-04-09T23:30:00Z',
       marks: '[{"tool":"circle","points":[[0,0],[1,1]]}]',
     });
     await company.sato.create('/repairs', { ...leak, reportId: report.id });

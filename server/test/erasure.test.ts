@@ -238,7 +238,8 @@ describe('erasure', () => {
   });
 
   it('keeps to its company and building, and to free text', async () => {
-    const [company, other] = [await companyWithRooms(world), await companyWithRooms(world)];
+    const company = await companyWithRooms(world);
+    const other = await companyWithRooms(world);
     const { sato, suzuki, code } = company;
     const property = await company.addProperty({ code: 'P2', name: '西園寺ビル' });
     const description = '西園寺様より';

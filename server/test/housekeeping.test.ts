@@ -57,7 +57,8 @@ describe('housekeeping', () => {
   });
 
   it('clears unattached photos, unnamed files and old sessions, and nothing else', async () => {
-    const [loose, attached] = [await upload(), await upload(parent)];
+    const loose = await upload();
+    const attached = await upload(parent);
     const request = await company.sato.create('/requests', {
       type: 'expense',
       amountYen: 1,

@@ -208,7 +208,8 @@ describe('reading files', () => {
         { propertyCode: 'P1', number: 102, layout: "'=x", note: 1 },
       ],
     };
-    const [before, feed] = [await rows('units'), await changes()];
+    const before = await rows('units');
+    const feed = await changes();
     const dry = await office.post('/back-office/imports/units?dryRun=true', body);
     expect((await office.post('/back-office/imports/units?dryrun=true', body)).status).toBe(422);
     expect([await rows('units'), await changes()]).toEqual([before, feed]);
@@ -251,7 +252,8 @@ describe('the import command', () => {
   });
 
   it.skipIf(!existsSync(samples))("reads real cities' lists and a rent roll", async () => {
-    const [takamatsu, yaizu] = [await world.addCompany(), await world.addCompany()];
+    const takamatsu = await world.addCompany();
+    const yaizu = await world.addCompany();
     const run = async ({ code }, kind, file, ...flags) =>
       JSON.parse(
         (

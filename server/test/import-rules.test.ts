@@ -107,7 +107,10 @@ describe('importing repairs', () => {
     const { load, office, sato, suzuki, tanaka, property } = await companyWithRooms(world);
     const { cursor } = (await sato.get('/sync')).body;
     const rows = ['sato', '佐藤花', 'SATO', 'suzuki'].map((assignee, index) => ({
-      ...{ code: `R${index}`, propertyCode: 'P1', description: '点検', assignee },
+      code: `R${index}`,
+      propertyCode: 'P1',
+      description: '点検',
+      assignee,
       urgency: index === 0 ? '緊急' : '',
     }));
     await load('repairs', rows);

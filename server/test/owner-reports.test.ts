@@ -88,7 +88,8 @@ describe("an owner's report", () => {
 
     on('2027-01-05');
     const year = 'from=2026-01-01&to=2026-12-31';
-    const [seller, buyer] = [await textOf('A', year), await textOf('株式会社 ビー 様', year)];
+    const seller = await textOf('A', year);
+    const buyer = await textOf('株式会社 ビー 様', year);
     const [, complaints] =
       /1\.報告の対象となる期間.*2\.管理業務.*3\.入居者からの苦情(.*)申し出/.exec(seller);
     expect(complaints).toMatch(/騒音の件.*注意文を掲示/);

@@ -13,7 +13,9 @@ beforeEach(async () => {
   company = await world.addCompany();
   id = randomUUID();
   patrol = {
-    ...{ propertyId: (await company.addProperty()).id, kind: 'patrol', date: '2026-04-10' },
+    propertyId: (await company.addProperty()).id,
+    kind: 'patrol',
+    date: '2026-04-10',
     checklist: [{ id: 'a', title: '共用灯', result: 'problem', photoIds: [id] }],
   };
   parent = { parentType: 'report', parentId: (await company.sato.create('/reports', patrol)).id };

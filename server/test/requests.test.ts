@@ -48,7 +48,9 @@ describe("an approver's notice", () => {
   });
 
   it('counts as read once the request is withdrawn, or decided by another', async () => {
-    const [withdrawn, approved, waiting] = [await pending(), await pending(), await pending()];
+    const withdrawn = await pending();
+    const approved = await pending();
+    const waiting = await pending();
     await step(sato, withdrawn, 'withdraw');
     await step(tanaka, approved, 'approve');
     expect([...(await unread(withdrawn)), ...(await unread(approved))]).toEqual([]);

@@ -138,7 +138,8 @@ describe.runIf(inject('postgresUrl') && hasSeaweedFs)('two servers on PostgreSQL
     await Promise.all(
       Array.from({ length: 12 }, async (_, writer) => {
         for (let turn = 0; turn < 6; turn++) {
-          const [server, id] = [writer % 3 ? a : b, randomUUID()];
+          const server = writer % 3 ? a : b;
+          const id = randomUUID();
           await sendOnce(server, (sato) => sato.post('/repairs', { id, ...leak }));
           const fields = { id: randomUUID(), parentType: 'repair', parentId: id };
           photos.push(await sendOnce(server, (sato) => sato.uploadPhoto(SMALL_PHOTO, fields)));

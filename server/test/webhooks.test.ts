@@ -54,7 +54,8 @@ describe('a webhook', () => {
     const receiver = await startReceiver({ answer });
     const secret = await hookUp(scope, receiver.url);
     const property = await addProperty();
-    const [first, second] = [await logLeak(sato, property), await logLeak(sato, property)];
+    const first = await logLeak(sato, property);
+    const second = await logLeak(sato, property);
 
     await eventually(() => expect(receiver.calls).toHaveLength(3));
     expect(receiver.verified(secret).map(({ id }) => id)).toEqual([first.id, first.id, second.id]);
@@ -65,7 +66,8 @@ describe('a webhook', () => {
 
   it("is not held up by one that never answers, and gets no other company's items", async () => {
     const [ours, theirs] = await Promise.all([world.addCompany(), world.addCompany()]);
-    const [hanging, healthy] = [await startReceiver({ answer() {} }), await startReceiver()];
+    const hanging = await startReceiver({ answer() {} });
+    const healthy = await startReceiver();
     await hookUp(ours.scope, hanging.url);
     const secret = await hookUp(ours.scope, healthy.url);
     await logLeak(theirs.sato, await theirs.addProperty());

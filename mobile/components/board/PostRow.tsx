@@ -13,7 +13,9 @@ import { placeName } from '@/utils/formats';
 
 export const PostRow = memo(function PostRow({ item }: { item: Shown<'posts'> }): ReactNode {
   const { t } = useTranslation();
-  const [navigation, format, { user }] = [useAppNavigation(), useFormats(), useAccount()];
+  const navigation = useAppNavigation();
+  const format = useFormats();
+  const { user } = useAccount();
   const { done, commentCount, thumbnailUrl } = item;
   const mentionsMe = item.mentions.includes(user.id);
   const place = placeName(item);

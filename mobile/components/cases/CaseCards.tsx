@@ -28,7 +28,8 @@ interface CaseProps {
 
 export function CaseSummary({ record }: CaseProps): ReactNode {
   const { t } = useTranslation();
-  const [format, navigation] = [useFormats(), useAppNavigation()];
+  const format = useFormats();
+  const navigation = useAppNavigation();
   const unit = usePack(record.propertyId).data?.units.find(({ id }) => id === record.unitId);
   // Once the unit is let again, its tenant is someone else.
   const leaver =

@@ -17,7 +17,8 @@ import { dotted, placeName } from '@/utils/formats';
 
 function TaskTally({ tasks }: { tasks: Task[] }): ReactNode {
   const { t } = useTranslation();
-  const [done, total] = [tasks.filter((task) => task.doneAt !== null).length, tasks.length];
+  const done = tasks.filter((task) => task.doneAt !== null).length;
+  const total = tasks.length;
   return (
     <Row gap="xs">
       {done === total && <Icon name="checkmark-circle" size={18} color="success" />}
@@ -31,7 +32,8 @@ function TaskTally({ tasks }: { tasks: Task[] }): ReactNode {
 /** An application or a move-out. */
 export const CaseRow = memo(function CaseRow({ item }: { item: Application | MoveOut }): ReactNode {
   const { t } = useTranslation();
-  const [navigation, format] = [useAppNavigation(), useFormats()];
+  const navigation = useAppNavigation();
+  const format = useFormats();
   const hasNews = useHasNews(item.id);
   const isMoveIn = 'moveInDate' in item;
   const delivery = item.tasks.map((task: Shown<'tasks'>) => task.delivery).find(Boolean);

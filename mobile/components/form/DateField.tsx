@@ -11,7 +11,8 @@ export function DateEntry(
   props: Pick<DateTimeInputProps, 'mode' | 'label' | 'value' | 'onChange'>,
 ): ReactNode {
   const { t } = useTranslation();
-  const [format, today] = [useFormats(), useToday()];
+  const format = useFormats();
+  const today = useToday();
   const { mode, value } = props;
   const shown = value === null ? t('common.select') : mode === 'date' ? format.day(value) : value;
   return (

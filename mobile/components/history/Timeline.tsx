@@ -18,7 +18,8 @@ interface TimelineProps {
 /** Every change to a record, whether made in the app or in the back office. Left out while unknown. */
 export function Timeline({ resource, id, describeEdit }: TimelineProps): ReactNode {
   const { t } = useTranslation();
-  const [styles, format] = [useStyles(), useFormats()];
+  const styles = useStyles();
+  const format = useFormats();
   const { data: entries = [] } = useHistory(resource, id);
   if (entries.length === 0) return null;
 

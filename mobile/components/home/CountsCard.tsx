@@ -16,7 +16,8 @@ interface CountProps {
 }
 
 function Count({ label, total, onPress, children }: CountProps): ReactNode {
-  const [format, isCramped] = [useFormats(), useIsCramped()];
+  const format = useFormats();
+  const isCramped = useIsCramped();
   return (
     <Touchable onPress={onPress} style={isCramped ? styles.line : styles.count}>
       <Label

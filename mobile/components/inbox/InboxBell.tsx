@@ -10,7 +10,8 @@ const MOST_SHOWN = 99;
 
 export function InboxBell(): ReactNode {
   const { t } = useTranslation();
-  const [navigation, styles] = [useAppNavigation(), useStyles()];
+  const navigation = useAppNavigation();
+  const styles = useStyles();
   const unread = useUnreadCount();
   const total = unread > MOST_SHOWN ? `${MOST_SHOWN}+` : unread;
   return (

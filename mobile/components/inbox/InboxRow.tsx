@@ -12,7 +12,9 @@ import { lookOf } from './kind-looks';
 
 export const InboxRow = memo(function InboxRow({ item }: { item: InboxItem }): ReactNode {
   const { t } = useTranslation();
-  const [workspace, format, styles] = [useWorkspace(), useFormats(), useStyles()];
+  const workspace = useWorkspace();
+  const format = useFormats();
+  const styles = useStyles();
   const isCramped = useIsCramped();
   const { notice, read } = item;
   const { icon, tone } = lookOf(item);

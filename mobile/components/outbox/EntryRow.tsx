@@ -87,11 +87,9 @@ function RefusedPhoto({
 
 export const EntryRow = memo(function EntryRow({ item }: { item: OutboxEntry }): ReactNode {
   const { t } = useTranslation();
-  const [names, status, actions] = [
-    useEntryNames(item),
-    useEntryStatus(item),
-    useEntryActions(item),
-  ];
+  const names = useEntryNames(item);
+  const status = useEntryStatus(item);
+  const actions = useEntryActions(item);
   const refused = item.steps.filter(isRefused);
   const record = refused.find((step) => step.kind !== 'photo');
   const photos = refused.filter((step) => step.kind === 'photo');

@@ -77,7 +77,8 @@ interface RowPictureProps {
 
 /** A record's first photo, or an icon in the same room, so that a list's titles line up. */
 export function RowPicture({ record, icon, tone }: RowPictureProps): ReactNode {
-  const [styles, isCramped] = [useStyles(), useIsCramped()];
+  const styles = useStyles();
+  const isCramped = useIsCramped();
   const { thumbnailUrl, thumbnailMarks } = record;
   if (thumbnailUrl) return <RowThumbnail url={thumbnailUrl} marked={thumbnailMarks} />;
   if (isCramped) return null;

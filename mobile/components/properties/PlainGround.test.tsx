@@ -9,7 +9,7 @@ const fingersAt = (...xs) => ({
 async function showGround() {
   const onMoved = jest.fn();
   const size = { width: 300, height: 400 };
-  await render(<PlainGround {...{ camera, size, onMoved }} markers={[]} />);
+  await render(<PlainGround camera={camera} size={size} onMoved={onMoved} markers={[]} />);
   return { onMoved, ground: () => screen.getByTestId('plain-ground').props };
 }
 

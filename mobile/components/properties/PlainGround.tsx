@@ -40,14 +40,16 @@ export function PlainGround(props: MapSurfaceProps): ReactNode {
   }
 
   function isDrag(event: GestureResponderEvent): boolean {
-    const [before, now] = [held.current?.grip, gripOf(event)];
+    const before = held.current?.grip;
+    const now = gripOf(event);
     if (!before) return false;
     return now.fingers > 1 || Math.hypot(now.x - before.x, now.y - before.y) > TAP_SLOP;
   }
 
   function follow(event: GestureResponderEvent): void {
     if (!held.current) return;
-    const [before, grip] = [held.current.grip, gripOf(event)];
+    const before = held.current.grip;
+    const grip = gripOf(event);
     const inView = ({ x, y }: Point): Point => ({
       x: x - middle.current.x,
       y: y - middle.current.y,

@@ -34,7 +34,8 @@ export function RenewalBadge({ unit }: { unit: Unit }): ReactNode {
 }
 
 export const RenewalRow = memo(function RenewalRow({ item }: { item: Renewal }): ReactNode {
-  const [navigation, format] = [useAppNavigation(), useFormats()];
+  const navigation = useAppNavigation();
+  const format = useFormats();
   return (
     <IconRow
       icon="document-text"

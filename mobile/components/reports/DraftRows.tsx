@@ -21,7 +21,8 @@ interface DraftRowsProps {
 /** The visits that were begun and not submitted, so that none is forgotten. */
 export function DraftRows({ propertyId, onOpen }: DraftRowsProps): ReactNode {
   const { t } = useTranslation();
-  const [format, byId] = [useFormats(), usePropertyIndex().data?.byId];
+  const format = useFormats();
+  const byId = usePropertyIndex().data?.byId;
   const drafts = reportDraftsAmong(useDrafts()).filter(
     (one) => !propertyId || one.propertyId === propertyId,
   );

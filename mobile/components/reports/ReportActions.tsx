@@ -34,7 +34,8 @@ function VoidSheet({ report, onClose }: { report: Report; onClose: () => void })
 /** Amend and void, for the author or an approver. */
 export function ReportActions({ report }: { report: Report }): ReactNode {
   const { t } = useTranslation();
-  const [navigation, { user }] = [useAppNavigation(), useAccount()];
+  const navigation = useAppNavigation();
+  const { user } = useAccount();
   const [voiding, setVoiding] = useState(useResumedDraftName() === voidDraftName(report.id));
   if (report.voidedAt || !mayChangeReport(report, user)) return null;
   return (

@@ -39,7 +39,12 @@ export function ReportPanel(scope: WorkListScope): ReactNode {
       {view === 'due' ? (
         <DueList headerWith={headerWith} />
       ) : (
-        <MonthList {...{ headerWith, narrowing, fixedProperty }} onNarrow={setNarrowing} />
+        <MonthList
+          headerWith={headerWith}
+          narrowing={narrowing}
+          fixedProperty={fixedProperty}
+          onNarrow={setNarrowing}
+        />
       )}
       <PageFooter>
         {reportKinds.map((kind) => (

@@ -20,11 +20,13 @@ export function VisitCard({ state }: { state: ReportForm }): ReactNode {
     date,
   } = state;
   const { open, canMoveTo, moveTo } = useVisitSwitch(state);
-  const [format, byId] = [useFormats(), usePropertyIndex().data?.byId];
+  const format = useFormats();
+  const byId = usePropertyIndex().data?.byId;
   const today = useToday();
   const [choosing, setChoosing] = useState(false);
   const [otherId, setOtherId] = useState<string | null>(null);
-  const [here, other] = [byId?.get(propertyId), byId?.get(otherId ?? '')];
+  const here = byId?.get(propertyId);
+  const other = byId?.get(otherId ?? '');
 
   const doneToday = usePack(propertyId).data?.latestReports.find(
     (report) => report.kind === kind && report.date === today && report.id !== ownId,

@@ -38,7 +38,8 @@ export function RequestBadge({ status }: { status: RequestStatus }): ReactNode {
 
 export const RequestRow = memo(function RequestRow({ item }: { item: ApprovalRequest }): ReactNode {
   const { t } = useTranslation();
-  const [format, navigation] = [useFormats(), useAppNavigation()];
+  const format = useFormats();
+  const navigation = useAppNavigation();
   return (
     <IconRow
       icon={icons[item.type]}

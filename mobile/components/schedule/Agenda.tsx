@@ -15,7 +15,8 @@ interface DayCardProps extends ScheduleDay {
 
 function DayCard({ day, events, repairs, onLayout }: DayCardProps): ReactNode {
   const { t } = useTranslation();
-  const [name, isToday] = [useFormats().day(day), day === useToday()];
+  const name = useFormats().day(day);
+  const isToday = day === useToday();
   return (
     <Card role="group" aria-label={name} onLayout={onLayout} style={styles.day}>
       <Label role="heading" aria-level={2} variant="strong" color={isToday ? 'primary' : 'text'}>

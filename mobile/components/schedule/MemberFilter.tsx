@@ -7,7 +7,8 @@ import { useWorkspace } from '@/hooks/workspace';
 
 export function MemberFilter(): ReactNode {
   const { t } = useTranslation();
-  const [workspace, { teammateIds }] = [useWorkspace(), useScheduleFocus()];
+  const workspace = useWorkspace();
+  const { teammateIds } = useScheduleFocus();
   const [choosing, setChoosing] = useState(false);
   const total = teammateIds.length;
   return (

@@ -20,7 +20,9 @@ interface GridProps {
 /** Each row asks for its own week, so the weeks that the phone keeps show offline too. */
 function WeekRow({ monday, chosen, onChoose }: GridProps & { monday: string }): ReactNode {
   const { t } = useTranslation();
-  const [styles, format, today] = [useStyles(), useFormats(), useToday()];
+  const styles = useStyles();
+  const format = useFormats();
+  const today = useToday();
   const week = useWeek(monday).data;
   return (
     <View style={styles.week}>
@@ -69,7 +71,8 @@ function WeekRow({ monday, chosen, onChoose }: GridProps & { monday: string }): 
 }
 
 export function MonthGrid(props: GridProps): ReactNode {
-  const [styles, format] = [useStyles(), useFormats()];
+  const styles = useStyles();
+  const format = useFormats();
   const month = props.chosen.slice(0, 7);
   const { from, to } = daysOfMonth(month);
   const first = startOfWeek(from);

@@ -34,7 +34,8 @@ export function useEntryStatus({ id, steps, savedAt }: OutboxEntry): EntryStatus
   );
 
   const photos = steps.filter((step) => step.kind === 'photo');
-  const [total, sent] = [photos.length, photos.filter((photo) => !isUnsent(photo)).length];
+  const total = photos.length;
+  const sent = photos.filter((photo) => !isUnsent(photo)).length;
   const refusedRecord = steps.find((step) => step.kind !== 'photo' && isRefused(step));
   if (refusedRecord) {
     const reason = describeFailure(refusedRecord.refusal);

@@ -10,7 +10,8 @@ import { localUriOf } from '@/services/photos/media';
  * as after its delivery, so the old one may show until the new one is there.
  */
 export function useImageUri(url: string, { samePhoto = false } = {}): Loadable<string> {
-  const [workspace, online] = [useWorkspace(), useOnline()];
+  const workspace = useWorkspace();
+  const online = useOnline();
   const { data, error, refetch } = useQuery({
     queryKey: ['picture', url],
     queryFn: () => localUriOf(workspace, url),

@@ -47,11 +47,14 @@ export function useTray(options: TrayOptions): Tray {
     capture,
     shown: photos.map(({ file, ...photo }) => ({
       ...photo,
-      ...{ url: keptUrl(file), thumbnailUrl: keptUrl(file) },
+      url: keptUrl(file),
+      thumbnailUrl: keptUrl(file),
       parentType: ownerReads ? 'report' : null,
       parentId: null,
       phase: null,
-      ...{ uploaderType: 'staff', uploaderUserId: user.id, uploaderName: user.displayName },
+      uploaderType: 'staff',
+      uploaderUserId: user.id,
+      uploaderName: user.displayName,
     })),
     editing: {
       mayMarkUp: () => true,

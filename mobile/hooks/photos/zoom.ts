@@ -35,7 +35,9 @@ export interface Zoom {
 
 /** Pinch and double tap zoom. A drag moves a zoomed picture, and otherwise turns the page. */
 export function useZoom({ frame, picture, index, count, onTurn }: ZoomOptions): Zoom {
-  const [scale, x, y] = [useSharedValue(1), useSharedValue(0), useSharedValue(0)];
+  const scale = useSharedValue(1);
+  const x = useSharedValue(0);
+  const y = useSharedValue(0);
   const position = useSharedValue(index);
   const swiping = useSharedValue(false);
   const { width, height } = fitWithin(picture, frame);
@@ -52,7 +54,8 @@ export function useZoom({ frame, picture, index, count, onTurn }: ZoomOptions): 
     'worklet';
     const slackX = Math.max(0, (width * toScale - frame.width) / 2);
     const slackY = Math.max(0, (height * toScale - frame.height) / 2);
-    const [boundX, boundY] = [clamp(toX, -slackX, slackX), clamp(toY, -slackY, slackY)];
+    const boundX = clamp(toX, -slackX, slackX);
+    const boundY = clamp(toY, -slackY, slackY);
     scale.set(glide ? withTiming(toScale, GLIDE) : toScale);
     x.set(glide ? withTiming(boundX, GLIDE) : boundX);
     y.set(glide ? withTiming(boundY, GLIDE) : boundY);
@@ -63,7 +66,8 @@ export function useZoom({ frame, picture, index, count, onTurn }: ZoomOptions): 
     'worklet';
     const toScale = clamp(wanted, 1, MOST_SCALE);
     const growth = toScale / scale.get();
-    const [fromX, fromY] = [pointX - frame.width / 2, pointY - frame.height / 2];
+    const fromX = pointX - frame.width / 2;
+    const fromY = pointY - frame.height / 2;
     place(toScale, fromX - (fromX - x.get()) * growth, fromY - (fromY - y.get()) * growth, glide);
   };
 

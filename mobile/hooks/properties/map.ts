@@ -57,7 +57,10 @@ export function usePropertyMap(places: Placed[], size: Size, subject: string): P
   }
 
   return {
-    ...{ camera, moveTo, clusters, open },
+    camera,
+    moveTo,
+    clusters,
+    open,
     previewed: useMemo(
       () => places.filter(({ id }) => previewedIds.has(id)),
       [places, previewedIds],

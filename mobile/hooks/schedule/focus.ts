@@ -47,6 +47,7 @@ export function revealEvent(workspace: Workspace, { start, assigneeId }: Schedul
 
 export function useScheduleFocus(): Focus & { day: string; set: (change: Partial<Focus>) => void } {
   const store = focusOf(useWorkspace());
-  const [focus, today] = [useStore(store), useToday()];
+  const focus = useStore(store);
+  const today = useToday();
   return { ...focus, day: focus.day ?? today, set: store.setState };
 }

@@ -14,7 +14,9 @@ export interface Period {
 
 /** The week or the month that the schedule shows. */
 export function usePeriod(isWeek: boolean): Period {
-  const [format, today, { day, set }] = [useFormats(), useToday(), useScheduleFocus()];
+  const format = useFormats();
+  const today = useToday();
+  const { day, set } = useScheduleFocus();
   const month = day.slice(0, 7);
   const periodAt = (steps: number): DayRange =>
     isWeek ? weekOf(addDays(day, steps * 7)) : daysOfMonth(addMonths(month, steps));

@@ -17,7 +17,9 @@ it.each([
   ['time', '09:30', '2000-01-01T09:30:00.000Z', '23:45'],
 ])("the platform's %s picker works in wall-clock values", async (mode, value, opensAt, picked) => {
   const onChange = jest.fn();
-  await render(<DateTimeInput {...{ mode, value, onChange }} label="Start" shown={value} />);
+  await render(
+    <DateTimeInput mode={mode} value={value} onChange={onChange} label="Start" shown={value} />,
+  );
   await fireEvent.press(screen.getByRole('button'));
   const picker =
     Platform.OS === 'android'

@@ -21,8 +21,11 @@ const drawn = (type) => screen.container.queryAll((node) => node.type === type)[
 
 test('the copy is taken once the photo has loaded, at its own pixels and with its marks', async () => {
   compressImage.mockResolvedValue({ uri: 'file:///marked.jpg' });
-  const [onMade, onFailed] = [jest.fn(), jest.fn()];
-  await render(<MarkedCopy uri="file:///plain.jpg" {...{ photo, onMade, onFailed }} />);
+  const onMade = jest.fn();
+  const onFailed = jest.fn();
+  await render(
+    <MarkedCopy uri="file:///plain.jpg" photo={photo} onMade={onMade} onFailed={onFailed} />,
+  );
   expect(drawn('RNSVGPath').props.d).toBe(markPath(mark, photo));
   expect(drawn('RNSVGPath').parent.parent.props.bbWidth * PixelRatio.get()).toBe(1200);
   expect(compressImage).not.toHaveBeenCalled();
@@ -35,7 +38,9 @@ test('the copy is taken once the photo has loaded, at its own pixels and with it
 test('a photo that never loads is a failure, not an endless wait', async () => {
   jest.useFakeTimers();
   const onFailed = jest.fn();
-  await render(<MarkedCopy uri="file:///plain.jpg" onMade={jest.fn()} {...{ photo, onFailed }} />);
+  await render(
+    <MarkedCopy uri="file:///plain.jpg" onMade={jest.fn()} photo={photo} onFailed={onFailed} />,
+  );
   await act(() => jest.advanceTimersByTime(20_000));
   expect(onFailed).toHaveBeenCalled();
   jest.useRealTimers();

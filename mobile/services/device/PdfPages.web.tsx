@@ -110,7 +110,8 @@ export function PdfPages({ uri, nameOf, onPage, onError }: PdfPagesProps): React
         0,
         [...children].filter((sheet) => (sheet as HTMLElement).offsetTop <= y).length - 1,
       );
-    const [first, last] = [pageAt(scrollTop), pageAt(scrollTop + clientHeight)];
+    const first = pageAt(scrollTop);
+    const last = pageAt(scrollTop + clientHeight);
     if (first !== inView.first || last !== inView.last) setInView({ first, last });
     // The line that counts moves down the screen with the scroll, so that every page gets its turn.
     const progress = scrollTop / Math.max(1, scrollHeight - clientHeight);

@@ -17,7 +17,8 @@ export function pointAt(x: number, y: number, size: PixelSize): Point {
 
 /** The mark that a finger's trail makes, or null if it barely moved. */
 export function markOf(tool: MarkTool, trail: Point[]): Mark | null {
-  const [first, last] = [trail[0], trail.at(-1)];
+  const first = trail[0];
+  const last = trail.at(-1);
   if (!first || !last) return null;
   const stride = Math.ceil(trail.length / (MOST_POINTS - 1));
   const points =

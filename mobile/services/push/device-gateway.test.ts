@@ -26,8 +26,14 @@ jest.mock('@/services/session/session', () => ({
 
 const [[foregroundHandler]] = Notifications.setNotificationHandler.mock.calls;
 const mention = (id, userId = 'sato') => ({
-  ...{ id, userId, kind: 'mention', targetType: 'post', targetId: `post-${id}` },
-  ...{ text: '', read: false, notice: { reason: 'mentioned', actorName: '鈴木', subject: id } },
+  id,
+  userId,
+  kind: 'mention',
+  targetType: 'post',
+  targetId: `post-${id}`,
+  text: '',
+  read: false,
+  notice: { reason: 'mentioned', actorName: '鈴木', subject: id },
 });
 const tapOn = (data) => ({ notification: { request: { content: { data } } } });
 const displayed = () =>

@@ -164,7 +164,8 @@ it('two tabs on one storage leave it whole', async () => {
   const property = await company.addProperty();
   const hardware = new Hardware();
   const device = hardware.boot();
-  const [one, other] = [await start(company.sato, device), await start(company.sato, device)];
+  const one = await start(company.sato, device);
+  const other = await start(company.sato, device);
   const fields = {
     propertyId: property.id,
     category: 'water',

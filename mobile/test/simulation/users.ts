@@ -70,8 +70,14 @@ export class Users {
     return this.save(phone, photos, { parentType: 'repair', parentId: id }, (photoIds) => ({
       kind: 'repair',
       payload: repairInput.parse({
-        ...{ id, propertyId: this.site.propertyId, reportId, photoIds, createdAt: phone.now() },
-        ...{ category: 'water', urgency: 'urgent', description: '水漏れ' },
+        id,
+        propertyId: this.site.propertyId,
+        reportId,
+        photoIds,
+        createdAt: phone.now(),
+        category: 'water',
+        urgency: 'urgent',
+        description: '水漏れ',
       }),
     }));
   }
@@ -81,8 +87,12 @@ export class Users {
     return this.save(phone, photos, { parentType: 'report', parentId: id }, (photoIds) => ({
       kind: 'report',
       payload: reportInput.parse({
-        ...{ id, propertyId: this.site.propertyId, photoIds, createdAt: phone.now() },
-        ...{ kind: 'patrol', date: '2025-04-01' },
+        id,
+        propertyId: this.site.propertyId,
+        photoIds,
+        createdAt: phone.now(),
+        kind: 'patrol',
+        date: '2025-04-01',
         checklist: [
           { id: 'light', title: '共用灯', result: 'problem', photoIds: photoIds.slice(1) },
         ],

@@ -30,7 +30,9 @@ export async function furnishedCompany(world, mark: string) {
   const today = todayOf(company.scope);
   const renewalDate = addDays(today, 5);
   const property = await company.addProperty({
-    ...{ code: 'P001', name: mark, assigneeId: sato.id },
+    code: 'P001',
+    name: mark,
+    assigneeId: sato.id,
     units: [{ number: '101', tenantLabel: mark, renewalDate }],
   });
   const [unit] = property.units;
@@ -45,7 +47,8 @@ export async function furnishedCompany(world, mark: string) {
   });
   const onReport = { parentType: 'report', parentId: report.id };
   const addPhoto = async (fields) => succeeded(await sato.uploadPhoto(SMALL_PHOTO, fields)).id;
-  const [start, end] = [`${today}T01:00:00Z`, `${today}T02:00:00Z`];
+  const start = `${today}T01:00:00Z`;
+  const end = `${today}T02:00:00Z`;
   const idOf = async (path, fields) => (await sato.create(path, fields)).id;
   await suzuki.create('/posts', { body: mark, mentions: [sato.id] });
 
@@ -68,7 +71,10 @@ export async function furnishedCompany(world, mark: string) {
     photos: await addPhoto({ ...onReport, caption: mark }),
     comments: await idOf('/comments', { ...onReport, body: mark }),
     'meter-readings': await idOf('/meter-readings', {
-      ...{ ...place, meterType: 'water', value: 1, readAt: '2020-01-01T00:00:00Z' },
+      ...place,
+      meterType: 'water',
+      value: 1,
+      readAt: '2020-01-01T00:00:00Z',
       photoId: await addPhoto({ caption: mark }),
     }),
     posts: await idOf('/posts', { ...place, body: mark }),

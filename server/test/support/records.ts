@@ -69,7 +69,10 @@ export function addMoveOut(company, unit, fields = {}) {
 export function addEarlierReading(company, unit, { value, ...fields }) {
   const kind = { table: 'meterReadings', resource: 'meter-readings', load: getReading };
   return store(company, kind, {
-    ...{ propertyId: unit.propertyId, unitId: unit.id, meterType: 'water', replaced: 0 },
+    propertyId: unit.propertyId,
+    unitId: unit.id,
+    meterType: 'water',
+    replaced: 0,
     scaledValue: toScaledValue(value),
     readAt: '2020-01-01T00:00:00.000Z',
     ...fields,

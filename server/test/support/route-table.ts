@@ -60,8 +60,12 @@ export const holdsId = ({ way, name, schema }) =>
   schema.format === 'uuid' || (way[0] === 'path' && /id$/i.test(name));
 
 const listOfParent = {
-  ...{ report: 'reports', repair: 'repairs', post: 'posts', meter: 'meter-readings' },
-  ...{ application: 'applications', moveout: 'move-outs' },
+  report: 'reports',
+  repair: 'repairs',
+  post: 'posts',
+  meter: 'meter-readings',
+  application: 'applications',
+  moveout: 'move-outs',
 };
 
 /** The list that an id belongs to, going by its name. Undefined when the name does not tell. */
@@ -90,8 +94,14 @@ export async function validCall(route, company, slot?, given = {}) {
   const parentTypes = route.slots.find(({ name }) => name === 'parentType')?.schema.enum;
   const byName = {
     title: company.mark,
-    ...{ parentType: parentTypes?.[0], amountYen: 1000, value: 5, dueDate: company.renewalDate },
-    ...{ end: `${today}T03:00:00Z`, month: today.slice(0, 7), file: SMALL_PHOTO, ...given },
+    parentType: parentTypes?.[0],
+    amountYen: 1000,
+    value: 5,
+    dueDate: company.renewalDate,
+    end: `${today}T03:00:00Z`,
+    month: today.slice(0, 7),
+    file: SMALL_PHOTO,
+    ...given,
   };
 
   async function sample(choices, way) {

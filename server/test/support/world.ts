@@ -20,17 +20,17 @@ async function addProperties(scope, properties) {
     const id = randomUUID();
     const code = given.code ?? id.slice(0, 8);
     return {
-      ...{
-        id,
-        code,
-        sortKey: naturalSortKey(code),
-        name: 'メゾン青葉',
-        address: '練馬区青葉町1-2-3',
-      },
+      id,
+      code,
+      sortKey: naturalSortKey(code),
+      name: 'メゾン青葉',
+      address: '練馬区青葉町1-2-3',
       archived: 0,
       ...given,
       units: units.map((unit) => ({
-        ...{ id: randomUUID(), propertyId: id, sortKey: naturalSortKey(unit.number) },
+        id: randomUUID(),
+        propertyId: id,
+        sortKey: naturalSortKey(unit.number),
         status: 'occupied',
         archived: 0,
         ...unit,
@@ -88,7 +88,14 @@ export async function startWorld({ postgresUrl, ...appOptions } = {}) {
       addMember('tanaka', '田中 誠', 'approver', 'タナカ マコト'),
     ]);
     return {
-      ...{ id: company.id, code, scope, sato, suzuki, tanaka, signIn, addMember },
+      id: company.id,
+      code,
+      scope,
+      sato,
+      suzuki,
+      tanaka,
+      signIn,
+      addMember,
       office: apiClient(server.url, await scope.write((write) => addKey(write))),
       addProperties: (properties) => addProperties(scope, properties),
       addProperty: async (property = {}) => (await addProperties(scope, [property]))[0],
@@ -98,7 +105,10 @@ export async function startWorld({ postgresUrl, ...appOptions } = {}) {
   }
 
   return {
-    ...{ url: server.url, app: server.app, runtime, anonymous },
+    url: server.url,
+    app: server.app,
+    runtime,
+    anonymous,
     /** The variables that point the `genba` command at the same data. */
     env,
     addCompany: addTestCompany,

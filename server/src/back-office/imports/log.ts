@@ -31,9 +31,16 @@ export async function logImport(
   { created, updated, unchanged, conflicts, errors }: Summary,
 ): Promise<LogEntry> {
   const entry = {
-    ...{ id: randomUUID(), kind, ...origin, at: write.now() },
+    id: randomUUID(),
+    kind,
+    ...origin,
+    at: write.now(),
     fileName: origin.fileName && visibleText(origin.fileName.slice(0, 255)),
-    ...{ created, updated, unchanged, conflicts: conflicts.length, errors: errors.length },
+    created,
+    updated,
+    unchanged,
+    conflicts: conflicts.length,
+    errors: errors.length,
   };
   await write.db.insertInto('imports').values(entry).execute();
   return entry;

@@ -32,8 +32,11 @@ const jsonBody = z.object({ rows: z.array(z.record(z.string(), jsonCell)) });
 
 /** A problem whose `errors` are the summary's. */
 const refusedSchema = summarySchema.extend({
-  ...{ type: z.string(), title: z.string(), status: z.number() },
-  ...{ code: z.string(), detail: z.string() },
+  type: z.string(),
+  title: z.string(),
+  status: z.number(),
+  code: z.string(),
+  detail: z.string(),
 });
 
 const description =
@@ -95,7 +98,9 @@ export const importRoutes: Routes = (api, runtime) => {
     '/imports',
     {
       schema: {
-        ...{ tags, description: 'The import log, newest first.', querystring: pageQuery },
+        tags,
+        description: 'The import log, newest first.',
+        querystring: pageQuery,
         response: { 200: pageOf(logEntrySchema) },
       },
     },

@@ -64,7 +64,11 @@ export async function recordHistories(
       .execute();
     const taken = new Map(counts.map(({ recordId, count }) => [recordId, count]));
     const rows = batch.map(({ id: recordId, action, edits, at = now }) => ({
-      ...{ id: randomUUID(), recordId, action, at, ...shared },
+      id: randomUUID(),
+      recordId,
+      action,
+      at,
+      ...shared,
       step: (taken.get(recordId) ?? 0) + 1,
       edits: toJson(edits),
     }));

@@ -19,7 +19,8 @@ const shownParts: Record<ItemPart, (item: ChecklistItem) => string | null> = {
 
 /** Items are matched by id, and one that only one side has counts as added or removed. */
 export function reportEdits(before: Report, after: Report): Edits {
-  const [was, is] = [itemsById(before), itemsById(after)];
+  const was = itemsById(before);
+  const is = itemsById(after);
   const itemEdits = [...new Map([...was, ...is]).values()].flatMap(({ id, title }) =>
     itemParts.map((part) => {
       const shown = (item?: ChecklistItem): string | null => (item ? shownParts[part](item) : null);

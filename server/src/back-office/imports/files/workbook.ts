@@ -107,7 +107,8 @@ async function checkedCopy(bytes: Buffer): Promise<{ copy: Buffer; mergesBySheet
   const merges = new Map<string, Merge[]>();
   let cells = 0;
   async function* measured(part: yauzl.Entry): AsyncGenerator<Buffer> {
-    const [extent, merged] = [new Extent(), [] as Merge[][]];
+    const extent = new Extent();
+    const merged = [] as Merge[][];
     for await (const xml of piecesOf(await zip.openReadStreamPromise(part))) {
       extent.add(xml);
       if (extent.filledRows > MOST_ROWS) throw new PastLimit(fileMessages.tooManyRows);
