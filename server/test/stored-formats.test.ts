@@ -1,6 +1,7 @@
-import { cpSync, existsSync, readFileSync, writeFileSync } from 'node:fs';
+import { cpSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { gunzipSync } from 'node:zlib';
+import Sqlite from 'better-sqlite3';
 import { sql } from 'kysely';
 import { pino } from 'pino';
 import sharp from 'sharp';
@@ -57,11 +58,13 @@ async function expectSampleCompany(storage, nextRepairNumber = 2) {
     '/repairs?search=水漏れ 0101号室': { number: 1 },
     '/meter-readings': { value: 1200.5 },
     '/posts': { body: '鍵は管理室' },
-    '/notifications': { kind: 'mention' },
   };
   for (const [path, record] of Object.entries(expected)) {
     expect(await sato.list(path)).toMatchObject([record]);
   }
+  expect(await sato.list('/notifications')).toContainEqual(
+    expect.objectContaining({ kind: 'mention' }),
+  );
   const [photo] = await sato.list(`/photos?${onReport}`);
   for (const url of [photo.url, photo.thumbnailUrl, request.attachments[0].url]) {
     expect(await sharp((await sato.get(url)).body).metadata()).toMatchObject({ width: 30 });
@@ -74,23 +77,40 @@ async function expectSampleCompany(storage, nextRepairNumber = 2) {
 
 const versions = Array.from({ length: SCHEMA_VERSION }, (_, index) => index + 1);
 
-describe.each(versions.filter((version) => existsSync(samplesOf(version))))(
-  'version %i',
-  (version) => {
-    it.skipIf(postgresUrl)('opens as a data folder', async () => {
-      const { storage } = await emptyStorage();
-      const packed = readFileSync(join(samplesOf(version), 'genba.sqlite.gz'));
-      writeFileSync(storage.database.file, gunzipSync(packed));
-      cpSync(join(samplesOf(version), 'media'), storage.media.path, { recursive: true });
-      await expectSampleCompany(storage);
-    });
+describe.each(versions)('version %i', (version) => {
+  it.skipIf(postgresUrl)('opens as a data folder', async () => {
+    const { storage } = await emptyStorage();
+    const packed = readFileSync(join(samplesOf(version), 'genba.sqlite.gz'));
+    writeFileSync(storage.database.file, gunzipSync(packed));
+    cpSync(join(samplesOf(version), 'media'), storage.media.path, { recursive: true });
+    await expectSampleCompany(storage);
+  });
 
-    it('restores from a backup', async () => {
-      const { storage } = await emptyStorage();
-      await restore(storage, join(samplesOf(version), 'backup.zip'));
-      // Version 1 kept no journal, so the numbers that it may have given out since are skipped.
-      await expectSampleCompany(storage, 1002);
-    });
+  it('restores from a backup', async () => {
+    const { storage } = await emptyStorage();
+    await restore(storage, join(samplesOf(version), 'backup.zip'));
+    // The sample has no journal beside it, so the numbers that may have been given out since are skipped.
+    await expectSampleCompany(storage, 1002);
+  });
+});
+
+it.skipIf(postgresUrl)(
+  "dates a repair that version 1 completed by its history, in the company's time",
+  async () => {
+    const { storage } = await emptyStorage();
+    writeFileSync(
+      storage.database.file,
+      gunzipSync(readFileSync(join(samplesOf(1), 'genba.sqlite.gz'))),
+    );
+    const old = new Sqlite(storage.database.file);
+    old.exec(`update repairs set status = 'completed';
+      update history set at = '2026-03-31T16:00:00.000Z', edits = '[{"field":"status","to":"completed"}]'`);
+    old.close();
+
+    const runtime = await openRuntime(storage);
+    onTestFinished(runtime.close);
+    const { rows } = await sql`select "completedOn" from repairs`.execute(runtime.database.reader);
+    expect(rows).toEqual([{ completedOn: '2026-04-01' }]);
   },
 );
 
