@@ -3,7 +3,7 @@ import { useEffect, type ReactNode } from 'react';
 import { watchDayChange } from '@/hooks/formats';
 import { WorkspaceContext } from '@/hooks/workspace';
 import type { Workspace } from '@/services/session/workspace';
-import { keepInTouch } from '@/services/sync/triggers';
+import { startSyncTriggers } from '@/services/sync/triggers';
 
 export function WorkspaceProvider({
   workspace,
@@ -12,7 +12,7 @@ export function WorkspaceProvider({
   workspace: Workspace;
   children: ReactNode;
 }): ReactNode {
-  useEffect(() => keepInTouch(workspace), [workspace]);
+  useEffect(() => startSyncTriggers(workspace), [workspace]);
   useEffect(() => watchDayChange(workspace.account), [workspace]);
   return (
     <WorkspaceContext value={workspace}>

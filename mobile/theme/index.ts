@@ -2,7 +2,7 @@ import { createContext, use } from 'react';
 import { StyleSheet, type TextStyle } from 'react-native';
 import { lightPalette, type Palette } from './palettes';
 
-export { darkroom, type Palette, type Tone } from './palettes';
+export { viewerColors, type Palette, type Tone } from './palettes';
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, xxxl: 32 } as const;
 export const radius = { sm: 6, md: 10, lg: 14, xl: 20, round: 999 } as const;

@@ -74,4 +74,8 @@ export const darkPalette: Palette = {
 };
 
 /** Photos are looked at on black, whatever the scheme. */
-export const darkroom = { ground: '#000000', veil: 'rgba(0, 0, 0, 0.6)', text: '#FFFFFF' } as const;
+export const viewerColors = {
+  ground: '#000000',
+  veil: 'rgba(0, 0, 0, 0.6)',
+  text: '#FFFFFF',
+} as const;

@@ -5,7 +5,7 @@ import { Awaiting, EmptyState, Label, Spinner } from '@/components/base';
 import type { OpenDocument } from '@/hooks/documents/document';
 import { useOnDemand } from '@/hooks/photos/on-demand';
 import { ApiError } from '@/services/api/errors';
-import { darkroom, radius, space } from '@/theme';
+import { viewerColors, radius, space } from '@/theme';
 import type { ZoomedImageProps } from './ZoomedImage';
 
 function PdfView({ uri, onError }: Omit<ZoomedImageProps, 'label'>): ReactNode {
@@ -74,8 +74,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.md,
     paddingVertical: space.xs,
     borderRadius: radius.md,
-    color: darkroom.text,
-    backgroundColor: darkroom.veil,
+    color: viewerColors.text,
+    backgroundColor: viewerColors.veil,
     pointerEvents: 'none',
   },
 });

@@ -8,7 +8,7 @@ import { openNotification } from '@/hooks/inbox/open-notification';
 import { useIsCramped } from '@/hooks/text-scale';
 import { useWorkspace } from '@/hooks/workspace';
 import { radius, space, themedStyles } from '@/theme';
-import { lookOf } from './kind-looks';
+import { noticeIconOf } from './kind-looks';
 
 export const InboxRow = memo(function InboxRow({ item }: { item: InboxItem }): ReactNode {
   const { t } = useTranslation();
@@ -17,7 +17,7 @@ export const InboxRow = memo(function InboxRow({ item }: { item: InboxItem }): R
   const styles = useStyles();
   const isCramped = useIsCramped();
   const { notice, read } = item;
-  const { icon, tone } = lookOf(item);
+  const { icon, tone } = noticeIconOf(item);
   const text = noticeText(notice, useLanguage());
   // Who did what is one line, and what it concerns another.
   const [, deed = text, subject] = /^(.+?): (.+)$/s.exec(text) ?? [];

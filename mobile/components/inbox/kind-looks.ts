@@ -17,6 +17,6 @@ export const kindLooks: Record<NotificationKind, Look> = {
   approval: { icon: 'receipt', tone: 'success' },
 };
 
-export function lookOf({ kind, notice }: InboxItem): Look {
+export function noticeIconOf({ kind, notice }: InboxItem): Look {
   return notice.reason === 'urgent_repair' ? urgentLook : (kindLooks[kind] ?? plainLook);
 }

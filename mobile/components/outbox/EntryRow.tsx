@@ -58,7 +58,7 @@ function RefusedPhoto({
   const { t } = useTranslation();
   const { retry, discardPhoto } = actions;
   const url = keptUrl(photo.payload.file);
-  const { share, busy, easel } = usePhotoSharing({ ...photo.payload, url });
+  const { share, busy, markupCanvas } = usePhotoSharing({ ...photo.payload, url });
   return (
     <Column role="group" aria-label={t('outbox.kinds.photo')}>
       <Row gap="md">
@@ -80,7 +80,7 @@ function RefusedPhoto({
           },
         ]}
       />
-      {easel}
+      {markupCanvas}
     </Column>
   );
 }

@@ -12,7 +12,7 @@ import { fitWithin } from '@/hooks/photos/zoom';
 import type { Shown } from '@/services/records/changes';
 import { markOf, pointAt, type Point } from '@/services/photos/strokes';
 import { PAGE_WIDTH, radius, space, themedStyles } from '@/theme';
-import { LightButton, LightLabel } from './Darkroom';
+import { LightButton, LightLabel } from './ViewerFrame';
 import { Frame } from './Frame';
 import { WholePhoto } from './WholePhoto';
 

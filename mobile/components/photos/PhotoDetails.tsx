@@ -12,7 +12,7 @@ import { useAccount } from '@/hooks/workspace';
 import type { Shown } from '@/services/records/changes';
 import { confirm, describeFailure } from '@/services/feedback';
 import { space } from '@/theme';
-import { LightButton, LightLabel } from './Darkroom';
+import { LightButton, LightLabel } from './ViewerFrame';
 
 interface PhotoDetailsProps {
   photo: Shown<'photos'>;
@@ -28,7 +28,7 @@ export function PhotoDetails({ photo, editing, onMarkUp }: PhotoDetailsProps): R
   const { bottom } = useSafeAreaInsets();
   const refusal = usePhotoRefusal(photo.id);
   const { data: uri, error, retry } = useImageUri(photo.url);
-  const { share, busy, easel } = usePhotoSharing(photo);
+  const { share, busy, markupCanvas } = usePhotoSharing(photo);
   const otherPhase = photo.phase === 'after' ? 'before' : 'after';
 
   async function remove(): Promise<void> {
@@ -99,7 +99,7 @@ export function PhotoDetails({ photo, editing, onMarkUp }: PhotoDetailsProps): R
           />
         )}
       </Row>
-      {easel}
+      {markupCanvas}
     </Column>
   );
 }

@@ -6,7 +6,7 @@ import type { PhotoEditing } from '@/hooks/photos/editing';
 import { useMarkupSession } from '@/hooks/photos/markup';
 import type { Shown } from '@/services/records/changes';
 import { space } from '@/theme';
-import { Darkroom, LightButton, LightLabel } from './Darkroom';
+import { ViewerFrame, LightButton, LightLabel } from './ViewerFrame';
 import { Frame } from './Frame';
 import { MarkupEditor } from './MarkupEditor';
 import { PhotoDetails } from './PhotoDetails';
@@ -38,7 +38,7 @@ export function PhotoViewer({ photos, firstId, editing, onClose }: PhotoViewerPr
     photos[at] && <WholePhoto photo={photos[at]} label={t('photos.one', { index: at + 1 })} />;
 
   return (
-    <Darkroom label={t('photos.viewer')} onClose={isMarking ? markup.cancel : onClose}>
+    <ViewerFrame label={t('photos.viewer')} onClose={isMarking ? markup.cancel : onClose}>
       {isMarking ? (
         <MarkupEditor session={markup} photo={photo} editing={editing} />
       ) : (
@@ -81,7 +81,7 @@ export function PhotoViewer({ photos, firstId, editing, onClose }: PhotoViewerPr
           <PhotoDetails photo={photo} editing={editing} onMarkUp={() => markup.start(photo.id)} />
         </>
       )}
-    </Darkroom>
+    </ViewerFrame>
   );
 }
 

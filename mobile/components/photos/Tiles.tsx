@@ -4,7 +4,7 @@ import { ActivityIndicator, View } from 'react-native';
 import { Icon, Label, Touchable, type IconName } from '@/components/base';
 import { useImageUri } from '@/hooks/photos/image-source';
 import type { Shown } from '@/services/records/changes';
-import { darkroom, radius, space, themedStyles, usePalette } from '@/theme';
+import { viewerColors, radius, space, themedStyles, usePalette } from '@/theme';
 import { dotted } from '@/utils/formats';
 import { CroppedImage } from './Picture';
 
@@ -132,8 +132,8 @@ const useStyles = themedStyles((palette) => ({
     bottom: 0,
     paddingHorizontal: space.xs,
     paddingVertical: 1,
-    color: darkroom.text,
-    backgroundColor: darkroom.veil,
+    color: viewerColors.text,
+    backgroundColor: viewerColors.veil,
   },
   state: {
     position: 'absolute',

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useImageUri } from '@/hooks/photos/image-source';
-import { darkroom } from '@/theme';
+import { viewerColors } from '@/theme';
 import { Marks } from './Marks';
 import { LocalImage } from './Picture';
 
@@ -26,7 +26,7 @@ export function WholePhoto({ photo, label }: { photo: Photo; label: string }): R
       {!whole.data && !whole.error && (
         <ActivityIndicator
           aria-label={t('common.loading')}
-          color={darkroom.text}
+          color={viewerColors.text}
           style={StyleSheet.absoluteFill}
         />
       )}

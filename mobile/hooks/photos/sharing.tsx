@@ -9,7 +9,7 @@ export interface PhotoSharing {
   share: () => void;
   busy: boolean;
   /** Where the marks are drawn in. It takes no room, and must be mounted beside the button. */
-  easel: ReactNode;
+  markupCanvas: ReactNode;
 }
 
 /** Shares or saves a photo as the app shows it, with its marks. */
@@ -29,5 +29,5 @@ export function usePhotoSharing(photo: Marked & { id: string; url: string }): Ph
       .catch(showFailure)
       .finally(() => setBusy(false));
   }
-  return { share, busy, easel: job && <MarkedCopy {...job} /> };
+  return { share, busy, markupCanvas: job && <MarkedCopy {...job} /> };
 }

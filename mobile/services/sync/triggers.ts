@@ -12,7 +12,7 @@ const ONLINE_POLL_MS = 60_000;
 const OFFLINE_POLL_MS = 10_000;
 
 /** Sends and refreshes at every moment when it may work. Returns the function that stops it. */
-export function keepInTouch({
+export function startSyncTriggers({
   ledger,
   sender,
   refresher,

@@ -10,13 +10,13 @@ export interface Created<Record> {
 }
 
 /** What someone asks to create. */
-export interface Filing<Input> {
+export interface PendingCreate<Input> {
   user: Actor;
   input: Input;
 }
 
 /** Leaves out what is empty, so that a field added later does not make a resend look different. */
-function fingerprintOf({ user, input }: Filing<unknown>): string {
+function fingerprintOf({ user, input }: PendingCreate<unknown>): string {
   const json = JSON.stringify([user?.id, input], (_key, value: unknown) =>
     value === null || (Array.isArray(value) && value.length === 0) ? undefined : value,
   );
@@ -27,14 +27,14 @@ function fingerprintOf({ user, input }: Filing<unknown>): string {
 export async function claimIds(
   { db }: Write,
   kind: string,
-  filings: Filing<{ id: string }>[],
+  creates: PendingCreate<{ id: string }>[],
 ): Promise<boolean> {
   const { numInsertedOrUpdatedRows } = await db
     .insertInto('receipts')
-    .values(filings.map((one) => ({ id: one.input.id, kind, fingerprint: fingerprintOf(one) })))
+    .values(creates.map((one) => ({ id: one.input.id, kind, fingerprint: fingerprintOf(one) })))
     .onConflict((conflict) => conflict.doNothing())
     .executeTakeFirst();
-  return Number(numInsertedOrUpdatedRows) === filings.length;
+  return Number(numInsertedOrUpdatedRows) === creates.length;
 }
 
 /** The inputs that have no receipt yet. An id that came before with other content is refused. */
@@ -70,8 +70,8 @@ export async function createOnce<Record>(
   input: { id: string; parentId?: string | null },
   steps: { create: () => Promise<Record>; load: () => Promise<Record> },
 ): Promise<Created<Record>> {
-  const filing = { user: write.user, input };
-  if (await claimIds(write, kind, [filing])) {
+  const pending = { user: write.user, input };
+  if (await claimIds(write, kind, [pending])) {
     // New work on a removed record is refused by its own rules, and stays on the phone.
     await refuseIfRemoved(write, [input.id, write.replay && input.parentId]);
     return { record: await steps.create(), isNew: true };

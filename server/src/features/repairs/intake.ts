@@ -1,6 +1,6 @@
 import { blankFollowUp, notAfter, type Repair, type RepairInput } from '@genba/contract';
 import { journalRepair } from '../../operations/journal/entries';
-import type { Created, Filing } from '../../scope/create-once';
+import type { Created, PendingCreate } from '../../scope/create-once';
 import { createAlone, type Creation } from '../../scope/create-together';
 import type { Write } from '../../scope/scope';
 import { approverIds } from '../accounts/users';
@@ -12,8 +12,8 @@ import { getRepair, nextRepairNumber } from './queries';
 import { sourceReportOf } from './report-links';
 import { becameUrgent, publishRepair, repairRow, tellOfRepair } from './service';
 
-async function openRepairs(write: Write, filings: Filing<RepairInput>[]): Promise<Repair[]> {
-  const inputs = filings.map(({ input }) => input);
+async function openRepairs(write: Write, creates: PendingCreate<RepairInput>[]): Promise<Repair[]> {
+  const inputs = creates.map(({ input }) => input);
   const [check, firstNumber, numbersBefore] = await Promise.all([
     lookUpPlaces(write, inputs),
     nextRepairNumber(write),
@@ -25,7 +25,7 @@ async function openRepairs(write: Write, filings: Filing<RepairInput>[]): Promis
   const now = write.now();
   let nextNumber = firstNumber;
   const opened: { author: Write; repair: Repair; caretakerId: string | null }[] = [];
-  for (const { user, input } of filings) {
+  for (const { user, input } of creates) {
     const { place, nameKana, caretakerId } = check(input);
     const repair: Repair = {
       ...input,

@@ -13,16 +13,16 @@ import {
   type IconName,
   type LabelProps,
 } from '@/components/base';
-import { darkroom, space } from '@/theme';
+import { viewerColors, space } from '@/theme';
 
-interface DarkroomProps {
+interface ViewerFrameProps {
   label: string;
   onClose: () => void;
   children: ReactNode;
 }
 
 /** The whole screen in black, for looking at a photo. Open while it is mounted. */
-export function Darkroom({ label, onClose, children }: DarkroomProps): ReactNode {
+export function ViewerFrame({ label, onClose, children }: ViewerFrameProps): ReactNode {
   const { top } = useSafeAreaInsets();
   return (
     <ModalLayer label={label} onClose={onClose}>
@@ -53,7 +53,7 @@ interface LightButtonProps {
 export function LightButton({ icon, label, labelled, ...touch }: LightButtonProps): ReactNode {
   return (
     <Touchable {...touch} aria-label={label} style={[styles.button, labelled && styles.labelled]}>
-      <Ionicons name={icon} size={24} color={darkroom.text} aria-hidden />
+      <Ionicons name={icon} size={24} color={viewerColors.text} aria-hidden />
       {labelled && (
         <LightLabel variant="caption" centered maxFontSizeMultiplier={1.3}>
           {label}
@@ -64,8 +64,8 @@ export function LightButton({ icon, label, labelled, ...touch }: LightButtonProp
 }
 
 const styles = StyleSheet.create({
-  ground: { flex: 1, backgroundColor: darkroom.ground },
-  text: { color: darkroom.text },
+  ground: { flex: 1, backgroundColor: viewerColors.ground },
+  text: { color: viewerColors.text },
   button: { alignItems: 'center' },
   labelled: { flex: 1, paddingVertical: space.xs },
 });
