@@ -33,5 +33,7 @@ export async function contentsOf(storage) {
 export function apartFromSignIns({ tables, files }) {
   const companies = tables.companies.map(({ epoch, restored, ...company }) => company);
   const sessions = tables.sessions.map(({ ended, ...session }) => session);
-  return { tables: { ...tables, companies, sessions }, files };
+  // With no journal to go by, it notes the repair numbers that it skips.
+  const journal = tables.journal.filter(({ kind }) => kind !== 'repair');
+  return { tables: { ...tables, companies, sessions, journal }, files };
 }
