@@ -14,7 +14,11 @@ const CASES = { application: 'applications', moveout: 'move-outs' } as const;
 
 function namesIn({ kind, payload }: Intent): object {
   if (kind === 'repairChange') return { ...payload.changes, ...payload };
-  return kind === 'onlineWrite' ? payload.body : payload;
+  if (kind !== 'onlineWrite') return payload;
+  // A renewal or an amendment names its record in its path.
+  const [, resource, id] = payload.path.split('/');
+  if (resource === 'units') return { ...payload.body, unitId: id };
+  return resource === 'reports' ? { ...payload.body, reportId: id } : payload.body;
 }
 
 /** The imported records that a step names, each with what a file knows it by. */
@@ -39,9 +43,12 @@ export function landmarksOf(
 
   const names: Names = namesIn(step);
   const answered: Names = answer ?? {};
-  const propertyCode = answered.propertyCode ?? codeOf(names.propertyId ?? place?.propertyId);
+  const unitNumber = answered.unitNumber ?? place?.unitNumber;
+  const unit = names.unitId && !unitNumber ? view.one('units', names.unitId) : undefined;
+  const propertyId = names.propertyId ?? place?.propertyId ?? unit?.propertyId;
+  const propertyCode = answered.propertyCode ?? codeOf(propertyId);
   add('property', names.propertyId, propertyCode);
-  add('unit', names.unitId, answered.unitNumber ?? place?.unitNumber, propertyCode);
+  add('unit', names.unitId, unitNumber ?? unit?.number, propertyCode);
 
   for (const id of [names.parentId, names.repairId, names.reportId]) {
     if (!id) continue;

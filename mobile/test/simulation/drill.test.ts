@@ -27,6 +27,7 @@ import { startPhone } from './real-phone';
 
 const PATIENCE = { timeout: 60_000, interval: 100 };
 const NEW_PASSWORD = 'another long password';
+const RENEWAL_DUE = new Date(Date.now() + 30 * 86_400_000).toISOString().slice(0, 10);
 const jpeg = await testPhoto({ width: 8, height: 8 });
 const now = () => new Date().toISOString();
 
@@ -73,7 +74,15 @@ async function save(phone, kind, payload, { place = null, photos = [] } = {}) {
 /** All the field work, as users see it. Imported records are named by their codes. */
 async function workOn(client) {
   const work = {};
-  for (const list of ['repairs', 'reports', 'meter-readings', 'posts', 'properties']) {
+  for (const list of [
+    'repairs',
+    'reports',
+    'meter-readings',
+    'posts',
+    'properties',
+    'events',
+    'requests',
+  ]) {
     work[list] = await client.list(`/${list}`);
   }
   for (const [parentType, list] of [
@@ -94,9 +103,10 @@ async function workOn(client) {
     .flat()
     .flatMap(({ photos = [] }) => photos))
     delete photo.createdAt;
+  work.renewed = (await client.list('/units')).map(({ number, renewed }) => [number, renewed]);
   work.tasks = (await client.list('/tasks')).map(({ id, parentId, ...task }) => task);
   // The server's own times come back to within a few milliseconds.
-  const unsteady = ['propertyId', 'unitId', 'updatedAt', 'editedAt', 'thumbnailUrl'];
+  const unsteady = ['propertyId', 'unitId', 'updatedAt', 'editedAt', 'submittedAt', 'thumbnailUrl'];
   return JSON.parse(
     JSON.stringify(work, (key, value) => (unsteady.includes(key) ? undefined : value)),
   );
@@ -149,7 +159,7 @@ async function drill(root, emptyDisks, backups) {
   // Today's files and accounts.
   const files = {
     物件: [{ code: 'P2', name: '若葉', address: '杉並区' }],
-    部屋: [{ propertyCode: 'P2', number: '101', status: 'occupied' }],
+    部屋: [{ propertyCode: 'P2', number: '101', status: 'occupied', renewalDate: RENEWAL_DUE }],
     退去: [{ code: 'M1', propertyCode: 'P2', unitNumber: '101', moveOutDate: '2099-01-01' }],
     修繕: [
       {
@@ -249,12 +259,54 @@ async function drill(root, emptyDisks, backups) {
   });
   await comment(second, { parentType: 'post', parentId: post.id }, '了解です');
 
+  const estimateIds = [randomUUID(), randomUUID()];
+  for (const id of estimateIds) {
+    await first.files.keep(`${id}.jpg`, new Blob([jpeg]));
+    await save(first, 'estimate', { id, repairId, file: `${id}.jpg`, fileName: '見積書.jpg' });
+  }
+  await save(first, 'photoPhase', { id: randomUUID(), photoId: kept, repairId, phase: 'after' });
+  const again = {
+    id: randomUUID(),
+    repairId: ledgerRepair.id,
+    urgency: 'urgent',
+    createdAt: now(),
+  };
+  await save(second, 'reportedAgain', again);
+  const linked = await saveReport(first, propertyId, []);
+  await save(first, 'problemLink', {
+    id: randomUUID(),
+    reportId: linked.id,
+    itemId: 'light',
+    repairId,
+  });
+  const visit = {
+    title: '立会い',
+    start: now(),
+    end: '2099-01-01T00:00:00.000Z',
+    assigneeId: sato.id,
+  };
+  await online(first, 'post', '/events', { id: randomUUID(), ...visit });
+  const cancelled = await online(first, 'post', '/events', { id: randomUUID(), ...visit });
+  const withdrawn = await online(first, 'post', '/posts', { id: randomUUID(), body: '誤投稿' });
+  const expense = { id: randomUUID(), type: 'expense', amountYen: 800, reason: '電球' };
+  await online(first, 'post', '/requests', expense);
+  await online(first, 'post', `/requests/${expense.id}/submit`, {});
+  await online(first, 'post', `/units/${unitId}/renewal`, { dueDate: RENEWAL_DUE });
+
   // These are done from elsewhere, so only the journal knows of them.
+  const browser = await server.signIn('sato', NEW_PASSWORD);
+  for (const path of [
+    `/events/${cancelled.id}`,
+    `/posts/${withdrawn.id}`,
+    `/estimates/${estimateIds[1]}`,
+  ])
+    succeeded(await browser.delete(path));
   for (const { id } of [mistake, oldMistake])
     succeeded(await tanaka.post(`/reports/${id}/void`, { version: 1 }));
   for (const id of [wrong, oldPhotos[0]]) succeeded(await tanaka.delete(`/photos/${id}`));
   succeeded(await (await server.signIn('newcomer')).delete(`/comments/${removedComment.id}`));
   const before = await workOn(tanaka);
+  expect(before).toMatchObject({ events: [{ title: '立会い' }], renewed: [['101', true]] });
   const inOut = () =>
     readdirSync(join(office, 'out'), { recursive: true }).filter((path) =>
       /\.(pdf|xlsx)$/.test(path),
@@ -294,7 +346,7 @@ async function drill(root, emptyDisks, backups) {
 
   expect(await workOn(tanaka)).toEqual(before);
   expect(await tanaka.list('/notifications')).toEqual(noticesInBackup);
-  expect(first.recovery.notice.getState().current).toMatchObject({ total: 5 });
+  expect(first.recovery.notice.getState().current).toMatchObject({ total: 16 });
   const next = await tanaka.create('/repairs', {
     ...gas,
     id: randomUUID(),
