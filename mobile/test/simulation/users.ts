@@ -206,10 +206,13 @@ export class Users {
   private noteDiscard(steps, outcome) {
     for (const { kind, payload, state } of outcome === 'failed' ? [] : steps) {
       if (kind === 'toggle') this.taps.get(payload.task.id).sure = false;
-      if (kind === 'toggle' || kind === 'withdrawal' || state === 'delivered') continue;
-      // A meter's photo goes ahead, and a refused reading's late copy may meet other neighbours.
+      // A meter's photo goes ahead, and once its reading is given up no restore brings it back.
+      const isMeterPhoto = kind === 'photo' && !payload.parentId;
+      if (kind === 'toggle' || kind === 'withdrawal') continue;
+      if (state === 'delivered' && !isMeterPhoto) continue;
+      // A late copy of what was refused may meet other readings, or the very text that it stood on.
       const mayShow =
-        (kind === 'photo' && !payload.parentId) || (kind === 'reading' && state === 'refused');
+        isMeterPhoto || (state === 'refused' && ['reading', 'repairChange'].includes(kind));
       this.beliefs.get(payload.id).status = outcome === 'done' && !mayShow ? 'discarded' : 'unsure';
     }
   }
