@@ -6,7 +6,7 @@ import { invalidField } from '../../refusal';
 import type { Reader } from '../../scope/scope';
 import { guardFormula } from '../cells/formulas';
 import { exportKinds, importKinds, kindNamed } from '../kinds';
-import type { Entry, Field, Listing } from '../kinds/kind';
+import type { KindRecord, Field, Listing } from '../kinds/kind';
 import { gridOf, type Grid, type Parts } from './grid';
 import { streamedWorkbook } from './streamed-workbook';
 
@@ -53,7 +53,7 @@ const writers: Record<Format, (grid: Grid) => Chunks> = { csv: csvOf, xlsx: stre
 export function fileOfEntries(
   { company: { timeZone } }: Reader,
   name: string,
-  entries: Parts<Entry>,
+  entries: Parts<KindRecord>,
   { format, language }: ExportOptions,
 ): Chunks {
   const locale = { language: language ?? null, timeZone };
@@ -63,9 +63,9 @@ export function fileOfEntries(
 
 async function* entriesOf(
   reader: Reader,
-  kind: Listing<Entry>,
+  kind: Listing<KindRecord>,
   days: Partial<DayRange>,
-): AsyncGenerator<Entry[]> {
+): AsyncGenerator<KindRecord[]> {
   yield* kind.loadInParts?.(reader, days) ?? [await kind.load(reader, days)];
 }
 

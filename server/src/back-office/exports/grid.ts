@@ -1,6 +1,12 @@
 import type { Locale } from '../cells/cell';
 import { visibleText } from '../cells/text';
-import { firstOf, type AnyEntry, type Entry, type Field, type Listing } from '../kinds/kind';
+import {
+  firstOf,
+  type AnyKindRecord,
+  type KindRecord,
+  type Field,
+  type Listing,
+} from '../kinds/kind';
 
 export type Row = (string | number | null)[];
 
@@ -24,9 +30,9 @@ function written({ type }: Field, stored: unknown, locale: Locale): Row[number] 
 }
 
 /** A row for each of a record's items, or one if it has none. */
-function rowsOfEntry(entry: Entry, columns: [string, Field][], locale: Locale): Row[] {
+function rowsOfEntry(entry: KindRecord, columns: [string, Field][], locale: Locale): Row[] {
   const shared = columns.map(([name, field]) =>
-    written(field, field.perItem ? null : (entry as AnyEntry)[name], locale),
+    written(field, field.perItem ? null : (entry as AnyKindRecord)[name], locale),
   );
   if (!entry.items?.length) return [shared];
   return entry.items.map((item) =>
@@ -37,7 +43,7 @@ function rowsOfEntry(entry: Entry, columns: [string, Field][], locale: Locale): 
 }
 
 async function* rowsInParts(
-  parts: Parts<Entry>,
+  parts: Parts<KindRecord>,
   columns: [string, Field][],
   locale: Locale,
 ): AsyncGenerator<Row[]> {
@@ -54,9 +60,9 @@ async function* rowsInParts(
 
 export function gridOf(
   name: string,
-  kind: Listing<Entry>,
+  kind: Listing<KindRecord>,
   shown: (field: Field) => boolean,
-  entries: Parts<Entry>,
+  entries: Parts<KindRecord>,
   locale: Locale,
 ): Grid {
   const columns = Object.entries(kind.fields).filter(([, field]) => shown(field));

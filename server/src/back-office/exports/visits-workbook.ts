@@ -34,9 +34,9 @@ const en = {
   owner: 'Owner',
   file: 'Report',
 };
-type Words = typeof en;
+type VisitWording = typeof en;
 
-const ja: Words = {
+const ja: VisitWording = {
   sheets: { visits: '実施状況', vendor: '業者別', assignee: '担当者別', owners: 'オーナー別' },
   state: '状況',
   missedMark: '× 未実施あり',
@@ -83,7 +83,7 @@ function sheetOf(name: string, head: string[], body: Line[]): Sheet<never> {
   return { sheet: name, data, columns, stickyRowsCount: 1 };
 }
 
-function visitLine(words: Words, language: Language, row: VisitRow): Line {
+function visitLine(words: VisitWording, language: Language, row: VisitRow): Line {
   const { planned, done, missed } = row;
   const keptUp = done < planned ? words.toComeMark : words.doneMark;
   const days = row.dates.map((day) => `${Number(day.slice(5, 7))}/${Number(day.slice(8))}`);
@@ -107,7 +107,7 @@ function visitLine(words: Words, language: Language, row: VisitRow): Line {
 }
 
 function totalLines(
-  words: Words,
+  words: VisitWording,
   language: Language,
   rows: VisitRow[],
   by: 'vendor' | 'assignee',

@@ -1,5 +1,5 @@
 import { exportKinds, importKinds } from '.';
-import type { Entry, Field, Listing, Use } from './kind';
+import type { KindRecord, Field, Listing, Use } from './kind';
 
 const uses: Record<Use, string> = {
   key: 'identifies the row',
@@ -35,7 +35,7 @@ function valuesOf({ type, initial, note, fixed, unexported }: Field): string {
     .join(' ');
 }
 
-function sectionOf(name: string, kind: Listing<Entry> & { alsoCalled?: string }): string {
+function sectionOf(name: string, kind: Listing<KindRecord> & { alsoCalled?: string }): string {
   const { about, fields, datedBy } = kind;
   const titles = [kind.titles, kind.alsoCalled].filter(Boolean).join('|');
   const rows = Object.entries(fields).map(([own, field]) => {

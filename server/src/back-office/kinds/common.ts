@@ -4,7 +4,7 @@ import type { Write } from '../../scope/scope';
 import type { CellType } from '../cells/cell';
 import { code, flag, roomNumber, text } from '../cells/text';
 import { wording } from '../wording';
-import type { Draft, Entry, Field, Step, Use } from './kind';
+import type { Draft, KindRecord, Field, Step, Use } from './kind';
 
 export function field(use: Use, type: CellType, headers: string, more: Partial<Field> = {}): Field {
   return { use, type, headers, ...more };
@@ -72,7 +72,7 @@ export function noteHandover({
   given,
   after,
   warn,
-}: Draft<Entry & { assignee: string | null }>): void {
+}: Draft<KindRecord & { assignee: string | null }>): void {
   if (given.assignee && given.assignee !== after.assignee) warn('assignee', handedOver);
 }
 
@@ -112,7 +112,7 @@ export type Loaded<Load extends (...given: never[]) => { execute(): Promise<unkn
 export const MOST_ITEMS = 500;
 
 /** A history step per record. One whose tracked fields are as they were gets none. */
-export function recordSteps<Record extends Entry & { createdAt?: string }>(
+export function recordSteps<Record extends KindRecord & { createdAt?: string }>(
   write: Write,
   recordType: string,
   steps: Step<Record>[],

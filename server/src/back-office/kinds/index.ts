@@ -3,7 +3,7 @@ import { applications, moveOuts } from './cases';
 import { comments } from './comments';
 import { events } from './events';
 import { handovers } from './handovers';
-import type { Entry, Kind, Listing } from './kind';
+import type { KindRecord, Kind, Listing } from './kind';
 import { meterReadings } from './meter-readings';
 import { passwords } from './passwords';
 import { photos } from './photos';
@@ -36,7 +36,7 @@ export const recordKinds: Record<string, Kind> = {
 
 export const importKinds: Record<string, Kind> = { ...recordKinds, passwords, handovers };
 
-export const exportKinds: Record<string, Listing<Entry>> = {
+export const exportKinds: Record<string, Listing<KindRecord>> = {
   ...recordKinds,
   requests,
   photos,

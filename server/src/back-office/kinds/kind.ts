@@ -13,7 +13,7 @@ export { firstOf, isKey, labelOf, type Field, type Use } from './field';
 export type Cells = Record<string, Value>;
 
 /** A record under the names of its kind's fields, with whatever else its kind needs to store it. */
-export interface Entry {
+export interface KindRecord {
   id: string;
   version?: number;
   propertyId?: string | null;
@@ -22,7 +22,7 @@ export interface Entry {
   items?: Partial<Cells>[];
 }
 
-export type AnyEntry = Entry & Record<string, unknown>;
+export type AnyKindRecord = KindRecord & Record<string, unknown>;
 
 /** Which records are needed. A kind may load more than these. */
 export interface Selection extends Partial<DayRange> {
@@ -77,7 +77,7 @@ export interface Preparation {
 }
 
 /** What an export needs to know. */
-export interface Listing<Record extends Entry = AnyEntry> {
+export interface Listing<Record extends KindRecord = AnyKindRecord> {
   /** The Japanese names of the list, split by `|`: for sheets and dropped files. */
   titles: string;
   about: string;
@@ -86,10 +86,13 @@ export interface Listing<Record extends Entry = AnyEntry> {
   datedBy?: string;
   load(reader: Reader, selection: Selection): Promise<Record[]>;
   /** The same records for an export, a few at a time. A kind whose list grows with the years needs it. */
-  loadInParts?(reader: Reader, days: Partial<DayRange>): AsyncIterable<Entry[]>;
+  loadInParts?(reader: Reader, days: Partial<DayRange>): AsyncIterable<KindRecord[]>;
 }
 
-export interface Kind<Record extends Entry = AnyEntry, Prepared = unknown> extends Listing<Record> {
+export interface Kind<
+  Record extends KindRecord = AnyKindRecord,
+  Prepared = unknown,
+> extends Listing<Record> {
   /** What the API calls its records, where that is not the kind's own name. */
   resource?: Resource;
   /** Further words, split by `|`, that tell this kind in a file's name or title. */
@@ -149,7 +152,7 @@ export interface Kind<Record extends Entry = AnyEntry, Prepared = unknown> exten
 export type Rule<Record> = (draft: Draft<Record>) => void;
 
 /** The importer reads entries by field name, so it sees every kind alike. */
-export function defineKind<Record extends Entry, Prepared = undefined>(
+export function defineKind<Record extends KindRecord, Prepared = undefined>(
   kind: Kind<Record, Prepared>,
 ): Kind {
   return kind as unknown as Kind;

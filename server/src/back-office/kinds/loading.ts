@@ -1,13 +1,13 @@
 import type { Compilable } from 'kysely';
 import type { Reader } from '../../scope/scope';
-import type { Entry, Listing, Selection } from './kind';
+import type { KindRecord, Listing, Selection } from './kind';
 
 type Query<Row> = Compilable<Row> & { execute(): Promise<Row[]> };
 type Select<Row> = (reader: Reader, selection: Selection) => Query<Row> | Query<Row>[];
-type Loading<Record extends Entry> = Required<Pick<Listing<Record>, 'load' | 'loadInParts'>>;
+type Loading<Record extends KindRecord> = Required<Pick<Listing<Record>, 'load' | 'loadInParts'>>;
 
 /** Both ways to load a kind's records, from the queries that give its rows in order. */
-export function loadedFrom<Row, Record extends Entry>(
+export function loadedFrom<Row, Record extends KindRecord>(
   select: Select<Row>,
   toEntries: (rows: Row[], reader: Reader) => Record[],
 ): Loading<Record> {
@@ -26,6 +26,6 @@ export function loadedFrom<Row, Record extends Entry>(
 }
 
 /** For a kind whose rows are its records. */
-export function rowsOf<Row extends Entry>(select: Select<Row>): Loading<Row> {
+export function rowsOf<Row extends KindRecord>(select: Select<Row>): Loading<Row> {
   return loadedFrom(select, (rows) => rows);
 }

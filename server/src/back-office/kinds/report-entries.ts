@@ -8,7 +8,7 @@ import { visibleText } from '../cells/text';
 import { rowMessages } from '../messages';
 import { MOST_ITEMS, propertyColumns } from './common';
 import { foldVendor } from './identity';
-import type { AnyEntry, Draft, Rule, Selection } from './kind';
+import type { AnyKindRecord, Draft, Rule, Selection } from './kind';
 import { namesIn, photoFinder, type NamedPhoto } from './report-photo-names';
 import { photoFaults } from './report-photos';
 import { codeOrId, daysOfRows, namedByRows, onDays } from './selecting';
@@ -127,7 +127,7 @@ export async function loadReports(reader: Reader, selection: Selection): Promise
 export async function* listReportsInParts(
   reader: Reader,
   days: Selection,
-): AsyncGenerator<AnyEntry[]> {
+): AsyncGenerator<AnyKindRecord[]> {
   const query = selectInOrder(reader, days)
     .clearSelect()
     .select(['reports.id', 'kind', 'date', 'vendor', 'note', 'voidedAt', 'checklist'])

@@ -5,7 +5,7 @@ import { todayOf, type Reader } from '../../scope/scope';
 import { wholeNumber } from '../cells/numbers';
 import { choice, code, text } from '../cells/text';
 import { exportedPlace, field } from './common';
-import type { AnyEntry, Listing, Selection } from './kind';
+import type { AnyKindRecord, Listing, Selection } from './kind';
 import { visitWords } from './templates';
 
 const count = wholeNumber(0, Number.MAX_SAFE_INTEGER);
@@ -18,7 +18,7 @@ function monthsAsked(reader: Reader, { from, to }: Selection): MonthRange {
   return { from: monthOf(from ?? last), to: monthOf(last) };
 }
 
-async function loadMonths(reader: Reader, months: MonthRange): Promise<AnyEntry[]> {
+async function loadMonths(reader: Reader, months: MonthRange): Promise<AnyKindRecord[]> {
   const rows = await visitRows(reader, months);
   return rows.map((row) => ({ ...row, dates: row.dates.join(';') }));
 }

@@ -9,7 +9,7 @@ import type { Scope } from '../../../scope/scope';
 import { newerFileApplied } from '../../imports/plan/ages';
 
 /** What is known of a file, by its name. */
-export type Entry = Omit<Selectable<CompanyTables['droppedFiles']>, 'companyId'>;
+export type RegisteredFile = Omit<Selectable<CompanyTables['droppedFiles']>, 'companyId'>;
 
 /** A slow hash, since a short file's digest must not give away the password in it. */
 export async function digestOf({ company }: Scope, bytes: Buffer): Promise<string> {
@@ -46,12 +46,16 @@ function selectEntries({ db }: Scope) {
 export class Register {
   constructor(private readonly office: Scope) {}
 
-  entry(name: string): Promise<Entry | undefined> {
+  entry(name: string): Promise<RegisteredFile | undefined> {
     return selectEntries(this.office).where('id', '=', name).executeTakeFirst();
   }
 
   /** The entry of this very file under another name. */
-  async beforeRename(name: string, digest: string, stamp: string): Promise<Entry | undefined> {
+  async beforeRename(
+    name: string,
+    digest: string,
+    stamp: string,
+  ): Promise<RegisteredFile | undefined> {
     const twins = await selectEntries(this.office)
       .where('digest', '=', digest)
       .where('id', '!=', name)
@@ -62,8 +66,8 @@ export class Register {
   /** Version 1 of the database has no entries. A file was known by the stamp in the result beside it. */
   async fromOldResult(
     path: string,
-    file: Pick<Entry, 'id' | 'stamp' | 'digest'>,
-  ): Promise<Entry | undefined> {
+    file: Pick<RegisteredFile, 'id' | 'stamp' | 'digest'>,
+  ): Promise<RegisteredFile | undefined> {
     const result = await readFile(`${path}.result.json`, 'utf8')
       .then((json) => releasedResult.parse(JSON.parse(json)))
       .catch(() => undefined);
@@ -77,7 +81,7 @@ export class Register {
     return entry;
   }
 
-  keep(entry: Entry): Promise<void> {
+  keep(entry: RegisteredFile): Promise<void> {
     return this.office.write((write) => storeRows(write, 'droppedFiles', [entry], (row) => row));
   }
 

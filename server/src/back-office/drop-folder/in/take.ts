@@ -17,7 +17,7 @@ import { stampOf, verdictOf, writeText } from '../results';
 import { applyJournalAgain, isLostByRestore, takenBeforeRestore } from './after-restore';
 import { KINDS_WITH_PASSWORDS } from './passwords';
 import type { Recognition } from './recognise';
-import { digestOf, type Entry, type Register } from './register';
+import { digestOf, type RegisteredFile, type Register } from './register';
 
 export interface Inbound {
   runtime: Runtime;
@@ -154,7 +154,7 @@ async function earlierEntry(
   { register, folder }: Inbound,
   { name, stamp, kinds }: Arrival,
   { digest, isLost }: { digest: string; isLost: boolean },
-): Promise<Entry | undefined> {
+): Promise<RegisteredFile | undefined> {
   const own =
     (await register.entry(name)) ??
     (isLost

@@ -5,12 +5,12 @@ import type { Reader } from '../../../scope/scope';
 import { steadyNow } from '../../../steady-clock';
 import { replaceFile } from '../folders';
 import type { Task } from './tasks';
-import { exists, readList, saveList, type Entry, type FileList } from './written';
+import { exists, readList, saveList, type WrittenFile, type FileList } from './written';
 
 /** After this long a turn ends, so that newer work and other companies get ahead. */
 const TURN_MS = 4000;
 
-export interface OutFile extends Pick<Entry, 'stamp' | 'since' | 'propertyIds'> {
+export interface OutFile extends Pick<WrittenFile, 'stamp' | 'since' | 'propertyIds'> {
   path: string;
   /** Null when storage has lost it. */
   content(): Promise<Buffer | null> | AsyncIterable<Buffer>;

@@ -26,10 +26,10 @@ const entrySchema = z.object({
   /** Storage had lost its content, so there is no file. */
   absent: z.boolean().optional(),
 });
-export type Entry = z.infer<typeof entrySchema>;
+export type WrittenFile = z.infer<typeof entrySchema>;
 
 /** By path, which is relative and has `/` between its parts. */
-export type FileList = Record<string, Entry>;
+export type FileList = Record<string, WrittenFile>;
 
 const listSchema = z.record(insideFolder, entrySchema);
 

@@ -1,13 +1,17 @@
 import { newsOfChanges } from '../../../features/notifications/changes';
 import { deliver, distinctNews, newsFor, type News } from '../../../features/notifications/notify';
 import type { Write } from '../../../scope/scope';
-import type { AnyEntry, Kind, Step } from '../../kinds/kind';
+import type { AnyKindRecord, Kind, Step } from '../../kinds/kind';
 
 const MOST_NOTICES = 3;
 /** An urgent repair has a notice of its own, short of a whole ledger of them. */
 const MOST_URGENT_NOTICES = 20;
 
-async function newsOfImport(write: Write, kind: Kind, steps: Step<AnyEntry>[]): Promise<News[]> {
+async function newsOfImport(
+  write: Write,
+  kind: Kind,
+  steps: Step<AnyKindRecord>[],
+): Promise<News[]> {
   if (kind.news) return kind.news(write, steps);
   if (!kind.notice) return [];
   const { targetType, subject } = kind.notice;
@@ -43,7 +47,7 @@ function withinLimit(userId: string, news: News[], importId: string): News[] {
 export async function notifyOfImport(
   write: Write,
   kind: Kind,
-  steps: Step<AnyEntry>[],
+  steps: Step<AnyKindRecord>[],
   importId: string,
 ): Promise<void> {
   const byUser = new Map<string, News[]>();

@@ -2,7 +2,13 @@ import { randomUUID } from 'node:crypto';
 import { inBatches } from '../../../db/batches';
 import type { Reader } from '../../../scope/scope';
 import { foldCode, foldWord, withoutLeadingZeros } from '../../cells/text';
-import { fieldNames, type AnyEntry, type Cells, type Draft, type Kind } from '../../kinds/kind';
+import {
+  fieldNames,
+  type AnyKindRecord,
+  type Cells,
+  type Draft,
+  type Kind,
+} from '../../kinds/kind';
 import { rowMessages } from '../../messages';
 import { wording, type Wording } from '../../wording';
 import type { Building, Buildings } from '../buildings';
@@ -49,12 +55,12 @@ export interface Directory {
    */
   spelt(
     cells: Partial<Cells>,
-    before: AnyEntry | undefined,
+    before: AnyKindRecord | undefined,
     known: Partial<Cells>,
-    infer?: Draft<AnyEntry>['infer'],
+    infer?: Draft<AnyKindRecord>['infer'],
   ): Partial<Cells>;
   /** Gives the entry the ids and names of the records that it names, or reports those unknown. */
-  resolve(draft: Draft<AnyEntry>): void;
+  resolve(draft: Draft<AnyKindRecord>): void;
 }
 
 /** Loads the units and people that these rows can name. */
@@ -71,13 +77,16 @@ export async function openDirectory(
   const people = await loadPeople(reader);
 
   /** A record's own code is still plain to see once Excel has dropped its zeros. */
-  function propertyNamed(code: string, before: AnyEntry | undefined): Building | undefined {
+  function propertyNamed(code: string, before: AnyKindRecord | undefined): Building | undefined {
     const exact = buildings.withCode(code);
     if (exact) return exact;
     const lookalike = buildings.withLikeCode(code);
     return lookalike?.id === before?.propertyId ? lookalike : undefined;
   }
-  function propertyIdOf(cells: Partial<Cells>, before: AnyEntry | undefined): string | undefined {
+  function propertyIdOf(
+    cells: Partial<Cells>,
+    before: AnyKindRecord | undefined,
+  ): string | undefined {
     const { propertyCode: code } = cells;
     return typeof code === 'string'
       ? propertyNamed(code, before)?.id
@@ -96,7 +105,7 @@ export async function openDirectory(
   function unitNamed(
     propertyId: unknown,
     number: string,
-    before: AnyEntry | undefined,
+    before: AnyKindRecord | undefined,
   ): Unit | undefined {
     const key = unitKey(propertyId, number);
     const lookalike = bareUnits.get(withoutLeadingZeros(key));
@@ -112,7 +121,7 @@ export async function openDirectory(
   function personNamed(
     name: string,
     typed: string,
-    before: AnyEntry | undefined,
+    before: AnyKindRecord | undefined,
     known: unknown,
   ): Person | undefined {
     const present = people.named(typed).find(({ id }) => id === before?.assigneeId);
@@ -156,7 +165,7 @@ export async function openDirectory(
 
   /** A list of buildings with their units makes the buildings that it describes in full. */
   function makeBuilding(
-    { after, given, error, infer }: Draft<AnyEntry>,
+    { after, given, error, infer }: Draft<AnyKindRecord>,
     code: string,
   ): Building | undefined {
     const { propertyName: name, address } = given;
@@ -171,7 +180,7 @@ export async function openDirectory(
     return building;
   }
 
-  function resolveProperty(draft: Draft<AnyEntry>): void {
+  function resolveProperty(draft: Draft<AnyKindRecord>): void {
     const { after, error } = draft;
     const { propertyCode: code } = after;
     if (typeof code !== 'string') {
@@ -188,7 +197,7 @@ export async function openDirectory(
     if (kind.isSearched) after.propertyNameKana = property?.nameKana ?? null;
   }
 
-  function resolveUnit({ before, after, error }: Draft<AnyEntry>): void {
+  function resolveUnit({ before, after, error }: Draft<AnyKindRecord>): void {
     if (after.unitNumber === before?.unitNumber && after.propertyId === before?.propertyId) return;
     after.unitId = null;
     if (typeof after.unitNumber !== 'string' || !after.propertyId) return;
@@ -202,7 +211,7 @@ export async function openDirectory(
       );
   }
 
-  function resolvePerson({ before, after, error, warn }: Draft<AnyEntry>, name: string): void {
+  function resolvePerson({ before, after, error, warn }: Draft<AnyKindRecord>, name: string): void {
     after[`${name}Id`] ??= null;
     const typed = after[name];
     if (typeof typed !== 'string' || typed === before?.[name]) return;

@@ -1,14 +1,14 @@
 import { isMadeCode } from '@genba/contract';
 import { keyPart } from '../../kinds/identity';
 import { idSeries } from '../../kinds/ids';
-import { fieldNames, isKey, type AnyEntry, type Cells, type Kind } from '../../kinds/kind';
+import { fieldNames, isKey, type AnyKindRecord, type Cells, type Kind } from '../../kinds/kind';
 import type { Match } from './matching';
 import { sameCell } from './merge';
 
 export interface Entries {
   /** The record with a row's cells laid over it. Of the shared fields, only those in `applied`, if given. */
-  laidOver(match: Match, given: Partial<Cells>, applied?: string[]): AnyEntry;
-  changedFields(before: AnyEntry, after: AnyEntry): string[];
+  laidOver(match: Match, given: Partial<Cells>, applied?: string[]): AnyKindRecord;
+  changedFields(before: AnyKindRecord, after: AnyKindRecord): string[];
 }
 
 export function entriesOf(kind: Kind): Entries {
@@ -30,8 +30,8 @@ export function entriesOf(kind: Kind): Entries {
     { before, itemRows }: Match,
     given: Partial<Cells>,
     applied?: string[],
-  ): AnyEntry {
-    const after: AnyEntry = before ? { ...before } : { ...blank, id: nextId() };
+  ): AnyKindRecord {
+    const after: AnyKindRecord = before ? { ...before } : { ...blank, id: nextId() };
     for (const [name, field] of imported) {
       const value = given[name];
       if (value === undefined) continue;
@@ -53,7 +53,7 @@ export function entriesOf(kind: Kind): Entries {
     return after;
   }
 
-  function changedFields(before: AnyEntry, after: AnyEntry): string[] {
+  function changedFields(before: AnyKindRecord, after: AnyKindRecord): string[] {
     const changed = imported.filter(([name]) => before[name] !== after[name]).map(([name]) => name);
     const differs = (name: string): boolean =>
       before.items?.length !== after.items?.length ||

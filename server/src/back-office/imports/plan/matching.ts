@@ -1,6 +1,6 @@
 import { withoutLeadingZeros } from '../../cells/text';
 import { keyOf, keyPart, madeCode, type Identity } from '../../kinds/identity';
-import { fieldNames, isKey, type AnyEntry, type Cells, type Kind } from '../../kinds/kind';
+import { fieldNames, isKey, type AnyKindRecord, type Cells, type Kind } from '../../kinds/kind';
 import { rowMessages } from '../../messages';
 import type { Wording } from '../../wording';
 import type { Row } from '../rows/rows';
@@ -8,7 +8,7 @@ import type { Row } from '../rows/rows';
 /** What a file says of one record: a row or, for a kind with items, a row per item. */
 export interface Match extends Row {
   key: string;
-  before: AnyEntry | undefined;
+  before: AnyKindRecord | undefined;
   itemRows?: Row[];
 }
 
@@ -26,10 +26,10 @@ export function withCodes(kind: Kind, { naturalKey }: Identity, rows: Row[]): Ro
 }
 
 function groupedBy(
-  entries: AnyEntry[],
-  keysOf: (entry: AnyEntry) => string[],
-): Map<string, AnyEntry[]> {
-  const groups = new Map<string, AnyEntry[]>();
+  entries: AnyKindRecord[],
+  keysOf: (entry: AnyKindRecord) => string[],
+): Map<string, AnyKindRecord[]> {
+  const groups = new Map<string, AnyKindRecord[]>();
   for (const entry of entries) {
     for (const key of keysOf(entry)) {
       const sharers = groups.get(key);
@@ -54,7 +54,7 @@ function addItemRow(kind: Kind, match: Match, row: Row, error: RowError): void {
 interface Matching {
   kind: Kind;
   identity: Identity;
-  stored: AnyEntry[];
+  stored: AnyKindRecord[];
   error: RowError;
 }
 
@@ -68,7 +68,7 @@ function keyField(kind: Kind, { source }: Row): string {
 function matchByKey(rows: Row[], { kind, identity, stored, error }: Matching): Match[] {
   const keyNames = fieldNames(kind, isKey);
   const keysOf =
-    identity.keysOf ?? ((cells: Partial<Cells> | AnyEntry) => [keyOf(cells, keyNames)]);
+    identity.keysOf ?? ((cells: Partial<Cells> | AnyKindRecord) => [keyOf(cells, keyNames)]);
   const hasItems = fieldNames(kind, ({ perItem }) => perItem).length > 0;
   // Staff can make records that share a key, such as two tasks of one title. Rows take them in turn.
   const unclaimed = groupedBy(stored, keysOf);
@@ -115,7 +115,7 @@ function matchByLikeness(
     const claimed = new Set(matches.map(({ before }) => before));
     const free = stored.filter((entry) => !claimed.has(entry));
     const groups = groupedBy(free, (entry) => [ofRecord(entry) || ''].filter(Boolean));
-    const takers = new Map<AnyEntry, Match>();
+    const takers = new Map<AnyKindRecord, Match>();
     for (const match of open) {
       const candidates = groups.get(ofRow(match.given) || '') ?? [];
       const [only] = candidates;
@@ -142,7 +142,7 @@ function findLostZeros(matches: Match[], { kind, identity, stored, error }: Matc
   if (fresh.length === 0) return [];
   const keyNames = fieldNames(kind, isKey);
   const listed = new Set(matches.map(({ before }) => before));
-  const unlisted = new Map<string, AnyEntry>();
+  const unlisted = new Map<string, AnyKindRecord>();
   for (const entry of stored.filter((own) => !listed.has(own))) {
     for (const key of identity.keysOf?.(entry) ?? [keyOf(entry, keyNames)]) {
       if (key !== withoutLeadingZeros(key)) unlisted.set(withoutLeadingZeros(key), entry);

@@ -1,7 +1,13 @@
 import { mergeFields } from '@genba/contract';
 import type { Value } from '../../cells/cell';
 import { visibleText } from '../../cells/text';
-import { fieldNames, type AnyEntry, type Cells, type Field, type Kind } from '../../kinds/kind';
+import {
+  fieldNames,
+  type AnyKindRecord,
+  type Cells,
+  type Field,
+  type Kind,
+} from '../../kinds/kind';
 import type { Memory } from './memory';
 
 /** A record's value as a cell holds it. */
@@ -36,7 +42,7 @@ type Groups = Record<string, Partial<Cells>>;
 /** Judges the cells of a row without a version by the one merge rule. Its base is the last import. */
 export function mergeRow(
   kind: Kind,
-  before: AnyEntry,
+  before: AnyKindRecord,
   given: Partial<Cells>,
   memory: Memory,
 ): Merge {
@@ -84,8 +90,8 @@ export function mergeRow(
 }
 
 interface Outcome {
-  before: AnyEntry | undefined;
-  after: AnyEntry;
+  before: AnyKindRecord | undefined;
+  after: AnyKindRecord;
   given: Partial<Cells>;
   /** Undefined for a new record, and for a row whose author had seen the record. */
   merge: Merge | undefined;

@@ -2,7 +2,7 @@ import { shownCell, type Locale } from '../../cells/cell';
 import {
   isKey,
   labelOf,
-  type AnyEntry,
+  type AnyKindRecord,
   type Cells,
   type Draft,
   type Kind,
@@ -26,7 +26,7 @@ export interface RowPlanning {
   locale: Locale;
   entries: Entries;
   directory: Directory;
-  rule: Rule<AnyEntry> | undefined;
+  rule: Rule<AnyKindRecord> | undefined;
   requiredNames: string[];
   /** When the file arrived. */
   age: string;
@@ -39,14 +39,14 @@ export interface RowPlanning {
 
 interface Outcome {
   /** The record to store. */
-  after?: AnyEntry;
+  after?: AnyKindRecord;
   isUnchanged?: boolean;
   /** What to keep for the next import, if that is new. */
   memory?: Memory;
 }
 
 /** A draft, with the faults that count only if its row would change something. */
-interface Held extends Draft<AnyEntry> {
+interface Held extends Draft<AnyKindRecord> {
   errors: { field: string; spot: Spot; cause: Cause }[];
   /** What the kind wants kept for the next import. */
   noted?: Partial<Cells>;

@@ -1,6 +1,6 @@
 import type { Reader } from '../../../scope/scope';
 import type { Identity } from '../../kinds/identity';
-import { fieldNames, type AnyEntry, type Selection, type Step } from '../../kinds/kind';
+import { fieldNames, type AnyKindRecord, type Selection, type Step } from '../../kinds/kind';
 import { loadBuildings, type Buildings } from '../buildings';
 import type { Findings } from '../findings';
 import type { ReadFile } from '../read-file';
@@ -17,7 +17,7 @@ import { planRow, type RowPlanning } from './plan-row';
 const FEW_PROPERTIES = 500;
 
 export interface Plan {
-  steps: (Step<AnyEntry> & { match: Match })[];
+  steps: (Step<AnyKindRecord> & { match: Match })[];
   unchanged: number;
   /** What to keep for the next import, where it is new. */
   memories: Map<string, Memory>;

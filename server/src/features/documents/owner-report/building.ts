@@ -5,7 +5,7 @@ import type { Sheet } from '../pdf/sheet';
 import { writeFacts, writeTable, type Fact } from '../pdf/tables';
 import type { Wording } from '../wording';
 import type { BuildingContents, Move } from './contents';
-import { writeEntries, type Entry } from './entries';
+import { writeEntries, type FindingBlock } from './entries';
 import { isDealtWith, problemsOf, type Outcome, type Problem } from './figures';
 import { sceneryOf, type PhotoChoice } from './photo-choice';
 
@@ -17,7 +17,7 @@ function outcomeText(words: Wording, outcome: Outcome): string {
 
 type DayFormat = (day: string) => string;
 
-function problemEntry(words: Wording, day: DayFormat, problem: Problem): Entry {
+function problemEntry(words: Wording, day: DayFormat, problem: Problem): FindingBlock {
   const { visit, item, outcome } = problem;
   const tone = isDealtWith(problem) ? 'good' : outcome.kind === 'standing' ? 'bad' : 'inHand';
   return {
@@ -30,7 +30,7 @@ function problemEntry(words: Wording, day: DayFormat, problem: Problem): Entry {
   };
 }
 
-function repairEntry(words: Wording, repair: OwnerRepair): Entry {
+function repairEntry(words: Wording, repair: OwnerRepair): FindingBlock {
   const amount = amountOf(words, repair);
   const facts = [
     `${words.received} ${words.plainDay(repair.openedOn)}`,

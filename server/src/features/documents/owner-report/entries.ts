@@ -14,7 +14,7 @@ import type { Wording } from '../wording';
 import type { PhotoChoice } from './photo-choice';
 
 /** One problem or repair: a line that names it and its state, its text, then its photos. */
-export interface Entry {
+export interface FindingBlock {
   title: string;
   state: Cell;
   facts: string[];
@@ -51,7 +51,7 @@ function photoRowsOf(
 /** What writes the text beside one or two photos. Null if it does not fit there. */
 function besidePhotos(
   sheet: Sheet,
-  { facts, text }: Entry,
+  { facts, text }: FindingBlock,
   grid: Grid,
   photoCount: number,
 ): (() => void) | null {
@@ -69,7 +69,7 @@ function besidePhotos(
 
 async function writeEntry(
   sheet: Sheet,
-  entry: Entry,
+  entry: FindingBlock,
   { isShown, images }: PhotoChoice,
   heading: string | null,
 ): Promise<void> {
@@ -110,7 +110,7 @@ async function writeEntry(
 export async function writeEntries(
   sheet: Sheet,
   heading: string,
-  entries: Entry[],
+  entries: FindingBlock[],
   photos: PhotoChoice,
 ): Promise<void> {
   for (const [index, entry] of entries.entries()) {
