@@ -127,13 +127,13 @@ export class Recovery {
     const entries = [...this.ledger.entries, ...(await this.ledger.delivered())];
     const lost = new Set(entries.filter(({ steps }) => steps.some(isLost)).map(({ id }) => id));
     if (lost.size === 0) return;
-    // First, so that a kill on the way cannot leave the user untold.
-    if (this.notice.getState().current?.restoredAt !== restoredAt) {
-      const current = { restoredAt, total: lost.size };
-      await this.options.workStorage.setMany([[this.noticeKey, JSON.stringify(current)]]);
-      this.notice.setState({ current });
-    }
+    const shown = this.notice.getState().current;
+    const current = shown?.restoredAt === restoredAt ? shown : { restoredAt, total: lost.size };
+    // Stored first, so that a kill on the way cannot leave the user untold.
+    await this.options.workStorage.setMany([[this.noticeKey, JSON.stringify(current)]]);
     for (const id of lost) await this.ledger.putBack(id, isLost);
+    // Shown last: beside an outbox that is still empty, it would say that all has been sent.
+    this.notice.setState({ current });
   }
 
   dismissNotice(): Promise<void> {
