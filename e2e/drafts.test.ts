@@ -1,4 +1,5 @@
 import { testPhoto } from '../server/test/support/images';
+import { addEarlierReading } from '../server/test/support/records';
 import { expect, test } from './support/fixtures';
 import { describeRepair, storedRows } from './support/offline';
 import { itemOf, patrolOf, resultOf, setChecklist } from './support/reports';
@@ -122,6 +123,31 @@ test('killed at each step, every edit still holds its input', async ({ phone, co
   await expect(phone.role('dialog')).toContainText('鍵を持参');
   await phone.role('dialog').getByRole('button', { name: 'Discard' }).click();
   await expect(row).toHaveCount(0);
+});
+
+test('a decision, and the correction of a post or a reading, outlive a kill', async ({
+  phone,
+  company,
+}) => {
+  const { property, request } = await stock(company);
+  const [unit] = property.units;
+  await company.sato.post(`/requests/${request.id}/submit`);
+  const post = await company.tanaka.create('/posts', { body: '鍵は管理質' });
+  await addEarlierReading(company, unit, { value: 5240, readBy: company.sato.id });
+  await phone.signIn(company, 'tanaka');
+  await killAtEachStep(phone, {
+    [`requests/${request.id}`]: [typing('Comment', '領収書がありません')],
+    [`edit/posts/${post.id}`]: [typing('Message', '鍵は管理室')],
+  });
+
+  const readings = `work/meters?propertyId=${property.id}&unitId=${unit.id}`;
+  const correcting = typing('Value (m³)', '524');
+  await phone.open(readings);
+  await phone.tap('5,240 m³');
+  await phone.tap('Correct the value');
+  await enterAndKill(phone, correcting, readings);
+  await phone.tap('5,240 m³');
+  await correcting.find(phone);
 });
 
 test('a correction, mark-up and a reason outlive a kill, and the record waits for its correction', async ({
