@@ -13,8 +13,8 @@ const server = { ...patience, include: ['server/test/**/*.test.ts'], isolate: fa
 export default defineConfig({
   test: {
     globalSetup: 'server/test/support/build-setup.ts',
-    // Two cores would get one worker, and these tests often wait.
-    maxWorkers: Math.max(3, availableParallelism() - 1),
+    // These tests often wait, so no core is kept free, and two cores get three workers.
+    maxWorkers: Math.max(3, availableParallelism()),
     projects: [
       { test: { name: 'units', include: ['{contract,server}/src/**/*.test.ts'] } },
       { test: { name: 'sqlite', ...server } },
