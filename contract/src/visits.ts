@@ -11,6 +11,9 @@ export type WrittenPlan = string | number;
 type PlanFields = Pick<Property, `${ReportKind}Plan` | `${ReportKind}EveryDays`>;
 export type PlannedProperty = PlanFields & Pick<Property, 'planHistory' | 'archived'>;
 
+/** Names one kind of visit at one building. */
+export const visitId = (propertyId: string, kind: ReportKind): string => `${propertyId}:${kind}`;
+
 const SHORTEST_MONTH = 28;
 
 // A company has few distinct plans, and a phone asks for those of thousands of buildings.

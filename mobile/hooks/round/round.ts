@@ -1,4 +1,4 @@
-import { metresTo, naturalSortKey, sortedBy, type Coordinates } from '@genba/contract';
+import { metresTo, naturalSortKey, sortedBy, visitId, type Coordinates } from '@genba/contract';
 import { useCallback } from 'react';
 import { useStore } from 'zustand';
 import { useSelector } from '@/hooks/data/selection';
@@ -7,7 +7,7 @@ import { usePosition } from '@/hooks/forms/places';
 import { useWorkspace } from '@/hooks/workspace';
 import type { View } from '@/services/records/view';
 import { keepRound, roundOf, type Stop } from '@/services/round/round';
-import { isDoneToday, selectVisit, visitId, type Visit } from '@/services/selectors/visits';
+import { isDoneToday, selectVisit, type Visit } from '@/services/selectors/visits';
 
 export interface TodaysRound {
   /** Undefined while it is being read, and empty when there is none. */

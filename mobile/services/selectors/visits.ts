@@ -3,6 +3,7 @@ import {
   naturalSortKey,
   reportKinds,
   sortedBy,
+  visitId,
   visitKindsOf,
   visitSortKey,
   visitStanding,
@@ -21,8 +22,6 @@ export interface Visit extends VisitRecord {
   property: Property;
   standing: VisitStanding;
 }
-
-export const visitId = (propertyId: string, kind: ReportKind): string => `${propertyId}:${kind}`;
 
 export const isDoneToday = ({ days, today }: Visit): boolean => days.includes(today);
 

@@ -5,10 +5,10 @@ import {
   monthOfVisits,
   planText,
   reportKinds,
+  visitId,
   writtenPlanOf,
   type DayRange,
   type Property,
-  type ReportKind,
   type VisitRow,
 } from '@genba/contract';
 import { sql } from 'kysely';
@@ -32,8 +32,6 @@ interface Visits {
   days: string[];
   problemsByMonth: Map<string, number>;
 }
-
-const visitKey = (propertyId: string, kind: ReportKind): string => `${propertyId}:${kind}`;
 
 export function monthsOf({ from, to }: MonthRange): string[] {
   const months: string[] = [];
@@ -70,7 +68,7 @@ async function loadVisits(
 
   const found = new Map<string, Visits>();
   for (const { propertyId, kind, date, checklist } of [...lastBefore, ...during]) {
-    const key = visitKey(propertyId, kind);
+    const key = visitId(propertyId, kind);
     const visits: Visits = found.get(key) ?? { days: [], problemsByMonth: new Map() };
     found.set(key, visits);
     if (visits.days.at(-1) !== date) visits.days.push(date);
@@ -112,7 +110,7 @@ export async function visitRows(
     for (const [month, rows] of rowsByMonth) {
       for (const property of properties) {
         for (const kind of reportKinds) {
-          const key = visitKey(property.id, kind);
+          const key = visitId(property.id, kind);
           const visits = visitsByKey.get(key);
           const record = { property, kind, days: visits?.days ?? [], today };
           const { plan, planned, done, missed, visitDays } = monthOfVisits(record, month);
