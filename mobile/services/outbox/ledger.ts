@@ -24,6 +24,7 @@ import {
   type OutboxEntry,
   type Step,
 } from './entries';
+import { awaitsOthers, hasArrived, toReplay } from './replays';
 import { corrected, waiting, withMeterReplaced, withoutPhoto, withoutUnsent } from './revisions';
 import { VersionedRows } from './versioned-rows';
 
@@ -44,21 +45,6 @@ export interface LedgerState {
 }
 
 const RETIRED = ['property_archived', 'unit_archived'];
-
-/** What may clear up by itself, as colleagues' phones send their own lost work again. */
-const awaitsOthers = ({ refusal, arrival }: Step): boolean =>
-  refusal?.code === 'awaited' ||
-  (arrival !== undefined &&
-    ['conflict', 'stale_version', 'meter_lower'].includes(refusal?.code ?? ''));
-
-const hasArrived = (entry: OutboxEntry | null): entry is OutboxEntry =>
-  entry?.steps.some(({ arrival }) => arrival) ?? false;
-
-/** Below zero, so lost work goes before new work, and in the order in which it first arrived. */
-function replayPosition({ steps }: OutboxEntry): number {
-  const times = steps.flatMap(({ arrival }) => (arrival ? Date.parse(arrival.at) : []));
-  return Math.min(...times) - Number.MAX_SAFE_INTEGER;
-}
 
 const contentOf = (intents: Intent[]): string =>
   JSON.stringify(intents.map(({ payload }) => payload));
@@ -165,11 +151,7 @@ export class Ledger {
   async putBack(id: string, isLost: (step: Step) => boolean): Promise<void> {
     await this.change(id, async (stored) => {
       const entry = stored ?? (await this.kept.read(id));
-      if (!entry?.steps.some(isLost)) return stored;
-      const steps = entry.steps.map((step): Step =>
-        isLost(step) ? { ...step, state: 'attempted' } : step,
-      );
-      return { ...entry, position: replayPosition(entry), steps };
+      return entry?.steps.some(isLost) ? toReplay(entry, isLost) : stored;
     });
   }
 

@@ -1,0 +1,26 @@
+import type { OutboxEntry, Step } from './entries';
+
+// The rules for work that has arrived once, and that a restore of the server may have lost.
+
+/** What may clear up by itself, as colleagues' phones send their own lost work again. */
+export const awaitsOthers = ({ refusal, arrival }: Step): boolean =>
+  refusal?.code === 'awaited' ||
+  (arrival !== undefined &&
+    ['conflict', 'stale_version', 'meter_lower'].includes(refusal?.code ?? ''));
+
+export const hasArrived = (entry: OutboxEntry | null): entry is OutboxEntry =>
+  entry?.steps.some(({ arrival }) => arrival) ?? false;
+
+/** Below zero, so lost work goes before new work, and in the order in which it first arrived. */
+function replayPosition({ steps }: OutboxEntry): number {
+  const times = steps.flatMap(({ arrival }) => (arrival ? Date.parse(arrival.at) : []));
+  return Math.min(...times) - Number.MAX_SAFE_INTEGER;
+}
+
+/** The entry as it goes back into the outbox, with its lost steps unsent again. */
+export function toReplay(entry: OutboxEntry, isLost: (step: Step) => boolean): OutboxEntry {
+  const steps = entry.steps.map((step): Step =>
+    isLost(step) ? { ...step, state: 'attempted' } : step,
+  );
+  return { ...entry, position: replayPosition(entry), steps };
+}
