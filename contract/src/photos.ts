@@ -7,7 +7,6 @@ export const photoParentTypes = ['report', 'moveout', 'repair', 'meter', 'post']
 export type PhotoParentType = (typeof photoParentTypes)[number];
 
 export const authorTypes = ['staff', 'vendor'] as const;
-export type AuthorType = (typeof authorTypes)[number];
 
 export const photoPhases = ['before', 'after'] as const;
 export type PhotoPhase = (typeof photoPhases)[number];

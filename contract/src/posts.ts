@@ -20,7 +20,6 @@ export const reactionSchema = z.object({
   userId: z.string(),
   emoji: z.enum(reactionEmoji),
 });
-export type Reaction = z.infer<typeof reactionSchema>;
 
 export const postSchema = z.object({
   id: z.string(),

@@ -7,7 +7,7 @@ import { Ledger } from '@/services/outbox/ledger';
 import { announceNews } from '@/services/push/news';
 import { savePreferences } from '@/services/session/preferences';
 import { session } from '@/services/session/session';
-import { startLocalServer } from '@/test/local-server';
+import { account, startLocalServer } from '@/test/local-server';
 import { startBackgroundRuns } from './background';
 
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
@@ -17,17 +17,6 @@ jest.mock('expo-background-task', () => ({
 }));
 jest.mock('@/services/push/news', () => ({ announceNews: jest.fn() }));
 
-const account = {
-  user: {
-    id: 'sato',
-    companyId: 'aoba',
-    loginId: 'sato',
-    displayName: '佐藤',
-    role: 'staff',
-    isActive: true,
-  },
-  company: { id: 'aoba', code: 'aoba', name: 'あおば管理', timeZone: 'Asia/Tokyo' },
-};
 const comment = { id: 'c1', parentType: 'post', parentId: 'p1', body: '了解です' };
 const answers = {
   '/me': account,
