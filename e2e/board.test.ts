@@ -127,3 +127,20 @@ test('a post takes reactions and comments, is done and reopened, and filters fin
   await phone.role('dialog').getByRole('button', { name: 'コーポ桜台' }).click();
   await expect(rows).toHaveText([/掲示物の貼り替え/]);
 });
+
+test('a comment offers teammates after @, and the one picked is told', async ({
+  phone,
+  company,
+}) => {
+  const post = await company.tanaka.create('/posts', { body: '鍵の件' });
+  await phone.signIn(company);
+  await phone.open(`posts/${post.id}`);
+  const comment = phone.field('Write a comment');
+  await comment.pressSequentially('@suzu');
+  await phone.role('group', 'Teammates to mention').getByRole('button').tap();
+  await expect(comment).toHaveValue('@鈴木 健 ');
+  await phone.tap('Send');
+  await expect
+    .poll(() => company.suzuki.list('/notifications'))
+    .toMatchObject([{ kind: 'mention' }]);
+});

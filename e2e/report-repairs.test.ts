@@ -138,3 +138,33 @@ test('offline, a problem whose repair may be finished is not logged again unaske
   await phone.role('group', '共用灯').getByRole('button').click();
   await expect(phone.heading('Log a repair without checking?')).toBeVisible();
 });
+
+test('offline, a problem in a new report joins the repair that is already open', async ({
+  newPhone,
+  company,
+}) => {
+  const [{ id: propertyId }] = await company.sato.list('/properties');
+  const open = await company.suzuki.create('/repairs', {
+    propertyId,
+    category: 'other',
+    urgency: 'normal',
+    description: '廊下が暗い',
+  });
+  const phone = await newPhone(standingAt(AOBA));
+  await phone.signIn(company);
+  await readyOffline(phone);
+  await phone.goOffline();
+  await noteDarkCorridor(phone);
+  await phone.tap('The rest are OK');
+  await phone.tap('Submit');
+  await phone.tap('Review');
+  await phone.tap('Add to this one');
+
+  await phone.goOnline();
+  await expect
+    .poll(() => company.sato.list('/reports'))
+    .toMatchObject([{ checklist: [{ repairId: open.id }, {}] }]);
+  await expect
+    .poll(() => company.sato.list('/repairs'))
+    .toMatchObject([{ id: open.id, photoCount: 1 }]);
+});
